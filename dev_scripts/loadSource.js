@@ -1,0 +1,8 @@
+// Lets a Node script require src/, compiled by the same Babel preset as on the phone.
+const { resolve } = require('node:path');
+
+require('@babel/register')({
+  cwd: resolve(__dirname, '..'),
+  configFile: false,
+  presets: [['module:@react-native/babel-preset', { unstable_transformProfile: 'hermes-stable' }]],
+});
