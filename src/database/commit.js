@@ -1,0 +1,51 @@
+import { inChunks } from '../utilities';
+
+const ROWS_PER_STATEMENT = 500;
+const TABLES = ['records', 'conflicts', 'local'];
+
+const putRecords = (transaction, records, now) => {
+  const params = [now];
+  records.forEach(record => params.push(record.type, record.id, JSON.stringify(record)));
+  return transaction.execute(
+    `INSERT OR REPLACE INTO records (storedAt, type, id, record)
+     VALUES (?1, ?, ?, ?)${', (?1, ?, ?, ?)'.repeat(records.length - 1)}`,
+    params
+  );
+};
+
+/**
+ * The only function that writes. Everything given is stored in one transaction, or nothing is.
+ * - `records` replace those with their type and id;
+ * - `keptConflicts` are conflict copies to add, and `droppedConflictIds` those to remove;
+ * - `local` holds values for this device only, where null removes one;
+ * - `isWipe` empties the database first.
+ */
+export const commit = (connection, batch, { now, onProgress }) =>
+  connection.transaction(async transaction => {
+    const { records = [], keptConflicts = [], droppedConflictIds = [], local = {}, isWipe } = batch;
+    for (const table of isWipe ? TABLES : []) await transaction.execute(`DELETE FROM ${table}`);
+
+    let stored = 0;
+    for (const chunk of inChunks(records, ROWS_PER_STATEMENT)) {
+      await putRecords(transaction, chunk, now);
+      stored += chunk.length;
+      onProgress?.(stored / records.length);
+    }
+    for (const conflict of keptConflicts) {
+      await transaction.execute('INSERT OR REPLACE INTO conflicts VALUES (?, ?)', [
+        conflict.id,
+        JSON.stringify(conflict),
+      ]);
+    }
+    for (const id of droppedConflictIds) {
+      await transaction.execute('DELETE FROM conflicts WHERE id = ?', [id]);
+    }
+    for (const [key, value] of Object.entries(local)) {
+      await (value === null
+        ? transaction.execute('DELETE FROM local WHERE key = ?', [key])
+        : transaction.execute('INSERT OR REPLACE INTO local VALUES (?, ?)', [
+            key,
+            JSON.stringify(value),
+          ]));
+    }
+  });

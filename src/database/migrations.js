@@ -1,0 +1,35 @@
+import { UserError } from '../utilities';
+
+const stampColumn = (name, type) => `${name} ${type} AS (record ->> '${name}')`;
+
+/** Step N takes the file from version N to N + 1. A released step is never edited. */
+export const MIGRATIONS = [
+  [
+    `CREATE TABLE records (
+      type TEXT NOT NULL,
+      id TEXT NOT NULL,
+      storedAt INTEGER NOT NULL,
+      record TEXT NOT NULL,
+      ${stampColumn('createdAt', 'INTEGER')},
+      ${stampColumn('updatedAt', 'INTEGER')},
+      ${stampColumn('updatedBy', 'TEXT')},
+      ${stampColumn('seen', 'TEXT')},
+      ${stampColumn('deleted', 'INTEGER')},
+      PRIMARY KEY (type, id)
+    )`,
+    'CREATE TABLE conflicts (id TEXT PRIMARY KEY NOT NULL, conflict TEXT NOT NULL)',
+    'CREATE TABLE local (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
+  ],
+];
+
+export const migrate = async (connection, migrations = MIGRATIONS) => {
+  const { rows } = await connection.execute('PRAGMA user_version');
+  const current = rows[0].user_version;
+  if (current > migrations.length) throw new UserError('common:database.newer');
+  for (let version = current; version < migrations.length; version += 1) {
+    await connection.transaction(async transaction => {
+      for (const statement of migrations[version]) await transaction.execute(statement);
+      await transaction.execute(`PRAGMA user_version = ${version + 1}`);
+    });
+  }
+};

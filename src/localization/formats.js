@@ -1,0 +1,68 @@
+import { oncePerValue } from '../utilities';
+
+let locale;
+let formatters;
+
+const DATE_PARTS = {
+  year: { year: 'numeric' },
+  month: { year: 'numeric', month: 'short' },
+  longMonth: { year: 'numeric', month: 'long' },
+  day: { year: 'numeric', month: 'short', day: 'numeric' },
+  longDay: { year: 'numeric', month: 'long', day: 'numeric', weekday: 'long' },
+  dayOfMonth: { month: 'short', day: 'numeric' },
+  weekday: { weekday: 'short' },
+};
+const STYLE_BY_LENGTH = { 4: 'year', 7: 'month', 10: 'day' };
+
+/** Sets the device's `locale` for every format below. Formatters are slow to build, so they are kept. */
+export const adoptLocale = deviceLocale => {
+  locale = deviceLocale;
+  // Stored dates are Gregorian, whatever calendar the region prefers.
+  const tag = `${locale.tag.split('-u-')[0]}-u-ca-gregory`;
+  const money = digits =>
+    oncePerValue(
+      currency => new Intl.NumberFormat(tag, { style: 'currency', currency, ...digits })
+    );
+  formatters = {
+    usualMoney: money({}),
+    exactMoney: money({ minimumFractionDigits: 2, maximumFractionDigits: 2 }),
+    wholeMoney: money({ minimumFractionDigits: 0, maximumFractionDigits: 0 }),
+    number: new Intl.NumberFormat(tag, { maximumFractionDigits: 3 }),
+    date: oncePerValue(
+      style => new Intl.DateTimeFormat(tag, { ...DATE_PARTS[style], timeZone: 'UTC' })
+    ),
+    instant: new Intl.DateTimeFormat(tag, {
+      ...DATE_PARTS.day,
+      hour: 'numeric',
+      minute: '2-digit',
+    }),
+  };
+};
+
+export const currentLocale = () => locale;
+
+/** Whole yen show no fraction, but a fraction that is there always shows. `isBrief` drops ".00". */
+export const formatMoney = (hundredths, currency, { isBrief = false } = {}) => {
+  const whole = isBrief ? formatters.wholeMoney : formatters.usualMoney;
+  return (hundredths % 100 ? formatters.exactMoney : whole)(currency).format(hundredths / 100);
+};
+
+export const formatNumber = number => formatters.number.format(number);
+
+/** Shows calendar text as precisely as it is known, the same in every time zone. */
+export const formatDate = (date, style = STYLE_BY_LENGTH[date.length]) => {
+  if (date.length === 4) return date;
+  const [year, month, day = 15] = date.split('-').map(Number);
+  return formatters.date(style).format(Date.UTC(year, month - 1, day, 12));
+};
+
+export const formatInstant = instant => formatters.instant.format(instant);
+
+adoptLocale({
+  tag: 'en-US',
+  currency: 'USD',
+  decimalMark: '.',
+  dateOrder: 'MDY',
+  firstWeekday: 0,
+  lengthUnit: 'in',
+});

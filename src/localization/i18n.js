@@ -1,0 +1,50 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+
+import backup from './en/backup.json';
+import common from './en/common.json';
+import csv from './en/csv.json';
+import device from './en/device.json';
+import entitlement from './en/entitlement.json';
+import fields from './en/fields.json';
+import gifts from './en/gifts.json';
+import insurance from './en/insurance.json';
+import jewelry from './en/jewelry.json';
+import lists from './en/lists.json';
+import lock from './en/lock.json';
+import looks from './en/looks.json';
+import more from './en/more.json';
+import reports from './en/reports.json';
+import sync from './en/sync.json';
+
+export const i18n = createInstance();
+
+i18n.init({
+  lng: 'en',
+  defaultNS: 'common',
+  initAsync: false,
+  // React escapes text itself, and a name that holds "{{" or "$t(" stays as typed.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+  resources: {
+    en: {
+      backup,
+      common,
+      csv,
+      device,
+      entitlement,
+      fields,
+      gifts,
+      insurance,
+      jewelry,
+      lists,
+      lock,
+      looks,
+      more,
+      reports,
+      sync,
+    },
+  },
+});
+
+/** For code outside components, which use `useTranslation`. */
+export const translate = (key, params) => i18n.t(key, params);

@@ -1,0 +1,3 @@
+export * from './formats';
+export * from './i18n';
+export * from './messages';

@@ -1,0 +1,3 @@
+export const SecurityPage = () => null;
+export const PasswordPage = () => null;
+export const SubscriptionPage = () => null;

@@ -1,0 +1,2 @@
+export const BackupRows = () => null;
+export const RestorePage = () => null;

@@ -1,0 +1,3 @@
+export const ImportPage = () => null;
+export const useCsvImport = () => () => {};
+export const useCsvExport = () => () => {};

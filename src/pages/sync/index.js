@@ -1,0 +1,2 @@
+export const SyncPage = () => null;
+export const SyncIndicator = () => null;

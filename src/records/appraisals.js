@@ -1,0 +1,24 @@
+import { isSameValue } from '../utilities';
+
+/** One appraisal. A piece's latest is what forms and spreadsheets call its appraised value. */
+export const APPRAISAL_FIELDS = [
+  { key: 'appraisedValue', kind: 'money' },
+  { key: 'appraisalDate', kind: 'roughDate' },
+  { key: 'appraiser', kind: 'text', suggests: 'appraiser' },
+];
+
+/** The latest by date. Where a date is missing or the same, the one entered last. */
+export const latestAppraisalOf = piece =>
+  piece.appraisals?.reduce(
+    (latest, next) => (next.appraisalDate < latest?.appraisalDate ? latest : next),
+    undefined
+  );
+
+export const appraisedValueOf = piece => latestAppraisalOf(piece)?.appraisedValue;
+
+/** Adds to the appraisals and never replaces one. The very same appraisal is not added twice. */
+export const withAppraisal = (piece, appraisal) => {
+  const earlier = piece.appraisals ?? [];
+  const isKnown = earlier.some(other => isSameValue({ ...other, id: appraisal.id }, appraisal));
+  return isKnown ? piece : { ...piece, appraisals: [...earlier, appraisal] };
+};

@@ -1,0 +1,61 @@
+import { isSameValue } from '../utilities';
+import { FIELD_KINDS } from './fieldKinds';
+
+const isBlank = input => (typeof input === 'string' ? !input.trim() : !input || input.length === 0);
+
+/** What a form shows for a record: text for most fields, and lists for rows and references. */
+export const toFormValues = (fields, record, context) =>
+  Object.fromEntries(
+    fields.map(field => {
+      const { isList, write } = FIELD_KINDS[field.kind];
+      const value = record[field.key];
+      if (value === undefined) return [field.key, isList ? [] : ''];
+      if (field.kind !== 'rows') return [field.key, write(value, context)];
+      // A row keeps its id, and any field that a newer version wrote.
+      const rows = value.map(row => ({ ...row, ...toFormValues(field.fields, row, context) }));
+      return [field.key, rows];
+    })
+  );
+
+export const isFormBlank = (fields, values) => fields.every(({ key }) => isBlank(values[key]));
+
+/** Reads one input, blank or not, into `{ value }` or `{ problem, params }`. */
+export const readField = (field, input, context) => {
+  const result = isBlank(input) ? {} : FIELD_KINDS[field.kind].read(input, field, context);
+  if (result.problem || result.value !== undefined) return result;
+  if (field.whenBlank !== undefined) return { value: field.whenBlank };
+  if (field.isRequired) return { problem: field.key === 'name' ? 'nameRequired' : 'required' };
+  return result;
+};
+
+const readFields = (fields, values, context, problems, path = '') =>
+  Object.fromEntries(
+    fields.map(field => {
+      const input = values[field.key];
+      if (field.kind !== 'rows') {
+        const result = readField(field, input, context);
+        if (result.problem) problems.set(path + field.key, result);
+        return [field.key, result.value];
+      }
+      const rows = input.flatMap((row, index) => {
+        if (isFormBlank(field.fields, row)) return [];
+        const read = readFields(field.fields, row, context, problems, `${field.key}.${index}.`);
+        return { ...row, ...read, id: row.id ?? context.newId() };
+      });
+      return [field.key, rows.length > 0 ? rows : undefined];
+    })
+  );
+
+/**
+ * Reads the fields that differ from `opened`, the values that the form began with (none for a new
+ * record), so that a save leaves alone whatever changed elsewhere meanwhile. Gives `{ changes }`,
+ * or `{ problems }` by field key; a row's is keyed like `gemstones.0.count`.
+ */
+export const readForm = (fields, { values, opened }, context) => {
+  const changed = opened
+    ? fields.filter(({ key }) => !isSameValue(values[key], opened[key]))
+    : fields;
+  const problems = new Map();
+  const changes = readFields(changed, values, context, problems);
+  return problems.size > 0 ? { problems: Object.fromEntries(problems) } : { changes };
+};

@@ -1,0 +1,70 @@
+import { APPRAISAL_FIELDS } from './appraisals';
+import { PHOTOS_FIELD } from './photos';
+import { STATUS_FIELDS, STATUSES } from './status';
+
+export const NAME_FIELD = { key: 'name', kind: 'text', isRequired: true, maxLength: 80 };
+
+export const GEMSTONE_FIELDS = [
+  { key: 'type', label: 'stone', kind: 'text', isRequired: true, suggests: 'stone' },
+  { key: 'count', kind: 'count', isRequired: true, whenBlank: 1 },
+  { key: 'carat', kind: 'measure' },
+  { key: 'color', kind: 'text' },
+  { key: 'cut', kind: 'text' },
+  { key: 'clarity', kind: 'text' },
+];
+
+export const PURCHASE_FIELDS = [
+  { key: 'purchasePrice', kind: 'money' },
+  { key: 'purchaseDate', kind: 'roughDate' },
+  { key: 'purchaseStore', kind: 'text', suggests: 'store' },
+];
+
+export const GIFT_FIELDS = [
+  { key: 'giftFrom', kind: 'text', suggests: 'person' },
+  { key: 'giftDate', kind: 'roughDate' },
+  { key: 'giftOccasion', kind: 'text', suggests: 'occasion' },
+];
+
+/** What the piece's form edits. `suggests` names the pool of earlier values that a field shares. */
+export const PIECE_FORM_FIELDS = [
+  PHOTOS_FIELD,
+  NAME_FIELD,
+  { key: 'designer', kind: 'text', suggests: 'designer' },
+  { key: 'categoryId', kind: 'reference', labelType: 'category' },
+  { key: 'locationId', kind: 'reference', labelType: 'location' },
+  { key: 'collectionId', kind: 'reference', labelType: 'collection' },
+  { key: 'material', kind: 'text', suggests: 'material' },
+  { key: 'size', kind: 'text' },
+  { key: 'lengthValue', kind: 'measure' },
+  { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'] },
+  { key: 'weightGrams', kind: 'measure' },
+  { key: 'serialNumber', kind: 'text' },
+  { key: 'gemstones', kind: 'rows', fields: GEMSTONE_FIELDS },
+  ...PURCHASE_FIELDS,
+  ...GIFT_FIELDS,
+  { key: 'appraisals', kind: 'rows', fields: APPRAISAL_FIELDS },
+  { key: 'details', kind: 'longText' },
+  { key: 'notes', kind: 'longText' },
+];
+
+/** Every stored field of a piece. An imported sale may lack its date, so none is required here. */
+export const JEWELRY_FIELDS = [
+  ...PIECE_FORM_FIELDS,
+  { key: 'status', kind: 'choice', choices: STATUSES, isRequired: true },
+  ...Object.values(STATUS_FIELDS).flatMap(fields =>
+    fields.map(field => ({ ...field, isRequired: false }))
+  ),
+];
+
+export const isGift = piece =>
+  piece.giftFrom !== undefined || piece.giftDate !== undefined || piece.giftOccasion !== undefined;
+
+/** What the piece cost her, or undefined. A gift entered at 0 did not cost 0; its cost is unknown. */
+export const costOf = piece =>
+  piece.purchasePrice === 0 && isGift(piece) ? undefined : piece.purchasePrice;
+
+/** The gain on a sale, negative for a loss; undefined unless both amounts are known. */
+export const gainOf = piece =>
+  piece.soldAmount === undefined || costOf(piece) === undefined
+    ? undefined
+    : piece.soldAmount - costOf(piece);

@@ -1,0 +1,13 @@
+/** A record's photos, the cover first. */
+export const PHOTOS_FIELD = {
+  key: 'photos',
+  kind: 'rows',
+  fields: [
+    { key: 'fileName', kind: 'photoName', isRequired: true },
+    { key: 'caption', kind: 'text', maxLength: 80 },
+  ],
+};
+
+export const photoNamesOf = record => record.photos?.map(photo => photo.fileName) ?? [];
+
+export const coverOf = record => record.photos?.[0]?.fileName;

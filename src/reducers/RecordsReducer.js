@@ -1,0 +1,18 @@
+import { batchStored } from '../actions';
+import { EMPTY_TABLE, putInTable, RECORD_TYPES } from '../records';
+import { groupInto } from '../utilities';
+
+const NO_RECORDS = Object.fromEntries(RECORD_TYPES.map(type => [type, EMPTY_TABLE]));
+
+/** Mirrors the records table. Written by hand, as Immer is several times slower at this size. */
+export const RecordsReducer = (state = NO_RECORDS, action = {}) => {
+  if (!batchStored.match(action)) return state;
+  const { records = [], isWipe } = action.payload;
+  const base = isWipe ? NO_RECORDS : state;
+  if (records.length === 0) return base;
+  const next = { ...base };
+  groupInto(records, record => record.type).forEach((group, type) => {
+    next[type] = putInTable(base[type], group);
+  });
+  return next;
+};

@@ -1,0 +1,17 @@
+import { ConflictsReducer } from './ConflictsReducer';
+import { EntitlementReducer } from './EntitlementReducer';
+import { LocalReducer } from './LocalReducer';
+import { LockReducer } from './LockReducer';
+import { RecordsReducer } from './RecordsReducer';
+import { SyncStatusReducer } from './SyncStatusReducer';
+import { TodayReducer } from './TodayReducer';
+
+export const reducers = {
+  records: RecordsReducer,
+  conflicts: ConflictsReducer,
+  local: LocalReducer,
+  today: TodayReducer,
+  entitlement: EntitlementReducer,
+  lock: LockReducer,
+  sync: SyncStatusReducer,
+};

@@ -1,0 +1,5 @@
+export * from './entitlement';
+export * from './labels';
+export * from './lock';
+export * from './records';
+export * from './sync';

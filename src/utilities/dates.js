@@ -1,0 +1,40 @@
+import moment from 'moment';
+
+export const DAY_MS = 24 * 60 * 60 * 1000;
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+const CALENDAR_TEXT = /^([1-9]\d{3})(?:-(0[1-9]|1[0-2])(?:-(0[1-9]|[12]\d|3[01]))?)?$/;
+
+const daysInMonth = (year, month) => new Date(Date.UTC(year, month, 0)).getUTCDate();
+
+/** True for a real `YYYY`, `YYYY-MM` or `YYYY-MM-DD`. */
+export const isCalendarText = text => {
+  const match = typeof text === 'string' && CALENDAR_TEXT.exec(text);
+  return !!match && !(match[3] > '28' && Number(match[3]) > daysInMonth(match[1], match[2]));
+};
+
+export const isWholeDate = date => date.length === DAY_FORMAT.length;
+
+/** The day on the owner's wall calendar at that instant. */
+export const localDayOf = instant => moment(instant).format(DAY_FORMAT);
+
+export const localNoonOf = date => moment(date, DAY_FORMAT).hour(12).toDate();
+
+export const yearsBefore = (day, years) =>
+  moment.utc(day, DAY_FORMAT).subtract(years, 'years').format(DAY_FORMAT);
+
+export const addMonths = (month, count) =>
+  moment.utc(month, 'YYYY-MM').add(count, 'months').format('YYYY-MM');
+
+/** A month as rows of seven days, with null in the cells outside it. */
+export const weeksOf = (month, firstWeekday) => {
+  const start = moment.utc(month, 'YYYY-MM');
+  const lead = (start.day() - firstWeekday + 7) % 7;
+  const length = start.daysInMonth();
+  return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, week) =>
+    Array.from({ length: 7 }, (__, column) => {
+      const day = week * 7 + column - lead + 1;
+      return day >= 1 && day <= length ? `${month}-${String(day).padStart(2, '0')}` : null;
+    })
+  );
+};

@@ -1,0 +1,147 @@
+import { createHash, randomUUID, scryptSync } from 'node:crypto';
+import * as fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+
+const US_LOCALE = {
+  tag: 'en-US',
+  currency: 'USD',
+  decimalMark: '.',
+  dateOrder: 'MDY',
+  firstWeekday: 0,
+  lengthUnit: 'in',
+};
+
+/** op-sqlite's calls over a synchronous driver: `{ all(sql, params), close() }`. */
+export const connectionOver = driver => {
+  const execute = async (sql, params = []) => ({ rows: driver.all(sql, params) });
+  return {
+    execute,
+    transaction: async work => {
+      await execute('BEGIN');
+      try {
+        await work({ execute });
+        await execute('COMMIT');
+      } catch (error) {
+        await execute('ROLLBACK').catch(() => {});
+        throw error;
+      }
+    },
+    closeAsync: async () => driver.close(),
+  };
+};
+
+const openWasmSqlite = path => {
+  const { Database } = require('node-sqlite3-wasm');
+  // The driver locks with a folder, which a killed process leaves behind.
+  fs.rmSync(`${path}.lock`, { recursive: true, force: true });
+  const driver = new Database(path);
+  // Waiting for the disk guards against power loss, which no test can cause.
+  driver.exec('PRAGMA synchronous = OFF');
+  return connectionOver(driver);
+};
+
+const jsonFilesIn = folder => ({
+  read: async key =>
+    fs.existsSync(join(folder, key)) ? JSON.parse(fs.readFileSync(join(folder, key))) : null,
+  write: async (key, value) => {
+    fs.writeFileSync(`${folder}.part`, JSON.stringify(value));
+    fs.renameSync(`${folder}.part`, join(folder, key));
+  },
+  remove: async key => fs.rmSync(join(folder, key), { force: true }),
+});
+
+const photosIn = folder => {
+  const readBytes = async name =>
+    fs.existsSync(join(folder, name)) ? new Uint8Array(fs.readFileSync(join(folder, name))) : null;
+  return {
+    list: async () => fs.readdirSync(folder),
+    readBytes,
+    writeBytes: async (name, bytes) => {
+      fs.writeFileSync(`${folder}.part`, bytes);
+      fs.renameSync(`${folder}.part`, join(folder, name));
+    },
+    // Node has no image scaler, so the copy keeps its size.
+    scaledJpeg: async name => {
+      const bytes = await readBytes(name);
+      return bytes && Buffer.from(bytes).toString('base64');
+    },
+    remove: async name => fs.rmSync(join(folder, name), { force: true }),
+  };
+};
+
+/** A file on disk, as `device.files.pick` gives it. */
+export const pickedFile = path => {
+  const descriptor = fs.openSync(path, 'r');
+  return {
+    name: basename(path),
+    size: fs.fstatSync(descriptor).size,
+    read: async (offset, length) => {
+      const bytes = new Uint8Array(length);
+      return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, offset));
+    },
+    close: async () => fs.closeSync(descriptor),
+  };
+};
+
+/**
+ * The device interface on plain Node, with real files and real SQLite, for running the app without
+ * its screens. The same `folder` is the same phone. Set `time` to hold the clock and `nextPick` to
+ * the path that the file picker gives; `shared` lists what reached the share sheet.
+ */
+export const createNodeDevice = ({
+  folder = fs.mkdtempSync(join(tmpdir(), 'jewelry-')),
+  openSqlite = openWasmSqlite,
+  ...overrides
+} = {}) => {
+  const subfolder = name => {
+    fs.mkdirSync(join(folder, name), { recursive: true });
+    return join(folder, name);
+  };
+  const device = {
+    folder,
+    shared: [],
+    now: () => device.time ?? Date.now(),
+    randomId: () => randomUUID(),
+    appVersion: '1.0.0',
+    locale: US_LOCALE,
+    openDatabase: async () => openSqlite(join(folder, 'jewelry.db')),
+    flags: jsonFilesIn(subfolder('flags')),
+    secrets: jsonFilesIn(subfolder('secrets')),
+    hashing: {
+      scrypt: async (password, salt, cost) =>
+        scryptSync(password, salt, 32, { ...cost, maxmem: 2 ** 28 }).toString('hex'),
+      sha256: data => createHash('sha256').update(data).digest('hex'),
+    },
+    biometrics: { isAvailable: async () => false, checkOwner: async () => 'absent' },
+    presence: { subscribe: () => () => {} },
+    photos: photosIn(subfolder('photos')),
+    files: {
+      pick: async () => (device.nextPick ? pickedFile(device.nextPick) : null),
+      create: async name => {
+        const path = join(subfolder('temporary'), name);
+        fs.writeFileSync(path, '');
+        return {
+          append: async bytes => fs.appendFileSync(path, bytes),
+          share: async mimeType => {
+            const delivered = join(subfolder('shared'), name);
+            fs.renameSync(path, delivered);
+            device.shared.push({ name, mimeType, path: delivered });
+            return true;
+          },
+          discard: async () => fs.rmSync(path, { force: true }),
+        };
+      },
+      clearTemporary: async () => fs.rmSync(subfolder('temporary'), { recursive: true }),
+    },
+    sharing: {
+      text: async content => {
+        device.shared.push(content);
+        return 'shared';
+      },
+    },
+    cloud: null,
+    ...overrides,
+  };
+  return device;
+};

@@ -1,0 +1,2 @@
+/** Gives a store the right to edit, as the paywall would. */
+export const subscribe = async () => {};
