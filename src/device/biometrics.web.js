@@ -1,0 +1,5 @@
+export const biometrics = {
+  isAvailable: async () => false,
+  prompt: async () => 'failed',
+  checkOwner: async () => 'absent',
+};

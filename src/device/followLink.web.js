@@ -1,0 +1,2 @@
+export const followLink = attributes =>
+  Object.assign(document.createElement('a'), attributes).click();

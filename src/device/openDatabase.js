@@ -1,0 +1,3 @@
+import { openAsync } from '@op-engineering/op-sqlite';
+
+export const openDatabase = () => openAsync({ name: 'jewelry.sqlite' });

@@ -1,0 +1,46 @@
+import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
+
+import { listFolder, removeIfPresent } from './disk';
+import { failAs } from './failAs';
+import { randomId } from './hashing';
+
+const SCRATCH = `${RNFS.CachesDirectoryPath}/scratch`;
+
+/** Beside the photos, because only a move within one volume is all or nothing. */
+export const STAGING = `${RNFS.DocumentDirectoryPath}/staging`;
+
+/** Where the cropper keeps copies of the owner's photos. */
+export const CROPPER_FOLDER = `${RNFS.TemporaryDirectoryPath}/react-native-image-crop-picker`;
+
+// Android's cropper and picker leave these when the app is killed behind them.
+const LIBRARY_LEFTOVERS = Platform.select({
+  ios: [],
+  android: [
+    { folder: `${RNFS.ExternalDirectoryPath}/Pictures`, prefix: '' },
+    { folder: RNFS.CachesDirectoryPath, prefix: 'rn_image_picker_lib_temp_' },
+  ],
+});
+
+const claimed = new Set();
+
+/** A new folder that `clearScratch` spares until it is released or removed. */
+export const claimScratchFolder = async (parent = SCRATCH) => {
+  const name = randomId();
+  const path = `${parent}/${name}`;
+  claimed.add(name);
+  await RNFS.mkdir(path).catch(failAs('device:cannotWrite'));
+  const release = () => {
+    claimed.delete(name);
+  };
+  return { path, release, remove: () => removeIfPresent(path).finally(release) };
+};
+
+export const clearScratch = async () => {
+  const places = [SCRATCH, STAGING, CROPPER_FOLDER].map(folder => ({ folder, prefix: '' }));
+  for (const { folder, prefix } of [...places, ...LIBRARY_LEFTOVERS]) {
+    for (const { name, path } of await listFolder(folder)) {
+      if (name.startsWith(prefix) && !claimed.has(name)) await removeIfPresent(path);
+    }
+  }
+};
