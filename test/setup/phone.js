@@ -1,0 +1,84 @@
+// A test's hands on the phone. docs/device.md lists the controls.
+const fs = require('node:fs');
+const { join } = require('node:path');
+
+const { createPicture, sizeOfPicture } = require('./picture');
+const { state, wipe } = require('./state');
+
+const moveTo = appState => {
+  state.appState = appState;
+  [...state.appStateListeners].forEach(listener => listener(appState));
+};
+
+const filesUnder = folder =>
+  fs.existsSync(folder)
+    ? fs
+        .readdirSync(folder, { recursive: true })
+        .filter(path => fs.statSync(join(folder, path)).isFile())
+        .sort()
+    : [];
+
+const phone = {
+  /** A fresh install on a new phone. Runs by itself before every test. */
+  reset: wipe,
+
+  /** Removes the app's data. As on iOS, the keychain stays. */
+  uninstall: () => {
+    const { keychain } = state;
+    wipe();
+    state.keychain = keychain;
+  },
+
+  /**
+   * What the next camera or library visit gives; without this the owner cancels. `crop` is the
+   * size that she crops to, or 'cancel'. `isBroken` is a file that is no picture.
+   */
+  nextPhoto: (photo = {}) => {
+    state.answers.photos.push({ width: 4032, height: 3024, ...photo });
+  },
+
+  /** What the next file chooser gives, as text or bytes; without this the owner cancels. */
+  nextDocument: (name, content, { cannotBeCopied = false } = {}) => {
+    state.answers.documents.push({ name, bytes: Buffer.from(content), cannotBeCopied });
+  },
+
+  /** How the next share sheet ends: 'cancelled' or 'failed'. Without this it is shared. */
+  nextShare: outcome => {
+    state.answers.shares.push(outcome);
+  },
+
+  denyCamera: () => {
+    state.camera = 'blocked';
+  },
+
+  removeMailApp: () => {
+    state.hasMailApp = false;
+  },
+
+  /** Fails one write as a full disk would: of a 'file', of the 'database', or whichever is first. */
+  failNextWrite: (kind = 'any') => {
+    state.failingWrite = kind;
+  },
+
+  /** For the next launch: any of `{ tag, currency, decimalMark, isMetric }`. */
+  setRegion: region => {
+    Object.assign(state.region, region);
+  },
+
+  leave: () => ['inactive', 'background'].forEach(moveTo),
+  /** What Face ID or a glance at the app switcher does on iOS. */
+  interrupt: () => ['inactive', 'active'].forEach(moveTo),
+  comeBack: () => moveTo('active'),
+
+  /** Every file but the database's, as paths such as `documents/photos/x.jpg`. */
+  files: () => filesUnder(state.root).filter(path => !path.startsWith('databases')),
+
+  picture: (width, height) => new Uint8Array(createPicture({ width, height })),
+  sizeOfPicture,
+};
+
+['biometrics', 'folders', 'keychain', 'openedUrls', 'settingsOpened', 'shared'].forEach(name =>
+  Object.defineProperty(phone, name, { get: () => state[name] })
+);
+
+module.exports = { phone };
