@@ -1,0 +1,3 @@
+import { createDevice } from '../../../src/device';
+
+window.device = createDevice();

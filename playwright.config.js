@@ -1,0 +1,29 @@
+const { defineConfig } = require('@playwright/test');
+
+const { launchOptions } = require('./e2e/support/browser');
+
+// Not the app's own port: a browser's data belongs to its address.
+const port = process.env.E2E_PORT || '4621';
+const baseURL = `http://127.0.0.1:${port}`;
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.js',
+  outputDir: 'build/e2e',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    hasTouch: true,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: launchOptions(),
+  },
+  webServer: { command: 'npm run web', env: { PORT: port }, url: baseURL, timeout: 240_000 },
+});
