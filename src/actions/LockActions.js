@@ -1,1 +1,148 @@
-export const LockActions = {};
+import { createAction } from '@reduxjs/toolkit';
+
+import {
+  discardKeptPassword,
+  findPasswordProblems,
+  keepPassword,
+  wasAwayTooLong,
+} from '../authentication';
+import { translate } from '../localization';
+import {
+  selectHasPassword,
+  selectLeftAt,
+  selectLockRound,
+  selectLockStage,
+  selectUsesBiometrics,
+  selectWaitSeconds,
+} from '../selectors';
+import { foldText, UserError } from '../utilities';
+import { storeLocal } from './commitEdits';
+import {
+  countWaitDown,
+  fetchKeptPassword,
+  forgetTries,
+  lockMoved,
+  provePassword,
+} from './passwordProof';
+import { securitySettings } from './securitySettings';
+import { StartupActions } from './StartupActions';
+
+export { lockMoved };
+export const appLeft = createAction('Lock/appLeft');
+export const appReturned = createAction('Lock/appReturned');
+export const resetBegan = createAction('Lock/resetBegan');
+
+/**
+ * The database alone says whether there is a password, so the records and their lock come and go
+ * in one transaction. A hash that it does not claim is left from an uninstall or a Reset.
+ */
+const load =
+  () =>
+  async (dispatch, getState, { device }) => {
+    if (selectHasPassword(getState())) {
+      if (await dispatch(fetchKeptPassword())) dispatch(lockMoved('password'));
+      return;
+    }
+    await discardKeptPassword(device).catch(() => {});
+    dispatch(lockMoved('open'));
+  };
+
+const noticePresence =
+  place =>
+  (dispatch, getState, { device, uptime }) => {
+    const moment = { now: device.now(), uptime: uptime() };
+    const leftAt = selectLeftAt(getState());
+    if (place === 'background') dispatch(appLeft(leftAt ?? moment));
+    else if (leftAt) {
+      const mustLock = selectHasPassword(getState()) && wasAwayTooLong(leftAt, moment);
+      dispatch(appReturned({ mustLock }));
+    }
+  };
+
+/** A proof counts only if the lock has not closed again while it was being given. */
+const advance = (round, stage) => (dispatch, getState) => {
+  if (round === selectLockRound(getState())) dispatch(lockMoved(stage));
+};
+
+const unlock =
+  ({ current }) =>
+  async (dispatch, getState) => {
+    const round = selectLockRound(getState());
+    const problems = await dispatch(provePassword(current));
+    if (!problems) dispatch(advance(round, 'open'));
+    return problems;
+  };
+
+/** Whatever else the prompt ends in, the password is still asked for and no try is counted. */
+const unlockByBiometrics =
+  () =>
+  async (dispatch, getState, { device }) => {
+    const state = getState();
+    const isOffered = selectLockStage(state) === 'password' && selectUsesBiometrics(state);
+    if (!isOffered || selectWaitSeconds(state) > 0) return;
+    if ((await device.biometrics.prompt(translate('lock:biometrics.prompt'))) !== 'passed') return;
+    await dispatch(forgetTries());
+    dispatch(advance(selectLockRound(state), 'open'));
+  };
+
+/** Resolves to false on cancel. The browser has no owner to ask. */
+const isOwner = async (device, message) => {
+  const outcome = await device.biometrics.checkOwner(translate(message));
+  if (outcome === 'impossible') throw new UserError('lock:owner.impossible');
+  if (outcome === 'failed') throw new UserError('lock:owner.failed');
+  return outcome === 'passed' || outcome === 'absent';
+};
+
+/** On a restored phone, the device's owner stands in for the password that stayed behind. */
+const confirmOwner =
+  () =>
+  async (dispatch, getState, { device }) => {
+    const state = getState();
+    if (selectLockStage(state) === 'owner' && (await isOwner(device, 'lock:owner.prompt'))) {
+      dispatch(advance(selectLockRound(state), 'newPassword'));
+    }
+  };
+
+const replaceLostPassword =
+  form =>
+  async (dispatch, getState, { device }) => {
+    const state = getState();
+    if (selectLockStage(state) !== 'newPassword') throw new UserError('lock:owner.failed');
+    const problems = findPasswordProblems(form);
+    if (problems) return problems;
+    await dispatch(storeLocal({ usesBiometrics: null, passwordTries: null }));
+    await keepPassword(device, form.password);
+    dispatch(
+      lockMoved(selectLockRound(state) === selectLockRound(getState()) ? 'open' : 'password')
+    );
+    return null;
+  };
+
+/** Erases this device's collection, and with it the password. The trial is not touched. */
+const reset =
+  ({ confirmation }) =>
+  async (dispatch, getState, { device }) => {
+    if (foldText(confirmation) !== foldText(translate('lock:reset.word'))) {
+      return { confirmation: 'unconfirmed' };
+    }
+    if (!(await isOwner(device, 'lock:reset.prompt'))) return {};
+    dispatch(resetBegan());
+    try {
+      await dispatch(StartupActions.wipe({ isSyncPaused: true }));
+    } finally {
+      await dispatch(load());
+    }
+    return null;
+  };
+
+export const LockActions = {
+  ...securitySettings,
+  load,
+  noticePresence,
+  countWaitDown,
+  unlock,
+  unlockByBiometrics,
+  confirmOwner,
+  replaceLostPassword,
+  reset,
+};

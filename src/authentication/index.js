@@ -1,1 +1,3 @@
-export {};
+export * from './localEntitlementService';
+export * from './lockout';
+export * from './password';
