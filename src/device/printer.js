@@ -1,1 +1,72 @@
-export const printer = null;
+import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
+import { generatePDF } from 'react-native-html-to-pdf';
+
+import { createQueue } from '../utilities';
+import { listFolder, removeIfPresent } from './disk';
+import { failAs } from './failAs';
+import { claimScratchFolder } from './scratch';
+import { openShareSheet } from './shareSheet';
+
+const LETTER = { width: 612, height: 792 };
+const A4 = { width: 595, height: 842 };
+const USES_LETTER = /-(US|CA|MX|PH|PR|CL|CO|VE|CR|GT|PA|SV|NI|BZ)(-|$)/;
+
+// iOS alone reads these. Its defaults are a beige page and almost no margin.
+const IOS_PAGE = { padding: 40, bgColor: '#FFFFFF' };
+
+// iOS never answers when its web view dies. Android gives up by itself after 30 seconds.
+const PATIENCE_MS = 120000;
+
+const DRAFT_PREFIX = 'printed-';
+const DRAFT_FOLDER = Platform.select({
+  ios: RNFS.TemporaryDirectoryPath,
+  android: RNFS.CachesDirectoryPath,
+});
+
+// The library has one web view: a second call is refused on Android, and orphans the first on iOS.
+const inTurn = createQueue();
+
+const convert = options =>
+  new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The web view did not answer.')), PATIENCE_MS);
+    generatePDF(options)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+
+/** The library picks the folder, adds digits to the name on Android, and leaves failures behind. */
+const writePdf = async (path, options) => {
+  try {
+    const { filePath } = await convert({
+      ...options,
+      ...IOS_PAGE,
+      fileName: `${DRAFT_PREFIX}page`,
+    });
+    await RNFS.moveFile(filePath, path);
+  } finally {
+    for (const draft of await listFolder(DRAFT_FOLDER)) {
+      if (draft.name.startsWith(DRAFT_PREFIX)) await removeIfPresent(draft.path);
+    }
+  }
+};
+
+export const printer = {
+  outputs: ['pdf'],
+
+  /** Makes a PDF and opens the share sheet, which can also print. Gives `false` on cancel. */
+  print: async ({ name, html }, { localeTag, signal }) => {
+    const folder = await claimScratchFolder();
+    const path = `${folder.path}/${name}.pdf`;
+    const paper = USES_LETTER.test(localeTag) ? LETTER : A4;
+    let isHandedOver = false;
+    try {
+      await inTurn(() => writePdf(path, { html, ...paper })).catch(failAs('insurance:cannotPrint'));
+      isHandedOver = !signal?.aborted && (await openShareSheet({ path, type: 'application/pdf' }));
+      return isHandedOver;
+    } finally {
+      // A receiver may read the file long after the sheet closes, so it stays until the next launch.
+      await (isHandedOver ? folder.release() : folder.remove());
+    }
+  },
+};

@@ -1,1 +1,3 @@
-export {};
+export * from './reportDocument';
+export * from './reportPhotos';
+export * from './reportSummary';

@@ -1,0 +1,217 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+
+import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
+import { createNodeDevice } from '../../test/support/nodeDevice';
+import { UserError } from '../utilities';
+import { InsuranceReportActions } from './InsuranceReportActions';
+
+let app;
+
+beforeEach(async () => {
+  const printer = { outputs: ['download'] };
+  app = await startHeadlessApp({
+    device: createNodeDevice({ time: Date.UTC(2026, 2, 14, 12), printer }),
+  });
+});
+
+const make = (request, task) =>
+  app.dispatch(InsuranceReportActions.make({ ...request, output: 'download' }, task));
+
+const htmlOf = async (request, task) => {
+  await make(request, task);
+  return readFileSync(app.device.shared.at(-1).path, 'utf8');
+};
+
+const textOf = async request =>
+  (await htmlOf(request)).replace(/<head>.*<\/head>|<\/?bdi>/gs, '').replace(/(<[^>]+>|\s)+/g, ' ');
+
+const appraised = (appraisedValue, appraisalDate) => ({
+  id: `${appraisedValue}`,
+  appraisedValue,
+  appraisalDate,
+});
+
+const withPhotos = (id, count) =>
+  aPiece(id, {
+    photos: Array.from({ length: count }, (_, at) => ({ fileName: `${id}-${at}.jpg` })),
+  });
+
+test('without a choice it covers what is owned, by name, after a summary', async () => {
+  await app.put(
+    aPiece('b', {
+      name: 'Ring 10',
+      purchasePrice: 1699,
+      appraisals: [appraised(50000, '2025'), appraised(100, '2001')],
+    }),
+    aPiece('a', { name: 'Ring 2', purchasePrice: 1999 }),
+    aPiece('c', { name: 'Tiara', purchasePrice: 0, giftDate: '1987' }),
+    aPiece('sold', { status: 'sold', purchasePrice: 5 }),
+    aPiece('binned', { deleted: true, purchasePrice: 5 })
+  );
+  const text = await textOf();
+  expect(text).toContain(
+    'Prepared on Mar 14, 2026 from the owner’s records Pieces 3 Owned Total appraised $500.00 ' +
+      'Total paid $36.98 1 piece has no price Without appraisal 2'
+  );
+  expect(text).toContain(
+    '1 Ring 2 Owned $19.99 – 2 Ring 10 Owned $16.99 $500.00 3 Tiara Owned – – Total $36.98 $500.00'
+  );
+  expect(app.device.shared[0].name).toBe('insurance-report-2026-03-14.html');
+});
+
+test('a stolen piece shows its date, its reference and all that identifies it', async () => {
+  await app.put(
+    aPiece('kept'),
+    aPiece('ring', {
+      name: 'Halo ring',
+      status: 'lost',
+      lostDate: '2026-02-01',
+      lostReference: 'PD-114',
+      categoryId: 'built-in-rings',
+      designer: 'Atelier Nord',
+      details: 'Milgrain edge',
+      material: '18k gold',
+      size: '6',
+      lengthValue: 2.5,
+      lengthUnit: 'cm',
+      weightGrams: 4.2,
+      serialNumber: 'GIA 123',
+      gemstones: [{ id: 'g', type: 'Diamond', count: 14, carat: 0.35, color: 'G', clarity: 'VS1' }],
+      purchasePrice: 240000,
+      purchaseDate: '2021-03',
+      purchaseStore: 'Mall Shop',
+      appraisals: [{ ...appraised(320000, '2025-05-04'), appraiser: 'City Assay' }],
+    })
+  );
+  const text = await textOf({ pieceIds: ['ring', 'unknown'] });
+  expect(text).toContain('Pieces 1 Lost or stolen Total appraised $3,200.00');
+  expect(text).toContain(
+    '1 Halo ring Lost or stolen · Feb 1, 2026 · Reference PD-114 $3,200.00 No photo Category Rings ' +
+      'Designer Atelier Nord Description Milgrain edge Material 18k gold ' +
+      'Gemstones Diamond × 14 · 0.35 ct total · G · VS1 Measurements Size 6 · 2.5 cm long · 4.2 g ' +
+      'Serial number GIA 123 Purchase $2,400.00 · Mar 2021 · Mall Shop ' +
+      'Latest appraisal $3,200.00 · May 4, 2025 · City Assay'
+  );
+  expect(text).not.toContain('kept');
+});
+
+test('mixed statuses are totalled apart, and nobody who has a piece now is named', async () => {
+  await app.put(
+    aPiece('a', { appraisals: [appraised(50000)] }),
+    aPiece('b', { status: 'sold', soldTo: 'Priya', appraisals: [appraised(90000)] }),
+    aPiece('c', { status: 'given', givenTo: 'Priya' })
+  );
+  const text = await textOf({ pieceIds: ['a', 'b', 'c'], includes: { givers: true } });
+  expect(text).toContain('Owned 1 $500.00 Sold 1 $900.00 Given away 1 $0.00');
+  expect(text).not.toContain('Priya');
+});
+
+test.each([
+  [undefined, []],
+  ['locations', ['Attic']],
+  ['notes', ['Code 4711']],
+  ['givers', ['Nana', 'Engagement']],
+])('with %s switched on, the private words are %j', async (key, expected) => {
+  await app.put(
+    { type: 'location', id: 'attic', name: 'Attic' },
+    aPiece('a', {
+      locationId: 'attic',
+      notes: 'Code 4711',
+      giftFrom: 'Nana',
+      giftOccasion: 'Engagement',
+    })
+  );
+  const html = await htmlOf({ includes: key && { [key]: true } });
+  expect(['Attic', 'Code 4711', 'Nana', 'Engagement'].filter(word => html.includes(word))).toEqual(
+    expected
+  );
+});
+
+test('whatever is typed stays text', async () => {
+  await app.device.photos.writeBytes('a.jpg', Buffer.from('jpeg'));
+  const htmlWith = async text => {
+    const piece = {
+      name: text,
+      details: text,
+      size: text,
+      notes: text,
+      status: 'lost',
+      lostReference: text,
+    };
+    await app.put(
+      aPiece('a', {
+        ...piece,
+        gemstones: [{ type: text, count: 1 }],
+        photos: [{ fileName: 'a.jpg', caption: text }],
+      })
+    );
+    return htmlOf({ pieceIds: ['a'], includes: { notes: true } });
+  };
+  const decoded = html =>
+    html.replace(
+      /&(lt|gt|quot|#39|amp);/g,
+      (_, name) => ({ lt: '<', gt: '>', quot: '"', '#39': "'", amp: '&' })[name]
+    );
+  const plain = await htmlWith('TYPED');
+  const fragment = fc.constantFrom(
+    '<b>',
+    '</h3>',
+    '"',
+    "'",
+    '&amp;',
+    '$&',
+    '{{size}}',
+    '$t(title)',
+    'خاتم',
+    '💍'
+  );
+  const property = fc.asyncProperty(fc.string({ unit: fragment, minLength: 1 }), async text => {
+    const html = await htmlWith(text);
+    expect(html.replace(/[^<>"]/g, '')).toBe(plain.replace(/[^<>"]/g, ''));
+    expect(decoded(html)).toBe(plain.split('TYPED').join(text));
+  });
+  await fc.assert(property, { seed: 3, numRuns: 40 });
+});
+
+test('300 pieces with photos that compress badly stay under 20 MB, and every photo is there', async () => {
+  await app.put(...Array.from({ length: 300 }, (_, at) => withPhotos(`p${at}`, 3)));
+  app.device.photos.scaledJpeg = async (name, side) => 'A'.repeat(900 + side * side * 0.8);
+  const html = await htmlOf();
+  expect(html.length).toBeLessThan(17e6);
+  expect(html.length).toBeGreaterThan(12e6);
+  expect(html.match(/<img /g)).toHaveLength(900);
+});
+
+test('a missing or unreadable photo is told, and the rest are shown', async () => {
+  await app.put(withPhotos('a', 3));
+  app.device.photos.scaledJpeg = async name => {
+    if (name === 'a-0.jpg') throw new UserError('device:notAPicture');
+    return name === 'a-1.jpg' ? null : 'AAAA';
+  };
+  expect(await make()).toEqual({ isDelivered: true, missingPhotos: 2 });
+  expect(await htmlOf()).toMatch(/base64,AAAA.*2 photos were not available/s);
+});
+
+test('cancelling stops at the next photo, and hands over nothing', async () => {
+  await app.put(withPhotos('a', 5));
+  const controller = new AbortController();
+  const onProgress = jest.fn(() => controller.abort());
+  await expect(make({}, { signal: controller.signal, onProgress })).rejects.toMatchObject({
+    key: 'backup:cancelled',
+  });
+  expect(onProgress).toHaveBeenCalledTimes(1);
+  expect(app.device.shared).toEqual([]);
+});
+
+test.each([
+  ['empty', []],
+  ['pieces', Array.from({ length: 1001 }, (_, at) => aPiece(`p${at}`))],
+  ['photos', [withPhotos('a', 4001)]],
+])('refuses before starting: %s', async (reason, pieces) => {
+  await app.put(...pieces);
+  const key = `insurance:refused.${reason}`;
+  expect(app.dispatch(InsuranceReportActions.preview()).refusal.key).toBe(key);
+  await expect(make()).rejects.toMatchObject({ key });
+});

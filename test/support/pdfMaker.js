@@ -1,0 +1,19 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+
+import { NativeModules, Platform } from 'react-native';
+
+import { phone } from '../setup/phone';
+
+/**
+ * Gives the test phone a PDF maker, which puts its file where the real one does. The "PDF" holds
+ * the page that it was made from. `after(result)` can delay or fail the answer.
+ */
+export const installPdfMaker = (after = result => result) =>
+  jest.spyOn(NativeModules.HtmlToPdf, 'convert').mockImplementation(async ({ html, fileName }) => {
+    const isIos = Platform.OS === 'ios';
+    const folder = isIos ? phone.folders.temporary : phone.folders.caches;
+    const filePath = `${folder}/${fileName}${isIos ? '' : '4815162342'}.pdf`;
+    mkdirSync(folder, { recursive: true });
+    writeFileSync(filePath, html);
+    return after({ filePath });
+  });
