@@ -1,0 +1,335 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import fc from 'fast-check';
+import { strFromU8, unzipSync } from 'fflate';
+
+import {
+  backUp,
+  everythingIn,
+  fillCollection,
+  reissued,
+  restore,
+} from '../../test/support/backups';
+import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
+import { createNodeDevice } from '../../test/support/nodeDevice';
+import { launch } from '../launch';
+import { asPurged, reconcile } from '../records';
+import {
+  selectCanEdit,
+  selectConflicts,
+  selectDeviceId,
+  selectLocal,
+  selectPieces,
+} from '../selectors';
+import { BACKUP_LIMITS } from '../transfer/backup/backupFormat';
+import { BackupActions, LAST_BACKUP_KEY } from './BackupActions';
+import { storeBatch, storeLocal } from './commitEdits';
+
+const NOON = Date.UTC(2026, 2, 14, 12);
+
+const start = (time = NOON) => startHeadlessApp({ device: createNodeDevice({ time }) });
+
+const filled = async () => {
+  const app = await start();
+  await fillCollection(app);
+  return app;
+};
+
+const temporaryFiles = ({ device }) => readdirSync(join(device.folder, 'temporary'));
+
+const abortingAtOnce = () => {
+  const controller = new AbortController();
+  return { signal: controller.signal, onProgress: () => controller.abort() };
+};
+
+describe('backing up', () => {
+  test('names the file by its day, and remembers when it was made', async () => {
+    const app = await filled();
+    const onProgress = jest.fn();
+    await backUp(app, { onProgress });
+    expect(app.device.shared).toMatchObject([
+      { name: 'jewelry-backup-2026-03-14.zip', mimeType: 'application/zip' },
+    ]);
+    expect(onProgress.mock.calls.map(([done]) => Math.round(done * 6))).toEqual([1, 2, 3, 4, 5, 6]);
+    expect((await app.relaunch()).select(selectLocal, LAST_BACKUP_KEY)).toBe(NOON);
+  });
+
+  test('leaves out what belongs to this device, and the photos of an unsaved form', async () => {
+    const app = await filled();
+    await app.device.secrets.write('password', 'SECRET hash');
+    await app.device.flags.write('entitlement', 'SECRET plan');
+    await app.device.photos.writeBytes('draft.jpg', Buffer.from('SECRET photo'));
+    await app.dispatch(
+      storeLocal({ draft: { values: { name: 'SECRET', photos: [{ fileName: 'draft.jpg' }] } } })
+    );
+    const text = strFromU8(await backUp(app), true);
+    expect(text).toContain('Bedroom safe');
+    expect(text).not.toContain('SECRET');
+  });
+
+  test('counts photos that are not on this device', async () => {
+    const app = await filled();
+    await app.device.photos.remove('front.jpg');
+    expect(await app.dispatch(BackupActions.backUp())).toEqual({
+      madeAt: NOON,
+      parts: 1,
+      missingPhotos: 1,
+    });
+  });
+
+  test('a backup that is cancelled, fails or is not taken leaves no file and does not count', async () => {
+    const app = await filled();
+    await expect(backUp(app, abortingAtOnce())).rejects.toMatchObject({ key: 'backup:cancelled' });
+    const { create } = app.device.files;
+    const createWith = parts => async name => ({ ...(await create(name)), ...parts });
+    app.device.files.create = createWith({ append: () => Promise.reject(new Error('Disk full')) });
+    await expect(backUp(app)).rejects.toThrow('Disk full');
+    app.device.files.create = createWith({ share: async () => false });
+    expect(await app.dispatch(BackupActions.backUp())).toBeNull();
+    expect(temporaryFiles(app)).toEqual([]);
+    expect(app.select(selectLocal, LAST_BACKUP_KEY)).toBeUndefined();
+  });
+
+  test.each([{ entries: 13 }, { fileBytes: 13000 }])(
+    'past %j, goes on in parts that restore in any order',
+    async limit => {
+      const app = await filled();
+      await backUp(app, { limits: { ...BACKUP_LIMITS, ...limit } });
+      const parts = app.device.shared.map(({ path }) => readFileSync(path));
+      expect(app.device.shared[1].name).toBe('jewelry-backup-2026-03-14-part-2.zip');
+      const fresh = await start();
+      const missing = [];
+      for (const part of parts.reverse()) {
+        expect(part.length).toBeLessThanOrEqual(limit.fileBytes ?? Infinity);
+        expect(Object.keys(unzipSync(part)).length).toBeLessThanOrEqual(limit.entries ?? Infinity);
+        missing.push((await restore(fresh, part)).missingPhotos);
+      }
+      expect(missing[0]).toBeGreaterThan(0);
+      expect(missing.at(-1)).toBe(0);
+      expect(await everythingIn(fresh)).toEqual(await everythingIn(app));
+    }
+  );
+
+  test('refuses to write more text than restore would read', async () => {
+    const limits = { ...BACKUP_LIMITS, recordBytes: 100 };
+    await expect(backUp(await filled(), { limits })).rejects.toMatchObject({
+      key: 'backup:tooMuchText',
+    });
+  });
+});
+
+describe('restoring into an empty profile', () => {
+  test('gives the same collection, record for record and byte for byte, and only once', async () => {
+    const app = await filled();
+    await app.put(
+      ...Array.from({ length: 40 }, (_, at) => aPiece(`long-${at}`, { notes: 'é'.repeat(9000) }))
+    );
+    const bytes = await backUp(app);
+    expect(Object.keys(unzipSync(bytes))).toContain('records/jewelry-0003.json');
+
+    let fresh = await start();
+    const counts = { jewelry: 42, look: 1, wishItem: 1, photos: 6 };
+    expect(await restore(fresh, bytes)).toMatchObject({
+      holds: counts,
+      added: counts,
+      updated: 0,
+      conflicts: 1,
+      currencyClash: undefined,
+    });
+    fresh = await fresh.relaunch();
+    expect(await everythingIn(fresh)).toEqual(await everythingIn(app));
+
+    const before = fresh.store.getState();
+    expect(await restore(fresh, bytes, { bringBack: ['jewelry'] })).toMatchObject({
+      changesAnything: false,
+      deletedSince: { jewelry: 0 },
+    });
+    expect(fresh.store.getState()).toBe(before);
+  });
+
+  test('a backup of format 1 still opens', async () => {
+    const fresh = await start();
+    await restore(fresh, readFileSync(join(__dirname, '../../test/fixtures/format-1/backup.zip')));
+    expect(fresh.find('jewelry', 'ring')).toMatchObject({
+      name: 'Émeraude 指輪 💍',
+      purchasePrice: 240050,
+    });
+    expect(fresh.find('setting', 'currency').currency).toBe('EUR');
+    expect(fresh.select(selectConflicts)).toHaveLength(1);
+    expect(await fresh.device.photos.list()).toHaveLength(6);
+  });
+
+  test('needs no subscription, and nor does backing up', async () => {
+    const app = await filled();
+    const device = createNodeDevice();
+    const { store } = await launch(device);
+    const lapsed = { device, dispatch: store.dispatch };
+    expect(selectCanEdit(store.getState(), device.now())).toBe(false);
+    await restore(lapsed, await backUp(app));
+    expect(strFromU8(await backUp(lapsed), true)).toContain('Bedroom safe');
+  });
+
+  test('a cancelled or failed restore leaves no record and no photo', async () => {
+    const bytes = await backUp(await filled());
+    const fresh = await start();
+    const before = await everythingIn(fresh);
+    await expect(restore(fresh, bytes, {}, abortingAtOnce())).rejects.toMatchObject({
+      key: 'backup:cancelled',
+    });
+    expect(await everythingIn(fresh)).toEqual(before);
+
+    await fresh.close();
+    await expect(restore(fresh, bytes)).rejects.toMatchObject({
+      key: 'common:database.writeFailed',
+    });
+    expect(await everythingIn(fresh)).toEqual(before);
+  });
+
+  test('stores no photo that no record names', async () => {
+    const bytes = reissued(await backUp(await filled()), (files, manifest) => {
+      Object.assign(files, { 'photos/stray.jpg': new Uint8Array(3) });
+      Object.assign(manifest.files, { 'photos/stray.jpg': '' });
+    });
+    const fresh = await start();
+    await restore(fresh, bytes);
+    expect(await fresh.device.photos.list()).not.toContain('stray.jpg');
+  });
+});
+
+describe('restoring beside other work', () => {
+  let old;
+  let here;
+  beforeEach(async () => {
+    old = await filled();
+    here = await start(NOON + 1000);
+    await restore(here, await backUp(old));
+  });
+
+  const ring = fields => ({ type: 'jewelry', id: 'ring', ...fields });
+  const rivals = () => here.select(selectConflicts).filter(({ record }) => record.id === 'ring');
+
+  test('keeps newer work, and takes what is newer in the backup', async () => {
+    await here.put(ring({ name: 'Renamed here' }));
+    await old.put({ type: 'wishItem', id: 'tiara', price: 100 });
+    expect(await restore(here, await backUp(old))).toMatchObject({ updated: 1, conflicts: 0 });
+    expect(here.find('jewelry', 'ring').name).toBe('Renamed here');
+    expect(here.find('wishItem', 'tiara').price).toBe(100);
+  });
+
+  test.each([
+    [500, 'Here', 'There'],
+    [2000, 'There', 'Here'],
+  ])(
+    'of two edits, the other made at +%i, "%s" wins and "%s" is kept as a copy',
+    async (delay, winner, loser) => {
+      await here.put(ring({ name: 'Here' }));
+      old.device.time += delay;
+      await old.put(ring({ name: 'There' }));
+      await restore(here, await backUp(old));
+      expect(here.find('jewelry', 'ring').name).toBe(winner);
+      expect(rivals().map(({ record }) => record.name)).toEqual([loser]);
+    }
+  );
+
+  test('a later deletion in the backup removes nothing', async () => {
+    await here.put(ring({ categoryId: 'built-in-sets' }));
+    old.device.time += 5000;
+    await old.put(ring({ deleted: true }), {
+      type: 'category',
+      id: 'built-in-sets',
+      deleted: true,
+    });
+    expect((await restore(here, await backUp(old))).changesAnything).toBe(false);
+    expect(here.find('jewelry', 'ring').deleted).toBe(false);
+    expect(here.find('category', 'built-in-sets').deleted).toBe(false);
+  });
+
+  test('what was deleted here is counted, and comes back only if asked, with its last edit', async () => {
+    const bytes = await backUp(old);
+    await here.put(ring({ name: 'Last edit', deleted: true }), {
+      type: 'look',
+      id: 'gala',
+      deleted: true,
+    });
+    expect((await restore(here, bytes)).deletedSince).toEqual({ jewelry: 1, look: 1, wishItem: 0 });
+    expect(here.find('jewelry', 'ring').deleted).toBe(true);
+
+    await restore(here, bytes, { bringBack: ['jewelry'] });
+    expect(here.find('jewelry', 'ring')).toMatchObject({ name: 'Last edit', deleted: false });
+    expect(here.find('look', 'gala').deleted).toBe(true);
+  });
+
+  test('a purged piece comes back with its photos, and outranks its tombstone in sync', async () => {
+    const bytes = await backUp(old);
+    await here.put(ring({ deleted: true }));
+    const tombstone = asPurged(here.find('jewelry', 'ring'));
+    await here.dispatch(storeBatch(() => ({ records: [tombstone] })));
+    await here.device.photos.remove('front.jpg');
+
+    await restore(here, bytes, { bringBack: ['jewelry'] });
+    const revived = here.find('jewelry', 'ring');
+    expect(revived).toMatchObject({
+      purchasePrice: 240050,
+      updatedBy: here.select(selectDeviceId),
+    });
+    expect(await here.device.photos.list()).toContain('front.jpg');
+    expect(reconcile([revived], () => tombstone)).toEqual({
+      records: [revived],
+      keptConflicts: [],
+    });
+    expect(rivals()).toEqual([]);
+  });
+
+  test('puts back a photo file that was lost', async () => {
+    await here.device.photos.remove('look.jpg');
+    expect((await restore(here, await backUp(old))).added.photos).toBe(1);
+    expect(await everythingIn(here)).toEqual(await everythingIn(old));
+  });
+
+  test('warns when the two sides keep their amounts in different currencies', async () => {
+    await here.put({ type: 'setting', id: 'currency', currency: 'GBP' });
+    const { currencyClash } = await restore(here, await backUp(old));
+    expect(currencyClash).toEqual({ saved: 'EUR', local: 'GBP', after: 'GBP' });
+  });
+
+  test('after any edits on both sides, nothing is lost and a second restore changes nothing', async () => {
+    const edit = fc.record({
+      isHere: fc.boolean(),
+      id: fc.constantFrom('a', 'b', 'c'),
+      deleted: fc.boolean(),
+      clock: fc.nat(9000),
+    });
+    let edits = 0;
+    const property = fc.asyncProperty(
+      fc.array(edit, { maxLength: 6 }),
+      fc.subarray(['jewelry']),
+      async (history, bringBack) => {
+        for (const { isHere, id, deleted, clock } of history) {
+          const app = isHere ? here : old;
+          app.device.time = NOON + clock;
+          edits += 1;
+          await app.put(aPiece(id, { name: `Edit ${edits}`, deleted }));
+        }
+        const before = here.select(selectPieces);
+        const bytes = await backUp(old);
+        await restore(here, bytes, { bringBack });
+
+        const copies = here.select(selectConflicts).map(({ record }) => record.name);
+        before.forEach(piece => {
+          const now = here.find('jewelry', piece.id);
+          expect(now.deleted).toBe(false);
+          expect(now.updatedAt).toBeGreaterThanOrEqual(piece.updatedAt);
+          expect(
+            [now.name, ...copies].includes(piece.name) ||
+              now.seen[piece.updatedBy] >= piece.updatedAt
+          ).toBe(true);
+        });
+        const once = here.store.getState();
+        await restore(here, bytes, { bringBack });
+        expect(here.store.getState()).toBe(once);
+      }
+    );
+    await fc.assert(property, { seed: 7, numRuns: 40 });
+  });
+});

@@ -1,0 +1,30 @@
+import { isPhotoName } from '../../records';
+import { UserError } from '../../utilities';
+
+export const FORMAT_NAME = 'jewelry-inventory-backup';
+export const FORMAT_VERSION = 1;
+export const MANIFEST_PATH = 'backup.json';
+
+export const MEGABYTE = 1e6;
+
+export const BACKUP_LIMITS = {
+  // A phone reads positions in a file as 32-bit integers, and a plain zip counts entries in 16 bits.
+  fileBytes: 2000 * MEGABYTE,
+  entries: 60000,
+  // Each entry is held in memory whole, and all records are held together.
+  entryBytes: 32 * MEGABYTE,
+  recordBytes: 200 * MEGABYTE,
+};
+
+const PHOTO_FOLDER = 'photos/';
+
+export const photoPathOf = name => PHOTO_FOLDER + name;
+
+/** `records`, `conflicts` or `photos`; undefined for a path that no backup holds. */
+export const folderOf = path => {
+  if (path.startsWith(PHOTO_FOLDER) && isPhotoName(path.slice(PHOTO_FOLDER.length)))
+    return 'photos';
+  return /^(records|conflicts)\/\w{1,40}-\d{1,6}\.json$/.exec(path)?.[1];
+};
+
+export const refusal = (reason, params) => new UserError(`backup:refused.${reason}`, params);

@@ -1,0 +1,112 @@
+import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+
+import { translate } from '../../localization';
+import { photoNamesOf } from '../../records';
+import { groupInto, letScreenDraw, localDayOf, UserError } from '../../utilities';
+import { stopIfCancelled } from '../stopIfCancelled';
+import {
+  BACKUP_LIMITS,
+  FORMAT_NAME,
+  FORMAT_VERSION,
+  MANIFEST_PATH,
+  MEGABYTE,
+  photoPathOf,
+} from './backupFormat';
+import { createZipWriter } from './zipWriter';
+
+// Small enough to write and to parse between two frames.
+const SLICE_CHARACTERS = 128 * 1024;
+// What each entry adds to the manifest and the zip's directory, at most.
+const LISTING_BYTES = 500;
+
+export const photoNamesIn = ({ records, conflicts }) => [
+  ...new Set(records.concat(conflicts.map(({ record }) => record)).flatMap(photoNamesOf)),
+];
+
+/** Writes `items` as numbered JSON lists, one item to a line. */
+const writeSlices = async (add, stem, items) => {
+  for (let next = 0, number = 1; next < items.length; number += 1) {
+    const lines = [];
+    for (let length = 0; next < items.length && length < SLICE_CHARACTERS; next += 1) {
+      const line = JSON.stringify(items[next]);
+      lines.push(line);
+      length += line.length;
+    }
+    const path = `${stem}-${String(number).padStart(4, '0')}.json`;
+    await add(path, utf8fromStringLoose(`[\n${lines.join(',\n')}\n]\n`));
+    await letScreenDraw();
+  }
+};
+
+/** Writes every record, then photos off the end of `waiting` for as long as they fit. */
+const writePart = async (file, { records, conflicts, waiting, heading }, context) => {
+  const { device, limits, signal, onPhoto } = context;
+  const zip = createZipWriter(file, heading.madeAt);
+  const files = {};
+  const add = async (path, bytes) => {
+    stopIfCancelled(signal);
+    files[path] = device.hashing.sha256(bytes);
+    await zip.add(path, bytes);
+  };
+  const hasRoomFor = bytes =>
+    zip.entriesWritten() + 2 <= limits.entries &&
+    zip.bytesWritten() + bytes.length + (zip.entriesWritten() + 2) * LISTING_BYTES <=
+      limits.fileBytes;
+
+  await zip.add('README.txt', utf8fromStringLoose(translate('backup:readme')));
+  for (const [type, group] of groupInto(records, record => record.type)) {
+    await writeSlices(add, `records/${type}`, group);
+  }
+  await writeSlices(add, 'conflicts/copies', conflicts);
+  if (zip.bytesWritten() > limits.recordBytes) {
+    throw new UserError('backup:tooMuchText', { limit: limits.recordBytes / MEGABYTE });
+  }
+
+  while (waiting.length > 0) {
+    const name = waiting[waiting.length - 1];
+    const bytes = await device.photos.readBytes(name);
+    // A photo that restore would refuse must not make the whole file useless.
+    const isUsable = !!bytes && bytes.length <= limits.entryBytes;
+    if (isUsable && !hasRoomFor(bytes)) break;
+    if (isUsable) await add(photoPathOf(name), bytes);
+    waiting.pop();
+    onPhoto(isUsable);
+  }
+
+  const manifest = { ...heading, isLastPart: waiting.length === 0, files };
+  await zip.add(MANIFEST_PATH, utf8fromStringLoose(JSON.stringify(manifest, null, 2)));
+  await zip.finish();
+  stopIfCancelled(signal);
+};
+
+/**
+ * Writes `{ records, conflicts }` and their photos, and hands the file to the owner. Photos that do
+ * not fit go in further parts, each a backup in its own right. Resolves to null if she declines one.
+ */
+export const deliverBackup = async (contents, device, task) => {
+  const { signal, onProgress, limits = BACKUP_LIMITS } = task;
+  const madeAt = device.now();
+  const waiting = photoNamesIn(contents).reverse();
+  const photoCount = waiting.length;
+  let missingPhotos = 0;
+  const onPhoto = isWritten => {
+    if (!isWritten) missingPhotos += 1;
+    onProgress?.(1 - waiting.length / photoCount);
+  };
+
+  let part = 0;
+  do {
+    part += 1;
+    const name = `jewelry-backup-${localDayOf(madeAt)}${part > 1 ? `-part-${part}` : ''}.zip`;
+    const { appVersion } = device;
+    const heading = { format: FORMAT_NAME, version: FORMAT_VERSION, madeAt, appVersion, part };
+    const file = await device.files.create(name);
+    try {
+      await writePart(file, { ...contents, waiting, heading }, { device, limits, signal, onPhoto });
+      if (!(await file.share('application/zip'))) return null;
+    } finally {
+      await file.discard();
+    }
+  } while (waiting.length > 0);
+  return { madeAt, parts: part, missingPhotos };
+};
