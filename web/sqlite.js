@@ -4,7 +4,7 @@
 // eslint-disable-next-line import-x/no-extraneous-dependencies -- It ships inside the build.
 import startSqlite from '@sqlite.org/sqlite-wasm';
 
-const TRIES = 30;
+const TRIES = 50;
 const PAUSE_MS = 100;
 
 const openStorage = async (install, options, triesLeft) => {
