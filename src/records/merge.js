@@ -1,9 +1,10 @@
 import { isSameValue } from '../utilities';
+import { photoNamesOf } from './photos';
 import { contentKeysOf } from './stamps';
 
 export const recordKeyOf = ({ type, id }) => `${type}/${id}`;
 
-export const isSameVersion = (a, b) => a.updatedAt === b.updatedAt && a.updatedBy === b.updatedBy;
+const isSameVersion = (a, b) => a.updatedAt === b.updatedAt && a.updatedBy === b.updatedBy;
 
 const outranks = (a, b) =>
   a.updatedAt === b.updatedAt
@@ -23,7 +24,7 @@ const saysTheSame = (a, b) =>
   a.deleted === b.deleted && (a.deleted || differingKeys(a, b).length === 0);
 
 /** Every device gives the same version the same id, so a replay adds nothing. */
-const conflictCopyOf = record => ({
+export const conflictCopyOf = record => ({
   id: `${recordKeyOf(record)}/${record.updatedAt}/${record.updatedBy}`,
   record,
 });
@@ -51,4 +52,13 @@ export const reconcile = (incomingRecords, findLocal) => {
     copies.set(copy.id, copy);
   });
   return { records: [...winners.values()], keptConflicts: [...copies.values()] };
+};
+
+/** The photos that these records and conflict copies name, each once. */
+export const photoNamesOfAll = (records, conflicts) => {
+  const names = new Set();
+  const add = record => record.photos && photoNamesOf(record).forEach(name => names.add(name));
+  records.forEach(add);
+  conflicts.forEach(conflict => add(conflict.record));
+  return [...names];
 };

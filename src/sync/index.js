@@ -1,1 +1,5 @@
-export {};
+export * from './cloudAccount';
+export * from './photoExchange';
+export * from './photoSweep';
+export * from './stateFile';
+export * from './SyncService';

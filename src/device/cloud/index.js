@@ -1,1 +1,1 @@
-export const createCloud = () => null;
+export { createICloud as createCloud } from './iCloud';

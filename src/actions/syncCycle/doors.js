@@ -1,0 +1,34 @@
+import { selectDeviceId, selectLocal } from '../../selectors';
+import { isSameValue } from '../../utilities';
+import { storeBatch } from '../commitEdits';
+
+/** Doors to the cloud, photos and database that all shut once a wipe has changed the device id. */
+export const openDoors = (dispatch, getState, device) => {
+  const deviceId = selectDeviceId(getState());
+  const isWiped = () => selectDeviceId(getState()) !== deviceId;
+  const guard =
+    call =>
+    async (...args) => {
+      if (isWiped()) throw new Error('The device was reset');
+      return call(...args);
+    };
+  const store = build => dispatch(storeBatch(guard(build)));
+  const calls = Object.entries(device.cloud).filter(([, call]) => typeof call === 'function');
+
+  return {
+    deviceId,
+    cloud: Object.fromEntries(calls.map(([name, call]) => [name, guard(call)])),
+    photos: {
+      ...device.photos,
+      writeBytes: guard(async (name, bytes) => {
+        await device.photos.writeBytes(name, bytes);
+        if (isWiped()) await device.photos.remove(name);
+      }),
+    },
+    store,
+    keep: (key, value) =>
+      store(state =>
+        isSameValue(selectLocal(state, key), value) ? null : { local: { [key]: value } }
+      ),
+  };
+};

@@ -1,0 +1,86 @@
+import { cloudPathOf, listCloudPhotos, PHOTO_FOLDER } from './photoFiles';
+
+/** Each way. Records get their turn between two rounds, however many photos wait. */
+const PHOTOS_PER_ROUND = 40;
+
+/**
+ * Returns a function that copies the named photos to whichever side lacks them, one round a call.
+ * It remembers the cloud's list and what is on both sides, so a round with nothing new is free.
+ *
+ * `unfinished` names the uploads that began and may have left an empty file, and `keepUnfinished`
+ * stores that list. A round resolves to how many photos are still `waiting`, and to `hasMore` when
+ * another round would move some at once.
+ */
+export const createPhotoExchange = sha256 => {
+  const onBothSides = new Set();
+  let cloudPaths;
+
+  const download = async (names, { cloud, photos, onArrival }) => {
+    let count = 0;
+    for (const name of names) {
+      if (count === PHOTOS_PER_ROUND) return true;
+      const bytes = await cloud.readBytes(cloudPaths.get(name));
+      if (bytes && cloudPathOf(name, bytes, sha256) === cloudPaths.get(name)) {
+        await photos.writeBytes(name, bytes);
+        onBothSides.add(name);
+        onArrival();
+        count += 1;
+      }
+    }
+    return false;
+  };
+
+  const upload = async (names, { cloud, photos, unfinished, keepUnfinished }) => {
+    if (names.length === 0) return false;
+    const round = names.slice(0, PHOTOS_PER_ROUND);
+    const open = new Set([...unfinished, ...round]);
+    await keepUnfinished([...open]);
+    try {
+      await cloud.makeFolder(PHOTO_FOLDER);
+      for (const name of round) {
+        const bytes = await photos.readBytes(name);
+        if (bytes) {
+          const path = cloudPathOf(name, bytes, sha256);
+          await cloud.writeBytes(path, bytes);
+          cloudPaths.set(name, path);
+          onBothSides.add(name);
+          open.delete(name);
+        }
+      }
+    } finally {
+      await keepUnfinished([...open]);
+    }
+    return names.length > round.length;
+  };
+
+  return async (photoNames, means) => {
+    const open = photoNames.filter(name => !onBothSides.has(name));
+    if (open.length === 0) return { waiting: 0, hasMore: false };
+
+    const here = new Set(await means.photos.list());
+    if (!cloudPaths || open.some(name => !here.has(name) && !cloudPaths.has(name))) {
+      cloudPaths = await listCloudPhotos(means.cloud);
+    }
+    const unfinished = new Set(means.unfinished);
+    const toFetch = [];
+    const toSend = [];
+    open.forEach(name => {
+      if (!here.has(name)) {
+        if (cloudPaths.has(name)) toFetch.push(name);
+      } else if (!cloudPaths.has(name) || unfinished.has(name)) toSend.push(name);
+      else onBothSides.add(name);
+    });
+
+    // A full cloud must not stop downloads, nor a full phone uploads.
+    const fetched = await download(toFetch, means).then(
+      hasMore => ({ hasMore }),
+      error => ({ error })
+    );
+    const hasMoreToSend = await upload(toSend, means);
+    if (fetched.error) throw fetched.error;
+    return {
+      waiting: open.filter(name => !onBothSides.has(name)).length,
+      hasMore: fetched.hasMore || hasMoreToSend,
+    };
+  };
+};

@@ -1,0 +1,80 @@
+import { createHash } from 'node:crypto';
+import fc from 'fast-check';
+
+import { conflictCopyOf, isWellFormed, JEWELRY_FIELDS, STAMP_KEYS, stampRecord } from '../records';
+import { createStateWriter, readStateFile, writerOf } from './stateFile';
+
+const sha256 = text => createHash('sha256').update(text).digest('hex');
+const SEEDED = { seed: 1, numRuns: 300 };
+
+const piece = (id, fields) =>
+  stampRecord({ type: 'jewelry', id, name: id, status: 'owned', ...fields }, undefined, {
+    now: 7,
+    deviceId: 'a',
+  });
+
+const write = content =>
+  createStateWriter('a', sha256)({ records: [], conflicts: [], settledIds: [], ...content });
+const readBack = file => readStateFile(file.name, file.read(), sha256);
+
+test('any text comes back the same, from a file that is all ASCII', () =>
+  fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'binary' }), async notes => {
+      const record = piece('ring', { notes });
+      const content = {
+        records: [record],
+        conflicts: [conflictCopyOf(record)],
+        settledIds: [notes],
+      };
+      const file = await write(content);
+      expect(Buffer.byteLength(file.read())).toBe(file.read().length);
+      expect(writerOf(file.name)).toBe('a');
+      expect(await readBack(file)).toEqual({ ...content, isPartial: false });
+    }),
+    SEEDED
+  ));
+
+test('a file that is cut or altered anywhere is refused', async () => {
+  const file = await write({ records: [piece('ring'), piece('cuff')], settledIds: ['x'] });
+  const text = file.read();
+  const place = fc.nat(text.length - 1);
+  const spoiled = fc
+    .tuple(place, fc.nat(text.length), fc.string({ unit: 'binary', maxLength: 4 }))
+    .map(([at, cut, added]) => text.slice(0, at) + added + text.slice(at + cut))
+    .filter(each => each !== text);
+  await fc.assert(
+    fc.asyncProperty(spoiled, async each => {
+      expect(await readStateFile(file.name, each, sha256)).toEqual({ problem: expect.any(String) });
+    }),
+    SEEDED
+  );
+});
+
+test('whatever a file with a right checksum holds, only well-formed records come out', () => {
+  const key = fc.constantFrom(...STAMP_KEYS, ...JEWELRY_FIELDS.map(field => field.key));
+  const bent = fc.tuple(key, fc.jsonValue()).map(([at, value]) => ({ ...piece('x'), [at]: value }));
+  return fc.assert(
+    fc.asyncProperty(fc.array(fc.oneof(bent, fc.jsonValue())), async items => {
+      const { records, isPartial } = await readBack(
+        await write({ records: [piece('a'), ...items] })
+      );
+      expect(records[0].id).toBe('a');
+      expect(records.every(isWellFormed)).toBe(true);
+      expect(isPartial).toBe(records.length <= items.length);
+    }),
+    SEEDED
+  );
+});
+
+test('one edit among many records writes one line anew, and gives what a fresh writer gives', async () => {
+  const hash = jest.fn(sha256);
+  const writeAgain = createStateWriter('a', hash);
+  const records = Array.from({ length: 1000 }, (_, at) => piece(`p${at}`));
+  await writeAgain({ records, conflicts: [], settledIds: [] });
+  hash.mockClear();
+
+  const edited = records.with(500, piece('p500', { notes: 'New' }));
+  const file = await writeAgain({ records: edited, conflicts: [], settledIds: [] });
+  expect(hash.mock.calls.filter(([text]) => text.includes('records'))).toHaveLength(1);
+  expect(file.read()).toBe((await write({ records: edited })).read());
+});

@@ -1,0 +1,36 @@
+import { UserError } from '../../src/utilities';
+
+/**
+ * One device's view of a cloud account that lives in memory: `account` maps paths to contents.
+ * Tests set `isOnline`, `isOn` and `account`, read `calls`, and can wrap any call.
+ */
+export const createMemoryCloud = (account = new Map()) => {
+  const cloud = { provider: 'memory', account, isOn: true, isOnline: true, calls: [] };
+  const read = path => cloud.account.get(path) ?? null;
+  const write = (path, content) => {
+    cloud.account.set(path, content);
+  };
+  const calls = {
+    list: folder => {
+      const prefix = folder ? `${folder}/` : '';
+      const inside = [...cloud.account.keys()].filter(path => path.startsWith(prefix));
+      return [...new Set(inside.map(path => path.slice(prefix.length).split('/')[0]))];
+    },
+    makeFolder: () => {},
+    readText: read,
+    readBytes: read,
+    writeText: write,
+    writeBytes: write,
+    remove: path => cloud.account.delete(path),
+  };
+
+  cloud.isSignedIn = async () => cloud.isOn;
+  Object.entries(calls).forEach(([name, call]) => {
+    cloud[name] = async (path, content) => {
+      if (!cloud.isOnline) throw new UserError('sync:problems.unreachable');
+      cloud.calls.push(`${name} ${path ?? ''}`.trim());
+      return call(path, content);
+    };
+  });
+  return cloud;
+};

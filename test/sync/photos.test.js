@@ -1,0 +1,120 @@
+import { RecordActions, StartupActions, SyncActions } from '../../src/actions';
+import { storeLocal } from '../../src/actions/commitEdits';
+import { selectNextCycle, selectPhotoArrivals } from '../../src/selectors';
+import { DAY_MS, UserError } from '../../src/utilities';
+import { aPiece } from '../support/headlessApp';
+import { interruptNext, startPair, syncInTurn } from './syncedApp';
+
+const BYTES = Uint8Array.of(255, 216, 1, 2, 3);
+
+let account;
+let a;
+let b;
+
+beforeEach(async () => {
+  ({ account, a, b } = await startPair());
+});
+
+const addPieceWithPhoto = async (app, id) => {
+  await app.device.photos.writeBytes(`${id}.jpg`, BYTES);
+  await app.put(aPiece(id, { photos: [{ fileName: `${id}.jpg` }] }));
+};
+const cloudPhotos = () => [...account.keys()].filter(path => path.startsWith('photos/'));
+const refuse = () => {
+  throw new UserError('sync:problems.driveFull');
+};
+
+test('a photo that arrives after its record is waited for, then announced', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  interruptNext(a.cloud, 'writeBytes', refuse);
+  await syncInTurn(a, b);
+  expect([b.find('jewelry', 'ring').name, await b.device.photos.list()]).toEqual(['ring', []]);
+  expect([b.phase(), b.report().photosWaiting]).toEqual(['waiting', 1]);
+
+  await syncInTurn(a, b);
+  expect(await b.device.photos.readBytes('ring.jpg')).toEqual(BYTES);
+  expect([b.phase(), b.select(selectPhotoArrivals)]).toEqual(['done', 1]);
+});
+
+test('the empty file of a failed upload is never stored, and is mended after a relaunch', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  interruptNext(a.cloud, 'writeBytes', path => {
+    account.set(path, new Uint8Array());
+    refuse();
+  });
+  await syncInTurn(a, b);
+  expect(await b.device.photos.list()).toEqual([]);
+
+  await syncInTurn(await a.relaunch(), b);
+  expect(await b.device.photos.readBytes('ring.jpg')).toEqual(BYTES);
+});
+
+test('a full cloud still gives records and photos', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  await addPieceWithPhoto(b, 'cuff');
+  await a.sync();
+  Object.assign(b.cloud, { writeText: refuse, writeBytes: refuse });
+  await b.sync();
+  expect(b.report().problem).toMatch('Your Google Drive is full');
+  expect(await b.device.photos.list()).toEqual(['cuff.jpg', 'ring.jpg']);
+});
+
+test('many photos go in rounds that follow each other at once', async () => {
+  for (let at = 0; at < 45; at += 1) await addPieceWithPhoto(a, `p${at}`);
+  await a.sync();
+  expect([cloudPhotos().length, a.select(selectNextCycle)]).toEqual([40, { delay: 0 }]);
+  await syncInTurn(a, b, b);
+  expect([(await b.device.photos.list()).length, b.phase()]).toEqual([45, 'done']);
+});
+
+test('the photo of a conflict copy travels, and that of an unsaved form does not', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  await a.device.photos.writeBytes('draft.jpg', BYTES);
+  await a.dispatch(storeLocal({ draft: { values: { photos: [{ fileName: 'draft.jpg' }] } } }));
+  b.device.time += 1;
+  await b.put(aPiece('ring'));
+  await syncInTurn(b, a, b);
+  expect([cloudPhotos().length, await b.device.photos.list()]).toEqual([1, ['ring.jpg']]);
+
+  await b.dispatch(SyncActions.restoreConflict(b.conflicts()[0]));
+  expect(b.find('jewelry', 'ring').photos).toEqual([{ fileName: 'ring.jpg' }]);
+});
+
+describe('a deleted piece’s photo', () => {
+  const liveFor = async (weeks, ...apps) => {
+    for (let week = 0; week < weeks; week += 1) {
+      for (const { device, dispatch, sync } of apps) {
+        device.time += 7 * DAY_MS;
+        await dispatch(StartupActions.tidyUp());
+        await sync();
+      }
+    }
+  };
+
+  beforeEach(async () => {
+    await addPieceWithPhoto(a, 'ring');
+    await addPieceWithPhoto(a, 'kept');
+    await syncInTurn(a, b);
+    await a.dispatch(RecordActions.remove('jewelry', 'ring'));
+    await a.sync();
+  });
+
+  test('leaves the cloud once no file has named it for 30 days', async () => {
+    await b.sync();
+    await liveFor(9, a, b);
+    expect(cloudPhotos()).toHaveLength(2);
+    await liveFor(1, a, b);
+    expect(cloudPhotos()).toEqual([expect.stringMatching('photos/kept.')]);
+  });
+
+  test('stays while the file of a device that is away names it', async () => {
+    await liveFor(20, a);
+    expect(cloudPhotos()).toHaveLength(2);
+  });
+
+  test('stays while a file cannot be read', async () => {
+    account.set(`state_other_${'0'.repeat(20)}.jsonl`, '{"format":2}');
+    await liveFor(20, b, a);
+    expect(cloudPhotos()).toHaveLength(2);
+  });
+});

@@ -1,0 +1,13 @@
+import { runHistory } from './runHistory';
+
+const SEEDS = Array.from({ length: 36 }, (_, at) => at + 1);
+
+test.each(SEEDS)('history %i ends with nothing diverged, lost or brought back', async seed => {
+  const { faults, changes } = await runHistory(seed);
+  expect(faults).toEqual([]);
+  expect(changes).toBeGreaterThan(10);
+});
+
+test('a seed always plays the same history', async () => {
+  expect(await runHistory(7)).toEqual(await runHistory(7));
+});
