@@ -41,6 +41,12 @@ const parseScaled = (text, decimalMark, places, unreadable) => {
   return { value: Number(digits.whole + fraction.padEnd(places, '0')) };
 };
 
+/** The currency sign or code at either end of an amount, if any. */
+export const currencyMarkOf = text =>
+  text.length > LONGEST_NUMBER
+    ? undefined
+    : plainDigits(text).match(CURRENCY_AT_AN_END)?.[0].replace(/[\s.]/g, '');
+
 /** Gives `{ value }` in hundredths, or `{ problem, params }`. */
 export const parseMoney = (text, decimalMark) => {
   const plain = plainDigits(text).trim();
