@@ -1,1 +1,3 @@
-export {};
+export { planImport } from './planImport';
+export { readSheet, sheetOfRows } from './readSheet';
+export { writeCsv } from './writeCsv';

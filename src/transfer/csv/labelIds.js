@@ -1,0 +1,22 @@
+import { foldText } from '../../utilities';
+
+/**
+ * Finds a label by name in the store's index of labels, or makes it and lists it in `created`.
+ * With `allowsSingular`, the category "ring" is "Rings".
+ */
+export const createLabelIds = (labels, { newId, allowsSingular }) => {
+  const createdByName = new Map();
+  const find = (type, folded) =>
+    labels[type].byFoldedName.get(folded) ?? createdByName.get(`${type} ${folded}`);
+
+  const labelIdOf = (type, name) => {
+    const folded = foldText(name);
+    const endings = allowsSingular && type === 'category' ? ['', 's', 'es'] : [''];
+    const known = endings.map(ending => find(type, folded + ending)).find(Boolean);
+    if (known) return known.id;
+    const label = { type, id: newId(), name };
+    createdByName.set(`${type} ${folded}`, label);
+    return label.id;
+  };
+  return { labelIdOf, created: () => [...createdByName.values()] };
+};

@@ -1,0 +1,105 @@
+import { readDigits } from '../../utilities';
+import { dateTextOf } from './dateCells';
+import { wordsOfHeading } from './headings';
+import { MEASURES, unitOfHeading } from './measureCells';
+
+const EITHER_MARK = /^[^\d.,]*(?:[a-z]\. ?)?[1-9]\d{0,2}([.,])\d{3}\D*$/i;
+const DIGITS = /\d(?:[\d.,'’ ]{0,40}\d)?/;
+const IN_FIGURES = /^(\d\d?)([ ./-]) ?(\d\d?)[ ./-] ?(\d\d|\d{4})$/;
+
+const isNumeric = ({ field }) =>
+  ['money', 'measure'].includes(field?.kind) && field.part !== 'stones';
+const isDated = ({ field }) => field?.kind === 'date' || field?.kind === 'roughDate';
+
+const markProvedBy = cell => {
+  const digits = DIGITS.exec(cell)?.[0] ?? '';
+  const [byDot, byComma] = [readDigits(digits, '.'), readDigits(digits, ',')];
+  if (!byDot === !byComma) return undefined;
+  return byDot ? '.' : ',';
+};
+
+const figuresOf = cell =>
+  cell[4] === '-' && cell[2] !== '-' ? null : IN_FIGURES.exec(dateTextOf(cell));
+
+const orderProvedBy = cell => {
+  const [, first, , second] = figuresOf(cell) ?? [];
+  if (first > 12 === second > 12) return undefined;
+  return first > 12 ? 'DMY' : 'MDY';
+};
+
+/** The readings that some cell of these columns proves, the most proved first. */
+const provedIn = (rows, columns, provedBy) => {
+  const tally = new Map();
+  columns.forEach(({ index }) =>
+    new Set(rows.map(cells => cells[index])).forEach(cell => {
+      const reading = cell && provedBy(cell);
+      if (reading) tally.set(reading, (tally.get(reading) ?? 0) + 1);
+    })
+  );
+  return [...tally.keys()].sort((a, b) => tally.get(b) - tally.get(a));
+};
+
+const findCell = (rows, { index }, isSought) =>
+  rows.find(cells => cells[index] && isSought(cells[index], cells))?.[index];
+
+const settleDecimalMark = (rows, column, columns) => {
+  // Any number but one like 1,234 reads the same by either mark.
+  const example = findCell(rows, column, cell => EITHER_MARK.test(cell));
+  if (!example) return { value: '.' };
+  const proved = provedIn(rows, [column], markProvedBy);
+  if (proved.length === 1) return { value: proved[0] };
+  // No price has three decimals, and no jewel is a thousand centimetres long.
+  const isDot = (EITHER_MARK.exec(example)[1] === '.') === (column.field.kind === 'measure');
+  const value = proved[0] ?? provedIn(rows, columns.filter(isNumeric), markProvedBy)[0];
+  return { value: value ?? (isDot ? '.' : ','), example, options: ['.', ','] };
+};
+
+const orderInHeading = heading =>
+  ({ dm: 'DMY', md: 'MDY' })[
+    /\b(d)d?\W(m)|\b(m)m?\W(d)/.exec(heading.toLowerCase())?.slice(1).join('')
+  ];
+
+const settleDateOrder = (rows, column, columns, locale) => {
+  const inFigures = findCell(rows, column, figuresOf);
+  if (!inFigures) return { value: 'DMY' };
+  const [, , separator, , year] = figuresOf(inFigures);
+  if (locale.dateOrder === 'YMD' && year.length === 2) {
+    return { value: 'YMD', example: inFigures, options: ['YMD', 'DMY', 'MDY'] };
+  }
+  const proved = provedIn(rows, [column], orderProvedBy);
+  if (proved.length === 1) return { value: proved[0] };
+  const example = findCell(rows, column, cell => {
+    const [, first, , second] = figuresOf(cell) ?? [];
+    return first <= 12 && second <= 12 && Number(first) !== Number(second);
+  });
+  const value =
+    proved[0] ??
+    orderInHeading(column.heading) ??
+    provedIn(rows, columns.filter(isDated), orderProvedBy)[0] ??
+    (separator !== '.' && locale.dateOrder === 'MDY' ? 'MDY' : 'DMY');
+  return example || proved.length > 0
+    ? { value, example: example ?? inFigures, options: ['DMY', 'MDY'] }
+    : { value };
+};
+
+const settleUnit = (rows, column, columns, locale) => {
+  const { key } = column.field;
+  const named = unitOfHeading(key, wordsOfHeading(column.heading));
+  if (named || key !== 'lengthValue') return { value: named };
+  const unitIndex = columns.find(({ field }) => field?.key === MEASURES[key].unitKey)?.index;
+  const example = findCell(rows, column, (cell, cells) => /\d$/.test(cell) && !cells[unitIndex]);
+  return { value: locale.lengthUnit, example, options: example && ['cm', 'in', 'mm'] };
+};
+
+/**
+ * How a column writes its values, settled from all of them: `{ decimalMark, dateOrder, unit }`, as
+ * far as they apply. Each is `{ value }`, with `example` and `options` where it had to be guessed.
+ */
+export const settleNotation = (rows, column, columns, locale) => {
+  if (isDated(column)) return { dateOrder: settleDateOrder(rows, column, columns, locale) };
+  if (!isNumeric(column)) return {};
+  const decimalMark = settleDecimalMark(rows, column, columns);
+  return MEASURES[column.field.key]
+    ? { decimalMark, unit: settleUnit(rows, column, columns, locale) }
+    : { decimalMark };
+};

@@ -1,0 +1,35 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { CsvActions } from '../../src/actions';
+import { startHeadlessApp } from './headlessApp';
+import { createNodeDevice } from './nodeDevice';
+
+/** The app without screens on 15 June 2026, with shortcuts for spreadsheets given as text or bytes. */
+export const startSheetApp = async locale => {
+  const device = createNodeDevice();
+  device.time = new Date(2026, 5, 15, 12).getTime();
+  device.locale = { ...device.locale, ...locale };
+  const app = await startHeadlessApp({ device });
+
+  const pick = content => {
+    device.nextPick = join(device.folder, 'sheet.csv');
+    writeFileSync(device.nextPick, content);
+    return app.dispatch(CsvActions.pickSheet());
+  };
+  const preview = async (content, answers) =>
+    app.dispatch(CsvActions.previewSheet(await pick(content), answers));
+  return {
+    ...app,
+    pick,
+    preview,
+    importSheet: async (content, answers) => {
+      const plan = await preview(content, answers);
+      return { ...plan, changes: await app.dispatch(CsvActions.importPlan(plan)) };
+    },
+    exportText: async () => {
+      await app.dispatch(CsvActions.exportPieces());
+      return readFileSync(device.shared.at(-1).path, 'utf8');
+    },
+  };
+};
