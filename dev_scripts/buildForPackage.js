@@ -1,11 +1,41 @@
 // npm's "prepare" step, the only one that runs both for `npm pack` and for an install from git.
-// It also runs for `npm ci` in a checkout, which needs no build.
 const { execSync } = require('node:child_process');
-const { resolve } = require('node:path');
+const { existsSync, lstatSync, mkdirSync, realpathSync, unlinkSync } = require('node:fs');
+const { basename, join, resolve } = require('node:path');
 
-const { npm_command: command, npm_config_local_prefix: installedInto } = process.env;
-const isOwnInstall =
-  ['ci', 'install'].includes(command) && installedInto === resolve(__dirname, '..');
+const { name } = require('../package.json');
+
+const ROOT = resolve(__dirname, '..');
+const { env } = process;
+const isGlobal = env.npm_config_global === 'true';
 
 // To stderr, because callers read the tarball's name from stdout.
-if (!isOwnInstall) execSync('npm run build:web', { stdio: ['ignore', 2, 2] });
+const npm = command => execSync(`npm ${command}`, { cwd: ROOT, stdio: ['ignore', 2, 2] });
+
+/** The step also runs when npm only fetches this project's dependencies, which needs no build. */
+const isFetchingDependencies =
+  Boolean(env._PACOTE_NO_PREPARE_) ||
+  (!isGlobal &&
+    ['ci', 'install'].includes(env.npm_command) &&
+    env.npm_config_local_prefix === ROOT);
+
+/**
+ * In `npm install -g <git URL>`, npm means to install the clone's dependencies, but links the clone
+ * into the global folder instead. It would unpack through that link and then delete the clone.
+ */
+const undoLinkToClone = () => {
+  const modules = process.platform === 'win32' ? 'node_modules' : 'lib/node_modules';
+  const installed = join(env.npm_config_global_prefix, modules, name);
+  const isLink = lstatSync(installed, { throwIfNoEntry: false })?.isSymbolicLink();
+  if (!isLink || realpathSync(installed) !== ROOT) return;
+  unlinkSync(installed);
+  mkdirSync(installed);
+};
+
+if (!isFetchingDependencies) {
+  if (isGlobal && basename(ROOT).startsWith('git-clone')) undoLinkToClone();
+  if (!existsSync(join(ROOT, 'node_modules/vite'))) {
+    npm('ci --global=false --prefix=. --include=dev --ignore-scripts --no-audit --no-fund');
+  }
+  npm('run build:web');
+}
