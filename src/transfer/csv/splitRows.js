@@ -59,7 +59,9 @@ export const splitRows = async fileText => {
   const rowNumbers = [];
   let passed = 0;
   while (rest) {
-    const { data, errors, meta } = parseRows(rest, separator, ROWS_PER_SLICE);
+    // Empty rows are cheap, so the longer a run of them, the bigger the stride.
+    const stride = ROWS_PER_SLICE + passed - (rowNumbers.at(-1) ?? 0);
+    const { data, errors, meta } = parseRows(rest, separator, stride);
     // After a stray quote there is no telling where cells and rows end.
     if (errors.length > 0) {
       throw new UserError('csv:refusals.strayQuote', { row: passed + errors[0].row + 1 });
