@@ -7,6 +7,22 @@ const claimed = new Set();
 const openScratch = async () =>
   (await navigator.storage.getDirectory()).getDirectoryHandle('scratch', { create: true });
 
+/**
+ * The browser lets go of a file a moment after its writer closes. One that stays locked is being
+ * written by another tab, and is left for a later launch.
+ */
+const removeFolder = async (scratch, id, triesLeft = 5) => {
+  try {
+    await scratch.removeEntry(id, { recursive: true });
+  } catch (error) {
+    if (error.name !== 'NoModificationAllowedError' || triesLeft === 0) return;
+    await new Promise(resolve => {
+      setTimeout(resolve, 100);
+    });
+    await removeFolder(scratch, id, triesLeft - 1);
+  }
+};
+
 const openFile = async name => {
   const id = randomId();
   claimed.add(id);
@@ -30,7 +46,7 @@ const openFile = async name => {
     discard: async () => {
       if (isHandedOver || !claimed.delete(id)) return;
       await writer.abort();
-      await scratch.removeEntry(id, { recursive: true });
+      await removeFolder(scratch, id);
     },
   };
 };
@@ -40,6 +56,5 @@ export const createTemporaryFile = name => openFile(name).catch(failAs('device:c
 export const clearTemporaryFiles = async () => {
   const scratch = await openScratch();
   const leftovers = (await Array.fromAsync(scratch.keys())).filter(id => !claimed.has(id));
-  // A file that another tab is writing refuses to go, and is not ours to remove.
-  await Promise.allSettled(leftovers.map(id => scratch.removeEntry(id, { recursive: true })));
+  await Promise.all(leftovers.map(id => removeFolder(scratch, id)));
 };
