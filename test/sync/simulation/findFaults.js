@@ -1,3 +1,5 @@
+import { selectPieces } from '../../../src/selectors';
+import { readStateFile, writerOf } from '../../../src/sync';
 import { isSameValue } from '../../../src/utilities';
 
 const idsOf = conflicts => conflicts.map(({ id }) => id).sort();
@@ -42,4 +44,21 @@ export const findFaults = ({ apps, ledger, settled, versionOf }) => {
     if (!kept.some(record => record?.notes === notes)) faults.push(`lost: ${notes} on ${id}`);
   });
   return faults;
+};
+
+/** A device that says it is synced must have all that the cloud has, and the cloud all of its own. */
+export const findFalseClaims = async (app, versionOf) => {
+  if (app.phase() !== 'done') return [];
+  const inCloud = [];
+  for (const [name, text] of app.cloud.account) {
+    const file = writerOf(name) && (await readStateFile(name, text, app.device.hashing.sha256));
+    inCloud.push(...(file?.records ?? []));
+  }
+  const versions = new Set(inCloud.map(versionOf));
+  const isUnsent = piece => !versions.has(versionOf(piece));
+  const isUnread = ({ type, id, updatedAt }) => !(app.find(type, id)?.updatedAt >= updatedAt);
+  return [
+    ...(app.select(selectPieces).some(isUnsent) ? ['said synced with an edit unsent'] : []),
+    ...(inCloud.some(isUnread) ? ['said synced with an edit unread'] : []),
+  ];
 };

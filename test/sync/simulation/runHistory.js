@@ -7,7 +7,7 @@ import { DAY_MS } from '../../../src/utilities';
 import { aPiece } from '../../support/headlessApp';
 import { startSyncedApp, syncInTurn } from '../syncedApp';
 import { createFaultyCloud } from './faultyCloud';
-import { findFaults } from './findFaults';
+import { findFalseClaims, findFaults } from './findFaults';
 
 const STEPS = 80;
 const MOST_PIECES = 6;
@@ -38,6 +38,7 @@ export const runHistory = async seed => {
   const ledger = [];
   const settled = new Set();
   const phones = [];
+  const faults = [];
   let time = Date.UTC(2026, 0, 1);
   let created = 0;
 
@@ -79,10 +80,11 @@ export const runHistory = async seed => {
     const action = random.pick([SyncActions.dismissConflict, SyncActions.restoreConflict]);
     await note(app, copy.record.id, () => app.dispatch(action(copy)), { isRestore: true });
   };
-  const sync = phone => {
+  const sync = async phone => {
     weather.meanwhile = () => edit(phone);
     Object.assign(phone.app.cloud, { isOnline: time >= phone.awayUntil });
-    return phone.app.sync();
+    await phone.app.sync();
+    faults.push(...(await findFalseClaims(phone.app, versionOf)));
   };
   const goAway = phone => Object.assign(phone, { awayUntil: time + random.below(61) * DAY_MS });
   const setClock = phone => Object.assign(phone, { clockError: random.pick(CLOCK_ERRORS) });
@@ -110,7 +112,7 @@ export const runHistory = async seed => {
   apps.forEach(app => Object.assign(app.cloud, { isOnline: true }));
   await syncInTurn(...apps, ...apps);
 
-  const faults = findFaults({ apps, ledger, settled, versionOf });
+  faults.push(...findFaults({ apps, ledger, settled, versionOf }));
   if (apps.some(app => !['done', 'waiting'].includes(app.phase()))) faults.push('sync is stuck');
   const conflicts = apps[0].conflicts().length + settled.size;
   for (const app of apps) {
