@@ -54,6 +54,8 @@ export const createPhotoExchange = sha256 => {
   };
 
   return async (photoNames, means) => {
+    // Another device's record may name again a photo that was cleared away here.
+    if (means.hasNewRecords) onBothSides.clear();
     const open = photoNames.filter(name => !onBothSides.has(name));
     if (open.length === 0) return { waiting: 0, hasMore: false };
 

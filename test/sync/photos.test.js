@@ -49,6 +49,16 @@ test('the empty file of a failed upload is never stored, and is mended after a r
   expect(await b.device.photos.readBytes('ring.jpg')).toEqual(BYTES);
 });
 
+test('a photo that was cleared away here comes back when another device still uses it', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  await syncInTurn(a, b);
+  await a.put(aPiece('ring', { photos: undefined }));
+  await a.dispatch(StartupActions.tidyUp());
+  await b.put(aPiece('twin', { photos: [{ fileName: 'ring.jpg' }] }));
+  await syncInTurn(b, a);
+  expect(await a.device.photos.readBytes('ring.jpg')).toEqual(BYTES);
+});
+
 test('a full cloud still gives records and photos', async () => {
   await addPieceWithPhoto(a, 'ring');
   await addPieceWithPhoto(b, 'cuff');

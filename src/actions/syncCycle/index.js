@@ -60,7 +60,7 @@ const receive = async (service, doors, cursor) => {
   }
   const next = { ...cursor, whole, partial };
   await doors.keep('syncCursor', next);
-  return { cursor: next, unread };
+  return { cursor: next, unread, hasNewRecords: files.length > 0 };
 };
 
 /** Sends the state as it is at this moment. An edit made meanwhile still counts as unsent. */
@@ -92,7 +92,8 @@ export const runCycle = () => async (dispatch, getState, extra) => {
   if ((await service.status()) === 'off') return { outcome: 'off' };
   dispatch(cycleStarted());
 
-  const { cursor, unread } = await receive(service, doors, cursorIn(getState(), device.appVersion));
+  const since = cursorIn(getState(), device.appVersion);
+  const { cursor, unread, hasNewRecords } = await receive(service, doors, since);
   // A failure is held back, so that photos still come from a cloud too full to take our file.
   let failure = unread.find(file => file.error)?.error;
   await dispatch(send(service, doors, cursor)).catch(error => {
@@ -102,6 +103,7 @@ export const runCycle = () => async (dispatch, getState, extra) => {
   const photos = await recall(getState(), extra).exchangePhotos(photoNames(), {
     cloud,
     photos: doors.photos,
+    hasNewRecords,
     unfinished: local('syncUnfinishedPhotos') ?? [],
     keepUnfinished: names => doors.keep('syncUnfinishedPhotos', names),
     onArrival: () => dispatch(photosArrived()),
