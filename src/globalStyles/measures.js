@@ -1,0 +1,9 @@
+export const SPACE = { small: 5, medium: 10, large: 20 };
+export const CORNER_RADIUS = 4;
+export const TOUCH_SIZE = 48;
+export const ROW_HEIGHT = 72;
+export const TAB_BAR_HEIGHT = 56;
+export const ADD_BUTTON_SIZE = 56;
+
+/** On a wide window or a tablet, the app stays a column this wide. */
+export const COLUMN_WIDTH = 480;

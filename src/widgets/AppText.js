@@ -1,0 +1,39 @@
+import PropTypes from 'prop-types';
+import { Text } from 'react-native';
+
+import { themedStyles, TYPE_SCALE } from '../globalStyles';
+
+const TONES = ['text', 'quiet', 'accent', 'good', 'bad', 'onAccent', 'onStrong'];
+
+/** All text. `lines` cuts it short with an ellipsis. */
+export const AppText = ({
+  variant = 'body',
+  tone = 'text',
+  lines,
+  isCentered,
+  style,
+  ...props
+}) => {
+  const styles = useStyles();
+  return (
+    <Text
+      numberOfLines={lines}
+      style={[styles[variant], styles[tone], isCentered && styles.centered, style]}
+      {...props}
+    />
+  );
+};
+
+AppText.propTypes = {
+  variant: PropTypes.oneOf(Object.keys(TYPE_SCALE)),
+  tone: PropTypes.oneOf(TONES),
+  lines: PropTypes.number,
+  isCentered: PropTypes.bool,
+  style: PropTypes.any,
+};
+
+const useStyles = themedStyles(colors => ({
+  ...TYPE_SCALE,
+  ...Object.fromEntries(TONES.map(tone => [tone, { color: colors[tone] }])),
+  centered: { textAlign: 'center' },
+}));

@@ -1,0 +1,61 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+
+import { CORNER_RADIUS, SPACE, themedStyles } from '../globalStyles';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+import { Touchable } from './Touchable';
+
+/** A small button for a filter or a suggestion. With `onClear` it gains a cross of its own. */
+export const Chip = ({ title, isActive, hasMenu, onClear, clearLabel, ...props }) => {
+  const styles = useStyles();
+  const tone = isActive ? 'accent' : 'text';
+  return (
+    <View style={[styles.chip, isActive && styles.active]}>
+      <Touchable style={[styles.main, (hasMenu || onClear) && styles.beforeIcon]} {...props}>
+        <AppText variant="small" tone={tone} lines={1} style={styles.title}>
+          {title}
+        </AppText>
+        {hasMenu && !onClear && <Glyph name="menu-down" size={20} tone={tone} />}
+      </Touchable>
+      {onClear && (
+        <Touchable label={clearLabel} onPress={onClear} hitSlop={SPACE.small} style={styles.clear}>
+          <Glyph name="close" size={16} tone={tone} />
+        </Touchable>
+      )}
+    </View>
+  );
+};
+
+Chip.propTypes = {
+  title: PropTypes.string.isRequired,
+  isActive: PropTypes.bool,
+  hasMenu: PropTypes.bool,
+  onClear: PropTypes.func,
+  clearLabel: PropTypes.string,
+};
+
+export const ChipRow = props => <View style={useStyles().row} {...props} />;
+
+const useStyles = themedStyles(colors => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.small },
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.card,
+  },
+  active: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  main: {
+    flexShrink: 1,
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.medium,
+  },
+  beforeIcon: { paddingRight: 2 },
+  title: { flexShrink: 1 },
+  clear: { width: 34, alignItems: 'center', justifyContent: 'center' },
+}));

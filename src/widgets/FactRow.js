@@ -1,0 +1,39 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../globalStyles';
+import { AppText } from './AppText';
+
+/** A label and its value. With `isNamed` the label is the point of the row. A long value drops to a line of its own. */
+export const FactRow = ({ label, value, isNamed }) => (
+  <View style={styles.row}>
+    <AppText
+      variant={isNamed ? 'name' : 'small'}
+      tone={isNamed ? 'text' : 'quiet'}
+      style={styles.text}
+    >
+      {label}
+    </AppText>
+    <AppText selectable style={styles.text}>
+      {value}
+    </AppText>
+  </View>
+);
+
+FactRow.propTypes = {
+  label: PropTypes.string.isRequired,
+  value: PropTypes.string.isRequired,
+  isNamed: PropTypes.bool,
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.large,
+    padding: SPACE.medium,
+  },
+  text: { maxWidth: '100%' },
+});

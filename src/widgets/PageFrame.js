@@ -1,0 +1,64 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE, themedStyles } from '../globalStyles';
+import { AppText } from './AppText';
+
+/** A header, the page, and an optional footer, all clear of the status and home bars. */
+export const PageFrame = ({ title, leading, actions, footer, isAboveTabs, children }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, !isAboveTabs && { paddingBottom: insets.bottom }]}>
+      <View style={{ height: insets.top }} />
+      <View style={styles.header}>
+        {leading}
+        <AppText
+          role="heading"
+          aria-level={1}
+          variant="title"
+          lines={1}
+          maxFontSizeMultiplier={1.5}
+          style={[styles.title, !leading && styles.loneTitle]}
+        >
+          {title}
+        </AppText>
+        {actions}
+      </View>
+      <View style={styles.body}>{children}</View>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+};
+
+PageFrame.propTypes = {
+  title: PropTypes.string.isRequired,
+  leading: PropTypes.node,
+  actions: PropTypes.node,
+  footer: PropTypes.node,
+  isAboveTabs: PropTypes.bool,
+  children: PropTypes.node,
+};
+
+const useStyles = themedStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.card },
+  header: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.medium,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  title: { flex: 1, marginLeft: SPACE.small },
+  loneTitle: { marginLeft: SPACE.medium },
+  body: { flex: 1, backgroundColor: colors.ground },
+  footer: {
+    gap: SPACE.medium,
+    paddingHorizontal: SPACE.large,
+    paddingVertical: SPACE.medium,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));

@@ -1,0 +1,50 @@
+import PropTypes from 'prop-types';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE, TOUCH_SIZE } from '../globalStyles';
+import { AppText } from './AppText';
+import { Glyph } from './Glyph';
+import { Touchable } from './Touchable';
+
+/** One event in a story, which may lead to a page. */
+export const TimelineRow = ({ icon, title, detail, figure, onPress }) => {
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame accessible style={styles.row} {...(onPress && { onPress })}>
+      <Glyph name={icon} size={20} tone="accent" />
+      <View style={styles.words}>
+        <AppText>{title}</AppText>
+        {!!detail && (
+          <AppText variant="small" tone="quiet">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {!!figure && <AppText variant="control">{figure}</AppText>}
+      {onPress && <Glyph name="chevron-right" size={20} tone="quiet" />}
+    </Frame>
+  );
+};
+
+TimelineRow.propTypes = {
+  icon: PropTypes.string.isRequired,
+  title: PropTypes.string.isRequired,
+  detail: PropTypes.string,
+  figure: PropTypes.string,
+  onPress: PropTypes.func,
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.medium,
+    padding: SPACE.medium,
+    outlineOffset: -2,
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});

@@ -1,0 +1,58 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+
+import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../globalStyles';
+import { AppText } from '../AppText';
+
+/** A label above a control, and its error or hint below. `isBoxed` draws the control's outline. */
+export const FieldFrame = ({ label, isRequired, error, hint, isBoxed, isFocused, children }) => {
+  const styles = useStyles();
+  const box = [styles.box, isFocused && styles.focused, !!error && styles.wrong];
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden variant="small" tone="quiet">
+        {label}
+        {isRequired && (
+          <AppText variant="small" tone="accent">
+            {' *'}
+          </AppText>
+        )}
+      </AppText>
+      {isBoxed ? <View style={box}>{children}</View> : children}
+      {!!error && (
+        <AppText role="alert" variant="small" tone="bad">
+          {error}
+        </AppText>
+      )}
+      {!error && !!hint && (
+        <AppText variant="small" tone="quiet">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+FieldFrame.propTypes = {
+  label: PropTypes.string.isRequired,
+  isRequired: PropTypes.bool,
+  error: PropTypes.string,
+  hint: PropTypes.string,
+  isBoxed: PropTypes.bool,
+  isFocused: PropTypes.bool,
+  children: PropTypes.node,
+};
+
+const useStyles = themedStyles(colors => ({
+  field: { gap: SPACE.small / 2 },
+  box: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.accent },
+  wrong: { borderColor: colors.bad },
+}));

@@ -1,0 +1,27 @@
+import PropTypes from 'prop-types';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPACE } from '../../globalStyles';
+import { Chip } from '../Chip';
+
+/** Values used before, one tap each. */
+export const Suggestions = ({ values, onPick }) =>
+  values.length > 0 && (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.row}
+    >
+      {values.map(value => (
+        <Chip key={value} title={value} isActive onPress={() => onPick(value)} />
+      ))}
+    </ScrollView>
+  );
+
+Suggestions.propTypes = {
+  values: PropTypes.arrayOf(PropTypes.string).isRequired,
+  onPick: PropTypes.func.isRequired,
+};
+
+const styles = StyleSheet.create({ row: { gap: SPACE.small } });

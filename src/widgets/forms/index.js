@@ -1,0 +1,5 @@
+export * from './FieldFrame';
+export * from './FieldRow';
+export * from './PickField';
+export * from './Suggestions';
+export * from './TextField';

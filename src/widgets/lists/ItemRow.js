@@ -1,0 +1,110 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+
+import { ROW_HEIGHT, SPACE, themedStyles } from '../../globalStyles';
+import { AppText } from '../AppText';
+import { Photo } from '../photos';
+import { Touchable } from '../Touchable';
+import { checkboxRole, CheckMark } from './CheckMark';
+import { Tag } from './Tag';
+
+/**
+ * A zebra row: a picture, a title over a subtitle, and a figure or a tag. `picture` is
+ * `{ name, icon }`, `below` spans the row, and `accessory` is a control of its own at the end.
+ */
+export const ItemRow = ({
+  index = 0,
+  picture,
+  title,
+  subtitle,
+  figure,
+  caption,
+  captionTone = 'quiet',
+  tag,
+  isChecked,
+  isInCard,
+  accessory,
+  below,
+  children,
+  ...props
+}) => {
+  const styles = useStyles();
+  const Main = props.onPress ? Touchable : View;
+  return (
+    <View style={[styles.row, index % 2 === 1 && styles.striped, isChecked && styles.checked]}>
+      <Main
+        {...checkboxRole(isChecked)}
+        style={[styles.main, isInCard && styles.inCard, accessory && styles.beforeAccessory]}
+        {...props}
+      >
+        {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
+        {picture && <Photo name={picture.name} icon={picture.icon} side={52} />}
+        <View style={styles.words}>
+          <AppText variant="name" lines={2}>
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="small" tone="quiet" lines={2}>
+              {subtitle}
+            </AppText>
+          )}
+          {children}
+        </View>
+        <View style={styles.end}>
+          {!!tag && <Tag>{tag}</Tag>}
+          {!!figure && <AppText variant="control">{figure}</AppText>}
+          {!!caption && (
+            <AppText variant="small" tone={captionTone} style={styles.caption}>
+              {caption}
+            </AppText>
+          )}
+        </View>
+        {!!below && <View style={styles.below}>{below}</View>}
+      </Main>
+      {!!accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+};
+
+ItemRow.propTypes = {
+  index: PropTypes.number,
+  picture: PropTypes.shape({ name: PropTypes.string, icon: PropTypes.string }),
+  title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string,
+  figure: PropTypes.string,
+  caption: PropTypes.string,
+  captionTone: PropTypes.string,
+  tag: PropTypes.string,
+  isChecked: PropTypes.bool,
+  isInCard: PropTypes.bool,
+  accessory: PropTypes.node,
+  below: PropTypes.node,
+  children: PropTypes.node,
+  onPress: PropTypes.func,
+};
+
+const useStyles = themedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
+  striped: { backgroundColor: colors.stripe },
+  checked: { backgroundColor: colors.accentWash },
+  main: {
+    flex: 1,
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: SPACE.medium,
+    paddingHorizontal: SPACE.large,
+    paddingVertical: SPACE.medium,
+    outlineOffset: -2,
+  },
+  inCard: { paddingHorizontal: SPACE.medium },
+  beforeAccessory: { paddingRight: 0 },
+  // With large text the figure drops below the name, rather than squeeze it.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
+  end: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
+  below: { width: '100%' },
+  caption: { textAlign: 'right' },
+  accessory: { flexDirection: 'row', paddingRight: SPACE.medium },
+}));

@@ -1,0 +1,90 @@
+import PropTypes from 'prop-types';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { foldText, hasEveryWord, searchWords, tidyLine } from '../../utilities';
+import { ActionButton } from '../ActionButton';
+import { SearchField } from '../lists';
+import { MenuRow } from '../MenuRow';
+import { DialogFrame } from './DialogFrame';
+
+const FEW_OPTIONS = 12;
+const MOST_SHOWN = 60;
+
+/**
+ * Answers the `value` of one of `options`, each `{ value, label, detail, count, icon, isSelected,
+ * isDestructive }`. With `create(text)`, which resolves to `{ value }` or `{ error }`, a name that
+ * is not in the list can be added.
+ */
+export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ...props }) => {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [error, setError] = useState();
+  const folded = useMemo(() => options.map(option => foldText(option.label)), [options]);
+  const words = searchWords(query);
+  const matches = options.filter((option, at) => hasEveryWord(folded[at], words));
+  const canCreate = !!create && words.length > 0 && !folded.includes(foldText(query));
+
+  const onCreate = async () => {
+    const result = await create(query);
+    if (result.error) setError(result.error);
+    else onAnswer(result.value);
+  };
+  const onSubmit = () => {
+    if (matches.length === 1) onAnswer(matches[0].value);
+    else if (canCreate && matches.length === 0) onCreate();
+  };
+  const leftOut = matches.length > MOST_SHOWN ? t('searchForMore', { count: MOST_SHOWN }) : message;
+
+  return (
+    <DialogFrame
+      {...props}
+      message={error ?? leftOut}
+      onDismiss={onDismiss}
+      buttons={<ActionButton title={t('cancel')} onPress={onDismiss} />}
+      pinned={
+        (!!create || options.length > FEW_OPTIONS) && (
+          <SearchField
+            label={create ? t('findOrAdd') : undefined}
+            placeholder={create ? t('findOrAdd') : t('search')}
+            autoCapitalize={create ? 'sentences' : 'none'}
+            value={query}
+            onChange={setQuery}
+            onSubmitEditing={onSubmit}
+          />
+        )
+      }
+    >
+      {canCreate && (
+        <MenuRow
+          icon="plus"
+          tone="accent"
+          title={t('addNamed', { name: tidyLine(query) })}
+          onPress={onCreate}
+        />
+      )}
+      {matches.slice(0, MOST_SHOWN).map(option => (
+        <MenuRow
+          key={String(option.value)}
+          icon={option.icon}
+          title={option.label}
+          detail={option.detail}
+          value={option.count?.toString()}
+          tone={(option.isDestructive && 'bad') || (option.isSelected && 'accent') || undefined}
+          endIcon={option.isSelected ? 'check' : undefined}
+          aria-current={option.isSelected}
+          accessibilityState={{ selected: option.isSelected }}
+          onPress={() => onAnswer(option.value)}
+        />
+      ))}
+    </DialogFrame>
+  );
+};
+
+ChoiceDialog.propTypes = {
+  options: PropTypes.arrayOf(PropTypes.object).isRequired,
+  create: PropTypes.func,
+  message: PropTypes.string,
+  onAnswer: PropTypes.func.isRequired,
+  onDismiss: PropTypes.func.isRequired,
+};

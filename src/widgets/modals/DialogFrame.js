@@ -1,0 +1,91 @@
+import PropTypes from 'prop-types';
+import { useEffect, useRef } from 'react';
+import { BackHandler, Platform, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CORNER_RADIUS, SPACE, themedStyles } from '../../globalStyles';
+import { AppText } from '../AppText';
+import { ButtonRow } from '../ButtonRow';
+
+/** A sheet at the foot of the screen. The scrim, Escape and Android's back button dismiss it. */
+export const DialogFrame = ({ title, message, pinned, buttons, onDismiss, children }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef();
+
+  useEffect(() => {
+    if (Platform.OS === 'web') {
+      if (!sheet.current.matches(':focus-within')) sheet.current.focus();
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onDismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onDismiss]);
+
+  return (
+    <View style={[styles.overlay, { paddingTop: insets.top + SPACE.large }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
+      <View
+        ref={sheet}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        tabIndex={-1}
+        onAccessibilityEscape={onDismiss}
+        onKeyDownCapture={event => event.key === 'Escape' && onDismiss()}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
+        <AppText role="heading" aria-level={2} variant="figure" lines={3} style={styles.title}>
+          {title}
+        </AppText>
+        {!!pinned && <View style={styles.pinned}>{pinned}</View>}
+        <ScrollView
+          tabIndex={children ? undefined : 0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {!!message && <AppText style={styles.message}>{message}</AppText>}
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>
+          <ButtonRow>{buttons}</ButtonRow>
+        </View>
+      </View>
+    </View>
+  );
+};
+
+DialogFrame.propTypes = {
+  title: PropTypes.string.isRequired,
+  message: PropTypes.string,
+  pinned: PropTypes.node,
+  buttons: PropTypes.node,
+  onDismiss: PropTypes.func.isRequired,
+  children: PropTypes.node,
+};
+
+const useStyles = themedStyles(colors => ({
+  overlay: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: CORNER_RADIUS,
+    borderTopRightRadius: CORNER_RADIUS,
+    backgroundColor: colors.card,
+    outlineWidth: 0,
+    overflow: 'hidden',
+  },
+  title: {
+    flexShrink: 0,
+    paddingHorizontal: SPACE.large,
+    paddingVertical: SPACE.medium + SPACE.small,
+    backgroundColor: colors.panel,
+  },
+  pinned: { paddingHorizontal: SPACE.large },
+  content: { paddingHorizontal: SPACE.medium, paddingTop: SPACE.small },
+  message: { padding: SPACE.medium },
+  buttons: { paddingHorizontal: SPACE.large, paddingVertical: SPACE.medium },
+}));

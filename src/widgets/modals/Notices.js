@@ -1,0 +1,91 @@
+import PropTypes from 'prop-types';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  ADD_BUTTON_SIZE,
+  CORNER_RADIUS,
+  SPACE,
+  TAB_BAR_HEIGHT,
+  themedStyles,
+  TOUCH_SIZE,
+} from '../../globalStyles';
+import { AppText } from '../AppText';
+import { Glyph } from '../Glyph';
+import { IconAction } from '../IconAction';
+import { Touchable } from '../Touchable';
+
+const Notice = ({ message: { message, isProblem, onUndo } }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View
+      role={isProblem ? 'alert' : 'status'}
+      style={[styles.notice, isProblem && styles.problem]}
+    >
+      {isProblem && <Glyph name="alert-circle-outline" tone="onStrong" />}
+      <AppText tone="onStrong" style={styles.words}>
+        {message}
+      </AppText>
+      {onUndo && (
+        <Touchable
+          style={styles.undo}
+          onPress={() => {
+            hideMessage();
+            onUndo();
+          }}
+        >
+          <AppText variant="heading" tone="onStrong" style={styles.undoText}>
+            {t('undo')}
+          </AppText>
+        </Touchable>
+      )}
+      <IconAction icon="close" tone="onStrong" label={t('dismissNotice')} onPress={hideMessage} />
+    </View>
+  );
+};
+
+Notice.propTypes = {
+  message: PropTypes.shape({
+    message: PropTypes.string,
+    isProblem: PropTypes.bool,
+    onUndo: PropTypes.func,
+  }).isRequired,
+};
+
+/** Where notices appear: above the tabs, the "+" and a form's buttons, so that it covers none. */
+export const Notices = () => {
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + TAB_BAR_HEIGHT + ADD_BUTTON_SIZE + SPACE.large + SPACE.medium;
+  return (
+    <FlashMessage
+      MessageComponent={Notice}
+      position={{ bottom, left: SPACE.medium, right: SPACE.medium }}
+      animated={false}
+      hideOnPress={false}
+    />
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.small,
+    paddingLeft: SPACE.medium,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.strong,
+    boxShadow: `0 2px 8px ${colors.shadow}`,
+  },
+  problem: { backgroundColor: colors.bad },
+  words: { flex: 1, padding: SPACE.small },
+  undo: { minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACE.small },
+  undoText: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,2 @@
+export * from './DialogHost';
+export * from './Notices';

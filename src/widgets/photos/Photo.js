@@ -1,0 +1,56 @@
+import PropTypes from 'prop-types';
+import { memo, useState } from 'react';
+import { Image, View } from 'react-native';
+
+import { CORNER_RADIUS, themedStyles } from '../../globalStyles';
+import { Glyph } from '../Glyph';
+import { usePhotoAddress } from './photoSource';
+
+/** A stored photo, from its thumbnail unless `isFull`. Without one, `icon` stands in. */
+export const Photo = memo(({ name, side, isFull, icon = 'diamond-stone', iconSize, style }) => {
+  const styles = useStyles();
+  const address = usePhotoAddress(name, isFull ? 'full' : 'thumbnail');
+  const [brokenAddress, setBrokenAddress] = useState(null);
+  const isMissing = address === null || address === brokenAddress;
+  return (
+    <View aria-hidden style={[styles.frame, side && { width: side, height: side }, style]}>
+      {isMissing && (
+        <Glyph
+          name={name ? 'image-off-outline' : icon}
+          size={iconSize ?? (side ?? 80) / 2}
+          tone="outline"
+        />
+      )}
+      {!isMissing && !!address && (
+        <Image
+          testID="photo"
+          source={{ uri: address }}
+          resizeMode={isFull ? 'contain' : 'cover'}
+          fadeDuration={0}
+          onError={() => setBrokenAddress(address)}
+          style={styles.image}
+        />
+      )}
+    </View>
+  );
+});
+
+Photo.propTypes = {
+  name: PropTypes.string,
+  side: PropTypes.number,
+  isFull: PropTypes.bool,
+  icon: PropTypes.string,
+  iconSize: PropTypes.number,
+  style: PropTypes.any,
+};
+
+const useStyles = themedStyles(colors => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.panel,
+    overflow: 'hidden',
+  },
+  image: { position: 'absolute', width: '100%', height: '100%' },
+}));

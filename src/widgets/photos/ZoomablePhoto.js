@@ -1,0 +1,118 @@
+import PropTypes from 'prop-types';
+import { useEffect, useImperativeHandle } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { AT_REST, holdWithin, zoomAround } from './zoomGeometry';
+
+const SWIPE_DISTANCE = 60;
+const WHEEL_PER_DOUBLING = 300;
+
+/**
+ * Pinch or wheel to zoom, drag to pan, double-tap to reset. A sideways drag at rest calls
+ * `onSwipe` with 1 or -1. `ref` gives `zoomBy(factor)`, for buttons.
+ */
+export const ZoomablePhoto = ({ ref, address, label, onSwipe }) => {
+  const view = useSharedValue(AT_REST);
+  const frame = useSharedValue({ width: 1, height: 1, ratio: 1 });
+  const scaleAtStart = useSharedValue(1);
+  const isSwiping = useSharedValue(false);
+
+  useEffect(() => {
+    Image.getSize(
+      address,
+      (width, height) => frame.set({ ...frame.get(), ratio: width / height }),
+      () => {}
+    );
+  }, [address, frame]);
+
+  const zoomBy = (factor, point = { x: frame.get().width / 2, y: frame.get().height / 2 }) =>
+    view.set(zoomAround(view.get(), view.get().scale * factor, point, frame.get()));
+  useImperativeHandle(ref, () => ({ zoomBy }));
+
+  const pinch = usePinchGesture({
+    testID: 'pinch',
+    onActivate: () => {
+      scaleAtStart.set(view.get().scale);
+      isSwiping.set(false);
+    },
+    onUpdate: ({ scale, focalX, focalY }) => {
+      const point = { x: focalX, y: focalY };
+      view.set(zoomAround(view.get(), scaleAtStart.get() * scale, point, frame.get()));
+    },
+  });
+  const pan = usePanGesture({
+    testID: 'pan',
+    averageTouches: true,
+    onActivate: ({ numberOfPointers }) => {
+      isSwiping.set(view.get().scale === 1 && numberOfPointers === 1);
+    },
+    onUpdate: ({ changeX, changeY }) => {
+      const { scale, x, y } = view.get();
+      const moved = { scale, x: x + changeX, y: y + changeY };
+      view.set(isSwiping.get() ? { ...moved, y: 0 } : holdWithin(moved, frame.get()));
+    },
+    onDeactivate: ({ translationX }) => {
+      if (!isSwiping.get()) return;
+      view.set(withTiming(AT_REST));
+      if (Math.abs(translationX) > SWIPE_DISTANCE) scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
+    },
+  });
+  const doubleTap = useTapGesture({
+    testID: 'double-tap',
+    numberOfTaps: 2,
+    maxDistance: 20,
+    onActivate: () => {
+      view.set(withTiming(AT_REST));
+    },
+  });
+  const gestures = useSimultaneousGestures(pinch, pan, doubleTap);
+
+  const zoom = useAnimatedStyle(() => {
+    const { scale, x, y } = view.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  const onWheel = ({ currentTarget, clientX, clientY, deltaY }) => {
+    const { left, top } = currentTarget.getBoundingClientRect();
+    zoomBy(2 ** (-deltaY / WHEEL_PER_DOUBLING), { x: clientX - left, y: clientY - top });
+  };
+  const onLayout = ({ nativeEvent: { layout } }) =>
+    frame.set({ ...frame.get(), width: layout.width, height: layout.height });
+
+  return (
+    <GestureDetector gesture={gestures}>
+      <View collapsable={false} onLayout={onLayout} onWheel={onWheel} style={styles.stage}>
+        <Animated.View testID="zoomed-photo" style={[styles.fill, zoom]}>
+          <Image
+            accessible
+            aria-label={label}
+            source={{ uri: address }}
+            resizeMode="contain"
+            style={styles.fill}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+};
+
+ZoomablePhoto.propTypes = {
+  ref: PropTypes.object,
+  address: PropTypes.string.isRequired,
+  label: PropTypes.string.isRequired,
+  onSwipe: PropTypes.func.isRequired,
+};
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: 'hidden' },
+  fill: { width: '100%', height: '100%', pointerEvents: 'none' },
+});

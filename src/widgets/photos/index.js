@@ -1,0 +1,3 @@
+export * from './Photo';
+export * from './photoSource';
+export * from './ZoomablePhoto';
