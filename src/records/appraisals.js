@@ -7,6 +7,10 @@ export const APPRAISAL_FIELDS = [
   { key: 'appraiser', kind: 'text', suggests: 'appraiser' },
 ];
 
+export const NEW_APPRAISAL_FIELDS = APPRAISAL_FIELDS.map(field =>
+  field.kind === 'money' ? { ...field, isRequired: true } : field
+);
+
 /** The latest by date. Where a date is missing or the same, the one entered last. */
 export const latestAppraisalOf = piece =>
   piece.appraisals?.reduce(

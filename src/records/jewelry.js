@@ -1,4 +1,5 @@
-import { APPRAISAL_FIELDS } from './appraisals';
+import { pickKeys } from '../utilities';
+import { APPRAISAL_FIELDS, NEW_APPRAISAL_FIELDS } from './appraisals';
 import { PHOTOS_FIELD } from './photos';
 import { STATUS_FIELDS, STATUSES } from './status';
 
@@ -25,8 +26,8 @@ export const GIFT_FIELDS = [
   { key: 'giftOccasion', kind: 'text', suggests: 'occasion' },
 ];
 
-/** What the piece's form edits. `suggests` names the pool of earlier values that a field shares. */
-export const PIECE_FORM_FIELDS = [
+/** `suggests` names the pool of earlier values that a field draws on and adds to. */
+const pieceFields = appraisalFields => [
   PHOTOS_FIELD,
   NAME_FIELD,
   { key: 'designer', kind: 'text', suggests: 'designer' },
@@ -38,18 +39,20 @@ export const PIECE_FORM_FIELDS = [
   { key: 'lengthValue', kind: 'measure' },
   { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'] },
   { key: 'weightGrams', kind: 'measure' },
-  { key: 'serialNumber', kind: 'text' },
+  { key: 'serialNumber', kind: 'text', isVerbatim: true },
   { key: 'gemstones', kind: 'rows', fields: GEMSTONE_FIELDS },
   ...PURCHASE_FIELDS,
   ...GIFT_FIELDS,
-  { key: 'appraisals', kind: 'rows', fields: APPRAISAL_FIELDS },
+  { key: 'appraisals', kind: 'rows', fields: appraisalFields },
   { key: 'details', kind: 'longText' },
   { key: 'notes', kind: 'longText' },
 ];
 
-/** Every stored field of a piece. An imported sale may lack its date, so none is required here. */
+export const PIECE_FORM_FIELDS = pieceFields(NEW_APPRAISAL_FIELDS);
+
+/** Every stored field of a piece. It asks less than the forms: an imported sale may lack its date. */
 export const JEWELRY_FIELDS = [
-  ...PIECE_FORM_FIELDS,
+  ...pieceFields(APPRAISAL_FIELDS),
   { key: 'status', kind: 'choice', choices: STATUSES, isRequired: true },
   ...Object.values(STATUS_FIELDS).flatMap(fields =>
     fields.map(field => ({ ...field, isRequired: false }))
@@ -68,3 +71,15 @@ export const gainOf = piece =>
   piece.soldAmount === undefined || costOf(piece) === undefined
     ? undefined
     : piece.soldAmount - costOf(piece);
+
+/** A start for a similar piece: without what proves or dates this very one. */
+export const duplicateOf = piece => ({
+  ...pickKeys(
+    piece,
+    PIECE_FORM_FIELDS.map(field => field.key)
+  ),
+  photos: piece.photos?.slice(0, 1),
+  gemstones: piece.gemstones?.map(gemstone => ({ ...gemstone, id: undefined })),
+  serialNumber: undefined,
+  appraisals: undefined,
+});

@@ -50,7 +50,7 @@ export const oncePerObject = compute => {
   };
 };
 
-/** Remembers one answer per value, for use within a single pass over the records. */
+/** Remembers one answer per value. Nothing is ever forgotten, so the values must be few. */
 export const oncePerValue = compute => {
   const answers = new Map();
   return value => {

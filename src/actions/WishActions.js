@@ -1,0 +1,6 @@
+import { WISH_ITEM_FIELDS } from '../records';
+import { saveForm } from './saveForm';
+
+const save = form => saveForm('wishItem', WISH_ITEM_FIELDS, form);
+
+export const WishActions = { save };

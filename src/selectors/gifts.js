@@ -1,0 +1,121 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { appraisedValueOf, isGift } from '../records';
+import {
+  compareAscending,
+  compareDescending,
+  foldText,
+  groupInto,
+  hasEveryWord,
+  oncePerObject,
+  searchWords,
+} from '../utilities';
+import { keepSorted } from './keepSorted';
+import { selectTable, selectToday } from './records';
+import { countUse, mergeSpellings } from './spellings';
+
+/** The key of the group for gifts with no person, date or occasion. */
+export const UNKNOWN_GROUP = '';
+
+const giftOf = (side, piece, person, date, occasion) => ({
+  id: `${side}:${piece.id}`,
+  side,
+  piece,
+  person,
+  date,
+  occasion,
+  personKey: person ? foldText(person) : UNKNOWN_GROUP,
+  yearKey: date ? date.slice(0, 4) : UNKNOWN_GROUP,
+  occasionKey: occasion ? foldText(occasion) : UNKNOWN_GROUP,
+  isOwned: piece.status === 'owned',
+  value: appraisedValueOf(piece),
+});
+
+const selectSide = (isOnSide, build) => {
+  const cached = oncePerObject(build);
+  const sort = keepSorted(
+    piece => isOnSide(piece) && cached(piece),
+    (a, b) =>
+      compareDescending(a.date, b.date) ||
+      b.piece.createdAt - a.piece.createdAt ||
+      compareAscending(a.id, b.id)
+  );
+  return state => sort(selectTable('jewelry')(state));
+};
+
+/** Selectors of each side's gifts, the latest first. A piece can be on both. */
+export const GIFT_SIDES = {
+  received: selectSide(isGift, piece =>
+    giftOf('received', piece, piece.giftFrom, piece.giftDate, piece.giftOccasion)
+  ),
+  given: selectSide(
+    piece => piece.status === 'given',
+    piece => giftOf('given', piece, piece.givenTo, piece.givenDate)
+  ),
+};
+
+const spellingsIn = (gifts, field) => {
+  const uses = new Map();
+  gifts.forEach(gift => gift[field] && countUse(uses, gift[field]));
+  return mergeSpellings(uses);
+};
+
+/** Everyone who gave or received, as `{ key, name, uses }` by folded name. */
+export const selectPeople = createSelector(
+  [GIFT_SIDES.received, GIFT_SIDES.given],
+  (received, given) => spellingsIn(received.concat(given), 'person')
+);
+
+const searchTextOfGift = oncePerObject(gift =>
+  [foldText(gift.piece.name), gift.personKey, gift.occasionKey, gift.yearKey].join(' ')
+);
+
+export const findGifts = (gifts, { year, query = '' }) => {
+  const words = searchWords(query);
+  const inYear = year ? gifts.filter(gift => gift.yearKey === year) : gifts;
+  return words.length > 0
+    ? inYear.filter(gift => hasEveryWord(searchTextOfGift(gift), words))
+    : inYear;
+};
+
+export const yearsOfGifts = gifts => [...new Set(gifts.map(gift => gift.yearKey))].filter(Boolean);
+
+/** The number of gifts and of named people, and the appraised value of the gifts still owned. */
+export const summarizeGifts = gifts => {
+  const people = new Set([UNKNOWN_GROUP]);
+  let appraised = 0;
+  let owned = 0;
+  let unappraised = 0;
+  gifts.forEach(({ personKey, isOwned, value }) => {
+    people.add(personKey);
+    if (!isOwned) return;
+    owned += 1;
+    if (value === undefined) unappraised += 1;
+    else appraised += value;
+  });
+  return { count: gifts.length, people: people.size - 1, owned, appraised, unappraised };
+};
+
+const byCount = (a, b) => b.gifts.length - a.gifts.length || compareAscending(a.key, b.key);
+
+/**
+ * `{ key, name, gifts }` by `person`, `year` or `occasion`: years from the latest, the others from
+ * the largest. The group without a name comes last.
+ */
+export const groupGifts = (gifts, grouping, people) => {
+  const keyField = `${grouping}Key`;
+  const names = grouping === 'occasion' ? spellingsIn(gifts, 'occasion') : people;
+  const isByYear = grouping === 'year';
+  return [...groupInto(gifts, gift => gift[keyField])]
+    .map(([key, group]) => ({ key, name: isByYear ? key : names.get(key)?.name, gifts: group }))
+    .sort((a, b) => !a.key - !b.key || (isByYear ? b.key - a.key : byCount(a, b)));
+};
+
+/** Gifts received in this month of an earlier year, by their day of the month. */
+export const selectAnniversaries = createSelector(
+  [GIFT_SIDES.received, selectToday],
+  (gifts, today) =>
+    gifts
+      .filter(({ date }) => date?.slice(5, 7) === today.slice(5, 7) && date < today.slice(0, 4))
+      .sort((a, b) => compareAscending(a.date.slice(8), b.date.slice(8)))
+);

@@ -1,0 +1,61 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { findInTable, LOOK_FIELDS, pieceIdsOf, searchTextFrom } from '../records';
+import {
+  compareDescending,
+  foldText,
+  groupInto,
+  oncePerObject,
+  oncePerValue,
+  searchWords,
+} from '../utilities';
+import { keepSorted } from './keepSorted';
+import { selectTable } from './records';
+
+const sortLooks = keepSorted(
+  look => look,
+  (a, b) =>
+    compareDescending(a.dateWorn, b.dateWorn) ||
+    b.createdAt - a.createdAt ||
+    compareDescending(a.id, b.id)
+);
+
+/** Live looks, the most recently worn first. */
+export const selectLooks = state => sortLooks(selectTable('look')(state));
+
+export const selectLooksByDay = createSelector([selectLooks], looks =>
+  groupInto(looks, look => look.dateWorn)
+);
+
+const unknownPiece = oncePerValue(id => ({ id, deleted: true }));
+
+/** A look's pieces, whatever became of them. One that was purged or has not arrived has no name. */
+export const piecesOfLook = (look, pieceTable) =>
+  pieceIdsOf(look).map(id => findInTable(pieceTable, id) ?? unknownPiece(id));
+
+export const searchTextOfLook = oncePerObject(searchTextFrom(LOOK_FIELDS));
+export const foldedNameOf = oncePerObject(piece => foldText(piece.name ?? ''));
+
+/** The looks in whose own text, or in whose pieces' names, every word of the query stands. */
+export const findLooks = (looks, pieceTable, query) =>
+  searchWords(query).reduce((found, word) => {
+    const hasWord = id => {
+      const piece = findInTable(pieceTable, id);
+      return !!piece && foldedNameOf(piece).includes(word);
+    };
+    return found.filter(
+      look => searchTextOfLook(look).includes(word) || pieceIdsOf(look).some(hasWord)
+    );
+  }, looks);
+
+/** The looks with a `{ kind: 'month', id }` heading before each month. */
+export const underMonthHeadings = looks =>
+  [].concat(
+    ...[...groupInto(looks, look => look.dateWorn.slice(0, 7))].map(([id, group]) => [
+      { kind: 'month', id },
+      ...group,
+    ])
+  );
+
+export const looksWithPiece = (looks, pieceId) =>
+  looks.filter(look => pieceIdsOf(look).includes(pieceId));

@@ -1,0 +1,55 @@
+import { isGift, JEWELRY_FIELDS, latestAppraisalOf, searchTextFrom } from '../records';
+import { compareAscending, oncePerObject, sortKeyOf } from '../utilities';
+import { keepSorted } from './keepSorted';
+import { selectTable } from './records';
+
+/* eslint-disable no-param-reassign -- an entry is a cache, whose costly parts fill in on first use */
+
+const searchTextOfPiece = searchTextFrom(JEWELRY_FIELDS);
+
+/**
+ * What lists filter, sort and total by, worked out once per version of a piece. Every entry has
+ * the same keys, which an interpreter reads much faster than records of many shapes.
+ */
+export const entryOf = oncePerObject(piece => {
+  const appraisal = latestAppraisalOf(piece);
+  return {
+    id: piece.id,
+    piece,
+    status: piece.status,
+    createdAt: piece.createdAt,
+    categoryId: piece.categoryId,
+    locationId: piece.locationId,
+    collectionId: piece.collectionId,
+    price: piece.purchasePrice,
+    purchaseDate: piece.purchaseDate,
+    store: piece.purchaseStore,
+    value: appraisal?.appraisedValue,
+    appraisalDate: appraisal?.appraisalDate,
+    isGift: isGift(piece),
+    nameKey: '',
+    text: '',
+  };
+});
+
+export const nameKeyOf = entry => {
+  entry.nameKey ||= sortKeyOf(entry.piece.name);
+  return entry.nameKey;
+};
+
+export const searchTextOf = entry => {
+  entry.text ||= searchTextOfPiece(entry.piece);
+  return entry.text;
+};
+
+export const compareByAge = (a, b) => b.createdAt - a.createdAt || compareAscending(a.id, b.id);
+
+/** A selector of the live pieces' entries in this order, optionally only those that pass `test`. */
+export const selectEntriesBy = (compare, test) => {
+  const itemOf = test ? piece => test(piece) && entryOf(piece) : entryOf;
+  const sort = keepSorted(itemOf, (a, b) => compare(a, b) || compareByAge(a, b));
+  return state => sort(selectTable('jewelry')(state));
+};
+
+/** Every live piece, the most recently added first. */
+export const selectEntries = selectEntriesBy(() => 0);

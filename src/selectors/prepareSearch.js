@@ -1,0 +1,29 @@
+import { inChunks } from '../utilities';
+import { GIFT_SIDES } from './gifts';
+import { PIECE_ORDERS } from './inventory';
+import { foldedNameOf, searchTextOfLook, selectLooks } from './looks';
+import { nameKeyOf, searchTextOf, selectEntries } from './pieceEntries';
+import { selectWear } from './wear';
+
+const RECORDS_PER_SLICE = 250;
+
+/** Fills the caches behind search, sorting and reports, yielding after each short slice. */
+export function* prepareSearch(state) {
+  const unprepared = selectEntries(state).filter(entry => !entry.text || !entry.nameKey);
+  for (const entries of inChunks(unprepared, RECORDS_PER_SLICE)) {
+    entries.forEach(entry => {
+      searchTextOf(entry);
+      nameKeyOf(entry);
+      foldedNameOf(entry.piece);
+    });
+    yield;
+  }
+  for (const looks of inChunks(selectLooks(state), RECORDS_PER_SLICE)) {
+    looks.forEach(searchTextOfLook);
+    yield;
+  }
+  for (const select of [selectWear, ...Object.values({ ...PIECE_ORDERS, ...GIFT_SIDES })]) {
+    select(state);
+    yield;
+  }
+}

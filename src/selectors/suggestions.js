@@ -1,0 +1,39 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { FIELDS_BY_TYPE } from '../records';
+import { hasEveryWord, oncePerValue, searchWords } from '../utilities';
+import { countUse, mergeSpellings } from './spellings';
+
+const MOST_SUGGESTIONS = 6;
+
+const countField = (field, pool, records, uses) => {
+  if (field.suggests === pool) {
+    records.forEach(record => record[field.key] && countUse(uses, record[field.key]));
+  }
+  field.fields
+    ?.filter(inner => inner.suggests === pool)
+    .forEach(inner =>
+      records.forEach(record => countField(inner, pool, record[field.key] ?? [], uses))
+    );
+};
+
+/** A selector of the values already used in the fields that share a pool, the commonest first. */
+export const selectPool = oncePerValue(pool =>
+  createSelector([state => state.records], tables => {
+    const uses = new Map();
+    Object.entries(FIELDS_BY_TYPE).forEach(([type, fields]) => {
+      const live = tables[type].rows.filter(record => !record.deleted);
+      fields.forEach(field => countField(field, pool, live, uses));
+    });
+    return [...mergeSpellings(uses).values()].sort((a, b) => b.uses - a.uses);
+  })
+);
+
+export const suggestionsFor = (pool, typed) => {
+  const words = searchWords(typed);
+  if (pool.some(({ name }) => name === typed)) return [];
+  return pool
+    .filter(({ key }) => hasEveryWord(key, words))
+    .slice(0, MOST_SUGGESTIONS)
+    .map(({ name }) => name);
+};
