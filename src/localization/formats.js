@@ -10,7 +10,8 @@ const DATE_PARTS = {
   day: { year: 'numeric', month: 'short', day: 'numeric' },
   longDay: { year: 'numeric', month: 'long', day: 'numeric', weekday: 'long' },
   dayOfMonth: { month: 'short', day: 'numeric' },
-  weekday: { weekday: 'short' },
+  weekday: { weekday: 'narrow' },
+  longWeekday: { weekday: 'long' },
 };
 const STYLE_BY_LENGTH = { 4: 'year', 7: 'month', 10: 'day' };
 

@@ -1,0 +1,69 @@
+import { useRoute } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { DraftActions, RecordActions } from '../actions';
+import { currentLocale } from '../localization';
+import { toFormValues } from '../records';
+import { isSameValue } from '../utilities';
+
+const KEEP_AFTER_MS = 400;
+
+/**
+ * A form's values, as typed, for `record`; one without an id gets a new one. While they differ from
+ * what the form opened with they are kept in the database, and a route's `draft` param resumes them.
+ */
+export const useFormDraft = (fields, record) => {
+  const dispatch = useDispatch();
+  const { name: routeName, params: { draft, ...params } = {} } = useRoute();
+
+  const start = from => {
+    const values = toFormValues(fields, from, currentLocale());
+    return { id: from.id ?? dispatch(RecordActions.newId()), values, opened: values };
+  };
+  const [form, setForm] = useState(() => draft ?? start(record));
+  const [problems, setProblems] = useState({});
+  const timer = useRef();
+  const takenPhotoNames = useRef([]);
+  const isDirty = !isSameValue(form.values, form.opened);
+
+  // Losing a draft matters only if the app is ended too, and a failing save will say why.
+  const keepNow = () =>
+    dispatch(DraftActions.keep({ ...form, route: { name: routeName, params } })).catch(() => {});
+  const close = () => {
+    clearTimeout(timer.current);
+    return dispatch(DraftActions.close(takenPhotoNames.current.splice(0))).catch(() => {});
+  };
+
+  useEffect(() => {
+    timer.current = setTimeout(isDirty ? keepNow : close, KEEP_AFTER_MS);
+    return () => clearTimeout(timer.current);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- only a change of the form restarts the wait
+  }, [form]);
+
+  /** `value` may be a function of the field's current value. */
+  const setValue = useCallback((key, value) => {
+    setForm(current => {
+      const next = typeof value === 'function' ? value(current.values[key]) : value;
+      return { ...current, values: { ...current.values, [key]: next } };
+    });
+    setProblems(current => {
+      const others = Object.entries(current).filter(([path]) => path.split('.')[0] !== key);
+      return others.length < Object.keys(current).length ? Object.fromEntries(others) : current;
+    });
+  }, []);
+
+  return {
+    ...form,
+    fields,
+    problems,
+    isDirty,
+    setValue,
+    setProblems,
+    keepNow,
+    close,
+    holdDraft: () => clearTimeout(timer.current),
+    noteTakenPhoto: name => takenPhotoNames.current.push(name),
+    startOver: from => setForm(start(from)),
+  };
+};

@@ -1,0 +1,78 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useStore } from 'react-redux';
+
+import { ROUTES, SyncIndicator, TabHeaderContext } from '../pages';
+import { selectDraft } from '../selectors';
+import { Backstage } from './Backstage';
+import { STACKED_PAGES, TABS } from './routeTable';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator();
+const Stack = createStackNavigator();
+
+// On the web a detached screen is `display: none`, where a list measures its rows as 0 and mounts all.
+const CAN_DETACH = Platform.OS !== 'web';
+const SYNC_INDICATOR = <SyncIndicator />;
+const NO_TITLE_CHANGES = { enabled: false };
+
+const backstage = ({ children }) => <Backstage>{children}</Backstage>;
+const tabBar = props => <TabBar {...props} />;
+
+const Home = () => (
+  <TabHeaderContext value={SYNC_INDICATOR}>
+    <Tabs.Navigator
+      detachInactiveScreens={CAN_DETACH}
+      tabBar={tabBar}
+      screenLayout={backstage}
+      screenOptions={{ headerShown: false }}
+    >
+      {TABS.map(({ name, page }) => (
+        <Tabs.Screen key={name} name={name} component={page} />
+      ))}
+    </Tabs.Navigator>
+  </TabHeaderContext>
+);
+
+/** A form that was open when the app was ended opens again, as it was. */
+const resumeDraft = ({ route, ...draft }) => ({
+  routes: [{ name: ROUTES.home }, { name: route.name, params: { ...route.params, draft } }],
+});
+
+export const AppNavigator = ({ ref }) => {
+  const { navigation: theme } = useTheme();
+  const store = useStore();
+  const [draft] = useState(() => selectDraft(store.getState()));
+  return (
+    <NavigationContainer
+      ref={ref}
+      theme={theme}
+      documentTitle={NO_TITLE_CHANGES}
+      initialState={draft && resumeDraft(draft)}
+    >
+      <Stack.Navigator
+        detachInactiveScreens={CAN_DETACH}
+        screenLayout={backstage}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
+        <Stack.Screen name={ROUTES.home} component={Home} />
+        {Object.entries(STACKED_PAGES).map(([name, page]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={page}
+            // Swiping back would fight the viewer's own drags.
+            options={name === ROUTES.photoViewer ? { gestureEnabled: false } : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+AppNavigator.propTypes = { ref: PropTypes.object };

@@ -1,0 +1,13 @@
+export * from './access';
+export * from './backup';
+export * from './csv';
+export * from './insurance';
+export * from './jewelry';
+export * from './lists';
+export * from './looks';
+export * from './more';
+export * from './reports';
+export * from './routes';
+export * from './StartupProblemPage';
+export * from './sync';
+export { TabHeaderContext } from './shared';

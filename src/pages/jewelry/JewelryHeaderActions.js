@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+
+import { PIECE_ORDERS } from '../../selectors';
+import { IconAction, useDialogs } from '../../widgets';
+import { ROUTES } from '../routes';
+
+export const JewelryHeaderActions = ({ list, onSelect }) => {
+  const { t } = useTranslation('jewelry');
+  const navigation = useNavigation();
+  const { menu } = useDialogs();
+
+  const openOrders = () =>
+    menu(
+      t('sortBy'),
+      Object.keys(PIECE_ORDERS).map(order => ({
+        label: t(`orders.${order}`),
+        isSelected: order === list.order,
+        onPress: () => list.changeView({ order }),
+      }))
+    );
+  const openMenu = () =>
+    menu(t('title'), [
+      { label: t('selection.start'), icon: 'checkbox-multiple-marked-outline', onPress: onSelect },
+      list.entries.length > 0 && {
+        label: t('insuranceReport'),
+        detail: t('insuranceReportHint', { count: list.entries.length }),
+        icon: 'file-document-outline',
+        onPress: () =>
+          navigation.navigate(ROUTES.insuranceReport, {
+            pieceIds: list.entries.map(({ id }) => id),
+          }),
+      },
+    ]);
+
+  return (
+    <>
+      <IconAction
+        icon={list.isGrid ? 'view-list-outline' : 'view-grid-outline'}
+        label={t(list.isGrid ? 'showList' : 'showGrid')}
+        onPress={() => list.changeView({ isGrid: !list.isGrid })}
+      />
+      <IconAction icon="sort" label={t('sort')} onPress={openOrders} />
+      <IconAction icon="dots-vertical" label={t('listActions')} onPress={openMenu} />
+    </>
+  );
+};
+
+JewelryHeaderActions.propTypes = {
+  list: PropTypes.object.isRequired,
+  onSelect: PropTypes.func.isRequired,
+};

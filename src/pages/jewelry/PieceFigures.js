@@ -1,0 +1,46 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useMoney } from '../../hooks';
+import { formatNumber } from '../../localization';
+import { appraisedValueOf, costOf, gainOf } from '../../records';
+import { costPerWear, selectWear } from '../../selectors';
+import { FigureStrip } from '../../widgets';
+
+/** Paid and appraised, what a sale made, and how much the piece is worn. Unknown ones stay out. */
+export const PieceFigures = ({ piece }) => {
+  const { t } = useTranslation('jewelry');
+  const money = useMoney();
+  const wear = useSelector(selectWear).get(piece.id);
+  const gain = gainOf(piece);
+
+  const amount = (key, hundredths, tone) =>
+    hundredths !== undefined && {
+      label: t(`figures.${key}`),
+      value: money(hundredths, { isBrief: true }),
+      tone,
+    };
+  const outcome = () => {
+    if (gain === undefined) return { label: t('figures.outcome'), value: t('costUnknown') };
+    return gain < 0 ? amount('loss', -gain, 'bad') : amount('gain', gain, 'good');
+  };
+
+  return (
+    <FigureStrip
+      figures={[
+        amount('paid', costOf(piece)),
+        amount('appraised', appraisedValueOf(piece)),
+        amount('soldFor', piece.soldAmount),
+        piece.soldAmount !== undefined && outcome(),
+        wear && {
+          label: t('figures.daysWorn', { count: wear.days }),
+          value: formatNumber(wear.days),
+        },
+        amount('perWear', costPerWear(piece, wear)),
+      ]}
+    />
+  );
+};
+
+PieceFigures.propTypes = { piece: PropTypes.object.isRequired };

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+
+import { useMoney } from '../../hooks';
+import { formatDate } from '../../localization';
+import { storyOf } from '../../records';
+import { foldText, joinParts } from '../../utilities';
+import { SectionCard, TimelineRow } from '../../widgets';
+import { ROUTES } from '../routes';
+
+const ICONS = {
+  bought: 'shopping-outline',
+  received: 'gift-outline',
+  appraised: 'certificate-outline',
+  sold: 'cash',
+  given: 'hand-heart-outline',
+  lost: 'alert-outline',
+};
+
+export const PieceStory = ({ piece }) => {
+  const { t } = useTranslation('jewelry');
+  const navigation = useNavigation();
+  const money = useMoney();
+  const events = storyOf(piece);
+  if (events.length === 0) return null;
+
+  const openPerson = who => navigation.push(ROUTES.person, { personKey: foldText(who) });
+  return (
+    <SectionCard title={t('story.title')}>
+      {events.map(({ id, kind, date, who, amount, note }) => (
+        <TimelineRow
+          key={id}
+          icon={ICONS[kind]}
+          title={t(`story.${kind}${who ? 'With' : ''}`, { who })}
+          detail={joinParts(date && formatDate(date), note)}
+          figure={money(amount)}
+          onPress={who && ['received', 'given'].includes(kind) ? () => openPerson(who) : undefined}
+        />
+      ))}
+    </SectionCard>
+  );
+};
+
+PieceStory.propTypes = { piece: PropTypes.object.isRequired };

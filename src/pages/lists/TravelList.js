@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { TravelActions } from '../../actions';
+import { useEditGuard, useFeedback } from '../../hooks';
+import { selectLabels, selectTravelList } from '../../selectors';
+import { ActionButton, AddButton, AppText, EmptyState, IconAction, RowList } from '../../widgets';
+import { ROUTES } from '../routes';
+import { PieceRow } from '../shared';
+
+export const TravelList = () => {
+  const { t } = useTranslation('lists');
+  const navigation = useNavigation();
+  const { attempt } = useFeedback();
+  const guard = useEditGuard();
+  const items = useSelector(selectTravelList);
+  const locations = useSelector(selectLabels).location.byId;
+  const packedCount = items.filter(item => item.packed).length;
+
+  const renderRow = ({ item: { id, piece, packed }, index }) => (
+    <PieceRow
+      piece={piece}
+      index={index}
+      subtitle={locations.get(piece.locationId)?.name ?? t('jewelry:noLocation')}
+      isChecked={packed}
+      onPress={guard(() => attempt(TravelActions.setPacked(id, !packed)))}
+      accessory={
+        <IconAction
+          icon="close"
+          label={t('common:removeNamed', { name: piece.name })}
+          onPress={guard(() =>
+            attempt(TravelActions.remove(id), t('travel.removed', { name: piece.name }))
+          )}
+        />
+      }
+    />
+  );
+
+  return (
+    <>
+      <RowList
+        controls={
+          items.length > 0 && (
+            <View style={styles.head}>
+              <AppText variant="name">
+                {t('travel.packed', { packed: packedCount, total: items.length })}
+              </AppText>
+              <ActionButton
+                title={t('travel.clearPacked')}
+                isDisabled={packedCount === 0}
+                onPress={guard(() => attempt(TravelActions.clearPacked(), t('travel.cleared')))}
+              />
+            </View>
+          )
+        }
+        rows={items}
+        renderRow={renderRow}
+        empty={
+          <EmptyState
+            icon="bag-suitcase-outline"
+            title={t('travel.empty')}
+            message={t('travel.emptyHint')}
+          />
+        }
+      />
+      <AddButton
+        label={t('travel.add')}
+        onPress={guard(() => navigation.navigate(ROUTES.travelPicker))}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,3 @@
+export * from './ListsPage';
+export * from './TravelPickerPage';
+export * from './WishFormPage';

@@ -1,0 +1,6 @@
+export * from './LookFormPage';
+export * from './LookPage';
+export * from './LookPiecesPage';
+export * from './LooksPage';
+export * from './SomeLooksPage';
+export * from './useWearToday';

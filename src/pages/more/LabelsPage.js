@@ -1,0 +1,46 @@
+import { useRoute } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { selectLabelCounts, selectLabels } from '../../selectors';
+import { AddButton, EmptyState, ItemRow, RowList } from '../../widgets';
+import { Page } from '../shared';
+import { useLabelEditing } from './useLabelEditing';
+
+/** The editor for one `type` of label. */
+export const LabelsPage = () => {
+  const { t } = useTranslation();
+  const { type } = useRoute().params;
+  const { list } = useSelector(selectLabels)[type];
+  const counts = useSelector(selectLabelCounts);
+  const { add, openMenu } = useLabelEditing(type);
+
+  const renderRow = ({ item, index }) => {
+    const count = counts.get(item.id) ?? 0;
+    return (
+      <ItemRow
+        index={index}
+        title={item.name}
+        caption={t('pieces', { count })}
+        onPress={() => openMenu(item, count)}
+      />
+    );
+  };
+
+  return (
+    <Page title={t(`labels.${type}.many`)}>
+      <RowList
+        rows={list}
+        renderRow={renderRow}
+        empty={
+          <EmptyState
+            icon="tag-outline"
+            title={t('more:labels.empty')}
+            message={t(`labels.${type}.hint`)}
+          />
+        }
+      />
+      <AddButton label={t(`labels.${type}.add`)} onPress={add} />
+    </Page>
+  );
+};

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { DeviceActions } from '../../actions';
+import { LABEL_TYPES } from '../../records';
+import { selectDeletedPieces } from '../../selectors';
+import { AppText, MenuRow, ScrollBody, SectionCard } from '../../widgets';
+import { BackupRows } from '../backup';
+import { useCsvExport, useCsvImport } from '../csv';
+import { ROUTES } from '../routes';
+import { Page } from '../shared';
+import { CurrencyRow } from './CurrencyRow';
+import { SupportRow } from './SupportRow';
+
+const LABEL_ICONS = {
+  category: 'shape-outline',
+  location: 'map-marker-outline',
+  collection: 'folder-outline',
+};
+
+export const MorePage = () => {
+  const { t } = useTranslation('more');
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const importCsv = useCsvImport();
+  const exportCsv = useCsvExport();
+  const deletedCount = useSelector(selectDeletedPieces).length;
+
+  const link = (icon, title, route, { params, value } = {}) => (
+    <MenuRow
+      key={title}
+      {...{ icon, title, value }}
+      endIcon="chevron-right"
+      onPress={() => navigation.navigate(route, params)}
+    />
+  );
+
+  return (
+    <Page title={t('title')}>
+      <ScrollBody>
+        <SectionCard title={t('sections.files')}>
+          <MenuRow icon="table-arrow-down" title={t('importCsv')} onPress={importCsv} />
+          <MenuRow icon="table-arrow-up" title={t('exportCsv')} onPress={exportCsv} />
+          {link('file-document-outline', t('jewelry:insuranceReport'), ROUTES.insuranceReport)}
+          <BackupRows />
+        </SectionCard>
+        <SectionCard title={t('sections.organize')}>
+          {LABEL_TYPES.map(type =>
+            link(LABEL_ICONS[type], t(`common:labels.${type}.many`), ROUTES.labels, {
+              params: { type },
+            })
+          )}
+          <CurrencyRow />
+          {link('delete-restore', t('deleted.title'), ROUTES.recentlyDeleted, {
+            value: deletedCount > 0 ? String(deletedCount) : undefined,
+          })}
+        </SectionCard>
+        <SectionCard title={t('sections.app')}>
+          {link('lock-outline', t('security'), ROUTES.security)}
+          {link('cloud-outline', t('sync'), ROUTES.sync)}
+          {link('card-account-details-star-outline', t('subscription'), ROUTES.subscription)}
+        </SectionCard>
+        <SectionCard title={t('sections.support')}>
+          <SupportRow />
+        </SectionCard>
+        <AppText variant="small" tone="quiet" isCentered>
+          {t('about', { version: dispatch(DeviceActions.appVersion()) })}
+        </AppText>
+      </ScrollBody>
+    </Page>
+  );
+};

@@ -1,0 +1,3 @@
+export * from './LabelsPage';
+export * from './MorePage';
+export * from './RecentlyDeletedPage';

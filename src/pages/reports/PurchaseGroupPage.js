@@ -1,0 +1,53 @@
+import { useRoute } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useMoney } from '../../hooks';
+import { formatDate } from '../../localization';
+import { purchaseReport, selectPurchases } from '../../selectors';
+import { compareDescending, joinParts } from '../../utilities';
+import { EmptyState, RowList } from '../../widgets';
+import { Page, PieceRow } from '../shared';
+import { describePurchaseGroup, purchaseGroupTitle } from './purchaseGroupTitle';
+import { ReportTotal } from './ReportTotal';
+
+/** The pieces behind one line of the purchase report, the dearest first. */
+export const PurchaseGroupPage = () => {
+  const { t } = useTranslation('reports');
+  const { grouping, year, groupId } = useRoute().params;
+  const money = useMoney();
+  const purchases = useSelector(selectPurchases);
+  const group = useMemo(() => {
+    const found = purchaseReport(purchases, { grouping, year }).groups.find(
+      ({ id }) => id === groupId
+    );
+    found?.entries.sort((a, b) => compareDescending(a.price, b.price));
+    return found;
+  }, [purchases, grouping, year, groupId]);
+
+  return (
+    <Page title={group ? purchaseGroupTitle(group, grouping) : t('views.purchases')}>
+      <RowList
+        controls={
+          group && (
+            <ReportTotal
+              label={joinParts(year, describePurchaseGroup(group))}
+              total={group.total}
+            />
+          )
+        }
+        rows={group?.entries ?? []}
+        renderRow={({ item: { piece, store, purchaseDate, price }, index }) => (
+          <PieceRow
+            piece={piece}
+            index={index}
+            subtitle={joinParts(store, purchaseDate && formatDate(purchaseDate))}
+            figure={money(price)}
+          />
+        )}
+        empty={<EmptyState icon="shopping-outline" title={t('groupEmptied')} />}
+      />
+    </Page>
+  );
+};

@@ -1,0 +1,3 @@
+export * from './AnniversariesPage';
+export * from './GiftsReport';
+export * from './PersonPage';

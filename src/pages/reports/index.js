@@ -1,0 +1,3 @@
+export * from './gifts';
+export * from './PurchaseGroupPage';
+export * from './ReportsPage';

@@ -1,0 +1,40 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../globalStyles';
+import { Segments } from '../../widgets';
+import { Page } from './Page';
+
+/** A tab that switches between `views`, components keyed as in its namespace's `views` strings. */
+export const ViewsPage = ({ namespace, views, children }) => {
+  const { t } = useTranslation(namespace);
+  const [view, setView] = useState(Object.keys(views)[0]);
+  const Shown = views[view];
+  return (
+    <Page title={t('title')}>
+      <View style={styles.switcher}>
+        <Segments
+          isPrimary
+          label={t('title')}
+          options={Object.keys(views).map(value => ({ value, label: t(`views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
+      </View>
+      <Shown />
+      {children}
+    </Page>
+  );
+};
+
+ViewsPage.propTypes = {
+  namespace: PropTypes.string.isRequired,
+  views: PropTypes.objectOf(PropTypes.elementType).isRequired,
+  children: PropTypes.node,
+};
+
+const styles = StyleSheet.create({
+  switcher: { paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
+});

@@ -1,0 +1,73 @@
+import PropTypes from 'prop-types';
+import { memo, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeProblem, labelOf } from '../../../localization';
+import { FieldFrame, Segments, TextField } from '../../../widgets';
+import { DateField } from './DateField';
+import { LabelField } from './LabelField';
+
+const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+
+const KEYBOARD_BY_KIND = {
+  longText: { multiline: true },
+  money: { inputMode: 'decimal' },
+  measure: { inputMode: 'decimal' },
+  count: { inputMode: 'numeric', placeholder: '1' },
+};
+
+/** The control that suits one field's kind. */
+export const FormField = memo(
+  ({ field, path, value, problem, isFirstProblem, setValue, onFocus }) => {
+    const { t } = useTranslation('fields');
+    const input = useRef();
+    useEffect(() => {
+      if (problem && isFirstProblem) input.current?.focus();
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- mending one field must not jump to the next
+    }, [problem]);
+
+    const label = labelOf(field);
+    const error = problem && describeProblem(problem);
+    const onChange = next => setValue(field.key, next);
+
+    if (field.labelType)
+      return <LabelField {...{ label, value, onChange }} type={field.labelType} />;
+    if (field.kind === 'choice') {
+      const options = field.choices.map(choice => ({
+        value: choice,
+        label: t(`choices.${field.key}.${choice}`),
+      }));
+      return (
+        <FieldFrame label={label} error={error}>
+          <Segments {...{ label, options, value, onChange }} />
+        </FieldFrame>
+      );
+    }
+
+    const textProps = {
+      ...{ ref: input, label, value, error, onChange },
+      isRequired: field.isRequired && field.whenBlank === undefined,
+      onFocus: () => onFocus(path),
+    };
+    if (field.kind === 'date' || field.kind === 'roughDate') {
+      return <DateField {...textProps} isRough={field.kind === 'roughDate'} />;
+    }
+    return (
+      <TextField
+        {...textProps}
+        {...KEYBOARD_BY_KIND[field.kind]}
+        {...(field.isVerbatim && VERBATIM)}
+      />
+    );
+  }
+);
+
+FormField.propTypes = {
+  field: PropTypes.object.isRequired,
+  path: PropTypes.string.isRequired,
+  value: PropTypes.any,
+  problem: PropTypes.object,
+  isFirstProblem: PropTypes.bool,
+  setValue: PropTypes.func.isRequired,
+  onFocus: PropTypes.func.isRequired,
+};

@@ -1,0 +1,64 @@
+import PropTypes from 'prop-types';
+import { createContext, Fragment, use } from 'react';
+import { useSelector } from 'react-redux';
+
+import { selectPool, suggestionsFor } from '../../../selectors';
+import { FieldRow, Suggestions } from '../../../widgets';
+import { FormField } from './FormField';
+
+/**
+ * The path of the field last typed in, and its setter. Suggestions stay until another field takes
+ * over: hiding them on blur would move the page under the very tap that caused it.
+ */
+export const FocusedFieldContext = createContext(null);
+
+const FieldSuggestions = ({ field, form }) => {
+  const pool = useSelector(selectPool(field.suggests));
+  return (
+    <Suggestions
+      values={suggestionsFor(pool, form.values[field.key])}
+      onPick={value => form.setValue(field.key, value)}
+    />
+  );
+};
+
+FieldSuggestions.propTypes = {
+  field: PropTypes.object.isRequired,
+  form: PropTypes.object.isRequired,
+};
+
+/** Draws a form's fields from their descriptions. `layout` lists the keys on each line. */
+export const FormFields = ({ form, layout }) => {
+  const [focusedPath, setFocusedPath] = use(FocusedFieldContext);
+  const pathOf = field => (form.path ?? '') + field.key;
+  const [firstProblemPath] = Object.keys(form.problems);
+
+  return layout.map(keys => {
+    const fields = keys.map(key => form.fields.find(field => field.key === key));
+    const suggesting = fields.find(field => field.suggests && pathOf(field) === focusedPath);
+    return (
+      <Fragment key={keys[0]}>
+        <FieldRow>
+          {fields.map(field => (
+            <FormField
+              key={field.key}
+              field={field}
+              path={pathOf(field)}
+              value={form.values[field.key]}
+              problem={form.problems[pathOf(field)]}
+              isFirstProblem={pathOf(field) === firstProblemPath}
+              setValue={form.setValue}
+              onFocus={setFocusedPath}
+            />
+          ))}
+        </FieldRow>
+        {suggesting && <FieldSuggestions field={suggesting} form={form} />}
+      </Fragment>
+    );
+  });
+};
+
+FormFields.propTypes = {
+  form: PropTypes.object.isRequired,
+  layout: PropTypes.arrayOf(PropTypes.arrayOf(PropTypes.string)).isRequired,
+};

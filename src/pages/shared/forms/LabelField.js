@@ -1,0 +1,26 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { selectLabels } from '../../../selectors';
+import { PickField } from '../../../widgets';
+import { useLabelChooser } from '../useLabelChooser';
+
+export const LabelField = ({ type, label, value, onChange }) => {
+  const { t } = useTranslation();
+  const chooseLabel = useLabelChooser();
+  const name = useSelector(state => selectLabels(state)[type].byId.get(value)?.name);
+
+  const onPress = async () => {
+    const answer = await chooseLabel(type, value);
+    if (answer) onChange(answer.id ?? '');
+  };
+  return <PickField label={label} text={name} placeholder={t('choose')} onPress={onPress} />;
+};
+
+LabelField.propTypes = {
+  type: PropTypes.string.isRequired,
+  label: PropTypes.string.isRequired,
+  value: PropTypes.string.isRequired,
+  onChange: PropTypes.func.isRequired,
+};

@@ -1,0 +1,5 @@
+export * from './FormFields';
+export * from './FormPage';
+export * from './OptionalSection';
+export * from './PhotosField';
+export * from './RowsField';
