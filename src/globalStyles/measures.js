@@ -7,3 +7,6 @@ export const ADD_BUTTON_SIZE = 56;
 
 /** On a wide window or a tablet, the app stays a column this wide. */
 export const COLUMN_WIDTH = 480;
+
+/** For what shows its focus in its own way, such as an input inside a frame. */
+export const NO_OUTLINE = { outlineStyle: 'solid', outlineWidth: 0 };

@@ -28,8 +28,9 @@ export const Root = () => {
     <PhotoSourceContext value={photoSource}>
       <AccessGates onUnlock={goHomeUnlessTyping} onReset={() => setResets(count => count + 1)}>
         <DialogHost key={resets} ref={dialogs}>
-          <AppNavigator ref={navigator} />
-          <Notices />
+          <Notices>
+            <AppNavigator ref={navigator} />
+          </Notices>
         </DialogHost>
       </AccessGates>
     </PhotoSourceContext>

@@ -61,7 +61,6 @@ const useStyles = themedStyles(colors => ({
     height: TAB_BAR_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    outlineOffset: -2,
   },
   // As in the system's own tab bars, five titles cannot grow with the text size.
   title: { fontSize: 13, lineHeight: 18 },

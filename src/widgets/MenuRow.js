@@ -42,7 +42,6 @@ const styles = StyleSheet.create({
     gap: SPACE.medium,
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.small,
-    outlineOffset: -2,
   },
   words: { flex: 1 },
 });

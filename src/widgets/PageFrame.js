@@ -6,7 +6,15 @@ import { SPACE, themedStyles } from '../globalStyles';
 import { AppText } from './AppText';
 
 /** A header, the page, and an optional footer, all clear of the status and home bars. */
-export const PageFrame = ({ title, leading, actions, footer, isAboveTabs, children }) => {
+export const PageFrame = ({
+  title,
+  leading,
+  actions,
+  footer,
+  isAboveTabs,
+  onFooterHeight,
+  children,
+}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -27,7 +35,14 @@ export const PageFrame = ({ title, leading, actions, footer, isAboveTabs, childr
         {actions}
       </View>
       <View style={styles.body}>{children}</View>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
+      {!!footer && (
+        <View
+          onLayout={event => onFooterHeight?.(event.nativeEvent.layout.height)}
+          style={styles.footer}
+        >
+          {footer}
+        </View>
+      )}
     </View>
   );
 };
@@ -38,6 +53,7 @@ PageFrame.propTypes = {
   actions: PropTypes.node,
   footer: PropTypes.node,
   isAboveTabs: PropTypes.bool,
+  onFooterHeight: PropTypes.func,
   children: PropTypes.node,
 };
 

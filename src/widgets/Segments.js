@@ -63,7 +63,6 @@ const useStyles = themedStyles(colors => ({
     minHeight: TOUCH_SIZE - 2,
     justifyContent: 'center',
     paddingHorizontal: SPACE.small,
-    outlineOffset: -4,
   },
   on: { backgroundColor: colors.strong },
   primaryOn: { backgroundColor: colors.accent },

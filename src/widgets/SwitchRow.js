@@ -50,7 +50,6 @@ const styles = StyleSheet.create({
     gap: SPACE.medium,
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.small,
-    outlineOffset: -2,
   },
   words: { flex: 1 },
   switch: { flexShrink: 0 },

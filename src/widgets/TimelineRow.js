@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.medium,
     padding: SPACE.medium,
-    outlineOffset: -2,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });

@@ -48,7 +48,7 @@ export const JewelryPage = () => {
 
   if (isCollectionEmpty) {
     return (
-      <Page title={t('title')}>
+      <Page title={t('title')} hasAddButton>
         <RowList
           rows={entries}
           renderRow={renderRow}
@@ -71,6 +71,7 @@ export const JewelryPage = () => {
     <Page
       title={t('title')}
       actions={<JewelryHeaderActions list={list} onSelect={() => setSelected(new Set())} />}
+      hasAddButton={!selected}
       {...selectionHeader}
     >
       <RowList

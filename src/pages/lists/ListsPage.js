@@ -4,4 +4,4 @@ import { WishList } from './WishList';
 
 const VIEWS = { travel: TravelList, wish: WishList };
 
-export const ListsPage = () => <ViewsPage namespace="lists" views={VIEWS} />;
+export const ListsPage = () => <ViewsPage namespace="lists" views={VIEWS} hasAddButton />;

@@ -88,7 +88,7 @@ const useStyles = themedStyles(colors => ({
   },
   picture: { width: '34%' },
   side: { flex: 1 },
-  words: { flexGrow: 1, gap: 2, padding: SPACE.medium, outlineOffset: -2 },
+  words: { flexGrow: 1, gap: 2, padding: SPACE.medium },
   thumbnails: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -96,5 +96,5 @@ const useStyles = themedStyles(colors => ({
     gap: 3,
     marginTop: 3,
   },
-  again: { alignSelf: 'flex-start', minHeight: 44, marginTop: -SPACE.medium, outlineOffset: -2 },
+  again: { alignSelf: 'flex-start', minHeight: 44, marginTop: -SPACE.medium },
 }));

@@ -16,7 +16,7 @@ export const LooksPage = () => {
   const navigation = useNavigation();
   const guard = useEditGuard();
   return (
-    <ViewsPage namespace="looks" views={VIEWS}>
+    <ViewsPage namespace="looks" views={VIEWS} hasAddButton>
       <AddButton label={t('add')} onPress={guard(() => navigation.navigate(ROUTES.lookForm))} />
     </ViewsPage>
   );

@@ -25,7 +25,7 @@ export const SomeLooksPage = () => {
   );
 
   return (
-    <Page title={day ? formatDate(day) : markedNameOf(piece)}>
+    <Page title={day ? formatDate(day) : markedNameOf(piece)} hasAddButton={!!day}>
       <LookList looks={looks} empty={<EmptyState icon="hanger" title={t('noneHere')} />} />
       {!!day && (
         <AddButton

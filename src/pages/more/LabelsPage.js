@@ -28,7 +28,7 @@ export const LabelsPage = () => {
   };
 
   return (
-    <Page title={t(`labels.${type}.many`)}>
+    <Page title={t(`labels.${type}.many`)} hasAddButton>
       <RowList
         rows={list}
         renderRow={renderRow}

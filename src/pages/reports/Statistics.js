@@ -40,6 +40,6 @@ export const Statistics = () => {
 };
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.medium },
-  card: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  cards: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.small },
+  card: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: SPACE.small },
 });

@@ -1,20 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { createContext, use } from 'react';
+import { createContext, use, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconAction, PageFrame } from '../../widgets';
+import { ADD_BUTTON_SIZE, SPACE, TAB_BAR_HEIGHT } from '../../globalStyles';
+import { IconAction, NoticeClearanceContext, PageFrame } from '../../widgets';
 
 /** Inside the tabs, holds what ends every header. Elsewhere it is null, and pages get a back arrow. */
 export const TabHeaderContext = createContext(null);
 
-/** Every page's outer frame. Takes the props of `PageFrame`. */
-export const Page = ({ actions, ...props }) => {
+/** Every page's outer frame. Takes the props of `PageFrame`, and keeps notices off its buttons. */
+export const Page = ({ actions, footer, hasAddButton, ...props }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tabHeaderEnd = use(TabHeaderContext);
+  const setNoticeClearance = use(NoticeClearanceContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const clearance =
+    (tabHeaderEnd ? TAB_BAR_HEIGHT : 0) +
+    (footer ? footerHeight : 0) +
+    (hasAddButton ? ADD_BUTTON_SIZE + SPACE.large : 0);
+  useFocusEffect(useCallback(() => setNoticeClearance(clearance), [setNoticeClearance, clearance]));
+
   return (
     <PageFrame
+      footer={footer}
+      onFooterHeight={setFooterHeight}
       isAboveTabs={!!tabHeaderEnd}
       leading={
         !tabHeaderEnd && (
@@ -32,4 +44,4 @@ export const Page = ({ actions, ...props }) => {
   );
 };
 
-Page.propTypes = { actions: PropTypes.node };
+Page.propTypes = { actions: PropTypes.node, footer: PropTypes.node, hasAddButton: PropTypes.bool };

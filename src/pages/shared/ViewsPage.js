@@ -8,12 +8,12 @@ import { Segments } from '../../widgets';
 import { Page } from './Page';
 
 /** A tab that switches between `views`, components keyed as in its namespace's `views` strings. */
-export const ViewsPage = ({ namespace, views, children }) => {
+export const ViewsPage = ({ namespace, views, hasAddButton, children }) => {
   const { t } = useTranslation(namespace);
   const [view, setView] = useState(Object.keys(views)[0]);
   const Shown = views[view];
   return (
-    <Page title={t('title')}>
+    <Page title={t('title')} hasAddButton={hasAddButton}>
       <View style={styles.switcher}>
         <Segments
           isPrimary
@@ -32,6 +32,7 @@ export const ViewsPage = ({ namespace, views, children }) => {
 ViewsPage.propTypes = {
   namespace: PropTypes.string.isRequired,
   views: PropTypes.objectOf(PropTypes.elementType).isRequired,
+  hasAddButton: PropTypes.bool,
   children: PropTypes.node,
 };
 

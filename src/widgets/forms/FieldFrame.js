@@ -7,7 +7,8 @@ import { AppText } from '../AppText';
 /** A label above a control, and its error or hint below. `isBoxed` draws the control's outline. */
 export const FieldFrame = ({ label, isRequired, error, hint, isBoxed, isFocused, children }) => {
   const styles = useStyles();
-  const box = [styles.box, isFocused && styles.focused, !!error && styles.wrong];
+  const focusRing = error ? styles.focusedWrong : styles.focused;
+  const box = [styles.box, !!error && styles.wrong, isFocused && focusRing];
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="small" tone="quiet">
@@ -46,13 +47,15 @@ FieldFrame.propTypes = {
 const useStyles = themedStyles(colors => ({
   field: { gap: SPACE.small / 2 },
   box: {
-    minHeight: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE + 2,
     flexDirection: 'row',
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.accent },
+  // Not the accent, which is too near the colour of an error.
+  focused: { borderColor: colors.strong, boxShadow: `0 0 0 1px ${colors.strong}` },
+  focusedWrong: { boxShadow: `0 0 0 1px ${colors.bad}` },
   wrong: { borderColor: colors.bad },
 }));

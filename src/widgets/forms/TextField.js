@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 
-import { CORNER_RADIUS, SPACE, themedStyles, TYPE_SCALE, useColors } from '../../globalStyles';
+import { NO_OUTLINE, SPACE, themedStyles, TYPE_SCALE, useColors } from '../../globalStyles';
 import { FieldFrame } from './FieldFrame';
 
 /** A labelled input. Other props, `ref` among them, go to the TextInput. */
@@ -61,7 +61,7 @@ const useStyles = themedStyles(colors => ({
     flex: 1,
     minWidth: 0,
     padding: SPACE.medium,
-    borderRadius: CORNER_RADIUS,
+    ...NO_OUTLINE,
     color: colors.text,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },

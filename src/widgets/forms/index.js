@@ -1,5 +1,4 @@
 export * from './FieldFrame';
-export * from './FieldRow';
 export * from './PickField';
 export * from './Suggestions';
 export * from './TextField';

@@ -38,7 +38,7 @@ GridTile.propTypes = {
 };
 
 const useStyles = themedStyles(colors => ({
-  tile: { gap: 2, padding: SPACE.small, outlineOffset: -2 },
+  tile: { gap: 2, padding: SPACE.small },
   photo: { width: '100%', aspectRatio: 1 },
   tag: { position: 'absolute', top: SPACE.medium, left: SPACE.medium, maxWidth: '85%' },
   check: {

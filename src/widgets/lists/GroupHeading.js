@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACE.large,
     paddingVertical: SPACE.small,
-    outlineOffset: -2,
   },
   title: { flex: 1, marginRight: SPACE.medium },
 });

@@ -97,7 +97,6 @@ const useStyles = themedStyles(colors => ({
     columnGap: SPACE.medium,
     paddingHorizontal: SPACE.large,
     paddingVertical: SPACE.medium,
-    outlineOffset: -2,
   },
   inCard: { paddingHorizontal: SPACE.medium },
   beforeAccessory: { paddingRight: 0 },

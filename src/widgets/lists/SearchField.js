@@ -2,7 +2,14 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { SPACE, themedStyles, TOUCH_SIZE, TYPE_SCALE, useColors } from '../../globalStyles';
+import {
+  NO_OUTLINE,
+  SPACE,
+  themedStyles,
+  TOUCH_SIZE,
+  TYPE_SCALE,
+  useColors,
+} from '../../globalStyles';
 import { Glyph } from '../Glyph';
 import { IconAction } from '../IconAction';
 
@@ -53,5 +60,6 @@ const useStyles = themedStyles(colors => ({
     minHeight: TOUCH_SIZE,
     paddingHorizontal: SPACE.small,
     color: colors.text,
+    ...NO_OUTLINE,
   },
 }));

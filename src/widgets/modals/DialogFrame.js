@@ -3,9 +3,9 @@ import { useEffect, useRef } from 'react';
 import { BackHandler, Platform, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../../globalStyles';
+import { CORNER_RADIUS, NO_OUTLINE, SPACE, themedStyles } from '../../globalStyles';
 import { AppText } from '../AppText';
-import { ButtonRow } from '../ButtonRow';
+import { ButtonRow } from '../EqualCells';
 
 /** A sheet at the foot of the screen. The scrim, Escape and Android's back button dismiss it. */
 export const DialogFrame = ({ title, message, pinned, buttons, onDismiss, children }) => {
@@ -75,7 +75,7 @@ const useStyles = themedStyles(colors => ({
     borderTopLeftRadius: CORNER_RADIUS,
     borderTopRightRadius: CORNER_RADIUS,
     backgroundColor: colors.card,
-    outlineWidth: 0,
+    ...NO_OUTLINE,
     overflow: 'hidden',
   },
   title: {

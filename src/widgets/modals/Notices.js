@@ -1,18 +1,11 @@
 import PropTypes from 'prop-types';
-import { useEffect } from 'react';
+import { createContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  ADD_BUTTON_SIZE,
-  CORNER_RADIUS,
-  SPACE,
-  TAB_BAR_HEIGHT,
-  themedStyles,
-  TOUCH_SIZE,
-} from '../../globalStyles';
+import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../globalStyles';
 import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
 import { IconAction } from '../IconAction';
@@ -60,19 +53,27 @@ Notice.propTypes = {
   }).isRequired,
 };
 
-/** Where notices appear: above the tabs, the "+" and a form's buttons, so that it covers none. */
-export const Notices = () => {
-  const insets = useSafeAreaInsets();
-  const bottom = insets.bottom + TAB_BAR_HEIGHT + ADD_BUTTON_SIZE + SPACE.large + SPACE.medium;
+/** Holds the function by which the page in front says how much of its foot must stay uncovered. */
+export const NoticeClearanceContext = createContext(() => {});
+
+/** Draws notices over its children, as low as the page in front allows. */
+export const Notices = ({ children }) => {
+  const [clearance, setClearance] = useState(0);
+  const bottom = useSafeAreaInsets().bottom + clearance + SPACE.medium;
   return (
-    <FlashMessage
-      MessageComponent={Notice}
-      position={{ bottom, left: SPACE.medium, right: SPACE.medium }}
-      animated={false}
-      hideOnPress={false}
-    />
+    <NoticeClearanceContext value={setClearance}>
+      {children}
+      <FlashMessage
+        MessageComponent={Notice}
+        position={{ bottom, left: SPACE.medium, right: SPACE.medium }}
+        animated={false}
+        hideOnPress={false}
+      />
+    </NoticeClearanceContext>
   );
 };
+
+Notices.propTypes = { children: PropTypes.node };
 
 const useStyles = themedStyles(colors => ({
   notice: {

@@ -3,7 +3,7 @@ import { createContext, Fragment, use } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectPool, suggestionsFor } from '../../../selectors';
-import { FieldRow, Suggestions } from '../../../widgets';
+import { EqualCells, Suggestions } from '../../../widgets';
 import { FormField } from './FormField';
 
 /**
@@ -38,7 +38,7 @@ export const FormFields = ({ form, layout }) => {
     const suggesting = fields.find(field => field.suggests && pathOf(field) === focusedPath);
     return (
       <Fragment key={keys[0]}>
-        <FieldRow>
+        <EqualCells least={keys.length > 2 ? 70 : 150}>
           {fields.map(field => (
             <FormField
               key={field.key}
@@ -51,7 +51,7 @@ export const FormFields = ({ form, layout }) => {
               onFocus={setFocusedPath}
             />
           ))}
-        </FieldRow>
+        </EqualCells>
         {suggesting && <FieldSuggestions field={suggesting} form={form} />}
       </Fragment>
     );

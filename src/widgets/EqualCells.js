@@ -1,0 +1,28 @@
+import PropTypes from 'prop-types';
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { scalable, SPACE } from '../globalStyles';
+
+/** Children side by side in equal widths. They stack where one would be narrower than `least`. */
+export const EqualCells = ({ least, children }) => {
+  const flexBasis = scalable(least * useWindowDimensions().fontScale);
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map(child => (
+        <View key={child.key} style={[styles.cell, { flexBasis }]}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+EqualCells.propTypes = { least: PropTypes.number.isRequired, children: PropTypes.node };
+
+export const ButtonRow = props => <EqualCells least={130} {...props} />;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.medium },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});
