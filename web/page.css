@@ -26,7 +26,7 @@
 @media (prefers-color-scheme: dark) {
   :root {
     --ground: #16191d;
-    --focus: #ff9e7a;
+    --focus: #f2906b;
   }
 }
 

@@ -1,4 +1,4 @@
 <resources>
     <color name="ground">#16191d</color>
-    <color name="accent">#ff9e7a</color>
+    <color name="accent">#f2906b</color>
 </resources>
