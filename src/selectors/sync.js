@@ -31,6 +31,8 @@ export const selectSyncedPhotoNames = createSelector(
 /** What the last cycle found, with the cloud's `provider`. */
 export const selectSyncReport = state => state.sync.report;
 
+export const selectSyncProvider = state => state.sync.report.provider;
+
 /** One of: off, paused, running, accountChanged, failed, waiting and done. */
 export const selectSyncPhase = state => {
   const { report, isRunning } = state.sync;

@@ -1,2 +1,2 @@
-export const SyncPage = () => null;
-export const SyncIndicator = () => null;
+export * from './SyncIndicator';
+export * from './SyncPage';
