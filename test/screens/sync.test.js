@@ -1,0 +1,120 @@
+/* eslint-disable import-x/order -- The native stand-ins must be in place before the libraries load. */
+import { google, iCloud, setUpNativeClouds } from '../sync/nativeClouds';
+
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { createCloud } from '../../src/device/cloud';
+import { phone } from '../setup/phone';
+import { aPiece } from '../support/headlessApp';
+import { control, openApp, tap, text } from '../support/screenApp';
+import { startSyncedApp } from '../sync/syncedApp';
+
+const IS_IOS = Platform.OS === 'ios';
+const DONE = IS_IOS ? 'Handed to iCloud' : 'Synced';
+const SIGNED_OUT = "Sync off — sign in to your device's cloud account";
+
+setUpNativeClouds();
+
+const signOut = () => {
+  iCloud.isSignedIn = false;
+  google.user = null;
+};
+
+/** Her other phone, whose clock is ahead, so that its edits win. */
+const syncOtherPhone = async (...records) => {
+  const other = await startSyncedApp(createCloud(), { time: Date.now() + 60000 });
+  await other.put(...records);
+  await other.sync();
+  return other;
+};
+
+const openWithConflict = async () => {
+  const other = await syncOtherPhone(aPiece('ring', { name: 'Ruby ring', purchasePrice: 30000 }));
+  const relaunch = await openApp({
+    records: [aPiece('ring', { name: 'Ruby ring', purchasePrice: 25000, notes: 'From Nana' })],
+  });
+  await tap('Sync status: 1 conflict copy to review');
+  await text(DONE);
+  return { other, relaunch };
+};
+
+test('acceptance check 12, offline editing: an edit shows on this device’s return', async () => {
+  const other = await syncOtherPhone(aPiece('ring', { name: 'Ruby ring' }));
+  await openApp();
+  await text('Ruby ring');
+  await control(`Sync status: ${DONE}`);
+
+  await other.put(aPiece('ring', { name: 'Garnet ring' }));
+  await other.sync();
+  act(phone.leave);
+  act(phone.comeBack);
+  expect(await text('Garnet ring')).toBeOnTheScreen();
+  await control(`Sync status: ${DONE}`);
+});
+
+test('signed out it says so, and after signing in it shows when it last synced', async () => {
+  signOut();
+  await openApp();
+  await tap('More', /^Sync(?! status)/);
+  expect((await screen.findAllByText(SIGNED_OUT)).length).toBeGreaterThan(0);
+  expect(screen.queryByText(/^Last /)).toBeNull();
+
+  iCloud.isSignedIn = true;
+  await tap(IS_IOS ? 'Sync now' : 'Connect Google Drive');
+  expect(await text(/^Last (synced|handed to iCloud) .*\d{4}/)).toBeOnTheScreen();
+});
+
+test('a conflict copy shows what differs, and Restore brings it back on both phones', async () => {
+  const { other } = await openWithConflict();
+  ['Price', '$300.00', '$250.00', 'Notes', 'Blank', 'From Nana'].forEach(words =>
+    expect(screen.getByText(words)).toBeOnTheScreen()
+  );
+  expect(screen.queryByText('Name')).toBeNull();
+
+  await tap('Restore', 'Restore');
+  await text('Copy of Ruby ring restored');
+  expect(screen.queryByText('1 conflict copy')).toBeNull();
+  await tap('Sync now');
+  await text(DONE);
+  await other.sync();
+  expect(other.find('jewelry', 'ring')).toMatchObject({ purchasePrice: 25000, notes: 'From Nana' });
+});
+
+test('a conflict copy still shows with sync off, and Dismiss asks first', async () => {
+  const { relaunch } = await openWithConflict();
+  signOut();
+  await relaunch();
+  await tap('Sync status: 1 conflict copy to review', 'Dismiss', 'Cancel');
+  expect([await text(SIGNED_OUT), await text('From Nana')]).toHaveLength(2);
+
+  await tap('Dismiss', 'Dismiss');
+  await waitFor(() => expect(screen.queryByText('From Nana')).toBeNull());
+  await tap('Back');
+  expect(await control(`Sync status: ${SIGNED_OUT}`)).toBeOnTheScreen();
+});
+
+test('a changed account gets nothing until she agrees', async () => {
+  await openApp({ records: [aPiece('ring')] });
+  await tap(`Sync status: ${DONE}`);
+  const fileCount = () => (IS_IOS ? iCloud.files.size : google.drive.files.length);
+  iCloud.files.clear();
+  google.drive.files = [];
+
+  await tap('Sync now', 'Use this account', 'Cancel');
+  await text('Sync paused — the cloud account has changed');
+  expect(fileCount()).toBe(0);
+
+  await tap('Use this account', 'Copy and sync');
+  await text(DONE);
+  expect(fileCount()).toBe(2);
+});
+
+if (!IS_IOS) {
+  test('a full Drive is named as such', async () => {
+    google.drive.refuse(/POST .upload/, 403, 'storageQuotaExceeded');
+    await openApp();
+    await tap('Sync status: Could not sync');
+    expect(await text(/^Your Google Drive is full/)).toBeOnTheScreen();
+  });
+}
