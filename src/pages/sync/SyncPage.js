@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectConflicts } from '../../selectors';
+import { selectConflicts, selectSyncProvider } from '../../selectors';
 import { AppText, RowList } from '../../widgets';
 import { Page } from '../shared';
 import { ConflictCard } from './ConflictCard';
@@ -13,6 +13,7 @@ const renderConflict = ({ item }) => <ConflictCard conflict={item} />;
 export const SyncPage = () => {
   const { t } = useTranslation('sync');
   const conflicts = useSelector(selectConflicts);
+  const provider = useSelector(selectSyncProvider);
 
   return (
     <Page title={t('title')}>
@@ -22,7 +23,7 @@ export const SyncPage = () => {
             <SyncSummary />
             <SyncButtons />
             <AppText variant="small" tone="quiet">
-              {t('about')}
+              {t('about', { context: provider })}
             </AppText>
             {conflicts.length > 0 && (
               <>
