@@ -1,0 +1,32 @@
+import { adoptLocale, currentLocale, formatDate, formatMoney } from './formats';
+import { translate } from './i18n';
+
+const usual = currentLocale();
+afterEach(() => adoptLocale(usual));
+
+test('whole yen show no fraction, and a fraction that is there is never hidden', () => {
+  expect(formatMoney(150000, 'JPY')).toBe('¥1,500');
+  expect(formatMoney(150050, 'JPY')).toBe('¥1,500.50');
+  expect(formatMoney(25000, 'USD')).toBe('$250.00');
+  expect(formatMoney(25000, 'USD', { isBrief: true })).toBe('$250');
+  expect(formatMoney(25050, 'USD', { isBrief: true })).toBe('$250.50');
+  expect(formatMoney(99999999999, 'USD')).toBe('$999,999,999.99');
+});
+
+test('a date shows as precisely as it is known', () => {
+  expect(['1987', '1999-03', '1927-11-14'].map(date => formatDate(date))).toEqual([
+    '1987',
+    'Mar 1999',
+    'Nov 14, 1927',
+  ]);
+});
+
+test('a region with another calendar shows the year that was typed', () => {
+  adoptLocale({ ...usual, tag: 'th-TH' });
+  expect(formatDate('2024-01-01')).toContain('2024');
+});
+
+test('a name that looks like a placeholder stays as typed', () => {
+  const name = '$t(save) {{count}} <b>';
+  expect(translate('deleted', { name })).toBe(`Deleted “${name}”`);
+});

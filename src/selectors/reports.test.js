@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+
+import { aPiece } from '../../test/support/headlessApp';
+import { stateWith } from '../../test/support/records';
+import { STATUSES } from '../records';
+import { PURCHASE_GROUPINGS, purchaseReport, selectPurchases, selectStatistics } from '.';
+
+const bought = (id, purchasePrice, purchaseStore, purchaseDate) =>
+  aPiece(id, { purchasePrice, purchaseStore, purchaseDate });
+const purchases = selectPurchases(
+  stateWith([
+    bought('a', 900, 'Mall Shop', '2025-03-01'),
+    bought('b', 10000, 'mall shop', '2026-03-09'),
+    bought('c', undefined, 'Mall Shop', '2026-03'),
+    bought('d', 2000, undefined, '1987'),
+    bought('e', 500, 'Estate sale'),
+    aPiece('gift', { giftFrom: 'Aunt' }),
+  ])
+);
+const lines = options => purchaseReport(purchases, options).groups.map(({ name, total }) => [name, total]);
+
+test('stores fold into one, and totals sort as numbers', () => {
+  expect(lines({ grouping: 'store' })).toEqual([['Mall Shop', 10900], ['', 2000], ['Estate sale', 500]]);
+});
+
+test('March 2025 is not March 2026, and a year alone keeps its own group', () => {
+  expect(lines({ grouping: 'month' })).toEqual([['2026-03', 10000], ['1987', 2000], ['2025-03', 900], ['', 500]]);
+});
+
+test('a chosen year says how many undated pieces it leaves out', () => {
+  expect(purchaseReport(purchases, { grouping: 'store', year: '2026' })).toMatchObject({
+    total: 10000,
+    undatedLeftOut: 1,
+    groups: [{ unknown: 1 }],
+  });
+});
+
+test('for any collection, the store, month and year groups each add up to Money spent', () => {
+  const fields = fc.record(
+    {
+      status: fc.constantFrom(...STATUSES),
+      deleted: fc.boolean(),
+      purchasePrice: fc.integer({ min: 0, max: 99999999999 }),
+      purchaseStore: fc.constantFrom('Mall Shop', 'MALL SHOP', 'Étsy', 'constructor', '2020'),
+      purchaseDate: fc.constantFrom('1987', '1987-03', '2025-03-01', '2026-03-01', '1927-11-14'),
+    },
+    { requiredKeys: ['status', 'deleted'] }
+  );
+  fc.assert(
+    fc.property(fc.array(fields, { maxLength: 60, size: 'max' }), list => {
+      const state = stateWith(list.map((piece, at) => aPiece(`p${at}`, piece)));
+      const spent = list.reduce((sum, piece) => sum + (piece.deleted ? 0 : (piece.purchasePrice ?? 0)), 0);
+      expect(selectStatistics(state).spent).toBe(spent);
+      PURCHASE_GROUPINGS.forEach(grouping => {
+        const { groups, total } = purchaseReport(selectPurchases(state), { grouping });
+        expect([total, groups.reduce((sum, group) => sum + group.total, 0)]).toEqual([spent, spent]);
+      });
+    }),
+    { seed: 5 }
+  );
+});
