@@ -92,7 +92,6 @@ export const EntitlementActions = {
   startTrial,
   purchase,
   restore,
-  canEditNow,
   askToEdit,
   dismissPaywall: paywallDismissed,
 };

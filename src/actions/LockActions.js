@@ -40,6 +40,7 @@ const load =
   () =>
   async (dispatch, getState, { device }) => {
     if (selectHasPassword(getState())) {
+      await dispatch(countWaitDown());
       if (await dispatch(fetchKeptPassword())) dispatch(lockMoved('password'));
       return;
     }
@@ -81,7 +82,8 @@ const unlockByBiometrics =
     const isOffered = selectLockStage(state) === 'password' && selectUsesBiometrics(state);
     if (!isOffered || selectWaitSeconds(state) > 0) return;
     if ((await device.biometrics.prompt(translate('lock:biometrics.prompt'))) !== 'passed') return;
-    await dispatch(forgetTries());
+    // A full disk must not keep the owner out; the count merely stays.
+    await dispatch(forgetTries()).catch(() => {});
     dispatch(advance(selectLockRound(state), 'open'));
   };
 

@@ -20,7 +20,7 @@ export const fetchKeptPassword =
     }
   };
 
-/** Writes down what is left of the wait, so that a relaunch goes on from there. */
+/** Writes down what is left of the wait, for a relaunch. The next call makes up for a failed one. */
 export const countWaitDown =
   () =>
   (dispatch, getState, { uptime }) =>
@@ -31,7 +31,7 @@ export const countWaitDown =
             local: { passwordTries: triesAt(selectPasswordTries(state), uptime()) },
           }
       )
-    );
+    ).catch(() => {});
 
 export const forgetTries = () =>
   storeBatch(state => selectPasswordTries(state) && { local: { passwordTries: null } });

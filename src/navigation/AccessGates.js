@@ -1,14 +1,72 @@
 import PropTypes from 'prop-types';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { TrialButton } from '../pages/access';
-import { selectIsPaywallUp } from '../selectors';
+import { themedStyles } from '../globalStyles';
+import { LockPage, PaywallPage } from '../pages';
+import {
+  selectHasOpened,
+  selectIsLocked,
+  selectIsPaywallUp,
+  selectLockRound,
+  selectMayLockOnReturn,
+  selectWasReset,
+} from '../selectors';
+import { Shield } from '../widgets';
 
-export const AccessGates = ({ children }) => (
-  <>
-    {children}
-    {useSelector(selectIsPaywallUp) && <TrialButton />}
-  </>
-);
+/**
+ * Lays the lock or the paywall over the app, whose open form survives beneath. `onUnlock` follows
+ * unlocking on return and success at the paywall; `onReset` follows a Reset.
+ */
+export const AccessGates = ({ onUnlock, onReset, children }) => {
+  const styles = useStyles();
+  const isLocked = useSelector(selectIsLocked);
+  const hasOpened = useSelector(selectHasOpened);
+  const wasReset = useSelector(selectWasReset);
+  const round = useSelector(selectLockRound);
+  const mayLockOnReturn = useSelector(selectMayLockOnReturn);
+  const isCovered = useSelector(selectIsPaywallUp) || isLocked;
 
-AccessGates.propTypes = { children: PropTypes.node };
+  // Before the lock's own field takes the focus.
+  useLayoutEffect(() => {
+    if (isCovered) Keyboard.dismiss();
+  }, [isCovered]);
+
+  const before = useRef({ isLocked, hasOpened });
+  useEffect(() => {
+    if (before.current.isLocked && !isLocked) {
+      if (before.current.hasOpened) onUnlock?.();
+      else if (wasReset) onReset?.();
+    }
+    before.current = { isLocked, hasOpened };
+  }, [isLocked, hasOpened, wasReset, onUnlock, onReset]);
+
+  return (
+    <View style={styles.fill}>
+      <Shield isUp={isCovered} style={[styles.fill, isCovered && styles.undrawn]}>
+        {hasOpened && children}
+      </Shield>
+      {isCovered && (
+        <View style={styles.cover}>
+          {isLocked ? <LockPage key={round} /> : <PaywallPage onGranted={onUnlock} />}
+        </View>
+      )}
+      {/* The app is shown a moment before it hears of its return, and must not show a record then. */}
+      {mayLockOnReturn && !isCovered && <View testID="curtain" style={styles.cover} />}
+    </View>
+  );
+};
+
+AccessGates.propTypes = {
+  onUnlock: PropTypes.func,
+  onReset: PropTypes.func,
+  children: PropTypes.node,
+};
+
+const useStyles = themedStyles(colors => ({
+  fill: { flex: 1 },
+  // Not `display: none`, under which a list measures its rows as 0 px and mounts them all.
+  undrawn: { opacity: 0, ...Platform.select({ web: { visibility: 'hidden' } }) },
+  cover: { position: 'absolute', inset: 0, backgroundColor: colors.ground },
+}));

@@ -1,5 +1,5 @@
-export * from './TrialButton';
-
-export const SecurityPage = () => null;
-export const PasswordPage = () => null;
-export const SubscriptionPage = () => null;
+export * from './LockPage';
+export * from './PasswordPage';
+export * from './PaywallPage';
+export * from './SecurityPage';
+export * from './SubscriptionPage';

@@ -1,0 +1,38 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { EntitlementActions } from '../../actions';
+import { selectEntitlement } from '../../selectors';
+import { ActionButton, EmptyState, PageFrame, ScrollBody } from '../../widgets';
+import { Offer } from './Offer';
+import { useBackButton } from './useBackButton';
+
+export const PaywallPage = ({ onGranted }) => {
+  const { t } = useTranslation('entitlement');
+  const dispatch = useDispatch();
+  const mood = useSelector(selectEntitlement).state === 'none' ? 'welcome' : 'lapsed';
+  const dismiss = () => dispatch(EntitlementActions.dismissPaywall());
+  useBackButton(dismiss);
+
+  return (
+    <PageFrame
+      title={t('lock:appName')}
+      footer={<ActionButton title={t('notNow')} variant="plain" onPress={dismiss} />}
+    >
+      <ScrollBody
+        top={
+          <EmptyState
+            icon="diamond-stone"
+            title={t(`${mood}.title`)}
+            message={t(`${mood}.message`)}
+          />
+        }
+      >
+        <Offer onGranted={onGranted} />
+      </ScrollBody>
+    </PageFrame>
+  );
+};
+
+PaywallPage.propTypes = { onGranted: PropTypes.func };

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { LockActions } from '../../actions';
+import { useFeedback } from '../../hooks';
+import { selectHasPassword, selectUsesBiometrics } from '../../selectors';
+import { AppText, MenuRow, ScrollBody, SectionCard, SwitchRow } from '../../widgets';
+import { ROUTES } from '../routes';
+import { Page } from '../shared';
+
+export const SecurityPage = () => {
+  const { t } = useTranslation('lock');
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { attempt } = useFeedback();
+  const hasPassword = useSelector(selectHasPassword);
+  const usesBiometrics = useSelector(selectUsesBiometrics);
+  const [hasBiometrics, setHasBiometrics] = useState(true);
+
+  useEffect(() => {
+    dispatch(LockActions.hasBiometrics()).then(setHasBiometrics);
+  }, [dispatch]);
+
+  const begin = task => navigation.navigate(ROUTES.password, { task });
+  const row = (task, icon) => (
+    <MenuRow
+      icon={icon}
+      title={t(`tasks.${task}.title`)}
+      endIcon="chevron-right"
+      onPress={() => begin(task)}
+    />
+  );
+  const obstacle = (!hasBiometrics && 'unavailable') || (!hasPassword && 'needPassword');
+
+  return (
+    <Page title={t('security.title')}>
+      <ScrollBody>
+        <AppText tone="quiet">{t(hasPassword ? 'security.on' : 'security.off')}</AppText>
+        <SectionCard title={t('security.password')}>
+          {!hasPassword && row('set', 'lock-plus-outline')}
+          {hasPassword && row('change', 'lock-reset')}
+          {hasPassword && row('remove', 'lock-open-variant-outline')}
+        </SectionCard>
+        <SectionCard>
+          <SwitchRow
+            title={t('biometrics.title')}
+            detail={t(`biometrics.${obstacle || 'detail'}`)}
+            isOn={usesBiometrics}
+            isDisabled={!!obstacle && !usesBiometrics}
+            onChange={isOn =>
+              isOn ? begin('biometrics') : attempt(LockActions.disableBiometrics())
+            }
+          />
+        </SectionCard>
+      </ScrollBody>
+    </Page>
+  );
+};
