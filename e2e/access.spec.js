@@ -86,6 +86,7 @@ test('after a minute away the lock covers a form, which no key reaches and which
 
   await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
   expect(await page.locator('body').ariaSnapshot()).not.toMatch(/Garnet|Emerald/);
+  await expect(page.getByText('New piece')).toBeHidden();
   const stops = new Set();
   for (let presses = 0; presses < 10; presses += 1) {
     await page.keyboard.press('Tab');

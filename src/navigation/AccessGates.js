@@ -67,6 +67,6 @@ AccessGates.propTypes = {
 const useStyles = themedStyles(colors => ({
   fill: { flex: 1 },
   // Not `display: none`, under which a list measures its rows as 0 px and mounts them all.
-  undrawn: { opacity: 0, ...Platform.select({ web: { visibility: 'hidden' } }) },
+  undrawn: { opacity: 0, ...Platform.select({ web: { contentVisibility: 'hidden' } }) },
   cover: { position: 'absolute', inset: 0, backgroundColor: colors.ground },
 }));

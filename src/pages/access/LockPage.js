@@ -79,7 +79,7 @@ export const LockPage = () => {
         {shown === 'owner' && button(LockActions.confirmOwner)}
         {shown === 'newPassword' && form(['password', 'repeat'], LockActions.replaceLostPassword)}
         {isResetting ? (
-          form(['confirmation'], LockActions.reset, { variant: 'destructive' })
+          form(['confirmation'], LockActions.reset, { variant: 'destructive', takesFocus: false })
         ) : (
           <Failure message={failure} />
         )}

@@ -33,6 +33,7 @@ export const Offer = ({ onGranted }) => {
 
   return (
     <>
+      <Failure message={failure} />
       {state === 'none' && (
         <ActionButton
           title={t('startTrial')}
@@ -56,7 +57,6 @@ export const Offer = ({ onGranted }) => {
           {plans === null && <ActionButton title={t('retry')} onPress={askStore} />}
         </SectionCard>
       )}
-      <Failure message={failure} />
       <ActionButton title={t('restore')} {...request(EntitlementActions.restore())} />
       {chargesNothing && (
         <AppText variant="small" tone="quiet" isCentered>

@@ -46,7 +46,6 @@ export const SecurityPage = () => {
         <SectionCard>
           <SwitchRow
             title={t('biometrics.title')}
-            detail={t(`biometrics.${obstacle || 'detail'}`)}
             isOn={usesBiometrics}
             isDisabled={!!obstacle && !usesBiometrics}
             onChange={isOn =>
@@ -54,6 +53,9 @@ export const SecurityPage = () => {
             }
           />
         </SectionCard>
+        <AppText variant="small" tone="quiet">
+          {t(`biometrics.${obstacle || 'detail'}`)}
+        </AppText>
       </ScrollBody>
     </Page>
   );
