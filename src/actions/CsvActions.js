@@ -24,11 +24,12 @@ const canChangeCurrency = (state, locale) =>
 
 /** Opens the file chooser. Resolves to the file as a sheet, or to null on cancel. */
 const pickSheet =
-  () =>
+  ({ onPicked } = {}) =>
   async (dispatch, getState, { device }) => {
     const file = await device.files.pick('csv');
     if (!file) return null;
     try {
+      onPicked?.(file);
       return await readSheet(file);
     } finally {
       await file.close();

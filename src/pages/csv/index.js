@@ -1,3 +1,3 @@
-export const ImportPage = () => null;
-export const useCsvImport = () => () => {};
-export const useCsvExport = () => () => {};
+export * from './ImportPage';
+export * from './useCsvExport';
+export * from './useCsvImport';

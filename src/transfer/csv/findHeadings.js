@@ -4,7 +4,9 @@ import { countKnownHeadings } from './headings';
 export const TOP_ROWS = 30;
 
 const countFilled = cells => cells.filter(Boolean).length;
-const isFigure = cell => /^\D{0,3}\d[\d\s.,/-]*\D{0,3}$/.test(cell);
+
+/** A number, an amount or a date in figures. */
+export const isFigure = cell => /^[#$£€]?\d[\d\s.,/-]*[$£€]?$/.test(cell);
 
 /**
  * Finds the row of headings below any title: the one with the most headings that we know, or else

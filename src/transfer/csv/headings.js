@@ -28,6 +28,10 @@ const keysIn = list => list?.split(', ').map(headingKeyOf) ?? [];
 /** Headings such as "Occasion", which mean this field only beside another of its group. */
 export const looseKeysOf = field => keysIn(WORDS.looseHeadings[field.key]);
 
+/** "Date" and "Acquired" say when a piece came, but not whether it was bought. */
+export const isArrivalHeading = heading =>
+  keysIn(WORDS.arrivalHeadings).includes(headingKeyOf(heading));
+
 /** The keys of the headings that can mean each field, the likeliest first. */
 export const HEADING_KEYS = new Map(
   SHEET_FIELDS.map(field => [

@@ -1,6 +1,7 @@
 import { GIFT_FIELDS, STATUS_FIELDS } from '../../records';
 import { createCellReader, meansNothing } from './cellReaders';
 import { SHEET_FIELDS, TO_NOTES } from './columns';
+import { isFigure } from './findHeadings';
 import { HEADING_KEYS, headingKeyOf, looseKeysOf } from './headings';
 import { isPieceId } from './rowIds';
 
@@ -18,9 +19,15 @@ const samplesOf = (rows, index) => {
   return samples;
 };
 
+// A year is evidence of a date column, even where the field wants a whole date.
+const leniently = field => (field.kind === 'date' ? { ...field, kind: 'roughDate' } : field);
+
 const readsMostly = (column, field) =>
   ['DMY', 'MDY'].some(dateOrder => {
-    const read = createCellReader({ ...column, field }, { ...ANY_CONTEXT, dateOrder });
+    const read = createCellReader(
+      { ...column, field: leniently(field) },
+      { ...ANY_CONTEXT, dateOrder }
+    );
     const telling = column.samples.filter(cell => !meansNothing(cell));
     return telling.filter(cell => read(cell).problem).length * 2 <= telling.length;
   });
@@ -31,10 +38,9 @@ const countFieldsFor = key => [...HEADING_KEYS.values()].filter(keys => keys.inc
 const suits = (column, field, matched) => {
   if (field.key === 'id') return column.samples.some(isPieceId);
   if (field.part === 'stones') return matched.has('gemstones');
-  if (field.key === 'name') {
-    return column.key === 'name' || column.samples.some(cell => !/^#?\d+$/.test(cell));
-  }
-  return countFieldsFor(column.key) === 1 || readsMostly(column, field);
+  const isAmbiguous = field.key === 'name' ? column.key !== 'name' : countFieldsFor(column.key) > 1;
+  if (!isAmbiguous) return true;
+  return field.kind === 'text' ? !column.samples.every(isFigure) : readsMostly(column, field);
 };
 
 /** A loose heading counts only where the field has none of its own, not even over an empty column. */

@@ -1,4 +1,4 @@
-import { readDigits } from '../../utilities';
+import { readDate, readDigits } from '../../utilities';
 import { dateTextOf } from './dateCells';
 import { wordsOfHeading } from './headings';
 import { MEASURES, unitOfHeading } from './measureCells';
@@ -6,6 +6,7 @@ import { MEASURES, unitOfHeading } from './measureCells';
 const EITHER_MARK = /^[^\d.,]*(?:[a-z]\. ?)?[1-9]\d{0,2}([.,])\d{3}\D*$/i;
 const DIGITS = /\d(?:[\d.,'’ ]{0,40}\d)?/;
 const IN_FIGURES = /^(\d\d?)([ ./-]) ?(\d\d?)[ ./-] ?(\d\d|\d{4})$/;
+const ANY_TODAY = '2099';
 
 const isNumeric = ({ field }) =>
   ['money', 'measure'].includes(field?.kind) && field.part !== 'stones';
@@ -24,7 +25,9 @@ const figuresOf = cell =>
 const orderProvedBy = cell => {
   const [, first, , second] = figuresOf(cell) ?? [];
   if (first > 12 === second > 12) return undefined;
-  return first > 12 ? 'DMY' : 'MDY';
+  const order = first > 12 ? 'DMY' : 'MDY';
+  // 31/02/2020 proves nothing.
+  return readDate(dateTextOf(cell), order, ANY_TODAY) ? order : undefined;
 };
 
 /** The readings that some cell of these columns proves, the most proved first. */
@@ -64,7 +67,7 @@ const settleDateOrder = (rows, column, columns, locale) => {
   if (!inFigures) return { value: 'DMY' };
   const [, , separator, , year] = figuresOf(inFigures);
   if (locale.dateOrder === 'YMD' && year.length === 2) {
-    return { value: 'YMD', example: inFigures, options: ['YMD', 'DMY', 'MDY'] };
+    return { value: 'YMD', example: dateTextOf(inFigures), options: ['YMD', 'DMY', 'MDY'] };
   }
   const proved = provedIn(rows, [column], orderProvedBy);
   if (proved.length === 1) return { value: proved[0] };
@@ -78,7 +81,7 @@ const settleDateOrder = (rows, column, columns, locale) => {
     provedIn(rows, columns.filter(isDated), orderProvedBy)[0] ??
     (separator !== '.' && locale.dateOrder === 'MDY' ? 'MDY' : 'DMY');
   return example || proved.length > 0
-    ? { value, example: example ?? inFigures, options: ['DMY', 'MDY'] }
+    ? { value, example: dateTextOf(example ?? inFigures), options: ['DMY', 'MDY'] }
     : { value };
 };
 

@@ -67,8 +67,8 @@ export const planImport = async (sheet, answers, context) => {
   });
   const rowIdOf = createRowIds(context.sha256);
   let row;
-  const report = (heading, cell, { problem, params }) =>
-    plan.problems.push({ row, heading, cell, problem, params });
+  const report = (column, cell, { problem, params }) =>
+    plan.problems.push({ row, column, heading: sheet.headings[column], cell, problem, params });
   const readPiece = createPieceReader(
     columns,
     { today: context.today, currency: plan.currency, width: sheet.width, isOwnExport, labelIdOf },
@@ -81,7 +81,7 @@ export const planImport = async (sheet, answers, context) => {
     const { id, isCopy } = rowIdOf(cells, cells[idIndex]);
     if (isCopy || context.isAlreadyHere(id)) return plan.knownRows.push(row);
     if (cells[sheet.width]) {
-      report(sheet.headings[sheet.width], cells[sheet.width], { problem: 'extraCell' });
+      report(sheet.width, cells[sheet.width], { problem: 'extraCell' });
     }
     // Newest first is then the file's order.
     return plan.pieces.push(readPiece(cells, id, context.now - at));

@@ -39,6 +39,7 @@ describe('matching columns', () => {
     ['Name,Price,Price\na,1,2', 'name purchasePrice toNotes'],
     ['Name,Sold\na,yes', 'name status'],
     ['Name,Sold\na,2020-01-02', 'name soldDate'],
+    ['Name,Sold,Purchased\na,2019,120.00', 'name soldDate toNotes'],
     ['Name,Sold\na,$40', 'name soldAmount'],
     ['Name,Occasion,Sale price,Color\na,Evening,5,Gold', 'name toNotes toNotes toNotes'],
     ['Name,Given by,Date given,Occasion\na,b,2020,c', 'name giftFrom giftDate giftOccasion'],
@@ -60,10 +61,21 @@ describe('dates', () => {
     const plan = await previewColumn('Purchase date', ['25/12/2021', '03/04/2020', '31/02/2020']);
     expect(valuesOf(plan, 'purchaseDate')).toEqual(['2021-12-25', '2020-04-03', undefined]);
     expect(plan.problems).toEqual([
-      { row: 4, heading: 'Purchase date', cell: '31/02/2020', problem: 'notDate' },
+      { row: 4, column: 1, heading: 'Purchase date', cell: '31/02/2020', problem: 'notDate' },
     ]);
     expect(plan.pieces[2].notes).toBe('Purchase date: 31/02/2020');
     expect(guessesOf(plan)).toEqual([]);
+  });
+
+  test('under "Acquired", the date of a gift is its gift date', async () => {
+    const plan = await previewColumn('Acquired|Given by|Cost', ['1987|Aunt|', '2020||5']);
+    expect(valuesOf(plan, 'giftDate')).toEqual(['1987', undefined]);
+    expect(valuesOf(plan, 'purchaseDate')).toEqual([undefined, '2020']);
+  });
+
+  test('an impossible date settles nothing', async () => {
+    const plan = await previewColumn('Bought', ['31/02/2020', '03/04/2020']);
+    expect(guessesOf(plan)).toMatchObject([{ value: 'MDY', example: '03/04/2020' }]);
   });
 
   test('where both orders fit, the choice is shown and can be flipped', async () => {
@@ -144,6 +156,11 @@ describe('status', () => {
     const rows = ['40|||', '|2019||', '||Niece|', '|||AB-1', '0|||', 'n/a|no|-|'];
     const plan = await previewColumn('Sold for|Sold on|Given to|Police report', rows);
     expect(valuesOf(plan, 'status')).toEqual(['sold', 'sold', 'given', 'lost', 'owned', 'owned']);
+  });
+
+  test('a sale for 0 to a buyer is a sale for 0', async () => {
+    const piece = await pieceOf('Name,Sold for,Buyer\nRing,0,Niece');
+    expect(piece).toMatchObject({ status: 'sold', soldAmount: 0 });
   });
 
   test('outranks them, and their cells go to Notes', async () => {

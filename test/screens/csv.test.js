@@ -1,0 +1,108 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { phone } from '../setup/phone';
+import { aPiece } from '../support/headlessApp';
+import { control, openApp, rows, settle, tap, text } from '../support/screenApp';
+
+const openMore = async () => {
+  fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+  await settle(50);
+};
+
+const importFile = async content => {
+  phone.nextDocument('jewelry.csv', content);
+  await openMore();
+  await tap('Import CSV');
+};
+
+describe('import', () => {
+  test('fills the empty list, once for a double tap, and Undo empties it again', async () => {
+    await openApp();
+    phone.nextDocument('box.csv', 'Item,Maker,Cost\nGold ring,Ash,16.99\nPin,,19.99\n,,5');
+    await tap('Import CSV');
+    await text('$36.98');
+    await text('1 row has no name and is left out (row 4).');
+
+    const confirm = await control('Import 2 pieces');
+    fireEvent.press(confirm);
+    fireEvent.press(confirm);
+    await text('Imported 2 pieces');
+    expect(rows().getAllByText('Gold ring')).toHaveLength(1);
+
+    await tap('Undo');
+    expect(await text(/No jewelry yet/)).toBeOnTheScreen();
+  });
+
+  test('says that a file is already in', async () => {
+    await openApp();
+    await importFile('Name\nRing');
+    await tap('Import 1 piece');
+    await text('Imported 1 piece');
+    await importFile('Name\nRing');
+    await text(/This file is already in/);
+    expect(await control('Nothing to import')).toBeDisabled();
+  });
+
+  test('asks for a name column, and takes the correction', async () => {
+    await openApp();
+    await importFile('cut,price\nIdeal,326');
+    await text(/Every piece needs a name/);
+    await tap('cut: Add to Notes', 'Name', 'Import 1 piece');
+    await text('Imported 1 piece');
+    expect(rows().getByText('Ideal')).toBeOnTheScreen();
+  });
+
+  test('flips a guess, names a problem, and shows the piece as it will be saved', async () => {
+    await openApp();
+    await importFile('Name,Bought on,Price,Era\nRing,03/04/2020,lots,Deco');
+    await text('Row 2, Price: “lots”');
+    expect(await control('Mar 4, 2020')).toBeChecked();
+
+    await tap('Apr 3, 2020', 'Era: Add to Notes', 'Leave out');
+    fireEvent.press(await screen.findByRole('button', { expanded: false }));
+    await text('Price: lots');
+    expect(screen.getAllByText('Apr 3, 2020')).toHaveLength(2);
+  });
+
+  test('refuses a workbook with the fix, and offers another try', async () => {
+    await openApp();
+    await importFile(Buffer.from('504b030414000600e9ff', 'hex'));
+    await text(/save it as “CSV UTF-8”/);
+    phone.nextDocument('saved.csv', 'Name\nRing');
+    await tap('Choose another file');
+    expect(await control('Import 1 piece')).toBeEnabled();
+  });
+
+  test('keeps the preview when the write fails', async () => {
+    await openApp();
+    await importFile('Name\nRing');
+    await control('Import 1 piece');
+    phone.failNextWrite('database');
+    await tap('Import 1 piece');
+    await text(/no room left/);
+    await tap('Import 1 piece');
+    expect(await text('Imported 1 piece')).toBeOnTheScreen();
+  });
+});
+
+describe('export', () => {
+  test('offers a header and three rows in the share sheet', async () => {
+    await openApp({ today: '2026-06-15', records: ['A', 'B', 'C'].map(id => aPiece(id)) });
+    await openMore();
+    await tap('Export CSV');
+    await text('Exported 3 pieces');
+    expect(phone.shared).toHaveLength(1);
+    const [{ name, text: content }] = phone.shared;
+    expect(name).toBe('jewelry-2026-06-15.csv');
+    const lines = content.trim().split('\r\n');
+    expect(lines.map(line => line.split(',')[0])).toEqual(['Name', 'A', 'B', 'C']);
+  });
+
+  test('says when there is nothing to export', async () => {
+    await openApp();
+    await openMore();
+    await tap('Export CSV');
+    await text('Nothing to export.');
+    expect(phone.shared).toEqual([]);
+  });
+});
