@@ -16,6 +16,7 @@ import {
 } from '../transfer';
 import { storeBatch, storeLocal } from './commitEdits';
 import { photosArrived } from './SyncActions';
+import { untilOwnerIsBack } from './untilOwnerIsBack';
 
 /** The `local` value that says when this device last made a backup. */
 export const LAST_BACKUP_KEY = 'lastBackupAt';
@@ -33,13 +34,14 @@ const hereOf = (state, device) => ({
 });
 
 /**
- * Resolves to `{ madeAt, parts, missingPhotos }`, or to null if she dismissed the share sheet.
+ * Resolves to `{ madeAt, parts, missingPhotos, malformed }`, or to null if she did not take it.
  * Here and below, `task` is `{ signal, onProgress }`.
  */
 const backUp =
   (task = {}) =>
   async (dispatch, getState, { device }) => {
-    const made = await deliverBackup(contentsOf(getState()), device, task);
+    const mayHandOver = () => untilOwnerIsBack(getState, task.signal);
+    const made = await deliverBackup(contentsOf(getState()), device, { ...task, mayHandOver });
     if (made) await dispatch(storeLocal({ [LAST_BACKUP_KEY]: made.madeAt }));
     return made;
   };
@@ -75,8 +77,9 @@ const restore =
     });
     const isNamed = name => selectPhotoNamesInUse(getState()).has(name);
     const copying = { backup, names, photos: device.photos, isNamed };
-    await withPhotosCopied(copying, () => dispatch(merge), task);
+    const stored = await withPhotosCopied(copying, () => dispatch(merge), task);
     if (names.length > 0) dispatch(photosArrived());
+    return { isChanged: !!stored || names.length > 0 };
   };
 
 export const BackupActions = { backUp, choose, inspect, restore };

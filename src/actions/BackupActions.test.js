@@ -23,8 +23,10 @@ import {
   selectPieces,
 } from '../selectors';
 import { BACKUP_LIMITS } from '../transfer/backup/backupFormat';
+import { wait } from '../utilities';
 import { BackupActions, LAST_BACKUP_KEY } from './BackupActions';
 import { storeBatch, storeLocal } from './commitEdits';
+import { lockMoved } from './LockActions';
 
 const NOON = Date.UTC(2026, 2, 14, 12);
 
@@ -75,7 +77,17 @@ describe('backing up', () => {
       madeAt: NOON,
       parts: 1,
       missingPhotos: 1,
+      malformed: 0,
     });
+  });
+
+  test('a malformed record is set apart and counted, so that the rest still restore', async () => {
+    const app = await filled();
+    await app.put(aPiece('odd', { purchasePrice: 0.5 }));
+    expect((await app.dispatch(BackupActions.backUp())).malformed).toBe(1);
+    const bytes = await backUp(app);
+    expect(strFromU8(unzipSync(bytes)['malformed/records-0001.json'])).toContain('"odd"');
+    expect((await restore(await start(), bytes)).added.jewelry).toBe(2);
   });
 
   test('a backup that is cancelled, fails or is not taken leaves no file and does not count', async () => {
@@ -110,6 +122,17 @@ describe('backing up', () => {
       expect(await everythingIn(fresh)).toEqual(await everythingIn(app));
     }
   );
+
+  test('a backup that ends behind the lock is shared only once that is open', async () => {
+    const app = await filled();
+    const backingUp = backUp(app, { onProgress: () => app.dispatch(lockMoved('password')) });
+    await wait(500);
+    expect(temporaryFiles(app)).toHaveLength(1);
+    expect(app.device.shared).toEqual([]);
+    app.dispatch(lockMoved('open'));
+    await backingUp;
+    expect(app.device.shared).toHaveLength(1);
+  });
 
   test('refuses to write more text than restore would read', async () => {
     const limits = { ...BACKUP_LIMITS, recordBytes: 100 };

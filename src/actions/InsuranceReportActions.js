@@ -4,6 +4,7 @@ import { isOwned } from '../records';
 import { selectCurrency, selectLabels, selectPieces, selectRecord } from '../selectors';
 import { reportDocument, scaleReportPhotos, summarizeReport } from '../transfer';
 import { compareAscending, localDayOf, sortKeyOf, UserError } from '../utilities';
+import { untilOwnerIsBack } from './untilOwnerIsBack';
 
 const byName = pieces =>
   pieces
@@ -27,11 +28,11 @@ const preview =
     outputs: device.printer.outputs,
   });
 
-const download = async (files, { name, html }) => {
+const download = async (files, { name, html }, mayHandOver) => {
   const file = await files.create(`${name}.html`);
   try {
     await file.append(strToU8(html));
-    return await file.share('text/html');
+    return (await mayHandOver()) && (await file.share('text/html'));
   } finally {
     await file.discard();
   }
@@ -61,9 +62,10 @@ const make =
     });
 
     const page = { name: `insurance-report-${today}`, html };
+    const mayHandOver = () => untilOwnerIsBack(getState, task.signal);
     const isDelivered = await (output === 'download'
-      ? download(device.files, page)
-      : device.printer.print(page, { localeTag: device.locale.tag, signal: task.signal }));
+      ? download(device.files, page, mayHandOver)
+      : device.printer.print(page, { localeTag: device.locale.tag, mayHandOver }));
     const missingPhotos = [...photosByPiece.values()].flat().filter(({ jpeg }) => !jpeg).length;
     return { isDelivered, missingPhotos };
   };

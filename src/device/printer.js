@@ -18,6 +18,9 @@ const IOS_PAGE = { padding: 40, bgColor: '#FFFFFF' };
 // iOS never answers when its web view dies. Android gives up by itself after 30 seconds.
 const PATIENCE_MS = 120000;
 
+// On Android the library writes its options to the system log, which keeps 4 kB of a line.
+const LOG_FILLER = ' '.repeat(4096);
+
 const DRAFT_PREFIX = 'printed-';
 const DRAFT_FOLDER = Platform.select({
   ios: RNFS.TemporaryDirectoryPath,
@@ -55,14 +58,16 @@ export const printer = {
   outputs: ['pdf'],
 
   /** Makes a PDF and opens the share sheet, which can also print. Gives `false` on cancel. */
-  print: async ({ name, html }, { localeTag, signal }) => {
+  print: async ({ name, html }, { localeTag, mayHandOver }) => {
     const folder = await claimScratchFolder();
     const path = `${folder.path}/${name}.pdf`;
     const paper = USES_LETTER.test(localeTag) ? LETTER : A4;
+    const options = { html: LOG_FILLER + html, ...paper };
     let isHandedOver = false;
     try {
-      await inTurn(() => writePdf(path, { html, ...paper })).catch(failAs('insurance:cannotPrint'));
-      isHandedOver = !signal?.aborted && (await openShareSheet({ path, type: 'application/pdf' }));
+      await inTurn(() => writePdf(path, options)).catch(failAs('insurance:cannotPrint'));
+      isHandedOver =
+        (await mayHandOver()) && (await openShareSheet({ path, type: 'application/pdf' }));
       return isHandedOver;
     } finally {
       // A receiver may read the file long after the sheet closes, so it stays until the next launch.

@@ -4,7 +4,10 @@ import { files } from './files';
 import { printer } from './printer';
 
 const print = options =>
-  printer.print({ name: 'report', html: '<p>指輪</p>' }, { localeTag: 'en-US', ...options });
+  printer.print(
+    { name: 'report', html: '<p>指輪</p>' },
+    { localeTag: 'en-US', mayHandOver: async () => true, ...options }
+  );
 
 afterEach(() => {
   jest.restoreAllMocks();
@@ -14,9 +17,9 @@ afterEach(() => {
 test('shares the PDF under its own name, and keeps it only until the next launch', async () => {
   installPdfMaker();
   expect(await print()).toBe(true);
-  expect(phone.shared).toMatchObject([
-    { name: 'report.pdf', type: 'application/pdf', text: '<p>指輪</p>' },
-  ]);
+  expect(phone.shared).toMatchObject([{ name: 'report.pdf', type: 'application/pdf' }]);
+  // The blank start is all that Android's log gets to see.
+  expect(phone.shared[0].text).toMatch(/^ {4096}<p>指輪<\/p>$/);
   expect(phone.files()).toHaveLength(1);
   await files.clearTemporary();
   expect(phone.files()).toEqual([]);
@@ -39,10 +42,7 @@ test('leaves nothing when the sheet is dismissed, or she cancels while the PDF i
   expect(await print()).toBe(false);
 
   const sheetsOpened = phone.shared.length;
-  const controller = new AbortController();
-  const printing = print({ signal: controller.signal });
-  controller.abort();
-  expect(await printing).toBe(false);
+  expect(await print({ mayHandOver: async () => false })).toBe(false);
   expect(phone.shared).toHaveLength(sheetsOpened);
   expect(phone.files()).toEqual([]);
 });

@@ -17,9 +17,9 @@ export const printer = {
   outputs: ['print', 'download'],
 
   /** Opens the browser's print dialog, which can also save a PDF and does not say how it ended. */
-  print: async ({ html }, { signal }) => {
+  print: async ({ html }, { mayHandOver }) => {
     const loaded = await load(html);
-    if (signal?.aborted) {
+    if (!(await mayHandOver())) {
       loaded.remove();
       return false;
     }

@@ -1,8 +1,8 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { translate } from '../../localization';
-import { photoNamesOf } from '../../records';
-import { groupInto, letScreenDraw, localDayOf, UserError } from '../../utilities';
+import { isPhotoName, isWellFormed, photoNamesOf } from '../../records';
+import { groupInto, inChunks, letScreenDraw, localDayOf, UserError } from '../../utilities';
 import { stopIfCancelled } from '../stopIfCancelled';
 import {
   BACKUP_LIMITS,
@@ -16,12 +16,28 @@ import { createZipWriter } from './zipWriter';
 
 // Small enough to write and to parse between two frames.
 const SLICE_CHARACTERS = 128 * 1024;
+const RECORDS_PER_CHECK = 1000;
 // What each entry adds to the manifest and the zip's directory, at most.
 const LISTING_BYTES = 500;
 
-export const photoNamesIn = ({ records, conflicts }) => [
-  ...new Set(records.concat(conflicts.map(({ record }) => record)).flatMap(photoNamesOf)),
-];
+const everyRecordIn = ({ records, conflicts }) =>
+  records.concat(conflicts.map(({ record }) => record));
+
+export const photoNamesIn = contents => [...new Set(everyRecordIn(contents).flatMap(photoNamesOf))];
+
+/** One record that restore would refuse must not make the whole file useless, so it goes apart. */
+const sortOut = async ({ records, conflicts }) => {
+  const malformed = new Set();
+  for (const chunk of inChunks(everyRecordIn({ records, conflicts }), RECORDS_PER_CHECK)) {
+    chunk.filter(record => !isWellFormed(record)).forEach(record => malformed.add(record));
+    await letScreenDraw();
+  }
+  return {
+    records: records.filter(record => !malformed.has(record)),
+    conflicts: conflicts.filter(({ record }) => !malformed.has(record)),
+    malformed: [...malformed],
+  };
+};
 
 /** Writes `items` as numbered JSON lists, one item to a line. */
 const writeSlices = async (add, stem, items) => {
@@ -39,7 +55,7 @@ const writeSlices = async (add, stem, items) => {
 };
 
 /** Writes every record, then photos off the end of `waiting` for as long as they fit. */
-const writePart = async (file, { records, conflicts, waiting, heading }, context) => {
+const writePart = async (file, { records, conflicts, malformed, waiting, heading }, context) => {
   const { device, limits, signal, onPhoto } = context;
   const zip = createZipWriter(file, heading.madeAt);
   const files = {};
@@ -58,6 +74,7 @@ const writePart = async (file, { records, conflicts, waiting, heading }, context
     await writeSlices(add, `records/${type}`, group);
   }
   await writeSlices(add, 'conflicts/copies', conflicts);
+  await writeSlices(zip.add, 'malformed/records', malformed);
   if (zip.bytesWritten() > limits.recordBytes) {
     throw new UserError('backup:tooMuchText', { limit: limits.recordBytes / MEGABYTE });
   }
@@ -65,7 +82,6 @@ const writePart = async (file, { records, conflicts, waiting, heading }, context
   while (waiting.length > 0) {
     const name = waiting[waiting.length - 1];
     const bytes = await device.photos.readBytes(name);
-    // A photo that restore would refuse must not make the whole file useless.
     const isUsable = !!bytes && bytes.length <= limits.entryBytes;
     if (isUsable && !hasRoomFor(bytes)) break;
     if (isUsable) await add(photoPathOf(name), bytes);
@@ -76,7 +92,6 @@ const writePart = async (file, { records, conflicts, waiting, heading }, context
   const manifest = { ...heading, isLastPart: waiting.length === 0, files };
   await zip.add(MANIFEST_PATH, utf8fromStringLoose(JSON.stringify(manifest, null, 2)));
   await zip.finish();
-  stopIfCancelled(signal);
 };
 
 /**
@@ -84,9 +99,10 @@ const writePart = async (file, { records, conflicts, waiting, heading }, context
  * not fit go in further parts, each a backup in its own right. Resolves to null if she declines one.
  */
 export const deliverBackup = async (contents, device, task) => {
-  const { signal, onProgress, limits = BACKUP_LIMITS } = task;
+  const { signal, onProgress, mayHandOver, limits = BACKUP_LIMITS } = task;
   const madeAt = device.now();
-  const waiting = photoNamesIn(contents).reverse();
+  const sorted = await sortOut(contents);
+  const waiting = photoNamesIn(contents).filter(isPhotoName).reverse();
   const photoCount = waiting.length;
   let missingPhotos = 0;
   const onPhoto = isWritten => {
@@ -102,11 +118,11 @@ export const deliverBackup = async (contents, device, task) => {
     const heading = { format: FORMAT_NAME, version: FORMAT_VERSION, madeAt, appVersion, part };
     const file = await device.files.create(name);
     try {
-      await writePart(file, { ...contents, waiting, heading }, { device, limits, signal, onPhoto });
-      if (!(await file.share('application/zip'))) return null;
+      await writePart(file, { ...sorted, waiting, heading }, { device, limits, signal, onPhoto });
+      if (!(await mayHandOver()) || !(await file.share('application/zip'))) return null;
     } finally {
       await file.discard();
     }
   } while (waiting.length > 0);
-  return { madeAt, parts: part, missingPhotos };
+  return { madeAt, parts: part, missingPhotos, malformed: sorted.malformed.length };
 };

@@ -78,8 +78,8 @@ ${departure.length > 0 && markup`<p class="departure">${line(departure)}</p>`}</
 ${valueCell(appraisedValueOf(piece), context.currency)}</tr></table>
 <table class="body" role="presentation"><tr>
 <td class="cover">${cover && photoFigure(cover)}<p class="quiet">${noPhoto}</p></td>
-<td><table class="facts">${factsOf(piece, context).map(factRow)}</table></td></tr></table>
-<div class="others">${others.map(photoFigure)}</div></article>`;
+<td><table class="facts">${factsOf(piece, context).map(factRow)}</table>
+<div class="others">${others.map(photoFigure)}</div></td></tr></table></article>`;
 };
 
 /**

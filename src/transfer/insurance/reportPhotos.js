@@ -1,7 +1,9 @@
 import { stopIfCancelled } from '../stopIfCancelled';
 
-// As base64, which is how both the document and an e-mail carry them. Text takes the rest of 20 MB.
-const BUDGET_CHARACTERS = 16e6;
+// Counted as base64, which is how the document carries photos, to keep it and its PDF under 20 MB.
+const BUDGET_CHARACTERS = 18e6;
+// What a piece's text and its tags for screen readers take from that in a PDF.
+const CHARACTERS_PER_PIECE = 10e3;
 const QUALITY = 0.7;
 // What a detailed photo takes at that quality, per square of its longest side.
 const CHARACTERS_PER_PIXEL = 0.14;
@@ -32,7 +34,7 @@ export const scaleReportPhotos = async (pieces, photos, { signal, onProgress }) 
   const rolesOf = piece => (piece.photos ?? []).map((photo, at) => (at === 0 ? COVER : OTHER));
   const allShares = pieces.flatMap(rolesOf).reduce((sum, role) => sum + role.shares, 0);
   let sharesLeft = allShares;
-  let budgetLeft = BUDGET_CHARACTERS;
+  let budgetLeft = BUDGET_CHARACTERS - pieces.length * CHARACTERS_PER_PIECE;
 
   const scaledByPiece = new Map();
   for (const piece of pieces) {

@@ -52,11 +52,11 @@ article { padding: 8pt 0 14pt; border-top: 1pt solid ${INK}; page-break-inside: 
 .cover { width: 60mm; padding-right: 5mm; }
 .cover img { max-width: 55mm; max-height: 55mm; }
 .facts { table-layout: fixed; }
-.facts th { width: 27mm; padding: 1.5pt 8pt 1.5pt 0; }
+.facts th { width: 29mm; padding: 1.5pt 8pt 1.5pt 0; }
 .facts td { padding: 1.5pt 0; white-space: pre-line; }
 figure { margin: 0; }
 img { display: block; border: 0.5pt solid ${RULE}; }
 figcaption { font-size: 7.5pt; }
-.others figure { display: inline-block; width: 20%; padding: 6pt 6pt 0 0; vertical-align: top; }
-.others img { max-width: 100%; max-height: 34mm; }
+.others figure { display: inline-block; width: 25%; padding: 6pt 6pt 0 0; vertical-align: top; }
+.others img { max-width: 100%; max-height: 29mm; }
 `;
