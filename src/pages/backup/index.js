@@ -1,2 +1,2 @@
-export const BackupRows = () => null;
-export const RestorePage = () => null;
+export * from './BackupRows';
+export * from './RestorePage';

@@ -1,1 +1,1 @@
-export const InsuranceReportPage = () => null;
+export * from './InsuranceReportPage';

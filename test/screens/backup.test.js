@@ -1,0 +1,80 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { phone } from '../setup/phone';
+import { aPiece } from '../support/headlessApp';
+import { closeScreens, control, openApp, settle, tap, text } from '../support/screenApp';
+
+const BACKUP = readFileSync(join(__dirname, '../fixtures/format-1/backup.zip'));
+
+const tapInMore = async name => {
+  fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+  await tap(name);
+};
+
+const choose = async bytes => {
+  phone.nextDocument('backup.zip', bytes);
+  await tapInMore('Restore backup');
+};
+
+const storedPhotos = () => phone.files().filter(path => path.startsWith('documents/photos'));
+
+test('a backup counts once it is shared, and restores on a new phone', async () => {
+  await openApp({ records: [aPiece('ring', { name: 'Halo ring' })], today: '2026-03-14' });
+  phone.nextShare('cancelled');
+  await tapInMore('Back up');
+  await text('The backup was not saved.');
+  await text(/^No backup made on this device yet\. The file is not encrypted/);
+  await tap('Back up');
+  await text(/^Last backup: Mar 14, 2026.* not encrypted/);
+  const { bytes } = phone.shared.at(-1);
+
+  await closeScreens();
+  phone.reset();
+  await openApp();
+  await choose(bytes);
+  await text(/^Backup made Mar 14, 2026/);
+  await tap('Restore');
+  await text('Backup restored.');
+  await tap('Jewelry');
+  await text('Halo ring');
+  expect(phone.files()).toEqual([]);
+});
+
+test('offers to bring back a piece that was deleted since', async () => {
+  await openApp({
+    records: [aPiece('ring', { name: 'Old ring', deleted: true })],
+    today: '2026-04-01',
+  });
+  await choose(BACKUP);
+  expect(await control('Bring back 1 piece')).not.toBeChecked();
+  await tap('Bring back 1 piece', 'Restore');
+  await text('Backup restored.');
+  await tap('Jewelry');
+  expect(await text('Old ring')).toBeTruthy();
+});
+
+test('a failed write is told and leaves no photo, and trying again works', async () => {
+  await openApp();
+  await choose(BACKUP);
+  await control('Restore');
+  phone.failNextWrite('database');
+  await tap('Restore');
+  await text(/There is no room left/);
+  expect(storedPhotos()).toEqual([]);
+  await tap('Restore');
+  await text('Backup restored.');
+  expect(storedPhotos()).toHaveLength(6);
+});
+
+test('a foreign file is refused with the reason, and its copy is removed', async () => {
+  await openApp();
+  await choose('Name,Price');
+  await text(/This file is not a Jewelry Inventory backup/);
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
+  await tap('Back');
+  await settle(1000);
+  expect(phone.files()).toEqual([]);
+});
