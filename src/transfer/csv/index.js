@@ -1,3 +1,3 @@
 export { planImport } from './planImport';
-export { readSheet, sheetOfRows } from './readSheet';
+export { readSheet } from './readSheet';
 export { writeCsv } from './writeCsv';

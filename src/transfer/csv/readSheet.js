@@ -53,7 +53,7 @@ const joinUnits = (headings, below) => {
  * - `otherRows` numbers the titles, totals, units, ruled lines and repeated headings;
  * - a row with more than `width` filled cells runs past the headings.
  */
-export const sheetOfRows = (allRows, allNumbers = allRows.map((cells, at) => at + 1)) => {
+const sheetOfRows = (allRows, allNumbers) => {
   if (allRows.length === 0) throw new UserError('csv:refusals.empty');
   const { at, known, isMissing } = findHeadings(allRows);
   const written = isMissing ? [] : allRows[at];
