@@ -1,7 +1,12 @@
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { appraisedAt, formOver } from '../../test/support/records';
 import { appraisedValueOf } from '../records';
-import { selectDeletedPieces, selectPieces, selectStatistics, selectTravelList } from '../selectors';
+import {
+  selectDeletedPieces,
+  selectPieces,
+  selectStatistics,
+  selectTravelList,
+} from '../selectors';
 import { JewelryActions, RecordActions, TravelActions } from '.';
 
 let app;
@@ -12,8 +17,10 @@ afterEach(() => app.close());
 
 const piece = id => app.find('jewelry', id);
 const statistics = () => app.select(selectStatistics);
-const mark = (ids, status, values = {}) => app.dispatch(JewelryActions.markGone(ids, status, { values }));
-const sell = (id, soldAmount) => mark([id], 'sold', { soldDate: '2026-05-01', soldTo: 'Dealer', soldAmount });
+const mark = (ids, status, values = {}) =>
+  app.dispatch(JewelryActions.markGone(ids, status, { values }));
+const sell = (id, soldAmount) =>
+  mark([id], 'sold', { soldDate: '2026-05-01', soldTo: 'Dealer', soldAmount });
 
 test('owned, sold and given pieces add up, before and after a sale is reverted', async () => {
   await app.put(
@@ -23,11 +30,23 @@ test('owned, sold and given pieces add up, before and after a sale is reverted',
   );
   await sell('B', '350');
   await mark(['C'], 'given');
-  expect(statistics()).toMatchObject({ owned: 1, spent: 35000, appraised: 50000, sold: 1, received: 35000 });
+  expect(statistics()).toMatchObject({
+    owned: 1,
+    spent: 35000,
+    appraised: 50000,
+    sold: 1,
+    received: 35000,
+  });
 
   await app.dispatch(JewelryActions.markOwned('B'));
   app = await app.relaunch();
-  expect(statistics()).toMatchObject({ owned: 2, spent: 35000, appraised: 140000, sold: 0, received: 0 });
+  expect(statistics()).toMatchObject({
+    owned: 2,
+    spent: 35000,
+    appraised: 140000,
+    sold: 0,
+    received: 0,
+  });
   expect(Object.keys(piece('B')).filter(key => key.startsWith('sold'))).toEqual([]);
 });
 
@@ -36,7 +55,11 @@ test('a sale needs its date; with no amount it is still sold, and for 0 it is 0'
   expect((await mark(['A'], 'sold')).problems).toEqual({ soldDate: { problem: 'required' } });
   await sell('A', '');
   await sell('B', '0');
-  expect([piece('A').soldAmount, piece('B').soldAmount, statistics().sold]).toEqual([undefined, 0, 2]);
+  expect([piece('A').soldAmount, piece('B').soldAmount, statistics().sold]).toEqual([
+    undefined,
+    0,
+    2,
+  ]);
 });
 
 test('a lost piece counts as spent but not as owned, and drops the details of its sale', async () => {
@@ -66,7 +89,9 @@ test.each([
   expect(app.find('travelItem', 'A').deleted).toBe(true);
 
   await app.dispatch(RecordActions.undo(changes));
-  expect(app.select(selectTravelList)).toMatchObject([{ packed: true, piece: { status: 'owned' } }]);
+  expect(app.select(selectTravelList)).toMatchObject([
+    { packed: true, piece: { status: 'owned' } },
+  ]);
 });
 
 test('a form saves only what changed, onto the record as it is now', async () => {
@@ -75,13 +100,19 @@ test('a form saves only what changed, onto the record as it is now', async () =>
   await app.put({ ...piece('A'), notes: 'Edited elsewhere' });
   await app.dispatch(JewelryActions.save(form));
   app = await app.relaunch();
-  expect(piece('A')).toMatchObject({ name: 'Renamed', notes: 'Edited elsewhere', fromNewerVersion: [1] });
+  expect(piece('A')).toMatchObject({
+    name: 'Renamed',
+    notes: 'Edited elsewhere',
+    fromNewerVersion: [1],
+  });
 });
 
 test('saving one form twice makes one piece', async () => {
   const form = formOver({ type: 'jewelry', id: 'new' }, { name: 'Ring', lengthValue: '18' });
   await Promise.all([1, 2].map(() => app.dispatch(JewelryActions.save(form))));
-  expect(app.select(selectPieces)).toMatchObject([{ name: 'Ring', status: 'owned', lengthUnit: 'in' }]);
+  expect(app.select(selectPieces)).toMatchObject([
+    { name: 'Ring', status: 'owned', lengthUnit: 'in' },
+  ]);
 });
 
 test('Undo spares what was edited since', async () => {

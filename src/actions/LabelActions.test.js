@@ -16,7 +16,9 @@ beforeEach(async () => {
 afterEach(() => app.close());
 
 const locations = () =>
-  app.select(selectLabels).location.list.map(({ id, name }) => [name, app.select(selectLabelCounts).get(id)]);
+  app
+    .select(selectLabels)
+    .location.list.map(({ id, name }) => [name, app.select(selectLabelCounts).get(id)]);
 
 test('creating a name that exists gives that label, and a bad name gives a problem', async () => {
   expect(await app.dispatch(LabelActions.create('location', ' SAFE '))).toEqual({ id: 'Safe' });
@@ -33,7 +35,10 @@ test('merged labels stay one through a rename, and Undo parts them', async () =>
 
   await app.dispatch(RecordActions.undo(rename.changes));
   await app.dispatch(RecordActions.undo(merge.changes));
-  expect(locations()).toEqual([['Box', 1], ['Safe', 1]]);
+  expect(locations()).toEqual([
+    ['Box', 1],
+    ['Safe', 1],
+  ]);
 });
 
 test('pieces survive their label, and a deleted built-in category stays deleted', async () => {
@@ -46,9 +51,13 @@ test('pieces survive their label, and a deleted built-in category stays deleted'
 });
 
 test('a person is merged on both sides at once, with one Undo', async () => {
-  const people = () => [...app.select(selectPeople).values()].map(({ key, uses }) => [key, uses]).sort();
+  const people = () =>
+    [...app.select(selectPeople).values()].map(({ key, uses }) => [key, uses]).sort();
   const { changes } = await app.dispatch(PersonActions.rename('gran', 'Grandmother'));
   expect(people()).toEqual([['grandmother', 3]]);
   await app.dispatch(RecordActions.undo(changes));
-  expect(people()).toEqual([['gran', 2], ['grandmother', 1]]);
+  expect(people()).toEqual([
+    ['gran', 2],
+    ['grandmother', 1],
+  ]);
 });

@@ -14,8 +14,6 @@ import { batchStored, storeBatch } from './commitEdits';
 
 export const dayChanged = createAction('Calendar/dayChanged');
 
-const DEVICE_ID_SECRET = 'deviceId';
-
 const noticeDay =
   () =>
   (dispatch, getState, { device }) => {
@@ -26,23 +24,23 @@ const noticeDay =
 const defaultsFor = device =>
   [...builtInCategories(), currencySetting(device.locale.currency)].map(asDefault);
 
-/** A new id is always safe, so a keychain that fails must not stop the launch. */
+/** A new id is always safe, so failing to keep it must not stop the launch. */
 const newDeviceId = async device => {
   const deviceId = device.randomId();
-  await device.secrets.write(DEVICE_ID_SECRET, deviceId).catch(() => {});
+  await device.installation.writeId(deviceId).catch(() => {});
   return deviceId;
 };
 
 /**
- * Fills the store from the database and adds the defaults. The device id is kept in the keychain
- * too, which phone backups leave out: where the two differ, this is a copy and needs its own id.
+ * Fills the store from the database and adds the defaults. The device id is also kept where
+ * phone backups do not reach: if the two differ, this database is a copy and needs its own id.
  */
 const load =
   () =>
   async (dispatch, getState, { database, device }) => {
     const [{ records, conflicts, local }, keptId] = await Promise.all([
       database.readAll(),
-      device.secrets.read(DEVICE_ID_SECRET).catch(() => null),
+      device.installation.readId().catch(() => null),
     ]);
     dispatch(batchStored({ isWipe: true, records, keptConflicts: conflicts, local }));
     dispatch(noticeDay());

@@ -27,7 +27,10 @@ test('defaults are stamped 0, and the currency only until the first amount', asy
 
   app.device.locale = { ...app.device.locale, currency: 'EUR' };
   app = await app.relaunch();
-  expect(app.select(selectCurrencySetting)).toMatchObject({ currency: 'USD', updatedAt: app.device.time });
+  expect(app.select(selectCurrencySetting)).toMatchObject({
+    currency: 'USD',
+    updatedAt: app.device.time,
+  });
 });
 
 test('a stamp moves forward even when the clock goes back', async () => {
@@ -44,11 +47,11 @@ test('a stamp moves forward even when the clock goes back', async () => {
   });
 });
 
-test('the device id survives a relaunch, but not a restore without the keychain', async () => {
+test('the device id survives a relaunch, but not a restore from a phone backup', async () => {
   const id = app.select(selectDeviceId);
   app = await app.relaunch();
   expect(app.select(selectDeviceId)).toBe(id);
-  await app.device.secrets.remove('deviceId');
+  await app.device.installation.writeId(null);
   app = await app.relaunch();
   expect(app.select(selectDeviceId)).not.toBe(id);
 });
@@ -58,7 +61,11 @@ test('after 30 days a tombstone loses its content, and a photo goes once nothing
     await app.device.photos.writeBytes(`${name}.jpg`, new Uint8Array(1));
   }
   await app.put(aPiece('A', withPhotos('own', 'shared')), aPiece('B', withPhotos('shared')));
-  await app.dispatch(storeBatch(() => ({ keptConflicts: [{ id: 'c', record: aPiece('B', withPhotos('conflict')) }] })));
+  await app.dispatch(
+    storeBatch(() => ({
+      keptConflicts: [{ id: 'c', record: aPiece('B', withPhotos('conflict')) }],
+    }))
+  );
   await app.dispatch(DraftActions.keep({ values: withPhotos('draft') }));
   await app.dispatch(JewelryActions.remove(['A']));
   const { updatedAt } = app.find('jewelry', 'A');

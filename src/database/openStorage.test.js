@@ -24,7 +24,10 @@ test('text stays text, and every record has its stamp columns', async () => {
   await app.close();
 
   expect(
-    await query(app.device, "SELECT createdAt, updatedAt, updatedBy, seen, deleted FROM records WHERE id = 'A'")
+    await query(
+      app.device,
+      "SELECT createdAt, updatedAt, updatedBy, seen, deleted FROM records WHERE id = 'A'"
+    )
   ).toEqual([{ createdAt, updatedAt, updatedBy, seen: JSON.stringify(seen), deleted: 0 }]);
 });
 

@@ -4,6 +4,7 @@ import { createCloud } from './cloud';
 import { files } from './files';
 import { flags } from './flags';
 import { hashing, randomId } from './hashing';
+import { installation } from './installation';
 import { readLocale } from './locale';
 import { openDatabase } from './openDatabase';
 import { createPhotos } from './photos';
@@ -19,6 +20,7 @@ export const createDevice = () => ({
   appVersion,
   locale: readLocale(),
   openDatabase,
+  installation,
   flags,
   secrets,
   hashing,

@@ -1,11 +1,9 @@
-import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 
 import { createQueue } from '../utilities';
-import { listFolder, removeIfPresent } from './disk';
 import { failAs } from './failAs';
-import { claimScratchFolder } from './scratch';
+import { claimScratchFolder, PRINTER_DRAFTS, removeLeftovers } from './scratch';
 import { openShareSheet } from './shareSheet';
 
 const LETTER = { width: 612, height: 792 };
@@ -20,12 +18,6 @@ const PATIENCE_MS = 120000;
 
 // On Android the library writes its options to the system log, which keeps 4 kB of a line.
 const LOG_FILLER = ' '.repeat(4096);
-
-const DRAFT_PREFIX = 'printed-';
-const DRAFT_FOLDER = Platform.select({
-  ios: RNFS.TemporaryDirectoryPath,
-  android: RNFS.CachesDirectoryPath,
-});
 
 // The library has one web view: a second call is refused on Android, and orphans the first on iOS.
 const inTurn = createQueue();
@@ -44,13 +36,11 @@ const writePdf = async (path, options) => {
     const { filePath } = await convert({
       ...options,
       ...IOS_PAGE,
-      fileName: `${DRAFT_PREFIX}page`,
+      fileName: `${PRINTER_DRAFTS.prefix}page`,
     });
     await RNFS.moveFile(filePath, path);
   } finally {
-    for (const draft of await listFolder(DRAFT_FOLDER)) {
-      if (draft.name.startsWith(DRAFT_PREFIX)) await removeIfPresent(draft.path);
-    }
+    await removeLeftovers(PRINTER_DRAFTS);
   }
 };
 

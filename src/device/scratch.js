@@ -13,14 +13,23 @@ export const STAGING = `${RNFS.DocumentDirectoryPath}/staging`;
 /** Where the cropper keeps copies of the owner's photos. */
 export const CROPPER_FOLDER = `${RNFS.TemporaryDirectoryPath}/react-native-image-crop-picker`;
 
-// Android's cropper and picker leave these when the app is killed behind them.
-const LIBRARY_LEFTOVERS = Platform.select({
-  ios: [],
-  android: [
-    { folder: `${RNFS.ExternalDirectoryPath}/Pictures`, prefix: '' },
-    { folder: RNFS.CachesDirectoryPath, prefix: 'rn_image_picker_lib_temp_' },
-  ],
-});
+/** Where the PDF library writes, and the name that we give to what it writes there. */
+export const PRINTER_DRAFTS = {
+  folder: Platform.select({ ios: RNFS.TemporaryDirectoryPath, android: RNFS.CachesDirectoryPath }),
+  prefix: 'printed-',
+};
+
+// Libraries leave these when the app is killed behind them.
+const LIBRARY_LEFTOVERS = [
+  PRINTER_DRAFTS,
+  ...Platform.select({
+    ios: [],
+    android: [
+      { folder: `${RNFS.ExternalDirectoryPath}/Pictures`, prefix: '' },
+      { folder: RNFS.CachesDirectoryPath, prefix: 'rn_image_picker_lib_temp_' },
+    ],
+  }),
+];
 
 const claimed = new Set();
 
@@ -36,11 +45,13 @@ export const claimScratchFolder = async (parent = SCRATCH) => {
   return { path, release, remove: () => removeIfPresent(path).finally(release) };
 };
 
+export const removeLeftovers = async ({ folder, prefix }) => {
+  for (const { name, path } of await listFolder(folder)) {
+    if (name.startsWith(prefix) && !claimed.has(name)) await removeIfPresent(path);
+  }
+};
+
 export const clearScratch = async () => {
   const places = [SCRATCH, STAGING, CROPPER_FOLDER].map(folder => ({ folder, prefix: '' }));
-  for (const { folder, prefix } of [...places, ...LIBRARY_LEFTOVERS]) {
-    for (const { name, path } of await listFolder(folder)) {
-      if (name.startsWith(prefix) && !claimed.has(name)) await removeIfPresent(path);
-    }
-  }
+  for (const place of [...places, ...LIBRARY_LEFTOVERS]) await removeLeftovers(place);
 };

@@ -11,19 +11,17 @@ import {
   selectIsPaywallUp,
   selectLockRound,
   selectMayLockOnReturn,
-  selectWasReset,
 } from '../selectors';
 import { Shield } from '../widgets';
 
 /**
  * Lays the lock or the paywall over the app, whose open form survives beneath. `onUnlock` follows
- * unlocking on return and success at the paywall; `onReset` follows a Reset.
+ * unlocking on return and success at the paywall. A Reset mounts the app afresh.
  */
-export const AccessGates = ({ onUnlock, onReset, children }) => {
+export const AccessGates = ({ onUnlock, children }) => {
   const styles = useStyles();
   const isLocked = useSelector(selectIsLocked);
   const hasOpened = useSelector(selectHasOpened);
-  const wasReset = useSelector(selectWasReset);
   const round = useSelector(selectLockRound);
   const mayLockOnReturn = useSelector(selectMayLockOnReturn);
   const isCovered = useSelector(selectIsPaywallUp) || isLocked;
@@ -35,12 +33,9 @@ export const AccessGates = ({ onUnlock, onReset, children }) => {
 
   const before = useRef({ isLocked, hasOpened });
   useEffect(() => {
-    if (before.current.isLocked && !isLocked) {
-      if (before.current.hasOpened) onUnlock?.();
-      else if (wasReset) onReset?.();
-    }
+    if (before.current.isLocked && before.current.hasOpened && !isLocked) onUnlock();
     before.current = { isLocked, hasOpened };
-  }, [isLocked, hasOpened, wasReset, onUnlock, onReset]);
+  }, [isLocked, hasOpened, onUnlock]);
 
   return (
     <View style={styles.fill}>
@@ -59,8 +54,7 @@ export const AccessGates = ({ onUnlock, onReset, children }) => {
 };
 
 AccessGates.propTypes = {
-  onUnlock: PropTypes.func,
-  onReset: PropTypes.func,
+  onUnlock: PropTypes.func.isRequired,
   children: PropTypes.node,
 };
 

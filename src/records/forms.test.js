@@ -7,7 +7,15 @@ const CONTEXT = { decimalMark: '.', dateOrder: 'MDY', today: '2027-01-06', newId
 const blank = toFormValues(PIECE_FORM_FIELDS, {}, CONTEXT);
 const read = (values, opened, context = CONTEXT) =>
   readForm(PIECE_FORM_FIELDS, { values: { ...blank, ...values }, opened }, context);
-const stone = fields => ({ type: '', count: '', carat: '', color: '', cut: '', clarity: '', ...fields });
+const stone = fields => ({
+  type: '',
+  count: '',
+  carat: '',
+  color: '',
+  cut: '',
+  clarity: '',
+  ...fields,
+});
 
 test('only the name is required, and blank is unknown rather than 0', () => {
   expect(read({ name: ' Opal  ring ' }).changes).toEqual({ name: 'Opal ring' });
@@ -39,7 +47,11 @@ test('an empty gemstone row is dropped, and a blank count is 1', () => {
 });
 
 test('an edit gives only what changed, and a row keeps fields from a newer version', () => {
-  const piece = { name: 'Ring', notes: 'Hi', gemstones: [{ id: 'g', type: 'Ruby', count: 1, mine: 'X' }] };
+  const piece = {
+    name: 'Ring',
+    notes: 'Hi',
+    gemstones: [{ id: 'g', type: 'Ruby', count: 1, mine: 'X' }],
+  };
   const opened = toFormValues(PIECE_FORM_FIELDS, piece, CONTEXT);
   const gemstones = [{ ...opened.gemstones[0], count: '2' }];
   const { changes } = read({ ...opened, notes: '', gemstones }, opened);

@@ -2,6 +2,7 @@ import { hasShapeOf, isId } from './fieldKinds';
 import { JEWELRY_FIELDS } from './jewelry';
 import { LABEL_FIELDS, LABEL_TYPES } from './label';
 import { LOOK_FIELDS } from './look';
+import { PHOTOS_FIELD } from './photos';
 import { SETTING_FIELDS } from './setting';
 import { isPurged } from './stamps';
 import { TRAVEL_ITEM_FIELDS } from './travelItem';
@@ -32,7 +33,9 @@ export const isWellFormed = record =>
   !!record.seen &&
   typeof record.seen === 'object' &&
   Object.values(record.seen).every(isStamp) &&
-  (isPurged(record) || hasShapeOf(FIELDS_BY_TYPE[record.type], record));
+  (isPurged(record) || hasShapeOf(FIELDS_BY_TYPE[record.type], record)) &&
+  // Photos are looked for on every type of record, even one whose fields do not list them.
+  hasShapeOf([PHOTOS_FIELD], record);
 
 const holdsMoney = (fields, record) =>
   fields.some(({ key, kind, fields: rowFields }) =>

@@ -1,6 +1,6 @@
 import { appLeft, appReturned, lockMoved, resetBegan } from '../actions';
 
-const INITIAL = { stage: 'password', round: 0, hasOpened: false, wasReset: false, leftAt: null };
+const INITIAL = { stage: 'password', round: 0, hasOpened: false, leftAt: null };
 
 const STAGE_AFTER_ABSENCE = { open: 'password', newPassword: 'owner' };
 
@@ -19,7 +19,7 @@ export const LockReducer = (state = INITIAL, { type, payload } = {}) => {
         leftAt: null,
       };
     case resetBegan.type:
-      return { ...state, hasOpened: false, wasReset: true };
+      return { ...state, hasOpened: false };
     default:
       return state;
   }

@@ -1,9 +1,21 @@
 import { aPiece } from '../../test/support/headlessApp';
 import { appraisedAt, stateWith } from '../../test/support/records';
-import { findGifts, GIFT_SIDES, groupGifts, selectAnniversaries, selectPeople, summarizeGifts } from '.';
+import {
+  findGifts,
+  GIFT_SIDES,
+  groupGifts,
+  selectAnniversaries,
+  selectPeople,
+  summarizeGifts,
+} from '.';
 
 const state = stateWith([
-  aPiece('pearls', { giftFrom: 'Mémé', giftDate: '2008-01-14', giftOccasion: 'Wedding', ...appraisedAt(185000) }),
+  aPiece('pearls', {
+    giftFrom: 'Mémé',
+    giftDate: '2008-01-14',
+    giftOccasion: 'Wedding',
+    ...appraisedAt(185000),
+  }),
   aPiece('brooch', { giftFrom: 'meme', giftDate: '1987', giftOccasion: 'wedding' }),
   aPiece('ring', { giftFrom: 'Mémé', status: 'given', givenTo: 'Niece', ...appraisedAt(900) }),
   aPiece('studs', { giftOccasion: 'Birthday', giftDate: '2027-01-02' }),
@@ -14,7 +26,10 @@ const state = stateWith([
 const received = GIFT_SIDES.received(state);
 const piecesOf = gifts => gifts.map(gift => gift.piece.id);
 const groups = grouping =>
-  groupGifts(received, grouping, selectPeople(state)).map(({ name, gifts }) => [name || null, gifts.length]);
+  groupGifts(received, grouping, selectPeople(state)).map(({ name, gifts }) => [
+    name || null,
+    gifts.length,
+  ]);
 
 test('any gift field makes a gift, whatever its status, and a piece can be on both sides', () => {
   expect(piecesOf(received)).toEqual(['studs', 'pearls', 'cuff', 'brooch', 'ring']);
@@ -22,13 +37,32 @@ test('any gift field makes a gift, whatever its status, and a piece can be on bo
 });
 
 test('the head counts gifts and named givers, and values only what is still owned', () => {
-  expect(summarizeGifts(received)).toEqual({ count: 5, people: 2, owned: 3, appraised: 185000, unappraised: 2 });
+  expect(summarizeGifts(received)).toEqual({
+    count: 5,
+    people: 2,
+    owned: 3,
+    appraised: 185000,
+    unappraised: 2,
+  });
 });
 
 test('spellings group as one, and the unknown come last', () => {
-  expect(groups('person')).toEqual([['Mémé', 3], ['Niece', 1], [null, 1]]);
-  expect(groups('year')).toEqual([['2027', 1], ['2008', 2], ['1987', 1], [null, 1]]);
-  expect(groups('occasion')).toEqual([['Wedding', 2], ['Birthday', 1], [null, 2]]);
+  expect(groups('person')).toEqual([
+    ['Mémé', 3],
+    ['Niece', 1],
+    [null, 1],
+  ]);
+  expect(groups('year')).toEqual([
+    ['2027', 1],
+    ['2008', 2],
+    ['1987', 1],
+    [null, 1],
+  ]);
+  expect(groups('occasion')).toEqual([
+    ['Wedding', 2],
+    ['Birthday', 1],
+    [null, 2],
+  ]);
 });
 
 test('a year and a search combine', () => {

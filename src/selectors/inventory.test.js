@@ -3,7 +3,15 @@ import fc from 'fast-check';
 import { aPiece } from '../../test/support/headlessApp';
 import { aLabel, appraisedAt, stateWith } from '../../test/support/records';
 import { findInTable, putInTable } from '../records';
-import { findEntries, NO_LABEL, PIECE_ORDERS, selectLabels, selectPool, suggestionsFor, totalsOfEntries } from '.';
+import {
+  findEntries,
+  NO_LABEL,
+  PIECE_ORDERS,
+  selectLabels,
+  selectPool,
+  suggestionsFor,
+  totalsOfEntries,
+} from '.';
 
 const state = stateWith([
   aLabel('location', 'Bedroom safe', 'safe'),
@@ -38,7 +46,12 @@ const state = stateWith([
   aPiece('binned', { name: 'Emeraude', deleted: true }),
 ]);
 const found = (query, filters) =>
-  findEntries(PIECE_ORDERS.added(state), { query, filters, labels: selectLabels(state), today: state.today });
+  findEntries(PIECE_ORDERS.added(state), {
+    query,
+    filters,
+    labels: selectLabels(state),
+    today: state.today,
+  });
 const idsOf = entries => entries.map(entry => entry.id);
 
 test.each([
@@ -70,10 +83,17 @@ test.each([
   ['purchaseDate', ['cuff', 'emerald', 'pearls']],
   ['price', ['cuff', 'emerald', 'pearls']],
   ['value', ['pearls', 'emerald', 'cuff']],
-])('sorting by %s gives %j', (order, ids) => expect(idsOf(PIECE_ORDERS[order](state))).toEqual(ids));
+])('sorting by %s gives %j', (order, ids) =>
+  expect(idsOf(PIECE_ORDERS[order](state))).toEqual(ids)
+);
 
 test('16.99 and 19.99 total 36.98, and the unknown are counted', () => {
-  expect(totalsOfEntries(found(''))).toMatchObject({ count: 3, paid: 3698, unpriced: 1, appraised: 140000 });
+  expect(totalsOfEntries(found(''))).toMatchObject({
+    count: 3,
+    paid: 3698,
+    unpriced: 1,
+    appraised: 140000,
+  });
 });
 
 test('suggestions offer one spelling of what was used before', () => {
@@ -85,7 +105,9 @@ test('suggestions offer one spelling of what was used before', () => {
 
 test('after any run of saves, a kept order equals a fresh sort', () => {
   const save = fc.record({ id: fc.nat(400), price: fc.nat(20), deleted: fc.boolean() });
-  const batches = fc.array(fc.oneof(fc.array(save), fc.array(save, { minLength: 210, maxLength: 220 })));
+  const batches = fc.array(
+    fc.oneof(fc.array(save), fc.array(save, { minLength: 210, maxLength: 220 }))
+  );
   fc.assert(
     fc.property(batches, history => {
       let { records } = stateWith([]);
@@ -100,7 +122,9 @@ test('after any run of saves, a kept order equals a fresh sort', () => {
           .filter(piece => !piece.deleted)
           .sort((a, b) => b.purchasePrice - a.purchasePrice || b.createdAt - a.createdAt);
         expect(idsOf(PIECE_ORDERS.price({ records }))).toEqual(idsOf(expected));
-        expect(expected.every(piece => findInTable(records.jewelry, piece.id) === piece)).toBe(true);
+        expect(expected.every(piece => findInTable(records.jewelry, piece.id) === piece)).toBe(
+          true
+        );
       });
     }),
     { seed: 4, numRuns: 30 }

@@ -14,8 +14,6 @@ export const selectLockRound = state => state.lock.round;
 /** False until the first unlocking after a launch or a Reset. */
 export const selectHasOpened = state => state.lock.hasOpened;
 
-export const selectWasReset = state => state.lock.wasReset;
-
 /** `{ now, uptime }` as the app was left, or null while it is in front. */
 export const selectLeftAt = state => state.lock.leftAt;
 

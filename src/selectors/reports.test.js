@@ -17,14 +17,24 @@ const purchases = selectPurchases(
     aPiece('gift', { giftFrom: 'Aunt' }),
   ])
 );
-const lines = options => purchaseReport(purchases, options).groups.map(({ name, total }) => [name, total]);
+const lines = options =>
+  purchaseReport(purchases, options).groups.map(({ name, total }) => [name, total]);
 
 test('stores fold into one, and totals sort as numbers', () => {
-  expect(lines({ grouping: 'store' })).toEqual([['Mall Shop', 10900], ['', 2000], ['Estate sale', 500]]);
+  expect(lines({ grouping: 'store' })).toEqual([
+    ['Mall Shop', 10900],
+    ['', 2000],
+    ['Estate sale', 500],
+  ]);
 });
 
 test('March 2025 is not March 2026, and a year alone keeps its own group', () => {
-  expect(lines({ grouping: 'month' })).toEqual([['2026-03', 10000], ['1987', 2000], ['2025-03', 900], ['', 500]]);
+  expect(lines({ grouping: 'month' })).toEqual([
+    ['2026-03', 10000],
+    ['1987', 2000],
+    ['2025-03', 900],
+    ['', 500],
+  ]);
 });
 
 test('a chosen year says how many undated pieces it leaves out', () => {
@@ -49,11 +59,17 @@ test('for any collection, the store, month and year groups each add up to Money 
   fc.assert(
     fc.property(fc.array(fields, { maxLength: 60, size: 'max' }), list => {
       const state = stateWith(list.map((piece, at) => aPiece(`p${at}`, piece)));
-      const spent = list.reduce((sum, piece) => sum + (piece.deleted ? 0 : (piece.purchasePrice ?? 0)), 0);
+      const spent = list.reduce(
+        (sum, piece) => sum + (piece.deleted ? 0 : (piece.purchasePrice ?? 0)),
+        0
+      );
       expect(selectStatistics(state).spent).toBe(spent);
       PURCHASE_GROUPINGS.forEach(grouping => {
         const { groups, total } = purchaseReport(selectPurchases(state), { grouping });
-        expect([total, groups.reduce((sum, group) => sum + group.total, 0)]).toEqual([spent, spent]);
+        expect([total, groups.reduce((sum, group) => sum + group.total, 0)]).toEqual([
+          spent,
+          spent,
+        ]);
       });
     }),
     { seed: 5 }

@@ -52,7 +52,14 @@ test('the jewelry list can sort by last worn', () => {
 
 test('looks run newest first under their months, and are found by occasion or piece', () => {
   const looks = selectLooks(state);
-  expect(idsOf(underMonthHeadings(looks))).toEqual(['2026-12', 'party', 'dinner', 'lunch', '2025-12', 'old']);
+  expect(idsOf(underMonthHeadings(looks))).toEqual([
+    '2026-12',
+    'party',
+    'dinner',
+    'lunch',
+    '2025-12',
+    'old',
+  ]);
   expect(idsOf(findLooks(looks, state.records.jewelry, 'RING fete'))).toEqual(['dinner']);
   expect(idsOf(findLooks(looks, state.records.jewelry, 'cuff'))).toEqual(['old']);
 });

@@ -1,4 +1,4 @@
-import { conflictCopyOf, hasShapeOf, isWellFormed, PHOTOS_FIELD } from '../records';
+import { conflictCopyOf, isWellFormed } from '../records';
 import { inChunks, letScreenDraw } from '../utilities';
 
 export const STATE_FORMAT = 1;
@@ -70,9 +70,6 @@ const parseLine = line => {
 
 const isText = value => typeof value === 'string';
 
-// Photos are looked for on every type of record, even one whose fields do not list them.
-const isSound = record => isWellFormed(record) && hasShapeOf([PHOTOS_FIELD], record);
-
 /**
  * Resolves to `{ problem }`, 'newer' or 'damaged', or to what the file holds. Records that this
  * version cannot vouch for are left out and make it `isPartial`; they stay in their writer's file.
@@ -93,7 +90,7 @@ export const readStateFile = async (name, text, sha256) => {
     } else {
       const key = Object.keys(found).find(each => Array.isArray(value?.[each]));
       if (!key) return { problem: 'damaged' };
-      const sound = value[key].filter(key === 'settledIds' ? isText : isSound);
+      const sound = value[key].filter(key === 'settledIds' ? isText : isWellFormed);
       isPartial ||= sound.length < value[key].length;
       sound.forEach(item => found[key].push(item));
     }

@@ -55,7 +55,7 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     paddingHorizontal: SPACE.medium,
   },
-  beforeIcon: { paddingRight: 2 },
+  beforeIcon: { paddingLeft: 8, paddingRight: 0 },
   title: { flexShrink: 1 },
-  clear: { width: 34, alignItems: 'center', justifyContent: 'center' },
+  clear: { width: 30, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { Children } from 'react';
+import { Children, cloneElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { scalable, SPACE } from '../globalStyles';
@@ -20,9 +20,17 @@ export const EqualCells = ({ least, children }) => {
 
 EqualCells.propTypes = { least: PropTypes.number.isRequired, children: PropTypes.node };
 
-export const ButtonRow = props => <EqualCells least={130} {...props} />;
+/** Buttons of one width and one height. */
+export const ButtonRow = ({ children }) => (
+  <EqualCells least={130}>
+    {Children.toArray(children).map(button => cloneElement(button, { style: styles.tall }))}
+  </EqualCells>
+);
+
+ButtonRow.propTypes = { children: PropTypes.node };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.medium },
+  tall: { flexGrow: 1 },
   cell: { flexGrow: 1, flexShrink: 1 },
 });

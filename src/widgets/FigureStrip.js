@@ -31,10 +31,10 @@ const useStyles = themedStyles(colors => ({
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACE.medium,
-    padding: SPACE.medium,
+    rowGap: SPACE.medium,
+    paddingVertical: SPACE.medium,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.panel,
   },
-  figure: { flexGrow: 1, maxWidth: '100%' },
+  figure: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 4 },
 }));

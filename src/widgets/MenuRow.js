@@ -6,9 +6,9 @@ import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
-/** A line of a menu or a settings card. Its accessible name is its title. */
+/** A line of a menu or a settings card. */
 export const MenuRow = ({ icon, title, detail, value, tone, endIcon, ...props }) => (
-  <Touchable label={title} accessibilityHint={detail ?? value} style={styles.row} {...props}>
+  <Touchable style={styles.row} {...props}>
     {icon && <Glyph name={icon} tone={tone ?? 'accent'} />}
     <View style={styles.words}>
       <AppText variant="name" tone={tone}>

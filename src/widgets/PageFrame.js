@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, themedStyles } from '../globalStyles';
 import { AppText } from './AppText';
 
+/** About how much of a title the header shows on a small phone. */
+export const HEADER_CHARACTERS = 26;
+
 /** A header, the page, and an optional footer, all clear of the status and home bars. */
 export const PageFrame = ({
   title,
@@ -26,8 +29,8 @@ export const PageFrame = ({
           role="heading"
           aria-level={1}
           variant="title"
-          lines={1}
-          maxFontSizeMultiplier={1.5}
+          lines={2}
+          allowFontScaling={false}
           style={[styles.title, !leading && styles.loneTitle]}
         >
           {title}
@@ -67,7 +70,8 @@ const useStyles = themedStyles(colors => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  title: { flex: 1, marginLeft: SPACE.small },
+  // As in the system's own bars, the title leaves room for the buttons at any text size.
+  title: { flex: 1, marginLeft: SPACE.small, fontSize: 23, lineHeight: 25 },
   loneTitle: { marginLeft: SPACE.medium },
   body: { flex: 1, backgroundColor: colors.ground },
   footer: {

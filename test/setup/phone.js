@@ -70,8 +70,9 @@ const phone = {
   interrupt: () => ['inactive', 'active'].forEach(moveTo),
   comeBack: () => moveTo('active'),
 
-  /** Every file but the database's, as paths such as `documents/photos/x.jpg`. */
-  files: () => filesUnder(state.root).filter(path => !path.startsWith('databases')),
+  /** Every file but the database and the device id, as paths such as `documents/photos/x.jpg`. */
+  files: () =>
+    filesUnder(state.root).filter(path => !/^(databases|documents\/installation)/.test(path)),
 
   picture: (width, height) => new Uint8Array(createPicture({ width, height })),
   sizeOfPicture,

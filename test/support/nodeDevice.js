@@ -98,6 +98,7 @@ export const createNodeDevice = ({
     fs.mkdirSync(join(folder, name), { recursive: true });
     return join(folder, name);
   };
+  const unbackedUp = jsonFilesIn(subfolder('installation'));
   const device = {
     folder,
     shared: [],
@@ -106,6 +107,10 @@ export const createNodeDevice = ({
     appVersion: '1.0.0',
     locale: US_LOCALE,
     openDatabase: async () => openSqlite(join(folder, 'jewelry.db')),
+    installation: {
+      readId: () => unbackedUp.read('id'),
+      writeId: id => unbackedUp.write('id', id),
+    },
     flags: jsonFilesIn(subfolder('flags')),
     secrets: jsonFilesIn(subfolder('secrets')),
     hashing: {

@@ -1,5 +1,11 @@
 import { currentLocale } from '../../src/localization';
-import { EMPTY_TABLE, FIELDS_BY_TYPE, putInTable, RECORD_TYPES, toFormValues } from '../../src/records';
+import {
+  EMPTY_TABLE,
+  FIELDS_BY_TYPE,
+  putInTable,
+  RECORD_TYPES,
+  toFormValues,
+} from '../../src/records';
 
 export const aLook = (id, dateWorn, jewelryIds, fields) => ({
   ...{ type: 'look', id, name: id, dateWorn, jewelryIds },
@@ -21,6 +27,10 @@ export const formOver = (record, typed) => {
 /** A store's state holding these records, added in this order, for testing selectors. */
 export const stateWith = (records, today = '2027-01-06') => {
   const stamped = records.map((record, createdAt) => ({ createdAt, deleted: false, ...record }));
-  const tableOf = type => putInTable(EMPTY_TABLE, stamped.filter(record => record.type === type));
+  const tableOf = type =>
+    putInTable(
+      EMPTY_TABLE,
+      stamped.filter(record => record.type === type)
+    );
   return { today, records: Object.fromEntries(RECORD_TYPES.map(type => [type, tableOf(type)])) };
 };

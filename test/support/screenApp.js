@@ -1,4 +1,12 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  isHiddenFromAccessibility,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import { createDevice } from '../../src/device';
 import { App } from '../../src/main';
@@ -16,7 +24,37 @@ export const settle = (milliseconds = 20) =>
       })
   );
 
-export const control = name => screen.findByRole(PRESSABLE_ROLES, { name }, PATIENCE);
+const wordsIn = node => {
+  if (typeof node === 'string') return [node];
+  if (node.props['aria-hidden']) return [];
+  const words = node.children.flatMap(wordsIn);
+  return node.type === 'Text' ? [words.join('')] : words;
+};
+
+/** A string must be the label or one whole text; a pattern is tried on all that is read out. */
+const isNamed = (node, name) => {
+  const label = node.props['aria-label'] ?? node.props.accessibilityLabel;
+  const words = label ? [label] : wordsIn(node);
+  return typeof name === 'string' ? words.includes(name) : name.test(words.join(' '));
+};
+
+const controlsNamed = name =>
+  screen.UNSAFE_root.findAll(
+    node =>
+      typeof node.type === 'string' &&
+      PRESSABLE_ROLES.test(node.props.role) &&
+      isNamed(node, name) &&
+      !isHiddenFromAccessibility(node)
+  );
+
+/** The one control with this accessible name, once it is within reach. */
+export const control = name =>
+  waitFor(() => {
+    const found = controlsNamed(name);
+    if (found.length !== 1) throw new Error(`${found.length} controls are named ${name}`);
+    return found[0];
+  }, PATIENCE);
+
 export const text = wanted => screen.findByText(wanted, {}, PATIENCE);
 
 /** Taps each control in turn, found by its accessible name once it is within reach. */
@@ -66,4 +104,11 @@ export const openApp = async ({ records = [], today, services } = {}) => {
     await closeScreens();
     await open();
   };
+};
+
+/** Opens Reports > Statistics, and gives each card's figure by its label. */
+export const statistics = async () => {
+  await tap('Reports', 'Statistics');
+  const cards = await screen.findAllByRole('group');
+  return Object.fromEntries(cards.map(card => card.props['aria-label'].split(': ')));
 };

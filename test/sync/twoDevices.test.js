@@ -176,7 +176,7 @@ describe('two edits made apart', () => {
 
 test('a restored phone has a new id, and its unsent edit that loses is still kept', async () => {
   await writeNotes(a, 'Unsent');
-  await a.device.secrets.remove('deviceId');
+  await a.device.installation.writeId(null);
   const restored = await a.relaunch();
   passDays(1);
   await writeNotes(b, 'Later');

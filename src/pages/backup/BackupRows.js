@@ -9,8 +9,7 @@ import { formatInstant } from '../../localization';
 import { selectLocal } from '../../selectors';
 import { UserError } from '../../utilities';
 import { AppText, MenuRow } from '../../widgets';
-import { TaskProgress } from '../shared/TaskProgress';
-import { useLongTask } from '../shared/useLongTask';
+import { TaskProgress, useLongTask } from '../shared';
 import { useBackupChooser } from './useBackupChooser';
 
 const shortfallOf = made => {

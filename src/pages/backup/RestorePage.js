@@ -6,9 +6,7 @@ import { BackupActions } from '../../actions';
 import { useFeedback } from '../../hooks';
 import { describeError } from '../../localization';
 import { ActionButton, AppText, EmptyState, ScrollBody } from '../../widgets';
-import { Page } from '../shared';
-import { TaskProgress } from '../shared/TaskProgress';
-import { useLongTask } from '../shared/useLongTask';
+import { Page, TaskProgress, useLongTask } from '../shared';
 import { BackupOutlook } from './BackupOutlook';
 import { chosenFile, useBackupChooser } from './useBackupChooser';
 

@@ -16,9 +16,7 @@ import {
   SectionCard,
   SwitchRow,
 } from '../../widgets';
-import { Page } from '../shared';
-import { TaskProgress } from '../shared/TaskProgress';
-import { useLongTask } from '../shared/useLongTask';
+import { Page, TaskProgress, useLongTask } from '../shared';
 
 const PRIVATE_DETAILS = ['locations', 'notes', 'givers'];
 

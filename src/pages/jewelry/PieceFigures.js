@@ -37,7 +37,7 @@ export const PieceFigures = ({ piece }) => {
           label: t('figures.daysWorn', { count: wear.days }),
           value: formatNumber(wear.days),
         },
-        amount('perWear', costPerWear(piece, wear)),
+        piece.status !== 'sold' && amount('perWear', costPerWear(piece, wear)),
       ]}
     />
   );

@@ -6,11 +6,8 @@ import { useSelector } from 'react-redux';
 import { SPACE } from '../../globalStyles';
 import { selectLabels } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { AppText, Glyph, Tag, Touchable } from '../../widgets';
+import { AppText, Glyph, HEADER_CHARACTERS, Tag, Touchable } from '../../widgets';
 import { tagOf, useLocationName } from '../shared';
-
-// About what the header shows of a name on a small phone.
-const HEADER_CHARACTERS = 20;
 
 /** Where the piece is, which a tap changes, or that it is gone; then what it is, in a line. */
 export const PieceHeading = ({ piece, onMove }) => {
@@ -34,7 +31,7 @@ export const PieceHeading = ({ piece, onMove }) => {
           )}
         </View>
       ) : (
-        <Touchable label={t('moveFrom', { place })} onPress={onMove} style={styles.line}>
+        <Touchable onPress={onMove} style={styles.line}>
           <Glyph name="map-marker-outline" tone="accent" />
           <AppText
             variant={location ? 'figure' : 'name'}

@@ -1,14 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useEditGuard } from '../../hooks';
 import { coverOf } from '../../records';
-import { piecesOfLook, selectLooksByDay, selectTable, selectToday } from '../../selectors';
-import { weeksOf } from '../../utilities';
-import { AppText, MonthGrid, ScrollBody } from '../../widgets';
+import {
+  piecesOfLook,
+  selectLooks,
+  selectLooksByDay,
+  selectTable,
+  selectToday,
+} from '../../selectors';
+import { AppText, MonthGrid } from '../../widgets';
 import { ROUTES } from '../routes';
+import { LookList } from './LookList';
 import { LookPicture } from './LookPicture';
 
 export const LookCalendar = () => {
@@ -19,9 +25,12 @@ export const LookCalendar = () => {
   const looksByDay = useSelector(selectLooksByDay);
   const pieceTable = useSelector(selectTable('jewelry'));
   const [month, setMonth] = useState(today.slice(0, 7));
-  const daysWorn = weeksOf(month, 0)
-    .flat()
-    .filter(day => looksByDay.has(day)).length;
+  const all = useSelector(selectLooks);
+  const monthsLooks = useMemo(
+    () => all.filter(look => look.dateWorn.startsWith(month)),
+    [all, month]
+  );
+  const daysWorn = new Set(monthsLooks.map(look => look.dateWorn)).size;
 
   const markOf = day => {
     const looks = looksByDay.get(day);
@@ -37,9 +46,14 @@ export const LookCalendar = () => {
     looksByDay.has(day) ? navigation.navigate(ROUTES.someLooks, { day }) : startLook(day);
 
   return (
-    <ScrollBody>
-      <MonthGrid {...{ month, today, markOf, onPickDay }} onMonthChange={setMonth} />
-      <AppText tone="quiet">{t('calendarHint', { count: daysWorn })}</AppText>
-    </ScrollBody>
+    <LookList
+      looks={monthsLooks}
+      controls={
+        <>
+          <MonthGrid {...{ month, today, markOf, onPickDay }} onMonthChange={setMonth} />
+          <AppText tone="quiet">{t('calendarHint', { count: daysWorn })}</AppText>
+        </>
+      }
+    />
   );
 };

@@ -86,7 +86,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  picture: { width: '34%' },
+  picture: { width: '34%', maxHeight: 160 },
   side: { flex: 1 },
   words: { flexGrow: 1, gap: 2, padding: SPACE.medium },
   thumbnails: {

@@ -1,14 +1,23 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RecordActions } from '../../actions';
 import { useEditGuard, useRecord } from '../../hooks';
 import { formatDate } from '../../localization';
-import { ActionButton, AppText, IconAction, ScrollBody, SectionCard } from '../../widgets';
+import { coverOf } from '../../records';
+import {
+  HEADER_CHARACTERS,
+  ActionButton,
+  AppText,
+  IconAction,
+  ScrollBody,
+  SectionCard,
+} from '../../widgets';
 import { ROUTES } from '../routes';
 import { GonePage, Page, PhotoBanner, useDeleteRecord } from '../shared';
+import { LookPicture } from './LookPicture';
 import { LookPieceRow } from './LookPieceRow';
 import { usePiecesOf } from './usePiecesOf';
 import { useWearAgain } from './useWearAgain';
@@ -31,6 +40,15 @@ const LookDetail = ({ look }) => {
       onDeleted: navigation.goBack,
     });
 
+  const banner =
+    !coverOf(look) && pieces.some(coverOf) ? (
+      <View style={styles.mosaic}>
+        <LookPicture isWide look={look} pieces={pieces.filter(coverOf)} />
+      </View>
+    ) : (
+      <PhotoBanner record={look} />
+    );
+
   return (
     <Page
       title={name}
@@ -41,8 +59,9 @@ const LookDetail = ({ look }) => {
         </>
       }
     >
-      <ScrollBody top={<PhotoBanner record={look} />}>
+      <ScrollBody top={banner}>
         <View>
+          {name.length > HEADER_CHARACTERS && <AppText variant="figure">{name}</AppText>}
           <AppText variant="figure">{formatDate(look.dateWorn, 'longDay')}</AppText>
           {!!look.occasion && <AppText tone="quiet">{look.occasion}</AppText>}
         </View>
@@ -76,3 +95,5 @@ export const LookPage = () => {
   const look = useRecord('look', useRoute().params.id);
   return look && !look.deleted ? <LookDetail look={look} /> : <GonePage title={t('title')} />;
 };
+
+const styles = StyleSheet.create({ mosaic: { width: '100%', aspectRatio: 5 / 2 } });

@@ -5,8 +5,8 @@ import { coverOf } from '../../records';
 import { Photo } from '../../widgets';
 import { pictureOf } from '../shared';
 
-/** Fills its frame with the look's photo or, without one, with up to `most` of its pieces. */
-export const LookPicture = ({ look, pieces, most = 4 }) => {
+/** Fills its frame with the look's photo or, without one, with up to `most` of its pieces: in two lines, or one if `isWide`. */
+export const LookPicture = ({ look, pieces, most = 4, isWide }) => {
   const shown = [...pieces].sort((a, b) => !coverOf(a) - !coverOf(b)).slice(0, most);
   if (coverOf(look) || shown.length <= 1) {
     const picture = pictureOf(coverOf(look) || shown.length === 0 ? look : shown[0]);
@@ -22,8 +22,8 @@ export const LookPicture = ({ look, pieces, most = 4 }) => {
   );
   return (
     <View style={[styles.whole, styles.mosaic]}>
-      {line(0, half)}
-      {line(half)}
+      {line(0, isWide ? most : half)}
+      {!isWide && line(half)}
     </View>
   );
 };
@@ -32,6 +32,7 @@ LookPicture.propTypes = {
   look: PropTypes.object.isRequired,
   pieces: PropTypes.array.isRequired,
   most: PropTypes.number,
+  isWide: PropTypes.bool,
 };
 
 const styles = StyleSheet.create({

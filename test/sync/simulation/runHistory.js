@@ -91,7 +91,7 @@ export const runHistory = async seed => {
   const replay = () => weather.uploads.length > 0 && account.set(...random.pick(weather.uploads));
   const relaunch = async phone => {
     // A phone that was restored from its backup has lost its device id.
-    if (random.chance(0.3)) await phone.app.device.secrets.remove('deviceId');
+    if (random.chance(0.3)) await phone.app.device.installation.writeId(null);
     Object.assign(phone, { app: await phone.app.relaunch() });
   };
 

@@ -6,12 +6,12 @@ import { describeProblem, labelOf } from '../../../localization';
 import { FieldFrame, Segments, TextField } from '../../../widgets';
 import { DateField } from './DateField';
 import { LabelField } from './LabelField';
+import { MoneyField } from './MoneyField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
 const KEYBOARD_BY_KIND = {
   longText: { multiline: true },
-  money: { inputMode: 'decimal' },
   measure: { inputMode: 'decimal' },
   count: { inputMode: 'numeric', placeholder: '1' },
 };
@@ -49,6 +49,7 @@ export const FormField = memo(
       isRequired: field.isRequired && field.whenBlank === undefined,
       onFocus: () => onFocus(path),
     };
+    if (field.kind === 'money') return <MoneyField {...textProps} />;
     if (field.kind === 'date' || field.kind === 'roughDate') {
       return <DateField {...textProps} isRough={field.kind === 'roughDate'} />;
     }

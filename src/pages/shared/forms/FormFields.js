@@ -38,7 +38,7 @@ export const FormFields = ({ form, layout }) => {
     const suggesting = fields.find(field => field.suggests && pathOf(field) === focusedPath);
     return (
       <Fragment key={keys[0]}>
-        <EqualCells least={keys.length > 2 ? 70 : 150}>
+        <EqualCells least={keys.length > 2 ? 70 : 140}>
           {fields.map(field => (
             <FormField
               key={field.key}

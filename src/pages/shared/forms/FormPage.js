@@ -46,7 +46,10 @@ export const FormPage = ({
         cancelLabel: t('discard.cancel'),
         isDestructive: true,
       });
-      if (isDone.current) navigation.dispatch(event.data.action);
+      if (!isDone.current) return;
+      // The navigator does not ask again about an action that it has asked about.
+      form.close();
+      navigation.dispatch(event.data.action);
     })
   );
 

@@ -1,0 +1,104 @@
+const { expect, test } = require('./support');
+const { control, fill, openApp, shown, startTrial, tap } = require('./support/app');
+const { importSheet, sheetOf, statistics } = require('./support/collection');
+
+test('375 pieces are moved, stolen, found, sold and restored, and add up after a restart', async ({
+  profile,
+}) => {
+  const pieces = Array.from({ length: 375 }, (_, at) => [
+    `${at < 23 ? 'Amulet' : 'Bead'} ${at}`,
+    10,
+    30,
+  ]);
+  let page = await profile.open();
+  await startTrial(page);
+  await importSheet(page, sheetOf([['Name', 'Price', 'Value'], ...pieces]), 375);
+
+  await fill(page, { Search: 'amulet' });
+  await tap(page, 'List actions', 'Select pieces', 'Select all', 'Move');
+  await fill(page, { 'Find or add a name': 'Bedroom safe' });
+  await tap(page, 'Add “Bedroom safe”');
+  await expect(shown(page, 'Moved 23 pieces')).toBeVisible();
+  await tap(page, 'Clear search', 'Location', 'Bedroom safe 23');
+  await tap(
+    page,
+    'List actions',
+    'Select pieces',
+    'Select all',
+    'More actions',
+    'Mark lost or stolen'
+  );
+  await fill(page, { 'Report reference': 'CR-2027-114' });
+  await tap(page, 'Save');
+  await expect(shown(page, '23 pieces · $230.00 paid')).toBeVisible();
+  await tap(page, 'Undo');
+  await expect(shown(page, /\$690\.00 appraised/)).toBeVisible();
+
+  await tap(page, /^Amulet 0 /, 'Mark sold');
+  await fill(page, { 'Sold amount': '45.50' });
+  await tap(page, 'Save');
+  await expect(shown(page, '$35.50')).toBeVisible();
+  await tap(page, 'Back', /^Amulet 1 /, 'More actions', 'Delete', 'Delete');
+  await expect(shown(page, /^22 pieces/)).toBeVisible();
+  await tap(page, 'More', /^Recently deleted/, 'Restore');
+  await expect(shown(page, 'Nothing deleted')).toBeVisible();
+
+  page = await profile.restart();
+  expect(await statistics(page)).toMatchObject({
+    'Items owned': '374',
+    'Money spent': '$3,750.00',
+    'Appraised value': '$11,220.00',
+    'Items sold': '1',
+    'Money received': '$45.50',
+  });
+});
+
+test('going back keeps her place in the list', async ({ page }) => {
+  await openApp(page);
+  await importSheet(
+    page,
+    sheetOf([['Name'], ...Array.from({ length: 200 }, (_, at) => [`Bead ${at}`])]),
+    200
+  );
+  const list = page.getByTestId('rows');
+  await list.evaluate(element => Object.assign(element, { scrollTop: 72 * 100 }).scrollTop);
+  await tap(page, 'Bead 102', 'Edit');
+  await fill(page, { Name: 'Blue bead' });
+  await tap(page, 'Save');
+  await expect(control(page, 'Edit')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(control(page, 'Blue bead')).toBeInViewport();
+});
+
+test('a second tab is told to use the first, and can take over when that closes', async ({
+  profile,
+}) => {
+  const first = await profile.open();
+  await startTrial(first);
+  const second = await profile.open();
+  await expect(shown(second, /already open in another tab/)).toBeVisible();
+  await first.close();
+  await tap(second, 'Try again');
+  await expect(control(second, 'Add jewelry')).toBeVisible();
+});
+
+for (const timezoneId of ['Pacific/Auckland', 'Pacific/Honolulu']) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('a gift on New Year’s Day stays on that day, also when saved again', async ({ page }) => {
+      const gifts = [
+        ['Ring', 'Aunt', '2024-01-01'],
+        ['Pin', 'Aunt', '1927-12-31'],
+      ];
+      await openApp(page);
+      await importSheet(page, sheetOf([['Name', 'Gift from', 'Gift date'], ...gifts]), 2);
+      await tap(page, 'Ring', 'Edit');
+      await fill(page, { 'Gift occasion': 'Luck' });
+      await tap(page, 'Save');
+      await expect(shown(page, 'Jan 1, 2024 · Luck')).toBeVisible();
+      await tap(page, 'Back', 'Reports', 'Gifts', 'Year');
+      await expect(page.getByRole('heading', { level: 2 })).toHaveText(['2024', '1927']);
+    });
+  });
+}

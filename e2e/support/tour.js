@@ -1,0 +1,66 @@
+const { chooseFile } = require('.');
+const { control, tap } = require('./app');
+
+/** Each stop is a name and the taps that lead to it from the stop before. */
+const STOPS = [
+  ['jewelry'],
+  ['filter', 'Location'],
+  ['grid', /^Bedroom safe/, 'Show as grid'],
+  ['selection', 'Show as list', 'List actions', 'Select pieces', /^Tennis/],
+  ['piece', 'Stop selecting', 'Clear filter Bedroom safe', /^Emerald/],
+  ['viewer', 'Open photo'],
+  ['piece form', 'Close', 'Edit'],
+  ['date', 'Pick a date'],
+  ['appraisal form', 'Cancel', 'Back', 'More actions', 'Add appraisal'],
+  ['sale form', 'Back', 'Mark sold'],
+  ['a piece’s looks', 'Back', 'All 4 looks'],
+  ['sold piece', 'Back', 'Back', /^Silver cuff/],
+  ['question', 'More actions', 'Delete'],
+  ['notice', 'Delete'],
+  ['recently deleted', 'Close notice', 'More', /^Recently deleted/],
+  ['more', 'Restore', 'Close notice', 'Back'],
+  ['looks', 'Looks'],
+  ['look', /^New Year/],
+  ['look form', 'Edit'],
+  ['piece picker', 'Choose pieces'],
+  ['calendar', 'Done', 'Back', 'Back', 'Calendar', 'Previous month'],
+  ['wear', 'Wear', 'Best cost per wear'],
+  ['travel list', 'Lists'],
+  ['travel picker', 'Add pieces'],
+  ['wish list', 'Back', 'Wish list'],
+  ['wish form', 'Add wish'],
+  ['purchases', 'Back', 'Reports'],
+  ['purchase group', /^Mall Shop/],
+  ['gifts', 'Back', 'Gifts'],
+  ['person', /^Sister/],
+  ['anniversaries', 'Back', /^This month/],
+  ['sold', 'Back', 'Sold'],
+  ['statistics', 'Statistics'],
+  ['labels', 'More', 'Locations'],
+  ['currency', 'Back', /^Currency/],
+  ['insurance report', 'Cancel', 'Insurance report'],
+  ['sync', 'Back', 'Sync'],
+  ['subscription', 'Back', 'Subscription'],
+  ['security', 'Back', 'Security'],
+  ['password', 'Set password'],
+];
+
+/** Walks through every page of the showcase, and awaits `visit(name)` on each. */
+exports.tour = async (page, backup, visit) => {
+  for (const [name, ...taps] of STOPS) {
+    await tap(page, ...taps);
+    await visit(name);
+  }
+  await tap(page, 'Back', 'Back');
+  await chooseFile(page, () => tap(page, 'Restore backup'), backup);
+  await control(page, 'Back').waitFor();
+  await visit('restore');
+  await tap(page, 'Back');
+  await chooseFile(
+    page,
+    () => tap(page, 'Import CSV'),
+    require.resolve('../../examples/collection.csv')
+  );
+  await control(page, 'Import 15 pieces').waitFor();
+  await visit('import');
+};

@@ -1,0 +1,139 @@
+import { screen } from '@testing-library/react-native';
+
+import { phone } from '../setup/phone';
+import { aPiece } from '../support/headlessApp';
+import { aLabel } from '../support/records';
+import { control, fill, openApp, rows, statistics, tap, text } from '../support/screenApp';
+
+const records = [
+  aLabel('location', 'Safe'),
+  aLabel('location', 'Box'),
+  aPiece('Ring', { createdAt: 3, locationId: 'Safe', purchasePrice: 20000, purchaseDate: '2020' }),
+  aPiece('Cuff', { createdAt: 2, locationId: 'Box', purchasePrice: 90000 }),
+  aPiece('Pin', { createdAt: 1, locationId: 'Box', giftFrom: 'Aunt' }),
+];
+const listed = () =>
+  rows()
+    .getAllByText(/^(Ring|Cuff|Pin)$/)
+    .map(name => name.props.children)
+    .sort();
+
+test('search and filters combine, total what is shown, and clear together', async () => {
+  await openApp({ records });
+  await tap('Location', 'Box');
+  expect(await text('2 pieces · $900.00 paid (1 without a price)')).toBeOnTheScreen();
+  await tap('More filters', 'Gifts');
+  expect(listed()).toEqual(['Pin']);
+  await fill({ Search: 'cuff' });
+  await tap('Clear filters');
+  expect(listed()).toEqual(['Cuff', 'Pin', 'Ring']);
+});
+
+test('the order and the grid are remembered', async () => {
+  const relaunch = await openApp({ records });
+  await tap('Sort', 'Price', 'Show as grid');
+  await relaunch();
+  expect(await control('Show as list')).toBeOnTheScreen();
+  await tap('Sort');
+  expect(await control('Price')).toBeSelected();
+});
+
+test('a sale before the purchase asks, shows its gain, and clears when owned again', async () => {
+  await openApp({ records });
+  await tap(/^Ring/, 'Mark sold');
+  await fill({ 'Sold date': '2019-05-01', 'Sold amount': '350' });
+  await tap('Save');
+  expect(await text('Sold before it was bought?')).toBeOnTheScreen();
+  await tap('Save anyway');
+  expect(await text('Gain')).toBeOnTheScreen();
+  expect(await text('$150')).toBeOnTheScreen();
+
+  await tap('Mark owned', 'Mark owned', 'Back');
+  expect(await statistics()).toMatchObject({ 'Items owned': '3', 'Money received': '$0.00' });
+});
+
+test('only what is shown is deleted in bulk, and one Undo brings it back', async () => {
+  await openApp({ records });
+  await tap(
+    'List actions',
+    'Select pieces',
+    'Select all',
+    'Location',
+    'Box',
+    'More actions',
+    'Delete'
+  );
+  expect(await text('Delete 2 pieces?')).toBeOnTheScreen();
+  await tap('Delete', 'Clear filter Box');
+  expect(listed()).toEqual(['Ring']);
+  await tap('Undo');
+  await text('Undone');
+  expect(listed()).toEqual(['Cuff', 'Pin', 'Ring']);
+});
+
+test('deleting a label says how many use it, keeps them, and leaves the active filter', async () => {
+  await openApp({ records });
+  await tap('Location', 'Box', 'More', 'Locations', /^Box/, 'Delete');
+  expect(await text('2 pieces use it. They all stay, without it.')).toBeOnTheScreen();
+  await tap('Delete', 'Back', 'Jewelry');
+  expect(await control('Location')).toBeOnTheScreen();
+  expect(listed()).toEqual(['Cuff', 'Pin', 'Ring']);
+});
+
+test('labels are added, renamed and merged, and a taken name is refused', async () => {
+  await openApp({ records });
+  await tap('More', 'Locations', 'Add location');
+  await fill({ Name: 'SAFE' });
+  await tap('Save');
+  expect(await text('“Safe” is already in the list')).toBeOnTheScreen();
+  await fill({ Name: 'Bank' });
+  await tap('Save', /^Box/, 'Merge', 'Safe', /^Safe/, 'Rename');
+  await fill({ Name: 'Vault' });
+  await tap('Save');
+  expect(await control(/Vault.*3 pieces/)).toBeOnTheScreen();
+  expect(await control(/Bank.*0 pieces/)).toBeOnTheScreen();
+});
+
+test('the currency is relabelled, not converted', async () => {
+  await openApp({ records });
+  await tap('More', 'Currency');
+  expect(await text(/does not convert/)).toBeOnTheScreen();
+  await fill({ 'Currency code': 'gbp' });
+  await tap('Save');
+  expect(await statistics()).toMatchObject({ 'Money spent': '£1,100.00' });
+});
+
+test('the travel list offers each owned piece once, and "Clear packed" removes nothing', async () => {
+  await openApp({ records: [...records, aPiece('Gone', { status: 'sold' })] });
+  await tap('Lists', 'Add pieces', /Ring/, /Cuff/, 'Add 2 pieces', /Ring.*Safe/);
+  expect(await text('1 of 2 packed')).toBeOnTheScreen();
+  await tap('Clear packed');
+  expect(await text('0 of 2 packed')).toBeOnTheScreen();
+  await tap('Remove Cuff', 'Add pieces');
+  await control('Choose pieces to add');
+  expect(listed()).toEqual(['Cuff', 'Pin']);
+  expect(screen.queryByText('Gone')).toBeNull();
+});
+
+test('a shared wish has its photo, but not her notes', async () => {
+  await openApp();
+  phone.nextPhoto();
+  await tap('Lists', 'Wish list', 'Add wish', 'Add photo', 'Choose from library', 'High');
+  await control('Photo 1');
+  await fill({ Name: 'Opal pin', Price: '80', Link: 'shop.example/opal', Notes: 'Private' });
+  await tap('Save', 'Share');
+  expect(phone.shared).toMatchObject([
+    { message: 'On my wish list: Opal pin\n$80.00\nshop.example/opal', type: 'image/jpeg' },
+  ]);
+});
+
+test('the support mail holds the version alone, and the address shows without a mail app', async () => {
+  await openApp({ records });
+  await tap('More', 'E-mail developer');
+  expect(phone.openedUrls.map(decodeURIComponent)).toEqual([
+    expect.stringMatching(/^mailto:\S+\?subject=Jewelry Inventory (\S+)&body=\s+App version: \1$/),
+  ]);
+  phone.removeMailApp();
+  await tap('E-mail developer');
+  expect(await text('support@jewelry-inventory.example')).toBeOnTheScreen();
+});

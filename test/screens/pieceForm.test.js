@@ -1,0 +1,138 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { phone } from '../setup/phone';
+import { aPiece } from '../support/headlessApp';
+import { aLabel, appraisedAt } from '../support/records';
+import { control, fill, openApp, settle, statistics, tap, text } from '../support/screenApp';
+
+const storedPhotos = () => phone.files().filter(path => path.startsWith('documents/photos/'));
+const takePhoto = async () => {
+  phone.nextPhoto();
+  await tap('Add photo', 'Take a photo');
+  await control('Photo 1');
+};
+
+test('errors stand at their fields, and a double tap on Save makes one piece', async () => {
+  await openApp({ today: '2027-01-06' });
+  await tap('Add jewelry', 'Purchase');
+  await fill({ Price: '4,1,0', 'Purchase date': '2027-03-14' });
+  await tap('Save');
+  expect(screen.getByLabelText('Name')).toHaveProp('accessibilityHint', 'Enter a name');
+  expect(await text('Enter an amount such as 1,250.75')).toBeOnTheScreen();
+  expect(await text('This date is in the future')).toBeOnTheScreen();
+
+  await fill({ Name: 'Ring', Price: '410' });
+  await tap('Pick a date', 'Previous month', 'Thursday, December 24, 2026');
+  const save = await control('Save');
+  fireEvent.press(save);
+  fireEvent.press(save);
+  expect(await text('1 piece · $410.00 paid')).toBeOnTheScreen();
+  await tap(/^Ring/);
+  expect(await text('Dec 24, 2026')).toBeOnTheScreen();
+});
+
+test('a German phone reads 1.234,56', async () => {
+  phone.setRegion({ tag: 'de-DE', currency: 'EUR', decimalMark: ',' });
+  await openApp();
+  await tap('Add jewelry', 'Purchase');
+  await fill({ Name: 'Ring', Price: '1.234,56' });
+  await tap('Save');
+  expect(await control(/Ring.*1\.234,56\s€/)).toBeOnTheScreen();
+});
+
+test('switching off a filled section asks, and then its price no longer counts', async () => {
+  await openApp({ records: [aPiece('Ring', { purchasePrice: 500 })] });
+  await tap(/^Ring/, 'Edit', 'Purchase', 'Cancel');
+  expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
+  await tap('Purchase', 'Clear', 'Save', 'Back');
+  expect(await statistics()).toMatchObject({ 'Money spent': '$0.00' });
+});
+
+test('"Save and add another" keeps the location and store, and suggests what was used', async () => {
+  await openApp();
+  await tap('Add jewelry', 'Purchase', 'Location: Choose');
+  await fill({ 'Find or add a name': 'Bank box' });
+  await tap('Add “Bank box”');
+  await fill({ Name: 'Ring', Designer: 'Maison Lune', Store: 'Fair', Price: '9' });
+  await tap('Save and add another');
+  await text('Saved');
+  expect(await control('Location: Bank box')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Fair')).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('9')).toBeNull();
+
+  fireEvent(screen.getByLabelText('Designer'), 'focus');
+  await fill({ Name: 'Cuff', Designer: 'lun' });
+  await tap('Maison Lune', 'Save');
+  expect(await control(/Cuff.*Maison Lune · Bank box/)).toBeOnTheScreen();
+  expect(await control(/Ring.*Maison Lune · Bank box/)).toBeOnTheScreen();
+});
+
+test('a duplicate keeps the description, but not the serial number or appraisals', async () => {
+  const original = aPiece('Ring', { locationId: 'Safe', serialNumber: 'S-1', ...appraisedAt(900) });
+  await openApp({ records: [aLabel('location', 'Safe'), original] });
+  await tap(/^Ring/, 'More actions', 'Duplicate');
+  expect(await control('Location: Safe')).toBeOnTheScreen();
+  expect(screen.queryByDisplayValue('S-1')).toBeNull();
+  await tap('Save', 'Back');
+  expect(await statistics()).toMatchObject({ 'Items owned': '2', 'Appraised value': '$9.00' });
+});
+
+test('leaving a changed form asks first, and discarding leaves no photo behind', async () => {
+  const relaunch = await openApp();
+  await tap('Add jewelry');
+  await takePhoto();
+  await tap('Back', 'Keep editing');
+  expect(storedPhotos()).toHaveLength(1);
+  await tap('Back', 'Discard');
+  await control('Add jewelry');
+  await settle(100);
+  expect(storedPhotos()).toEqual([]);
+  await relaunch();
+  expect(await control('Add jewelry')).toBeOnTheScreen();
+});
+
+test('a draft and its photo survive the app being ended behind the camera', async () => {
+  const relaunch = await openApp();
+  await tap('Add jewelry');
+  await takePhoto();
+  await fill({ Name: 'Half done' });
+  await tap('Add photo', 'Take a photo');
+
+  await relaunch();
+  expect(screen.getByDisplayValue('Half done')).toBeOnTheScreen();
+  await tap('Save', /^Half done/);
+  expect(await control('Open photo')).toBeOnTheScreen();
+  expect(storedPhotos()).toHaveLength(1);
+});
+
+test('a full disk leaves the form open and the old record whole', async () => {
+  await openApp({ records: [aPiece('Ring')] });
+  await tap(/^Ring/, 'Edit');
+  await fill({ Name: 'Renamed' });
+  phone.failNextWrite('database');
+  await tap('Save');
+  expect(await text(/no room left/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Renamed')).toBeOnTheScreen();
+  await tap('Back', 'Discard');
+  expect(await screen.findByRole('heading', { name: 'Ring' })).toBeOnTheScreen();
+});
+
+test('photos take captions and a new cover, and one whose file is missing says so', async () => {
+  await openApp({
+    records: [aPiece('Ring', { photos: [{ fileName: 'a.jpg' }, { fileName: 'b.jpg' }] })],
+  });
+  await tap(/^Ring/, 'Edit', 'Photo 2', 'Edit caption');
+  await fill({ Caption: 'Hallmark' });
+  await tap('Save', 'Hallmark', 'Use as cover', 'Save', 'Open photo');
+  expect(await text('Hallmark · 1 of 2')).toBeOnTheScreen();
+  expect(await text(/This photo is not on this device/)).toBeOnTheScreen();
+});
+
+test('a denied camera is explained, with a way to Settings', async () => {
+  await openApp();
+  phone.denyCamera();
+  await tap('Add jewelry', 'Add photo', 'Take a photo');
+  expect(await text(/not allowed to use the camera/)).toBeOnTheScreen();
+  await tap('Open Settings');
+  expect(phone.settingsOpened).toBeTruthy();
+});
