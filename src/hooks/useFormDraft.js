@@ -1,10 +1,11 @@
 import { useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 
 import { DraftActions, RecordActions } from '../actions';
 import { currentLocale } from '../localization';
 import { toFormValues } from '../records';
+import { selectDraft } from '../selectors';
 import { isSameValue } from '../utilities';
 
 const KEEP_AFTER_MS = 400;
@@ -15,6 +16,7 @@ const KEEP_AFTER_MS = 400;
  */
 export const useFormDraft = (fields, record) => {
   const dispatch = useDispatch();
+  const store = useStore();
   const { name: routeName, params: { draft, ...params } = {} } = useRoute();
 
   const start = from => {
@@ -36,7 +38,9 @@ export const useFormDraft = (fields, record) => {
   };
 
   useEffect(() => {
-    timer.current = setTimeout(isDirty ? keepNow : close, KEEP_AFTER_MS);
+    // The first change is kept at once: that a draft exists is what brings the form back after the lock.
+    const isFirstChange = isDirty && !selectDraft(store.getState());
+    timer.current = setTimeout(isDirty ? keepNow : close, isFirstChange ? 0 : KEEP_AFTER_MS);
     return () => clearTimeout(timer.current);
     // eslint-disable-next-line react-hooks/exhaustive-deps -- only a change of the form restarts the wait
   }, [form]);

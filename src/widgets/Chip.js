@@ -38,7 +38,13 @@ Chip.propTypes = {
 export const ChipRow = props => <View style={useStyles().row} {...props} />;
 
 const useStyles = themedStyles(colors => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.small },
+  row: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.small,
+  },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { JewelryActions } from '../../actions';
 import { useEditGuard, useFeedback } from '../../hooks';
+import { selectRecord } from '../../selectors';
 import { ActionButton, ButtonRow, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
 import { useLabelChooser } from '../shared';
@@ -36,7 +39,18 @@ export const SelectionActions = ({ ids, onDone }) => {
     if (await attempt(JewelryActions.remove(ids), t('selection.done.deleted', { count }))) onDone();
   });
 
-  const markLost = guard(() => navigation.navigate(ROUTES.statusForm, { ids, status: 'lost' }));
+  // The selection outlives a form that she backs out of, and ends once that form is saved.
+  const [isMarkingLost, setIsMarkingLost] = useState(false);
+  const isMarked = useSelector(
+    state => isMarkingLost && ids.every(id => selectRecord(state, 'jewelry', id).status === 'lost')
+  );
+  useEffect(() => {
+    if (isMarked) onDone();
+  }, [isMarked, onDone]);
+  const markLost = guard(() => {
+    setIsMarkingLost(true);
+    navigation.navigate(ROUTES.statusForm, { ids, status: 'lost' });
+  });
 
   const openMenu = () =>
     menu(t('common:pieces', { count }), [

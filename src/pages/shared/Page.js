@@ -10,7 +10,7 @@ import { IconAction, NoticeClearanceContext, PageFrame } from '../../widgets';
 export const TabHeaderContext = createContext(null);
 
 /** Every page's outer frame. Takes the props of `PageFrame`, and keeps notices off its buttons. */
-export const Page = ({ actions, footer, hasAddButton, ...props }) => {
+export const Page = ({ leading, actions, footer, hasAddButton, ...props }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const tabHeaderEnd = use(TabHeaderContext);
@@ -29,14 +29,15 @@ export const Page = ({ actions, footer, hasAddButton, ...props }) => {
       onFooterHeight={setFooterHeight}
       isAboveTabs={!!tabHeaderEnd}
       leading={
-        !tabHeaderEnd && (
+        leading ??
+        (!tabHeaderEnd && (
           <IconAction icon="arrow-left" label={t('back')} onPress={navigation.goBack} />
-        )
+        ))
       }
       actions={
         <>
           {actions}
-          {tabHeaderEnd}
+          {!leading && tabHeaderEnd}
         </>
       }
       {...props}
@@ -44,4 +45,9 @@ export const Page = ({ actions, footer, hasAddButton, ...props }) => {
   );
 };
 
-Page.propTypes = { actions: PropTypes.node, footer: PropTypes.node, hasAddButton: PropTypes.bool };
+Page.propTypes = {
+  leading: PropTypes.node,
+  actions: PropTypes.node,
+  footer: PropTypes.node,
+  hasAddButton: PropTypes.bool,
+};
