@@ -5,7 +5,7 @@ import { UserError } from '../../utilities';
 import { findHeadings } from './findHeadings';
 import { withUnitBelow } from './headings';
 import { isPieceId } from './rowIds';
-import { MAX_COLUMNS, MAX_ROWS, splitRows, tooManyRows } from './splitRows';
+import { MAX_ROWS, splitRows, tooManyRows } from './splitRows';
 
 const MAX_MEGABYTES = 50;
 const TOTALS = new RegExp(translate('csv:words.totalsPattern'), 'i');
@@ -76,9 +76,6 @@ const sheetOfRows = (allRows, allNumbers) => {
   }
   if (sheet.rows.length === 0) throw new UserError('csv:refusals.empty');
   if (sheet.rows.length > MAX_ROWS) throw tooManyRows();
-  if (columnCount > MAX_COLUMNS) {
-    throw new UserError('csv:refusals.tooManyColumns', { count: MAX_COLUMNS });
-  }
 
   return {
     ...sheet,

@@ -66,6 +66,9 @@ describe('refusals', () => {
     ['headings alone', 'Name,Price\n', 'empty'],
     ['50,001 rows', `Name\n${'a\n'.repeat(50001)}`, 'tooManyRows'],
     ['201 columns', `Name,Price\n${'a,'.repeat(201)}`, 'tooManyColumns'],
+    ['an endless line of commas', `Name,Price\n${','.repeat(3e6)}`, 'tooManyColumns'],
+    ['an endless line of quotes', `Name,Price\n${'"a'.repeat(3e6)}`, 'strayQuote'],
+    ['an endless word', `Name,Price\n${'a'.repeat(3e6)}`, 'notText'],
   ])('%s', async (_, content, reason) => {
     await expect(read(content)).rejects.toMatchObject({ key: `csv:refusals.${reason}` });
   });
@@ -101,4 +104,24 @@ test('any table that follows RFC 4180 splits back into its cells', async () => {
     }),
     { seed: 4180, numRuns: 300 }
   );
+});
+
+test('rows are the same wherever a slice of a long file ends', async () => {
+  const tail = `,"a ""b""" ,"two\r\nlines"\r\n,\r"c",d\r"${'y'.repeat(250000)}"\r\n`;
+  for (let length = 99950; length < 100000; length += 1) {
+    const split = await splitRows(`sep=,\nName\n${'x'.repeat(length)}${tail}`);
+    expect(split.rows.map(cells => cells.map(cell => (cell[99] ? cell.length : cell)))).toEqual([
+      ['Name'],
+      [length, 'a "b"', 'two\r\nlines'],
+      ['c', 'd'],
+      [250000],
+    ]);
+    expect(split.rowNumbers).toEqual([1, 2, 4, 5]);
+  }
+});
+
+test('empty rows and columns that a spreadsheet saved count towards no limit', async () => {
+  const padding = ','.repeat(16382);
+  const sheet = await read(`Name,Price${padding}\n${',,\n'.repeat(1e5)}Ring,5${padding}\n`);
+  expect(sheet).toMatchObject({ headings: ['Name', 'Price'], rowNumbers: [100002] });
 });

@@ -1,28 +1,32 @@
 import Papa from 'papaparse';
 
 import { letScreenDraw, UserError } from '../../utilities';
-import { ROWS_PER_SLICE } from './columns';
 import { findHeadings, TOP_ROWS } from './findHeadings';
 
 export const MAX_ROWS = 50000;
-export const MAX_COLUMNS = 200;
+const MAX_COLUMNS = 200;
 // A spreadsheet program may save every one of its million empty rows.
 const MAX_ROWS_WITH_EMPTY = 1100000;
-const SAMPLE_LENGTH = 100000;
+const LONGEST_ROW = 2000000;
+const SLICE_LENGTH = 100000;
 
 const SEPARATORS = [',', ';', '\t', '|', ', ', '; '];
 const NO_SEPARATOR = Papa.UNIT_SEP;
 const SEPARATOR_LINE = /^"?sep=(.)"?[,;\t]*\r?\n/i;
 
 // Trimming the cells takes the CR off a CRLF, so mixed line ends do no harm.
-const parseRows = (text, delimiter, preview) =>
-  Papa.parse(text, { delimiter, newline: '\n', preview, fastMode: false });
+const parseRows = (text, delimiter, { preview, isCut } = {}) =>
+  new Papa.Parser({ delimiter, newline: '\n', preview, fastMode: false }).parse(text, 0, isCut);
+
+/** The start of `text`, with a lone CR as the line end that it is. No character moves. */
+const startOf = (text, length = SLICE_LENGTH) =>
+  text.slice(0, length).replace(/\r(?=[^\n])/g, '\n');
 
 const isFilled = cells => cells.some(Boolean);
 const trimAll = cells => cells.map(cell => cell.trim());
 
 const rateSeparator = (sample, separator) => {
-  const rows = parseRows(sample, separator, TOP_ROWS * 10)
+  const rows = parseRows(sample, separator, { preview: TOP_ROWS * 10 })
     .data.map(trimAll)
     .filter(isFilled);
   if (rows.length === 0) return { separator, known: 0, even: 0 };
@@ -36,7 +40,7 @@ const rateSeparator = (sample, separator) => {
 
 /** The separator that shows the most headings, then the one that gives the most even rows. */
 const chooseSeparator = text => {
-  const sample = text.slice(0, SAMPLE_LENGTH);
+  const sample = startOf(text);
   const [best] = SEPARATORS.map(separator => rateSeparator(sample, separator))
     .filter(({ even }) => even > 0)
     .sort((a, b) => b.known - a.known || b.even - a.even || a.quotes - b.quotes);
@@ -48,26 +52,55 @@ const chooseSeparator = text => {
 
 export const tooManyRows = () => new UserError('csv:refusals.tooManyRows', { count: MAX_ROWS });
 
+const tooManyColumns = () => new UserError('csv:refusals.tooManyColumns', { count: MAX_COLUMNS });
+
+/** How many empty rows `text` begins with, and their length. Parsing them would cost far more. */
+const emptyRowsAtStart = (text, separator) => {
+  const slice = startOf(text);
+  const filledAt = slice.search(new RegExp(`[^\\s${separator.replace(/\W/g, '\\$&')}]`));
+  const length = slice.lastIndexOf('\n', filledAt < 0 ? undefined : filledAt) + 1;
+  return { count: slice.slice(0, length).split('\n').length - 1, length };
+};
+
+/** The whole rows in the first slice of `text`, and their length. Slices bound time and memory. */
+const firstRows = (text, separator) => {
+  for (const length of [SLICE_LENGTH, LONGEST_ROW]) {
+    const slice = startOf(text, length);
+    if (text.length <= length) return { ...parseRows(slice, separator), length };
+    const { data, errors, meta } = parseRows(slice, separator, { isCut: true });
+    if (data.length > 0) {
+      return { data, errors: errors.filter(({ row }) => row < data.length), length: meta.cursor };
+    }
+  }
+  const endless = parseRows(startOf(text, LONGEST_ROW), separator);
+  if (endless.errors.length > 0) return endless;
+  throw endless.data[0].length > MAX_COLUMNS
+    ? tooManyColumns()
+    : new UserError('csv:refusals.notText');
+};
+
 /** The rows that are not empty, as trimmed cells, and the number that a spreadsheet shows for each. */
 export const splitRows = async fileText => {
-  const lines = fileText.replace(/\ufeff/g, '').replace(/\r(?!\n)/g, '\n');
-  const declared = SEPARATOR_LINE.exec(lines);
-  let rest = declared ? lines.slice(declared[0].length) : lines;
-  const separator = declared?.[1] ?? chooseSeparator(rest);
+  const lines = fileText.replace(/\ufeff/g, '');
+  const declared = SEPARATOR_LINE.exec(startOf(lines));
+  const separator = declared?.[1] ?? chooseSeparator(lines);
 
   const rows = [];
   const rowNumbers = [];
   let passed = 0;
-  while (rest) {
-    // Empty rows are cheap, so the longer a run of them, the bigger the stride.
-    const stride = ROWS_PER_SLICE + passed - (rowNumbers.at(-1) ?? 0);
-    const { data, errors, meta } = parseRows(rest, separator, stride);
+  for (let at = declared?.[0].length ?? 0; at < lines.length;) {
+    const rest = lines.slice(at, at + LONGEST_ROW + 1);
+    const empty = emptyRowsAtStart(rest, separator);
+    const { data, errors, length } =
+      empty.count > 0 ? { ...empty, data: [], errors: [] } : firstRows(rest, separator);
+    passed += empty.count;
     // After a stray quote there is no telling where cells and rows end.
     if (errors.length > 0) {
       throw new UserError('csv:refusals.strayQuote', { row: passed + errors[0].row + 1 });
     }
     for (const untrimmed of data) {
       passed += 1;
+      if (untrimmed.splice(MAX_COLUMNS).join('').trim()) throw tooManyColumns();
       const cells = trimAll(untrimmed);
       if (isFilled(cells)) {
         rows.push(cells);
@@ -75,7 +108,7 @@ export const splitRows = async fileText => {
       }
     }
     if (rows.length > MAX_ROWS + TOP_ROWS || passed > MAX_ROWS_WITH_EMPTY) throw tooManyRows();
-    rest = meta.truncated ? rest.slice(meta.cursor) : '';
+    at += length;
     await letScreenDraw();
   }
   return { rows, rowNumbers };
