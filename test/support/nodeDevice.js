@@ -1,5 +1,5 @@
 import { createHash, randomUUID, scryptSync } from 'node:crypto';
-import * as fs from 'node:fs';
+import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 
@@ -31,6 +31,24 @@ export const connectionOver = driver => {
   };
 };
 
+/**
+ * node-sqlite3-wasm locks with a folder. Asked whether another writer is at work, it finds its own
+ * folder and says yes, so SQLite never rolls back the journal of a write that was cut off. As its
+ * lock shuts out every other connection, the true answer is always no, which `work` gets here.
+ */
+export const withJournalRecovery = work => {
+  const { accessSync } = fs;
+  fs.accessSync = (path, mode) => {
+    if (path.endsWith('.lock')) throw new Error('No other writer');
+    accessSync(path, mode);
+  };
+  try {
+    return work();
+  } finally {
+    fs.accessSync = accessSync;
+  }
+};
+
 const openWasmSqlite = path => {
   const { Database } = require('node-sqlite3-wasm');
   // The driver locks with a folder, which a killed process leaves behind.
@@ -38,29 +56,26 @@ const openWasmSqlite = path => {
   const driver = new Database(path);
   // Waiting for the disk guards against power loss, which no test can cause.
   driver.exec('PRAGMA synchronous = OFF');
-  return connectionOver(driver);
+  return connectionOver({
+    all: (sql, params) => withJournalRecovery(() => driver.all(sql, params)),
+    close: () => driver.close(),
+  });
 };
 
-const jsonFilesIn = folder => ({
+const jsonFilesIn = (folder, writeWhole) => ({
   read: async key =>
     fs.existsSync(join(folder, key)) ? JSON.parse(fs.readFileSync(join(folder, key))) : null,
-  write: async (key, value) => {
-    fs.writeFileSync(`${folder}.part`, JSON.stringify(value));
-    fs.renameSync(`${folder}.part`, join(folder, key));
-  },
+  write: async (key, value) => writeWhole(join(folder, key), JSON.stringify(value)),
   remove: async key => fs.rmSync(join(folder, key), { force: true }),
 });
 
-const photosIn = folder => {
+const photosIn = (folder, writeWhole) => {
   const readBytes = async name =>
     fs.existsSync(join(folder, name)) ? new Uint8Array(fs.readFileSync(join(folder, name))) : null;
   return {
     list: async () => fs.readdirSync(folder),
     readBytes,
-    writeBytes: async (name, bytes) => {
-      fs.writeFileSync(`${folder}.part`, bytes);
-      fs.renameSync(`${folder}.part`, join(folder, name));
-    },
+    writeBytes: async (name, bytes) => writeWhole(join(folder, name), bytes),
     // Node has no image scaler, so the copy keeps its size.
     scaledJpeg: async name => {
       const bytes = await readBytes(name);
@@ -98,7 +113,13 @@ export const createNodeDevice = ({
     fs.mkdirSync(join(folder, name), { recursive: true });
     return join(folder, name);
   };
-  const unbackedUp = jsonFilesIn(subfolder('installation'));
+  // As on a phone: staged where the next launch clears it, then moved in.
+  const writeWhole = (path, content) => {
+    const staged = join(subfolder('temporary'), 'staged');
+    fs.writeFileSync(staged, content);
+    fs.renameSync(staged, path);
+  };
+  const unbackedUp = jsonFilesIn(subfolder('installation'), writeWhole);
   const device = {
     folder,
     shared: [],
@@ -111,8 +132,8 @@ export const createNodeDevice = ({
       readId: () => unbackedUp.read('id'),
       writeId: id => unbackedUp.write('id', id),
     },
-    flags: jsonFilesIn(subfolder('flags')),
-    secrets: jsonFilesIn(subfolder('secrets')),
+    flags: jsonFilesIn(subfolder('flags'), writeWhole),
+    secrets: jsonFilesIn(subfolder('secrets'), writeWhole),
     hashing: {
       scrypt: async (password, salt, cost) =>
         scryptSync(password, salt, 32, { ...cost, maxmem: 2 ** 28 }).toString('hex'),
@@ -120,7 +141,7 @@ export const createNodeDevice = ({
     },
     biometrics: { isAvailable: async () => false, checkOwner: async () => 'absent' },
     presence: { subscribe: () => () => {} },
-    photos: photosIn(subfolder('photos')),
+    photos: photosIn(subfolder('photos'), writeWhole),
     files: {
       pick: async () => (device.nextPick ? pickedFile(device.nextPick) : null),
       create: async name => {
