@@ -14,6 +14,12 @@ test('the database outlives a relaunch, and its open transaction does not', asyn
   expect((await second.execute('SELECT name FROM piece')).rows).toEqual([{ name: 'saved' }]);
 });
 
+test('the database needs no temporary folder', async () => {
+  const connection = await device.openDatabase();
+  const IN_MEMORY = 2;
+  expect((await connection.execute('PRAGMA temp_store')).rows).toEqual([{ temp_store: IN_MEMORY }]);
+});
+
 test('flags hold JSON', async () => {
   expect(await device.flags.read('view')).toBeNull();
   await device.flags.write('view', { grid: false });
