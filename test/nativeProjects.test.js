@@ -48,3 +48,12 @@ test('the Podfile’s mend to react-native-fs touches the arguments of `read` al
   const pointers = matches(source, /\(NSInteger \*\)(\w+)/g);
   expect([['length', 'position'], []]).toContainEqual(pointers);
 });
+
+test('Gradle’s mend to react-native-share leaves a broadcast that its receiver can get', () => {
+  const gradle = read('android/build.gradle');
+  const [path] = matches(gradle, /shareReceiver = file\("(.*)"\)/g);
+  const [removed] = matches(gradle, /shareSource\.replace\("(.*)", ""\)/g);
+  const mended = read(`android/${path}`).replace(removed, '');
+  expect(mended).not.toMatch(/setClass|setComponent/);
+  expect(mended).toContain('intent.setPackage(');
+});
