@@ -14,13 +14,20 @@ const infoPlist = read('ios/JewelryInventory/Info.plist');
 const ANDROID = 'android/app/src/main';
 
 test('both phones start the registered component, under the app’s name and version', () => {
-  expect(read('ios/JewelryInventory/AppDelegate.swift')).toContain(`withModuleName: "${name}"`);
+  expect(read('ios/JewelryInventory/SceneDelegate.swift')).toContain(`withModuleName: "${name}"`);
   expect(read(`${ANDROID}/java/com/example/jewelryinventory/MainActivity.kt`)).toContain(
     `"${name}"`
   );
   expect(infoPlist).toContain(`>${displayName}<`);
   expect(read(`${ANDROID}/res/values/strings.xml`)).toContain(`>${displayName}<`);
   expect(matches(xcodeProject, /MARKETING_VERSION = (.*);/g)).toEqual([version, version]);
+});
+
+test('the iPhone app names a scene delegate that it has, as iOS 27 demands', () => {
+  const [delegate] = matches(infoPlist, /\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g);
+  expect(read(`ios/JewelryInventory/${delegate}.swift`)).toContain(
+    `class ${delegate}: UIResponder, UIWindowSceneDelegate`
+  );
 });
 
 test('Xcode builds every Swift file and font, and names no file that is missing', () => {
