@@ -5,11 +5,11 @@ import {
   compareAscending,
   compareDescending,
   foldText,
-  groupInto,
   hasEveryWord,
   oncePerObject,
   searchWords,
 } from '../utilities';
+import { indexBy } from './indexedLists';
 import { keepSorted } from './keepSorted';
 import { selectTable, selectToday } from './records';
 import { countUse, mergeSpellings } from './spellings';
@@ -54,16 +54,18 @@ export const GIFT_SIDES = {
   ),
 };
 
-const spellingsIn = (gifts, field) => {
+const spellingsIn = (lists, field) => {
   const uses = new Map();
-  gifts.forEach(gift => gift[field] && countUse(uses, gift[field]));
+  lists.forEach(gifts =>
+    indexBy(gifts, field).forEach((group, text) => text && countUse(uses, text, group.length))
+  );
   return mergeSpellings(uses);
 };
 
 /** Everyone who gave or received, as `{ key, name, uses }` by folded name. */
 export const selectPeople = createSelector(
   [GIFT_SIDES.received, GIFT_SIDES.given],
-  (received, given) => spellingsIn(received.concat(given), 'person')
+  (received, given) => spellingsIn([received, given], 'person')
 );
 
 const searchTextOfGift = oncePerObject(gift =>
@@ -82,18 +84,18 @@ export const yearsOfGifts = gifts => [...new Set(gifts.map(gift => gift.yearKey)
 
 /** The number of gifts and of named people, and the appraised value of the gifts still owned. */
 export const summarizeGifts = gifts => {
-  const people = new Set([UNKNOWN_GROUP]);
+  const byPerson = indexBy(gifts, 'personKey');
+  const people = byPerson.size - (byPerson.has(UNKNOWN_GROUP) ? 1 : 0);
   let appraised = 0;
   let owned = 0;
   let unappraised = 0;
-  gifts.forEach(({ personKey, isOwned, value }) => {
-    people.add(personKey);
+  gifts.forEach(({ isOwned, value }) => {
     if (!isOwned) return;
     owned += 1;
     if (value === undefined) unappraised += 1;
     else appraised += value;
   });
-  return { count: gifts.length, people: people.size - 1, owned, appraised, unappraised };
+  return { count: gifts.length, people, owned, appraised, unappraised };
 };
 
 const byCount = (a, b) => b.gifts.length - a.gifts.length || compareAscending(a.key, b.key);
@@ -103,10 +105,9 @@ const byCount = (a, b) => b.gifts.length - a.gifts.length || compareAscending(a.
  * the largest. The group without a name comes last.
  */
 export const groupGifts = (gifts, grouping, people) => {
-  const keyField = `${grouping}Key`;
-  const names = grouping === 'occasion' ? spellingsIn(gifts, 'occasion') : people;
+  const names = grouping === 'occasion' ? spellingsIn([gifts], 'occasion') : people;
   const isByYear = grouping === 'year';
-  return [...groupInto(gifts, gift => gift[keyField])]
+  return [...indexBy(gifts, `${grouping}Key`)]
     .map(([key, group]) => ({ key, name: isByYear ? key : names.get(key)?.name, gifts: group }))
     .sort((a, b) => !a.key - !b.key || (isByYear ? b.key - a.key : byCount(a, b)));
 };

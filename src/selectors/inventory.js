@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { isPurged, LABEL_TYPES, labelKeyOf } from '../records';
 import { compareAscending, compareDescending, searchWords, yearsBefore } from '../utilities';
+import { indexBy } from './indexedLists';
 import { selectLabels } from './labels';
 import { nameKeyOf, searchTextOf, selectEntries, selectEntriesBy } from './pieceEntries';
 import { selectTable } from './records';
@@ -35,42 +36,57 @@ const TRAIT_TESTS = {
 
 export const PIECE_TRAITS = Object.keys(TRAIT_TESTS);
 
-const labelTest = (type, id, labels) => {
+/** A label filter as a key of an entry and the values that pass. */
+const labelChoice = (type, id, labels, entries) => {
   const key = labelKeyOf(type);
   const { byId } = labels[type];
-  if (id === NO_LABEL) return entry => !byId.has(entry[key]);
+  const values =
+    id === NO_LABEL
+      ? [...indexBy(entries, key).keys()].filter(other => !byId.has(other))
+      : byId.get(id)?.ids;
   // A label that has been deleted no longer filters.
-  const ids = byId.get(id)?.ids;
-  return ids && (ids.length > 1 ? entry => ids.includes(entry[key]) : entry => entry[key] === id);
+  return values && { key, values };
 };
 
-const wordTest = (word, labels) => {
-  const ids = new Set(
-    LABEL_TYPES.flatMap(type =>
-      labels[type].list.flatMap(label => (label.foldedName.includes(word) ? label.ids : []))
-    )
-  );
-  if (ids.size === 0) return entry => (entry.text || searchTextOf(entry)).includes(word);
-  return entry =>
-    (entry.text || searchTextOf(entry)).includes(word) ||
-    ids.has(entry.categoryId) ||
-    ids.has(entry.locationId) ||
-    ids.has(entry.collectionId);
+/** Starts from the smallest group that an index has ready, and tests only its entries. */
+const withChoices = (entries, choices) => {
+  const readyFor = ({ key, values }) =>
+    values.length === 1 ? (indexBy(entries, key).get(values[0]) ?? []) : undefined;
+  return choices
+    .map(choice => ({ ...choice, ready: readyFor(choice) }))
+    .sort((a, b) => (a.ready ?? entries).length - (b.ready ?? entries).length)
+    .reduce(
+      (found, { key, values, ready }) =>
+        found === entries && ready ? ready : found.filter(entry => values.includes(entry[key])),
+      entries
+    );
 };
+
+const wordTest = (word, labels) =>
+  LABEL_TYPES.reduce(
+    (test, type) => {
+      const key = labelKeyOf(type);
+      const named = labels[type].list.filter(label => label.foldedName.includes(word));
+      const ids = new Set(named.flatMap(label => label.ids));
+      return ids.size > 0 ? entry => ids.has(entry[key]) || test(entry) : test;
+    },
+    entry => (entry.text || searchTextOf(entry)).includes(word)
+  );
 
 /**
  * The entries that pass every filter and hold every word of `query`, in their own text or a
  * label's name. `filters` is `{ category, location, collection, status, traits }`, all optional.
  */
-export const findEntries = (entries, { query = '', filters = {}, labels, today }) =>
-  [
-    ...LABEL_TYPES.map(type => labelTest(type, filters[type], labels)),
-    filters.status && (entry => entry.status === filters.status),
+export const findEntries = (entries, { query = '', filters = {}, labels, today }) => {
+  const choices = [
+    ...LABEL_TYPES.map(type => labelChoice(type, filters[type], labels, entries)),
+    filters.status && { key: 'status', values: [filters.status] },
+  ].filter(Boolean);
+  return [
     ...(filters.traits ?? []).map(trait => TRAIT_TESTS[trait](today)),
     ...searchWords(query).map(word => wordTest(word, labels)),
-  ]
-    .filter(Boolean)
-    .reduce((found, test) => found.filter(test), entries);
+  ].reduce((found, test) => found.filter(test), withChoices(entries, choices));
+};
 
 /** What was paid for all these entries, and the appraised value of those with `valuedStatus`. */
 export const totalsOfEntries = (entries, valuedStatus = 'owned') => {
@@ -97,13 +113,12 @@ export const selectLabelCounts = createSelector(
   [selectEntries, selectLabels],
   (entries, labels) => {
     const counts = new Map();
-    LABEL_TYPES.forEach(type => {
-      const key = labelKeyOf(type);
-      entries.forEach(entry => {
-        const id = labels[type].byId.get(entry[key])?.id;
-        if (id) counts.set(id, (counts.get(id) ?? 0) + 1);
-      });
-    });
+    LABEL_TYPES.forEach(type =>
+      indexBy(entries, labelKeyOf(type)).forEach((group, twinId) => {
+        const id = labels[type].byId.get(twinId)?.id;
+        if (id) counts.set(id, (counts.get(id) ?? 0) + group.length);
+      })
+    );
     return counts;
   }
 );

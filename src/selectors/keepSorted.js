@@ -1,15 +1,7 @@
-const MOST_INSERTIONS = 50;
+import { oncePerObject } from '../utilities';
+import { withItemsChanged } from './indexedLists';
 
-const insertInOrder = (sorted, item, compare) => {
-  let low = 0;
-  let high = sorted.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (compare(sorted[middle], item) <= 0) low = middle + 1;
-    else high = middle;
-  }
-  sorted.splice(low, 0, item);
-};
+const MOST_INSERTIONS = 50;
 
 /**
  * Returns a function from a table to the `itemOf` each of its live records, in order; a falsy item
@@ -25,8 +17,7 @@ export const keepSorted = (itemOf, compare) => {
       .map(itemOf)
       .filter(Boolean);
 
-  return ({ rows }) => {
-    if (rows === lastRows) return sorted;
+  const sort = oncePerObject(rows => {
     const changed = [];
     for (let at = 0; at < rows.length && changed.length <= MOST_INSERTIONS; at += 1) {
       if (rows[at] !== lastRows[at]) changed.push(at);
@@ -34,13 +25,11 @@ export const keepSorted = (itemOf, compare) => {
     if (changed.length > MOST_INSERTIONS || rows.length < lastRows.length) {
       sorted = itemsOf(rows).sort(compare);
     } else {
-      sorted = sorted.slice();
-      itemsOf(changed.map(at => lastRows[at])).forEach(item =>
-        sorted.splice(sorted.indexOf(item), 1)
-      );
-      itemsOf(changed.map(at => rows[at])).forEach(item => insertInOrder(sorted, item, compare));
+      const changedIn = records => itemsOf(changed.map(at => records[at]));
+      sorted = withItemsChanged(sorted, changedIn(lastRows), changedIn(rows), compare);
     }
     lastRows = rows;
     return sorted;
-  };
+  });
+  return table => sort(table.rows);
 };

@@ -1,5 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import { findInTable, LOOK_FIELDS, pieceIdsOf, searchTextFrom } from '../records';
 import {
   compareDescending,
@@ -9,6 +7,7 @@ import {
   oncePerValue,
   searchWords,
 } from '../utilities';
+import { indexBy } from './indexedLists';
 import { keepSorted } from './keepSorted';
 import { selectTable } from './records';
 
@@ -23,9 +22,7 @@ const sortLooks = keepSorted(
 /** Live looks, the most recently worn first. */
 export const selectLooks = state => sortLooks(selectTable('look')(state));
 
-export const selectLooksByDay = createSelector([selectLooks], looks =>
-  groupInto(looks, look => look.dateWorn)
-);
+export const selectLooksByDay = state => indexBy(selectLooks(state), 'dateWorn');
 
 const unknownPiece = oncePerValue(id => ({ id, deleted: true }));
 
@@ -39,10 +36,9 @@ export const foldedNameOf = oncePerObject(piece => foldText(piece.name ?? ''));
 /** The looks in whose own text, or in whose pieces' names, every word of the query stands. */
 export const findLooks = (looks, pieceTable, query) =>
   searchWords(query).reduce((found, word) => {
-    const hasWord = id => {
-      const piece = findInTable(pieceTable, id);
-      return !!piece && foldedNameOf(piece).includes(word);
-    };
+    const named = pieceTable.rows.filter(piece => foldedNameOf(piece).includes(word));
+    const ids = new Set(named.map(piece => piece.id));
+    const hasWord = id => ids.has(id);
     return found.filter(
       look => searchTextOfLook(look).includes(word) || pieceIdsOf(look).some(hasWord)
     );

@@ -23,7 +23,10 @@ export const entryOf = oncePerObject(piece => {
     collectionId: piece.collectionId,
     price: piece.purchasePrice,
     purchaseDate: piece.purchaseDate,
-    store: piece.purchaseStore,
+    store: piece.purchaseStore ?? '',
+    // A year-only date keeps its four digits as its month: "1987, month unknown".
+    month: piece.purchaseDate?.slice(0, 7) ?? '',
+    year: piece.purchaseDate?.slice(0, 4) ?? '',
     value: appraisal?.appraisedValue,
     appraisalDate: appraisal?.appraisalDate,
     isGift: isGift(piece),

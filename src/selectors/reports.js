@@ -1,53 +1,48 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { compareAscending, compareDescending, foldText, groupInto, totalOf } from '../utilities';
+import { indexBy } from './indexedLists';
 import { totalsOfEntries } from './inventory';
 import { selectTravelList, selectWishList } from './lists';
 import { selectLooks } from './looks';
 import { selectEntries, selectEntriesBy } from './pieceEntries';
 
 /** The pieces with a price, a store or a purchase date. */
-export const selectPurchases = createSelector([selectEntries], entries =>
-  entries.filter(
-    entry => entry.price !== undefined || entry.store || entry.purchaseDate !== undefined
-  )
+export const selectPurchases = selectEntriesBy(
+  () => 0,
+  piece => piece.purchasePrice !== undefined || piece.purchaseStore || piece.purchaseDate
 );
 
 export const yearsOfPurchases = entries =>
-  [...new Set(entries.map(entry => entry.purchaseDate?.slice(0, 4)))]
-    .filter(Boolean)
-    .sort()
-    .reverse();
+  [...indexBy(entries, 'year').keys()].filter(Boolean).sort().reverse();
 
-// A year-only date keeps its four digits as its month: "1987, month unknown".
-const GROUP_TEXT = {
-  store: entry => entry.store ?? '',
-  month: entry => entry.purchaseDate?.slice(0, 7) ?? '',
-  year: entry => entry.purchaseDate?.slice(0, 4) ?? '',
-};
-
-export const PURCHASE_GROUPINGS = Object.keys(GROUP_TEXT);
+/** Each is a key of an entry. */
+export const PURCHASE_GROUPINGS = ['store', 'month', 'year'];
 
 /**
  * Spending by `store`, `month` or `year`, in one `year` or in all. Each group is `{ id, name,
  * total, unknown, entries }`, the largest total first; an empty `id` is the undated or storeless.
  */
 export const purchaseReport = (purchases, { grouping, year }) => {
-  const shown = year ? purchases.filter(entry => entry.purchaseDate?.startsWith(year)) : purchases;
+  const boughtIn = when => indexBy(purchases, 'year').get(when) ?? [];
+  const index = year
+    ? groupInto(boughtIn(year), entry => entry[grouping])
+    : indexBy(purchases, grouping);
+  const byUse = (a, b) => index.get(b).length - index.get(a).length || compareAscending(a, b);
   // Folding each distinct spelling, not each piece, is what keeps this quick.
-  const spellings = [...groupInto(shown, GROUP_TEXT[grouping])].sort(
-    (a, b) => b[1].length - a[1].length || compareAscending(a[0], b[0])
+  const groups = [];
+  groupInto([...index.keys()], grouping === 'store' ? foldText : String).forEach(
+    (spellings, id) => {
+      const entries = [].concat(...spellings.sort(byUse).map(text => index.get(text)));
+      const { total, unknown } = totalOf(entries, entry => entry.price);
+      groups.push({ id, name: spellings[0], entries, total, unknown });
+    }
   );
-  const groups = [...groupInto(spellings, ([text]) => foldText(text))]
-    .map(([id, parts]) => {
-      const entries = [].concat(...parts.map(part => part[1]));
-      return { id, name: parts[0][0], entries, ...totalOf(entries, entry => entry.price) };
-    })
-    .sort((a, b) => b.total - a.total || compareDescending(a.id, b.id));
+  groups.sort((a, b) => b.total - a.total || compareDescending(a.id, b.id));
   return {
     groups,
     total: totalOf(groups, group => group.total).total,
-    undatedLeftOut: year ? purchases.filter(entry => !entry.purchaseDate).length : 0,
+    undatedLeftOut: year ? boughtIn('').length : 0,
   };
 };
 

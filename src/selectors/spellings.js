@@ -1,6 +1,6 @@
 import { foldText } from '../utilities';
 
-export const countUse = (uses, text) => uses.set(text, (uses.get(text) ?? 0) + 1);
+export const countUse = (uses, text, times = 1) => uses.set(text, (uses.get(text) ?? 0) + times);
 
 /**
  * From how often each spelling is used, `{ key, name, uses }` by folded text, where `name` is the
