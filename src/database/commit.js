@@ -4,11 +4,12 @@ const ROWS_PER_STATEMENT = 500;
 const TABLES = ['records', 'conflicts', 'local'];
 
 const putRecords = (transaction, records, now) => {
-  const params = [now];
-  records.forEach(record => params.push(record.type, record.id, JSON.stringify(record)));
+  const params = [];
+  records.forEach(record => params.push(now, record.type, record.id, JSON.stringify(record)));
   return transaction.execute(
-    `INSERT OR REPLACE INTO records (storedAt, type, id, record)
-     VALUES (?1, ?, ?, ?)${', (?1, ?, ?, ?)'.repeat(records.length - 1)}`,
+    `INSERT INTO records (storedAt, type, id, record)
+     VALUES (?, ?, ?, ?)${', (?, ?, ?, ?)'.repeat(records.length - 1)}
+     ON CONFLICT DO UPDATE SET storedAt = excluded.storedAt, record = excluded.record`,
     params
   );
 };

@@ -1,3 +1,4 @@
+import { isPurged } from '../records';
 import { createQueue, UserError } from '../utilities';
 import { commit } from './commit';
 import { migrate } from './migrations';
@@ -24,16 +25,25 @@ const explainWriteFailure = error => {
   throw new UserError(`common:database.${isFull ? 'full' : 'writeFailed'}`);
 };
 
+/** The log holds earlier versions of what was just erased. If this fails, later saves overwrite them. */
+const emptyLog = connection =>
+  connection.execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
+
 /** Migrates an open SQLite connection and wraps it as the app's `database`. */
 export const openStorage = async connection => {
   await migrate(connection);
+  // A save then waits for the disk once. The browser's storage has no such mode, and ignores this.
+  await connection.execute('PRAGMA journal_mode = WAL');
   // Purged and reset records are overwritten in the file, not merely unlinked.
   await connection.execute('PRAGMA secure_delete = ON');
 
   return {
     /** Runs work that reads the store and then commits, with no other such work in between. */
     exclusively: createQueue(),
-    commit: (batch, options) => commit(connection, batch, options).catch(explainWriteFailure),
+    commit: async (batch, options) => {
+      await commit(connection, batch, options).catch(explainWriteFailure);
+      if (batch.isWipe || batch.records?.some(isPurged)) await emptyLog(connection);
+    },
     readAll: () => readAll(connection),
     tombstonesStoredBefore: async instant => {
       const { rows } = await connection.execute(
