@@ -1,11 +1,32 @@
 import { useIsFocused } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import { Provider, useStore } from 'react-redux';
 
 import { Shield } from '../widgets';
 
-const never = () => () => {};
+/** A view of the store that can be held still. It stays one object, or every row would render again. */
+const createPageStore = store => {
+  const listeners = new Set();
+  let heldState = null;
+  return {
+    ...store,
+    getState: () => heldState ?? store.getState(),
+    subscribe: listener => {
+      const unsubscribe = store.subscribe(() => heldState || listener());
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+        unsubscribe();
+      };
+    },
+    setHeld: isHeld => {
+      heldState = isHeld ? store.getState() : null;
+      listeners.forEach(listener => listener());
+    },
+  };
+};
 
 /**
  * While a page is out of sight it is out of reach, and its selectors keep the state that it last
@@ -14,17 +35,22 @@ const never = () => () => {};
 export const Backstage = ({ children }) => {
   const store = useStore();
   const isFocused = useIsFocused();
-  const pageStore = useMemo(() => {
-    if (isFocused) return store;
-    const lastShown = store.getState();
-    return { ...store, getState: () => lastShown, subscribe: never };
-  }, [store, isFocused]);
+  const pageStore = useMemo(() => createPageStore(store), [store]);
+  useLayoutEffect(() => pageStore.setHeld(!isFocused), [pageStore, isFocused]);
 
   return (
     <Provider store={pageStore}>
-      <Shield isUp={!isFocused}>{children}</Shield>
+      <Shield isUp={!isFocused} style={[styles.fill, !isFocused && styles.undrawn]}>
+        {children}
+      </Shield>
     </Provider>
   );
 };
 
 Backstage.propTypes = { children: PropTypes.node };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A browser would otherwise style and paint every page behind the one in front.
+  undrawn: { ...Platform.select({ web: { contentVisibility: 'hidden' } }) },
+});

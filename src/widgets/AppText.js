@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { themedStyles, TYPE_SCALE } from '../globalStyles';
@@ -6,23 +7,18 @@ import { themedStyles, TYPE_SCALE } from '../globalStyles';
 const TONES = ['text', 'quiet', 'accent', 'good', 'bad', 'onAccent', 'onStrong'];
 
 /** All text. `lines` cuts it short with an ellipsis. */
-export const AppText = ({
-  variant = 'body',
-  tone = 'text',
-  lines,
-  isCentered,
-  style,
-  ...props
-}) => {
-  const styles = useStyles();
-  return (
-    <Text
-      numberOfLines={lines}
-      style={[styles[variant], styles[tone], isCentered && styles.centered, style]}
-      {...props}
-    />
-  );
-};
+export const AppText = memo(
+  ({ variant = 'body', tone = 'text', lines, isCentered, style, ...props }) => {
+    const styles = useStyles();
+    return (
+      <Text
+        numberOfLines={lines}
+        style={[styles[variant], styles[tone], isCentered && styles.centered, style]}
+        {...props}
+      />
+    );
+  }
+);
 
 AppText.propTypes = {
   variant: PropTypes.oneOf(Object.keys(TYPE_SCALE)),

@@ -1,17 +1,18 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useMoney } from '../../hooks';
-import { formatDate } from '../../localization';
+import { formatDate, translate } from '../../localization';
 import { selectWear } from '../../selectors';
+import { oncePerValue } from '../../utilities';
 import { GridTile } from '../../widgets';
 import { pictureOf, PieceRow, tagOf } from '../shared';
 
+const captionOf = oncePerValue(key => translate(`jewelry:captions.${key}`));
+
 /** A row of the jewelry list. Its figure is the one that the list is sorted by, or else its worth. */
 export const JewelryRow = memo(({ entry, order, ...props }) => {
-  const { t } = useTranslation('jewelry');
   const money = useMoney();
   const lastWorn = useSelector(state =>
     order === 'lastWorn' ? selectWear(state).get(entry.id)?.lastWorn : undefined
@@ -33,7 +34,7 @@ export const JewelryRow = memo(({ entry, order, ...props }) => {
     <PieceRow
       piece={entry.piece}
       figure={figure}
-      caption={figure && t(`captions.${caption}`)}
+      caption={figure && captionOf(caption)}
       {...props}
     />
   );

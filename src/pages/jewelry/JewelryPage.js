@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditGuard } from '../../hooks';
@@ -27,10 +27,15 @@ export const JewelryPage = () => {
   const rowList = useRef();
   useScrollToTop(rowList);
 
-  const { entries, filters, query, order, isGrid, isCollectionEmpty } = list;
+  const { entries, filters, query, order, isGrid, isCollectionEmpty, changeFilters } = list;
   const { selected, setSelected, toggle } = selection;
   const addPiece = guard(() => navigation.navigate(ROUTES.pieceForm));
   const openPiece = useCallback(id => navigation.navigate(ROUTES.piece, { id }), [navigation]);
+
+  const chips = useMemo(
+    () => <JewelryFilters filters={filters} onChange={changeFilters} />,
+    [filters, changeFilters]
+  );
 
   const renderRow = ({ item, index }) => {
     const props = {
@@ -82,7 +87,7 @@ export const JewelryPage = () => {
         }
         controls={
           <>
-            <JewelryFilters filters={filters} onChange={list.changeFilters} />
+            {chips}
             {entries.length > 0 && <TotalsLine entries={entries} status={filters.status} />}
           </>
         }

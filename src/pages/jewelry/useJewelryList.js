@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { SettingActions } from '../../actions';
@@ -23,6 +23,7 @@ export const useJewelryList = () => {
     () => findEntries(all, { query, filters, labels, today }),
     [all, query, filters, labels, today]
   );
+  const changeFilters = useCallback(change => setFilters(now => ({ ...now, ...change })), []);
 
   return {
     ...view,
@@ -31,7 +32,7 @@ export const useJewelryList = () => {
     entries,
     isCollectionEmpty: all.length === 0,
     setQuery,
-    changeFilters: change => setFilters(current => ({ ...current, ...change })),
+    changeFilters,
     clearFilters: () => {
       setQuery('');
       setFilters(NO_FILTERS);

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
 import { memo, useState } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CORNER_RADIUS, themedStyles } from '../../globalStyles';
 import { Glyph } from '../Glyph';
+import { FramedImage } from './FramedImage';
 import { usePhotoAddress } from './photoSource';
 
 /** A stored photo, from its thumbnail unless `isFull`. Without one, `icon` stands in. */
@@ -22,13 +23,10 @@ export const Photo = memo(({ name, side, isFull, icon = 'diamond-stone', iconSiz
         />
       )}
       {!isMissing && !!address && (
-        <Image
-          testID="photo"
-          source={{ uri: address }}
-          resizeMode={isFull ? 'contain' : 'cover'}
-          fadeDuration={0}
+        <FramedImage
+          address={address}
+          fit={isFull ? 'contain' : 'cover'}
           onError={() => setBrokenAddress(address)}
-          style={styles.image}
         />
       )}
     </View>
@@ -52,5 +50,4 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.panel,
     overflow: 'hidden',
   },
-  image: { position: 'absolute', width: '100%', height: '100%' },
 }));
