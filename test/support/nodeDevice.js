@@ -54,12 +54,10 @@ const openWasmSqlite = path => {
   // The driver locks with a folder, which a killed process leaves behind.
   fs.rmSync(`${path}.lock`, { recursive: true, force: true });
   const driver = new Database(path);
+  const all = (sql, params) => withJournalRecovery(() => driver.all(sql, params));
   // Waiting for the disk guards against power loss, which no test can cause.
-  driver.exec('PRAGMA synchronous = OFF');
-  return connectionOver({
-    all: (sql, params) => withJournalRecovery(() => driver.all(sql, params)),
-    close: () => driver.close(),
-  });
+  all('PRAGMA synchronous = OFF');
+  return connectionOver({ all, close: () => driver.close() });
 };
 
 const jsonFilesIn = (folder, writeWhole) => ({
