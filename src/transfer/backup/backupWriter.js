@@ -25,11 +25,21 @@ const everyRecordIn = ({ records, conflicts }) =>
 
 export const photoNamesIn = contents => [...new Set(everyRecordIn(contents).flatMap(photoNamesOf))];
 
+const checkRecordBytes = (count, limits) => {
+  if (count > limits.recordBytes) {
+    throw new UserError('backup:tooMuchText', { limit: limits.recordBytes / MEGABYTE });
+  }
+};
+
 /** One record that restore would refuse must not make the whole file useless, so it goes apart. */
-const sortOut = async ({ records, conflicts }) => {
+const sortOut = async ({ records, conflicts }, limits) => {
   const malformed = new Set();
+  let characters = 0;
   for (const chunk of inChunks(everyRecordIn({ records, conflicts }), RECORDS_PER_CHECK)) {
     chunk.filter(record => !isWellFormed(record)).forEach(record => malformed.add(record));
+    // A character takes a byte at least, so this refuses before anything is written.
+    characters += JSON.stringify(chunk).length;
+    checkRecordBytes(characters, limits);
     await letScreenDraw();
   }
   return {
@@ -75,9 +85,7 @@ const writePart = async (file, { records, conflicts, malformed, waiting, heading
   }
   await writeSlices(add, 'conflicts/copies', conflicts);
   await writeSlices(zip.add, 'malformed/records', malformed);
-  if (zip.bytesWritten() > limits.recordBytes) {
-    throw new UserError('backup:tooMuchText', { limit: limits.recordBytes / MEGABYTE });
-  }
+  checkRecordBytes(zip.bytesWritten(), limits);
 
   while (waiting.length > 0) {
     const name = waiting[waiting.length - 1];
@@ -101,7 +109,7 @@ const writePart = async (file, { records, conflicts, malformed, waiting, heading
 export const deliverBackup = async (contents, device, task) => {
   const { signal, onProgress, mayHandOver, limits = BACKUP_LIMITS } = task;
   const madeAt = device.now();
-  const sorted = await sortOut(contents);
+  const sorted = await sortOut(contents, limits);
   const waiting = photoNamesIn(contents).filter(isPhotoName).reverse();
   const photoCount = waiting.length;
   let missingPhotos = 0;
