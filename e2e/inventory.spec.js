@@ -102,3 +102,19 @@ for (const timezoneId of ['Pacific/Auckland', 'Pacific/Honolulu']) {
     });
   });
 }
+
+test('the browser’s Back closes a dialog, asks about a changed form, and then leaves', async ({
+  page,
+}) => {
+  await openApp(page);
+  await tap(page, 'Add jewelry');
+  await fill(page, { Name: 'Ring' });
+  await tap(page, 'Category: Choose');
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page.goBack();
+  await tap(page, 'Discard');
+  await expect(control(page, 'Add jewelry')).toBeVisible();
+  await page.evaluate(() => window.history.back());
+  await expect(page).toHaveURL('about:blank');
+});

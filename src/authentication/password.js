@@ -1,6 +1,6 @@
 import { countCharacters } from '../utilities';
 
-export const PASSWORD_LENGTH = { min: 4, max: 10 };
+const PASSWORD_LENGTH = { min: 4, max: 10 };
 
 const SECRET = 'password';
 const COST = { N: 2 ** 15, r: 8, p: 1 };

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
-export const SLAB_FONT = 'ZillaSlab-Medium';
-export const BOLD_SLAB_FONT = 'ZillaSlab-SemiBold';
+const SLAB_FONT = 'ZillaSlab-Medium';
+const BOLD_SLAB_FONT = 'ZillaSlab-SemiBold';
 
 /** Phones scale points by the owner's text size; a browser does so only for rem. */
 export const scalable = points => (Platform.OS === 'web' ? `${points / 16}rem` : points);

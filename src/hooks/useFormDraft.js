@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import { DraftActions, RecordActions } from '../actions';
@@ -8,7 +8,7 @@ import { toFormValues } from '../records';
 import { selectDraft } from '../selectors';
 import { isSameValue } from '../utilities';
 
-const KEEP_AFTER_MS = 400;
+const KEEP_EVERY_MS = 400;
 
 /**
  * A form's values, as typed, for `record`; one without an id gets a new one. While they differ from
@@ -32,18 +32,25 @@ export const useFormDraft = (fields, record) => {
   // Losing a draft matters only if the app is ended too, and a failing save will say why.
   const keepNow = () =>
     dispatch(DraftActions.keep({ ...form, route: { name: routeName, params } })).catch(() => {});
-  const close = () => {
+  const holdDraft = () => {
     clearTimeout(timer.current);
+    timer.current = undefined;
+  };
+  const close = () => {
+    holdDraft();
     return dispatch(DraftActions.close(takenPhotoNames.current.splice(0))).catch(() => {});
   };
 
+  const onTimer = useEffectEvent(() => {
+    timer.current = undefined;
+    return isDirty ? keepNow() : close();
+  });
   useEffect(() => {
-    // The first change is kept at once: that a draft exists is what brings the form back after the lock.
-    const isFirstChange = isDirty && !selectDraft(store.getState());
-    timer.current = setTimeout(isDirty ? keepNow : close, isFirstChange ? 0 : KEEP_AFTER_MS);
-    return () => clearTimeout(timer.current);
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- only a change of the form restarts the wait
-  }, [form]);
+    // The first change is kept at once: a draft is what brings the form back after the lock.
+    const wait = selectDraft(store.getState()) ? KEEP_EVERY_MS : 0;
+    timer.current ??= setTimeout(() => onTimer(), wait);
+  }, [form, store]);
+  useEffect(() => () => clearTimeout(timer.current), []);
 
   /** `value` may be a function of the field's current value. */
   const setValue = useCallback((key, value) => {
@@ -66,7 +73,7 @@ export const useFormDraft = (fields, record) => {
     setProblems,
     keepNow,
     close,
-    holdDraft: () => clearTimeout(timer.current),
+    holdDraft,
     noteTakenPhoto: name => takenPhotoNames.current.push(name),
     startOver: from => setForm(start(from)),
   };

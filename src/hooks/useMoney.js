@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { formatMoney } from '../localization';
 import { selectCurrency } from '../selectors';
 
-/** `money(hundredths, { isBrief })` in the collection's currency; an unknown amount gives undefined. */
+/** `formatMoney` in the collection's currency; an unknown amount gives undefined. */
 export const useMoney = () => {
   const currency = useSelector(selectCurrency);
   return useCallback(

@@ -11,7 +11,6 @@ const DATE_PARTS = {
   longDay: { year: 'numeric', month: 'long', day: 'numeric', weekday: 'long' },
   dayOfMonth: { month: 'short', day: 'numeric' },
   weekday: { weekday: 'narrow' },
-  longWeekday: { weekday: 'long' },
 };
 const STYLE_BY_LENGTH = { 4: 'year', 7: 'month', 10: 'day' };
 
@@ -42,10 +41,14 @@ export const adoptLocale = deviceLocale => {
 
 export const currentLocale = () => locale;
 
-/** Whole yen show no fraction, but a fraction that is there always shows. `isBrief` drops ".00". */
-export const formatMoney = (hundredths, currency, { isBrief = false } = {}) => {
+/**
+ * Whole yen show no fraction, but one that was entered always shows. A figure that `isComputed` is
+ * rounded to the currency's own digits instead. `isBrief` drops ".00".
+ */
+export const formatMoney = (hundredths, currency, { isBrief, isComputed } = {}) => {
   const whole = isBrief ? formatters.wholeMoney : formatters.usualMoney;
-  return (hundredths % 100 ? formatters.exactMoney : whole)(currency).format(hundredths / 100);
+  const fractional = isComputed && hundredths > 100 ? formatters.usualMoney : formatters.exactMoney;
+  return (hundredths % 100 ? fractional : whole)(currency).format(hundredths / 100);
 };
 
 export const formatNumber = number => formatters.number.format(number);

@@ -7,6 +7,7 @@ afterEach(() => adoptLocale(usual));
 test('whole yen show no fraction, and a fraction that is there is never hidden', () => {
   expect(formatMoney(150000, 'JPY')).toBe('¥1,500');
   expect(formatMoney(150050, 'JPY')).toBe('¥1,500.50');
+  expect(formatMoney(333333, 'JPY', { isComputed: true })).toBe('¥3,333');
   expect(formatMoney(25000, 'USD')).toBe('$250.00');
   expect(formatMoney(25000, 'USD', { isBrief: true })).toBe('$250');
   expect(formatMoney(25050, 'USD', { isBrief: true })).toBe('$250.50');

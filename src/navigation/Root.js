@@ -8,6 +8,7 @@ import { selectDraft } from '../selectors';
 import { DialogHost, Notices, PhotoSourceContext } from '../widgets';
 import { AccessGates } from './AccessGates';
 import { AppNavigator } from './AppNavigator';
+import { BrowserBack } from './BrowserBack';
 
 // Finding the file can take longer than the lock waits.
 const PAGES_HOLDING_A_FILE = [ROUTES.importPreview, ROUTES.restore];
@@ -33,6 +34,7 @@ export const Root = () => {
       <AccessGates onUnlock={goHomeUnlessTyping}>
         <DialogHost ref={dialogs}>
           <Notices>
+            <BrowserBack navigation={navigator} />
             <AppNavigator ref={navigator} />
           </Notices>
         </DialogHost>

@@ -11,12 +11,17 @@ export const NEW_APPRAISAL_FIELDS = APPRAISAL_FIELDS.map(field =>
   field.kind === 'money' ? { ...field, isRequired: true } : field
 );
 
-/** The latest by date. Where a date is missing or the same, the one entered last. */
-export const latestAppraisalOf = piece =>
-  piece.appraisals?.reduce(
-    (latest, next) => (next.appraisalDate < latest?.appraisalDate ? latest : next),
-    undefined
-  );
+/** The latest by date, and of equals the one entered last. An undated one entered after it wins. */
+export const latestAppraisalOf = ({ appraisals }) => {
+  let latest;
+  let latestDate = '';
+  appraisals?.forEach(appraisal => {
+    if (appraisal.appraisalDate < latestDate) return;
+    latest = appraisal;
+    latestDate = appraisal.appraisalDate ?? latestDate;
+  });
+  return latest;
+};
 
 export const appraisedValueOf = piece => latestAppraisalOf(piece)?.appraisedValue;
 

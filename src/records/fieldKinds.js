@@ -36,6 +36,16 @@ const textKind = (tidy, usualLimit) => ({
 const readRoughDate = (text, field, { dateOrder, today }) =>
   parseDate(text.trim(), dateOrder, today);
 
+/** Certificates print 1.250 ct in every country, so a lone group mark may well be a decimal mark. */
+const readMeasure = (text, field, { decimalMark }) => {
+  const [, whole, mark, rest] = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(text.trim()) ?? [];
+  if (!mark || mark === decimalMark) return parseMeasure(text, decimalMark);
+  return {
+    problem: 'twoReadings',
+    params: { small: whole + decimalMark + rest, large: whole + rest },
+  };
+};
+
 const holdsFields = (fields, record) =>
   fields.every(field =>
     record[field.key] === undefined
@@ -60,7 +70,7 @@ export const FIELD_KINDS = {
     holds: value => Number.isInteger(value) && value >= 0 && value <= MAX_HUNDREDTHS,
   },
   measure: {
-    read: (text, field, { decimalMark }) => parseMeasure(text, decimalMark),
+    read: readMeasure,
     write: (value, { decimalMark }) => String(value).replace('.', decimalMark),
     holds: value => Number.isFinite(value) && value > 0,
   },

@@ -74,3 +74,16 @@ test('any amount or measure survives a trip through the form, with either decima
     { seed: 3, numRuns: 300 }
   );
 });
+
+test('a carat of 1.250 on a German phone is asked about, not read as 1250', () => {
+  const german = { ...CONTEXT, decimalMark: ',' };
+  const caratOf = carat =>
+    read({ name: 'Ring', gemstones: [stone({ type: 'Ruby', carat })] }, undefined, german);
+  expect(caratOf('1.250').problems['gemstones.0.carat'].params).toEqual({
+    small: '1,250',
+    large: '1250',
+  });
+  expect(['1,250', '1.25', '0.350'].map(text => caratOf(text).changes.gemstones[0].carat)).toEqual([
+    1.25, 1.25, 0.35,
+  ]);
+});

@@ -14,7 +14,7 @@ export const GEMSTONE_FIELDS = [
   { key: 'clarity', kind: 'text' },
 ];
 
-export const PURCHASE_FIELDS = [
+const PURCHASE_FIELDS = [
   { key: 'purchasePrice', kind: 'money' },
   { key: 'purchaseDate', kind: 'roughDate' },
   { key: 'purchaseStore', kind: 'text', suggests: 'store' },

@@ -1,8 +1,10 @@
 import { compareAscending } from '../utilities';
 import { costOf, isGift } from './jewelry';
 
+// These sort against calendar text: "2024~" comes after every day of 2024.
 const BEFORE_ALL = '0';
 const AFTER_ALL = '9';
+const END_OF_PERIOD = '~';
 
 const departureOf = piece =>
   ({
@@ -12,8 +14,8 @@ const departureOf = piece =>
   })[piece.status];
 
 /**
- * What happened to a piece, oldest first, as `{ id, kind, date, who, amount, note }`. An undated
- * arrival comes first, and any other undated event last.
+ * What happened to a piece, oldest first, as `{ id, kind, date, who, amount, note }`. Where dates
+ * leave the order open, it arrives, is appraised and then leaves.
  */
 export const storyOf = piece => {
   const { purchaseDate, purchaseStore, giftDate, giftFrom, giftOccasion } = piece;
@@ -32,10 +34,18 @@ export const storyOf = piece => {
     who: appraisal.appraiser,
     amount: appraisal.appraisedValue,
   }));
-  const placeOf = event => event.date ?? (arrivals.includes(event) ? BEFORE_ALL : AFTER_ALL);
+  const departure = departureOf(piece);
+  const placeOf = event =>
+    arrivals.includes(event)
+      ? (event.date ?? BEFORE_ALL)
+      : (event.date ?? departure?.date ?? AFTER_ALL) + END_OF_PERIOD;
 
-  return [...arrivals, ...appraisals, departureOf(piece)]
+  return [...arrivals, ...appraisals, departure]
     .filter(Boolean)
     .sort((a, b) => compareAscending(placeOf(a), placeOf(b)))
     .map((event, id) => ({ ...event, id }));
 };
+
+/** The purchase or gift date that is surely later than `date`, if there is one. */
+export const arrivalAfter = (piece, date) =>
+  date && [piece.purchaseDate, piece.giftDate].find(arrival => arrival > date + END_OF_PERIOD);

@@ -24,6 +24,7 @@ test('the appraised value is the latest by date, or else the last entered', () =
   const valueOf = (...appraisals) => appraisedValueOf({ appraisals });
   expect(valueOf(appraisal(900, '2020-05-04'), appraisal(500, '1999'))).toBe(900);
   expect(valueOf(appraisal(900, '2020-05-04'), appraisal(700))).toBe(700);
+  expect(valueOf(appraisal(900, '2025'), appraisal(700), appraisal(100, '1999'))).toBe(700);
   expect(valueOf()).toBeUndefined();
 });
 
@@ -33,4 +34,14 @@ test('a gain needs both amounts, and a gift never cost 0', () => {
   expect(gainOf({ purchasePrice: 20000 })).toBeUndefined();
   expect(gainOf({ giftFrom: 'Aunt', soldAmount: 100 })).toBeUndefined();
   expect(gainOf({ giftFrom: 'Aunt', purchasePrice: 0, soldAmount: 100 })).toBeUndefined();
+});
+
+test('where dates leave the order open, a piece arrives before it is appraised and leaves', () => {
+  const story = storyOf({
+    status: 'given',
+    purchaseDate: '2024-10-05',
+    givenDate: '2024',
+    appraisals: [appraisal(900)],
+  });
+  expect(story.map(event => event.kind)).toEqual(['bought', 'appraised', 'given']);
 });

@@ -1,7 +1,7 @@
 import { conflictCopyOf, isWellFormed } from '../records';
 import { inChunks, letScreenDraw } from '../utilities';
 
-export const STATE_FORMAT = 1;
+const STATE_FORMAT = 1;
 
 const RECORDS_PER_LINE = 200;
 const LONG_LINE = 20000;

@@ -18,7 +18,8 @@ export const isWholeDate = date => date.length === DAY_FORMAT.length;
 /** The day on the owner's wall calendar at that instant. */
 export const localDayOf = instant => moment(instant).format(DAY_FORMAT);
 
-export const localNoonOf = date => moment(date, DAY_FORMAT).hour(12).toDate();
+/** Sunday is 0. */
+export const weekdayOf = day => moment.utc(day, DAY_FORMAT).day();
 
 export const yearsBefore = (day, years) =>
   moment.utc(day, DAY_FORMAT).subtract(years, 'years').format(DAY_FORMAT);

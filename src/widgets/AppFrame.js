@@ -2,15 +2,21 @@ import PropTypes from 'prop-types';
 import { KeyboardAvoidingView, StatusBar, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeProvider } from 'react-native-paper';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { COLUMN_WIDTH, DARK_THEME, LIGHT_THEME, themedStyles } from '../globalStyles';
 
 const Column = ({ children }) => {
   const styles = useStyles();
+  // Pages pad for the home bar themselves, and the keyboard covers that padding.
+  const offset = -useSafeAreaInsets().bottom;
   return (
     // Android no longer shrinks an edge-to-edge window for the keyboard, so both phones pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.window}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={offset} style={styles.window}>
       <View role="main" style={styles.column}>
         {children}
       </View>

@@ -7,6 +7,7 @@ import { currentLocale, formatDate } from '../localization';
 import { addMonths, weeksOf } from '../utilities';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
+import { LiveText } from './LiveText';
 import { Touchable } from './Touchable';
 
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
@@ -62,9 +63,9 @@ export const MonthGrid = ({ month, today, selectedDay, markOf, onMonthChange, on
       <View style={styles.head}>
         {stepper('chevron-double-left', 'previousYear', -12)}
         {stepper('chevron-left', 'previousMonth', -1)}
-        <AppText variant="heading" aria-live="polite" isCentered style={styles.cell}>
+        <LiveText variant="heading" isCentered frameStyle={styles.cell}>
           {formatDate(month)}
-        </AppText>
+        </LiveText>
         {stepper('chevron-right', 'nextMonth', 1)}
         {stepper('chevron-double-right', 'nextYear', 12)}
       </View>

@@ -32,7 +32,7 @@ test('a person’s page goes both ways, and says when each gift was last worn', 
 
 test('the page follows a person through a merge and its Undo', async () => {
   await open();
-  await tap(/^Gran 1 gift/, 'Merge', 'Grandmother');
+  await tap(/^Gran 1 gift/, 'Merge', 'Grandmother', 'Grandmother');
   expect(await text('2 gifts')).toBeOnTheScreen();
   await tap('Undo');
   expect(await screen.findByRole('heading', { name: 'Gran' })).toBeOnTheScreen();
@@ -63,4 +63,14 @@ test('the empty report says how a piece becomes a gift', async () => {
   expect(await text(/switch on Gift/)).toBeOnTheScreen();
   await tap('Given away');
   expect(await text(/Mark given away/)).toBeOnTheScreen();
+});
+
+test('a large report shows every giver, with a few gifts each until she asks for all', async () => {
+  const beads = Array.from({ length: 30 }, (_, at) => aPiece(`Bead-${at}`, { giftFrom: 'Aunt' }));
+  await openApp({ records: [...beads, aPiece('Pin', { giftFrom: 'Niece' })] });
+  await tap('Reports', 'Gifts');
+  expect(await control(/^Niece 1 gift/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Bead/)).toHaveLength(3);
+  await tap('Show all 30');
+  expect(screen.getAllByText(/^Bead/).length).toBeGreaterThan(3);
 });

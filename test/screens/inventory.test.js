@@ -43,7 +43,7 @@ test('a sale before the purchase asks, shows its gain, and clears when owned aga
   await tap(/^Ring/, 'Mark sold');
   await fill({ 'Sold date': '2019-05-01', 'Sold amount': '350' });
   await tap('Save');
-  expect(await text('Sold before it was bought?')).toBeOnTheScreen();
+  expect(await text('Sold before you had it?')).toBeOnTheScreen();
   await tap('Save anyway');
   expect(await text('Gain')).toBeOnTheScreen();
   expect(await text('$150')).toBeOnTheScreen();

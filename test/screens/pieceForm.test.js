@@ -109,6 +109,7 @@ test('a full disk leaves the form open and the old record whole', async () => {
   await openApp({ records: [aPiece('Ring')] });
   await tap(/^Ring/, 'Edit');
   await fill({ Name: 'Renamed' });
+  await settle(); // The draft is written first.
   phone.failNextWrite('database');
   await tap('Save');
   expect(await text(/no room left/)).toBeOnTheScreen();
@@ -135,4 +136,15 @@ test('a denied camera is explained, with a way to Settings', async () => {
   expect(await text(/not allowed to use the camera/)).toBeOnTheScreen();
   await tap('Open Settings');
   expect(phone.settingsOpened).toBeTruthy();
+});
+
+test('a draft is kept while she types without a pause', async () => {
+  const relaunch = await openApp();
+  await tap('Add jewelry');
+  for (let length = 1; length <= 12; length += 1) {
+    await fill({ Notes: 'x'.repeat(length) });
+    await settle(100);
+  }
+  await relaunch();
+  expect(screen.getByDisplayValue(/^x{4,}$/)).toBeOnTheScreen();
 });

@@ -10,19 +10,33 @@ import {
 
 import { createDevice } from '../../src/device';
 import { App } from '../../src/main';
+import { wait } from '../../src/utilities';
 import { startHeadlessApp } from './headlessApp';
 
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox|switch)$/;
 const PATIENCE = { timeout: 10000 };
 
-/** Lets queued work, such as a database write, finish and reach the screen. */
-export const settle = (milliseconds = 20) =>
-  act(
-    () =>
-      new Promise(resolve => {
-        setTimeout(resolve, milliseconds);
-      })
-  );
+let writesUnderWay = 0;
+
+const countingWrites = device => ({
+  ...device,
+  openDatabase: async () => {
+    const connection = await device.openDatabase();
+    const transaction = work => {
+      writesUnderWay += 1;
+      return connection.transaction(work).finally(() => {
+        writesUnderWay -= 1;
+      });
+    };
+    return { ...connection, transaction };
+  },
+});
+
+/** Lets queued work finish and reach the screen, however slow the machine's database is. */
+export const settle = async (milliseconds = 20) => {
+  await act(() => wait(milliseconds));
+  if (writesUnderWay > 0) await settle();
+};
 
 const wordsIn = node => {
   if (typeof node === 'string') return [node];
@@ -89,7 +103,7 @@ export const closeScreens = async () => {
  */
 export const openApp = async ({ records = [], today, services } = {}) => {
   const shift = today ? new Date(`${today}T12:00`) - Date.now() : 0;
-  const makeDevice = () => ({ ...createDevice(), now: () => Date.now() + shift });
+  const makeDevice = () => countingWrites({ ...createDevice(), now: () => Date.now() + shift });
   const app = await startHeadlessApp({ device: makeDevice() });
   await app.put(...records);
   await app.close();

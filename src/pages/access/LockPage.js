@@ -1,14 +1,19 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { LockActions } from '../../actions';
 import { selectLockStage, selectUsesBiometrics, selectWaitSeconds } from '../../selectors';
-import { ActionButton, EmptyState, PageFrame, ScrollBody } from '../../widgets';
+import {
+  ActionButton,
+  EmptyState,
+  PageFrame,
+  ScrollBody,
+  backButton,
+  useBackButton,
+} from '../../widgets';
 import { Failure } from './Failure';
 import { SecretForm } from './SecretForm';
-import { useBackButton } from './useBackButton';
 import { useRequest } from './useRequest';
 
 const ICONS = {
@@ -30,7 +35,7 @@ export const LockPage = () => {
   const [isResetting, setIsResetting] = useState(false);
   const shown = isResetting ? 'reset' : stage;
 
-  useBackButton(() => (isResetting ? setIsResetting(false) : BackHandler.exitApp()));
+  useBackButton(() => (isResetting ? setIsResetting(false) : backButton.leaveApp()));
 
   // Once per closing of the lock: the prompt itself makes the app leave and return.
   useEffect(() => {

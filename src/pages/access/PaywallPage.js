@@ -4,9 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { EntitlementActions } from '../../actions';
 import { selectEntitlement } from '../../selectors';
-import { ActionButton, EmptyState, PageFrame, ScrollBody } from '../../widgets';
+import { ActionButton, EmptyState, PageFrame, ScrollBody, useBackButton } from '../../widgets';
 import { Offer } from './Offer';
-import { useBackButton } from './useBackButton';
 
 export const PaywallPage = ({ onGranted }) => {
   const { t } = useTranslation('entitlement');

@@ -2,11 +2,18 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE, VIEWER_COLORS } from '../../globalStyles';
+import { NO_OUTLINE, SPACE, VIEWER_COLORS } from '../../globalStyles';
 import { joinParts } from '../../utilities';
-import { AppText, IconAction, usePhotoAddress, ZoomablePhoto } from '../../widgets';
+import {
+  AppText,
+  IconAction,
+  LiveText,
+  useKeyboardFocus,
+  usePhotoAddress,
+  ZoomablePhoto,
+} from '../../widgets';
 
 const ZOOM_STEP = 1.6;
 
@@ -19,19 +26,33 @@ export const PhotoViewerPage = () => {
   const { title, photos, index: firstIndex } = useRoute().params;
   const [index, setIndex] = useState(firstIndex);
   const zoomable = useRef();
+  const page = useKeyboardFocus();
+  const { top, bottom } = useSafeAreaInsets();
   const { fileName, caption } = photos[index];
   const address = usePhotoAddress(fileName, 'full');
   const hasSeveral = photos.length > 1;
 
   const step = by => setIndex(current => (photos[current + by] ? current + by : current));
   const zoomBy = factor => zoomable.current?.zoomBy(factor);
+  const keys = { Escape: navigation.goBack, ArrowLeft: () => step(-1), ArrowRight: () => step(1) };
 
   return (
-    <SafeAreaView style={styles.page}>
+    <View
+      ref={page}
+      tabIndex={-1}
+      onKeyDown={({ key }) => keys[key]?.()}
+      style={[styles.page, { paddingTop: top, paddingBottom: bottom }]}
+    >
       <StatusBar barStyle="light-content" />
       <View style={styles.bar}>
         <LightAction icon="close" label={t('close')} onPress={navigation.goBack} />
-        <AppText role="heading" aria-level={1} variant="name" lines={1} style={styles.words}>
+        <AppText
+          role="heading"
+          aria-level={1}
+          variant="name"
+          lines={1}
+          style={[styles.words, styles.light]}
+        >
           {title}
         </AppText>
         <LightAction
@@ -69,12 +90,12 @@ export const PhotoViewerPage = () => {
             onPress={() => step(-1)}
           />
         )}
-        <AppText isCentered aria-live="polite" style={styles.words}>
+        <LiveText isCentered frameStyle={styles.words} style={styles.light}>
           {joinParts(
             caption,
             hasSeveral && t('photos.position', { number: index + 1, total: photos.length })
           )}
-        </AppText>
+        </LiveText>
         {hasSeveral && (
           <LightAction
             icon="chevron-right"
@@ -84,19 +105,19 @@ export const PhotoViewerPage = () => {
           />
         )}
       </View>
-    </SafeAreaView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: VIEWER_COLORS.ground },
+  page: { ...NO_OUTLINE, flex: 1, backgroundColor: VIEWER_COLORS.ground },
   bar: {
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACE.medium,
   },
-  words: { flex: 1, color: VIEWER_COLORS.text },
+  words: { flex: 1, minWidth: 0 },
   missing: { flex: 1, justifyContent: 'center', padding: SPACE.large },
   light: { color: VIEWER_COLORS.text },
 });

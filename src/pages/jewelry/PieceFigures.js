@@ -15,15 +15,20 @@ export const PieceFigures = ({ piece }) => {
   const wear = useSelector(selectWear).get(piece.id);
   const gain = gainOf(piece);
 
-  const amount = (key, hundredths, tone) =>
+  const amount = (key, hundredths, { tone, isComputed } = {}) =>
     hundredths !== undefined && {
       label: t(`figures.${key}`),
-      value: money(hundredths, { isBrief: true }),
+      value: money(hundredths, { isBrief: true, isComputed }),
       tone,
     };
   const outcome = () => {
-    if (gain === undefined) return { label: t('figures.outcome'), value: t('costUnknown') };
-    return gain < 0 ? amount('loss', -gain, 'bad') : amount('gain', gain, 'good');
+    if (gain === undefined) {
+      const value = t(costOf(piece) === undefined ? 'costUnknown' : 'saleAmountUnknown');
+      return { label: t('figures.outcome'), value };
+    }
+    return gain < 0
+      ? amount('loss', -gain, { tone: 'bad' })
+      : amount('gain', gain, { tone: 'good' });
   };
 
   return (
@@ -32,12 +37,13 @@ export const PieceFigures = ({ piece }) => {
         amount('paid', costOf(piece)),
         amount('appraised', appraisedValueOf(piece)),
         amount('soldFor', piece.soldAmount),
-        piece.soldAmount !== undefined && outcome(),
+        piece.status === 'sold' && outcome(),
         wear && {
           label: t('figures.daysWorn', { count: wear.days }),
           value: formatNumber(wear.days),
         },
-        piece.status !== 'sold' && amount('perWear', costPerWear(piece, wear)),
+        piece.status !== 'sold' &&
+          amount('perWear', costPerWear(piece, wear), { isComputed: true }),
       ]}
     />
   );

@@ -1,10 +1,12 @@
 import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { JewelryActions } from '../../actions';
 import { useFormDraft, useMoney, useRecord } from '../../hooks';
 import { currentLocale, formatDate } from '../../localization';
 import { PIECE_FORM_FIELDS } from '../../records';
+import { selectToday } from '../../selectors';
 import { joinParts, parseMoney } from '../../utilities';
 import { SectionCard } from '../../widgets';
 import { FormFields, FormPage, OptionalSection, PhotosField, RowsField } from '../shared';
@@ -31,6 +33,7 @@ export const PieceFormPage = () => {
   const { t } = useTranslation('jewelry');
   const { id, prefill, wishId } = useRoute().params ?? {};
   const money = useMoney();
+  const today = useSelector(selectToday);
   const piece = useRecord('jewelry', id);
   const { lengthUnit, decimalMark } = currentLocale();
   const start = piece ?? prefill;
@@ -65,6 +68,7 @@ export const PieceFormPage = () => {
         <OptionalSection
           key={section}
           title={t(`form.${section}`)}
+          hint={section === 'gift' ? t('form.giftHint') : undefined}
           clearQuestion={t(`form.clear.${section}`)}
           form={form}
           layout={LAYOUTS[section]}
@@ -84,6 +88,7 @@ export const PieceFormPage = () => {
         nameOf={number => t('form.appraisal', { number })}
         addLabel={t('addAppraisal')}
         summaryOf={summarizeAppraisal}
+        newRow={form.values.appraisals.length > 0 ? { appraisalDate: today } : undefined}
       />
       <SectionCard isPadded title={t('description')}>
         <FormFields form={form} layout={LAYOUTS.description} />

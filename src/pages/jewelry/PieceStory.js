@@ -33,7 +33,10 @@ export const PieceStory = ({ piece }) => {
           key={id}
           icon={ICONS[kind]}
           title={t(`story.${kind}${who ? 'With' : ''}`, { who })}
-          detail={joinParts(date && formatDate(date), note)}
+          detail={joinParts(
+            date && formatDate(date),
+            kind === 'lost' && note ? t('story.reference', { note }) : note
+          )}
           figure={money(amount)}
           onPress={who && ['received', 'given'].includes(kind) ? () => openPerson(who) : undefined}
         />

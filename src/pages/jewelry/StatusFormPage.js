@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { JewelryActions } from '../../actions';
 import { useFormDraft } from '../../hooks';
 import { currentLocale, formatDate } from '../../localization';
-import { findInTable, STATUS_FIELDS, wouldLoseDetails } from '../../records';
+import { arrivalAfter, findInTable, STATUS_FIELDS, wouldLoseDetails } from '../../records';
 import { selectTable, selectToday } from '../../selectors';
 import { parseDate } from '../../utilities';
 import { AppText, useDialogs } from '../../widgets';
@@ -39,17 +39,19 @@ export const StatusFormPage = () => {
       })
     );
   };
-  const confirmEarlySale = () => {
-    const soldDate = parseDate(form.values.soldDate ?? '', currentLocale().dateOrder, today).value;
+  const confirmEarlyDate = () => {
+    const left = parseDate(
+      form.values[`${status}Date`].trim(),
+      currentLocale().dateOrder,
+      today
+    ).value;
+    const came = count === 1 ? arrivalAfter(first, left) : undefined;
     return (
-      !(soldDate < first.purchaseDate) ||
+      !came ||
       confirm({
-        title: t('status.earlySaleTitle'),
-        message: t('status.earlySaleMessage', {
-          sold: formatDate(soldDate),
-          bought: formatDate(first.purchaseDate),
-        }),
-        confirmLabel: t('status.earlySaleConfirm'),
+        title: t(`status.earlyTitle.${status}`),
+        message: t('status.earlyMessage', { left: formatDate(left), came: formatDate(came) }),
+        confirmLabel: t('status.earlyConfirm'),
       })
     );
   };
@@ -61,7 +63,7 @@ export const StatusFormPage = () => {
       save={({ values, opened }) =>
         JewelryActions.markGone(ids, status, { values, opened: isCorrection ? opened : undefined })
       }
-      confirmSave={async () => (await confirmEarlySale()) && confirmClearing()}
+      confirmSave={async () => (await confirmEarlyDate()) && confirmClearing()}
       savedMessage={isCorrection ? t('common:saved') : t(`status.done.${status}`, { count })}
       isUndoable
     >

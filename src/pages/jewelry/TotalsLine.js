@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks';
 import { totalsOfEntries } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { AppText } from '../../widgets';
+import { LiveText } from '../../widgets';
 
 /** Totals of what is shown. Only owned pieces count as appraised, unless one status is shown. */
 export const TotalsLine = memo(({ entries, status }) => {
@@ -25,10 +25,10 @@ export const TotalsLine = memo(({ entries, status }) => {
     unappraised
   );
   return (
-    <AppText variant="small" tone="quiet" aria-live="polite">
+    <LiveText variant="small" tone="quiet">
       {joinParts(t('common:pieces', { count }), paidPart)}
       {valued > unappraised && `\n${appraisedPart}`}
-    </AppText>
+    </LiveText>
   );
 });
 

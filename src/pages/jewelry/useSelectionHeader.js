@@ -1,9 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
 
-import { ActionButton, IconAction } from '../../widgets';
+import { ActionButton, IconAction, useBackButton } from '../../widgets';
 import { SelectionActions } from './SelectionActions';
 
 /**
@@ -12,23 +10,12 @@ import { SelectionActions } from './SelectionActions';
  */
 export const useSelectionHeader = ({ selected, setSelected }, entries) => {
   const { t } = useTranslation('jewelry');
-  const isSelecting = !!selected;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSelected(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, setSelected])
-  );
+  const stop = () => setSelected(null);
+  useBackButton(stop, useIsFocused() && !!selected);
   if (!selected) return null;
 
   const ids = entries.filter(({ id }) => selected.has(id)).map(({ id }) => id);
   const isAll = ids.length === entries.length;
-  const stop = () => setSelected(null);
   return {
     title: t('selection.count', { count: ids.length }),
     leading: <IconAction icon="close" label={t('selection.stop')} onPress={stop} />,

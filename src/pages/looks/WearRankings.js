@@ -23,7 +23,7 @@ export const WearRankings = () => {
       return { subtitle: last, figure: daysWorn };
     return {
       subtitle: joinParts(t('wear.paid', { amount: money(piece.purchasePrice) }), daysWorn),
-      figure: money(perWear),
+      figure: money(perWear, { isComputed: true }),
       caption: t('wear.perWear'),
     };
   };

@@ -1,5 +1,5 @@
-import { formatDate, translate } from '../../localization';
+import { translate } from '../../localization';
+import { weekdayOf } from '../../utilities';
 
 /** The name that a look is offered, so that logging one takes no typing. */
-export const readyMadeName = day =>
-  translate('looks:readyMadeName', { weekday: formatDate(day, 'longWeekday') });
+export const readyMadeName = day => translate(`looks:readyMadeNames.${weekdayOf(day)}`);

@@ -19,7 +19,7 @@ export const pictureOf = record => ({
 });
 
 /** `sold`, `given`, `lost` or `deleted`; undefined for a piece that she has. */
-export const absenceOf = piece => {
+const absenceOf = piece => {
   if (piece.deleted) return 'deleted';
   return piece.status === 'owned' ? undefined : piece.status;
 };

@@ -1,29 +1,19 @@
 import PropTypes from 'prop-types';
-import { useEffect, useRef } from 'react';
-import { BackHandler, Platform, Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER_RADIUS, NO_OUTLINE, SPACE, themedStyles } from '../../globalStyles';
 import { AppText } from '../AppText';
+import { useBackButton } from '../back';
 import { ButtonRow } from '../EqualCells';
+import { useKeyboardFocus } from '../useKeyboardFocus';
 
-/** A sheet at the foot of the screen. The scrim, Escape and Android's back button dismiss it. */
+/** A sheet at the foot of the screen. The scrim, Escape and the back button dismiss it. */
 export const DialogFrame = ({ title, message, pinned, buttons, onDismiss, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sheet = useRef();
-
-  useEffect(() => {
-    if (Platform.OS === 'web') {
-      if (!sheet.current.matches(':focus-within')) sheet.current.focus();
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onDismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onDismiss]);
+  const sheet = useKeyboardFocus();
+  useBackButton(onDismiss);
 
   return (
     <View style={[styles.overlay, { paddingTop: insets.top + SPACE.large }]}>

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -22,20 +22,22 @@ const WHEEL_PER_DOUBLING = 300;
  */
 export const ZoomablePhoto = ({ ref, address, label, onSwipe }) => {
   const view = useSharedValue(AT_REST);
-  const frame = useSharedValue({ width: 1, height: 1, ratio: 1 });
+  const [stage, setStage] = useState({ width: 1, height: 1 });
+  const [ratio, setRatio] = useState(1);
+  const frame = { width: stage.width, height: stage.height, ratio };
   const scaleAtStart = useSharedValue(1);
   const isSwiping = useSharedValue(false);
 
   useEffect(() => {
     Image.getSize(
       address,
-      (width, height) => frame.set({ ...frame.get(), ratio: width / height }),
+      (width, height) => setRatio(width / height),
       () => {}
     );
-  }, [address, frame]);
+  }, [address]);
 
-  const zoomBy = (factor, point = { x: frame.get().width / 2, y: frame.get().height / 2 }) =>
-    view.set(zoomAround(view.get(), view.get().scale * factor, point, frame.get()));
+  const zoomBy = (factor, point = { x: frame.width / 2, y: frame.height / 2 }) =>
+    view.set(zoomAround(view.get(), view.get().scale * factor, point, frame));
   useImperativeHandle(ref, () => ({ zoomBy }));
 
   const pinch = usePinchGesture({
@@ -46,7 +48,7 @@ export const ZoomablePhoto = ({ ref, address, label, onSwipe }) => {
     },
     onUpdate: ({ scale, focalX, focalY }) => {
       const point = { x: focalX, y: focalY };
-      view.set(zoomAround(view.get(), scaleAtStart.get() * scale, point, frame.get()));
+      view.set(zoomAround(view.get(), scaleAtStart.get() * scale, point, frame));
     },
   });
   const pan = usePanGesture({
@@ -58,7 +60,7 @@ export const ZoomablePhoto = ({ ref, address, label, onSwipe }) => {
     onUpdate: ({ changeX, changeY }) => {
       const { scale, x, y } = view.get();
       const moved = { scale, x: x + changeX, y: y + changeY };
-      view.set(isSwiping.get() ? { ...moved, y: 0 } : holdWithin(moved, frame.get()));
+      view.set(isSwiping.get() ? { ...moved, y: 0 } : holdWithin(moved, frame));
     },
     onDeactivate: ({ translationX }) => {
       if (!isSwiping.get()) return;
@@ -85,8 +87,7 @@ export const ZoomablePhoto = ({ ref, address, label, onSwipe }) => {
     const { left, top } = currentTarget.getBoundingClientRect();
     zoomBy(2 ** (-deltaY / WHEEL_PER_DOUBLING), { x: clientX - left, y: clientY - top });
   };
-  const onLayout = ({ nativeEvent: { layout } }) =>
-    frame.set({ ...frame.get(), width: layout.width, height: layout.height });
+  const onLayout = event => setStage(event.nativeEvent.layout);
 
   return (
     <GestureDetector gesture={gestures}>

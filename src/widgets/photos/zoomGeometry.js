@@ -1,4 +1,4 @@
-export const MAX_ZOOM = 5;
+const MAX_ZOOM = 5;
 export const AT_REST = { scale: 1, x: 0, y: 0 };
 
 const clamp = (value, low, high) => {

@@ -1,28 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { GIFT_SIDES } from '../../../selectors';
-import { EmptyState, GroupHeading, RowList, Segments } from '../../../widgets';
+import { ActionButton, EmptyState, GroupHeading, RowList, Segments } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { NoMatches } from '../../shared';
 import { GiftControls } from './GiftControls';
 import { GiftRow } from './GiftRow';
-import { sectionRows } from './giftText';
+import { sectionRows } from './sectionRows';
 import { useGiftsReport } from './useGiftsReport';
+
+const FEW_GIFTS = 25;
 
 export const GiftsReport = () => {
   const { t } = useTranslation('gifts');
   const navigation = useNavigation();
   const report = useGiftsReport();
   const { side, grouping, sections } = report;
-  const rows = useMemo(() => sectionRows(sections), [sections]);
+  const [unfolded, setUnfolded] = useState([]);
+  // In a large report, one giver's hundred gifts would bury everyone after them.
+  const isLarge = report.gifts.length > FEW_GIFTS && sections.length > 1;
+  const rows = useMemo(
+    () => sectionRows(sections, ({ key }) => isLarge && !unfolded.includes(`${grouping}:${key}`)),
+    [sections, isLarge, unfolded, grouping]
+  );
   const hasGifts = report.all.length > 0;
 
   const renderRow = ({ item, index }) => {
-    if (item.kind !== 'heading')
-      return <GiftRow gift={item} grouping={grouping} index={index + 1} />;
+    if (!item.section) return <GiftRow gift={item} grouping={grouping} index={index + 1} />;
     const { key, heading, gifts } = item.section;
+    if (item.kind === 'rest') {
+      return (
+        <ActionButton
+          variant="plain"
+          title={t('showAll', { count: gifts.length })}
+          accessibilityHint={heading}
+          onPress={() => setUnfolded([...unfolded, `${grouping}:${key}`])}
+        />
+      );
+    }
     const openPerson = () => navigation.navigate(ROUTES.person, { personKey: key });
     return (
       <GroupHeading

@@ -18,7 +18,8 @@ import {
 } from '../../../widgets';
 import { Page } from '../../shared';
 import { GiftRow } from './GiftRow';
-import { giftsAsText, sectionRows } from './giftText';
+import { giftsAsText } from './giftText';
+import { sectionRows } from './sectionRows';
 import { usePersonRenaming } from './usePersonRenaming';
 
 const PersonDetail = ({ person }) => {

@@ -26,11 +26,3 @@ export const giftsAsText = (title, sections, grouping) =>
       ].join('\n')
     ),
   ].join('\n\n');
-
-/** Sections as list rows: each one's heading, then its gifts. */
-export const sectionRows = sections =>
-  [].concat(
-    ...sections.map(section =>
-      [{ kind: 'heading', id: `heading:${section.key}`, section }].concat(section.gifts)
-    )
-  );

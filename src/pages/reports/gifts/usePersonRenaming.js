@@ -9,10 +9,12 @@ import { foldText, tidyLine } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { useSubmit } from '../../shared';
 
-const sharedStart = (a, b) => {
-  let length = 0;
-  while (length < a.length && a[length] === b[length]) length += 1;
-  return length;
+const wordsOf = ({ key }) => key.split(/[\s.,:;]+/).filter(Boolean);
+
+/** The share of two names' words that both have. Another spelling of one person scores highest. */
+const likeness = (a, b) => {
+  const all = new Set([...wordsOf(a), ...wordsOf(b)]);
+  return wordsOf(a).filter(word => wordsOf(b).includes(word)).length / (all.size || 1);
 };
 
 /** `rename` and `merge` for a person's page, which then follows them to their new name. */
@@ -25,10 +27,8 @@ export const usePersonRenaming = person => {
   const guard = useEditGuard();
   const people = useSelector(selectPeople);
 
-  const follow = (name, changes) => {
-    const personKey = foldText(name);
-    const isMerge = personKey !== person.key && people.has(personKey);
-    navigation.setParams({ personKey, formerKey: person.key });
+  const follow = (name, changes, isMerge) => {
+    navigation.setParams({ personKey: foldText(name), formerKey: person.key });
     notify(t(isMerge ? 'merged' : 'renamed', { name: tidyLine(name) }), changes);
   };
 
@@ -40,22 +40,32 @@ export const usePersonRenaming = person => {
       initialText: person.name,
       submit: async name => {
         const result = await submit(PersonActions.rename(person.key, name));
-        if (result.value) follow(name, result.value.changes);
+        const isMerge = foldText(name) !== person.key && people.has(foldText(name));
+        if (result.value) follow(name, result.value.changes, isMerge);
         return result;
       },
     });
 
   const merge = async () => {
-    // Another spelling of this person most likely begins the same way.
-    const options = [...people.values()]
-      .filter(({ key }) => key !== person.key)
-      .sort(
-        (a, b) => sharedStart(b.key, person.key) - sharedStart(a.key, person.key) || b.uses - a.uses
-      )
-      .map(({ name, uses }) => ({ value: name, label: name, count: uses }));
-    const name = await choose({ title: t('common:mergeInto'), message: t('mergeHint'), options });
-    const result = name && (await attempt(PersonActions.rename(person.key, name)));
-    if (result?.changes) follow(name, result.changes);
+    const others = [...people.values()]
+      .filter(other => other !== person)
+      .map(other => ({ ...other, score: likeness(other, person) }))
+      .sort((a, b) => b.score - a.score || b.uses - a.uses);
+    const chooseAmong = async (title, list) =>
+      people.get(
+        await choose({
+          title,
+          options: list.map(({ key, name, uses }) => ({ value: key, label: name, count: uses })),
+        })
+      );
+
+    const other = await chooseAmong(t('samePerson'), others);
+    const kept = other && (await chooseAmong(t('keepName'), [other, person]));
+    if (!kept) return;
+    const result = await attempt(
+      PersonActions.rename((kept === other ? person : other).key, kept.name)
+    );
+    if (result?.changes) follow(kept.name, result.changes, true);
   };
 
   return { rename: guard(rename), merge: people.size > 1 ? guard(merge) : null };

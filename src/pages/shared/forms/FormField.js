@@ -47,6 +47,7 @@ export const FormField = memo(
     const textProps = {
       ...{ ref: input, label, value, error, onChange },
       isRequired: field.isRequired && field.whenBlank === undefined,
+      autoFocus: path === 'name' && !value,
       onFocus: () => onFocus(path),
     };
     if (field.kind === 'money') return <MoneyField {...textProps} />;

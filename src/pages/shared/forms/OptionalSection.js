@@ -7,7 +7,7 @@ import { SectionCard, SwitchRow, useDialogs } from '../../../widgets';
 import { FormFields } from './FormFields';
 
 /** Fields behind a switch. Switching off clears them, so that nothing hidden ever counts. */
-export const OptionalSection = ({ title, clearQuestion, form, layout }) => {
+export const OptionalSection = ({ title, hint, clearQuestion, form, layout }) => {
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const keys = layout.flat();
@@ -27,7 +27,12 @@ export const OptionalSection = ({ title, clearQuestion, form, layout }) => {
   };
 
   return (
-    <SectionCard isPadded header={<SwitchRow title={title} isOn={isOn} onChange={onChange} />}>
+    <SectionCard
+      isPadded
+      header={
+        <SwitchRow title={title} detail={isOn ? hint : undefined} isOn={isOn} onChange={onChange} />
+      }
+    >
       {isOn && <FormFields form={form} layout={layout} />}
     </SectionCard>
   );
@@ -35,6 +40,7 @@ export const OptionalSection = ({ title, clearQuestion, form, layout }) => {
 
 OptionalSection.propTypes = {
   title: PropTypes.string.isRequired,
+  hint: PropTypes.string,
   clearQuestion: PropTypes.string.isRequired,
   form: PropTypes.object.isRequired,
   layout: PropTypes.array.isRequired,

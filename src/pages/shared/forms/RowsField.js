@@ -13,7 +13,7 @@ import { FormFields } from './FormFields';
  * A repeatable group of fields. With `summaryOf`, a saved row is folded to that line until she asks
  * to correct it, so that a new entry is never typed over an old one.
  */
-export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf }) => {
+export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf, newRow = {} }) => {
   const { t } = useTranslation();
   const [unfoldedIds, setUnfoldedIds] = useState([]);
   const field = form.fields.find(({ key }) => key === fieldKey);
@@ -63,7 +63,7 @@ export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf 
         icon="plus"
         title={addLabel}
         style={styles.add}
-        onPress={() => setRows(rows => [...rows, toFormValues(field.fields, {})])}
+        onPress={() => setRows(rows => [...rows, toFormValues(field.fields, newRow)])}
       />
     </SectionCard>
   );
@@ -76,6 +76,7 @@ RowsField.propTypes = {
   nameOf: PropTypes.func.isRequired,
   addLabel: PropTypes.string.isRequired,
   summaryOf: PropTypes.func,
+  newRow: PropTypes.object,
 };
 
 const styles = StyleSheet.create({
