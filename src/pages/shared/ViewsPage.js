@@ -37,5 +37,5 @@ ViewsPage.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  switcher: { paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
+  switcher: { paddingHorizontal: SPACE.large, paddingTop: SPACE.medium, paddingBottom: 2 },
 });
