@@ -20,7 +20,7 @@ import { createNodeDevice } from '../support/nodeDevice';
 const MADE_AT = Date.UTC(2026, 5, 1, 12);
 
 const open = async (daysLater = 1) => {
-  const device = createNodeDevice({ time: MADE_AT + daysLater * DAY_MS });
+  const device = createNodeDevice({ hasLog: true, time: MADE_AT + daysLater * DAY_MS });
   const fixture = join(__dirname, '../fixtures/format-1/jewelry.sqlite');
   copyFileSync(fixture, join(device.folder, 'jewelry.db'));
   await device.installation.writeId('first-phone');

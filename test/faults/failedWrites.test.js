@@ -10,7 +10,7 @@ import { RNFSManager } from '../setup/native/files';
 import { phone } from '../setup/phone';
 import { state } from '../setup/state';
 import { startHeadlessApp } from '../support/headlessApp';
-import { withJournalRecovery } from '../support/nodeDevice';
+import { ALLOW_LOG, withJournalRecovery } from '../support/nodeDevice';
 import { afterReopening, inDatabase, inStore } from './contents';
 import { interceptCalls, SPILLING, SQLITE_WRITES } from './interceptCalls';
 import {
@@ -35,18 +35,20 @@ const inputs = fs.mkdtempSync(join(tmpdir(), 'jewelry-failures-'));
 const prepared = join(inputs, 'prepared');
 
 beforeAll(async () => {
-  await prepareCollection(createDevice(), PIECES);
-  fs.cpSync(state.root, prepared, { recursive: true });
-  await prepareInputs(inputs, PIECES);
-
   interceptCalls([[global.__OPSQLiteProxy, ['open']]], ({ proceed }) => {
     const connection = proceed();
-    SPILLING.forEach(pragma => withJournalRecovery(() => connection.executeSync(pragma)));
+    [ALLOW_LOG, ...SPILLING].forEach(pragma =>
+      withJournalRecovery(() => connection.executeSync(pragma))
+    );
     interceptCalls([[connection, ['execute', 'executeSync']]], call =>
       withJournalRecovery(call.proceed)
     );
     return connection;
   });
+
+  await prepareCollection(createDevice(), PIECES);
+  fs.cpSync(state.root, prepared, { recursive: true });
+  await prepareInputs(inputs, PIECES);
 });
 
 afterAll(() => fs.rmSync(inputs, { recursive: true }));
@@ -95,22 +97,28 @@ describe.each(FAILURES)('with each write failing %s', (_, fails) => {
     const unharmed = await start();
     const absent = inStore(unharmed.store);
     const { writeCount } = await attempt(act(unharmed));
+    const stored = inStore(unharmed.store);
     const whole = await reopen(scenario);
     expect(whole.records).not.toBe(absent.records);
 
+    let refusals = 0;
     for (let failAt = 0; failAt < writeCount; failAt += 1) {
       const app = await start();
       const { error } = await attempt(act(app), at => fails(at, failAt));
+      // Emptying the log comes after the commit, so its failure is no failure of the action.
+      const expected = error ? absent : stored;
       expect({
         failAt,
-        isExplained: error instanceof UserError && i18n.exists(error.key),
+        isExplained: !error || (error instanceof UserError && i18n.exists(error.key)),
         store: inStore(app.store),
         database: await inDatabase(app.store),
-      }).toEqual({ failAt, isExplained: true, store: absent, database: absent });
+      }).toEqual({ failAt, isExplained: true, store: expected, database: expected });
 
-      expect((await attempt(act(app))).error).toBeUndefined();
+      if (error) refusals += 1;
+      if (error) expect((await attempt(act(app))).error).toBeUndefined();
       expect({ failAt, ...(await reopen(scenario)) }).toEqual({ failAt, ...whole });
     }
+    expect(refusals).toBeGreaterThan(writeCount / 2);
   });
 
   test.each(Object.keys(LAUNCHES))('%s is finished by the next launch', async scenario => {

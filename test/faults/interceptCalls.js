@@ -23,8 +23,8 @@ export const interceptCalls = (targets, onCall) => {
   return () => restorers.forEach(restore => restore());
 };
 
-/** Every call by which SQLite changes its file or its journal. */
+/** Every call by which SQLite changes its file, its journal or its log. */
 export const SQLITE_WRITES = ['writeSync', 'fsyncSync', 'ftruncateSync', 'unlinkSync'];
 
-/** The phone's journalling, and so small a cache that pages spill to the file before COMMIT. */
+/** A wait for the disk at each COMMIT, and so small a cache that pages spill to it sooner. */
 export const SPILLING = ['PRAGMA synchronous = FULL', 'PRAGMA cache_size = 2'];

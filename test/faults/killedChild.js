@@ -6,9 +6,9 @@ import { createNodeDevice } from '../support/nodeDevice';
 import { interceptCalls, SPILLING, SQLITE_WRITES } from './interceptCalls';
 import { ACTIONS, launchFor, repeatable } from './scenarios';
 
-const { scenario, folder, inputs, killAt, isTorn } = JSON.parse(process.argv[2]);
+const { scenario, folder, inputs, hasLog, killAt, isTorn } = JSON.parse(process.argv[2]);
 const writes = [];
-let phase = 'outside a transaction';
+let phase = 'before BEGIN';
 
 const openWatched = open => async () => {
   const connection = await open();
@@ -19,16 +19,23 @@ const openWatched = open => async () => {
       await work(statements);
       phase = 'in COMMIT';
     });
-    phase = 'outside a transaction';
+    phase = 'after COMMIT';
   };
   return { ...connection, transaction };
 };
 
+const SQLITE_FILES = {
+  database: 'jewelry.db',
+  journal: 'jewelry.db-journal',
+  log: 'jewelry.db-wal',
+};
+
+const inodeOf = path => fs.statSync(path, { throwIfNoEntry: false })?.ino;
+
 const fileOf = target => {
-  const database = `${folder}/jewelry.db`;
-  if (typeof target === 'string')
-    return /journal|lock/.exec(target.slice(folder.length))?.[0] ?? 'file';
-  return fs.fstatSync(target).ino === fs.statSync(database).ino ? 'database' : 'journal';
+  const inode = typeof target === 'string' ? inodeOf(target) : fs.fstatSync(target).ino;
+  const isTarget = key => !!inode && inodeOf(`${folder}/${SQLITE_FILES[key]}`) === inode;
+  return Object.keys(SQLITE_FILES).find(isTarget) ?? 'another file';
 };
 
 const FIRST_HALF = {
@@ -47,13 +54,16 @@ const onWrite = ({ name, args, proceed }) => {
 };
 
 const play = async () => {
-  const device = repeatable(createNodeDevice({ folder }));
+  const device = repeatable(createNodeDevice({ folder, hasLog }));
   device.openDatabase = openWatched(device.openDatabase);
   const app = ACTIONS[scenario] && (await startHeadlessApp({ device }));
-  // The driver's unlocking, by rmdirSync, is the first moment after a COMMIT.
+  phase = 'before BEGIN';
+  // The driver unlocks by rmdirSync, which gives a point after the last write of a COMMIT.
   const calls = [...SQLITE_WRITES, 'rmdirSync', 'writeFileSync', 'renameSync'];
   const stop = interceptCalls([[fs, calls]], onWrite);
-  await (app ? ACTIONS[scenario](app, inputs) : launchFor(scenario, device));
+  if (app) await ACTIONS[scenario](app, inputs);
+  // Closing copies the log into the database.
+  await (app ?? (await launchFor(scenario, device))).close();
   stop();
   console.log(JSON.stringify(writes));
 };

@@ -13,6 +13,7 @@ const { formOver } = require('../support/records');
 const make = async folder => {
   if (!folder) throw new Error('Usage: node test/faults/makeDatabaseFixture.js FOLDER');
   const device = createNodeDevice({
+    hasLog: true,
     time: Date.UTC(2026, 5, 1, 12),
     randomId: () => 'first-phone',
   });

@@ -49,12 +49,16 @@ export const withJournalRecovery = work => {
   }
 };
 
-const openWasmSqlite = path => {
+/** Without shared memory, this driver can keep a phone's write-ahead log only in this mode. */
+export const ALLOW_LOG = 'PRAGMA locking_mode = EXCLUSIVE';
+
+const openWasmSqlite = (path, hasLog) => {
   const { Database } = require('node-sqlite3-wasm');
   // The driver locks with a folder, which a killed process leaves behind.
   fs.rmSync(`${path}.lock`, { recursive: true, force: true });
   const driver = new Database(path);
   const all = (sql, params) => withJournalRecovery(() => driver.all(sql, params));
+  if (hasLog) all(ALLOW_LOG);
   // Waiting for the disk guards against power loss, which no test can cause.
   all('PRAGMA synchronous = OFF');
   return connectionOver({ all, close: () => driver.close() });
@@ -100,11 +104,13 @@ export const pickedFile = path => {
 /**
  * The device interface on plain Node, with real files and real SQLite, for running the app without
  * its screens. The same `folder` is the same phone. Set `time` to hold the clock and `nextPick` to
- * the path that the file picker gives; `shared` lists what reached the share sheet.
+ * the path that the file picker gives; `shared` lists what reached the share sheet. SQLite keeps a
+ * rollback journal, as in the browser, or with `hasLog` a write-ahead log, as on a phone.
  */
 export const createNodeDevice = ({
   folder = fs.mkdtempSync(join(tmpdir(), 'jewelry-')),
-  openSqlite = openWasmSqlite,
+  hasLog = false,
+  openSqlite = path => openWasmSqlite(path, hasLog),
   ...overrides
 } = {}) => {
   const subfolder = name => {
