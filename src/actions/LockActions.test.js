@@ -290,7 +290,7 @@ describe('Reset', () => {
     const outcomes = new Set();
     for (let steps = 0; !outcomes.has('finished'); steps += 1) {
       const app = await startLocked();
-      const { secrets, photos } = app.device;
+      const { secrets, photos, installation } = app.device;
       let stepsLeft = steps;
       const isKilled = new Promise(resolve => {
         const mortal = part =>
@@ -305,12 +305,18 @@ describe('Reset', () => {
               },
             ])
           );
-        Object.assign(app.device, { secrets: mortal(secrets), photos: mortal(photos) });
+        Object.assign(app.device, {
+          secrets: mortal(secrets),
+          photos: mortal(photos),
+          installation: mortal(installation),
+        });
         reset(app).then(() => resolve(false));
       });
       if (!(await isKilled)) outcomes.add('finished');
 
-      const next = await startWatchedApp({ device: { ...app.device, secrets, photos } });
+      const next = await startWatchedApp({
+        device: { ...app.device, secrets, photos, installation },
+      });
       outcomes.add(`${stageOf(next)} with ${next.select(selectPieces).length}`);
     }
     expect([...outcomes]).toEqual(['password with 1', 'open with 0', 'finished']);

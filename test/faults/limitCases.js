@@ -120,7 +120,7 @@ export const LIMIT_CASES = [
   ['sheet of 200 columns', '1000 pieces', rowsOf(1000, `Ring${',a'.repeat(199)}\n`)],
   ['sheet of 201 columns', 'csv:refusals.tooManyColumns', rowsOf(1000, `Ring${',a'.repeat(200)}\n`)],
   ['row of 2,000,000 characters', '2 pieces', rowsOf(2, `Ring,${'a'.repeat(2 * MB - 6)}\n`)],
-  ['row of 2,000,001 characters', 'csv:refusals.notText', rowsOf(2, `Ring,${'a'.repeat(2 * MB - 5)}\n`)],
+  ['row of 2,000,001 characters', 'csv:refusals.rowTooLong', rowsOf(2, `Ring,${'a'.repeat(2 * MB - 5)}\n`)],
   ['sheet of 45 MB of commas', 'csv:refusals.tooManyColumns', filledWith(',')],
   ['sheet of 45 MB of stray quotes', 'csv:refusals.strayQuote', filledWith('"a')],
   ['sheet of 45 MB of carriage returns', 'csv:refusals.tooManyRows', filledWith('\r')],

@@ -68,7 +68,7 @@ describe('refusals', () => {
     ['201 columns', `Name,Price\n${'a,'.repeat(201)}`, 'tooManyColumns'],
     ['an endless line of commas', `Name,Price\n${','.repeat(3e6)}`, 'tooManyColumns'],
     ['an endless line of quotes', `Name,Price\n${'"a'.repeat(3e6)}`, 'strayQuote'],
-    ['an endless word', `Name,Price\n${'a'.repeat(3e6)}`, 'notText'],
+    ['an endless word', `Name,Price\n${'a'.repeat(3e6)}`, 'rowTooLong'],
   ])('%s', async (_, content, reason) => {
     await expect(read(content)).rejects.toMatchObject({ key: `csv:refusals.${reason}` });
   });

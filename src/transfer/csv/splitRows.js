@@ -76,7 +76,7 @@ const firstRows = (text, separator) => {
   if (endless.errors.length > 0) return endless;
   throw endless.data[0].length > MAX_COLUMNS
     ? tooManyColumns()
-    : new UserError('csv:refusals.notText');
+    : new UserError('csv:refusals.rowTooLong');
 };
 
 /** The rows that are not empty, as trimmed cells, and the number that a spreadsheet shows for each. */
