@@ -40,8 +40,11 @@ export const nameKeyOf = entry => {
   return entry.nameKey;
 };
 
+// Text that once held an accent keeps two bytes a letter. A parsed copy takes one, and searches faster.
+const compact = text => JSON.parse(JSON.stringify(text));
+
 export const searchTextOf = entry => {
-  entry.text ||= searchTextOfPiece(entry.piece);
+  entry.text ||= compact(searchTextOfPiece(entry.piece));
   return entry.text;
 };
 

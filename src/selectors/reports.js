@@ -29,15 +29,18 @@ export const purchaseReport = (purchases, { grouping, year }) => {
     ? groupInto(boughtIn(year), entry => entry[grouping])
     : indexBy(purchases, grouping);
   const byUse = (a, b) => index.get(b).length - index.get(a).length || compareAscending(a, b);
-  // Folding each distinct spelling, not each piece, is what keeps this quick.
+  // Only a store has spellings. Folding each of those, not each piece, keeps this quick.
+  const spellingsById = groupInto([...index.keys()], grouping === 'store' ? foldText : String);
   const groups = [];
-  groupInto([...index.keys()], grouping === 'store' ? foldText : String).forEach(
-    (spellings, id) => {
-      const entries = [].concat(...spellings.sort(byUse).map(text => index.get(text)));
-      const { total, unknown } = totalOf(entries, entry => entry.price);
-      groups.push({ id, name: spellings[0], entries, total, unknown });
-    }
-  );
+  spellingsById.forEach((spellings, id) => {
+    const entries = [].concat(...spellings.sort(byUse).map(text => index.get(text)));
+    const group = { id, name: spellings[0], entries, total: 0, unknown: 0 };
+    entries.forEach(({ price }) => {
+      if (price === undefined) group.unknown += 1;
+      else group.total += price;
+    });
+    groups.push(group);
+  });
   groups.sort((a, b) => b.total - a.total || compareDescending(a.id, b.id));
   return {
     groups,
