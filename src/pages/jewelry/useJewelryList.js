@@ -19,27 +19,26 @@ export const useJewelryList = () => {
   const all = useSelector(PIECE_ORDERS[view.order]);
   const labels = useSelector(selectLabels);
   const today = useSelector(selectToday);
-  const entries = useMemo(
-    () => findEntries(all, { query, filters, labels, today }),
-    [all, query, filters, labels, today]
-  );
   const changeFilters = useCallback(change => setFilters(now => ({ ...now, ...change })), []);
 
-  return {
-    ...view,
-    query,
-    filters,
-    entries,
-    isCollectionEmpty: all.length === 0,
-    setQuery,
-    changeFilters,
-    clearFilters: () => {
-      setQuery('');
-      setFilters(NO_FILTERS);
-    },
-    changeView: change => {
-      setView({ ...view, ...change });
-      attempt(SettingActions.rememberJewelryView({ ...view, ...change }));
-    },
-  };
+  return useMemo(
+    () => ({
+      ...view,
+      query,
+      filters,
+      entries: findEntries(all, { query, filters, labels, today }),
+      isCollectionEmpty: all.length === 0,
+      setQuery,
+      changeFilters,
+      clearFilters: () => {
+        setQuery('');
+        setFilters(NO_FILTERS);
+      },
+      changeView: change => {
+        setView({ ...view, ...change });
+        attempt(SettingActions.rememberJewelryView({ ...view, ...change }));
+      },
+    }),
+    [view, query, filters, all, labels, today, changeFilters, attempt]
+  );
 };

@@ -3,22 +3,22 @@ import PropTypes from 'prop-types';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ADD_BUTTON_SIZE, SPACE } from '../../globalStyles';
+import { ADD_BUTTON_SIZE, ROW_HEIGHT, SPACE } from '../../globalStyles';
 
 const idOf = item => item.id;
 const kindOf = item => item.kind ?? 'row';
 // A new first row must appear, not be held above the top edge.
 const NO_ANCHORING = { disabled: true };
-// How far beyond its window a list draws. The browser's default is twice this, the phones' own.
+// How far beyond its window a list draws: FlashList's default on phones, and half that in a browser.
 const DRAW_DISTANCE = 250;
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const SPARE_ROWS = 2;
 const FIRST_ROWS = 45;
-const REST_AFTER_MS = 250;
+const REST_AFTER_MS = 600;
 
 /**
- * FlashList's `data` and `drawDistance`. It works out a place for every row and draws those near
- * its window, so a long list starts with what is in sight, and gets the rest once typing pauses.
+ * Props for FlashList, which works out a place for every row and draws those near its window. A
+ * long list starts with what is in sight, and gets the rest on a scroll or a pause in typing.
  */
 const useGradualRows = (rows, resetKey) => {
   const [settled, setSettled] = useState(null);
@@ -29,7 +29,11 @@ const useGradualRows = (rows, resetKey) => {
     return () => clearTimeout(timer);
   }, [isNew, resetKey]);
   const data = useMemo(() => (isNew ? rows.slice(0, FIRST_ROWS) : rows), [isNew, rows]);
-  return { data, drawDistance: isNew ? 0 : DRAW_DISTANCE };
+  if (!isNew) return { data, drawDistance: DRAW_DISTANCE };
+  const onScroll = event => event.nativeEvent.contentOffset.y > 0 && setSettled({ resetKey });
+  // Room for the rest, so that a jump far down is not cut short.
+  const room = <View style={{ height: (rows.length - FIRST_ROWS) * ROW_HEIGHT }} />;
+  return { data, drawDistance: 0, onScroll, ListFooterComponent: room };
 };
 
 /**
