@@ -118,3 +118,15 @@ test('the browser’s Back closes a dialog, asks about a changed form, and then 
   await page.evaluate(() => window.history.back());
   await expect(page).toHaveURL('about:blank');
 });
+
+test('the second half of a double click does not land on the page beneath', async ({ page }) => {
+  await openApp(page);
+  await tap(page, 'Add jewelry');
+  await fill(page, { Name: 'Ring' });
+  await tap(page, 'Save');
+  await control(page, 'Ring').waitFor();
+  await control(page, 'Reports').dispatchEvent('click', { detail: 2 });
+  await expect(control(page, 'Jewelry')).toHaveAttribute('aria-selected', 'true');
+  await control(page, 'Reports').dispatchEvent('click', { detail: 1 });
+  await expect(control(page, 'Reports')).toHaveAttribute('aria-selected', 'true');
+});

@@ -61,7 +61,7 @@ export const commitEdits =
   };
 
 /** What reading typed text depends on. */
-export const readingContext = device => ({
+const readingContext = device => ({
   ...currentLocale(),
   today: localDayOf(device.now()),
   newId: device.randomId,

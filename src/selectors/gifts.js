@@ -15,7 +15,7 @@ import { selectTable, selectToday } from './records';
 import { countUse, mergeSpellings } from './spellings';
 
 /** The key of the group for gifts with no person, date or occasion. */
-export const UNKNOWN_GROUP = '';
+const UNKNOWN_GROUP = '';
 
 const giftOf = (side, piece, person, date, occasion) => ({
   id: `${side}:${piece.id}`,

@@ -4,9 +4,10 @@ import { isPurged, LABEL_TYPES, labelKeyOf } from '../records';
 import { compareAscending, compareDescending, searchWords, yearsBefore } from '../utilities';
 import { indexBy } from './indexedLists';
 import { selectLabels } from './labels';
-import { nameKeyOf, searchTextOf, selectEntries, selectEntriesBy } from './pieceEntries';
+import { nameKeyOf, selectEntries, selectEntriesBy } from './pieceEntries';
 import { selectTable } from './records';
 import { selectEntriesByLastWorn } from './wear';
+import { withWord } from './withWord';
 
 /** A selector of entries for each order that the list offers. */
 export const PIECE_ORDERS = {
@@ -62,17 +63,6 @@ const withChoices = (entries, choices) => {
     );
 };
 
-const wordTest = (word, labels) =>
-  LABEL_TYPES.reduce(
-    (test, type) => {
-      const key = labelKeyOf(type);
-      const named = labels[type].list.filter(label => label.foldedName.includes(word));
-      const ids = new Set(named.flatMap(label => label.ids));
-      return ids.size > 0 ? entry => ids.has(entry[key]) || test(entry) : test;
-    },
-    entry => (entry.text || searchTextOf(entry)).includes(word)
-  );
-
 /**
  * The entries that pass every filter and hold every word of `query`, in their own text or a
  * label's name. `filters` is `{ category, location, collection, status, traits }`, all optional.
@@ -82,10 +72,14 @@ export const findEntries = (entries, { query = '', filters = {}, labels, today }
     ...LABEL_TYPES.map(type => labelChoice(type, filters[type], labels, entries)),
     filters.status && { key: 'status', values: [filters.status] },
   ].filter(Boolean);
-  return [
-    ...(filters.traits ?? []).map(trait => TRAIT_TESTS[trait](today)),
-    ...searchWords(query).map(word => wordTest(word, labels)),
-  ].reduce((found, test) => found.filter(test), withChoices(entries, choices));
+  const filtered = (filters.traits ?? []).reduce(
+    (found, trait) => found.filter(TRAIT_TESTS[trait](today)),
+    withChoices(entries, choices)
+  );
+  // The longest word is the likeliest to leave few entries for the others.
+  return searchWords(query)
+    .sort((a, b) => b.length - a.length)
+    .reduce((found, word) => withWord(found, word, labels), filtered);
 };
 
 /** What was paid for all these entries, and the appraised value of those with `valuedStatus`. */

@@ -11,7 +11,7 @@ const searchTextOfPiece = searchTextFrom(JEWELRY_FIELDS);
  * What lists filter, sort and total by, worked out once per version of a piece. Every entry has
  * the same keys, which an interpreter reads much faster than records of many shapes.
  */
-export const entryOf = oncePerObject(piece => {
+const entryOf = oncePerObject(piece => {
   const appraisal = latestAppraisalOf(piece);
   return {
     id: piece.id,
@@ -48,7 +48,7 @@ export const searchTextOf = entry => {
   return entry.text;
 };
 
-export const compareByAge = (a, b) => b.createdAt - a.createdAt || compareAscending(a.id, b.id);
+const compareByAge = (a, b) => b.createdAt - a.createdAt || compareAscending(a.id, b.id);
 
 /** A selector of the live pieces' entries in this order, optionally only those that pass `test`. */
 export const selectEntriesBy = (compare, test) => {

@@ -26,6 +26,7 @@ export const MonthGrid = ({ month, today, selectedDay, markOf, onMonthChange, on
     const target = addMonths(month, months);
     return (
       <IconAction
+        isRepeatable
         icon={icon}
         label={t(`calendar.${label}`)}
         isDisabled={months > 0 && month >= thisMonth}

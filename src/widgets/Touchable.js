@@ -1,8 +1,31 @@
 import PropTypes from 'prop-types';
-import { Pressable, StyleSheet } from 'react-native';
+import { use } from 'react';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 
-/** Anything that can be tapped. It dims while pressed, and calls `onPress` with no event. */
-export const Touchable = ({ role = 'button', label, isDisabled, onPress, style, ...props }) => {
+import { isSecondTap } from './secondTap';
+import { IsShieldedContext } from './Shield';
+
+// iOS has no trait for a tab, and would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+/**
+ * Anything that can be tapped. It dims while pressed, and calls `onPress` with no event. A double
+ * tap counts once, unless the control `isRepeatable`, as a stepper is.
+ */
+export const Touchable = ({
+  role = 'button',
+  label,
+  isDisabled,
+  isRepeatable,
+  onPress,
+  style,
+  ...props
+}) => {
+  const isShielded = use(IsShieldedContext);
+  const press = event => {
+    const isAccident = isSecondTap(event?.nativeEvent) && !isRepeatable;
+    if (!isAccident && !isShielded()) onPress();
+  };
   // A browser presses only real buttons with the space bar.
   const onKeyDown = event => {
     if (event.key !== ' ' || role === 'button' || isDisabled) return;
@@ -11,10 +34,10 @@ export const Touchable = ({ role = 'button', label, isDisabled, onPress, style, 
   };
   return (
     <Pressable
-      role={role}
+      role={role === 'tab' ? TAB_ROLE : role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={press}
       onKeyDown={onKeyDown}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...props}
@@ -26,6 +49,7 @@ Touchable.propTypes = {
   role: PropTypes.string,
   label: PropTypes.string,
   isDisabled: PropTypes.bool,
+  isRepeatable: PropTypes.bool,
   onPress: PropTypes.func.isRequired,
   style: PropTypes.any,
 };

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
@@ -10,7 +10,7 @@ import { closeScreens, control, openApp, settle, tap, text } from '../support/sc
 const BACKUP = readFileSync(join(__dirname, '../fixtures/format-1/backup.zip'));
 
 const tapInMore = async name => {
-  fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+  await tap('More');
   await tap(name);
 };
 

@@ -5,7 +5,7 @@ import { aPiece } from '../support/headlessApp';
 import { control, openApp, rows, settle, tap, text } from '../support/screenApp';
 
 const openMore = async () => {
-  fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+  await tap('More');
   await settle(50);
 };
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
@@ -17,7 +17,7 @@ const RECORDS = [
 
 const openReport = async records => {
   await openApp({ records, today: '2026-03-14' });
-  fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+  await tap('More');
   await tap('Insurance report');
 };
 

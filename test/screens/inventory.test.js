@@ -137,3 +137,13 @@ test('the support mail holds the version alone, and the address shows without a 
   await tap('E-mail developer');
   expect(await text('support@jewelry-inventory.example')).toBeOnTheScreen();
 });
+
+test('a piece added during a search is in sight afterwards, in the filtered location', async () => {
+  await openApp({ records });
+  await tap('Location', 'Safe');
+  await fill({ Search: 'ring' });
+  await tap('Add jewelry');
+  await fill({ Name: 'Locket' });
+  await tap('Save');
+  expect(await control(/^Locket Safe/)).toBeOnTheScreen();
+});

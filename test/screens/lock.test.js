@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { phone } from '../setup/phone';
@@ -32,7 +32,7 @@ const stayAway = async seconds => {
 
 const openSecurity = async () => {
   const relaunch = await openApp({ records: [aPiece('ring', { name: RING })], services });
-  fireEvent.press(screen.getByRole('tab', { name: 'More' }));
+  await tap('More');
   await tap('Security');
   return relaunch;
 };

@@ -12,7 +12,7 @@ import { pictureOf, PieceRow, tagOf } from '../shared';
 const captionOf = oncePerValue(key => translate(`jewelry:captions.${key}`));
 
 /** A row of the jewelry list. Its figure is the one that the list is sorted by, or else its worth. */
-export const JewelryRow = memo(({ entry, order, ...props }) => {
+export const JewelryRow = memo(({ entry, order, isChecked, ...props }) => {
   const money = useMoney();
   const lastWorn = useSelector(state =>
     order === 'lastWorn' ? selectWear(state).get(entry.id)?.lastWorn : undefined
@@ -22,25 +22,32 @@ export const JewelryRow = memo(({ entry, order, ...props }) => {
   const paid = [money(price), 'paid'];
   const appraised = [money(value), 'appraised'];
   const worth = value === undefined ? paid : appraised;
-  const [figure, caption] =
+  const [sortedFigure, caption] =
     {
       price: paid,
       value: appraised,
       purchaseDate: [purchaseDate && formatDate(purchaseDate), 'bought'],
       lastWorn: [lastWorn && formatDate(lastWorn), 'lastWorn'],
     }[order] ?? (status === 'owned' ? worth : []);
+  // The checkbox takes the figure's room.
+  const figure = isChecked === undefined ? sortedFigure : undefined;
 
   return (
     <PieceRow
       piece={entry.piece}
       figure={figure}
       caption={figure && captionOf(caption)}
+      isChecked={isChecked}
       {...props}
     />
   );
 });
 
-JewelryRow.propTypes = { entry: PropTypes.object.isRequired, order: PropTypes.string.isRequired };
+JewelryRow.propTypes = {
+  entry: PropTypes.object.isRequired,
+  order: PropTypes.string.isRequired,
+  isChecked: PropTypes.bool,
+};
 
 export const JewelryTile = memo(({ entry: { id, piece }, isChecked, onPress, onLongPress }) => (
   <GridTile

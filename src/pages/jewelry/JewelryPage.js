@@ -23,7 +23,9 @@ export const JewelryPage = () => {
   const selectionHeader = useSelectionHeader(selection, list.entries);
 
   const { selected, setSelected, toggle } = selection;
-  const addPiece = guard(() => navigation.navigate(ROUTES.pieceForm));
+  const addPiece = guard(() =>
+    navigation.navigate(ROUTES.pieceForm, { prefill: list.makeRoomForNew() })
+  );
 
   if (list.isCollectionEmpty) {
     return (

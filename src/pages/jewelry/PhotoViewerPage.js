@@ -17,7 +17,7 @@ import {
 
 const ZOOM_STEP = 1.6;
 
-const LightAction = props => <IconAction color={VIEWER_COLORS.text} {...props} />;
+const LightAction = props => <IconAction isRepeatable color={VIEWER_COLORS.text} {...props} />;
 
 /** Shows `photos` full screen, from `index`. The buttons do what the gestures do. */
 export const PhotoViewerPage = () => {
@@ -45,7 +45,12 @@ export const PhotoViewerPage = () => {
     >
       <StatusBar barStyle="light-content" />
       <View style={styles.bar}>
-        <LightAction icon="close" label={t('close')} onPress={navigation.goBack} />
+        <LightAction
+          isRepeatable={false}
+          icon="close"
+          label={t('close')}
+          onPress={navigation.goBack}
+        />
         <AppText
           role="heading"
           aria-level={1}

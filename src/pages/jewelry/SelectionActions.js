@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 import { JewelryActions } from '../../actions';
 import { useEditGuard, useFeedback } from '../../hooks';
 import { selectRecord } from '../../selectors';
-import { ActionButton, ButtonRow, useDialogs } from '../../widgets';
+import { ActionButton, ButtonRow, useBackButton, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
 import { useLabelChooser } from '../shared';
 
@@ -20,6 +20,7 @@ export const SelectionActions = ({ ids, onDone }) => {
   const chooseLabel = useLabelChooser();
   const guard = useEditGuard();
   const count = ids.length;
+  useBackButton(onDone, useIsFocused());
 
   const setLabel = guard(async type => {
     const label = await chooseLabel(type);

@@ -3,7 +3,9 @@ import { useSelector } from 'react-redux';
 
 import { SettingActions } from '../../actions';
 import { useFeedback } from '../../hooks';
+import { LABEL_TYPES, labelKeyOf } from '../../records';
 import { findEntries, PIECE_ORDERS, selectLabels, selectLocal, selectToday } from '../../selectors';
+import { pickKeys } from '../../utilities';
 
 const FIRST_VIEW = { order: 'added', isGrid: false };
 const NO_FILTERS = { traits: [] };
@@ -33,6 +35,13 @@ export const useJewelryList = () => {
       clearFilters: () => {
         setQuery('');
         setFilters(NO_FILTERS);
+      },
+      /** So that a new piece is not saved out of sight: gives it the filtered labels, and drops the rest. */
+      makeRoomForNew: () => {
+        const types = LABEL_TYPES.filter(type => labels[type].byId.has(filters[type]));
+        setQuery('');
+        setFilters({ ...NO_FILTERS, ...pickKeys(filters, types) });
+        return Object.fromEntries(types.map(type => [labelKeyOf(type), filters[type]]));
       },
       changeView: change => {
         setView({ ...view, ...change });

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, IconAction, useBackButton } from '../../widgets';
+import { ActionButton, IconAction } from '../../widgets';
 import { SelectionActions } from './SelectionActions';
 
 /**
@@ -11,7 +10,6 @@ import { SelectionActions } from './SelectionActions';
 export const useSelectionHeader = ({ selected, setSelected }, entries) => {
   const { t } = useTranslation('jewelry');
   const stop = () => setSelected(null);
-  useBackButton(stop, useIsFocused() && !!selected);
   if (!selected) return null;
 
   const ids = entries.filter(({ id }) => selected.has(id)).map(({ id }) => id);

@@ -31,7 +31,12 @@ export const Page = ({ leading, actions, footer, hasAddButton, ...props }) => {
       leading={
         leading ??
         (!tabHeaderEnd && (
-          <IconAction icon="arrow-left" label={t('back')} onPress={navigation.goBack} />
+          <IconAction
+            isRepeatable
+            icon="arrow-left"
+            label={t('back')}
+            onPress={navigation.goBack}
+          />
         ))
       }
       actions={

@@ -13,4 +13,6 @@ CheckMark.propTypes = { isChecked: PropTypes.bool.isRequired };
 
 /** Makes a row or tile a checkbox, unless `isChecked` is undefined. */
 export const checkboxRole = isChecked =>
-  isChecked === undefined ? {} : { role: 'checkbox', 'aria-checked': isChecked };
+  isChecked === undefined
+    ? {}
+    : { role: 'checkbox', 'aria-checked': isChecked, isRepeatable: true };

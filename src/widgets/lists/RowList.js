@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import PropTypes from 'prop-types';
 import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_SIZE, ROW_HEIGHT, SPACE } from '../../globalStyles';
 
@@ -11,6 +11,8 @@ const kindOf = item => item.kind ?? 'row';
 const NO_ANCHORING = { disabled: true };
 // How far beyond its window a list draws: FlashList's default on phones, and half that in a browser.
 const DRAW_DISTANCE = 250;
+// A browser would take our own scroll to the top for a drag, and blur the search in mid-word.
+const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
 const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const SPARE_ROWS = 2;
 const FIRST_ROWS = 45;
@@ -63,7 +65,9 @@ export const RowList = ({ ref, pinned, controls, rows, renderRow, empty, resetKe
         keyExtractor={idOf}
         getItemType={kindOf}
         maintainVisibleContentPosition={NO_ANCHORING}
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_ON_SCROLL}
         ListHeaderComponent={
           <View style={controls ? styles.controls : styles.gap}>{controls}</View>
         }
