@@ -1,35 +1,44 @@
-import { LABEL_TYPES } from '../records';
+import { LABEL_TYPES, labelKeyOf } from '../records';
 import { oncePerObject } from '../utilities';
 import { searchTextOf } from './pieceEntries';
 
-// A list of its own is scanned in about half the time that it takes to visit each entry for its text.
-const searchTextsOf = oncePerObject(entries => entries.map(searchTextOf));
+/** A list's search texts as one string, a line each, and the offset at which each line ends. */
+const linesOf = oncePerObject(entries => {
+  const texts = entries.map(searchTextOf);
+  let end = 0;
+  const ends = texts.map(text => {
+    end += text.length + 1;
+    return end;
+  });
+  return { text: texts.join('\n'), ends };
+});
 
-/** A lookup of the ids of this type's labels whose name holds the word, or null if there are none. */
-const labelsWithWord = ({ list }, word) => {
-  const ids = list.flatMap(label => (label.foldedName.includes(word) ? label.ids : []));
-  return ids.length > 0 ? new Set(ids) : null;
-};
-
-/**
- * The entries that hold a folded word in their own text or in a label's name. This runs on every
- * keystroke, and an interpreter pays for each call, so it is one plain loop.
- */
-export const withWord = (entries, word, labels) => {
-  const [categories, locations, collections] = LABEL_TYPES.map(type =>
-    labelsWithWord(labels[type], word)
-  );
-  const texts = searchTextsOf(entries);
+/** One scan of one string makes a call per match, where an interpreter would pay for one per entry. */
+const withWordInText = (entries, word) => {
+  const { text, ends } = linesOf(entries);
   const found = [];
-  for (let at = 0; at < texts.length; at += 1) {
-    if (
-      texts[at].includes(word) ||
-      categories?.has(entries[at].categoryId) ||
-      locations?.has(entries[at].locationId) ||
-      collections?.has(entries[at].collectionId)
-    ) {
-      found.push(entries[at]);
-    }
+  let line = 0;
+  for (let at = text.indexOf(word); at >= 0; at = text.indexOf(word, ends[line])) {
+    while (ends[line] <= at) line += 1;
+    found.push(entries[line]);
   }
   return found;
 };
+
+/** The entries that hold a folded word in their own text or in a label's name, in their order. */
+export const withWord = (entries, word, labels) =>
+  LABEL_TYPES.reduce(
+    (found, type) => {
+      const named = labels[type].list.filter(label => label.foldedName.includes(word));
+      if (named.length === 0) return found;
+      const ids = new Set(named.flatMap(label => label.ids));
+      const key = labelKeyOf(type);
+      let next = 0;
+      return entries.filter(entry => {
+        if (entry !== found[next]) return ids.has(entry[key]);
+        next += 1;
+        return true;
+      });
+    },
+    withWordInText(entries, word)
+  );
