@@ -5,7 +5,7 @@ import { SettingActions } from '../../actions';
 import { useFeedback } from '../../hooks';
 import { LABEL_TYPES, labelKeyOf } from '../../records';
 import { findEntries, PIECE_ORDERS, selectLabels, selectLocal, selectToday } from '../../selectors';
-import { pickKeys } from '../../utilities';
+import { isSameValue, pickKeys } from '../../utilities';
 
 const FIRST_VIEW = { order: 'added', isGrid: false };
 const NO_FILTERS = { traits: [] };
@@ -40,7 +40,8 @@ export const useJewelryList = () => {
       makeRoomForNew: () => {
         const types = LABEL_TYPES.filter(type => labels[type].byId.has(filters[type]));
         setQuery('');
-        setFilters({ ...NO_FILTERS, ...pickKeys(filters, types) });
+        const kept = { ...NO_FILTERS, ...pickKeys(filters, types) };
+        if (!isSameValue(filters, kept)) setFilters(kept);
         return Object.fromEntries(types.map(type => [labelKeyOf(type), filters[type]]));
       },
       changeView: change => {
