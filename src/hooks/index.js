@@ -4,6 +4,7 @@ export * from './useFormDraft';
 export * from './useHousekeeping';
 export * from './useMoney';
 export * from './usePhotoSource';
+export * from './usePreparedSearch';
 export * from './useRecord';
 export * from './useShare';
 export * from './useSyncSchedule';

@@ -2,7 +2,7 @@ import { StackActions, useNavigationContainerRef } from '@react-navigation/nativ
 import { useRef } from 'react';
 import { useStore } from 'react-redux';
 
-import { useHousekeeping, usePhotoSource, useSyncSchedule } from '../hooks';
+import { useHousekeeping, usePhotoSource, usePreparedSearch, useSyncSchedule } from '../hooks';
 import { ROUTES } from '../pages';
 import { selectDraft } from '../selectors';
 import { DialogHost, Notices, PhotoSourceContext } from '../widgets';
@@ -20,6 +20,7 @@ export const Root = () => {
   const dialogs = useRef();
   const photoSource = usePhotoSource();
   useHousekeeping();
+  usePreparedSearch();
   useSyncSchedule();
 
   const goHomeUnlessTyping = () => {

@@ -16,7 +16,7 @@ export const Chip = ({ title, isActive, hasMenu, onClear, clearLabel, ...props }
         <AppText variant="small" tone={tone} lines={1} style={styles.title}>
           {title}
         </AppText>
-        {hasMenu && !onClear && <Glyph name="menu-down" size={20} tone={tone} />}
+        {hasMenu && !onClear && <Glyph name="menu-down" size={16} tone={tone} />}
       </Touchable>
       {onClear && (
         <Touchable label={clearLabel} onPress={onClear} hitSlop={SPACE.small} style={styles.clear}>
@@ -59,7 +59,7 @@ const useStyles = themedStyles(colors => ({
     minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACE.medium,
+    paddingHorizontal: 9,
   },
   beforeIcon: { paddingLeft: 8, paddingRight: 0 },
   title: { flexShrink: 1 },

@@ -7,7 +7,7 @@ import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
 /** A line of a menu or a settings card. */
-export const MenuRow = ({ icon, title, detail, value, tone, endIcon, ...props }) => (
+export const MenuRow = ({ icon, title, detail, value, tone, endIcon, children, ...props }) => (
   <Touchable style={styles.row} {...props}>
     {icon && <Glyph name={icon} tone={tone ?? 'accent'} />}
     <View style={styles.words}>
@@ -22,6 +22,7 @@ export const MenuRow = ({ icon, title, detail, value, tone, endIcon, ...props })
     </View>
     {!!value && <AppText tone="quiet">{value}</AppText>}
     {endIcon && <Glyph name={endIcon} size={20} tone={tone ?? 'quiet'} />}
+    {children}
   </Touchable>
 );
 
@@ -32,6 +33,7 @@ MenuRow.propTypes = {
   value: PropTypes.string,
   tone: PropTypes.string,
   endIcon: PropTypes.string,
+  children: PropTypes.node,
 };
 
 const styles = StyleSheet.create({
