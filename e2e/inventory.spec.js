@@ -1,6 +1,7 @@
-const { expect, test } = require('./support');
+const { chooseFile, expect, test } = require('./support');
 const { control, fill, openApp, shown, startTrial, tap } = require('./support/app');
 const { importSheet, sheetOf, statistics } = require('./support/collection');
+const { drawPiece } = require('./support/showcase/drawings');
 
 test('375 pieces are moved, stolen, found, sold and restored, and add up after a restart', async ({
   profile,
@@ -129,4 +130,18 @@ test('the second half of a double click does not land on the page beneath', asyn
   await expect(control(page, 'Jewelry')).toHaveAttribute('aria-selected', 'true');
   await control(page, 'Reports').dispatchEvent('click', { detail: 1 });
   await expect(control(page, 'Reports')).toHaveAttribute('aria-selected', 'true');
+});
+
+test('Save waits for a photo that is still being stored', async ({ page }) => {
+  await openApp(page);
+  const buffer = await drawPiece(page, ['ring', 'teal', 'ivory']);
+  await tap(page, 'Add jewelry');
+  await fill(page, { Name: 'Ring' });
+  await chooseFile(page, () => tap(page, 'Add photo'), {
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
+  await tap(page, 'Save', 'Ring');
+  await expect(control(page, 'Open photo')).toBeVisible();
 });

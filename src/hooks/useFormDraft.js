@@ -10,6 +10,13 @@ import { isSameValue } from '../utilities';
 
 const KEEP_EVERY_MS = 400;
 
+/** A draft over a fresh form, which supplies any field that an update has added since. */
+const resume = (fresh, draft) => ({
+  id: draft?.id ?? fresh.id,
+  values: { ...fresh.values, ...draft?.values },
+  opened: { ...fresh.opened, ...draft?.opened },
+});
+
 /**
  * A form's values, as typed, for `record`; one without an id gets a new one. While they differ from
  * what the form opened with they are kept in the database, and a route's `draft` param resumes them.
@@ -23,7 +30,8 @@ export const useFormDraft = (fields, record) => {
     const values = toFormValues(fields, from, currentLocale());
     return { id: from.id ?? dispatch(RecordActions.newId()), values, opened: values };
   };
-  const [form, setForm] = useState(() => draft ?? start(record));
+  const [form, setForm] = useState(() => resume(start(record), draft));
+  const [isTakingPhoto, setIsTakingPhoto] = useState(false);
   const [problems, setProblems] = useState({});
   const timer = useRef();
   const takenPhotoNames = useRef([]);
@@ -71,6 +79,8 @@ export const useFormDraft = (fields, record) => {
     isDirty,
     setValue,
     setProblems,
+    isTakingPhoto,
+    setIsTakingPhoto,
     keepNow,
     close,
     holdDraft,

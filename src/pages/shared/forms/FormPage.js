@@ -18,7 +18,6 @@ export const FormPage = ({
   form,
   save,
   confirmSave,
-  saveLabel,
   savedMessage,
   isUndoable,
   nextRecord,
@@ -84,12 +83,14 @@ export const FormPage = ({
           {nextRecord && (
             <ActionButton
               title={t('saveAndAddAnother')}
+              isDisabled={form.isTakingPhoto}
               onPress={() => saveThen(() => form.startOver(nextRecord()))}
             />
           )}
           <ActionButton
             variant="filled"
-            title={saveLabel ?? t('save')}
+            title={t('save')}
+            isDisabled={form.isTakingPhoto}
             onPress={() => saveThen(leave)}
           />
         </ButtonRow>
@@ -107,7 +108,6 @@ FormPage.propTypes = {
   form: PropTypes.object.isRequired,
   save: PropTypes.func.isRequired,
   confirmSave: PropTypes.func,
-  saveLabel: PropTypes.string,
   savedMessage: PropTypes.string.isRequired,
   isUndoable: PropTypes.bool,
   nextRecord: PropTypes.func,

@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -18,14 +17,13 @@ export const PhotosField = ({ form, isSingle }) => {
   const styles = useStyles();
   const { menu, prompt } = useDialogs();
   const takePhoto = useTakePhoto(form);
-  const [isTaking, setIsTaking] = useState(false);
   const { photos } = form.values;
   const setPhotos = change => form.setValue('photos', change);
 
   const onAdd = async () => {
-    setIsTaking(true);
+    form.setIsTakingPhoto(true);
     const fileName = await takePhoto();
-    setIsTaking(false);
+    form.setIsTakingPhoto(false);
     if (fileName) setPhotos(current => [...(isSingle ? [] : current), { fileName, caption: '' }]);
   };
 
@@ -88,7 +86,7 @@ export const PhotosField = ({ form, isSingle }) => {
         );
       })}
       <Touchable onPress={onAdd} style={styles.add}>
-        {isTaking ? (
+        {form.isTakingPhoto ? (
           <ActivityIndicator aria-hidden />
         ) : (
           <Glyph name="camera-plus-outline" tone="accent" />
