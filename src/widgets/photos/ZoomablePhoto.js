@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -76,7 +77,8 @@ export const ZoomablePhoto = ({ ref, address, label, onSwipe }) => {
       view.set(withTiming(AT_REST));
     },
   });
-  const gestures = useSimultaneousGestures(pinch, pan, doubleTap);
+  // An even pinch has a still centre, and two of them would otherwise pass for a double tap.
+  const gestures = useCompetingGestures(useSimultaneousGestures(pinch, pan), doubleTap);
 
   const zoom = useAnimatedStyle(() => {
     const { scale, x, y } = view.get();
