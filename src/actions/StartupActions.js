@@ -8,9 +8,10 @@ import {
   isPurged,
   TOMBSTONE_MS,
 } from '../records';
-import { selectPhotoNamesInUse, selectRecord, selectToday } from '../selectors';
+import { selectRecord, selectToday } from '../selectors';
 import { localDayOf } from '../utilities';
 import { batchStored, storeBatch } from './commitEdits';
+import { removeUnusedPhotos } from './removeUnusedPhotos';
 
 export const dayChanged = createAction('Calendar/dayChanged');
 
@@ -77,9 +78,7 @@ const tidyUp =
   async (dispatch, getState, { device }) => {
     const [storedNames] = await Promise.all([device.photos.list(), device.files.clearTemporary()]);
     await dispatch(purgeTombstones());
-    for (const name of storedNames) {
-      if (!selectPhotoNamesInUse(getState()).has(name)) await device.photos.remove(name);
-    }
+    await dispatch(removeUnusedPhotos(storedNames));
   };
 
 /** Leaves this device as new, but for the `local` values given. No tombstone is written. */

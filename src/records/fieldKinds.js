@@ -2,6 +2,7 @@ import {
   hundredthsToText,
   isCalendarText,
   isLongerThan,
+  isPhotoName,
   isWholeDate,
   MAX_HUNDREDTHS,
   parseCount,
@@ -13,9 +14,6 @@ import {
 } from '../utilities';
 
 export const isId = value => typeof value === 'string' && /^[\w.:-]{1,100}$/.test(value);
-
-/** A bare file name, so that no record can point outside the photo folder. */
-export const isPhotoName = value => typeof value === 'string' && /^[\w-]{1,100}\.jpg$/.test(value);
 
 const isText = value => typeof value === 'string';
 const isObject = value => !!value && typeof value === 'object' && !Array.isArray(value);
@@ -46,7 +44,7 @@ const readMeasure = (text, field, { decimalMark }) => {
   };
 };
 
-const holdsFields = (fields, record) =>
+export const hasShapeOf = (fields, record) =>
   fields.every(field =>
     record[field.key] === undefined
       ? !field.isRequired
@@ -105,9 +103,6 @@ export const FIELD_KINDS = {
   // A repeatable group of `field.fields`; forms.js reads and writes it row by row.
   rows: {
     isList: true,
-    holds: (value, field) =>
-      isListOf(value, row => isObject(row) && holdsFields(field.fields, row)),
+    holds: (value, field) => isListOf(value, row => isObject(row) && hasShapeOf(field.fields, row)),
   },
 };
-
-export const hasShapeOf = holdsFields;

@@ -1,5 +1,4 @@
 import { isSameValue } from '../utilities';
-import { photoNamesOf } from './photos';
 import { contentKeysOf } from './stamps';
 
 export const recordKeyOf = ({ type, id }) => `${type}/${id}`;
@@ -52,13 +51,4 @@ export const reconcile = (incomingRecords, findLocal) => {
     copies.set(copy.id, copy);
   });
   return { records: [...winners.values()], keptConflicts: [...copies.values()] };
-};
-
-/** The photos that these records and conflict copies name, each once. */
-export const photoNamesOfAll = (records, conflicts) => {
-  const names = new Set();
-  const add = record => record.photos && photoNamesOf(record).forEach(name => names.add(name));
-  records.forEach(add);
-  conflicts.forEach(conflict => add(conflict.record));
-  return [...names];
 };

@@ -10,3 +10,12 @@ export const PHOTOS_FIELD = {
 export const photoNamesOf = record => record.photos?.map(photo => photo.fileName) ?? [];
 
 export const coverOf = record => record.photos?.[0]?.fileName;
+
+/** The photos that these records and conflict copies name, each once. */
+export const photoNamesOfAll = (records, conflicts) => {
+  const names = new Set();
+  const add = record => record.photos && photoNamesOf(record).forEach(name => names.add(name));
+  records.forEach(add);
+  conflicts.forEach(conflict => add(conflict.record));
+  return [...names];
+};

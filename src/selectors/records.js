@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { CURRENCY_SETTING_ID, findInTable, photoNamesOf } from '../records';
+import { CURRENCY_SETTING_ID, findInTable, photoNamesOfAll } from '../records';
 
 export const selectTable = type => state => state.records[type];
 
@@ -36,12 +36,5 @@ export const selectCurrency = state => selectCurrencySetting(state).currency;
 export const selectPhotoNamesInUse = createSelector(
   [selectAllRecords, selectConflicts, selectDraft],
   (records, conflicts, draft) =>
-    new Set(
-      records
-        .concat(
-          conflicts.map(conflict => conflict.record),
-          draft?.values ?? []
-        )
-        .flatMap(photoNamesOf)
-    )
+    new Set(photoNamesOfAll(records.concat(draft?.values ?? []), conflicts))
 );

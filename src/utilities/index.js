@@ -3,6 +3,7 @@ export * from './dates';
 export * from './money';
 export * from './parseDate';
 export * from './parseNumber';
+export * from './photoName';
 export * from './supportAddress';
 export * from './text';
 export * from './timing';

@@ -1,3 +1,4 @@
+import { wait } from '../../utilities';
 import { failAs } from '../failAs';
 import { followLink } from '../followLink.web';
 import { randomId } from '../hashing';
@@ -16,9 +17,7 @@ const removeFolder = async (scratch, id, triesLeft = 5) => {
     await scratch.removeEntry(id, { recursive: true });
   } catch (error) {
     if (error.name !== 'NoModificationAllowedError' || triesLeft === 0) return;
-    await new Promise(resolve => {
-      setTimeout(resolve, 100);
-    });
+    await wait(100);
     await removeFolder(scratch, id, triesLeft - 1);
   }
 };

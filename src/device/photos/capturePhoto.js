@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import Cropper from 'react-native-image-crop-picker';
 
-import { UserError } from '../../utilities';
+import { UserError, wait } from '../../utilities';
 import { pathOfUri, removeIfPresent } from '../disk';
 import { failAs } from '../failAs';
 import { CROPPER_FOLDER } from '../scratch';
@@ -26,9 +26,7 @@ const CROP_FAILURES = {
 
 const crop = async ({ uri, width, height }) => {
   if (IS_IOS) {
-    await new Promise(resolve => {
-      setTimeout(resolve, PICKER_CLOSING_MS);
-    });
+    await wait(PICKER_CLOSING_MS);
   }
   return Cropper.openCropper({
     path: uri,

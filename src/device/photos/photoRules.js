@@ -1,11 +1,9 @@
-import { UserError } from '../../utilities';
+import { isPhotoName, UserError } from '../../utilities';
 
 export const PHOTO = { longestSide: 2048, quality: 0.8 };
 
 /** The long side is capped too, or a panorama's thumbnail would be as large as the photo. */
 export const THUMBNAIL = { shortestSide: 360, longestSide: 1080, quality: 0.75 };
-
-export const isPhotoName = name => typeof name === 'string' && /^[A-Za-z0-9_-]+\.jpg$/.test(name);
 
 /** Names arrive in backups and sync files, and must not reach outside the photo folder. */
 export const checkPhotoName = name => {

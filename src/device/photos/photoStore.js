@@ -3,7 +3,8 @@ import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
 import { listFolder, moveOnto, removeIfPresent } from '../disk';
 import { claimScratchFolder, STAGING } from '../scratch';
-import { checkPhotoName, isPhotoName, THUMBNAIL } from './photoRules';
+import { isPhotoName } from '../../utilities';
+import { checkPhotoName, THUMBNAIL } from './photoRules';
 import { scaleJpeg } from './scaleJpeg';
 
 // Thumbnails can be made again, so they stay out of phone backups.

@@ -1,5 +1,4 @@
-import { isPhotoName } from '../../records';
-import { UserError } from '../../utilities';
+import { isPhotoName, UserError } from '../../utilities';
 
 export const FORMAT_NAME = 'jewelry-inventory-backup';
 export const FORMAT_VERSION = 1;

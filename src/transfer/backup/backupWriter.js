@@ -1,8 +1,15 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { translate } from '../../localization';
-import { isPhotoName, isWellFormed, photoNamesOf } from '../../records';
-import { groupInto, inChunks, letScreenDraw, localDayOf, UserError } from '../../utilities';
+import { isWellFormed, photoNamesOf } from '../../records';
+import {
+  groupInto,
+  inChunks,
+  isPhotoName,
+  letScreenDraw,
+  localDayOf,
+  UserError,
+} from '../../utilities';
 import { stopIfCancelled } from '../stopIfCancelled';
 import {
   BACKUP_LIMITS,

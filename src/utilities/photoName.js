@@ -1,0 +1,2 @@
+/** A bare file name, so that no record, backup or sync file can point outside the photo folder. */
+export const isPhotoName = value => typeof value === 'string' && /^[\w-]{1,100}\.jpg$/.test(value);
