@@ -16,7 +16,7 @@ import {
 } from '../transfer';
 import { storeBatch, storeLocal } from './commitEdits';
 import { photosArrived } from './SyncActions';
-import { untilOwnerIsBack } from './untilOwnerIsBack';
+import { waitUntilUnlocked } from './waitUntilUnlocked';
 
 /** The `local` value that says when this device last made a backup. */
 export const LAST_BACKUP_KEY = 'lastBackupAt';
@@ -40,7 +40,7 @@ const hereOf = (state, device) => ({
 const backUp =
   (task = {}) =>
   async (dispatch, getState, { device }) => {
-    const mayHandOver = () => untilOwnerIsBack(getState, task.signal);
+    const mayHandOver = () => waitUntilUnlocked(getState, task.signal);
     const made = await deliverBackup(contentsOf(getState()), device, { ...task, mayHandOver });
     if (made) await dispatch(storeLocal({ [LAST_BACKUP_KEY]: made.madeAt }));
     return made;

@@ -10,7 +10,7 @@ import {
 import { planImport, readSheet, writeCsv } from '../transfer';
 import { localDayOf, UserError } from '../utilities';
 import { commitEdits } from './commitEdits';
-import { untilOwnerIsBack } from './untilOwnerIsBack';
+import { waitUntilUnlocked } from './waitUntilUnlocked';
 
 /** A piece in Recently deleted is still here. One whose import was undone is not. */
 const isAlreadyHere = (state, id) => {
@@ -84,7 +84,7 @@ const exportPieces =
     try {
       const names = { labels: selectLabels(state), currency: selectCurrency(state) };
       await writeCsv(pieces, names, bytes => file.append(bytes));
-      await untilOwnerIsBack(getState);
+      await waitUntilUnlocked(getState);
       return (await file.share('text/csv')) ? pieces.length : null;
     } catch (error) {
       await file.discard();

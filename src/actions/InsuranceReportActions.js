@@ -4,7 +4,7 @@ import { isOwned } from '../records';
 import { selectCurrency, selectLabels, selectPieces, selectRecord } from '../selectors';
 import { reportDocument, scaleReportPhotos, summarizeReport } from '../transfer';
 import { compareAscending, localDayOf, sortKeyOf, UserError } from '../utilities';
-import { untilOwnerIsBack } from './untilOwnerIsBack';
+import { waitUntilUnlocked } from './waitUntilUnlocked';
 
 const byName = pieces =>
   pieces
@@ -62,7 +62,7 @@ const make =
     });
 
     const page = { name: `insurance-report-${today}`, html };
-    const mayHandOver = () => untilOwnerIsBack(getState, task.signal);
+    const mayHandOver = () => waitUntilUnlocked(getState, task.signal);
     const isDelivered = await (output === 'download'
       ? download(device.files, page, mayHandOver)
       : device.printer.print(page, { localeTag: device.locale.tag, mayHandOver }));

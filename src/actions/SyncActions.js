@@ -10,7 +10,7 @@ import {
   selectSettledIds,
 } from '../selectors';
 import { ACCOUNT_CHANGED } from '../sync';
-import { createQueue, oncePerObject } from '../utilities';
+import { createQueue, memoizeByObject } from '../utilities';
 import { commitEdits, storeBatch, storeLocal } from './commitEdits';
 import { runCycle } from './syncCycle';
 
@@ -20,7 +20,7 @@ export const cycleEnded = createAction('Sync/ended');
 
 const OUTCOME_BY_ERROR = { [ACCOUNT_CHANGED]: 'accountChanged', 'sync:problems.signedOut': 'off' };
 
-const turnsOf = oncePerObject(() => ({ inTurn: createQueue(), waiting: null }));
+const turnsOf = memoizeByObject(() => ({ inTurn: createQueue(), waiting: null }));
 
 const reportOf = error => ({
   outcome: OUTCOME_BY_ERROR[error?.key] ?? 'failed',

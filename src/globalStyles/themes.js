@@ -2,7 +2,7 @@ import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 
-import { oncePerObject } from '../utilities';
+import { memoizeByObject } from '../utilities';
 import { DARK_COLORS, LIGHT_COLORS } from './colors';
 
 const buildTheme = (paper, navigation, colors) => ({
@@ -35,7 +35,7 @@ export const useColors = () => useTheme().colors;
 
 /** Turns `colors => styles` into a hook that gives one StyleSheet per theme. */
 export const themedStyles = build => {
-  const stylesFor = oncePerObject(colors => StyleSheet.create(build(colors)));
+  const stylesFor = memoizeByObject(colors => StyleSheet.create(build(colors)));
   return function useStyles() {
     return stylesFor(useColors());
   };

@@ -1,4 +1,4 @@
-import { oncePerValue } from '../utilities';
+import { memoizeByValue } from '../utilities';
 
 let locale;
 let formatters;
@@ -20,7 +20,7 @@ export const adoptLocale = deviceLocale => {
   // Stored dates are Gregorian, whatever calendar the region prefers.
   const tag = `${locale.tag.split('-u-')[0]}-u-ca-gregory`;
   const money = digits =>
-    oncePerValue(
+    memoizeByValue(
       currency => new Intl.NumberFormat(tag, { style: 'currency', currency, ...digits })
     );
   formatters = {
@@ -28,7 +28,7 @@ export const adoptLocale = deviceLocale => {
     exactMoney: money({ minimumFractionDigits: 2, maximumFractionDigits: 2 }),
     wholeMoney: money({ minimumFractionDigits: 0, maximumFractionDigits: 0 }),
     number: new Intl.NumberFormat(tag, { maximumFractionDigits: 3 }),
-    date: oncePerValue(
+    date: memoizeByValue(
       style => new Intl.DateTimeFormat(tag, { ...DATE_PARTS[style], timeZone: 'UTC' })
     ),
     instant: new Intl.DateTimeFormat(tag, {

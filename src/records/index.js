@@ -11,7 +11,7 @@ export * from './searchText';
 export * from './setting';
 export * from './stamps';
 export * from './status';
-export * from './story';
+export * from './history';
 export * from './table';
 export * from './travelItem';
 export * from './undo';

@@ -6,7 +6,7 @@ import {
   compareDescending,
   foldText,
   hasEveryWord,
-  oncePerObject,
+  memoizeByObject,
   searchWords,
 } from '../utilities';
 import { indexBy } from './indexedLists';
@@ -32,7 +32,7 @@ const giftOf = (side, piece, person, date, occasion) => ({
 });
 
 const selectSide = (isOnSide, build) => {
-  const cached = oncePerObject(build);
+  const cached = memoizeByObject(build);
   const sort = keepSorted(
     piece => isOnSide(piece) && cached(piece),
     (a, b) =>
@@ -68,7 +68,7 @@ export const selectPeople = createSelector(
   (received, given) => spellingsIn([received, given], 'person')
 );
 
-const searchTextOfGift = oncePerObject(gift =>
+const searchTextOfGift = memoizeByObject(gift =>
   [foldText(gift.piece.name), gift.personKey, gift.occasionKey, gift.yearKey].join(' ')
 );
 

@@ -1,6 +1,6 @@
-import { groupInto, oncePerObject } from '../utilities';
+import { groupInto, memoizeByObject } from '../utilities';
 
-const indexesOf = oncePerObject(() => new Map());
+const indexesOf = memoizeByObject(() => new Map());
 
 /**
  * A list's items by their value of `field`, each group in the list's order. Like a database's

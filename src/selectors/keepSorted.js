@@ -1,4 +1,4 @@
-import { oncePerObject } from '../utilities';
+import { memoizeByObject } from '../utilities';
 import { withItemsChanged } from './indexedLists';
 
 const MOST_INSERTIONS = 50;
@@ -17,7 +17,7 @@ export const keepSorted = (itemOf, compare) => {
       .map(itemOf)
       .filter(Boolean);
 
-  const sort = oncePerObject(rows => {
+  const sort = memoizeByObject(rows => {
     const changed = [];
     for (let at = 0; at < rows.length && changed.length <= MOST_INSERTIONS; at += 1) {
       if (rows[at] !== lastRows[at]) changed.push(at);

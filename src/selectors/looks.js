@@ -3,8 +3,8 @@ import {
   compareDescending,
   foldText,
   groupInto,
-  oncePerObject,
-  oncePerValue,
+  memoizeByObject,
+  memoizeByValue,
   searchWords,
 } from '../utilities';
 import { indexBy } from './indexedLists';
@@ -24,14 +24,14 @@ export const selectLooks = state => sortLooks(selectTable('look')(state));
 
 export const selectLooksByDay = state => indexBy(selectLooks(state), 'dateWorn');
 
-const unknownPiece = oncePerValue(id => ({ id, deleted: true }));
+const unknownPiece = memoizeByValue(id => ({ id, deleted: true }));
 
 /** A look's pieces, whatever became of them. One that was purged or has not arrived has no name. */
 export const piecesOfLook = (look, pieceTable) =>
   pieceIdsOf(look).map(id => findInTable(pieceTable, id) ?? unknownPiece(id));
 
-export const searchTextOfLook = oncePerObject(searchTextFrom(LOOK_FIELDS));
-export const foldedNameOf = oncePerObject(piece => foldText(piece.name ?? ''));
+export const searchTextOfLook = memoizeByObject(searchTextFrom(LOOK_FIELDS));
+export const foldedNameOf = memoizeByObject(piece => foldText(piece.name ?? ''));
 
 /** The looks in whose own text, or in whose pieces' names, every word of the query stands. */
 export const findLooks = (looks, pieceTable, query) =>

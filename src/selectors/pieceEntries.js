@@ -1,5 +1,5 @@
 import { isGift, JEWELRY_FIELDS, latestAppraisalOf, searchTextFrom } from '../records';
-import { compareAscending, oncePerObject, sortKeyOf } from '../utilities';
+import { compareAscending, memoizeByObject, sortKeyOf } from '../utilities';
 import { keepSorted } from './keepSorted';
 import { selectTable } from './records';
 
@@ -11,7 +11,7 @@ const searchTextOfPiece = searchTextFrom(JEWELRY_FIELDS);
  * What lists filter, sort and total by, worked out once per version of a piece. Every entry has
  * the same keys, which an interpreter reads much faster than records of many shapes.
  */
-const entryOf = oncePerObject(piece => {
+const entryOf = memoizeByObject(piece => {
   const appraisal = latestAppraisalOf(piece);
   return {
     id: piece.id,

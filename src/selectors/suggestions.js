@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { FIELDS_BY_TYPE } from '../records';
-import { hasEveryWord, oncePerValue, searchWords } from '../utilities';
+import { hasEveryWord, memoizeByValue, searchWords } from '../utilities';
 import { countUse, mergeSpellings } from './spellings';
 
 const MOST_SUGGESTIONS = 6;
@@ -18,7 +18,7 @@ const countField = (field, pool, records, uses) => {
 };
 
 /** A selector of the values already used in the fields that share a pool, the commonest first. */
-export const selectPool = oncePerValue(pool =>
+export const selectPool = memoizeByValue(pool =>
   createSelector([state => state.records], tables => {
     const uses = new Map();
     Object.entries(FIELDS_BY_TYPE).forEach(([type, fields]) => {

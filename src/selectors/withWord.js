@@ -1,9 +1,9 @@
 import { LABEL_TYPES, labelKeyOf } from '../records';
-import { oncePerObject } from '../utilities';
+import { memoizeByObject } from '../utilities';
 import { searchTextOf } from './pieceEntries';
 
 /** A list's search texts as one string, a line each, and the offset at which each line ends. */
-const linesOf = oncePerObject(entries => {
+const linesOf = memoizeByObject(entries => {
   const texts = entries.map(searchTextOf);
   let end = 0;
   const ends = texts.map(text => {

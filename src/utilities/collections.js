@@ -38,7 +38,7 @@ export const isSameValue = (a, b) => {
 export const pickKeys = (object, keys) => Object.fromEntries(keys.map(key => [key, object[key]]));
 
 /** Remembers one answer per object, for as long as that object lives. */
-export const oncePerObject = compute => {
+export const memoizeByObject = compute => {
   const answers = new WeakMap();
   return object => {
     let answer = answers.get(object);
@@ -51,7 +51,7 @@ export const oncePerObject = compute => {
 };
 
 /** Remembers one answer per value. Nothing is ever forgotten, so the values must be few. */
-export const oncePerValue = compute => {
+export const memoizeByValue = compute => {
   const answers = new Map();
   return value => {
     let answer = answers.get(value);

@@ -18,7 +18,7 @@ import {
   isSweepDue,
   sweepCloudPhotos,
 } from '../../sync';
-import { oncePerObject } from '../../utilities';
+import { memoizeByObject } from '../../utilities';
 import { openDoors } from './doors';
 import { storeFile } from './storeFile';
 
@@ -28,7 +28,7 @@ export const stateSent = createAction('Sync/stateSent');
 /** Says that photo files were added, so that placeholders look again. */
 export const photosArrived = createAction('Sync/photosArrived');
 
-const memoryOf = oncePerObject(() => ({}));
+const memoryOf = memoizeByObject(() => ({}));
 
 /** What saves work from one cycle to the next. It lasts a day, for one device id and account. */
 const recall = (state, { database, device }) => {

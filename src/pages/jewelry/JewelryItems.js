@@ -5,11 +5,11 @@ import { useSelector } from 'react-redux';
 import { useMoney } from '../../hooks';
 import { formatDate, translate } from '../../localization';
 import { selectWear } from '../../selectors';
-import { oncePerValue } from '../../utilities';
+import { memoizeByValue } from '../../utilities';
 import { GridTile } from '../../widgets';
 import { pictureOf, PieceRow, tagOf } from '../shared';
 
-const captionOf = oncePerValue(key => translate(`jewelry:captions.${key}`));
+const captionOf = memoizeByValue(key => translate(`jewelry:captions.${key}`));
 
 /** A row of the jewelry list. Its figure is the one that the list is sorted by, or else its worth. */
 export const JewelryRow = memo(({ entry, order, isChecked, ...props }) => {

@@ -11,7 +11,7 @@ import { PieceFacts } from './PieceFacts';
 import { PieceFigures } from './PieceFigures';
 import { PieceHeading } from './PieceHeading';
 import { PieceLooks } from './PieceLooks';
-import { PieceStory } from './PieceStory';
+import { PieceHistory } from './PieceHistory';
 import { usePieceActions } from './usePieceActions';
 
 const STATUS_ICONS = { sold: 'cash', given: 'gift-outline', lost: 'alert-outline' };
@@ -59,7 +59,7 @@ const PieceDetail = ({ piece }) => {
         <PieceHeading piece={piece} onMove={actions.move} />
         <PieceFigures piece={piece} />
         <PieceButtons piece={piece} actions={actions} />
-        <PieceStory piece={piece} />
+        <PieceHistory piece={piece} />
         <PieceFacts piece={piece} />
         <PieceLooks pieceId={piece.id} />
       </ScrollBody>

@@ -1,6 +1,6 @@
 import { translate } from '../../localization';
 import { FIELD_KINDS, LABEL_FIELDS } from '../../records';
-import { foldText, oncePerValue } from '../../utilities';
+import { foldText, memoizeByValue } from '../../utilities';
 import { markOfCurrencyCell } from './currencies';
 import { readDateCell } from './dateCells';
 import { unguardText } from './formulaGuard';
@@ -94,7 +94,7 @@ export const createCellReader = (column, context) => {
   const read = readerOfKind(column, context);
   const isText = TEXT_KINDS.includes(column.field.kind);
   const isLiteral = isText && (context.isOwnExport || column.field.key === 'name');
-  return oncePerValue(guarded => {
+  return memoizeByValue(guarded => {
     const cell = unguardText(guarded);
     if (isLiteral) return read(cell);
     if (meansNothing(cell)) return {};

@@ -1,5 +1,5 @@
 import { STATUS_FIELDS, STATUSES } from '../../records';
-import { oncePerValue } from '../../utilities';
+import { memoizeByValue } from '../../utilities';
 import { createCellReader } from './cellReaders';
 import { foreignMarkOf, markOfCurrencyCell, markOfHeading } from './currencies';
 import { MEASURES } from './measureCells';
@@ -13,7 +13,7 @@ const withUnitColumn = (read, unitIndex) => (cell, cells) =>
   read(cells[unitIndex] && /\d$/.test(cell) ? `${cell} ${cells[unitIndex]}` : cell);
 
 const withMoneyChecks = (read, { index, heading }, currencyIndex, { currency, width }) => {
-  const statedBy = oncePerValue(
+  const statedBy = memoizeByValue(
     cell => markOfCurrencyCell(cell ?? '') ?? markOfHeading(heading) ?? ''
   );
   return (cell, cells) => {

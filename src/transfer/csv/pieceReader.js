@@ -1,5 +1,5 @@
 import { NAME_FIELD } from '../../records';
-import { clipText, oncePerValue, tidyLine, tidyLines } from '../../utilities';
+import { clipText, memoizeByValue, tidyLine, tidyLines } from '../../utilities';
 import { meansNothing } from './cellReaders';
 import { LEFT_OUT } from './columns';
 import { createFieldFiller, statusNeededBy } from './fieldFillers';
@@ -21,7 +21,7 @@ const withDateAsGiftDate = ({ purchaseDate, ...piece }) => ({ ...piece, giftDate
 
 const noteWriterOf = ({ heading, field }) => {
   const label = tidyLine(heading);
-  return oncePerValue(cell =>
+  return memoizeByValue(cell =>
     !field && meansNothing(cell) ? '' : `${label}: ${tidyLines(unguardText(cell))}`
   );
 };

@@ -2,7 +2,7 @@ import { TextEncoder } from '@exodus/bytes/encoding-lite.js';
 
 import { translate } from '../../localization';
 import { latestAppraisalOf } from '../../records';
-import { hundredthsToText, inChunks, letScreenDraw, oncePerValue } from '../../utilities';
+import { hundredthsToText, inChunks, letScreenDraw, memoizeByValue } from '../../utilities';
 import { headingOf, ROWS_PER_SLICE, SHEET_FIELDS } from './columns';
 import { guardText } from './formulaGuard';
 import { writeGemstones, writeStoneField } from './gemstoneText';
@@ -20,8 +20,9 @@ const textWriterOf = ({ key, kind, part, labelType }, labels) => {
   if (part === 'stones') return stones => writeStoneField(stones, key);
   if (labelType) return id => labels[labelType].byId.get(id)?.name ?? '';
   if (kind === 'gemstones') return writeGemstones;
-  if (kind === 'money') return oncePerValue(hundredthsToText);
-  if (kind === 'choice') return oncePerValue(value => translate(`fields:choices.${key}.${value}`));
+  if (kind === 'money') return memoizeByValue(hundredthsToText);
+  if (kind === 'choice')
+    return memoizeByValue(value => translate(`fields:choices.${key}.${value}`));
   return String;
 };
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMoney } from '../../hooks';
 import { formatDate } from '../../localization';
-import { storyOf } from '../../records';
+import { historyOf } from '../../records';
 import { foldText, joinParts } from '../../utilities';
 import { SectionCard, TimelineRow } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -18,11 +18,11 @@ const ICONS = {
   lost: 'alert-outline',
 };
 
-export const PieceStory = ({ piece }) => {
+export const PieceHistory = ({ piece }) => {
   const { t } = useTranslation('jewelry');
   const navigation = useNavigation();
   const money = useMoney();
-  const events = storyOf(piece);
+  const events = historyOf(piece);
   if (events.length === 0) return null;
 
   const openPerson = who => navigation.push(ROUTES.person, { personKey: foldText(who) });
@@ -45,4 +45,4 @@ export const PieceStory = ({ piece }) => {
   );
 };
 
-PieceStory.propTypes = { piece: PropTypes.object.isRequired };
+PieceHistory.propTypes = { piece: PropTypes.object.isRequired };

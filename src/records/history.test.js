@@ -1,11 +1,11 @@
 import { appraisedValueOf } from './appraisals';
 import { gainOf } from './jewelry';
-import { storyOf } from './story';
+import { historyOf } from './history';
 
 const appraisal = (appraisedValue, appraisalDate) => ({ appraisedValue, appraisalDate });
 
 test('a story runs in date order, from an undated arrival to an undated departure', () => {
-  const story = storyOf({
+  const story = historyOf({
     status: 'given',
     givenTo: 'Niece',
     giftFrom: 'Grandmother',
@@ -17,7 +17,7 @@ test('a story runs in date order, from an undated arrival to an undated departur
     ['appraised', '2020-05-04'],
     ['given', undefined],
   ]);
-  expect(storyOf({ status: 'owned' })).toEqual([]);
+  expect(historyOf({ status: 'owned' })).toEqual([]);
 });
 
 test('the appraised value is the latest by date, or else the last entered', () => {
@@ -37,7 +37,7 @@ test('a gain needs both amounts, and a gift never cost 0', () => {
 });
 
 test('where dates leave the order open, a piece arrives before it is appraised and leaves', () => {
-  const story = storyOf({
+  const story = historyOf({
     status: 'given',
     purchaseDate: '2024-10-05',
     givenDate: '2024',

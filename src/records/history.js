@@ -17,7 +17,7 @@ const departureOf = piece =>
  * What happened to a piece, oldest first, as `{ id, kind, date, who, amount, note }`. Where dates
  * leave the order open, it arrives, is appraised and then leaves.
  */
-export const storyOf = piece => {
+export const historyOf = piece => {
   const { purchaseDate, purchaseStore, giftDate, giftFrom, giftOccasion } = piece;
   const arrivals = [
     (purchaseDate ?? purchaseStore ?? costOf(piece)) !== undefined && {
