@@ -2,7 +2,13 @@ import { createAction } from '@reduxjs/toolkit';
 
 import { currentLocale } from '../localization';
 import { hasAmount, readForm, stampRecord } from '../records';
-import { selectCanEdit, selectCurrencySetting, selectDeviceId, selectRecord } from '../selectors';
+import {
+  selectCanEdit,
+  selectCurrency,
+  selectCurrencySetting,
+  selectDeviceId,
+  selectRecord,
+} from '../selectors';
 import { isSameValue, localDayOf, UserError } from '../utilities';
 
 export const batchStored = createAction('Records/stored');
@@ -61,8 +67,9 @@ export const commitEdits =
   };
 
 /** What reading typed text depends on. */
-const readingContext = device => ({
+const readingContext = (device, state) => ({
   ...currentLocale(),
+  currency: selectCurrency(state),
   today: localDayOf(device.now()),
   newId: device.randomId,
 });
@@ -74,7 +81,7 @@ const readingContext = device => ({
 export const commitForm =
   (fields, form, build, options) =>
   async (dispatch, getState, { device }) => {
-    const { changes, problems } = readForm(fields, form, readingContext(device));
+    const { changes, problems } = readForm(fields, form, readingContext(device, getState()));
     if (problems) return { problems };
     return { changes: await dispatch(commitEdits(state => build(state, changes), options)) };
   };

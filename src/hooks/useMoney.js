@@ -1,15 +1,46 @@
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 
-import { formatMoney } from '../localization';
-import { selectCurrency } from '../selectors';
+import { formatMoney, translate } from '../localization';
+import { foreignKeyOf } from '../records';
+import { selectCurrency, selectLocal } from '../selectors';
 
-/** `formatMoney` in the collection's currency; an unknown amount gives undefined. */
+export const useAreAmountsHidden = () =>
+  useSelector(state => selectLocal(state, 'areAmountsHidden') === true);
+
+/**
+ * `formatMoney` for screens, in the collection's currency unless `options.currency` names another.
+ * An unknown amount gives undefined, and "Hide amounts" masks every other.
+ */
 export const useMoney = () => {
-  const currency = useSelector(selectCurrency);
+  const ownCurrency = useSelector(selectCurrency);
+  const isHidden = useAreAmountsHidden();
   return useCallback(
-    (hundredths, options) =>
-      hundredths === undefined ? undefined : formatMoney(hundredths, currency, options),
-    [currency]
+    (hundredths, options) => {
+      if (hundredths === undefined) return undefined;
+      if (isHidden) return translate('piece:money.hidden');
+      return formatMoney(hundredths, options?.currency ?? ownCurrency, options);
+    },
+    [ownCurrency, isHidden]
+  );
+};
+
+/**
+ * Shows a record's money field, whichever currency it is in. Where both amounts are known, it is
+ * her own, or with `options.isFull` both.
+ */
+export const useAmount = () => {
+  const money = useMoney();
+  const isHidden = useAreAmountsHidden();
+  return useCallback(
+    (record, key, options) => {
+      const { amount, currency } = record[foreignKeyOf(key)] ?? {};
+      const own = money(record[key], options);
+      const foreign = money(amount, { ...options, currency });
+      return own && foreign && options?.isFull && !isHidden
+        ? translate('piece:money.both', { foreign, own })
+        : (own ?? foreign);
+    },
+    [money, isHidden]
   );
 };

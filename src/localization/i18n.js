@@ -4,16 +4,22 @@ import { createInstance } from 'i18next';
 import backup from './en/backup.json';
 import common from './en/common.json';
 import csv from './en/csv.json';
+import deleted from './en/deleted.json';
 import device from './en/device.json';
 import entitlement from './en/entitlement.json';
 import fields from './en/fields.json';
 import gifts from './en/gifts.json';
 import insurance from './en/insurance.json';
 import jewelry from './en/jewelry.json';
+import keepsake from './en/keepsake.json';
 import lists from './en/lists.json';
+import locationCheck from './en/locationCheck.json';
 import lock from './en/lock.json';
 import looks from './en/looks.json';
 import more from './en/more.json';
+import photoQueue from './en/photoQueue.json';
+import piece from './en/piece.json';
+import problems from './en/problems.json';
 import reports from './en/reports.json';
 import sync from './en/sync.json';
 
@@ -30,16 +36,22 @@ i18n.init({
       backup,
       common,
       csv,
+      deleted,
       device,
       entitlement,
       fields,
       gifts,
       insurance,
       jewelry,
+      keepsake,
       lists,
+      locationCheck,
       lock,
       looks,
       more,
+      photoQueue,
+      piece,
+      problems,
       reports,
       sync,
     },

@@ -7,6 +7,11 @@ export const APPRAISAL_FIELDS = [
   { key: 'appraiser', kind: 'text', suggests: 'appraiser' },
 ];
 
+export const STORED_APPRAISAL_FIELDS = [
+  ...APPRAISAL_FIELDS,
+  { key: 'enteredDate', kind: 'date', isBookkeeping: true },
+];
+
 export const NEW_APPRAISAL_FIELDS = APPRAISAL_FIELDS.map(field =>
   field.kind === 'money' ? { ...field, isRequired: true } : field
 );

@@ -1,14 +1,18 @@
 import { isSameValue } from '../utilities';
 import { FIELD_KINDS } from './fieldKinds';
+import { foreignKeyOf, writeMoneyInput } from './money';
 
 const isBlank = input => (typeof input === 'string' ? !input.trim() : !input || input.length === 0);
 
 /** What a form shows for a record: text for most fields, and lists for rows and references. */
-export const toFormValues = (fields, record, context) =>
+export const toFormValues = (fields, record, context = {}) =>
   Object.fromEntries(
     fields.map(field => {
       const { isList, write } = FIELD_KINDS[field.kind];
       const value = record[field.key];
+      if (field.kind === 'money') {
+        return [field.key, writeMoneyInput(value, record[foreignKeyOf(field.key)], context)];
+      }
       if (value === undefined) return [field.key, isList ? [] : ''];
       if (field.kind !== 'rows') return [field.key, write(value, context)];
       // A row keeps its id, and any field that a newer version wrote.
@@ -22,7 +26,7 @@ export const isFormBlank = (fields, values) => fields.every(({ key }) => isBlank
 /** Reads one input, blank or not, into `{ value }` or `{ problem, params }`. */
 export const readField = (field, input, context) => {
   const result = isBlank(input) ? {} : FIELD_KINDS[field.kind].read(input, field, context);
-  if (result.problem || result.value !== undefined) return result;
+  if (result.problem || result.foreign || result.value !== undefined) return result;
   if (field.whenBlank !== undefined) return { value: field.whenBlank };
   if (field.isRequired) return { problem: field.key === 'name' ? 'nameRequired' : 'required' };
   return result;
@@ -30,19 +34,20 @@ export const readField = (field, input, context) => {
 
 const readFields = (fields, values, context, problems, path = '') =>
   Object.fromEntries(
-    fields.map(field => {
+    fields.flatMap(field => {
       const input = values[field.key];
       if (field.kind !== 'rows') {
         const result = readField(field, input, context);
         if (result.problem) problems.set(path + field.key, result);
-        return [field.key, result.value];
+        const own = [field.key, result.value];
+        return field.kind === 'money' ? [own, [foreignKeyOf(field.key), result.foreign]] : [own];
       }
       const rows = input.flatMap((row, index) => {
         if (isFormBlank(field.fields, row)) return [];
         const read = readFields(field.fields, row, context, problems, `${field.key}.${index}.`);
         return { ...row, ...read, id: row.id ?? context.newId() };
       });
-      return [field.key, rows.length > 0 ? rows : undefined];
+      return [[field.key, rows.length > 0 ? rows : undefined]];
     })
   );
 

@@ -1,5 +1,6 @@
 import { compareAscending } from '../utilities';
-import { costOf, isGift } from './jewelry';
+import { isGift } from './gifts';
+import { costOf } from './jewelry';
 
 // These sort against calendar text: "2024~" comes after every day of 2024.
 const BEFORE_ALL = '0';

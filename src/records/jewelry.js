@@ -1,7 +1,11 @@
 import { pickKeys } from '../utilities';
-import { APPRAISAL_FIELDS, NEW_APPRAISAL_FIELDS } from './appraisals';
+import { NEW_APPRAISAL_FIELDS, STORED_APPRAISAL_FIELDS } from './appraisals';
+import { GIFT_FIELDS, isGift, MEANT_FOR_FIELD } from './gifts';
+import { foreignKeyOf, isForeignOnly } from './money';
+import { PAPERS_FIELD } from './papers';
 import { PHOTOS_FIELD } from './photos';
 import { STATUS_FIELDS, STATUSES } from './status';
+import { STAY_FIELDS } from './stays';
 
 export const NAME_FIELD = { key: 'name', kind: 'text', isRequired: true, maxLength: 80 };
 
@@ -20,12 +24,6 @@ const PURCHASE_FIELDS = [
   { key: 'purchaseStore', kind: 'text', suggests: 'store' },
 ];
 
-export const GIFT_FIELDS = [
-  { key: 'giftFrom', kind: 'text', suggests: 'person' },
-  { key: 'giftDate', kind: 'roughDate' },
-  { key: 'giftOccasion', kind: 'text', suggests: 'occasion' },
-];
-
 /** `suggests` names the pool of earlier values that a field draws on and adds to. */
 const pieceFields = appraisalFields => [
   PHOTOS_FIELD,
@@ -36,14 +34,16 @@ const pieceFields = appraisalFields => [
   { key: 'collectionId', kind: 'reference', labelType: 'collection' },
   { key: 'material', kind: 'text', suggests: 'material' },
   { key: 'size', kind: 'text' },
-  { key: 'lengthValue', kind: 'measure' },
-  { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'] },
+  { key: 'lengthValue', kind: 'measure', cell: 'length' },
+  { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'], cell: 'length' },
   { key: 'weightGrams', kind: 'measure' },
   { key: 'serialNumber', kind: 'text', isVerbatim: true },
   { key: 'gemstones', kind: 'rows', fields: GEMSTONE_FIELDS },
   ...PURCHASE_FIELDS,
   ...GIFT_FIELDS,
   { key: 'appraisals', kind: 'rows', fields: appraisalFields },
+  MEANT_FOR_FIELD,
+  { key: 'story', kind: 'longText' },
   { key: 'details', kind: 'longText' },
   { key: 'notes', kind: 'longText' },
 ];
@@ -52,25 +52,33 @@ export const PIECE_FORM_FIELDS = pieceFields(NEW_APPRAISAL_FIELDS);
 
 /** Every stored field of a piece. It asks less than the forms: an imported sale may lack its date. */
 export const JEWELRY_FIELDS = [
-  ...pieceFields(APPRAISAL_FIELDS),
-  { key: 'status', kind: 'choice', choices: STATUSES, isRequired: true },
+  ...pieceFields(STORED_APPRAISAL_FIELDS),
+  { key: 'status', kind: 'choice', choices: STATUSES, isRequired: true, cell: 'status' },
   ...Object.values(STATUS_FIELDS).flatMap(fields =>
-    fields.map(field => ({ ...field, isRequired: false }))
+    fields.map(field => ({ ...field, isRequired: false, cell: 'status' }))
   ),
+  { key: 'stays', kind: 'rows', fields: STAY_FIELDS },
+  PAPERS_FIELD,
+  { key: 'goesWithIds', kind: 'references' },
+  { key: 'lastSeenDate', kind: 'date', isBookkeeping: true },
+  { key: 'sheetPhotoName', kind: 'text', isBookkeeping: true },
 ];
-
-export const isGift = piece =>
-  piece.giftFrom !== undefined || piece.giftDate !== undefined || piece.giftOccasion !== undefined;
 
 /** What the piece cost her, or undefined. A gift entered at 0 did not cost 0; its cost is unknown. */
 export const costOf = piece =>
   piece.purchasePrice === 0 && isGift(piece) ? undefined : piece.purchasePrice;
 
-/** The gain on a sale, negative for a loss; undefined unless both amounts are known. */
+export const isPurchase = piece =>
+  (costOf(piece) ??
+    piece[foreignKeyOf('purchasePrice')] ??
+    piece.purchaseDate ??
+    piece.purchaseStore) !== undefined;
+
+/** The gain on a sale after fees, negative for a loss; undefined unless every amount is known. */
 export const gainOf = piece =>
-  piece.soldAmount === undefined || costOf(piece) === undefined
+  piece.soldAmount === undefined || costOf(piece) === undefined || isForeignOnly(piece, 'soldFees')
     ? undefined
-    : piece.soldAmount - costOf(piece);
+    : piece.soldAmount - (piece.soldFees ?? 0) - costOf(piece);
 
 /** A start for a similar piece: without what proves or dates this very one. */
 export const duplicateOf = piece => ({
@@ -80,6 +88,8 @@ export const duplicateOf = piece => ({
   ),
   photos: piece.photos?.slice(0, 1),
   gemstones: piece.gemstones?.map(gemstone => ({ ...gemstone, id: undefined })),
+  purchasePriceForeign: piece.purchasePriceForeign,
+  story: undefined,
   serialNumber: undefined,
   appraisals: undefined,
 });

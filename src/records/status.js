@@ -1,3 +1,5 @@
+import { keysOfField } from './fieldKinds';
+
 /** The fields that say how a piece left the collection, by status. */
 export const STATUS_FIELDS = {
   owned: [],
@@ -5,10 +7,13 @@ export const STATUS_FIELDS = {
     { key: 'soldDate', kind: 'date', isRequired: true },
     { key: 'soldTo', kind: 'text', suggests: 'person' },
     { key: 'soldAmount', kind: 'money' },
+    { key: 'soldFees', kind: 'money' },
   ],
   given: [
     { key: 'givenTo', kind: 'text', suggests: 'person' },
     { key: 'givenDate', kind: 'roughDate' },
+    { key: 'givenOccasion', kind: 'text', suggests: 'occasion' },
+    { key: 'givenNote', kind: 'text' },
   ],
   lost: [
     { key: 'lostDate', kind: 'roughDate' },
@@ -20,15 +25,15 @@ export const STATUSES = Object.keys(STATUS_FIELDS);
 
 export const isOwned = piece => piece.status === 'owned' && !piece.deleted;
 
-const fieldsOfOtherStatuses = status =>
-  STATUSES.flatMap(other => (other === status ? [] : STATUS_FIELDS[other]));
+const keysOfOtherStatuses = status =>
+  STATUSES.flatMap(other => (other === status ? [] : STATUS_FIELDS[other].flatMap(keysOfField)));
 
 export const wouldLoseDetails = (piece, status) =>
-  fieldsOfOtherStatuses(status).some(({ key }) => piece[key] !== undefined);
+  keysOfOtherStatuses(status).some(key => piece[key] !== undefined);
 
 export const withStatus = (piece, status, details = {}) => ({
   ...piece,
-  ...Object.fromEntries(fieldsOfOtherStatuses(status).map(({ key }) => [key, undefined])),
+  ...Object.fromEntries(keysOfOtherStatuses(status).map(key => [key, undefined])),
   ...details,
   status,
 });

@@ -13,7 +13,7 @@ export const WISH_ITEM_FIELDS = [
 ];
 
 export const pieceFromWish = (
-  { name, designer, store, price, linkText, notes, photos },
+  { name, designer, store, price, priceForeign, linkText, notes, photos },
   today
 ) => ({
   name,
@@ -23,5 +23,6 @@ export const pieceFromWish = (
   details: linkText,
   purchaseStore: store,
   purchasePrice: price,
+  purchasePriceForeign: priceForeign,
   purchaseDate: today,
 });

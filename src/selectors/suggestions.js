@@ -8,7 +8,10 @@ const MOST_SUGGESTIONS = 6;
 
 const countField = (field, pool, records, uses) => {
   if (field.suggests === pool) {
-    records.forEach(record => record[field.key] && countUse(uses, record[field.key]));
+    records.forEach(
+      record =>
+        record[field.key] && [].concat(record[field.key]).forEach(text => countUse(uses, text))
+    );
   }
   field.fields
     ?.filter(inner => inner.suggests === pool)

@@ -5,6 +5,7 @@ import { plainDigits } from './parseNumber';
 
 const MONTH_NAMES = moment.months().map(name => name.toLowerCase());
 const LONGEST_DATE = 40;
+const YEARS_AHEAD = 20;
 
 const monthNumberOf = word =>
   word.length < 3 ? 0 : MONTH_NAMES.findIndex(name => name.startsWith(word)) + 1;
@@ -53,9 +54,11 @@ export const readDate = (text, order, today) => {
 };
 
 /** Reads a typed date in the locale's order or, where only that makes a date, the other way. */
-export const parseDate = (text, order, today) => {
+export const parseDate = (text, order, today, { mayBeFuture } = {}) => {
+  // Where a date may lie ahead, a two-digit year may too.
+  const latest = mayBeFuture ? String(Number(today.slice(0, 4)) + YEARS_AHEAD) : today;
   const value =
-    readDate(text, order, today) ?? readDate(text, order === 'MDY' ? 'DMY' : 'MDY', today);
+    readDate(text, order, latest) ?? readDate(text, order === 'MDY' ? 'DMY' : 'MDY', latest);
   if (!value) return { problem: 'notDate' };
-  return value > today ? { problem: 'futureDate' } : { value };
+  return value > today && !mayBeFuture ? { problem: 'futureDate' } : { value };
 };

@@ -41,11 +41,14 @@ const parseScaled = (text, decimalMark, places, unreadable) => {
   return { value: Number(digits.whole + fraction.padEnd(places, '0')) };
 };
 
-/** The currency sign or code at either end of an amount, if any. */
-export const currencyMarkOf = text =>
-  text.length > LONGEST_NUMBER
-    ? undefined
-    : plainDigits(text).match(CURRENCY_AT_AN_END)?.[0].replace(/[\s.]/g, '');
+/** The currency signs and codes at the ends of an amount. */
+export const currencyMarksOf = text =>
+  (text.length > LONGEST_NUMBER
+    ? []
+    : (plainDigits(text).trim().match(CURRENCY_AT_AN_END) ?? [])
+  ).map(mark => mark.replace(/[\s.]/g, ''));
+
+export const currencyMarkOf = text => currencyMarksOf(text)[0];
 
 /** Gives `{ value }` in hundredths, or `{ problem, params }`. */
 export const parseMoney = (text, decimalMark) => {

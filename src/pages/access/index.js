@@ -1,5 +1,13 @@
+import { ROUTES } from '../routes';
+import { PasswordPage } from './PasswordPage';
+import { SecurityPage } from './SecurityPage';
+import { SubscriptionPage } from './SubscriptionPage';
+
 export * from './LockPage';
-export * from './PasswordPage';
 export * from './PaywallPage';
-export * from './SecurityPage';
-export * from './SubscriptionPage';
+
+export const ACCESS_PAGES = {
+  [ROUTES.security]: SecurityPage,
+  [ROUTES.password]: PasswordPage,
+  [ROUTES.subscription]: SubscriptionPage,
+};

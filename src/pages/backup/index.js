@@ -1,2 +1,8 @@
+import { ROUTES } from '../routes';
+import { RestorePage } from './RestorePage';
+
 export * from './BackupRows';
-export * from './RestorePage';
+
+export const BACKUP_PAGES = {
+  [ROUTES.restore]: RestorePage,
+};

@@ -1,3 +1,9 @@
-export * from './ImportPage';
+import { ROUTES } from '../routes';
+import { ImportPage } from './ImportPage';
+
 export * from './useCsvExport';
 export * from './useCsvImport';
+
+export const IMPORT_PAGES = {
+  [ROUTES.importPreview]: ImportPage,
+};

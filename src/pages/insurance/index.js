@@ -1,1 +1,6 @@
-export * from './InsuranceReportPage';
+import { ROUTES } from '../routes';
+import { InsuranceReportPage } from './InsuranceReportPage';
+
+export const INSURANCE_PAGES = {
+  [ROUTES.insuranceReport]: InsuranceReportPage,
+};

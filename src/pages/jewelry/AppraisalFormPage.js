@@ -12,7 +12,7 @@ import { FormFields, FormPage } from '../shared';
 const LAYOUT = NEW_APPRAISAL_FIELDS.map(({ key }) => [key]);
 
 export const AppraisalFormPage = () => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const { id } = useRoute().params;
   const piece = useRecord('jewelry', id);
   const form = useFormDraft(NEW_APPRAISAL_FIELDS, { appraisalDate: useSelector(selectToday) });

@@ -6,7 +6,7 @@ import { ActionButton, ButtonRow } from '../../widgets';
 import { useWearToday } from '../looks';
 
 export const PieceButtons = ({ piece, actions }) => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const { isWornToday, wearToday } = useWearToday(piece);
   const isTravelling = useRecord('travelItem', piece.id)?.deleted === false;
 

@@ -9,7 +9,7 @@ import { AppText, FactRow, SectionCard } from '../../widgets';
 
 /** The gemstones, measurements and notes. What is empty stays out of sight. */
 export const PieceFacts = ({ piece }) => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const labels = useSelector(selectLabels);
   const measured = (value, unit) => value && t(`units.${unit}`, { value: formatNumber(value) });
 

@@ -10,7 +10,7 @@ import { FigureStrip } from '../../widgets';
 
 /** Paid and appraised, what a sale made, and how much the piece is worn. Unknown ones stay out. */
 export const PieceFigures = ({ piece }) => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const money = useMoney();
   const wear = useSelector(selectWear).get(piece.id);
   const gain = gainOf(piece);

@@ -30,7 +30,7 @@ const LAYOUTS = {
 
 /** Edits the piece `id`, or adds one, from `prefill` if given. Saving fulfils the wish `wishId`. */
 export const PieceFormPage = () => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const { id, prefill, wishId } = useRoute().params ?? {};
   const money = useMoney();
   const today = useSelector(selectToday);

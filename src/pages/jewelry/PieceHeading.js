@@ -11,7 +11,7 @@ import { tagOf, useLocationName } from '../shared';
 
 /** Where the piece is, which a tap changes, or that it is gone; then what it is, in a line. */
 export const PieceHeading = ({ piece, onMove }) => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const location = useLocationName(piece);
   const category = useSelector(selectLabels).category.byId.get(piece.categoryId)?.name;
   const tag = tagOf(piece);
@@ -41,7 +41,7 @@ export const PieceHeading = ({ piece, onMove }) => {
             {place}
           </AppText>
           <AppText variant="control" tone="accent">
-            {t(location ? 'selection.move' : 'common:choose')}
+            {t(location ? 'jewelry:selection.move' : 'common:choose')}
           </AppText>
         </Touchable>
       )}

@@ -19,7 +19,7 @@ const ICONS = {
 };
 
 export const PieceHistory = ({ piece }) => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const navigation = useNavigation();
   const money = useMoney();
   const events = historyOf(piece);

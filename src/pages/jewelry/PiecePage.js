@@ -17,7 +17,7 @@ import { usePieceActions } from './usePieceActions';
 const STATUS_ICONS = { sold: 'cash', given: 'gift-outline', lost: 'alert-outline' };
 
 const PieceDetail = ({ piece }) => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const { menu } = useDialogs();
   const actions = usePieceActions(piece);
 
@@ -70,7 +70,7 @@ const PieceDetail = ({ piece }) => {
 PieceDetail.propTypes = { piece: PropTypes.object.isRequired };
 
 export const PiecePage = () => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const piece = useRecord('jewelry', useRoute().params.id);
   if (!piece || isPurged(piece)) return <GonePage title={t('unknownPiece')} />;
   return <PieceDetail piece={piece} />;

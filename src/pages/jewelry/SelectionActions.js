@@ -65,7 +65,7 @@ export const SelectionActions = ({ ids, onDone }) => {
         icon: 'folder-outline',
         onPress: () => setLabel('collection'),
       },
-      { label: t('mark.lost'), icon: 'alert-outline', onPress: markLost },
+      { label: t('piece:mark.lost'), icon: 'alert-outline', onPress: markLost },
       {
         label: t('insuranceReport'),
         icon: 'file-document-outline',

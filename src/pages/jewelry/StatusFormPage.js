@@ -14,7 +14,7 @@ import { FormFields, FormPage } from '../shared';
 
 /** Marks the pieces `ids` with a `status` other than owned, or corrects how one of them left. */
 export const StatusFormPage = () => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const { ids, status } = useRoute().params;
   const { confirm } = useDialogs();
   const today = useSelector(selectToday);

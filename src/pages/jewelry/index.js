@@ -1,6 +1,16 @@
-export * from './AppraisalFormPage';
+import { ROUTES } from '../routes';
+import { AppraisalFormPage } from './AppraisalFormPage';
+import { PhotoViewerPage } from './PhotoViewerPage';
+import { PieceFormPage } from './PieceFormPage';
+import { PiecePage } from './PiecePage';
+import { StatusFormPage } from './StatusFormPage';
+
 export * from './JewelryPage';
-export * from './PhotoViewerPage';
-export * from './PieceFormPage';
-export * from './PiecePage';
-export * from './StatusFormPage';
+
+export const JEWELRY_PAGES = {
+  [ROUTES.piece]: PiecePage,
+  [ROUTES.pieceForm]: PieceFormPage,
+  [ROUTES.statusForm]: StatusFormPage,
+  [ROUTES.appraisalForm]: AppraisalFormPage,
+  [ROUTES.photoViewer]: PhotoViewerPage,
+};

@@ -10,7 +10,7 @@ import { useDeleteRecord, useLabelChooser } from '../shared';
 
 /** Everything that can be done to one piece from its page, each behind the edit guard. */
 export const usePieceActions = piece => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const { attempt } = useFeedback();
@@ -24,7 +24,7 @@ export const usePieceActions = piece => {
     if (!label) return;
     attempt(
       JewelryActions.setLabel([id], 'location', label.id),
-      t('selection.done.location', { count: 1 })
+      t('jewelry:selection.done.location', { count: 1 })
     );
   };
 
@@ -53,7 +53,7 @@ export const usePieceActions = piece => {
     remove: () =>
       deleteRecord({
         name,
-        message: t('deleteHint', { count: 1 }),
+        message: t('jewelry:deleteHint', { count: 1 }),
         action: JewelryActions.remove([id]),
         onDeleted: navigation.goBack,
       }),

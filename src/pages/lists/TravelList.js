@@ -23,7 +23,7 @@ export const TravelList = () => {
     <PieceRow
       piece={piece}
       index={index}
-      subtitle={locations.get(piece.locationId)?.name ?? t('jewelry:noLocation')}
+      subtitle={locations.get(piece.locationId)?.name ?? t('piece:noLocation')}
       isChecked={packed}
       onPress={guard(() => attempt(TravelActions.setPacked(id, !packed)))}
       accessory={

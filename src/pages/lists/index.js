@@ -1,3 +1,10 @@
+import { ROUTES } from '../routes';
+import { TravelPickerPage } from './TravelPickerPage';
+import { WishFormPage } from './WishFormPage';
+
 export * from './ListsPage';
-export * from './TravelPickerPage';
-export * from './WishFormPage';
+
+export const LIST_PAGES = {
+  [ROUTES.travelPicker]: TravelPickerPage,
+  [ROUTES.wishForm]: WishFormPage,
+};

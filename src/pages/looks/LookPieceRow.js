@@ -7,7 +7,7 @@ import { markedNameOf, pictureOf, useLocationName } from '../shared';
 
 /** A piece of a look: where it is stored, or what became of it. */
 export const LookPieceRow = ({ piece, ...props }) => {
-  const { t } = useTranslation('jewelry');
+  const { t } = useTranslation('piece');
   const location = useLocationName(piece);
   return (
     <ItemRow

@@ -1,3 +1,10 @@
-export * from './LabelsPage';
+import { ROUTES } from '../routes';
+import { LabelsPage } from './LabelsPage';
+import { RecentlyDeletedPage } from './RecentlyDeletedPage';
+
 export * from './MorePage';
-export * from './RecentlyDeletedPage';
+
+export const MORE_PAGES = {
+  [ROUTES.labels]: LabelsPage,
+  [ROUTES.recentlyDeleted]: RecentlyDeletedPage,
+};

@@ -19,7 +19,7 @@ export const SoldReport = () => {
   const outcomeOf = piece => {
     const gain = gainOf(piece);
     if (piece.soldAmount === undefined) return { caption: t('sold.noAmount') };
-    if (gain === undefined) return { caption: t('jewelry:costUnknown') };
+    if (gain === undefined) return { caption: t('piece:costUnknown') };
     const caption = t(gain < 0 ? 'sold.loss' : 'sold.gain', { amount: money(Math.abs(gain)) });
     return { caption, captionTone: gain < 0 ? 'bad' : 'good' };
   };

@@ -1,5 +1,8 @@
+import { useSelector } from 'react-redux';
+
 import { translate } from '../../localization';
-import { coverOf } from '../../records';
+import { coverOf, isOverdue, openStayOf } from '../../records';
+import { selectToday } from '../../selectors';
 
 const TYPE_ICONS = { look: 'hanger', wishItem: 'heart-outline' };
 const CATEGORY_ICONS = {
@@ -24,11 +27,24 @@ const absenceOf = piece => {
   return piece.status === 'owned' ? undefined : piece.status;
 };
 
-export const tagOf = piece => absenceOf(piece) && translate(`jewelry:tags.${absenceOf(piece)}`);
+/** A word for a piece that is gone or out; undefined for one at home. */
+export const tagOf = piece => {
+  const state = absenceOf(piece) ?? openStayOf(piece)?.reason;
+  return state && translate(`piece:tags.${state}`);
+};
+
+/** The `tag` and `isTagUrgent` props of a piece's row or tile. One that is overdue stands out. */
+export const usePieceTag = piece => {
+  const isTagUrgent = useSelector(
+    state => !piece.deleted && isOverdue(openStayOf(piece), selectToday(state))
+  );
+  const tag = tagOf(piece);
+  return { tag: isTagUrgent ? translate('piece:tags.overdue', { tag }) : tag, isTagUrgent };
+};
 
 /** The name, followed by "(sold)" and the like where the piece is gone. */
 export const markedNameOf = piece => {
-  if (!piece.name) return translate('jewelry:unknownPiece');
+  if (!piece.name) return translate('piece:unknownPiece');
   const absence = absenceOf(piece);
-  return absence ? translate(`jewelry:marked.${absence}`, { name: piece.name }) : piece.name;
+  return absence ? translate(`piece:marked.${absence}`, { name: piece.name }) : piece.name;
 };

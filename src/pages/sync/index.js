@@ -1,2 +1,8 @@
+import { ROUTES } from '../routes';
+import { SyncPage } from './SyncPage';
+
 export * from './SyncIndicator';
-export * from './SyncPage';
+
+export const SYNC_PAGES = {
+  [ROUTES.sync]: SyncPage,
+};

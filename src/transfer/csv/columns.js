@@ -1,14 +1,28 @@
 import { labelOf, translate } from '../../localization';
-import { APPRAISAL_FIELDS, GEMSTONE_FIELDS, JEWELRY_FIELDS, PHOTOS_FIELD } from '../../records';
+import { APPRAISAL_FIELDS, GEMSTONE_FIELDS, JEWELRY_FIELDS } from '../../records';
 
 /** What the Gemstones cell itself holds. Any other field of a stone has a column of its own. */
 const IN_GEMSTONES_CELL = ['type', 'count', 'carat'];
 
+const NOT_IN_SHEETS = [
+  'photos',
+  'stays',
+  'papers',
+  'goesWithIds',
+  'giftKind',
+  'otherGivers',
+  'meantFor',
+  'story',
+  'soldFees',
+  'givenOccasion',
+  'givenNote',
+];
+
 /** `part` says where in a piece the value lives, when that is not the piece itself. */
 const columnsOf = field => {
-  if (field === PHOTOS_FIELD) return [];
-  if (field.fields === APPRAISAL_FIELDS) {
-    return field.fields.map(inner => ({ ...inner, part: 'appraisal' }));
+  if (NOT_IN_SHEETS.includes(field.key) || field.isBookkeeping) return [];
+  if (field.key === 'appraisals') {
+    return APPRAISAL_FIELDS.map(inner => ({ ...inner, part: 'appraisal' }));
   }
   if (field.fields !== GEMSTONE_FIELDS) return [field];
   return [

@@ -1,7 +1,7 @@
 import { translate } from '../../localization';
-import { foldText } from '../../utilities';
+import { foldText, isKnownCurrency } from '../../utilities';
 import { headingOf, SHEET_FIELDS } from './columns';
-import { isKnownCurrency, markOfHeading } from './currencies';
+import { markOfHeading } from './currencies';
 import { isUnit } from './measureCells';
 
 const LONGEST_HEADING = 100;

@@ -1,3 +1,10 @@
-export * from './AnniversariesPage';
+import { ROUTES } from '../../routes';
+import { AnniversariesPage } from './AnniversariesPage';
+import { PersonPage } from './PersonPage';
+
 export * from './GiftsReport';
-export * from './PersonPage';
+
+export const GIFT_PAGES = {
+  [ROUTES.person]: PersonPage,
+  [ROUTES.anniversaries]: AnniversariesPage,
+};

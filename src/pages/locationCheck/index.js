@@ -1,0 +1,1 @@
+export const LOCATION_CHECK_PAGES = {};
