@@ -12,14 +12,14 @@ import { keepSorted } from './keepSorted';
 import { selectTable } from './records';
 
 const sortLooks = keepSorted(
-  look => look,
+  look => look.dateWorn && look,
   (a, b) =>
     compareDescending(a.dateWorn, b.dateWorn) ||
     b.createdAt - a.createdAt ||
     compareDescending(a.id, b.id)
 );
 
-/** Live looks, the most recently worn first. */
+/** The looks that were worn, the most recent first. Plans are not among them. */
 export const selectLooks = state => sortLooks(selectTable('look')(state));
 
 export const selectLooksByDay = state => indexBy(selectLooks(state), 'dateWorn');
