@@ -1,20 +1,36 @@
-import { JEWELRY_FIELDS } from '../records';
-import { selectPieces } from '../selectors';
-import { foldText, memoizeByValue } from '../utilities';
+import {
+  fieldsNaming,
+  isOwned,
+  MEANT_FOR_FIELD,
+  personMatcher,
+  withPersonReplaced,
+} from '../records';
+import { selectAllRecords, selectRecord } from '../selectors';
 import { commitForm } from './commitEdits';
 
-const PERSON_FIELDS = JEWELRY_FIELDS.filter(field => field.suggests === 'person');
-const NAME_FIELDS = [{ ...PERSON_FIELDS[0], key: 'name', isRequired: true }];
+const NAMES_FIELDS = [{ key: 'name', kind: 'textList', isRequired: true }];
 
-/** Renames a person as giver, recipient and buyer. Another person's name merges the two. */
-const rename = (personKey, text) =>
-  commitForm(NAME_FIELDS, { values: { name: text } }, (state, { name }) => {
-    const isThisPerson = memoizeByValue(person => !!person && foldText(person) === personKey);
-    return selectPieces(state).flatMap(piece => {
-      const renamed = PERSON_FIELDS.filter(({ key }) => isThisPerson(piece[key]));
-      if (renamed.length === 0) return [];
-      return { ...piece, ...Object.fromEntries(renamed.map(({ key }) => [key, name])) };
-    });
+/**
+ * Puts `names` in a person's place on every record, those in Recently deleted included. One name
+ * renames, or merges with whoever has it; several split.
+ */
+const replace = (personKey, names) =>
+  commitForm(NAMES_FIELDS, { values: { name: names } }, (state, { name: readNames }) => {
+    const isPerson = personMatcher(personKey);
+    return selectAllRecords(state)
+      .filter(record => fieldsNaming(record, isPerson).length > 0)
+      .map(record => withPersonReplaced(record, isPerson, readNames));
   });
 
-export const PersonActions = { rename };
+const rename = (personKey, name) => replace(personKey, [name]);
+
+/** Says who should have these pieces, of those that she owns. A blank name means nobody. */
+const setMeantFor = (ids, name) =>
+  commitForm([MEANT_FOR_FIELD], { values: { meantFor: name } }, (state, { meantFor }) =>
+    ids
+      .map(id => selectRecord(state, 'jewelry', id))
+      .filter(piece => piece && isOwned(piece))
+      .map(piece => ({ ...piece, meantFor }))
+  );
+
+export const PersonActions = { rename, split: replace, setMeantFor };

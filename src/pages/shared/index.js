@@ -1,5 +1,6 @@
 export * from './FilterChip';
 export * from './forms';
+export * from './GiftFormSection';
 export * from './GonePage';
 export * from './NoMatches';
 export * from './Page';
@@ -13,5 +14,6 @@ export * from './useFilter';
 export * from './useIdSelection';
 export * from './useLabelChooser';
 export * from './useLongTask';
+export * from './useMeantFor';
 export * from './useSubmit';
 export * from './ViewsPage';

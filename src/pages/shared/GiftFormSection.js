@@ -1,0 +1,93 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '../../globalStyles';
+import { GIFT_FIELDS, isFormBlank, toFormValues } from '../../records';
+import { ActionButton, SectionCard, SwitchRow, useDialogs } from '../../widgets';
+import { FormFields } from './forms';
+
+const DETAIL_FIELDS = GIFT_FIELDS.filter(({ key }) => key !== 'giftKind');
+const OTHER_GIVER = { key: 'giver', label: 'otherGiver', kind: 'text', suggests: 'person' };
+
+/** The Gift part of a piece's form. Its switch is stored, so a gift needs no other field. */
+export const GiftFormSection = ({ form }) => {
+  const { t } = useTranslation('gifts');
+  const { confirm } = useDialogs();
+  const { giftFrom, otherGivers } = form.values;
+  const giftKind = form.values.giftKind || 'gift';
+  const isOn = !isFormBlank(GIFT_FIELDS, form.values);
+
+  // An older gift has no kind. It gains one when edited, and so outlasts its last detail.
+  const setValue = (key, value) => {
+    form.setValue('giftKind', giftKind);
+    form.setValue(key, value);
+  };
+  const giftForm = { ...form, setValue, values: { ...form.values, giftKind } };
+
+  const switchOff = async () => {
+    const question = {
+      title: t('form.clear'),
+      confirmLabel: t('common:clear'),
+      isDestructive: true,
+    };
+    if (!isFormBlank(DETAIL_FIELDS, form.values) && !(await confirm(question))) return;
+    Object.entries(toFormValues(GIFT_FIELDS, {})).forEach(entry => form.setValue(...entry));
+  };
+
+  const renderOtherGiver = (giver, index) => {
+    const path = `otherGivers.${index}.`;
+    const problem = index === otherGivers.length - 1 && form.problems.otherGivers;
+    return (
+      <FormFields
+        key={path}
+        layout={[['giver']]}
+        form={{
+          path,
+          fields: [OTHER_GIVER],
+          values: { giver },
+          problems: problem ? { [`${path}giver`]: problem } : {},
+          setValue: (key, name) =>
+            setValue('otherGivers', names => names.map((old, at) => (at === index ? name : old))),
+        }}
+      />
+    );
+  };
+
+  return (
+    <SectionCard
+      isPadded
+      header={
+        <SwitchRow
+          title={t('form.title')}
+          detail={isOn ? undefined : t('form.hint')}
+          isOn={isOn}
+          onChange={next => (next ? form.setValue('giftKind', 'gift') : switchOff())}
+        />
+      }
+    >
+      {isOn && (
+        <>
+          <FormFields form={giftForm} layout={[['giftKind'], ['giftFrom']]} />
+          {otherGivers.map(renderOtherGiver)}
+          {!!(otherGivers.at(-1) ?? giftFrom).trim() && (
+            <ActionButton
+              variant="plain"
+              icon="plus"
+              title={t('form.addGiver')}
+              style={styles.add}
+              onPress={() => setValue('otherGivers', names => [...names, ''])}
+            />
+          )}
+          <FormFields form={giftForm} layout={[['giftDate', 'giftOccasion']]} />
+        </>
+      )}
+    </SectionCard>
+  );
+};
+
+GiftFormSection.propTypes = { form: PropTypes.object.isRequired };
+
+const styles = StyleSheet.create({
+  add: { alignSelf: 'flex-start', marginVertical: -SPACE.small },
+});

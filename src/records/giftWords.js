@@ -1,0 +1,16 @@
+import { translate } from '../localization';
+import { giversOf, isGift, isInherited } from './gifts';
+
+/** "Aunt, Uncle and Niece". Hermes has no Intl.ListFormat. */
+export const joinWithAnd = items =>
+  items.length < 2
+    ? (items[0] ?? '')
+    : translate('gifts:list', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
+
+/** "Inherited from Grandmother" or "A gift from Aunt and Uncle"; undefined for any other piece. */
+export const describeOrigin = piece => {
+  if (!isGift(piece)) return undefined;
+  const names = joinWithAnd(giversOf(piece));
+  const kind = isInherited(piece) ? 'inherited' : 'gift';
+  return translate(`gifts:origin.${kind}.${names ? 'from' : 'alone'}`, { names });
+};
