@@ -1,21 +1,32 @@
-import { foldText } from '../utilities';
+import { toSearchText } from '../utilities';
 
-const collectText = (fields, record, texts) => {
-  fields.forEach(({ key, kind, fields: rowFields }) => {
+const TEXT_KINDS = ['text', 'longText', 'textList'];
+
+const searchedFields = fields =>
+  fields
+    .filter(field => !field.isBookkeeping)
+    .map(({ key, kind, fields: rowFields }) => ({
+      key,
+      isText: TEXT_KINDS.includes(kind),
+      rowFields: rowFields && searchedFields(rowFields),
+    }))
+    .filter(({ isText, rowFields }) => isText || rowFields?.length > 0);
+
+const joinTexts = (fields, record) => {
+  let text = '';
+  for (let at = 0; at < fields.length; at += 1) {
+    const { key, rowFields } = fields[at];
     const value = record[key];
-    if (value === undefined) return;
-    if (kind === 'rows') value.forEach(row => collectText(rowFields, row, texts));
-    else texts.push(value);
-  });
-  return texts;
+    if (typeof value === 'string') text += ` ${value}`;
+    else if (value) {
+      text += value.map(row => (rowFields ? joinTexts(rowFields, row) : ` ${row}`)).join('');
+    }
+  }
+  return text;
 };
 
-/** Returns a function that gives every text field of a record, rows included, folded as one. */
+/** Returns a function that gives the search text of a record's text fields, rows included. */
 export const searchTextFrom = fields => {
-  const textual = list =>
-    list
-      .filter(({ kind }) => ['text', 'longText', 'rows'].includes(kind))
-      .map(field => (field.fields ? { ...field, fields: textual(field.fields) } : field));
-  const textFields = textual(fields);
-  return record => foldText(collectText(textFields, record, []).join(' '));
+  const searched = searchedFields(fields);
+  return record => toSearchText(joinTexts(searched, record));
 };

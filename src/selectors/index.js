@@ -1,4 +1,5 @@
 export * from './entitlement';
+export * from './findEntries';
 export * from './gifts';
 export * from './inventory';
 export * from './labels';

@@ -58,7 +58,8 @@ test.each([
   ['EMERAUDE', ['pearls', 'emerald']],
   ['Nana’s', ['pearls']],
   ['%', ['pearls']],
-  ['_', []],
+  ['rings', ['pearls', 'emerald']],
+  ['ing', []],
   ['vs1 lune diamond', ['emerald']],
   ['hallmark', ['emerald']],
   ['gia-77', ['pearls']],
@@ -69,7 +70,7 @@ test.each([
 
 test.each([
   [{ location: 'safe' }, ['pearls', 'emerald']],
-  [{ location: NO_LABEL }, ['cuff']],
+  [{ location: NO_LABEL }, []],
   [{ location: 'Attic' }, ['cuff', 'pearls', 'emerald']],
   [{ status: 'sold' }, ['cuff']],
   [{ traits: ['gift'] }, ['pearls']],

@@ -1,7 +1,14 @@
-import { isGift, JEWELRY_FIELDS, latestAppraisalOf, searchTextFrom } from '../records';
+import {
+  costOf,
+  isForeignOnly,
+  isGift,
+  JEWELRY_FIELDS,
+  latestAppraisalOf,
+  searchTextFrom,
+} from '../records';
 import { compareAscending, memoizeByObject, sortKeyOf } from '../utilities';
-import { keepSorted } from './keepSorted';
 import { selectTable } from './records';
+import { keepSorted } from './sortedLists';
 
 /* eslint-disable no-param-reassign -- an entry is a cache, whose costly parts fill in on first use */
 
@@ -19,16 +26,19 @@ const entryOf = memoizeByObject(piece => {
     status: piece.status,
     createdAt: piece.createdAt,
     categoryId: piece.categoryId,
-    locationId: piece.locationId,
+    // A piece that has gone remembers where it was kept, but is not there.
+    locationId: piece.status === 'owned' ? piece.locationId : undefined,
     collectionId: piece.collectionId,
-    price: piece.purchasePrice,
+    price: costOf(piece),
+    isPriceForeign: isForeignOnly(piece, 'purchasePrice'),
     purchaseDate: piece.purchaseDate,
     store: piece.purchaseStore ?? '',
     // A year-only date keeps its four digits as its month: "1987, month unknown".
     month: piece.purchaseDate?.slice(0, 7) ?? '',
     year: piece.purchaseDate?.slice(0, 4) ?? '',
+    appraisal,
     value: appraisal?.appraisedValue,
-    appraisalDate: appraisal?.appraisalDate,
+    isValueForeign: !!appraisal && isForeignOnly(appraisal, 'appraisedValue'),
     isGift: isGift(piece),
     nameKey: '',
     text: '',
@@ -40,11 +50,8 @@ export const nameKeyOf = entry => {
   return entry.nameKey;
 };
 
-// Text that once held an accent keeps two bytes a letter. A parsed copy takes one, and searches faster.
-const compact = text => JSON.parse(JSON.stringify(text));
-
 export const searchTextOf = entry => {
-  entry.text ||= compact(searchTextOfPiece(entry.piece));
+  entry.text ||= searchTextOfPiece(entry.piece);
   return entry.text;
 };
 

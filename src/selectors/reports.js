@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { compareAscending, compareDescending, foldText, groupInto, totalOf } from '../utilities';
-import { indexBy } from './indexedLists';
+import { indexBy } from './sortedLists';
 import { totalsOfEntries } from './inventory';
 import { selectTravelList, selectWishList } from './lists';
 import { selectLooks } from './looks';

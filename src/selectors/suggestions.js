@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { FIELDS_BY_TYPE } from '../records';
-import { hasEveryWord, memoizeByValue, searchWords } from '../utilities';
+import { filterByQuery, memoizeByObject, memoizeByValue, toSearchText } from '../utilities';
 import { countUse, mergeSpellings } from './spellings';
 
 const MOST_SUGGESTIONS = 6;
@@ -32,11 +32,11 @@ export const selectPool = memoizeByValue(pool =>
   })
 );
 
+const searchTextOfName = memoizeByObject(({ name }) => toSearchText(name));
+
 export const suggestionsFor = (pool, typed) => {
-  const words = searchWords(typed);
   if (pool.some(({ name }) => name === typed)) return [];
-  return pool
-    .filter(({ key }) => hasEveryWord(key, words))
+  return filterByQuery(pool, typed, searchTextOfName)
     .slice(0, MOST_SUGGESTIONS)
     .map(({ name }) => name);
 };

@@ -6,6 +6,7 @@ export * from './parseAmount';
 export * from './parseDate';
 export * from './parseNumber';
 export * from './photoName';
+export * from './search';
 export * from './supportAddress';
 export * from './text';
 export * from './timing';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { groupInto } from '../utilities';
+import { groupInto } from '../../utilities';
 import { indexBy, withItemsChanged } from './indexedLists';
 
 const byRank = (a, b) => a.rank - b.rank || a.id - b.id;
