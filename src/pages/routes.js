@@ -7,6 +7,7 @@ export const ROUTES = {
   more: 'More',
 
   piece: 'Piece',
+  pieceList: 'PieceList',
   pieceForm: 'PieceForm',
   statusForm: 'StatusForm',
   appraisalForm: 'AppraisalForm',

@@ -1,14 +1,16 @@
 import { ROUTES } from '../routes';
-import { AppraisalFormPage } from './AppraisalFormPage';
+import { JewelryPage } from './JewelryPage';
+import { AppraisalFormPage } from './pieceForms/AppraisalFormPage';
 import { PhotoViewerPage } from './PhotoViewerPage';
-import { PieceFormPage } from './PieceFormPage';
-import { PiecePage } from './PiecePage';
-import { StatusFormPage } from './StatusFormPage';
+import { PieceFormPage } from './pieceForms/PieceFormPage';
+import { PiecePage } from './piece/PiecePage';
+import { StatusFormPage } from './pieceForms/StatusFormPage';
 
-export * from './JewelryPage';
+export { JewelryPage };
 
 export const JEWELRY_PAGES = {
   [ROUTES.piece]: PiecePage,
+  [ROUTES.pieceList]: JewelryPage,
   [ROUTES.pieceForm]: PieceFormPage,
   [ROUTES.statusForm]: StatusFormPage,
   [ROUTES.appraisalForm]: AppraisalFormPage,

@@ -2,10 +2,10 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { formatNumber } from '../../localization';
-import { selectLabels } from '../../selectors';
-import { joinParts } from '../../utilities';
-import { AppText, FactRow, SectionCard } from '../../widgets';
+import { formatNumber } from '../../../localization';
+import { selectLabels } from '../../../selectors';
+import { joinParts } from '../../../utilities';
+import { AppText, FactRow, SectionCard } from '../../../widgets';
 
 /** The gemstones, measurements and notes. What is empty stays out of sight. */
 export const PieceFacts = ({ piece }) => {

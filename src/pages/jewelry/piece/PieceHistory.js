@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
-import { useMoney } from '../../hooks';
-import { formatDate } from '../../localization';
-import { historyOf } from '../../records';
-import { foldText, joinParts } from '../../utilities';
-import { SectionCard, TimelineRow } from '../../widgets';
-import { ROUTES } from '../routes';
+import { useMoney } from '../../../hooks';
+import { formatDate } from '../../../localization';
+import { historyOf } from '../../../records';
+import { foldText, joinParts } from '../../../utilities';
+import { SectionCard, TimelineRow } from '../../../widgets';
+import { ROUTES } from '../../routes';
 
 const ICONS = {
   bought: 'shopping-outline',

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { SPACE } from '../../globalStyles';
-import { selectLabels } from '../../selectors';
-import { joinParts } from '../../utilities';
-import { AppText, Glyph, HEADER_CHARACTERS, Tag, Touchable } from '../../widgets';
-import { tagOf, useLocationName } from '../shared';
+import { SPACE } from '../../../globalStyles';
+import { selectLabels } from '../../../selectors';
+import { joinParts } from '../../../utilities';
+import { AppText, Glyph, HEADER_CHARACTERS, Tag, Touchable } from '../../../widgets';
+import { tagOf, useLocationName } from '../../shared';
 
 /** Where the piece is, which a tap changes, or that it is gone; then what it is, in a line. */
 export const PieceHeading = ({ piece, onMove }) => {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { JewelryActions, TravelActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
-import { duplicateOf, wouldLoseDetails } from '../../records';
-import { useDialogs } from '../../widgets';
-import { ROUTES } from '../routes';
-import { useDeleteRecord, useLabelChooser } from '../shared';
+import { JewelryActions, TravelActions } from '../../../actions';
+import { useEditGuard, useFeedback } from '../../../hooks';
+import { duplicateOf, wouldLoseDetails } from '../../../records';
+import { useDialogs } from '../../../widgets';
+import { ROUTES } from '../../routes';
+import { useDeleteRecord, useLabelChooser } from '../../shared';
 
 /** Everything that can be done to one piece from its page, each behind the edit guard. */
 export const usePieceActions = piece => {

@@ -2,11 +2,11 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useMoney } from '../../hooks';
-import { formatNumber } from '../../localization';
-import { appraisedValueOf, costOf, gainOf } from '../../records';
-import { costPerWear, selectWear } from '../../selectors';
-import { FigureStrip } from '../../widgets';
+import { useMoney } from '../../../hooks';
+import { formatNumber } from '../../../localization';
+import { appraisedValueOf, costOf, gainOf } from '../../../records';
+import { costPerWear, selectWear } from '../../../selectors';
+import { FigureStrip } from '../../../widgets';
 
 /** Paid and appraised, what a sale made, and how much the piece is worn. Unknown ones stay out. */
 export const PieceFigures = ({ piece }) => {

@@ -2,12 +2,12 @@ import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { JewelryActions } from '../../actions';
-import { useFormDraft, useRecord } from '../../hooks';
-import { NEW_APPRAISAL_FIELDS } from '../../records';
-import { selectToday } from '../../selectors';
-import { AppText } from '../../widgets';
-import { FormFields, FormPage } from '../shared';
+import { JewelryActions } from '../../../actions';
+import { useFormDraft, useRecord } from '../../../hooks';
+import { NEW_APPRAISAL_FIELDS } from '../../../records';
+import { selectToday } from '../../../selectors';
+import { AppText } from '../../../widgets';
+import { FormFields, FormPage } from '../../shared';
 
 const LAYOUT = NEW_APPRAISAL_FIELDS.map(({ key }) => [key]);
 

@@ -2,15 +2,15 @@ import { useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
-import { useRecord } from '../../hooks';
-import { isPurged, STATUSES } from '../../records';
-import { IconAction, ScrollBody, useDialogs } from '../../widgets';
-import { GonePage, Page, PhotoBanner } from '../shared';
+import { useRecord } from '../../../hooks';
+import { isPurged, STATUSES } from '../../../records';
+import { IconAction, ScrollBody, useDialogs } from '../../../widgets';
+import { GonePage, Page, PhotoBanner } from '../../shared';
 import { PieceButtons } from './PieceButtons';
 import { PieceFacts } from './PieceFacts';
 import { PieceFigures } from './PieceFigures';
 import { PieceHeading } from './PieceHeading';
-import { PieceLooks } from './PieceLooks';
+import { PieceLooks } from '../PieceLooks';
 import { PieceHistory } from './PieceHistory';
 import { usePieceActions } from './usePieceActions';
 

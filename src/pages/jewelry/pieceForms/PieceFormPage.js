@@ -2,14 +2,14 @@ import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { JewelryActions } from '../../actions';
-import { useFormDraft, useMoney, useRecord } from '../../hooks';
-import { currentLocale, formatDate } from '../../localization';
-import { PIECE_FORM_FIELDS } from '../../records';
-import { selectToday } from '../../selectors';
-import { joinParts, parseMoney } from '../../utilities';
-import { SectionCard } from '../../widgets';
-import { FormFields, FormPage, OptionalSection, PhotosField, RowsField } from '../shared';
+import { JewelryActions } from '../../../actions';
+import { useFormDraft, useMoney, useRecord } from '../../../hooks';
+import { currentLocale, formatDate } from '../../../localization';
+import { PIECE_FORM_FIELDS } from '../../../records';
+import { selectToday } from '../../../selectors';
+import { joinParts, parseMoney } from '../../../utilities';
+import { SectionCard } from '../../../widgets';
+import { FormFields, FormPage, OptionalSection, PhotosField, RowsField } from '../../shared';
 
 const LAYOUTS = {
   basics: [['name'], ['designer'], ['categoryId', 'locationId']],

@@ -3,14 +3,14 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { JewelryActions } from '../../actions';
-import { useFormDraft } from '../../hooks';
-import { currentLocale, formatDate } from '../../localization';
-import { arrivalAfter, findInTable, STATUS_FIELDS, wouldLoseDetails } from '../../records';
-import { selectTable, selectToday } from '../../selectors';
-import { parseDate } from '../../utilities';
-import { AppText, useDialogs } from '../../widgets';
-import { FormFields, FormPage } from '../shared';
+import { JewelryActions } from '../../../actions';
+import { useFormDraft } from '../../../hooks';
+import { currentLocale, formatDate } from '../../../localization';
+import { arrivalAfter, findInTable, STATUS_FIELDS, wouldLoseDetails } from '../../../records';
+import { selectTable, selectToday } from '../../../selectors';
+import { parseDate } from '../../../utilities';
+import { AppText, useDialogs } from '../../../widgets';
+import { FormFields, FormPage } from '../../shared';
 
 /** Marks the pieces `ids` with a `status` other than owned, or corrects how one of them left. */
 export const StatusFormPage = () => {

@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
-import { useRecord } from '../../hooks';
-import { ActionButton, ButtonRow } from '../../widgets';
-import { useWearToday } from '../looks';
+import { useRecord } from '../../../hooks';
+import { ActionButton, ButtonRow } from '../../../widgets';
+import { useWearToday } from '../../looks';
 
 export const PieceButtons = ({ piece, actions }) => {
   const { t } = useTranslation('piece');
