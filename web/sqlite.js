@@ -23,9 +23,41 @@ const openStorage = async (install, options, triesLeft) => {
   }
 };
 
+const SIGNATURE = new TextEncoder().encode('SQLite format 3');
+const SECTOR_BYTES = 512;
+
+/** The pool takes in only whole sectors that begin as a database does, which a damaged one may not. */
+const asImportable = bytes => {
+  const padded = new Uint8Array(Math.ceil((bytes.length || 1) / SECTOR_BYTES) * SECTOR_BYTES);
+  padded.set(bytes);
+  padded.set(SIGNATURE);
+  return padded;
+};
+
+/** op-sqlite's worker only runs SQL, so the database `:files:` has the pool's files as functions. */
+const withFileFunctions = (sqlite, pool) => {
+  const read = name => pool.exportFile(`/${name}`);
+  const remove = name => ['', '-journal'].forEach(suffix => pool.unlink(`/${name}${suffix}`));
+  const openFiles = () =>
+    new sqlite.oo1.DB(':memory:')
+      .createFunction('has_file', (_, name) => pool.getFileNames().includes(`/${name}`))
+      .createFunction('read_file', (_, name) => read(name))
+      .createFunction('remove_file', (_, name) => remove(name))
+      .createFunction('move_file', (_, from, to) => {
+        pool.importDb(`/${to}`, asImportable(read(from)));
+        remove(from);
+      });
+  return {
+    OpfsSAHPoolDb: new Proxy(pool.OpfsSAHPoolDb, {
+      construct: (Database, [name]) => (name === ':files:' ? openFiles() : new Database(name)),
+    }),
+  };
+};
+
 export default async settings => {
   const sqlite = await startSqlite(settings);
   const install = sqlite.installOpfsSAHPoolVfs;
-  sqlite.installOpfsSAHPoolVfs = options => openStorage(install, options, TRIES);
+  sqlite.installOpfsSAHPoolVfs = async options =>
+    withFileFunctions(sqlite, await openStorage(install, options, TRIES));
   return sqlite;
 };

@@ -2,6 +2,9 @@ import { openAsync } from '@op-engineering/op-sqlite';
 
 import { UserError } from '../utilities';
 
+const LIVE = 'jewelry.sqlite';
+const DAMAGED = 'damaged.sqlite';
+
 // After a reload, the page that went before may hold the lock for a moment longer.
 const RELOAD_GRACE_MS = 2000;
 
@@ -24,5 +27,23 @@ export const openDatabase = async () => {
   if (!isOnlyTab) await becomeOnlyTab();
   // Not awaited: Firefox asks the owner, who may never answer.
   navigator.storage.persist();
-  return openAsync({ name: 'jewelry.sqlite' });
+  return openAsync({ name: LIVE });
+};
+
+/** Only SQLite's worker can reach its files. web/sqlite.js gives it these functions. */
+const inWorker = async (call, names) => {
+  const connection = await openAsync({ name: ':files:' });
+  try {
+    return (await connection.execute(`SELECT ${call} AS answer`, names)).rows[0].answer;
+  } finally {
+    await connection.closeAsync();
+  }
+};
+
+export const damagedDatabase = {
+  setAside: () => inWorker('move_file(?, ?)', [LIVE, DAMAGED]),
+  exists: async () => !!(await inWorker('has_file(?)', [DAMAGED])),
+  open: () => openAsync({ name: DAMAGED }),
+  readBytes: () => inWorker('read_file(?)', [DAMAGED]),
+  remove: () => inWorker('remove_file(?)', [DAMAGED]),
 };
