@@ -1,14 +1,22 @@
 import { selectDraft } from '../selectors';
-import { storeBatch, storeLocal } from './commitEdits';
+import { storeBatch } from './commitEdits';
 import { removeUnusedPhotos } from './removeUnusedPhotos';
 import { DROP_DRAFT } from './saveForm';
 
-/** Keeps an open form, `{ route, id, values, opened }`, in case the system ends the app. */
-const keep = draft => storeLocal({ draft });
+const routeNameOfDraft = state => selectDraft(state)?.route?.name;
 
-/** Forgets the form, and removes those of the photos taken in it that nothing saved names. */
-const close = takenPhotoNames => async dispatch => {
-  await dispatch(storeBatch(state => (selectDraft(state) ? DROP_DRAFT : null)));
+/**
+ * Keeps a page's input, `{ route, values, … }`, in case the system ends the app. There is one draft,
+ * and a picker opened from a form leaves the form's in place.
+ */
+const keep = draft =>
+  storeBatch(state =>
+    [undefined, draft.route?.name].includes(routeNameOfDraft(state)) ? { local: { draft } } : null
+  );
+
+/** Forgets that page's draft, and removes those of the photos taken in it that nothing saved names. */
+const close = (routeName, takenPhotoNames) => async dispatch => {
+  await dispatch(storeBatch(state => (routeNameOfDraft(state) === routeName ? DROP_DRAFT : null)));
   await dispatch(removeUnusedPhotos(takenPhotoNames));
 };
 

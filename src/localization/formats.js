@@ -10,6 +10,7 @@ const DATE_PARTS = {
   day: { year: 'numeric', month: 'short', day: 'numeric' },
   longDay: { year: 'numeric', month: 'long', day: 'numeric', weekday: 'long' },
   dayOfMonth: { month: 'short', day: 'numeric' },
+  monthName: { month: 'short' },
   weekday: { weekday: 'narrow' },
 };
 const STYLE_BY_LENGTH = { 4: 'year', 7: 'month', 10: 'day' };
@@ -23,7 +24,9 @@ export const adoptLocale = deviceLocale => {
     memoizeByValue(
       currency => new Intl.NumberFormat(tag, { style: 'currency', currency, ...digits })
     );
+  const sampleDate = new Intl.DateTimeFormat(tag).format(0);
   formatters = {
+    dateSeparator: /[./-]/.exec(sampleDate)?.[0] ?? '/',
     usualMoney: money({}),
     exactMoney: money({ minimumFractionDigits: 2, maximumFractionDigits: 2 }),
     wholeMoney: money({ minimumFractionDigits: 0, maximumFractionDigits: 0 }),
@@ -58,6 +61,16 @@ export const formatDate = (date, style = STYLE_BY_LENGTH[date.length]) => {
   if (date.length === 4) return date;
   const [year, month, day = 15] = date.split('-').map(Number);
   return formatters.date(style).format(Date.UTC(year, month - 1, day, 12));
+};
+
+/** Calendar text as a field shows it: in digits, in the order in which typing is read. */
+export const formatDateInput = date => {
+  const [year, month, day] = date.split('-');
+  const parts = { Y: year, M: month, D: day };
+  return [...locale.dateOrder]
+    .map(letter => parts[letter])
+    .filter(Boolean)
+    .join(formatters.dateSeparator);
 };
 
 export const formatInstant = instant => formatters.instant.format(instant);

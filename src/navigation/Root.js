@@ -1,10 +1,14 @@
 import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
-import { useRef } from 'react';
-import { useStore } from 'react-redux';
+import { useRef, useState } from 'react';
 
-import { useHousekeeping, usePhotoSource, usePreparedSearch, useSyncSchedule } from '../hooks';
+import {
+  HeldRoutesContext,
+  useHousekeeping,
+  usePhotoSource,
+  usePreparedSearch,
+  useSyncSchedule,
+} from '../hooks';
 import { ROUTES } from '../pages';
-import { selectDraft } from '../selectors';
 import { DialogHost, Notices, PhotoSourceContext } from '../widgets';
 import { AccessGates } from './AccessGates';
 import { AppNavigator } from './AppNavigator';
@@ -15,7 +19,7 @@ const PAGES_HOLDING_A_FILE = [ROUTES.importPreview, ROUTES.restore];
 
 /** The app once its store is filled: gates over dialogs, over pages and their notices. */
 export const Root = () => {
-  const store = useStore();
+  const [heldRoutes] = useState(() => new Set());
   const navigator = useNavigationContainerRef();
   const dialogs = useRef();
   const photoSource = usePhotoSource();
@@ -23,8 +27,8 @@ export const Root = () => {
   usePreparedSearch();
   useSyncSchedule();
 
-  const goHomeUnlessTyping = () => {
-    if (!navigator.isReady() || selectDraft(store.getState())) return;
+  const goHomeUnlessHeld = () => {
+    if (!navigator.isReady() || heldRoutes.size > 0) return;
     if (PAGES_HOLDING_A_FILE.includes(navigator.getCurrentRoute().name)) return;
     dialogs.current.dismiss();
     if (navigator.getRootState().index > 0) navigator.dispatch(StackActions.popToTop());
@@ -32,11 +36,13 @@ export const Root = () => {
 
   return (
     <PhotoSourceContext value={photoSource}>
-      <AccessGates onUnlock={goHomeUnlessTyping}>
+      <AccessGates onUnlock={goHomeUnlessHeld}>
         <DialogHost ref={dialogs}>
           <Notices>
             <BrowserBack navigation={navigator} />
-            <AppNavigator ref={navigator} />
+            <HeldRoutesContext value={heldRoutes}>
+              <AppNavigator ref={navigator} />
+            </HeldRoutesContext>
           </Notices>
         </DialogHost>
       </AccessGates>

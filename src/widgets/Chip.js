@@ -9,15 +9,16 @@ import { Touchable } from './Touchable';
 /** A small button for a filter or a suggestion. With `onClear` it gains a cross of its own. */
 export const Chip = ({ title, isActive, hasMenu, onClear, clearLabel, ...props }) => {
   const styles = useStyles();
+  const Main = props.onPress ? Touchable : View;
   const tone = isActive ? 'accent' : 'text';
   return (
     <View style={[styles.chip, isActive && styles.active]}>
-      <Touchable style={[styles.main, (hasMenu || onClear) && styles.beforeIcon]} {...props}>
+      <Main style={[styles.main, (hasMenu || onClear) && styles.beforeIcon]} {...props}>
         <AppText variant="small" tone={tone} lines={1} style={styles.title}>
           {title}
         </AppText>
         {hasMenu && !onClear && <Glyph name="menu-down" size={16} tone={tone} />}
-      </Touchable>
+      </Main>
       {onClear && (
         <Touchable label={clearLabel} onPress={onClear} hitSlop={SPACE.small} style={styles.clear}>
           <Glyph name="close" size={16} tone={tone} />
@@ -33,6 +34,7 @@ Chip.propTypes = {
   hasMenu: PropTypes.bool,
   onClear: PropTypes.func,
   clearLabel: PropTypes.string,
+  onPress: PropTypes.func,
 };
 
 export const ChipRow = props => <View style={useStyles().row} {...props} />;

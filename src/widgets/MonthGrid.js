@@ -1,52 +1,82 @@
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CORNER_RADIUS, themedStyles } from '../globalStyles';
+import { CORNER_RADIUS, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { currentLocale, formatDate } from '../localization';
 import { addMonths, weeksOf } from '../utilities';
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { Glyph } from './Glyph';
 import { IconAction } from './IconAction';
+import { checkboxRole, CheckBadge } from './lists/CheckMark';
 import { LiveText } from './LiveText';
+import { MonthChooser } from './MonthChooser';
 import { Touchable } from './Touchable';
 
 const COLUMNS = [0, 1, 2, 3, 4, 5, 6];
+const MONTHS_AHEAD = 60;
 
 /**
- * A month whose week begins as the locale says. Days after `today` cannot be picked.
- * `markOf(day)` may give `{ label, picture }` for a day that has something on it.
+ * A month whose week begins as the locale says, and whose title leads to any other. Days after
+ * `today` can be picked only if they `mayBeFuture`. `markOf(day)` may give `{ label, picture,
+ * isTentative }` for a day that has something on it. With `checkedDays` each day is a checkbox, and
+ * with `onPickPeriod` a whole month or year can be picked.
  */
-export const MonthGrid = ({ month, today, selectedDay, markOf, onMonthChange, onPickDay }) => {
+export const MonthGrid = ({
+  month,
+  today,
+  mayBeFuture,
+  selectedDay,
+  checkedDays,
+  markOf,
+  onMonthChange,
+  onPickDay,
+  onPickPeriod,
+}) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const weeks = weeksOf(month, currentLocale().firstWeekday);
-  const thisMonth = today.slice(0, 7);
+  const lastMonth = addMonths(today.slice(0, 7), mayBeFuture ? MONTHS_AHEAD : 0);
 
-  const stepper = (icon, label, months) => {
-    const target = addMonths(month, months);
-    return (
-      <IconAction
-        isRepeatable
-        icon={icon}
-        label={t(`calendar.${label}`)}
-        isDisabled={months > 0 && month >= thisMonth}
-        onPress={() => onMonthChange(target > thisMonth ? thisMonth : target)}
-      />
-    );
-  };
+  if (isChoosingMonth) {
+    const onPickMonth = picked => {
+      setIsChoosingMonth(false);
+      onMonthChange(picked);
+    };
+    return <MonthChooser {...{ month, lastMonth, onPickMonth }} onPickYear={onPickPeriod} />;
+  }
+
+  const stepper = (icon, label, target) => (
+    <IconAction
+      isRepeatable
+      icon={icon}
+      label={t(`calendar.${label}`)}
+      isDisabled={target > month && target > lastMonth}
+      onPress={() => onMonthChange(target)}
+    />
+  );
 
   const dayCell = day => {
     const mark = markOf?.(day);
-    const isFilled = !!mark || day === selectedDay;
+    const isFilled = (!!mark && !mark.isTentative) || day === selectedDay;
     return (
       <Touchable
         key={day}
+        {...checkboxRole(checkedDays?.has(day))}
         label={[formatDate(day, 'longDay'), mark?.label].filter(Boolean).join(': ')}
-        isDisabled={day > today}
+        isDisabled={day > today && !mayBeFuture}
         onPress={() => onPickDay(day)}
-        style={[styles.cell, styles.day, day === today && styles.today]}
+        style={[
+          styles.cell,
+          styles.day,
+          day === today && styles.today,
+          mark?.isTentative && styles.tentative,
+        ]}
       >
-        {mark?.picture}
+        {mark?.isTentative ? <View style={styles.faded}>{mark.picture}</View> : mark?.picture}
         <AppText
           variant="small"
           tone={isFilled ? 'onAccent' : 'text'}
@@ -55,6 +85,7 @@ export const MonthGrid = ({ month, today, selectedDay, markOf, onMonthChange, on
         >
           {Number(day.slice(8))}
         </AppText>
+        {checkedDays?.has(day) && <CheckBadge style={styles.tick} />}
       </Touchable>
     );
   };
@@ -62,13 +93,18 @@ export const MonthGrid = ({ month, today, selectedDay, markOf, onMonthChange, on
   return (
     <View style={styles.grid}>
       <View style={styles.head}>
-        {stepper('chevron-double-left', 'previousYear', -12)}
-        {stepper('chevron-left', 'previousMonth', -1)}
-        <LiveText variant="heading" isCentered frameStyle={styles.cell}>
-          {formatDate(month)}
-        </LiveText>
-        {stepper('chevron-right', 'nextMonth', 1)}
-        {stepper('chevron-double-right', 'nextYear', 12)}
+        {stepper('chevron-left', 'previousMonth', addMonths(month, -1))}
+        <Touchable
+          label={t('calendar.chooseMonth', { month: formatDate(month) })}
+          onPress={() => setIsChoosingMonth(true)}
+          style={styles.title}
+        >
+          <LiveText variant="heading" isCentered frameStyle={styles.month}>
+            {formatDate(month)}
+          </LiveText>
+          <Glyph name="menu-down" />
+        </Touchable>
+        {stepper('chevron-right', 'nextMonth', addMonths(month, 1))}
       </View>
       <View aria-hidden style={styles.week}>
         {weeks[1].map(day => (
@@ -84,6 +120,13 @@ export const MonthGrid = ({ month, today, selectedDay, markOf, onMonthChange, on
           )}
         </View>
       ))}
+      {onPickPeriod && (
+        <ActionButton
+          variant="plain"
+          title={t('calendar.sometimeIn', { period: formatDate(month, 'longMonth') })}
+          onPress={() => onPickPeriod(month)}
+        />
+      )}
     </View>
   );
 };
@@ -91,15 +134,26 @@ export const MonthGrid = ({ month, today, selectedDay, markOf, onMonthChange, on
 MonthGrid.propTypes = {
   month: PropTypes.string.isRequired,
   today: PropTypes.string.isRequired,
+  mayBeFuture: PropTypes.bool,
   selectedDay: PropTypes.string,
+  checkedDays: PropTypes.instanceOf(Set),
   markOf: PropTypes.func,
   onMonthChange: PropTypes.func.isRequired,
   onPickDay: PropTypes.func.isRequired,
+  onPickPeriod: PropTypes.func,
 };
 
 const useStyles = themedStyles(colors => ({
   grid: { gap: 2 },
   head: { flexDirection: 'row', alignItems: 'center' },
+  title: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  month: { flexShrink: 1 },
   week: { flexDirection: 'row', gap: 2 },
   cell: { flex: 1 },
   blank: { flex: 1, borderWidth: 1, borderColor: 'transparent' },
@@ -112,6 +166,9 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
   },
   today: { borderColor: colors.accent },
+  tentative: { borderStyle: 'dashed', borderColor: colors.accent },
+  faded: { flex: 1, opacity: 0.45 },
+  tick: { right: 2, bottom: 2 },
   number: { position: 'absolute', paddingHorizontal: 3, borderBottomRightRadius: CORNER_RADIUS },
   filledNumber: { backgroundColor: colors.accent },
 }));

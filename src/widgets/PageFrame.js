@@ -25,16 +25,20 @@ export const PageFrame = ({
       <View style={{ height: insets.top }} />
       <View style={styles.header}>
         {leading}
-        <AppText
-          role="heading"
-          aria-level={1}
-          variant="title"
-          lines={2}
-          allowFontScaling={false}
-          style={[styles.title, !leading && styles.loneTitle]}
-        >
-          {title}
-        </AppText>
+        {title ? (
+          <AppText
+            role="heading"
+            aria-level={1}
+            variant="title"
+            lines={2}
+            allowFontScaling={false}
+            style={[styles.title, !leading && styles.loneTitle]}
+          >
+            {title}
+          </AppText>
+        ) : (
+          <View style={styles.spacer} />
+        )}
         {actions}
       </View>
       <View style={styles.body}>{children}</View>
@@ -51,7 +55,7 @@ export const PageFrame = ({
 };
 
 PageFrame.propTypes = {
-  title: PropTypes.string.isRequired,
+  title: PropTypes.string,
   leading: PropTypes.node,
   actions: PropTypes.node,
   footer: PropTypes.node,
@@ -72,6 +76,7 @@ const useStyles = themedStyles(colors => ({
   },
   // As in the system's own bars, the title leaves room for the buttons at any text size.
   title: { flex: 1, minWidth: 0, marginLeft: SPACE.small, fontSize: 23, lineHeight: 25 },
+  spacer: { flex: 1 },
   loneTitle: { marginLeft: SPACE.medium },
   body: { flex: 1, backgroundColor: colors.ground },
   footer: {

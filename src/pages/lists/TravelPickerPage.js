@@ -1,28 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { TravelActions } from '../../actions';
-import { useFeedback } from '../../hooks';
+import { useTask } from '../../hooks';
 import { selectTravelList } from '../../selectors';
 import { ActionButton } from '../../widgets';
-import { Page, PiecePicker, useIdSelection } from '../shared';
+import { Page, PiecePicker, usePickedIds } from '../shared';
 
 export const TravelPickerPage = () => {
   const { t } = useTranslation('lists');
-  const navigation = useNavigation();
-  const { attempt, notify } = useFeedback();
-  const { selected, toggle } = useIdSelection([]);
+  const { run } = useTask();
+  const { selected, toggle, leave } = usePickedIds();
   const items = useSelector(selectTravelList);
   const listedIds = useMemo(() => new Set(items.map(item => item.id)), [items]);
   const count = selected.size;
 
   const onAdd = async () => {
-    const changes = await attempt(TravelActions.add([...selected]));
-    if (!changes || !navigation.isFocused()) return;
-    notify(t('travel.added', { count }), changes);
-    navigation.goBack();
+    const notice = t('travel.added', { count });
+    if ((await run(TravelActions.add([...selected]), { notice })).isDone) leave();
   };
 
   return (

@@ -2,37 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { SettingActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
+import { useEditGuard, useTask } from '../../hooks';
 import { selectCurrency } from '../../selectors';
-import { MenuRow, useDialogs } from '../../widgets';
-import { useSubmit } from '../shared';
+import { MenuRow } from '../../widgets';
+import { useCurrencyChooser } from '../shared';
 
 export const CurrencyRow = () => {
   const { t } = useTranslation('more');
-  const { prompt } = useDialogs();
-  const { notify } = useFeedback();
-  const submit = useSubmit();
+  const chooseCurrency = useCurrencyChooser();
+  const { run } = useTask();
   const guard = useEditGuard();
-  const currency = useSelector(selectCurrency);
+  const current = useSelector(selectCurrency);
+  const title = t('fields:labels.currency');
 
   const onPress = guard(async () => {
-    const result = await prompt({
-      title: t('fields:labels.currency'),
-      message: t('currency.hint'),
-      label: t('currency.code'),
-      initialText: currency,
-      input: { autoCapitalize: 'characters', autoCorrect: false },
-      submit: code => submit(SettingActions.setCurrency(code)),
-    });
-    if (result?.changes.length > 0) notify(t('currency.changed'), result.changes);
+    const code = await chooseCurrency({ title, message: t('currency.hint'), current });
+    if (code && code !== current) {
+      await run(SettingActions.setCurrency(code), { notice: t('currency.changed') });
+    }
   });
 
-  return (
-    <MenuRow
-      icon="cash-multiple"
-      title={t('fields:labels.currency')}
-      value={currency}
-      onPress={onPress}
-    />
-  );
+  return <MenuRow icon="cash-multiple" title={title} value={current} onPress={onPress} />;
 };

@@ -14,6 +14,7 @@ export const TextField = ({
   accessory,
   onChange,
   onFocus,
+  onBlur,
   multiline,
   ...props
 }) => {
@@ -35,7 +36,10 @@ export const TextField = ({
           setIsFocused(true);
           onFocus?.();
         }}
-        onBlur={() => setIsFocused(false)}
+        onBlur={() => {
+          setIsFocused(false);
+          onBlur?.();
+        }}
         style={[styles.input, multiline && styles.multiline, accessory && styles.beforeAccessory]}
         {...props}
       />
@@ -52,6 +56,7 @@ TextField.propTypes = {
   accessory: PropTypes.node,
   onChange: PropTypes.func.isRequired,
   onFocus: PropTypes.func,
+  onBlur: PropTypes.func,
   multiline: PropTypes.bool,
 };
 

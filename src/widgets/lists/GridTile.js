@@ -1,51 +1,55 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../../globalStyles';
+import { SPACE } from '../../globalStyles';
 import { AppText } from '../AppText';
 import { Photo } from '../photos';
 import { Touchable } from '../Touchable';
-import { checkboxRole, CheckMark } from './CheckMark';
+import { CheckBadge, checkboxRole } from './CheckMark';
 import { Tag } from './Tag';
 
-export const GridTile = ({ picture, title, tag, isChecked, ...props }) => {
-  const styles = useStyles();
-  return (
-    <Touchable {...checkboxRole(isChecked)} style={styles.tile} {...props}>
-      <Photo name={picture.name} icon={picture.icon} style={styles.photo} />
-      <AppText variant="control" lines={1}>
-        {title}
+export const GridTile = ({ picture, title, caption, tag, isTagUrgent, isChecked, ...props }) => (
+  <Touchable {...checkboxRole(isChecked)} style={styles.tile} {...props}>
+    <Photo name={picture.name} icon={picture.icon} style={styles.photo} />
+    <AppText variant="control" lines={2}>
+      {title}
+    </AppText>
+    {!!caption && (
+      <AppText variant="small" tone="quiet" lines={2}>
+        {caption}
       </AppText>
-      {!!tag && (
-        <View style={styles.tag}>
-          <Tag lines={1}>{tag}</Tag>
-        </View>
-      )}
-      {isChecked !== undefined && (
-        <View style={styles.check}>
-          <CheckMark isChecked={isChecked} />
-        </View>
-      )}
-    </Touchable>
-  );
-};
+    )}
+    {!!tag && (
+      <View style={styles.overPhoto}>
+        <Tag lines={1} isUrgent={isTagUrgent}>
+          {tag}
+        </Tag>
+      </View>
+    )}
+    {isChecked && <CheckBadge style={styles.check} />}
+  </Touchable>
+);
 
 GridTile.propTypes = {
   picture: PropTypes.shape({ name: PropTypes.string, icon: PropTypes.string }).isRequired,
   title: PropTypes.string.isRequired,
+  caption: PropTypes.string,
   tag: PropTypes.string,
+  isTagUrgent: PropTypes.bool,
   isChecked: PropTypes.bool,
 };
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   tile: { gap: 2, padding: SPACE.small },
   photo: { width: '100%', aspectRatio: 1 },
-  tag: { position: 'absolute', top: SPACE.medium, left: SPACE.medium, maxWidth: '85%' },
-  check: {
+  overPhoto: {
     position: 'absolute',
     top: SPACE.medium,
+    left: SPACE.medium,
     right: SPACE.medium,
-    borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.card,
+    aspectRatio: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'flex-end',
   },
-}));
+  check: { top: SPACE.medium, right: SPACE.medium },
+});

@@ -2,15 +2,25 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 
 import { ROW_HEIGHT, SPACE, themedStyles } from '../../globalStyles';
+import { clipText, joinParts } from '../../utilities';
 import { AppText } from '../AppText';
 import { Photo } from '../photos';
 import { Touchable } from '../Touchable';
 import { checkboxRole, CheckMark } from './CheckMark';
 import { Tag } from './Tag';
 
+const LONGEST_LEADING_PART = 24;
+
+const joinKeepingLast = parts => {
+  const shown = parts.filter(Boolean);
+  const leading = shown.slice(0, -1).map(part => clipText(part, LONGEST_LEADING_PART));
+  return joinParts(...leading, shown.at(-1));
+};
+
 /**
  * A zebra row: a picture, a title over a subtitle, and a figure or a tag. `picture` is
  * `{ name, icon }`, `below` spans the row, and `accessory` is a control of its own at the end.
+ * `subtitle` may be a list of parts, whose last is always shown whole.
  */
 export const ItemRow = ({
   index = 0,
@@ -21,6 +31,7 @@ export const ItemRow = ({
   caption,
   captionTone = 'quiet',
   tag,
+  isTagUrgent,
   isChecked,
   isInCard,
   accessory,
@@ -30,6 +41,8 @@ export const ItemRow = ({
 }) => {
   const styles = useStyles();
   const Main = props.onPress ? Touchable : View;
+  const hasParts = Array.isArray(subtitle);
+  const subtitleText = hasParts ? joinKeepingLast(subtitle) : subtitle;
   return (
     <View style={[styles.row, index % 2 === 1 && styles.striped, isChecked && styles.checked]}>
       <Main
@@ -43,22 +56,24 @@ export const ItemRow = ({
           <AppText variant="name" lines={2}>
             {title}
           </AppText>
-          {!!subtitle && (
-            <AppText variant="small" tone="quiet" lines={2}>
-              {subtitle}
+          {!!subtitleText && (
+            <AppText variant="small" tone="quiet" lines={hasParts ? undefined : 2}>
+              {subtitleText}
             </AppText>
           )}
           {children}
         </View>
-        <View style={styles.end}>
-          {!!tag && <Tag>{tag}</Tag>}
-          {!!figure && <AppText variant="control">{figure}</AppText>}
-          {!!caption && (
-            <AppText variant="small" tone={captionTone} style={styles.caption}>
-              {caption}
-            </AppText>
-          )}
-        </View>
+        {!!(tag || figure || caption) && (
+          <View style={styles.end}>
+            {!!tag && <Tag isUrgent={isTagUrgent}>{tag}</Tag>}
+            {!!figure && <AppText variant="control">{figure}</AppText>}
+            {!!caption && (
+              <AppText variant="small" tone={captionTone} style={styles.caption}>
+                {caption}
+              </AppText>
+            )}
+          </View>
+        )}
         {!!below && <View style={styles.below}>{below}</View>}
       </Main>
       {!!accessory && <View style={styles.accessory}>{accessory}</View>}
@@ -70,11 +85,12 @@ ItemRow.propTypes = {
   index: PropTypes.number,
   picture: PropTypes.shape({ name: PropTypes.string, icon: PropTypes.string }),
   title: PropTypes.string.isRequired,
-  subtitle: PropTypes.string,
+  subtitle: PropTypes.oneOfType([PropTypes.string, PropTypes.array]),
   figure: PropTypes.string,
   caption: PropTypes.string,
   captionTone: PropTypes.string,
   tag: PropTypes.string,
+  isTagUrgent: PropTypes.bool,
   isChecked: PropTypes.bool,
   isInCard: PropTypes.bool,
   accessory: PropTypes.node,

@@ -1,3 +1,4 @@
+export * from './CheckMark';
 export * from './GridTile';
 export * from './GroupHeading';
 export * from './ItemRow';

@@ -6,8 +6,11 @@ import { ActionButton } from '../ActionButton';
 import { MonthGrid } from '../MonthGrid';
 import { DialogFrame } from './DialogFrame';
 
-/** Answers a day up to `today`. `date` may be a year or a month, which is where it opens. */
-export const DateDialog = ({ title, date, today, onAnswer, onDismiss }) => {
+/**
+ * Answers a day, up to `today` unless it `mayBeFuture`. Where the date `isRough`, a year or a month
+ * will do. It opens at `date`.
+ */
+export const DateDialog = ({ title, date, today, isRough, mayBeFuture, onAnswer, onDismiss }) => {
   const { t } = useTranslation();
   const [month, setMonth] = useState(`${date ?? today}-01`.slice(0, 7));
   return (
@@ -20,11 +23,11 @@ export const DateDialog = ({ title, date, today, onAnswer, onDismiss }) => {
       ]}
     >
       <MonthGrid
-        month={month}
-        today={today}
+        {...{ month, today, mayBeFuture }}
         selectedDay={date}
         onMonthChange={setMonth}
         onPickDay={onAnswer}
+        onPickPeriod={isRough ? onAnswer : undefined}
       />
     </DialogFrame>
   );
@@ -34,6 +37,8 @@ DateDialog.propTypes = {
   title: PropTypes.string.isRequired,
   date: PropTypes.string,
   today: PropTypes.string.isRequired,
+  isRough: PropTypes.bool,
+  mayBeFuture: PropTypes.bool,
   onAnswer: PropTypes.func.isRequired,
   onDismiss: PropTypes.func.isRequired,
 };

@@ -9,8 +9,8 @@ import { TextField } from '../forms';
 import { DialogFrame } from './DialogFrame';
 
 /**
- * Asks for one line of text. `submit(text)` resolves to `{ value }`, which is the answer, or to
- * `{ error }`, which shows at the field. `input` holds props for the TextField.
+ * Asks for one line of text. `submit(text)` resolves to a task's outcome, whose `value` is the
+ * answer and whose `error` shows at the field. `input` holds props for the TextField.
  */
 export const PromptDialog = ({
   label,
@@ -25,15 +25,11 @@ export const PromptDialog = ({
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [error, setError] = useState();
-  const [isBusy, setIsBusy] = useState(false);
 
   const onSubmit = async () => {
-    if (isBusy) return;
-    setIsBusy(true);
-    const result = await submit(text);
-    setIsBusy(false);
-    if (result.error) setError(result.error);
-    else onAnswer(result.value);
+    const outcome = await submit(text);
+    if ('value' in outcome && !outcome.error) onAnswer(outcome.value);
+    else if (outcome.error) setError(outcome.error);
   };
 
   return (

@@ -1,25 +1,31 @@
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { currentLocale, formatDate } from '../../../localization';
+import { currentLocale, formatDateInput } from '../../../localization';
 import { selectToday } from '../../../selectors';
 import { parseDate } from '../../../utilities';
 import { IconAction, TextField, useDialogs } from '../../../widgets';
 
-// Each is the keypad that has digits and a hyphen.
+// Each is the keypad that has digits and their separators.
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' });
 
-/** A date that is typed or picked. What was typed is read back in words, so 03/04 cannot mislead. */
-export const DateField = ({ label, value, isRough, onChange, ...props }) => {
+/** A date that is typed or picked. Once she stops typing it shows as it was read, in the region's form. */
+export const DateField = ({ label, value, isRough, mayBeFuture, onChange, ...props }) => {
   const { t } = useTranslation();
   const { pickDate } = useDialogs();
   const today = useSelector(selectToday);
-  const { value: date } = parseDate(value.trim(), currentLocale().dateOrder, today);
+  const [typed, setTyped] = useState();
+  const date = parseDate(value.trim(), currentLocale().dateOrder, today, { mayBeFuture }).value;
 
+  const onType = text => {
+    setTyped(text);
+    onChange(text);
+  };
   const onPick = async () => {
-    const picked = await pickDate({ title: label, date, today });
+    const picked = await pickDate({ title: label, date, today, isRough, mayBeFuture });
     if (picked) onChange(picked);
   };
 
@@ -27,12 +33,12 @@ export const DateField = ({ label, value, isRough, onChange, ...props }) => {
     <TextField
       {...props}
       label={label}
-      value={value}
-      onChange={onChange}
+      value={date && value !== typed ? formatDateInput(date) : value}
+      onChange={onType}
+      onBlur={() => setTyped()}
       keyboardType={KEYBOARD}
       autoCorrect={false}
-      placeholder={t(isRough ? 'calendar.roughHint' : 'calendar.wholeHint')}
-      hint={date?.length > 4 ? formatDate(date) : undefined}
+      placeholder={isRough ? t('calendar.roughHint') : formatDateInput(t('calendar.pattern'))}
       accessory={
         <IconAction
           icon="calendar-blank-outline"
@@ -50,5 +56,6 @@ DateField.propTypes = {
   label: PropTypes.string.isRequired,
   value: PropTypes.string.isRequired,
   isRough: PropTypes.bool,
+  mayBeFuture: PropTypes.bool,
   onChange: PropTypes.func.isRequired,
 };

@@ -7,6 +7,7 @@ import { FieldFrame, Segments, TextField } from '../../../widgets';
 import { DateField } from './DateField';
 import { LabelField } from './LabelField';
 import { MoneyField } from './MoneyField';
+import { TextListField } from './TextListField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -16,9 +17,15 @@ const KEYBOARD_BY_KIND = {
   count: { inputMode: 'numeric', placeholder: '1' },
 };
 
+const DATE_PROPS_BY_KIND = {
+  date: {},
+  roughDate: { isRough: true },
+  anyDate: { mayBeFuture: true },
+};
+
 /** The control that suits one field's kind. */
 export const FormField = memo(
-  ({ field, path, value, problem, isFirstProblem, setValue, onFocus }) => {
+  ({ field, path, value, problem, isFirstProblem, isSuggesting, setValue, onFocus }) => {
     const { t } = useTranslation('fields');
     const input = useRef();
     useEffect(() => {
@@ -51,8 +58,11 @@ export const FormField = memo(
       onFocus: () => onFocus(path),
     };
     if (field.kind === 'money') return <MoneyField {...textProps} />;
-    if (field.kind === 'date' || field.kind === 'roughDate') {
-      return <DateField {...textProps} isRough={field.kind === 'roughDate'} />;
+    if (field.kind in DATE_PROPS_BY_KIND) {
+      return <DateField {...textProps} {...DATE_PROPS_BY_KIND[field.kind]} />;
+    }
+    if (field.kind === 'textList') {
+      return <TextListField {...textProps} suggests={field.suggests} isSuggesting={isSuggesting} />;
     }
     return (
       <TextField
@@ -70,6 +80,7 @@ FormField.propTypes = {
   value: PropTypes.any,
   problem: PropTypes.object,
   isFirstProblem: PropTypes.bool,
+  isSuggesting: PropTypes.bool,
   setValue: PropTypes.func.isRequired,
   onFocus: PropTypes.func.isRequired,
 };

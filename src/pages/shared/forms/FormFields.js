@@ -1,9 +1,8 @@
 import PropTypes from 'prop-types';
 import { createContext, Fragment, use } from 'react';
-import { useSelector } from 'react-redux';
 
-import { selectPool, suggestionsFor } from '../../../selectors';
-import { EqualCells, Suggestions } from '../../../widgets';
+import { EqualCells } from '../../../widgets';
+import { FieldSuggestions } from './FieldSuggestions';
 import { FormField } from './FormField';
 
 /**
@@ -11,21 +10,6 @@ import { FormField } from './FormField';
  * over: hiding them on blur would move the page under the very tap that caused it.
  */
 export const FocusedFieldContext = createContext(null);
-
-const FieldSuggestions = ({ field, form }) => {
-  const pool = useSelector(selectPool(field.suggests));
-  return (
-    <Suggestions
-      values={suggestionsFor(pool, form.values[field.key])}
-      onPick={value => form.setValue(field.key, value)}
-    />
-  );
-};
-
-FieldSuggestions.propTypes = {
-  field: PropTypes.object.isRequired,
-  form: PropTypes.object.isRequired,
-};
 
 /** Draws a form's fields from their descriptions. `layout` lists the keys on each line. */
 export const FormFields = ({ form, layout }) => {
@@ -47,12 +31,19 @@ export const FormFields = ({ form, layout }) => {
               value={form.values[field.key]}
               problem={form.problems[pathOf(field)]}
               isFirstProblem={pathOf(field) === firstProblemPath}
+              isSuggesting={field === suggesting}
               setValue={form.setValue}
               onFocus={setFocusedPath}
             />
           ))}
         </EqualCells>
-        {suggesting && <FieldSuggestions field={suggesting} form={form} />}
+        {suggesting?.kind === 'text' && (
+          <FieldSuggestions
+            pool={suggesting.suggests}
+            typed={form.values[suggesting.key]}
+            onPick={value => form.setValue(suggesting.key, value)}
+          />
+        )}
       </Fragment>
     );
   });

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback } from '../../../hooks';
-import { ActionButton, ButtonRow, ScrollBody, useDialogs } from '../../../widgets';
+import { useFeedback, useTask } from '../../../hooks';
+import { ActionButton, ButtonRow, ScrollBody } from '../../../widgets';
 import { Page } from '../Page';
+import { useLeaveGuard } from '../useLeaveGuard';
 import { FocusedFieldContext } from './FormFields';
 
 /**
@@ -19,60 +19,27 @@ export const FormPage = ({
   save,
   confirmSave,
   savedMessage,
-  isUndoable,
   nextRecord,
   children,
 }) => {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { confirm } = useDialogs();
-  const { attempt, notify } = useFeedback();
+  const { run } = useTask();
+  const { notify } = useFeedback();
   const focusedField = useState(null);
-  const isSaving = useRef(false);
-  const isDone = useRef(false);
-
-  useEffect(() =>
-    navigation.addListener('beforeRemove', async event => {
-      if (isDone.current || !form.isDirty) {
-        form.close();
-        return;
-      }
-      event.preventDefault();
-      isDone.current = await confirm({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmLabel: t('discard.confirm'),
-        cancelLabel: t('discard.cancel'),
-        isDestructive: true,
-      });
-      if (!isDone.current) return;
-      // The navigator does not ask again about an action that it has asked about.
-      form.close();
-      navigation.dispatch(event.data.action);
-    })
-  );
-
-  const store = async () => {
-    if (confirmSave && !(await confirmSave())) return false;
-    form.holdDraft();
-    const { id, values, opened } = form;
-    const result = await attempt(save({ id, values, opened }));
-    form.setProblems(result?.problems ?? {});
-    if (result?.changes) notify(savedMessage, isUndoable && result.changes);
-    else if (form.isDirty) form.keepNow();
-    return !!result?.changes;
-  };
+  const leave = useLeaveGuard(form.isDirty, { onLeave: form.close });
 
   const saveThen = async next => {
-    if (isSaving.current || isDone.current) return;
-    isSaving.current = true;
-    const isSaved = await store();
-    isSaving.current = false;
-    if (isSaved) next();
-  };
-  const leave = () => {
-    isDone.current = true;
-    navigation.goBack();
+    if (confirmSave && !(await confirmSave())) return;
+    form.holdDraft();
+    const { id, values, opened } = form;
+    const { isDone, value, error, problems } = await run(save({ id, values, opened }));
+    if (isDone || error) form.setProblems(problems ?? {});
+    if (error && form.isDirty) form.keepNow();
+    if (!isDone) return;
+    // Undoing a new record would erase all that was typed at one stray tap.
+    const isNew = value.changes.some(({ before, after }) => !before && after.id === id);
+    notify(savedMessage, !isNew && value.changes);
+    next();
   };
 
   return (
@@ -109,7 +76,6 @@ FormPage.propTypes = {
   save: PropTypes.func.isRequired,
   confirmSave: PropTypes.func,
   savedMessage: PropTypes.string.isRequired,
-  isUndoable: PropTypes.bool,
   nextRecord: PropTypes.func,
   children: PropTypes.node,
 };

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isFormBlank } from '../../../records';
+import { isFormBlank, toFormValues } from '../../../records';
 import { SectionCard, SwitchRow, useDialogs } from '../../../widgets';
 import { FormFields } from './FormFields';
 
@@ -11,17 +11,15 @@ export const OptionalSection = ({ title, hint, clearQuestion, form, layout }) =>
   const { t } = useTranslation();
   const { confirm } = useDialogs();
   const keys = layout.flat();
-  const isFilled = !isFormBlank(
-    form.fields.filter(({ key }) => keys.includes(key)),
-    form.values
-  );
+  const fields = form.fields.filter(({ key }) => keys.includes(key));
+  const isFilled = !isFormBlank(fields, form.values);
   const [isOn, setIsOn] = useState(isFilled);
 
   const onChange = async next => {
     if (!next && isFilled) {
       const question = { title: clearQuestion, confirmLabel: t('clear'), isDestructive: true };
       if (!(await confirm(question))) return;
-      keys.forEach(key => form.setValue(key, ''));
+      Object.entries(toFormValues(fields, {})).forEach(([key, blank]) => form.setValue(key, blank));
     }
     setIsOn(next);
   };

@@ -27,7 +27,9 @@ export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf,
     const unfold = () => setUnfoldedIds(ids => [...ids, row.id]);
     const setValue = (key, value) => {
       if (hasProblem) unfold();
-      setRows(rows => rows.map((other, at) => (at === index ? { ...other, [key]: value } : other)));
+      const change = rows =>
+        rows.map((other, at) => (at === index ? { ...other, [key]: value } : other));
+      form.setValue(fieldKey, change, path + key);
     };
     return (
       <Fragment key={path}>

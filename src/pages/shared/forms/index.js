@@ -1,3 +1,5 @@
+export * from './DateField';
+export * from './FieldSuggestions';
 export * from './FormFields';
 export * from './FormPage';
 export * from './OptionalSection';
