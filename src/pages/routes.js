@@ -22,6 +22,8 @@ export const ROUTES = {
   lookPieces: 'LookPieces',
   wearAgain: 'WearAgain',
   packPlans: 'PackPlans',
+  lookDay: 'LookDay',
+  lookFormPieces: 'LookFormPieces',
   someLooks: 'SomeLooks',
   travelPicker: 'TravelPicker',
   wish: 'Wish',
