@@ -35,7 +35,12 @@ const TURNED = 'ffe100224578696600004d4d002a000000080001011200030000000100060000
 const capture = async (page, buffer) => {
   let result;
   const start = () => {
-    result = page.evaluate(() => device.photos.capture('library').catch(({ key }) => key));
+    result = page.evaluate(() =>
+      device.photos.capture('files').then(
+        ({ fileNames }) => fileNames[0],
+        ({ key }) => key
+      )
+    );
   };
   await chooseFile(page, start, { name: 'photo', mimeType: 'image/jpeg', buffer });
   return result;

@@ -1,5 +1,6 @@
 import { translate } from '../localization';
 import { SUPPORT_ADDRESS } from '../utilities';
+import { choosePaper } from './choosePaper';
 
 const withDevice =
   use =>
@@ -11,7 +12,15 @@ const withDevice =
 export const DeviceActions = {
   appVersion: withDevice(device => device.appVersion),
   photoSources: withDevice(device => device.photos.sources),
-  capturePhoto: withDevice((device, source) => device.photos.capture(source)),
+  capturePhotos: withDevice((device, source, options) => device.photos.capture(source, options)),
+  cropPhoto: withDevice((device, name) => device.photos.crop(name)),
+  recoverPhoto: withDevice(device => device.photos.recover()),
+  releaseOriginals: withDevice((device, names) =>
+    Promise.allSettled(names.map(device.photos.releaseOriginal))
+  ),
+  paperSources: withDevice(device => device.photos.sources),
+  choosePaper: withDevice(choosePaper),
+  openPaper: withDevice((device, { fileName, title }) => device.sharing.view(fileName, title)),
   locatePhoto: withDevice((device, name, size) => device.photos.locate(name, size)),
   openSettings: withDevice(device => device.sharing.openSettings()),
   share: withDevice((device, content) => device.sharing.text(content)),

@@ -2,6 +2,8 @@ import RNFS from 'react-native-fs';
 
 export const pathOfUri = uri => decodeURIComponent(uri.replace(/^file:\/\//, ''));
 
+export const uriOfPath = path => `file://${encodeURI(path)}`;
+
 /** Android gives no code that tells a missing file from a failure, so look before and after. */
 export const removeIfPresent = async path => {
   if (!(await RNFS.exists(path))) return;

@@ -23,11 +23,8 @@ export const PRINTER_DRAFTS = {
 const LIBRARY_LEFTOVERS = [
   PRINTER_DRAFTS,
   ...Platform.select({
-    ios: [],
-    android: [
-      { folder: `${RNFS.ExternalDirectoryPath}/Pictures`, prefix: '' },
-      { folder: RNFS.CachesDirectoryPath, prefix: 'rn_image_picker_lib_temp_' },
-    ],
+    ios: [{ folder: `${RNFS.CachesDirectoryPath}/ReactNative_cropped_image_`, prefix: '' }],
+    android: [{ folder: `${RNFS.ExternalDirectoryPath}/Pictures`, prefix: '' }],
   }),
 ];
 

@@ -1,13 +1,15 @@
 import Share from 'react-native-share';
 
+import { uriOfPath } from './disk';
 import { failAs } from './failAs';
+import { unlessDismissed } from './sheets';
 
 /** Whether the owner chose a receiver. Android can share files only from the cache folder. */
 export const openShareSheet = async ({ path, ...content }) => {
-  const { success } = await Share.open({
+  const sharing = Share.open({
     ...content,
-    ...(path && { url: `file://${encodeURI(path)}` }),
+    ...(path && { url: uriOfPath(path) }),
     failOnCancel: false,
   }).catch(failAs('device:cannotShare'));
-  return success;
+  return (await unlessDismissed(sharing, { success: false })).success;
 };

@@ -1,11 +1,13 @@
+import { UserError } from '../utilities';
 import { failAs } from './failAs';
 import { followLink } from './followLink.web';
 import { mailLink } from './mailLink';
-import { checkPhotoName } from './photos/photoRules';
+import { checkStoredName } from './photos/photoRules';
 import { readBlob } from './photos/blobStore.web';
+import { photoStore } from './photos/photoStore';
 
 const shareThroughSheet = async (text, photoName) => {
-  const photo = photoName && (await readBlob('full', checkPhotoName(photoName)));
+  const photo = photoName && (await readBlob('full', checkStoredName(photoName)));
   const files = photo ? [new File([photo], 'photo.jpg', { type: 'image/jpeg' })] : [];
   return navigator.share(navigator.canShare({ files }) ? { text, files } : { text }).then(
     () => 'shared',
@@ -20,9 +22,21 @@ export const sharing = {
     return 'copied';
   },
   // A page is not told whether a mail app took the link.
-  mail: async letter => {
+  mail: async ({ attachment, ...letter }) => {
+    // A mail link cannot carry a file, so she attaches the download herself.
+    if (attachment) {
+      followLink({
+        href: URL.createObjectURL(new Blob([attachment.text])),
+        download: attachment.name,
+      });
+    }
     followLink({ href: mailLink(letter) });
     return true;
+  },
+  view: async name => {
+    const address = await photoStore.addressOf(checkStoredName(name), 'full');
+    if (!address) throw new UserError('device:paperMissing');
+    followLink({ href: address, target: '_blank', rel: 'noopener' });
   },
   // The browser asks for no permission, and a page cannot open its settings.
   openSettings: async () => {},

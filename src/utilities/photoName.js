@@ -4,3 +4,17 @@ export const isPhotoName = value => typeof value === 'string' && /^[\w-]{1,100}\
 /** The same for any stored file: a photo, or a paper. */
 export const isStoredFileName = value =>
   typeof value === 'string' && /^[\w-]{1,100}\.(jpg|png|heic|webp|pdf)$/.test(value);
+
+const MIME_TYPES = {
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  heic: 'image/heic',
+  webp: 'image/webp',
+  pdf: 'application/pdf',
+};
+
+export const mimeTypeOf = storedName => MIME_TYPES[storedName.split('.').pop()];
+
+export const withoutExtension = name => name.replace(/\.[a-z][a-z\d]{1,3}$/i, '');
+
+export const MAX_PAPER_BYTES = 25 * 1024 * 1024;

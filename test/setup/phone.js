@@ -2,7 +2,7 @@
 const fs = require('node:fs');
 const { join } = require('node:path');
 
-const { createPicture, sizeOfPicture } = require('./picture');
+const { createPicture, hasPosition, sizeOfPicture } = require('./picture');
 const { state, wipe } = require('./state');
 
 const moveTo = appState => {
@@ -31,18 +31,47 @@ const phone = {
 
   /**
    * What the next camera or library visit gives; without this the owner cancels. `crop` is the
-   * size that she crops to, or 'cancel'. `isBroken` is a file that is no picture.
+   * size that she crops to, or 'cancel'. `isBroken` is a file that is no picture, `isOffline` one
+   * that the cloud did not send, and `loads` a promise that the picker waits for.
    */
-  nextPhoto: (photo = {}) => {
-    state.answers.photos.push({ width: 4032, height: 3024, ...photo });
+  nextPhoto: (photo = {}) => phone.nextPhotos([photo]),
+
+  /** The same, for several that she picks at once. Each may have a `name`. */
+  nextPhotos: photos => {
+    state.answers.photos.push(photos.map(photo => ({ width: 4032, height: 3024, ...photo })));
+    if (photos[0].crop) phone.nextCrop(photos[0].crop);
+  },
+
+  /** The size that she next crops to, 'cancel', or 'open' to leave the cropper on screen. */
+  nextCrop: crop => {
+    state.answers.crops.push(crop);
   },
 
   /** What the next file chooser gives, as text or bytes; without this the owner cancels. */
   nextDocument: (name, content, { cannotBeCopied = false } = {}) => {
-    state.answers.documents.push({ name, bytes: Buffer.from(content), cannotBeCopied });
+    state.answers.documents.push([{ name, bytes: Buffer.from(content), cannotBeCopied }]);
   },
 
-  /** How the next share sheet ends: 'cancelled' or 'failed'. Without this it is shared. */
+  /** The same, for several files as `{ name: content }`. */
+  nextDocuments: files => {
+    state.answers.documents.push(
+      Object.entries(files).map(([name, content]) => ({ name, bytes: Buffer.from(content) }))
+    );
+  },
+
+  /** How the next "Save to" ends: 'cancelled' or 'failed'. Without this it is written. */
+  nextSave: outcome => {
+    state.answers.saves.push(outcome);
+  },
+
+  removeViewer: () => {
+    state.hasViewer = false;
+  },
+
+  /**
+   * How the next share sheet ends: 'cancelled', 'failed', 'open' to leave it on screen, or
+   * 'abandoned', where she taps an app and backs out of it. Without this it is shared.
+   */
   nextShare: outcome => {
     state.answers.shares.push(outcome);
   },
@@ -74,12 +103,21 @@ const phone = {
   files: () =>
     filesUnder(state.root).filter(path => !/^(databases|documents\/installation)/.test(path)),
 
-  picture: (width, height) => new Uint8Array(createPicture({ width, height })),
+  picture: (width, height, more) => new Uint8Array(createPicture({ width, height, ...more })),
   sizeOfPicture,
+  hasPosition,
 };
 
-['biometrics', 'folders', 'keychain', 'openedUrls', 'settingsOpened', 'shared'].forEach(name =>
-  Object.defineProperty(phone, name, { get: () => state[name] })
-);
+[
+  'biometrics',
+  'folders',
+  'keychain',
+  'openedUrls',
+  'saved',
+  'settingsOpened',
+  'shared',
+  'sheets',
+  'viewed',
+].forEach(name => Object.defineProperty(phone, name, { get: () => state[name] }));
 
 module.exports = { phone };

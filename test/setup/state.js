@@ -5,20 +5,26 @@ const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 
 const freshInstall = () => ({
-  answers: { photos: [], documents: [], shares: [] },
+  answers: { photos: [], documents: [], shares: [], saves: [], crops: [] },
   appState: 'active',
   appStateListeners: new Set(),
+  backgroundWork: 0,
   biometrics: { enrolled: true, hasPasscode: true, answer: 'passed', prompts: [] },
   camera: 'granted',
   connections: new Map(),
   failingWrite: null,
   hasMailApp: true,
+  hasViewer: true,
   keychain: { entries: new Map(), failsToRead: false },
   openedUrls: [],
+  pickerCallback: null,
   region: { tag: 'en-US', currency: 'USD', decimalMark: '.', isMetric: false },
+  saved: [],
   settingsOpened: 0,
   shared: [],
+  sheets: new Set(),
   storage: new Map(),
+  viewed: [],
 });
 
 const createState = () => {
@@ -55,4 +61,10 @@ const takeWriteFailure = kind => {
 
 const nativeError = (code, message = code) => Object.assign(new Error(message), { code });
 
-module.exports = { mountDisk, nativeError, state, takeWriteFailure, wipe };
+/** A system screen that she leaves open. Its library does not answer if code closes it. */
+const stayOnScreen = name => {
+  state.sheets.add(name);
+  return new Promise(() => {});
+};
+
+module.exports = { mountDisk, nativeError, state, stayOnScreen, takeWriteFailure, wipe };

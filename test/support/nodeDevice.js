@@ -3,6 +3,9 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 
+import { isStoredFileName, UserError } from '../../src/utilities';
+import { sizeOfPicture } from '../setup/picture';
+
 const US_LOCALE = {
   tag: 'en-US',
   currency: 'USD',
@@ -72,18 +75,32 @@ const jsonFilesIn = (folder, writeWhole) => ({
 });
 
 const photosIn = (folder, writeWhole) => {
+  const pathOf = name => {
+    if (!isStoredFileName(name)) throw new UserError('device:badFileName');
+    return join(folder, name);
+  };
   const readBytes = async name =>
-    fs.existsSync(join(folder, name)) ? new Uint8Array(fs.readFileSync(join(folder, name))) : null;
+    fs.existsSync(pathOf(name)) ? new Uint8Array(fs.readFileSync(pathOf(name))) : null;
   return {
+    // Node decodes no pictures, so one is known by its header and stored as it is.
+    addPicture: async bytes => {
+      if (!sizeOfPicture(bytes)) throw new UserError('device:notAPicture');
+      const name = `${randomUUID()}.jpg`;
+      writeWhole(pathOf(name), bytes);
+      return name;
+    },
+    recover: async () => null,
+    releaseOriginal: async () => {},
+    clearOriginals: async () => {},
     list: async () => fs.readdirSync(folder),
     readBytes,
-    writeBytes: async (name, bytes) => writeWhole(join(folder, name), bytes),
+    writeBytes: async (name, bytes) => writeWhole(pathOf(name), bytes),
     // Node has no image scaler, so the copy keeps its size.
     scaledJpeg: async name => {
       const bytes = await readBytes(name);
       return bytes && Buffer.from(bytes).toString('base64');
     },
-    remove: async name => fs.rmSync(join(folder, name), { force: true }),
+    remove: async name => fs.rmSync(pathOf(name), { force: true }),
   };
 };
 
@@ -104,7 +121,7 @@ export const pickedFile = path => {
 /**
  * The device interface on plain Node, with real files and real SQLite, for running the app without
  * its screens. The same `folder` is the same phone. Set `time` to hold the clock and `nextPick` to
- * the path that the file picker gives; `shared` lists what reached the share sheet. SQLite keeps a
+ * the path that the file picker gives; `shared`, `saved` and `viewed` list what left the app. SQLite keeps a
  * rollback journal, as in the browser, or with `hasLog` a write-ahead log, as on a phone.
  */
 export const createNodeDevice = ({
@@ -127,6 +144,8 @@ export const createNodeDevice = ({
   const device = {
     folder,
     shared: [],
+    saved: [],
+    viewed: [],
     now: () => device.time ?? Date.now(),
     randomId: () => randomUUID(),
     appVersion: '1.0.0',
@@ -144,21 +163,23 @@ export const createNodeDevice = ({
       sha256: data => createHash('sha256').update(data).digest('hex'),
     },
     biometrics: { isAvailable: async () => false, checkOwner: async () => 'absent' },
-    presence: { subscribe: () => () => {} },
+    presence: { subscribe: () => () => {}, keepRunning: work => work(), dismissSheets: () => {} },
     photos: photosIn(subfolder('photos'), writeWhole),
     files: {
       pick: async () => (device.nextPick ? pickedFile(device.nextPick) : null),
       create: async name => {
         const path = join(subfolder('temporary'), name);
         fs.writeFileSync(path, '');
+        const deliverTo = list => async mimeType => {
+          const delivered = join(subfolder(list), name);
+          fs.renameSync(path, delivered);
+          device[list].push({ name, mimeType, path: delivered });
+          return true;
+        };
         return {
           append: async bytes => fs.appendFileSync(path, bytes),
-          share: async mimeType => {
-            const delivered = join(subfolder('shared'), name);
-            fs.renameSync(path, delivered);
-            device.shared.push({ name, mimeType, path: delivered });
-            return true;
-          },
+          share: deliverTo('shared'),
+          save: deliverTo('saved'),
           discard: async () => fs.rmSync(path, { force: true }),
         };
       },
@@ -168,6 +189,14 @@ export const createNodeDevice = ({
       text: async content => {
         device.shared.push(content);
         return 'shared';
+      },
+      mail: async letter => {
+        device.shared.push(letter);
+        return true;
+      },
+      view: async (name, title) => {
+        if (!(await device.photos.readBytes(name))) throw new UserError('device:paperMissing');
+        device.viewed.push({ name, title });
       },
     },
     cloud: null,

@@ -1,10 +1,14 @@
-import { chooseFile } from '../chooseFile.web';
+import { chooseFiles } from '../chooseFiles.web';
 import { failAs } from '../failAs';
 
-const TYPES = { csv: '.csv,.tsv,.txt,text/csv', zip: '.zip,application/zip' };
+const TYPES = {
+  sheet: '.csv,.tsv,.txt,.xlsx,.xlsm,.xls,.ods,.numbers,text/csv',
+  zip: '.zip,application/zip',
+  paper: 'application/pdf,image/*',
+};
 
 export const pickFile = async kind => {
-  const file = await chooseFile(TYPES[kind]);
+  const [file] = await chooseFiles(TYPES[kind === 'csv' ? 'sheet' : kind]);
   if (!file) return null;
   const read = async (offset, length) => {
     const part = file.slice(offset, offset + length);

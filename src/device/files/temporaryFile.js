@@ -1,14 +1,25 @@
+import { saveDocuments } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
 import { fromByteArray } from 'react-native-quick-base64';
 
+import { uriOfPath } from '../disk';
 import { failAs } from '../failAs';
 import { claimScratchFolder } from '../scratch';
 import { openShareSheet } from '../shareSheet';
+import { noneOnCancel } from './chooseDocuments';
 
 export { clearScratch as clearTemporaryFiles } from '../scratch';
 
 // Bytes reach the disk as base64 text, which is held in memory twice.
 const CHUNK_BYTES = 1024 * 1024;
+
+/** Unlike a share, this ends only when the copy has been written. Gives `false` on cancel. */
+const saveCopy = async (path, fileName, mimeType) => {
+  const options = { sourceUris: [uriOfPath(path)], fileName, mimeType, copy: true };
+  const [saved] = await saveDocuments(options).catch(noneOnCancel);
+  if (saved?.error) throw new Error(saved.error);
+  return Boolean(saved);
+};
 
 export const createTemporaryFile = async name => {
   const folder = await claimScratchFolder();
@@ -30,6 +41,7 @@ export const createTemporaryFile = async name => {
       isHandedOver = await openShareSheet({ path, type }).finally(folder.release);
       return isHandedOver;
     },
+    save: type => saveCopy(path, name, type).catch(failAs('device:cannotSave')),
     // A receiver may read the file long after the sheet closes, so it stays until the next launch.
     discard: async () => {
       if (!isHandedOver) await folder.remove();

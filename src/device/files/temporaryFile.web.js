@@ -31,16 +31,19 @@ const openFile = async name => {
   const writer = await handle.createWritable();
   let isHandedOver = false;
 
+  const download = async type => {
+    await writer.close().catch(failAs('device:cannotWrite'));
+    const file = await handle.getFile();
+    followLink({ href: URL.createObjectURL(file.slice(0, file.size, type)), download: name });
+    isHandedOver = true;
+    claimed.delete(id);
+    return true;
+  };
+
   return {
     append: bytes => writer.write(bytes).catch(failAs('device:cannotWrite')),
-    share: async type => {
-      await writer.close().catch(failAs('device:cannotWrite'));
-      const file = await handle.getFile();
-      followLink({ href: URL.createObjectURL(file.slice(0, file.size, type)), download: name });
-      isHandedOver = true;
-      claimed.delete(id);
-      return true;
-    },
+    share: download,
+    save: download,
     // A page is not told when a download ends, so its file stays until the next launch.
     discard: async () => {
       if (isHandedOver || !claimed.delete(id)) return;

@@ -1,38 +1,6 @@
-// IndexedDB keeps blobs on disk, and stores each one whole or not at all.
-const SIZES = ['full', 'thumbnail'];
+import { indexedDb } from './indexedDb.web';
 
-let opening;
-
-const resultOf = request =>
-  new Promise((resolve, reject) => {
-    request.addEventListener('success', () => resolve(request.result));
-    request.addEventListener('error', () => reject(request.error));
-  });
-
-const openStores = () => {
-  const request = indexedDB.open('photos', 1);
-  request.onupgradeneeded = () => SIZES.forEach(size => request.result.createObjectStore(size));
-  return resultOf(request).catch(error => {
-    opening = undefined;
-    throw error;
-  });
-};
-
-const begin = async (sizes, mode, options) => {
-  opening ??= openStores();
-  return (await opening).transaction(sizes, mode, options);
-};
-
-const query = async (size, ask) => resultOf(ask((await begin(size)).objectStore(size)));
-
-const change = async (durability, edit) => {
-  const transaction = await begin(SIZES, 'readwrite', { durability });
-  edit(...SIZES.map(size => transaction.objectStore(size)));
-  return new Promise((resolve, reject) => {
-    transaction.oncomplete = () => resolve();
-    transaction.onabort = () => reject(transaction.error);
-  });
-};
+const { change, query } = indexedDb('photos', ['full', 'thumbnail']);
 
 export const readBlob = (size, name) => query(size, store => store.get(name));
 

@@ -1,10 +1,11 @@
 import RNFS from 'react-native-fs';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 
-import { listFolder, moveOnto, removeIfPresent } from '../disk';
+import { isStoredFileName } from '../../utilities';
+import { listFolder, moveOnto, removeIfPresent, uriOfPath } from '../disk';
+import { failAs } from '../failAs';
 import { claimScratchFolder, STAGING } from '../scratch';
-import { isPhotoName } from '../../utilities';
-import { checkPhotoName, THUMBNAIL } from './photoRules';
+import { checkStoredName, THUMBNAIL } from './photoRules';
 import { scaleJpeg } from './scaleJpeg';
 
 // Thumbnails can be made again, so they stay out of phone backups.
@@ -13,7 +14,7 @@ const FOLDERS = {
   thumbnail: `${RNFS.CachesDirectoryPath}/thumbnails`,
 };
 
-export const photoPath = (name, size = 'full') => `${FOLDERS[size]}/${checkPhotoName(name)}`;
+export const photoPath = (name, size = 'full') => `${FOLDERS[size]}/${checkStoredName(name)}`;
 
 const has = name => RNFS.exists(photoPath(name));
 
@@ -36,18 +37,42 @@ const withScaledCopy = async (name, limits, handle) => {
   return handle(copy).finally(() => removeIfPresent(copy));
 };
 
+const writePicture = async (name, picture, limits) => {
+  const copy = await scaleJpeg(picture, limits).catch(failAs('device:notAPicture'));
+  await store(name, path => RNFS.moveFile(copy, path))
+    .catch(failAs('device:cannotWrite'))
+    .finally(() => removeIfPresent(copy));
+};
+
+const writePictureBytes = async (name, bytes, limits) => {
+  const folder = await claimScratchFolder();
+  try {
+    const picture = `${folder.path}/${name}`;
+    await RNFS.writeFile(picture, fromByteArray(bytes), 'base64').catch(
+      failAs('device:cannotWrite')
+    );
+    await writePicture(name, picture, limits);
+  } finally {
+    await folder.remove();
+  }
+};
+
+/** On a phone a picture is a file's path. */
 export const photoStore = {
   has,
+  writePicture,
+  writePictureBytes,
+  pictureOf: async name => photoPath(name),
   // Not remembered, since the system may empty the cache folder at any time.
   addressOf: async (name, size) => {
     const path = photoPath(name, size);
-    return (await RNFS.exists(path)) ? `file://${encodeURI(path)}` : null;
+    return (await RNFS.exists(path)) ? uriOfPath(path) : null;
   },
-  list: async () => (await listFolder(FOLDERS.full)).map(({ name }) => name).filter(isPhotoName),
+  list: async () =>
+    (await listFolder(FOLDERS.full)).map(({ name }) => name).filter(isStoredFileName),
   read: async name =>
     (await has(name)) ? toByteArray(await RNFS.readFile(photoPath(name), 'base64')) : null,
   write: (name, bytes) => store(name, path => RNFS.writeFile(path, fromByteArray(bytes), 'base64')),
-  adopt: (name, source) => store(name, path => RNFS.moveFile(source, path)),
   remove: async name => {
     await removeIfPresent(photoPath(name));
     await removeIfPresent(photoPath(name, 'thumbnail'));

@@ -1,5 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 
+import { mimeTypeOf } from '../../utilities';
+import { failAs } from '../failAs';
 import {
   deleteBlobs,
   hasPhotoBlob,
@@ -41,7 +43,16 @@ const bytesOf = async blob => new Uint8Array(await blob.arrayBuffer());
 
 const scale = async (name, limits) => scaleJpeg(await readBlob('full', name), limits);
 
+const writePicture = async (name, picture, limits) => {
+  const jpeg = await scaleJpeg(picture, limits).catch(failAs('device:notAPicture'));
+  await putPhotoBlob(name, jpeg).catch(failAs('device:cannotWrite'));
+};
+
+/** In the browser a picture is a `Blob`. */
 export const photoStore = {
+  writePicture,
+  writePictureBytes: (name, bytes, limits) => writePicture(name, new Blob([bytes]), limits),
+  pictureOf: name => readBlob('full', name),
   has: hasPhotoBlob,
   addressOf,
   list: listPhotoBlobs,
@@ -50,7 +61,7 @@ export const photoStore = {
     return blob ? bytesOf(blob) : null;
   },
   write: async (name, bytes) => {
-    await putPhotoBlob(name, new Blob([bytes], { type: 'image/jpeg' }));
+    await putPhotoBlob(name, new Blob([bytes], { type: mimeTypeOf(name) }));
     forget(name);
   },
   remove: async name => {

@@ -6,6 +6,7 @@ import { createDevice } from '..';
 
 const { photos, files } = createDevice();
 
+const capture = async source => (await photos.capture(source)).fileNames[0] ?? null;
 const storedSize = async name => phone.sizeOfPicture(await photos.readBytes(name));
 const sizeAt = address => phone.sizeOfPicture(fs.readFileSync(fileURLToPath(address)));
 
@@ -16,15 +17,15 @@ describe('capture', () => {
     ['a crop keeps its shape and pixels', { crop: { width: 300, height: 500 } }, [300, 500]],
   ])('%s', async (_, photo, [width, height]) => {
     phone.nextPhoto(photo);
-    const name = await photos.capture('library');
+    const name = await capture('library');
     expect(await storedSize(name)).toEqual({ width, height });
     expect(phone.files()).toEqual([`documents/photos/${name}`]);
   });
 
   test('cancelling the picker or the cropper leaves nothing', async () => {
-    expect(await photos.capture('camera')).toBeNull();
+    expect(await capture('camera')).toBeNull();
     phone.nextPhoto({ crop: 'cancel' });
-    expect(await photos.capture('camera')).toBeNull();
+    expect(await capture('camera')).toBeNull();
     expect(phone.files()).toEqual([]);
   });
 
@@ -70,7 +71,7 @@ describe('stored photos', () => {
     expect(await photos.list()).toEqual(['a.jpg']);
   });
 
-  test.each(['../a.jpg', 'a.png', 'a/b.jpg', '.jpg', 'a.jpg\n', '', null, [['a.jpg']]])(
+  test.each(['../a.jpg', 'a.html', 'a/b.jpg', '.jpg', 'a.jpg\n', '', null, [['a.jpg']]])(
     'the name %j is refused by every call',
     async name => {
       for (const call of ['locate', 'readBytes', 'writeBytes', 'scaledJpeg', 'remove']) {

@@ -1,4 +1,4 @@
-import { sizeWithin } from './photoRules';
+import { sizeWithin } from './sizeWithin';
 
 /** Drawing keeps the pixels alone, so the position and other metadata stay behind. */
 const scale = async ({ picture, limits }) => {

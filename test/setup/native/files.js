@@ -4,7 +4,7 @@ const { basename, dirname, join } = require('node:path');
 const { fileURLToPath, pathToFileURL } = require('node:url');
 const { Platform } = require('react-native');
 
-const { mountDisk, nativeError, state, takeWriteFailure } = require('../state');
+const { mountDisk, nativeError, state, stayOnScreen, takeWriteFailure } = require('../state');
 
 const IS_IOS = Platform.OS === 'ios';
 const { folders } = state;
@@ -74,41 +74,94 @@ const QuickBase64 = {
   base64FromArrayBuffer: buffer => Buffer.from(buffer).toString('base64'),
 };
 
-let picked;
+const describeBytes = path => {
+  const bytes = fs.readFileSync(path);
+  return { name: basename(path), bytes: new Uint8Array(bytes), text: bytes.toString() };
+};
+
+const pickedByUri = new Map();
+let beingSaved;
+
+const chooseWhereToSave = async options => {
+  beingSaved = { ...options, outcome: state.answers.saves.shift() };
+  if (beingSaved.outcome === 'cancelled') throw nativeError('OPERATION_CANCELED');
+  if (!IS_IOS && !options.mimeType) throw nativeError('OTHER_PRESENTING_ERROR');
+  return { uri: 'content://documents/saved' };
+};
 
 const RNDocumentPicker = {
-  pick: async () => {
-    picked = state.answers.documents.shift();
-    if (!picked) throw nativeError('OPERATION_CANCELED');
-    const { name, bytes } = picked;
-    return [{ uri: 'content://documents/1', name, size: bytes.length, nativeType: null }];
+  pick: async ({ allowMultiSelection }) => {
+    const files = state.answers.documents.shift();
+    if (!files) throw nativeError('OPERATION_CANCELED');
+    return files.slice(0, allowMultiSelection ? undefined : 1).map(file => {
+      const uri = `content://documents/${randomUUID()}`;
+      pickedByUri.set(uri, file);
+      return { uri, name: file.name, size: file.bytes.length, nativeType: null };
+    });
   },
   keepLocalCopy: async ({ files: [{ uri: sourceUri, fileName }] }) => {
-    if (picked.cannotBeCopied) return [{ status: 'error', sourceUri, copyError: 'Offline' }];
+    const { bytes, cannotBeCopied } = pickedByUri.get(sourceUri);
+    pickedByUri.delete(sourceUri);
+    if (cannotBeCopied || (!IS_IOS && bytes.length === 0)) {
+      return [{ status: 'error', sourceUri, copyError: 'No data was copied' }];
+    }
     const path = join(folders.caches, randomUUID(), fileName);
     fs.mkdirSync(dirname(path), { recursive: true });
-    fs.writeFileSync(path, picked.bytes);
+    fs.writeFileSync(path, bytes);
     return [{ status: 'success', sourceUri, localUri: pathToFileURL(path).href }];
+  },
+  saveDocument: chooseWhereToSave,
+  // A failure comes inside a resolved answer. iOS moves the file unless it is told to copy.
+  writeDocuments: async options => {
+    if (IS_IOS) await chooseWhereToSave(options);
+    const { sourceUris, fileName, mimeType, copy, outcome } = beingSaved;
+    if (outcome === 'failed') return [{ uri: options.uri, name: null, error: 'No output stream' }];
+    const path = fileURLToPath(sourceUris[0]);
+    const file = { ...describeBytes(path), ...(!IS_IOS && { name: fileName }), type: mimeType };
+    state.saved.push(file);
+    if (IS_IOS && !copy) fs.rmSync(path);
+    return [{ uri: options.uri, name: file.name, error: null }];
+  },
+};
+
+const RNDocumentViewer = {
+  viewDocument: async (uri, permissions, type, title) => {
+    const path = fileURLToPath(uri);
+    // Android finds a viewer by the type alone, and iOS looks at the file.
+    if (!state.hasViewer || !(IS_IOS ? fs.existsSync(path) : type)) {
+      throw nativeError('UNABLE_TO_OPEN_FILE_TYPE');
+    }
+    state.viewed.push({ ...describeBytes(path), type, title });
+    return null;
   },
 };
 
 const readShared = url => {
   const path = fileURLToPath(url);
   if (!IS_IOS && !path.startsWith(folders.caches)) throw nativeError('EUNSPECIFIED', 'Null URI');
-  const bytes = fs.readFileSync(path);
-  return { name: basename(path), bytes: new Uint8Array(bytes), text: bytes.toString() };
+  return describeBytes(path);
+};
+
+const deliver = ({ message, type, email, subject, url, urls = url ? [url] : [] }) => {
+  state.shared.push({ message, type, email, subject, ...(urls[0] && readShared(urls[0])) });
+  return { success: true, message: '' };
 };
 
 const RNShare = {
-  getConstants: () => ({}),
+  getConstants: () => ({ EMAIL: 'email' }),
   isBase64File: async url => url.startsWith('data:'),
-  open: async ({ message, type, url, urls = url ? [url] : [] }) => {
+  open: async options => {
     const outcome = state.answers.shares.shift();
     if (outcome === 'failed') throw nativeError('EUNSPECIFIED');
-    if (outcome === 'cancelled') return { success: false, message: '' };
-    state.shared.push({ message, type, ...(urls[0] && readShared(urls[0])) });
-    return { success: true, message: '' };
+    if (outcome === 'open') return stayOnScreen('share sheet');
+    // Android reports the tap on an app's icon, whatever happens in that app.
+    if (outcome) return { success: !IS_IOS && outcome === 'abandoned', message: '' };
+    return deliver(options);
+  },
+  shareSingle: async options => {
+    if (!state.hasMailApp) throw nativeError('com.rnshare');
+    return deliver(options);
   },
 };
 
-module.exports = { QuickBase64, RNDocumentPicker, RNFSManager, RNShare };
+module.exports = { QuickBase64, RNDocumentPicker, RNDocumentViewer, RNFSManager, RNShare };

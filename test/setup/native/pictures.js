@@ -4,8 +4,8 @@ const { join } = require('node:path');
 const { fileURLToPath, pathToFileURL } = require('node:url');
 const { Image, Platform } = require('react-native');
 
-const { createPicture, sizeOfPicture } = require('../picture');
-const { nativeError, state } = require('../state');
+const { createPicture, hasPosition, sizeOfPicture } = require('../picture');
+const { nativeError, state, stayOnScreen } = require('../state');
 
 const IS_IOS = Platform.OS === 'ios';
 const { folders } = state;
@@ -21,11 +21,11 @@ const fit = ({ width, height }, maxWidth, maxHeight, maxScale = 1) => {
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
 };
 
-const savePicture = (folder, size, prefix = '') => {
+const savePicture = (folder, picture, prefix = '') => {
   const path = join(folder, `${prefix}${randomUUID()}.jpg`);
   fs.mkdirSync(folder, { recursive: true });
-  fs.writeFileSync(path, createPicture(size));
-  return { ...size, path, uri: pathToFileURL(path).href };
+  fs.writeFileSync(path, createPicture(picture));
+  return { width: picture.width, height: picture.height, path, uri: pathToFileURL(path).href };
 };
 
 const measure = uri => {
@@ -36,14 +36,32 @@ const measure = uri => {
 
 Image.getSize = async uri => measure(uri);
 
-let photo;
+const PICKER_PREFIX = 'rn_image_picker_lib_temp_';
 
-const launch = ({ maxWidth, maxHeight }, answer) => {
-  photo = state.answers.photos.shift();
-  if (!photo) return answer({ didCancel: true });
-  const size = photo.isBroken ? { width: 0, height: 0 } : fit(photo, maxWidth, maxHeight);
-  const { uri } = savePicture(TEMPORARY, size, 'rn_image_picker_lib_temp_');
-  return answer({ assets: [{ uri, ...size }] });
+/** Only a new encoding drops the position, and the picker makes one only to resize or compress. */
+const loadAsset = (photo, { maxWidth, maxHeight, quality }) => {
+  const size = fit(photo, maxWidth, maxHeight);
+  const picture = { ...size, withPosition: quality === 1 && size.width === photo.width };
+  const { uri, path } = savePicture(TEMPORARY, picture, IS_IOS ? '' : PICKER_PREFIX);
+  const asset = { uri, ...size, fileName: photo.name ?? 'IMG_0001.jpg', fileSize: 17 };
+  // Android copies every picture twice.
+  if (!IS_IOS) savePicture(TEMPORARY, picture, PICKER_PREFIX);
+  if (photo.isBroken) fs.writeFileSync(path, 'Not a picture');
+  if (photo.isOffline) fs.rmSync(path);
+  if (!photo.isBroken && !photo.isOffline) return asset;
+  return { ...asset, width: 0, height: 0, fileSize: photo.isOffline ? undefined : 13 };
+};
+
+/** The module keeps one callback, and React Native aborts when one is called twice. */
+const launch = async (options, callback) => {
+  state.pickerCallback = callback;
+  const photos = state.answers.photos.shift()?.slice(0, options.selectionLimit || undefined);
+  const assets = photos?.map(photo => loadAsset(photo, options));
+  await photos?.[0].loads;
+  const answer = state.pickerCallback;
+  state.pickerCallback = null;
+  if (!answer) throw new Error('Callback arg cannot be called more than once');
+  answer(assets ? { assets } : { didCancel: true });
 };
 
 const ImagePicker = {
@@ -52,7 +70,7 @@ const ImagePicker = {
   launchCamera: (options, answer) =>
     !IS_IOS && state.camera !== 'granted'
       ? answer({ errorCode: 'permission' })
-      : launch(options, answer),
+      : launch({ ...options, selectionLimit: 1 }, answer),
 };
 
 /** iOS enlarges to fit the given size, by default 200 × 200; Android stretches to it. */
@@ -61,22 +79,44 @@ const sizeAfterCrop = (cropRect, { width, height }) => {
   return width && height ? { width, height } : cropRect;
 };
 
+const holdsPosition = uri => hasPosition(fs.readFileSync(fileURLToPath(uri)));
+
 const RNCImageCropPicker = {
   openCropper: async options => {
-    if (photo.crop === 'cancel') throw nativeError('E_PICKER_CANCELLED');
-    const cropRect = photo.crop ?? measure(options.path);
+    const crop = state.answers.crops.shift();
+    if (crop === 'cancel') throw nativeError('E_PICKER_CANCELLED');
+    if (crop === 'open') return stayOnScreen('cropper');
+    // A crop is given in the pixels of a 4032 px photo, and shrinks with a picture made smaller.
+    const whole = measure(options.path);
+    const scale = Math.min(1, whole.width / 4032);
+    const cropRect = crop ? fit(crop, 0, 0, scale) : whole;
     const { compressImageMaxWidth: maxWidth, compressImageMaxHeight: maxHeight } = options;
     const size = fit(sizeAfterCrop(cropRect, options), maxWidth, maxHeight);
-    const first = savePicture(CROPPER_FOLDER, size);
-    const path = IS_IOS ? first.path : savePicture(join(folders.external, 'Pictures'), size).uri;
-    return { ...size, path, mime: 'image/jpeg', cropRect: { x: 0, y: 0, ...cropRect } };
+    const withPosition = !IS_IOS && holdsPosition(options.path);
+    const { path, uri } = savePicture(CROPPER_FOLDER, { ...size, withPosition });
+    return { ...size, path: IS_IOS ? path : uri, cropRect: { x: 0, y: 0, ...cropRect } };
   },
 };
+
+// Android's editor copies the position into every JPEG, unless our patch has removed that.
+const editorCopiesPosition = () =>
+  !IS_IOS &&
+  fs
+    .readFileSync(
+      require.resolve('../../../node_modules/@react-native-community/image-editor/android/src/main/java/com/reactnativecommunity/imageeditor/ImageEditorModuleImpl.kt'),
+      'utf8'
+    )
+    .includes('for (attribute in EXIF_ATTRIBUTES)');
 
 const RNCImageEditor = {
   cropImage: async (uri, { size, displaySize = size }) => {
     measure(uri);
-    return savePicture(folders.caches, displaySize, 'ReactNative_cropped_image_');
+    const withPosition = holdsPosition(uri) && editorCopiesPosition();
+    return savePicture(
+      folders.caches,
+      { ...displaySize, withPosition },
+      'ReactNative_cropped_image_'
+    );
   },
 };
 

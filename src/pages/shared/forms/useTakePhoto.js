@@ -36,14 +36,14 @@ export const useTakePhoto = form => {
   };
 
   return async () => {
-    const sources = dispatch(DeviceActions.photoSources());
+    const sources = dispatch(DeviceActions.photoSources()).slice(0, 2);
     const source = sources.length > 1 ? await chooseSource(sources) : sources[0];
     if (!source) return null;
     // Android may end the app while the camera is in front.
     form.holdDraft();
     await form.keepNow();
     try {
-      const fileName = await dispatch(DeviceActions.capturePhoto(source));
+      const [fileName] = (await dispatch(DeviceActions.capturePhotos(source))).fileNames;
       if (fileName) form.noteTakenPhoto(fileName);
       return fileName;
     } catch (error) {

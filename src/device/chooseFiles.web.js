@@ -1,17 +1,19 @@
-/** The browser's file chooser. Gives a `File`, or `null` on cancel. */
-export const chooseFile = accept =>
+/** The browser's file chooser. Gives the chosen `File`s, and none on cancel. */
+export const chooseFiles = (accept, { isMultiple = false, signal } = {}) =>
   new Promise(resolve => {
     const input = Object.assign(document.createElement('input'), {
       type: 'file',
       accept,
+      multiple: isMultiple,
       hidden: true,
     });
     const finish = () => {
       input.remove();
-      resolve(input.files[0] ?? null);
+      resolve([...input.files]);
     };
     input.addEventListener('change', finish);
     input.addEventListener('cancel', finish);
+    signal?.addEventListener('abort', finish);
     // Safari sends no events to an input outside the page.
     document.body.append(input);
     input.click();

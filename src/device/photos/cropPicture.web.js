@@ -1,0 +1,3 @@
+export const CROPS_SINGLE_PHOTOS = false;
+
+export const cropPicture = async () => 'cancelled';

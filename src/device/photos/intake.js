@@ -1,0 +1,118 @@
+import { UserError } from '../../utilities';
+import { flags } from '../flags';
+import { cropPicture, CROPS_SINGLE_PHOTOS } from './cropPicture';
+import { originals } from './originals';
+import { checkStoredName, newPhotoName, PAPER_PICTURE, PHOTO } from './photoRules';
+import { photoStore } from './photoStore';
+import { PHOTO_SOURCES, pickPictures, recoverPicture } from './pickPictures';
+
+// Set while the camera or the cropper is in front, as Android may end the app behind either.
+const INTERRUPTED = 'photoInProgress';
+
+const limitsFor = ({ isPaper } = {}) => (isPaper ? PAPER_PICTURE : PHOTO);
+
+const storeOriginal = async (name, options) => {
+  const picture = await originals.find(checkStoredName(name));
+  if (!picture) throw new UserError('device:originalGone');
+  await photoStore.writePicture(name, picture, limitsFor(options));
+  originals.noteStored(name);
+};
+
+const crop = async name => {
+  const original = await originals.find(checkStoredName(name));
+  const newName = newPhotoName();
+  const outcome = await cropPicture(original ?? (await photoStore.pictureOf(name)), newName);
+  if (outcome !== 'cropped') return null;
+  // So that a second crop can be wider than the first.
+  if (original) await originals.rename(name, newName);
+  return newName;
+};
+
+/** How pictures become photos. Every path ends in one encoding, which leaves the position behind. */
+export const createIntake = () => {
+  // Originals picked in this run, which no clean-up may take from whoever picked them.
+  const picked = new Set();
+  let unclaimed = flags.read(INTERRUPTED).catch(() => null);
+
+  const whileRecoverable = async (note, work) => {
+    await flags.write(INTERRUPTED, note).catch(() => {});
+    return work().finally(() => flags.remove(INTERRUPTED).catch(() => {}));
+  };
+
+  const pick = async (source, options) => {
+    const launch = () => pickPictures(source, options);
+    const pictures = await (source === 'camera' ? whileRecoverable({}, launch) : launch());
+    pictures.forEach(({ fileName }) => picked.add(fileName));
+    return pictures;
+  };
+
+  const release = name => {
+    picked.delete(name);
+    return originals.release(checkStoredName(name));
+  };
+
+  const cropAndStore = async fileName => {
+    const picture = await originals.find(fileName);
+    const outcome = await whileRecoverable({ fileName }, () => cropPicture(picture, fileName));
+    // The lock took the cropper away; she did not turn the photo down.
+    if (outcome === 'dismissed') await storeOriginal(fileName);
+    await release(fileName);
+    return outcome !== 'cancelled';
+  };
+
+  const capture = async (source, options = {}) => {
+    const pictures = await pick(source, options);
+    const isCropped = CROPS_SINGLE_PHOTOS && pictures.length === 1 && !options.isPaper;
+    const [fileNames, skipped] = [[], []];
+    for (const { fileName, originalName, problem } of pictures) {
+      try {
+        if (problem) throw new UserError(problem);
+        if (options.signal?.aborted) await release(fileName);
+        else if (!isCropped)
+          await storeOriginal(fileName, options).then(() => fileNames.push(fileName));
+        else if (await cropAndStore(fileName)) fileNames.push(fileName);
+      } catch (error) {
+        await release(fileName);
+        if (pictures.length === 1) throw error;
+        skipped.push(originalName);
+      }
+    }
+    return { fileNames, skipped };
+  };
+
+  const recover = async () => {
+    const claim = unclaimed;
+    unclaimed = null;
+    const note = await claim;
+    if (!note) return null;
+    const fileName = note.fileName ?? (await recoverPicture());
+    const isStored = await storeOriginal(fileName).then(
+      () => true,
+      () => false
+    );
+    await flags.remove(INTERRUPTED);
+    if (fileName) await release(fileName);
+    return { fileName: isStored ? fileName : null };
+  };
+
+  return {
+    sources: PHOTO_SOURCES,
+    pick,
+    storeOriginal,
+    capture,
+    crop,
+    recover,
+    releaseOriginal: release,
+    clearOriginals: async keptNames => {
+      const kept = new Set([...keptNames, (await flags.read(INTERRUPTED))?.fileName]);
+      for (const name of await originals.list()) {
+        if (!kept.has(name) && !picked.has(name)) await originals.release(name);
+      }
+    },
+    addPicture: async (bytes, options) => {
+      const name = newPhotoName();
+      await photoStore.writePictureBytes(name, bytes, limitsFor(options));
+      return name;
+    },
+  };
+};
