@@ -6,6 +6,7 @@ export * from './EntitlementActions';
 export * from './InsuranceReportActions';
 export * from './JewelryActions';
 export * from './LabelActions';
+export * from './LocationCheckActions';
 export * from './LockActions';
 export * from './LookActions';
 export * from './PersonActions';

@@ -125,3 +125,18 @@ export const findEntries = (entries, { query = '', filters = {}, labels, today }
   const filtered = tests.reduce((found, test) => found.filter(test), withChoices(entries, choices));
   return searchTermsOf(query).reduce((found, term) => withTerm(found, term, labels), filtered);
 };
+
+/** This `{ query, filters }` without the parts that would hide any of these entries. */
+export const searchThatShows = (entries, { query, filters }, context) => {
+  const showsAll = part => findEntries(entries, { ...context, ...part }).length === entries.length;
+  const { traits, ...choices } = filters;
+  return {
+    query: showsAll({ query }) ? query : '',
+    filters: {
+      traits: traits.filter(trait => showsAll({ filters: { traits: [trait] } })),
+      ...Object.fromEntries(
+        Object.entries(choices).filter(([key, value]) => showsAll({ filters: { [key]: value } }))
+      ),
+    },
+  };
+};

@@ -4,6 +4,7 @@ export * from './gifts';
 export * from './inventory';
 export * from './labels';
 export * from './lists';
+export * from './locationCheck';
 export * from './lock';
 export * from './looks';
 export * from './pieceEntries';

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { gainOf, isForeignOnly, isPurchase } from '../records';
 import { compareAscending, compareDescending, foldText, groupInto, totalOf } from '../utilities';
 import { indexBy } from './sortedLists';
 import { totalsOfEntries } from './inventory';
@@ -7,11 +8,7 @@ import { selectTravelList, selectWishList } from './lists';
 import { selectLooks } from './looks';
 import { selectEntries, selectEntriesBy } from './pieceEntries';
 
-/** The pieces with a price, a store or a purchase date. */
-export const selectPurchases = selectEntriesBy(
-  () => 0,
-  piece => piece.purchasePrice !== undefined || piece.purchaseStore || piece.purchaseDate
-);
+export const selectPurchases = selectEntriesBy(() => 0, isPurchase);
 
 export const yearsOfPurchases = entries =>
   [...indexBy(entries, 'year').keys()].filter(Boolean).sort().reverse();
@@ -21,7 +18,8 @@ export const PURCHASE_GROUPINGS = ['store', 'month', 'year'];
 
 /**
  * Spending by `store`, `month` or `year`, in one `year` or in all. Each group is `{ id, name,
- * total, unknown, entries }`, the largest total first; an empty `id` is the undated or storeless.
+ * total, unknown, foreign, entries }`, the largest total first; an empty `id` is the undated or
+ * storeless. `unknown` and `foreign` count the prices that a total leaves out.
  */
 export const purchaseReport = (purchases, { grouping, year }) => {
   const boughtIn = when => indexBy(purchases, 'year').get(when) ?? [];
@@ -34,10 +32,11 @@ export const purchaseReport = (purchases, { grouping, year }) => {
   const groups = [];
   spellingsById.forEach((spellings, id) => {
     const entries = [].concat(...spellings.sort(byUse).map(text => index.get(text)));
-    const group = { id, name: spellings[0], entries, total: 0, unknown: 0 };
-    entries.forEach(({ price }) => {
-      if (price === undefined) group.unknown += 1;
-      else group.total += price;
+    const group = { id, name: spellings[0], entries, total: 0, unknown: 0, foreign: 0 };
+    entries.forEach(entry => {
+      if (entry.price !== undefined) group.total += entry.price;
+      else if (entry.isPriceForeign) group.foreign += 1;
+      else group.unknown += 1;
     });
     groups.push(group);
   });
@@ -45,6 +44,8 @@ export const purchaseReport = (purchases, { grouping, year }) => {
   return {
     groups,
     total: totalOf(groups, group => group.total).total,
+    unknown: totalOf(groups, group => group.unknown).total,
+    foreign: totalOf(groups, group => group.foreign).total,
     undatedLeftOut: year ? boughtIn('').length : 0,
   };
 };
@@ -54,23 +55,53 @@ export const selectSales = selectEntriesBy(
   piece => piece.status === 'sold'
 );
 
-export const selectMoneyReceived = createSelector([selectSales], sales =>
-  totalOf(sales, entry => entry.piece.soldAmount)
-);
+const yearOfSale = ({ piece }) => piece.soldDate?.slice(0, 4) ?? '';
 
+export const yearsOfSales = sales => [...new Set(sales.map(yearOfSale))].filter(Boolean);
+
+/**
+ * The sales of one `year`, or of all. `received` is before fees, and leaves out the `unknown` and
+ * `foreign` amounts. `gain` and the `fees` taken from it cover all but `unknownGains` of the sales.
+ */
+export const salesReport = (sales, { year } = {}) => {
+  const soldIn = when => sales.filter(entry => yearOfSale(entry) === when);
+  const entries = year ? soldIn(year) : sales;
+  const pieces = entries.map(({ piece }) => piece);
+  const received = totalOf(pieces, piece => piece.soldAmount);
+  const foreign = pieces.filter(piece => isForeignOnly(piece, 'soldAmount')).length;
+  const withGain = pieces.filter(piece => gainOf(piece) !== undefined);
+  return {
+    entries,
+    received: received.total,
+    unknown: received.unknown - foreign,
+    foreign,
+    gain: withGain.length > 0 ? totalOf(withGain, gainOf).total : undefined,
+    fees: totalOf(withGain, piece => piece.soldFees).total,
+    unknownGains: pieces.length - withGain.length,
+    undatedLeftOut: year ? soldIn('').length : 0,
+  };
+};
+
+/** The eight figures, and under `gaps` what each sum of money leaves out. */
 export const selectStatistics = createSelector(
-  [selectEntries, selectSales, selectMoneyReceived, selectLooks, selectTravelList, selectWishList],
-  (entries, sales, received, looks, travelList, wishList) => {
-    const { valued, paid, appraised } = totalsOfEntries(entries);
+  [selectEntries, selectSales, selectLooks, selectTravelList, selectWishList],
+  (entries, sales, looks, travelList, wishList) => {
+    const totals = totalsOfEntries(entries);
+    const { received, unknown, foreign } = salesReport(sales);
     return {
-      owned: valued,
-      spent: paid,
-      appraised,
+      owned: totals.valued,
+      spent: totals.paid,
+      appraised: totals.appraised,
       sold: sales.length,
-      received: received.total,
+      received,
       looks: looks.length,
       travel: travelList.length,
       wishes: wishList.length,
+      gaps: {
+        spent: { noPrice: totals.unpriced, foreign: totals.foreignPrices },
+        appraised: { noAppraisal: totals.unappraised, foreign: totals.foreignValues },
+        received: { noAmount: unknown, foreign },
+      },
     };
   }
 );

@@ -3,7 +3,14 @@ import fc from 'fast-check';
 import { aPiece } from '../../test/support/headlessApp';
 import { stateWith } from '../../test/support/records';
 import { STATUSES } from '../records';
-import { PURCHASE_GROUPINGS, purchaseReport, selectPurchases, selectStatistics } from '.';
+import {
+  PURCHASE_GROUPINGS,
+  purchaseReport,
+  salesReport,
+  selectPurchases,
+  selectSales,
+  selectStatistics,
+} from '.';
 
 const bought = (id, purchasePrice, purchaseStore, purchaseDate) =>
   aPiece(id, { purchasePrice, purchaseStore, purchaseDate });
@@ -43,6 +50,53 @@ test('a chosen year says how many undated pieces it leaves out', () => {
     undatedLeftOut: 1,
     groups: [{ unknown: 1 }],
   });
+});
+
+const euros = amount => ({ currency: 'EUR', amount });
+
+test('totals add only her own currency, and a gift priced 0 is no purchase', () => {
+  const state = stateWith([
+    aPiece('abroad', { purchasePriceForeign: euros(240000) }),
+    aPiece('converted', { purchasePrice: 10900, purchasePriceForeign: euros(10000) }),
+    aPiece('gift', { giftFrom: 'Aunt', purchasePrice: 0 }),
+    aPiece('free', { purchasePrice: 0 }),
+    aPiece('valued', { appraisals: [{ id: 'a', appraisedValueForeign: euros(500) }] }),
+  ]);
+  expect(purchaseReport(selectPurchases(state), { grouping: 'store' })).toMatchObject({
+    total: 10900,
+    groups: [{ entries: { length: 3 }, unknown: 0, foreign: 1 }],
+  });
+  expect(selectStatistics(state).gaps).toMatchObject({
+    spent: { noPrice: 2, foreign: 1 },
+    appraised: { noAppraisal: 4, foreign: 1 },
+  });
+});
+
+test('bought for 650 and sold for 900 with 135 in fees is 900 received and a gain of 115', () => {
+  const sold = (id, soldDate, fields) => aPiece(id, { status: 'sold', soldDate, ...fields });
+  const sales = selectSales(
+    stateWith([
+      sold('a', '2026-05-01', { purchasePrice: 65000, soldAmount: 90000, soldFees: 13500 }),
+      sold('b', '2025-05-01', { purchasePrice: 5000, soldAmount: 2000 }),
+      sold('c', '2025-06-01', { soldAmount: 700, soldFees: 100 }),
+      sold('d', '2024-06-01', { purchasePrice: 5000, soldAmountForeign: euros(9000) }),
+      sold('e'),
+    ])
+  );
+  expect(salesReport(sales, { year: '2026' })).toMatchObject({
+    received: 90000,
+    gain: 11500,
+    undatedLeftOut: 1,
+  });
+  expect(salesReport(sales)).toMatchObject({
+    received: 92700,
+    unknown: 1,
+    foreign: 1,
+    gain: 8500,
+    fees: 13500,
+    unknownGains: 3,
+  });
+  expect(salesReport(sales, { year: '2024' }).gain).toBeUndefined();
 });
 
 test('for any collection, the store, month and year groups each add up to Money spent', () => {

@@ -1,30 +1,79 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 
 import { STATUSES } from '../../records';
-import { PIECE_TRAITS } from '../../selectors';
+import {
+  countTexts,
+  findEntries,
+  PIECE_TRAITS,
+  selectEntries,
+  selectLabels,
+  selectToday,
+} from '../../selectors';
+import { foldText } from '../../utilities';
 import { Chip, ChipRow, useDialogs } from '../../widgets';
 import { FilterChip, useFilter, useLabelFilter } from '../shared';
 
-/** The chips that narrow the list. The rarer filters wait behind "More" until they are in use. */
-export const JewelryFilters = ({ filters, onChange }) => {
+const useTextFilter = (key, text, onChange, entriesOf) => {
+  const { t } = useTranslation('jewelry');
+  return useFilter({
+    title: t(`textFilters.${key}.title`),
+    anyLabel: t(`textFilters.${key}.any`),
+    chosenLabel: text,
+    isChosen: value => foldText(value) === foldText(text),
+    optionsOf: () =>
+      countTexts(entriesOf(), key).map(({ name, uses }) => ({
+        value: name,
+        label: name,
+        count: uses,
+      })),
+    onChange,
+  });
+};
+
+/**
+ * The chips that narrow the list. The rarer filters wait behind "More" until they are in use. Each
+ * choice is counted among the pieces that the other filters leave.
+ */
+export const JewelryFilters = memo(({ filters, onChange }) => {
   const { t } = useTranslation('jewelry');
   const { menu } = useDialogs();
+  const store = useStore();
   const { traits } = filters;
-  const setter = key => value => onChange({ [key]: value });
+  const entriesWith = change => {
+    const state = store.getState();
+    return findEntries(selectEntries(state), {
+      filters: { ...filters, ...change },
+      labels: selectLabels(state),
+      today: selectToday(state),
+    });
+  };
+  const bind = key => [
+    key,
+    filters[key],
+    value => onChange({ [key]: value }),
+    () => entriesWith({ [key]: undefined }),
+  ];
   const statusName = value => t(`fields:choices.status.${value}`);
 
-  const category = useLabelFilter('category', filters.category, setter('category'));
-  const location = useLabelFilter('location', filters.location, setter('location'));
-  const collection = useLabelFilter('collection', filters.collection, setter('collection'));
+  const category = useLabelFilter(...bind('category'));
+  const location = useLabelFilter(...bind('location'));
   const status = useFilter({
     title: t('fields:labels.status'),
     anyLabel: t('anyStatus'),
     value: filters.status,
     chosenLabel: filters.status && statusName(filters.status),
     optionsOf: () => STATUSES.map(value => ({ value, label: statusName(value) })),
-    onChange: setter('status'),
+    onChange: value => onChange({ status: value }),
   });
+  const rarer = [
+    useTextFilter(...bind('designer')),
+    useTextFilter(...bind('material')),
+    useTextFilter(...bind('stone')),
+    useLabelFilter(...bind('collection')),
+  ];
 
   const toggleTrait = trait =>
     onChange({
@@ -32,12 +81,17 @@ export const JewelryFilters = ({ filters, onChange }) => {
     });
   const openMore = () =>
     menu(t('moreFilters'), [
-      { label: collection.title, detail: collection.chosenLabel, onPress: collection.ask },
+      ...rarer.map(({ title, chosenLabel, ask }) => ({
+        label: title,
+        detail: chosenLabel,
+        onPress: ask,
+      })),
       ...PIECE_TRAITS.map(trait => ({
         label: t(`traits.${trait}`),
+        count: entriesWith({ traits: [...traits, trait] }).length,
         isSelected: traits.includes(trait),
         onPress: () => toggleTrait(trait),
-      })),
+      })).filter(({ count, isSelected }) => count > 0 || isSelected),
     ]);
 
   return (
@@ -46,7 +100,9 @@ export const JewelryFilters = ({ filters, onChange }) => {
       <FilterChip filter={location} />
       <FilterChip filter={status} />
       <Chip hasMenu title={t('more')} label={t('moreFilters')} onPress={openMore} />
-      {!!collection.chosenLabel && <FilterChip filter={collection} />}
+      {rarer.map(
+        filter => !!filter.chosenLabel && <FilterChip key={filter.title} filter={filter} />
+      )}
       {traits.map(trait => (
         <Chip
           key={trait}
@@ -59,7 +115,7 @@ export const JewelryFilters = ({ filters, onChange }) => {
       ))}
     </ChipRow>
   );
-};
+});
 
 JewelryFilters.propTypes = {
   filters: PropTypes.object.isRequired,

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
-import { PIECE_ORDERS } from '../../selectors';
 import { IconAction, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
 
@@ -11,15 +10,6 @@ export const JewelryHeaderActions = ({ list, onSelect }) => {
   const navigation = useNavigation();
   const { menu } = useDialogs();
 
-  const openOrders = () =>
-    menu(
-      t('sortBy'),
-      Object.keys(PIECE_ORDERS).map(order => ({
-        label: t(`orders.${order}`),
-        isSelected: order === list.order,
-        onPress: () => list.changeView({ order }),
-      }))
-    );
   const openMenu = () =>
     menu(t('title'), [
       { label: t('selection.start'), icon: 'checkbox-multiple-marked-outline', onPress: onSelect },
@@ -41,7 +31,6 @@ export const JewelryHeaderActions = ({ list, onSelect }) => {
         label={t(list.isGrid ? 'showList' : 'showGrid')}
         onPress={() => list.changeView({ isGrid: !list.isGrid })}
       />
-      <IconAction icon="sort" label={t('sort')} onPress={openOrders} />
       <IconAction icon="dots-vertical" label={t('listActions')} onPress={openMenu} />
     </>
   );

@@ -1,13 +1,17 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { memo, useCallback, useMemo, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { RowList, SearchField } from '../../widgets';
+import { SPACE } from '../../globalStyles';
+import { PIECE_ORDERS } from '../../selectors';
+import { IconAction, RowList, SearchField, useDialogs } from '../../widgets';
+import { LocationCheckLink } from '../locationCheck';
 import { ROUTES } from '../routes';
-import { NoMatches } from '../shared';
+import { NoMatches, PieceTile } from '../shared';
 import { JewelryFilters } from './JewelryFilters';
-import { JewelryRow, JewelryTile } from './JewelryItems';
+import { JewelryRow } from './JewelryRow';
 import { TotalsLine } from './TotalsLine';
 
 const GRID_COLUMNS = 3;
@@ -16,27 +20,33 @@ const GRID_COLUMNS = 3;
 export const JewelryList = memo(({ list, selected, onToggle }) => {
   const { t } = useTranslation('jewelry');
   const navigation = useNavigation();
+  const { menu } = useDialogs();
   const rowList = useRef();
   useScrollToTop(rowList);
 
-  const { entries, filters, query, order, isGrid, changeFilters } = list;
-  const openPiece = useCallback(id => navigation.navigate(ROUTES.piece, { id }), [navigation]);
-  const chips = useMemo(
-    () => <JewelryFilters filters={filters} onChange={changeFilters} />,
-    [filters, changeFilters]
-  );
+  const { entries, filters, query, order, isGrid } = list;
+  const { locationId } = list.filteredLabels;
+  const openPiece = useCallback(id => navigation.push(ROUTES.piece, { id }), [navigation]);
+  const openOrders = () =>
+    menu(
+      t('sortBy'),
+      Object.keys(PIECE_ORDERS).map(key => ({
+        label: t(`orders.${key}`),
+        isSelected: key === order,
+        onPress: () => list.changeView({ order: key }),
+      }))
+    );
 
   const renderRow = ({ item, index }) => {
     const props = {
-      entry: item,
       isChecked: selected?.has(item.id),
       onPress: selected ? onToggle : openPiece,
       onLongPress: onToggle,
     };
     return isGrid ? (
-      <JewelryTile {...props} />
+      <PieceTile {...props} piece={item.piece} />
     ) : (
-      <JewelryRow {...props} index={index} order={order} />
+      <JewelryRow {...props} entry={item} index={index} order={order} />
     );
   };
 
@@ -44,17 +54,25 @@ export const JewelryList = memo(({ list, selected, onToggle }) => {
     <RowList
       key={String(isGrid)}
       ref={rowList}
-      pinned={<SearchField placeholder={t('searchHint')} value={query} onChange={list.setQuery} />}
+      pinned={
+        <View style={styles.searchLine}>
+          <View style={styles.search}>
+            <SearchField placeholder={t('searchHint')} value={query} onChange={list.setQuery} />
+          </View>
+          <IconAction icon="sort" label={t('sort')} onPress={openOrders} />
+        </View>
+      }
       controls={
         <>
-          {chips}
+          <JewelryFilters filters={filters} onChange={list.changeFilters} />
           {entries.length > 0 && <TotalsLine entries={entries} status={filters.status} />}
+          {!!locationId && !selected && <LocationCheckLink locationId={locationId} />}
         </>
       }
       rows={entries}
       columns={isGrid ? GRID_COLUMNS : 1}
       renderRow={renderRow}
-      resetKey={JSON.stringify([query, filters, order])}
+      resetKey={list.resetKey}
       empty={<NoMatches onClear={list.clearFilters} />}
     />
   );
@@ -65,3 +83,8 @@ JewelryList.propTypes = {
   selected: PropTypes.instanceOf(Set),
   onToggle: PropTypes.func.isRequired,
 };
+
+const styles = StyleSheet.create({
+  searchLine: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.medium },
+  search: { flex: 1, marginRight: SPACE.small },
+});

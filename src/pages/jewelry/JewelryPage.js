@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useEditGuard } from '../../hooks';
@@ -13,21 +13,22 @@ import { useSelectionHeader } from './useSelectionHeader';
 
 const noRow = () => null;
 
+/** The first tab, and also the stacked page of the pieces that pass the route's `filters`. */
 export const JewelryPage = () => {
   const { t } = useTranslation('jewelry');
   const navigation = useNavigation();
   const guard = useEditGuard();
   const importCsv = useCsvImport();
-  const list = useJewelryList();
+  const list = useJewelryList(useRoute().params?.filters);
   const selection = useIdSelection();
-  const selectionHeader = useSelectionHeader(selection, list.entries);
+  const selectionHeader = useSelectionHeader(selection, list);
 
   const { selected, setSelected, toggle } = selection;
   const addPiece = guard(() =>
-    navigation.navigate(ROUTES.pieceForm, { prefill: list.makeRoomForNew() })
+    navigation.navigate(ROUTES.pieceForm, { prefill: list.filteredLabels })
   );
 
-  if (list.isCollectionEmpty) {
+  if (list.all.length === 0) {
     return (
       <Page title={t('title')} hasAddButton>
         <RowList

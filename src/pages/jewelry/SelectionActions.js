@@ -1,33 +1,33 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import { JewelryActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
+import { useEditGuard, useTask } from '../../hooks';
+import { isOwned, openStayOf } from '../../records';
 import { selectRecord } from '../../selectors';
 import { ActionButton, ButtonRow, useBackButton, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
-import { useLabelChooser } from '../shared';
+import { useMeantFor, useSetLabel } from '../shared';
+
+const idsOf = pieces => pieces.map(({ id }) => id);
 
 /** What can be done to many pieces at once. Each is one transaction with one Undo. */
-export const SelectionActions = ({ ids, onDone }) => {
+export const SelectionActions = ({ pieces, onDone }) => {
   const { t } = useTranslation('jewelry');
   const navigation = useNavigation();
+  const store = useStore();
   const { confirm, menu } = useDialogs();
-  const { attempt } = useFeedback();
-  const chooseLabel = useLabelChooser();
+  const { run } = useTask();
+  const setLabel = useSetLabel();
+  const setMeantFor = useMeantFor();
   const guard = useEditGuard();
-  const count = ids.length;
+  const count = pieces.length;
+  const owned = pieces.filter(isOwned);
   useBackButton(onDone, useIsFocused());
 
-  const setLabel = guard(async type => {
-    const label = await chooseLabel(type);
-    if (!label) return;
-    const message = t(`selection.done.${type}`, { count });
-    if (await attempt(JewelryActions.setLabel(ids, type, label.id), message)) onDone();
-  });
+  const label = async type => (await setLabel(pieces, type)) && onDone();
 
   const remove = guard(async () => {
     const isSure = await confirm({
@@ -37,42 +37,66 @@ export const SelectionActions = ({ ids, onDone }) => {
       isDestructive: true,
     });
     if (!isSure) return;
-    if (await attempt(JewelryActions.remove(ids), t('selection.done.deleted', { count }))) onDone();
+    const notice = t('selection.deleted', { count });
+    const { isDone } = await run(JewelryActions.remove(idsOf(pieces)), { notice });
+    if (isDone) onDone();
   });
 
   // The selection outlives a form that she backs out of, and ends once that form is saved.
-  const [isMarkingLost, setIsMarkingLost] = useState(false);
-  const isMarked = useSelector(
-    state => isMarkingLost && ids.every(id => selectRecord(state, 'jewelry', id).status === 'lost')
-  );
-  useEffect(() => {
-    if (isMarked) onDone();
-  }, [isMarked, onDone]);
-  const markLost = guard(() => {
-    setIsMarkingLost(true);
-    navigation.navigate(ROUTES.statusForm, { ids, status: 'lost' });
+  const openForm = guard((route, some, params) => {
+    const stopListening = navigation.addListener('focus', () => {
+      stopListening();
+      const state = store.getState();
+      if (some.some(piece => selectRecord(state, 'jewelry', piece.id) !== piece)) onDone();
+    });
+    navigation.navigate(route, { ids: idsOf(some), ...params });
   });
 
-  const openMenu = () =>
+  /** A menu row that applies to only some of the pieces says so, and is left out if to none. */
+  const rowFor = (some, row) =>
+    some.length > 0 && {
+      ...row,
+      detail:
+        some.length < count ? t('selection.some', { count: some.length, total: count }) : undefined,
+    };
+
+  const openMenu = () => {
+    const atHome = owned.filter(piece => !openStayOf(piece));
     menu(t('common:pieces', { count }), [
-      {
-        label: t('selection.category'),
-        icon: 'shape-outline',
-        onPress: () => setLabel('category'),
-      },
+      { label: t('selection.category'), icon: 'shape-outline', onPress: () => label('category') },
       {
         label: t('selection.collection'),
         icon: 'folder-outline',
-        onPress: () => setLabel('collection'),
+        onPress: () => label('collection'),
       },
-      { label: t('piece:mark.lost'), icon: 'alert-outline', onPress: markLost },
+      rowFor(atHome, {
+        label: t('selection.sendOut'),
+        icon: 'account-arrow-right-outline',
+        onPress: () => openForm(ROUTES.stayForm, atHome),
+      }),
+      rowFor(owned, {
+        label: t('gifts:sides.meant'),
+        icon: 'account-heart-outline',
+        onPress: async () => (await setMeantFor(idsOf(owned))) && onDone(),
+      }),
+      rowFor(owned, {
+        label: t('piece:mark.given'),
+        icon: 'gift-outline',
+        onPress: () => openForm(ROUTES.statusForm, owned, { status: 'given' }),
+      }),
+      rowFor(owned, {
+        label: t('piece:mark.lost'),
+        icon: 'alert-outline',
+        onPress: () => openForm(ROUTES.statusForm, owned, { status: 'lost' }),
+      }),
       {
         label: t('insuranceReport'),
         icon: 'file-document-outline',
-        onPress: () => navigation.navigate(ROUTES.insuranceReport, { pieceIds: ids }),
+        onPress: () => navigation.navigate(ROUTES.insuranceReport, { pieceIds: idsOf(pieces) }),
       },
       { label: t('common:delete'), icon: 'delete-outline', isDestructive: true, onPress: remove },
     ]);
+  };
 
   return (
     <ButtonRow>
@@ -80,14 +104,14 @@ export const SelectionActions = ({ ids, onDone }) => {
       <ActionButton
         variant="filled"
         title={t('selection.move')}
-        isDisabled={count === 0}
-        onPress={() => setLabel('location')}
+        isDisabled={owned.length === 0}
+        onPress={() => label('location')}
       />
     </ButtonRow>
   );
 };
 
 SelectionActions.propTypes = {
-  ids: PropTypes.arrayOf(PropTypes.string).isRequired,
+  pieces: PropTypes.arrayOf(PropTypes.object).isRequired,
   onDone: PropTypes.func.isRequired,
 };

@@ -2,32 +2,37 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMoney } from '../../hooks';
+import { useAreAmountsHidden, useMoney } from '../../hooks';
 import { totalsOfEntries } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { LiveText } from '../../widgets';
+import { describeGaps } from '../shared';
 
 /** Totals of what is shown. Only owned pieces count as appraised, unless one status is shown. */
 export const TotalsLine = memo(({ entries, status }) => {
   const { t } = useTranslation('jewelry');
   const money = useMoney();
-  const { count, paid, unpriced, valued, appraised, unappraised } = totalsOfEntries(
-    entries,
-    status
-  );
-  const part = (key, amount, missing) =>
-    t(`totals.${key}${missing > 0 ? 'WithGaps' : ''}`, { amount: money(amount), missing });
+  const isHidden = useAreAmountsHidden();
+  const { count, valued, ...totals } = totalsOfEntries(entries, status);
+  const part = (key, amount, counts) => {
+    const total = t(`totals.${key}`, { amount: money(amount, { isBrief: true }) });
+    const gaps = describeGaps(counts);
+    return gaps ? t('totals.withGaps', { total, gaps }) : total;
+  };
 
-  const paidPart = unpriced === count ? t('totals.noPrices') : part('paid', paid, unpriced);
-  const appraisedPart = part(
-    valued < count ? 'ownedAppraised' : 'appraised',
-    appraised,
-    unappraised
-  );
+  const paid =
+    totals.unpriced < count &&
+    part('paid', totals.paid, { noPrice: totals.unpriced, foreign: totals.foreignPrices });
+  const appraised =
+    totals.unappraised < valued &&
+    part(valued < count ? 'ownedAppraised' : 'appraised', totals.appraised, {
+      noAppraisal: totals.unappraised,
+      foreign: totals.foreignValues,
+    });
   return (
     <LiveText variant="small" tone="quiet">
-      {joinParts(t('common:pieces', { count }), paidPart)}
-      {valued > unappraised && `\n${appraisedPart}`}
+      {joinParts(t('common:pieces', { count }), !isHidden && paid)}
+      {!isHidden && appraised && `\n${appraised}`}
     </LiveText>
   );
 });

@@ -2,53 +2,86 @@ import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { SettingActions } from '../../actions';
-import { useFeedback } from '../../hooks';
+import { useTask } from '../../hooks';
 import { LABEL_TYPES, labelKeyOf } from '../../records';
-import { findEntries, PIECE_ORDERS, selectLabels, selectLocal, selectToday } from '../../selectors';
-import { isSameValue, pickKeys } from '../../utilities';
+import {
+  findEntries,
+  PIECE_ORDERS,
+  searchThatShows,
+  selectDeviceId,
+  selectLabels,
+  selectLocal,
+  selectTable,
+  selectToday,
+} from '../../selectors';
 
 const FIRST_VIEW = { order: 'added', isGrid: false };
 const NO_FILTERS = { traits: [] };
 
-/** What the jewelry list shows. The order and view are remembered; search and filters are not. */
-export const useJewelryList = () => {
-  const { attempt } = useFeedback();
+/** Calls `onAdded(ids)`, while rendering, with the pieces that she has just added on this device. */
+const useAddedPieces = onAdded => {
+  const { rows } = useSelector(selectTable('jewelry'));
+  const deviceId = useSelector(selectDeviceId);
+  const [knownCount, setKnownCount] = useState(rows.length);
+  if (rows.length === knownCount) return;
+  setKnownCount(rows.length);
+  const added = rows.slice(knownCount).filter(piece => piece.updatedBy === deviceId);
+  if (added.length > 0) onAdded(new Set(added.map(piece => piece.id)));
+};
+
+/**
+ * What the jewelry list shows. The order and view are remembered; search and filters are not, and
+ * give way where they would hide a new piece.
+ */
+export const useJewelryList = firstFilters => {
+  const { run } = useTask();
   const rememberedView = useSelector(state => selectLocal(state, 'jewelryView'));
   const [view, setView] = useState(rememberedView ?? FIRST_VIEW);
-  const [query, setQuery] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [search, setSearch] = useState({ query: '', filters: { ...NO_FILTERS, ...firstFilters } });
+  const [additions, setAdditions] = useState(0);
 
   const all = useSelector(PIECE_ORDERS[view.order]);
   const labels = useSelector(selectLabels);
   const today = useSelector(selectToday);
-  const changeFilters = useCallback(change => setFilters(now => ({ ...now, ...change })), []);
+
+  useAddedPieces(ids => {
+    const added = all.filter(({ id }) => ids.has(id));
+    setSearch(searchThatShows(added, search, { labels, today }));
+    if (view.order === 'added') setAdditions(additions + 1);
+  });
+
+  const setQuery = useCallback(query => setSearch(now => ({ ...now, query })), []);
+  const changeFilters = useCallback(
+    change => setSearch(now => ({ ...now, filters: { ...now.filters, ...change } })),
+    []
+  );
+  const entries = useMemo(
+    () => findEntries(all, { ...search, labels, today }),
+    [all, search, labels, today]
+  );
 
   return useMemo(
     () => ({
       ...view,
-      query,
-      filters,
-      entries: findEntries(all, { query, filters, labels, today }),
-      isCollectionEmpty: all.length === 0,
+      ...search,
+      all,
+      entries,
+      resetKey: JSON.stringify([search, view.order, additions]),
+      /** The labels that the list is filtered by, as the fields of a piece. */
+      filteredLabels: Object.fromEntries(
+        LABEL_TYPES.filter(type => labels[type].byId.has(search.filters[type])).map(type => [
+          labelKeyOf(type),
+          search.filters[type],
+        ])
+      ),
       setQuery,
       changeFilters,
-      clearFilters: () => {
-        setQuery('');
-        setFilters(NO_FILTERS);
-      },
-      /** So that a new piece is not saved out of sight: gives it the filtered labels, and drops the rest. */
-      makeRoomForNew: () => {
-        const types = LABEL_TYPES.filter(type => labels[type].byId.has(filters[type]));
-        setQuery('');
-        const kept = { ...NO_FILTERS, ...pickKeys(filters, types) };
-        if (!isSameValue(filters, kept)) setFilters(kept);
-        return Object.fromEntries(types.map(type => [labelKeyOf(type), filters[type]]));
-      },
+      clearFilters: () => setSearch({ query: '', filters: NO_FILTERS }),
       changeView: change => {
         setView({ ...view, ...change });
-        attempt(SettingActions.rememberJewelryView({ ...view, ...change }));
+        run(SettingActions.rememberJewelryView({ ...view, ...change }), { mayOverlap: true });
       },
     }),
-    [view, query, filters, all, labels, today, changeFilters, attempt]
+    [view, search, all, entries, additions, labels, setQuery, changeFilters, run]
   );
 };

@@ -1,29 +1,38 @@
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, IconAction } from '../../widgets';
+import { ActionButton, AppText, IconAction } from '../../widgets';
 import { SelectionActions } from './SelectionActions';
 
-/**
- * The page's header and footer while pieces are being selected, or null. Only pieces that are
- * shown count as selected, so that nothing out of sight is moved or deleted.
- */
-export const useSelectionHeader = ({ selected, setSelected }, entries) => {
+/** The page's header and footer while pieces are being selected, or null. Ticks outlast a search. */
+export const useSelectionHeader = ({ selected, setSelected }, { all, entries }) => {
   const { t } = useTranslation('jewelry');
   const stop = () => setSelected(null);
   if (!selected) return null;
 
-  const ids = entries.filter(({ id }) => selected.has(id)).map(({ id }) => id);
-  const isAll = ids.length === entries.length;
+  const isTicked = ({ id }) => selected.has(id);
+  const pieces = all.filter(isTicked).map(({ piece }) => piece);
+  const shownCount = entries === all ? pieces.length : entries.filter(isTicked).length;
+  const isAll = shownCount === entries.length;
+  const tickShown = () => setSelected(new Set([...selected, ...entries.map(({ id }) => id)]));
   return {
-    title: t('selection.count', { count: ids.length }),
+    title: t('selection.count', { count: pieces.length }),
     leading: <IconAction icon="close" label={t('selection.stop')} onPress={stop} />,
     actions: (
       <ActionButton
         variant="plain"
         title={t(isAll ? 'selection.none' : 'selection.all')}
-        onPress={() => setSelected(new Set(isAll ? [] : entries.map(({ id }) => id)))}
+        onPress={isAll ? () => setSelected(new Set()) : tickShown}
       />
     ),
-    footer: <SelectionActions ids={ids} onDone={stop} />,
+    footer: (
+      <>
+        {shownCount < pieces.length && (
+          <AppText variant="small" tone="quiet">
+            {t('selection.notShown', { count: pieces.length - shownCount })}
+          </AppText>
+        )}
+        <SelectionActions pieces={pieces} onDone={stop} />
+      </>
+    ),
   };
 };

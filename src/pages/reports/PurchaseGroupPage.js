@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useMoney } from '../../hooks';
+import { useAmount, useMoney } from '../../hooks';
 import { formatDate } from '../../localization';
 import { purchaseReport, selectPurchases } from '../../selectors';
 import { compareDescending, joinParts } from '../../utilities';
 import { EmptyState, RowList } from '../../widgets';
 import { Page, PieceRow } from '../shared';
-import { describePurchaseGroup, purchaseGroupTitle } from './purchaseGroupTitle';
+import { describePurchaseGroup, hasKnownTotal, purchaseGroupTitle } from './reportText';
 import { ReportTotal } from './ReportTotal';
 
 /** The pieces behind one line of the purchase report, the dearest first. */
@@ -17,6 +17,7 @@ export const PurchaseGroupPage = () => {
   const { t } = useTranslation('reports');
   const { grouping, year, groupId } = useRoute().params;
   const money = useMoney();
+  const amount = useAmount();
   const purchases = useSelector(selectPurchases);
   const group = useMemo(() => {
     const found = purchaseReport(purchases, { grouping, year }).groups.find(
@@ -33,17 +34,21 @@ export const PurchaseGroupPage = () => {
           group && (
             <ReportTotal
               label={joinParts(year, describePurchaseGroup(group))}
-              total={group.total}
+              figure={hasKnownTotal(group) ? money(group.total) : t('unknownTotal')}
             />
           )
         }
         rows={group?.entries ?? []}
-        renderRow={({ item: { piece, store, purchaseDate, price }, index }) => (
+        renderRow={({ item: { piece, store, purchaseDate, price, isPriceForeign }, index }) => (
           <PieceRow
             piece={piece}
             index={index}
             subtitle={joinParts(store, purchaseDate && formatDate(purchaseDate))}
-            figure={money(price)}
+            figure={
+              price !== undefined || isPriceForeign
+                ? amount(piece, 'purchasePrice', { isBrief: true })
+                : undefined
+            }
           />
         )}
         empty={<EmptyState icon="shopping-outline" title={t('groupEmptied')} />}

@@ -12,10 +12,17 @@ import {
   selectPurchases,
   yearsOfPurchases,
 } from '../../selectors';
-import { AppText, EmptyState, ItemRow, RowList, Segments } from '../../widgets';
+import { EmptyState, ItemRow, RowList, Segments } from '../../widgets';
 import { ROUTES } from '../routes';
 import { FilterChip, useYearFilter } from '../shared';
-import { describePurchaseGroup, purchaseGroupTitle } from './purchaseGroupTitle';
+import { EmptyYear } from './EmptyYear';
+import {
+  describePurchaseGroup,
+  hasKnownTotal,
+  leftOutNote,
+  purchaseGroupTitle,
+  undatedNote,
+} from './reportText';
 import { ReportTotal } from './ReportTotal';
 
 export const PurchaseReport = () => {
@@ -27,17 +34,19 @@ export const PurchaseReport = () => {
   const [year, setYear] = useState();
   const purchases = useSelector(selectPurchases);
   const yearFilter = useYearFilter(year, () => yearsOfPurchases(purchases), setYear);
-  const { groups, total, undatedLeftOut } = useMemo(
+  const { groups, total, unknown, foreign, undatedLeftOut } = useMemo(
     () => purchaseReport(purchases, { grouping, year }),
     [purchases, grouping, year]
   );
+
+  const isTotalKnown = groups.length === 0 || groups.some(hasKnownTotal);
 
   const renderRow = ({ item, index }) => (
     <ItemRow
       index={index}
       title={purchaseGroupTitle(item, grouping)}
       subtitle={describePurchaseGroup(item)}
-      figure={item.unknown < item.entries.length ? money(item.total) : undefined}
+      figure={hasKnownTotal(item) ? money(item.total, { isBrief: true }) : undefined}
       onPress={() =>
         navigation.navigate(ROUTES.purchaseGroup, { grouping, year, groupId: item.id })
       }
@@ -53,16 +62,15 @@ export const PurchaseReport = () => {
     <RowList
       controls={
         <>
-          <ReportTotal label={t('statistics.spent')} total={total}>
+          <ReportTotal
+            label={t('statistics.spent')}
+            figure={isTotalKnown ? money(total) : t('unknownTotal')}
+            notes={[leftOutNote({ noPrice: unknown, foreign }), undatedNote(undatedLeftOut)]}
+          >
             <FilterChip filter={yearFilter} />
           </ReportTotal>
-          {undatedLeftOut > 0 && (
-            <AppText variant="small" tone="quiet">
-              {t('undatedLeftOut', { count: undatedLeftOut })}
-            </AppText>
-          )}
           <Segments
-            label={t('gifts:groupBy')}
+            label={t('groupBy')}
             options={PURCHASE_GROUPINGS.map(value => ({ value, label: t(`groupings.${value}`) }))}
             value={grouping}
             onChange={setGrouping}
@@ -70,13 +78,18 @@ export const PurchaseReport = () => {
         </>
       }
       rows={groups}
+      resetKey={`${grouping} ${year}`}
       renderRow={renderRow}
       empty={
-        <EmptyState
-          icon="shopping-outline"
-          title={t('noPurchases')}
-          message={t('noPurchasesHint')}
-        />
+        year && purchases.length > 0 ? (
+          <EmptyYear title={t('noPurchasesIn', { year })} onClear={yearFilter.clear} />
+        ) : (
+          <EmptyState
+            icon="shopping-outline"
+            title={t('noPurchases')}
+            message={t('noPurchasesHint')}
+          />
+        )
       }
     />
   );

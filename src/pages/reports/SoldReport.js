@@ -1,55 +1,118 @@
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useMoney } from '../../hooks';
+import { useAmount, useAreAmountsHidden, useMoney } from '../../hooks';
 import { formatDate } from '../../localization';
 import { gainOf } from '../../records';
-import { selectMoneyReceived, selectSales } from '../../selectors';
+import { salesReport, selectSales, yearsOfSales } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { AppText, EmptyState, RowList } from '../../widgets';
-import { PieceRow } from '../shared';
+import { FilterChip, PieceRow, useYearFilter } from '../shared';
+import { EmptyYear } from './EmptyYear';
+import { hasKnownTotal, leftOutNote, undatedNote } from './reportText';
 import { ReportTotal } from './ReportTotal';
+
+const BRIEF = { isBrief: true };
 
 export const SoldReport = () => {
   const { t } = useTranslation('reports');
   const money = useMoney();
+  const amount = useAmount();
+  const isHidden = useAreAmountsHidden();
+  const [year, setYear] = useState();
   const sales = useSelector(selectSales);
-  const { total, unknown } = useSelector(selectMoneyReceived);
+  const yearFilter = useYearFilter(year, () => yearsOfSales(sales), setYear);
+  const report = useMemo(() => salesReport(sales, { year }), [sales, year]);
 
-  const outcomeOf = piece => {
-    const gain = gainOf(piece);
-    if (piece.soldAmount === undefined) return { caption: t('sold.noAmount') };
-    if (gain === undefined) return { caption: t('piece:costUnknown') };
-    const caption = t(gain < 0 ? 'sold.loss' : 'sold.gain', { amount: money(Math.abs(gain)) });
-    return { caption, captionTone: gain < 0 ? 'bad' : 'good' };
+  const outcomeOf = gain => {
+    if (gain === 0) return { text: t('sold.even'), tone: 'quiet' };
+    const params = { amount: money(Math.abs(gain), BRIEF) };
+    return gain < 0
+      ? { text: t('sold.loss', params), tone: 'bad' }
+      : { text: t('sold.gain', params), tone: 'good' };
   };
+
+  const captionOf = (piece, figure) => {
+    if (!figure) return { text: t('sold.noAmount') };
+    if (isHidden) return {};
+    const gain = gainOf(piece);
+    return gain === undefined ? { text: t('sold.gainUnknown') } : outcomeOf(gain);
+  };
+
+  const renderRow = ({ item: { piece }, index }) => {
+    const figure = amount(piece, 'soldAmount', BRIEF);
+    const fees = amount(piece, 'soldFees', BRIEF);
+    const caption = captionOf(piece, figure);
+    return (
+      <PieceRow
+        piece={piece}
+        index={index}
+        tag={undefined}
+        subtitle={joinParts(
+          piece.soldDate && formatDate(piece.soldDate),
+          piece.soldTo,
+          fees && t('sold.fees', { amount: fees })
+        )}
+        figure={figure}
+        caption={caption.text}
+        captionTone={caption.tone}
+      />
+    );
+  };
+
+  const total = report.gain !== undefined && !isHidden && outcomeOf(report.gain);
+  const gainNote = [
+    report.fees > 0 && t('sold.afterFees', { amount: money(report.fees, BRIEF) }),
+    report.unknownGains > 0 && t('sold.gainLeavesOut', { count: report.unknownGains }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+  const controls = report.entries.length > 0 && (
+    <>
+      <ReportTotal
+        label={joinParts(
+          t('statistics.received'),
+          t('common:pieces', { count: report.entries.length })
+        )}
+        figure={hasKnownTotal(report) ? money(report.received) : t('unknownTotal')}
+        notes={[
+          leftOutNote({ noAmount: report.unknown, foreign: report.foreign }),
+          undatedNote(report.undatedLeftOut),
+        ]}
+      >
+        <FilterChip filter={yearFilter} />
+      </ReportTotal>
+      {total && (
+        <View accessible>
+          <AppText variant="name" tone={total.tone}>
+            {t('sold.inAll', { outcome: total.text })}
+          </AppText>
+          {!!gainNote && (
+            <AppText variant="small" tone="quiet">
+              {gainNote}
+            </AppText>
+          )}
+        </View>
+      )}
+    </>
+  );
 
   return (
     <RowList
-      controls={
-        sales.length > 0 && (
-          <ReportTotal label={t('statistics.received')} total={total}>
-            <AppText variant="small" tone="quiet">
-              {t(unknown > 0 ? 'sold.withGaps' : 'common:pieces', {
-                count: sales.length,
-                missing: unknown,
-              })}
-            </AppText>
-          </ReportTotal>
+      controls={controls}
+      rows={report.entries}
+      resetKey={year}
+      renderRow={renderRow}
+      empty={
+        year && sales.length > 0 ? (
+          <EmptyYear title={t('sold.emptyYear', { year })} onClear={yearFilter.clear} />
+        ) : (
+          <EmptyState icon="cash" title={t('sold.empty')} message={t('sold.emptyHint')} />
         )
       }
-      rows={sales}
-      renderRow={({ item: { piece }, index }) => (
-        <PieceRow
-          piece={piece}
-          index={index}
-          tag={undefined}
-          subtitle={joinParts(piece.soldDate && formatDate(piece.soldDate), piece.soldTo)}
-          figure={money(piece.soldAmount)}
-          {...outcomeOf(piece)}
-        />
-      )}
-      empty={<EmptyState icon="cash" title={t('sold.empty')} message={t('sold.emptyHint')} />}
     />
   );
 };

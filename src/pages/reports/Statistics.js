@@ -1,35 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { SPACE } from '../../globalStyles';
+import { SPACE, TOUCH_SIZE } from '../../globalStyles';
 import { useMoney } from '../../hooks';
 import { formatNumber } from '../../localization';
 import { selectStatistics } from '../../selectors';
-import { AppText, ScrollBody, SectionCard } from '../../widgets';
+import { AppText, ScrollBody, SectionCard, Touchable } from '../../widgets';
+import { ROUTES } from '../routes';
+import { leftOutNote } from './reportText';
 
-const AMOUNTS = ['spent', 'appraised', 'received'];
+/** The gaps that lead to a list of the pieces to fill in. */
+const FILTERS_BY_GAP = {
+  noPrice: { traits: ['noPrice'] },
+  noAppraisal: { traits: ['noAppraisal'], status: 'owned' },
+};
 
 export const Statistics = () => {
   const { t } = useTranslation('reports');
+  const navigation = useNavigation();
   const money = useMoney();
-  const statistics = useSelector(selectStatistics);
+  const { gaps, ...figures } = useSelector(selectStatistics);
+
+  const renderGap = ([gap, count]) => {
+    if (count === 0) return null;
+    const filters = FILTERS_BY_GAP[gap];
+    return filters ? (
+      <Touchable
+        key={gap}
+        style={styles.link}
+        onPress={() => navigation.navigate(ROUTES.pieceList, { filters })}
+      >
+        <AppText variant="small" tone="accent">
+          {t(`statistics.${gap}`, { count })}
+        </AppText>
+      </Touchable>
+    ) : (
+      <AppText key={gap} variant="small" tone="quiet">
+        {leftOutNote({ [gap]: count })}
+      </AppText>
+    );
+  };
+
   return (
     <ScrollBody>
       <View style={styles.cards}>
-        {Object.entries(statistics).map(([key, number]) => {
+        {Object.entries(figures).map(([key, number]) => {
           const label = t(`statistics.${key}`);
-          const value = AMOUNTS.includes(key) ? money(number) : formatNumber(number);
+          const value = gaps[key] ? money(number) : formatNumber(number);
           return (
-            <View
-              key={key}
-              accessible
-              role="group"
-              aria-label={`${label}: ${value}`}
-              style={styles.card}
-            >
+            <View key={key} style={[styles.card, gaps[key] && styles.wide]}>
               <SectionCard isPadded title={label}>
-                <AppText variant="title">{value}</AppText>
+                <View>
+                  <View accessible role="group" aria-label={`${label}: ${value}`}>
+                    <AppText variant="title">{value}</AppText>
+                  </View>
+                  {Object.entries(gaps[key] ?? {}).map(renderGap)}
+                </View>
               </SectionCard>
             </View>
           );
@@ -42,4 +70,6 @@ export const Statistics = () => {
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.small },
   card: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: SPACE.small },
+  wide: { width: '100%' },
+  link: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginVertical: -SPACE.medium },
 });

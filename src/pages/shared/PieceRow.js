@@ -4,16 +4,15 @@ import { memo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectLabels } from '../../selectors';
-import { joinParts } from '../../utilities';
 import { ItemRow } from '../../widgets';
 import { ROUTES } from '../routes';
-import { pictureOf, tagOf } from './pieceDisplay';
+import { pictureOf, usePieceTag } from './pieceDisplay';
 
 export const useLocationName = piece =>
   useSelector(state => selectLabels(state).location.byId.get(piece.locationId)?.name);
 
 /**
- * A piece with its designer and location, which opens its page. Props of `ItemRow` replace any of
+ * A piece with its designer and, while it is hers, its location, which opens its page. Props of `ItemRow` replace any of
  * that; `onPress` and `onLongPress` get the piece's id.
  */
 export const PieceRow = memo(({ piece, onPress, onLongPress, ...props }) => {
@@ -24,8 +23,8 @@ export const PieceRow = memo(({ piece, onPress, onLongPress, ...props }) => {
     <ItemRow
       picture={pictureOf(piece)}
       title={piece.name}
-      subtitle={joinParts(piece.designer, location)}
-      tag={tagOf(piece)}
+      subtitle={[piece.designer, piece.status === 'owned' && location].filter(Boolean)}
+      {...usePieceTag(piece)}
       onPress={() => (onPress ? onPress(id) : navigation.push(ROUTES.piece, { id }))}
       onLongPress={onLongPress && (() => onLongPress(id))}
       {...props}

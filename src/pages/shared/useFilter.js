@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
-import { NO_LABEL, selectLabelCounts, selectLabels } from '../../selectors';
+import { countLabels, NO_LABEL, selectEntries, selectLabels } from '../../selectors';
 import { useDialogs } from '../../widgets';
 
 const ANY = '(any)';
@@ -10,23 +10,36 @@ const ANY = '(any)';
  * A filter to one of `optionsOf()`, for `FilterChip`. It is on while `chosenLabel` is set; `ask`
  * opens the choices and `clear` switches it off.
  */
-export const useFilter = ({ title, anyLabel, value, chosenLabel, optionsOf, onChange }) => {
+export const useFilter = ({
+  title,
+  anyLabel,
+  value,
+  chosenLabel,
+  isChosen = other => other === value,
+  optionsOf,
+  onChange,
+}) => {
   const { choose } = useDialogs();
   const ask = async () => {
-    const options = [{ value: ANY, label: anyLabel }, ...optionsOf()].map(option => ({
-      ...option,
-      isSelected: option.value === (chosenLabel ? value : ANY),
-    }));
+    const options = [
+      { value: ANY, label: anyLabel, isSelected: !chosenLabel },
+      ...optionsOf().map(option => ({
+        ...option,
+        isSelected: !!chosenLabel && isChosen(option.value),
+      })),
+    ];
     const chosen = await choose({ title, options });
     if (chosen !== undefined) onChange(chosen === ANY ? undefined : chosen);
   };
   return { title, chosenLabel, ask, clear: () => onChange(undefined) };
 };
 
-export const useLabelFilter = (type, value, onChange) => {
+/** Each label is counted among `entriesOf()`, or else among all pieces. */
+export const useLabelFilter = (type, value, onChange, entriesOf) => {
   const { t } = useTranslation();
   const store = useStore();
-  const { list, byId } = useSelector(selectLabels)[type];
+  const labels = useSelector(selectLabels);
+  const { list, byId } = labels[type];
   const noLabel = t(`labels.${type}.none`);
   return useFilter({
     title: t(`labels.${type}.one`),
@@ -34,7 +47,7 @@ export const useLabelFilter = (type, value, onChange) => {
     value: byId.get(value)?.id ?? value,
     chosenLabel: value === NO_LABEL ? noLabel : byId.get(value)?.name,
     optionsOf: () => {
-      const counts = selectLabelCounts(store.getState());
+      const counts = countLabels(entriesOf?.() ?? selectEntries(store.getState()), labels);
       return [
         ...list.map(({ id, name }) => ({ value: id, label: name, count: counts.get(id) ?? 0 })),
         { value: NO_LABEL, label: noLabel },

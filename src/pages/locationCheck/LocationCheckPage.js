@@ -1,0 +1,30 @@
+import { useRoute } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { translate } from '../../localization';
+import { expectedAt, PIECE_ORDERS, selectLabels, selectLocationCheck } from '../../selectors';
+import { GonePage } from '../shared';
+import { NotSeenPage } from './NotSeenPage';
+import { TickOffPage } from './TickOffPage';
+
+/** A check of the location `locationId`: first its pieces to tick off, then those not seen. */
+export const LocationCheckPage = () => {
+  const { locationId } = useRoute().params;
+  const entries = useSelector(PIECE_ORDERS.name);
+  const labels = useSelector(selectLabels);
+  const check = useSelector(state => selectLocationCheck(state, locationId));
+  const { expected, outCount } = useMemo(
+    () => expectedAt(entries, labels, locationId),
+    [entries, labels, locationId]
+  );
+  const location = labels.location.byId.get(locationId);
+  if (!location) return <GonePage title={translate('locationCheck:start')} />;
+
+  const props = { locationId, name: location.name, expected };
+  return check?.notSeenIds ? (
+    <NotSeenPage {...props} notSeenIds={check.notSeenIds} />
+  ) : (
+    <TickOffPage {...props} ticks={check?.ticks} outCount={outCount} />
+  );
+};

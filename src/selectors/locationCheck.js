@@ -1,0 +1,35 @@
+import { openStayOf } from '../records';
+import { findEntries } from './findEntries';
+import { PIECE_ORDERS } from './inventory';
+import { selectLabels } from './labels';
+import { selectLocal, selectRecord } from './records';
+
+/** The key on this device of a location's unfinished check. */
+export const checkKeyOf = locationId => `locationCheck:${locationId}`;
+
+/**
+ * `{ ticks, notSeenIds }`, or undefined. `ticks` holds the day of each tick by piece id, and
+ * `notSeenIds` is there once she has finished.
+ */
+export const selectLocationCheck = (state, locationId) =>
+  selectLocal(state, checkKeyOf(locationId));
+
+export const selectLastChecked = (state, locationId) =>
+  selectLabels(state)
+    .location.byId.get(locationId)
+    ?.ids.map(id => selectRecord(state, 'location', id).lastCheckedDate)
+    .filter(Boolean)
+    .sort()
+    .pop();
+
+/** Of `entries`, those that should be in a location now, and how many of its pieces are out. */
+export const expectedAt = (entries, labels, locationId) => {
+  const kept = labels.location.byId.has(locationId)
+    ? findEntries(entries, { filters: { location: locationId }, labels })
+    : [];
+  const expected = kept.filter(({ piece }) => !openStayOf(piece));
+  return { expected, outCount: kept.length - expected.length };
+};
+
+export const selectExpectedAt = (state, locationId) =>
+  expectedAt(PIECE_ORDERS.name(state), selectLabels(state), locationId);
