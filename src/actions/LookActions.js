@@ -1,39 +1,99 @@
-import { isOwned, LOOK_FIELDS, pieceIdsOf } from '../records';
+import {
+  hadLeftBy,
+  isPlan,
+  isPlanDue,
+  isWearableOn,
+  LOOK_FIELDS,
+  nameAfterMove,
+  pieceIdsOf,
+  readLookDay,
+  readyMadeName,
+} from '../records';
 import { piecesOfLook, selectLooksByDay, selectRecord, selectTable } from '../selectors';
 import { localDayOf, UserError } from '../utilities';
 import { commitEdits } from './commitEdits';
 import { saveForm } from './saveForm';
 
-const save = form => saveForm('look', LOOK_FIELDS, form);
-
-/** Adds a look for today, unless one already holds all of its pieces: a double tap logs once. */
-const logToday =
-  fieldsOf =>
+/** Commits `build(state, today, newId)`. The day comes from the clock, as the store's may lag midnight. */
+const commitToday =
+  build =>
   (dispatch, getState, { device }) =>
-    dispatch(
-      commitEdits(state => {
-        const dateWorn = localDayOf(device.now());
-        const look = { ...fieldsOf(state), type: 'look', id: device.randomId(), dateWorn };
-        const holdsAll = other => look.jewelryIds.every(id => pieceIdsOf(other).includes(id));
-        return selectLooksByDay(state).get(dateWorn)?.some(holdsAll) ? [] : [look];
-      })
-    );
+    dispatch(commitEdits(state => build(state, localDayOf(device.now()), device.randomId)));
 
-const wearToday = (pieceId, name) => logToday(() => ({ name, jewelryIds: [pieceId] }));
+const lookOf = (state, id) => selectRecord(state, 'look', id);
+const piecesOf = (state, look) => piecesOfLook(look, selectTable('jewelry')(state));
 
-const addPiece = (lookId, pieceId) =>
+const problemsWithDay = ({ values, opened }, today) => {
+  if (values.dateWorn.trim()) return undefined;
+  if (!values.plannedFor.trim()) return { dateWorn: { problem: 'noDay' } };
+  const day = readLookDay(values, 'plannedFor', today);
+  const isMovedToPast = day < today && day !== opened.plannedFor;
+  return isMovedToPast ? { plannedFor: { problem: 'pastPlan' } } : undefined;
+};
+
+const save =
+  form =>
+  async (dispatch, getState, { device }) => {
+    const problems = problemsWithDay(form, localDayOf(device.now()));
+    if (problems) return { problems };
+    const isWorn = !!form.values.dateWorn.trim();
+    // The plan may have been confirmed on another device while the form was open.
+    const withOneDay = look =>
+      look.dateWorn && look.plannedFor
+        ? [{ ...look, [isWorn ? 'plannedFor' : 'dateWorn']: undefined }]
+        : [look];
+    return dispatch(saveForm('look', LOOK_FIELDS, form, withOneDay));
+  };
+
+/** A new look of these pieces, unless one of that day holds them all: a double tap logs once. */
+const wearing = (state, id, dateWorn, jewelryIds) => {
+  const holdsAll = other => jewelryIds.every(pieceId => pieceIdsOf(other).includes(pieceId));
+  if (selectLooksByDay(state).get(dateWorn)?.some(holdsAll)) return [];
+  return [{ type: 'look', id, name: readyMadeName(dateWorn), dateWorn, jewelryIds }];
+};
+
+const wearToday = pieceId =>
+  commitToday((state, today, newId) => wearing(state, newId(), today, [pieceId]));
+
+/**
+ * Logs a look's pieces, and nothing of its event, on each of `days` or else today. Pieces that are
+ * out or gone are left out.
+ */
+const wearAgain = (lookId, days) =>
+  commitToday((state, today, newId) => {
+    const pieces = piecesOf(state, lookOf(state, lookId));
+    return (days ?? [today]).flatMap(day => {
+      if (day > today) throw new UserError('fields:problems.futureDate');
+      const ids = pieces.filter(piece => isWearableOn(piece, day)).map(piece => piece.id);
+      if (ids.length === 0) throw new UserError('looks:nothingOwned');
+      return wearing(state, newId(), day, ids);
+    });
+  });
+
+/** Adds and removes pieces, and leaves alone any that another device has added meanwhile. */
+const changePieces = (lookId, { added = [], removed = [] }) =>
   commitEdits(state => {
-    const look = selectRecord(state, 'look', lookId);
-    return [{ ...look, jewelryIds: [...new Set([...pieceIdsOf(look), pieceId])] }];
+    const look = lookOf(state, lookId);
+    const kept = pieceIdsOf(look).filter(id => !removed.includes(id));
+    return [{ ...look, jewelryIds: [...new Set([...kept, ...added])] }];
   });
 
-/** A new look for today, with those of its pieces that she still owns. */
-const wearAgain = (lookId, name) =>
-  logToday(state => {
-    const look = selectRecord(state, 'look', lookId);
-    const owned = piecesOfLook(look, selectTable('jewelry')(state)).filter(isOwned);
-    if (owned.length === 0) throw new UserError('looks:nothingOwned');
-    return { name, occasion: look.occasion, jewelryIds: owned.map(piece => piece.id) };
+/** Makes a plan a look of its day, without any piece that she no longer had by then. */
+const confirmPlan = id =>
+  commitToday((state, today) => {
+    const plan = lookOf(state, id);
+    if (!isPlan(plan)) return [];
+    if (!isPlanDue(plan, today)) throw new UserError('looks:plan.notDue');
+    const worn = piecesOf(state, plan).filter(piece => !hadLeftBy(piece, plan.plannedFor));
+    const jewelryIds = worn.map(piece => piece.id);
+    return [{ ...plan, dateWorn: plan.plannedFor, plannedFor: undefined, jewelryIds }];
   });
 
-export const LookActions = { save, wearToday, addPiece, wearAgain };
+const movePlan = (id, day) =>
+  commitEdits(state => {
+    const plan = lookOf(state, id);
+    if (!isPlan(plan)) return [];
+    return [{ ...plan, plannedFor: day, name: nameAfterMove(plan.name, plan.plannedFor, day) }];
+  });
+
+export const LookActions = { save, wearToday, wearAgain, changePieces, confirmPlan, movePlan };

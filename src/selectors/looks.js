@@ -1,15 +1,23 @@
-import { findInTable, LOOK_FIELDS, pieceIdsOf, searchTextFrom } from '../records';
+import { formatDate } from '../localization';
+import {
+  dayOfLook,
+  findInTable,
+  isWearableOn,
+  LOOK_FIELDS,
+  pieceIdsOf,
+  searchTextFrom,
+} from '../records';
 import {
   compareDescending,
   foldText,
-  groupInto,
+  hasTerm,
   memoizeByObject,
   memoizeByValue,
-  searchWords,
+  searchTermsOf,
+  toSearchText,
 } from '../utilities';
-import { indexBy } from './indexedLists';
-import { keepSorted } from './keepSorted';
-import { selectTable } from './records';
+import { selectTable, selectToday } from './records';
+import { indexBy, keepSorted } from './sortedLists';
 
 const sortLooks = keepSorted(
   look => look.dateWorn && look,
@@ -26,32 +34,67 @@ export const selectLooksByDay = state => indexBy(selectLooks(state), 'dateWorn')
 
 const unknownPiece = memoizeByValue(id => ({ id, deleted: true }));
 
-/** A look's pieces, whatever became of them. One that was purged or has not arrived has no name. */
-export const piecesOfLook = (look, pieceTable) =>
-  pieceIdsOf(look).map(id => findInTable(pieceTable, id) ?? unknownPiece(id));
+/** These pieces, whatever became of them. One that was purged or has not arrived has no name. */
+export const piecesWithIds = (ids, pieceTable) =>
+  ids.map(id => findInTable(pieceTable, id) ?? unknownPiece(id));
 
-export const searchTextOfLook = memoizeByObject(searchTextFrom(LOOK_FIELDS));
-export const foldedNameOf = memoizeByObject(piece => foldText(piece.name ?? ''));
+export const piecesOfLook = (look, pieceTable) => piecesWithIds(pieceIdsOf(look), pieceTable);
 
-/** The looks in whose own text, or in whose pieces' names, every word of the query stands. */
+const ownTextOf = searchTextFrom(LOOK_FIELDS);
+const monthTextOf = memoizeByValue(month => toSearchText(formatDate(month, 'longMonth')));
+
+export const searchTextOfLook = memoizeByObject(
+  look => ownTextOf(look) + monthTextOf(dayOfLook(look).slice(0, 7))
+);
+export const foldedNameOf = memoizeByObject(piece => toSearchText(piece.name ?? ''));
+
+/** The looks in whose own text, month or pieces' names every word of the query stands. */
 export const findLooks = (looks, pieceTable, query) =>
-  searchWords(query).reduce((found, word) => {
-    const named = pieceTable.rows.filter(piece => foldedNameOf(piece).includes(word));
+  searchTermsOf(query).reduce((found, term) => {
+    if (found.length === 0) return found;
+    const named = pieceTable.rows.filter(piece => hasTerm(foldedNameOf(piece), term));
     const ids = new Set(named.map(piece => piece.id));
-    const hasWord = id => ids.has(id);
+    const isNamed = id => ids.has(id);
     return found.filter(
-      look => searchTextOfLook(look).includes(word) || pieceIdsOf(look).some(hasWord)
+      look => hasTerm(searchTextOfLook(look), term) || pieceIdsOf(look).some(isNamed)
     );
   }, looks);
 
 /** The looks with a `{ kind: 'month', id }` heading before each month. */
-export const underMonthHeadings = looks =>
-  [].concat(
-    ...[...groupInto(looks, look => look.dateWorn.slice(0, 7))].map(([id, group]) => [
-      { kind: 'month', id },
-      ...group,
-    ])
-  );
+export const underMonthHeadings = memoizeByObject(looks => {
+  const rows = [];
+  let month;
+  looks.forEach(look => {
+    if (!month || !look.dateWorn.startsWith(month)) {
+      month = look.dateWorn.slice(0, 7);
+      rows.push({ kind: 'month', id: month });
+    }
+    rows.push(look);
+  });
+  return rows;
+});
 
 export const looksWithPiece = (looks, pieceId) =>
   looks.filter(look => pieceIdsOf(look).includes(pieceId));
+
+export const looksWithPerson = (looks, personKey) =>
+  looks.filter(look => look.people?.some(name => foldText(name) === personKey));
+
+const MOST_RECENT_LOOKS = 6;
+
+/** The latest looks that could be logged again on a past day, each set of pieces once. */
+export const selectLooksToRepeat = (state, day) => {
+  if (day > selectToday(state)) return [];
+  const pieceTable = selectTable('jewelry')(state);
+  const byPieces = new Map();
+  for (const look of selectLooks(state)) {
+    const wearable = piecesOfLook(look, pieceTable).filter(piece => isWearableOn(piece, day));
+    const key = wearable
+      .map(piece => piece.id)
+      .sort()
+      .join();
+    if (key && !byPieces.has(key)) byPieces.set(key, look);
+    if (byPieces.size === MOST_RECENT_LOOKS) break;
+  }
+  return [...byPieces.values()];
+};

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { costOf, pieceIdsOf } from '../records';
-import { compareDescending, yearsBefore } from '../utilities';
+import { costOf, isForeignOnly, pieceIdsOf } from '../records';
+import { addMonths, compareDescending, yearsBefore } from '../utilities';
 import { selectLooks } from './looks';
 import { selectEntries } from './pieceEntries';
 import { selectToday } from './records';
@@ -42,13 +42,22 @@ export const selectEntriesByLastWorn = createSelector(
   }
 );
 
+const LATELY_MONTHS = 3;
+
+/** The entries that were not worn in the last three months, those never worn included. */
+export const notWornLately = (entries, wear, today) => {
+  const since = addMonths(today.slice(0, 7), -LATELY_MONTHS) + today.slice(7);
+  return entries.filter(({ id }) => !(wear.get(id)?.lastWorn > since));
+};
+
 const selectOwnedWear = createSelector([selectEntriesByLastWorn, selectWear], (entries, wear) =>
   entries
     .filter(entry => entry.status === 'owned')
-    .map(({ id, piece }) => {
+    .map(({ id, piece, value }) => {
       const worn = wear.get(id);
       const perWear = costPerWear(piece, worn);
-      return { id, piece, days: worn?.days, lastWorn: worn?.lastWorn, perWear };
+      const worth = value ?? costOf(piece);
+      return { id, piece, days: worn?.days, lastWorn: worn?.lastWorn, perWear, value, worth };
     })
 );
 
@@ -59,10 +68,13 @@ const selectRanking = (isRanked, key) =>
 
 const selectWorstValue = selectRanking(row => row.perWear, 'perWear');
 
-/** Selectors of owned pieces, as `{ id, piece, days, lastWorn, perWear }`, for each question. */
+/**
+ * Selectors of owned pieces, as `{ id, piece, days, lastWorn, perWear, value, worth }`, for each
+ * question. `worth` is the appraised `value`, or else the price.
+ */
 export const WEAR_RANKINGS = {
   mostWorn: selectRanking(row => row.days, 'days'),
-  neverWorn: createSelector([selectOwnedWear], rows => rows.filter(row => !row.days)),
+  neverWorn: selectRanking(row => !row.days, 'worth'),
   resting: createSelector([selectOwnedWear, selectToday], (rows, today) => {
     const yearAgo = yearsBefore(today, 1);
     return rows.filter(row => row.lastWorn <= yearAgo).reverse();
@@ -70,3 +82,28 @@ export const WEAR_RANKINGS = {
   bestValue: createSelector([selectWorstValue], rows => rows.slice().reverse()),
   worstValue: selectWorstValue,
 };
+
+const selectWearCounts = createSelector([selectOwnedWear], rows => {
+  const worn = rows.filter(row => row.days);
+  const uncosted = worn.filter(row => !row.perWear);
+  const foreign = uncosted.filter(row => isForeignOnly(row.piece, 'purchasePrice')).length;
+  return { owned: rows.length, worn: worn.length, foreign, unpriced: uncosted.length - foreign };
+});
+
+/** `{ owned, leftOut }`: how many pieces she owns, and how many a ranking leaves out, by reason. */
+export const selectRankingScope = createSelector(
+  [
+    selectWearCounts,
+    (state, ranking) => ranking,
+    (state, ranking) => WEAR_RANKINGS[ranking](state),
+  ],
+  ({ owned, worn, foreign, unpriced }, ranking, rows) => {
+    const neverWorn = owned - worn;
+    const leftOut = {
+      mostWorn: { neverWorn },
+      neverWorn: { worn },
+      resting: { neverWorn, wornThisYear: worn - rows.length },
+    }[ranking] ?? { neverWorn, unpriced, foreign };
+    return { owned, leftOut };
+  }
+);

@@ -1,56 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { createContext, use, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { useEditGuard } from '../../hooks';
-import { coverOf } from '../../records';
-import {
-  piecesOfLook,
-  selectLooks,
-  selectLooksByDay,
-  selectTable,
-  selectToday,
-} from '../../selectors';
+import { selectLooks, selectLooksToRepeat, selectPlans, selectToday } from '../../selectors';
 import { AppText, MonthGrid } from '../../widgets';
 import { ROUTES } from '../routes';
-import { LookList } from './LookList';
-import { LookPicture } from './LookPicture';
+import { LookList, useLookRows } from './LookList';
+import { useDayMarks } from './useDayMarks';
+
+/** The month that she turned to and its setter. The tab holds them, so they outlast this view. */
+export const CalendarMonthContext = createContext(null);
 
 export const LookCalendar = () => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
+  const store = useStore();
   const guard = useEditGuard();
   const today = useSelector(selectToday);
-  const looksByDay = useSelector(selectLooksByDay);
-  const pieceTable = useSelector(selectTable('jewelry'));
-  const [month, setMonth] = useState(today.slice(0, 7));
-  const all = useSelector(selectLooks);
-  const monthsLooks = useMemo(
-    () => all.filter(look => look.dateWorn.startsWith(month)),
-    [all, month]
+  const [month = today.slice(0, 7), setMonth] = use(CalendarMonthContext);
+  const allPlans = useSelector(selectPlans);
+  const allLooks = useSelector(selectLooks);
+  const [plans, looks] = useMemo(
+    () => [
+      allPlans.filter(plan => plan.plannedFor.startsWith(month)),
+      allLooks.filter(look => look.dateWorn.startsWith(month)),
+    ],
+    [allPlans, allLooks, month]
   );
-  const daysWorn = new Set(monthsLooks.map(look => look.dateWorn)).size;
+  const daysWorn = new Set(looks.map(look => look.dateWorn)).size;
+  const markOf = useDayMarks();
 
-  const markOf = day => {
-    const looks = looksByDay.get(day);
-    if (!looks) return undefined;
-    const shown = looks.find(coverOf) ?? looks[0];
-    return {
-      label: t('count', { count: looks.length }),
-      picture: <LookPicture look={shown} pieces={piecesOfLook(shown, pieceTable)} most={1} />,
-    };
-  };
   const startLook = guard(day => navigation.navigate(ROUTES.lookForm, { day }));
   const onPickDay = day =>
-    looksByDay.has(day) ? navigation.navigate(ROUTES.someLooks, { day }) : startLook(day);
+    markOf(day) || selectLooksToRepeat(store.getState(), day).length > 0
+      ? navigation.navigate(ROUTES.lookDay, { day })
+      : startLook(day);
 
   return (
     <LookList
-      looks={monthsLooks}
+      rows={useLookRows(plans, looks)}
       controls={
         <>
-          <MonthGrid {...{ month, today, markOf, onPickDay }} onMonthChange={setMonth} />
+          <MonthGrid
+            mayBeFuture
+            {...{ month, today, markOf, onPickDay }}
+            onMonthChange={setMonth}
+          />
           <AppText tone="quiet">{t('calendarHint', { count: daysWorn })}</AppText>
         </>
       }

@@ -2,16 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../../globalStyles';
+import { SPACE } from '../../globalStyles';
+import { useEditGuard } from '../../hooks';
 import { formatDate } from '../../localization';
-import { coverOf } from '../../records';
+import { coverOf, isOwned } from '../../records';
+import { selectToday } from '../../selectors';
 import { joinParts } from '../../utilities';
-import { ActionButton, AppText, Photo, Touchable } from '../../widgets';
+import { ActionButton, AppText, IconAction, Photo } from '../../widgets';
 import { ROUTES } from '../routes';
-import { markedNameOf, pictureOf, tagOf } from '../shared';
-import { LookPicture } from './LookPicture';
+import { pictureOf } from '../shared';
+import { CardFrame } from './CardFrame';
+import { describeCompany, namesOfPieces } from './lookText';
 import { usePiecesOf } from './usePiecesOf';
 import { useWearAgain } from './useWearAgain';
 
@@ -19,76 +23,66 @@ const MOST_THUMBNAILS = 4;
 
 export const LookCard = memo(({ look }) => {
   const { t } = useTranslation('looks');
-  const styles = useStyles();
   const navigation = useNavigation();
+  const guard = useEditGuard();
+  const today = useSelector(selectToday);
   const pieces = usePiecesOf(look);
-  const wearAgain = useWearAgain(look, pieces);
-  const open = () => navigation.push(ROUTES.look, { id: look.id });
+  const wearAgain = useWearAgain();
 
   // Without a photo the pieces are the picture already, so the text names them instead.
   const hasPhoto = !!coverOf(look);
-  const gone = pieces.filter(tagOf);
-  const named = hasPhoto ? gone : [...gone, ...pieces.filter(piece => !tagOf(piece))];
+  const owned = pieces.filter(isOwned);
+  const gone = pieces.filter(piece => !isOwned(piece));
+  const named = hasPhoto ? gone : [...gone, ...owned];
   const extra = pieces.length - MOST_THUMBNAILS;
 
-  return (
-    <View style={styles.card}>
-      <Touchable aria-hidden tabIndex={-1} onPress={open} style={styles.picture}>
-        <LookPicture look={look} pieces={pieces} />
-      </Touchable>
-      <View style={styles.side}>
-        <Touchable onPress={open} style={styles.words}>
-          <AppText variant="name" lines={2}>
-            {look.name}
-          </AppText>
-          <AppText variant="small" tone="quiet">
-            {joinParts(formatDate(look.dateWorn, 'dayOfMonth'), look.occasion)}
-          </AppText>
-          {hasPhoto && (
-            <View style={styles.thumbnails}>
-              {pieces.slice(0, MOST_THUMBNAILS).map(piece => (
-                <Photo key={piece.id} {...pictureOf(piece)} side={32} />
-              ))}
-              {extra > 0 && <AppText variant="small" tone="quiet">{`+${extra}`}</AppText>}
-            </View>
-          )}
-          {named.length > 0 && (
-            <AppText variant="small" tone="quiet" lines={2}>
-              {named.map(markedNameOf).join(', ')}
-            </AppText>
-          )}
-        </Touchable>
-        {wearAgain && (
-          <ActionButton
-            variant="plain"
-            title={t('wearAgain')}
-            accessibilityHint={look.name}
-            onPress={wearAgain}
-            style={styles.again}
-          />
-        )}
-      </View>
+  const pickDays = guard(() => navigation.push(ROUTES.wearAgain, { id: look.id }));
+  const buttons = owned.length > 0 && (
+    <View style={styles.buttons}>
+      {look.dateWorn !== today && (
+        <ActionButton
+          variant="plain"
+          title={t('wearAgain')}
+          accessibilityHint={look.name}
+          onPress={() => wearAgain(look)}
+          style={styles.again}
+        />
+      )}
+      <IconAction
+        icon="calendar-multiple-check"
+        tone="accent"
+        label={t('wearAgainOn')}
+        accessibilityHint={look.name}
+        onPress={pickDays}
+      />
     </View>
+  );
+
+  return (
+    <CardFrame look={look} pieces={pieces} buttons={buttons}>
+      <AppText variant="small" tone="quiet" lines={2}>
+        {joinParts(formatDate(look.dateWorn, 'dayOfMonth'), look.occasion, describeCompany(look))}
+      </AppText>
+      {hasPhoto && (
+        <View style={styles.thumbnails}>
+          {pieces.slice(0, MOST_THUMBNAILS).map(piece => (
+            <Photo key={piece.id} {...pictureOf(piece)} side={32} />
+          ))}
+          {extra > 0 && <AppText variant="small" tone="quiet">{`+${extra}`}</AppText>}
+        </View>
+      )}
+      {named.length > 0 && (
+        <AppText variant="small" tone="quiet" lines={2}>
+          {namesOfPieces(named)}
+        </AppText>
+      )}
+    </CardFrame>
   );
 });
 
 LookCard.propTypes = { look: PropTypes.object.isRequired };
 
-const useStyles = themedStyles(colors => ({
-  card: {
-    minHeight: 124,
-    flexDirection: 'row',
-    marginHorizontal: SPACE.large,
-    marginBottom: SPACE.medium,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.card,
-    overflow: 'hidden',
-  },
-  picture: { width: '34%', maxHeight: 160 },
-  side: { flex: 1 },
-  words: { flexGrow: 1, gap: 2, padding: SPACE.medium },
+const styles = StyleSheet.create({
   thumbnails: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -96,5 +90,6 @@ const useStyles = themedStyles(colors => ({
     gap: 3,
     marginTop: 3,
   },
-  again: { alignSelf: 'flex-start', minHeight: 44, marginTop: -SPACE.medium },
-}));
+  buttons: { flexDirection: 'row', justifyContent: 'flex-end', marginTop: -SPACE.medium },
+  again: { flexShrink: 1, marginRight: 'auto' },
+});

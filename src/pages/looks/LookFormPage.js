@@ -1,34 +1,24 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { LookActions } from '../../actions';
-import { useFormDraft, useRecord } from '../../hooks';
-import { currentLocale } from '../../localization';
-import { LOOK_FIELDS } from '../../records';
+import { useRecord } from '../../hooks';
 import { selectToday } from '../../selectors';
-import { isWholeDate, parseDate } from '../../utilities';
 import { IconAction, MenuRow, SectionCard } from '../../widgets';
 import { ROUTES } from '../routes';
 import { FormFields, FormPage, markedNameOf, PhotosField } from '../shared';
-import { readyMadeName } from './lookName';
+import { GiftOffers } from './GiftOffers';
 import { LookPieceRow } from './LookPieceRow';
+import { useConfirmAcquired } from './useConfirmAcquired';
+import { useLookForm } from './useLookForm';
 import { usePiecesOf } from './usePiecesOf';
 
-const LAYOUT = [['name'], ['dateWorn', 'occasion']];
-const DETAILS_LAYOUT = [['details']];
-
-/** A name that she has not touched follows the date. */
-const useNameFollowingDate = ({ values, setValue }, today) => {
-  const day = parseDate(values.dateWorn.trim(), currentLocale().dateOrder, today).value;
-  const namedDay = useRef(day);
-  useEffect(() => {
-    if (!day || !isWholeDate(day) || day === namedDay.current) return;
-    const offered = namedDay.current && readyMadeName(namedDay.current);
-    setValue('name', name => (name === offered ? readyMadeName(day) : name));
-    namedDay.current = day;
-  }, [day, setValue]);
+const LAYOUTS = {
+  day: [['name'], ['dateWorn', 'plannedFor']],
+  event: [['occasion'], ['people']],
+  details: [['details']],
 };
 
 /** Edits the look `id`, or starts one on `day`. The piece picker answers in the `pickedIds` param. */
@@ -36,13 +26,13 @@ export const LookFormPage = () => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
   const route = useRoute();
+  const confirmAcquired = useConfirmAcquired();
   const today = useSelector(selectToday);
   const { id, day = today, pickedIds } = route.params ?? {};
-  const look = useRecord('look', id);
-  const form = useFormDraft(LOOK_FIELDS, look ?? { name: readyMadeName(day), dateWorn: day });
-  const { values, setValue } = form;
+  const { form, dateWorn, plannedFor } = useLookForm(useRecord('look', id), day, today);
+  const { values, opened, setValue } = form;
+  const { name, people, jewelryIds } = values;
   const pieces = usePiecesOf(values);
-  useNameFollowingDate(form, today);
 
   useEffect(() => {
     if (!pickedIds) return;
@@ -52,17 +42,24 @@ export const LookFormPage = () => {
 
   const takeOut = piece => setValue('jewelryIds', ids => ids.filter(other => other !== piece.id));
   const openPicker = () =>
-    navigation.push(ROUTES.lookPieces, { ids: values.jewelryIds, formKey: route.key });
+    navigation.push(ROUTES.lookFormPieces, {
+      look: { name, plannedFor, people, jewelryIds },
+      formKey: route.key,
+    });
+
+  // She has already answered for the pieces that the look had on this same day.
+  const isUnasked = piece => dateWorn !== opened.dateWorn || !opened.jewelryIds.includes(piece.id);
 
   return (
     <FormPage
-      title={t(id ? 'edit' : 'new')}
+      title={t(`${values.plannedFor ? 'plan.' : ''}${id ? 'edit' : 'new'}`)}
       form={form}
       save={LookActions.save}
+      confirmSave={() => confirmAcquired(pieces.filter(isUnasked), dateWorn)}
       savedMessage={t('common:saved')}
     >
       <PhotosField form={form} isSingle />
-      <FormFields form={form} layout={LAYOUT} />
+      <FormFields form={form} layout={LAYOUTS.day} />
       <SectionCard title={t('fields:labels.jewelryIds')}>
         {pieces.map((piece, index) => (
           <LookPieceRow
@@ -80,7 +77,16 @@ export const LookFormPage = () => {
         ))}
         <MenuRow icon="plus" tone="accent" title={t('choosePieces')} onPress={openPicker} />
       </SectionCard>
-      <FormFields form={form} layout={DETAILS_LAYOUT} />
+      <FormFields form={form} layout={LAYOUTS.event} />
+      {!!plannedFor && (
+        <GiftOffers
+          people={people}
+          chosenIds={jewelryIds}
+          onAdd={pieceId => setValue('jewelryIds', ids => [...new Set([...ids, pieceId])])}
+          onSeeAll={openPicker}
+        />
+      )}
+      <FormFields form={form} layout={LAYOUTS.details} />
     </FormPage>
   );
 };

@@ -1,22 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { formatDate } from '../../localization';
-import { underMonthHeadings } from '../../selectors';
+import { selectPlans, selectToday, underMonthHeadings } from '../../selectors';
 import { GroupHeading, RowList } from '../../widgets';
+import { ROUTES } from '../routes';
 import { LookCard } from './LookCard';
+import { PlanCard } from './PlanCard';
 
-const renderRow = ({ item }) =>
-  item.kind === 'month' ? (
-    <GroupHeading title={formatDate(item.id, 'longMonth')} />
-  ) : (
-    <LookCard look={item} />
+const PlansHeading = () => {
+  const { t } = useTranslation('looks');
+  const navigation = useNavigation();
+  const hasPlansAhead = useSelector(
+    state => selectPlans(state).slice(-1)[0]?.plannedFor >= selectToday(state)
   );
-
-/** Looks under month headings. Other props go to `RowList`. */
-export const LookList = ({ looks, ...props }) => {
-  const rows = useMemo(() => underMonthHeadings(looks), [looks]);
-  return <RowList rows={rows} renderRow={renderRow} {...props} />;
+  const pack = { detail: t('pack.plans'), onPress: () => navigation.push(ROUTES.packPlans) };
+  return <GroupHeading title={t('plan.heading')} {...(hasPlansAhead && pack)} />;
 };
 
-LookList.propTypes = { looks: PropTypes.array.isRequired };
+const renderRow = ({ item }) => {
+  if (item.kind === 'plans') return <PlansHeading />;
+  if (item.kind === 'plan') return <PlanCard plan={item.plan} />;
+  if (item.kind === 'month') return <GroupHeading title={formatDate(item.id, 'longMonth')} />;
+  return <LookCard look={item} />;
+};
+
+/** The rows of a `LookList`: plans first, then worn looks under month headings. */
+export const useLookRows = (plans, looks) =>
+  useMemo(() => {
+    if (plans.length === 0) return underMonthHeadings(looks);
+    return [
+      { kind: 'plans', id: 'plans' },
+      ...plans.map(plan => ({ kind: 'plan', id: plan.id, plan })),
+    ].concat(underMonthHeadings(looks));
+  }, [plans, looks]);
+
+/** Takes the props of `RowList`, with `rows` from `useLookRows`. */
+export const LookList = ({ rows, ...props }) => (
+  <RowList rows={rows} renderRow={renderRow} {...props} />
+);
+
+LookList.propTypes = { rows: PropTypes.array.isRequired };

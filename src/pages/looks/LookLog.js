@@ -1,30 +1,42 @@
-import { useMemo, useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { findLooks, selectLooks, selectTable } from '../../selectors';
+import { findLooks, selectLooks, selectPlans, selectTable } from '../../selectors';
 import { EmptyState, SearchField } from '../../widgets';
 import { NoMatches } from '../shared';
-import { LookList } from './LookList';
+import { LookList, useLookRows } from './LookList';
+import { useRevealSavedLook } from './useRevealSavedLook';
 
 export const LookLog = () => {
   const { t } = useTranslation('looks');
+  const list = useRef();
   const [query, setQuery] = useState('');
-  const all = useSelector(selectLooks);
+  const allPlans = useSelector(selectPlans);
+  const allLooks = useSelector(selectLooks);
   const pieceTable = useSelector(selectTable('jewelry'));
-  const looks = useMemo(() => findLooks(all, pieceTable, query), [all, pieceTable, query]);
-  const hasLooks = all.length > 0;
+  const [plans, looks] = useMemo(
+    () => [allPlans, allLooks].map(all => findLooks(all, pieceTable, query)),
+    [allPlans, allLooks, pieceTable, query]
+  );
+  const rows = useLookRows(plans, looks);
+  const hasLooks = allPlans.length + allLooks.length > 0;
+  const clearSearch = () => setQuery('');
+  useScrollToTop(list);
+  useRevealSavedLook(list, rows, clearSearch);
 
   return (
     <LookList
-      looks={looks}
+      ref={list}
+      rows={rows}
       resetKey={query}
       pinned={
         hasLooks && <SearchField placeholder={t('searchHint')} value={query} onChange={setQuery} />
       }
       empty={
         hasLooks ? (
-          <NoMatches onClear={() => setQuery('')} />
+          <NoMatches onClear={clearSearch} />
         ) : (
           <EmptyState icon="hanger" title={t('empty')} message={t('emptyHint')} />
         )

@@ -1,41 +1,47 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { RecordActions } from '../../actions';
-import { useEditGuard, useRecord } from '../../hooks';
+import { useEditGuard } from '../../hooks';
 import { formatDate } from '../../localization';
-import { coverOf } from '../../records';
+import { coverOf, dayOfLook, isPlan } from '../../records';
+import { foldText } from '../../utilities';
 import {
-  HEADER_CHARACTERS,
   ActionButton,
   AppText,
+  Chip,
+  ChipRow,
+  HEADER_CHARACTERS,
   IconAction,
   ScrollBody,
-  SectionCard,
 } from '../../widgets';
 import { ROUTES } from '../routes';
-import { GonePage, Page, PhotoBanner, useDeleteRecord } from '../shared';
+import { Page, PhotoBanner, useDeleteRecord } from '../shared';
 import { LookPicture } from './LookPicture';
-import { LookPieceRow } from './LookPieceRow';
+import { PlanDetails } from './PlanDetails';
+import { packableIdsOf, usePack } from './usePack';
 import { usePiecesOf } from './usePiecesOf';
-import { useWearAgain } from './useWearAgain';
+import { withLook } from './withLook';
+import { WornDetails } from './WornDetails';
 
 const LookDetail = ({ look }) => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
   const guard = useEditGuard();
   const deleteRecord = useDeleteRecord();
+  const pack = usePack();
   const pieces = usePiecesOf(look);
-  const wearAgain = useWearAgain(look, pieces);
-  const { id, name } = look;
+  const packableIds = packableIdsOf(pieces);
+  const { id, name, people = [] } = look;
 
   const onEdit = guard(() => navigation.push(ROUTES.lookForm, { id }));
+  const onChoosePieces = guard(() => navigation.push(ROUTES.lookPieces, { id }));
   const onDelete = () =>
     deleteRecord({
       name,
-      message: t('deleteHint'),
+      message: t(isPlan(look) ? 'plan.deleteHint' : 'deleteHint'),
       action: RecordActions.remove('look', id),
       onDeleted: navigation.goBack,
     });
@@ -62,26 +68,34 @@ const LookDetail = ({ look }) => {
       <ScrollBody top={banner}>
         <View>
           {name.length > HEADER_CHARACTERS && <AppText variant="figure">{name}</AppText>}
-          <AppText variant="figure">{formatDate(look.dateWorn, 'longDay')}</AppText>
+          {isPlan(look) && <AppText tone="accent">{t('fields:labels.plannedFor')}</AppText>}
+          <AppText variant="figure">{formatDate(dayOfLook(look), 'longDay')}</AppText>
           {!!look.occasion && <AppText tone="quiet">{look.occasion}</AppText>}
         </View>
-        {!!look.details && <AppText selectable>{look.details}</AppText>}
-        {wearAgain && <ActionButton variant="filled" title={t('wearAgain')} onPress={wearAgain} />}
-        {pieces.length > 0 ? (
-          <SectionCard title={t('common:pieces', { count: pieces.length })}>
-            {pieces.map((piece, index) => (
-              <LookPieceRow
-                key={piece.id}
-                piece={piece}
-                index={index}
-                onPress={
-                  piece.name ? () => navigation.push(ROUTES.piece, { id: piece.id }) : undefined
-                }
+        {people.length > 0 && (
+          <ChipRow>
+            <AppText tone="quiet">{t('fields:labels.people')}</AppText>
+            {people.map(person => (
+              <Chip
+                key={person}
+                title={person}
+                onPress={() => navigation.push(ROUTES.person, { personKey: foldText(person) })}
               />
             ))}
-          </SectionCard>
+          </ChipRow>
+        )}
+        {!!look.details && <AppText selectable>{look.details}</AppText>}
+        {isPlan(look) ? (
+          <PlanDetails plan={look} pieces={pieces} onChoosePieces={onChoosePieces} />
         ) : (
-          <ActionButton title={t('choosePieces')} onPress={onEdit} />
+          <WornDetails look={look} pieces={pieces} onChoosePieces={onChoosePieces} />
+        )}
+        {packableIds.length > 0 && (
+          <ActionButton
+            icon="bag-suitcase-outline"
+            title={t('pack.look')}
+            onPress={() => pack(packableIds)}
+          />
         )}
       </ScrollBody>
     </Page>
@@ -90,10 +104,6 @@ const LookDetail = ({ look }) => {
 
 LookDetail.propTypes = { look: PropTypes.object.isRequired };
 
-export const LookPage = () => {
-  const { t } = useTranslation('looks');
-  const look = useRecord('look', useRoute().params.id);
-  return look && !look.deleted ? <LookDetail look={look} /> : <GonePage title={t('title')} />;
-};
+export const LookPage = withLook(LookDetail);
 
 const styles = StyleSheet.create({ mosaic: { width: '100%', aspectRatio: 5 / 2 } });

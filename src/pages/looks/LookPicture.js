@@ -6,17 +6,19 @@ import { Photo } from '../../widgets';
 import { pictureOf } from '../shared';
 
 /** Fills its frame with the look's photo or, without one, with up to `most` of its pieces: in two lines, or one if `isWide`. */
-export const LookPicture = ({ look, pieces, most = 4, isWide }) => {
+export const LookPicture = ({ look, pieces, most = 4, isWide, iconSize = 26 }) => {
   const shown = [...pieces].sort((a, b) => !coverOf(a) - !coverOf(b)).slice(0, most);
   if (coverOf(look) || shown.length <= 1) {
     const picture = pictureOf(coverOf(look) || shown.length === 0 ? look : shown[0]);
-    return <Photo {...picture} iconSize={most === 1 ? 22 : 44} style={styles.whole} />;
+    return (
+      <Photo {...picture} iconSize={most === 1 ? iconSize : iconSize * 1.7} style={styles.whole} />
+    );
   }
   const half = Math.ceil(shown.length / 2);
   const line = (start, end) => (
     <View style={styles.line}>
       {shown.slice(start, end).map(piece => (
-        <Photo key={piece.id} {...pictureOf(piece)} iconSize={26} style={styles.cell} />
+        <Photo key={piece.id} {...pictureOf(piece)} iconSize={iconSize} style={styles.cell} />
       ))}
     </View>
   );
@@ -33,6 +35,7 @@ LookPicture.propTypes = {
   pieces: PropTypes.array.isRequired,
   most: PropTypes.number,
   isWide: PropTypes.bool,
+  iconSize: PropTypes.number,
 };
 
 const styles = StyleSheet.create({

@@ -1,33 +1,32 @@
-import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton } from '../../widgets';
-import { Page, PiecePicker, useIdSelection } from '../shared';
+import { LookActions } from '../../actions';
+import { useTask } from '../../hooks';
+import { pieceIdsOf } from '../../records';
+import { usePickedIds } from '../shared';
+import { LookPicker } from './LookPicker';
+import { withLook } from './withLook';
 
-/** Picks a look's pieces. Those of `ids` that she no longer owns are not offered, and so stay. */
-export const LookPiecesPage = () => {
-  const { t } = useTranslation('looks');
-  const navigation = useNavigation();
-  const { ids, formKey } = useRoute().params;
-  const { selected, toggle } = useIdSelection(ids);
+/** Picks the pieces of a stored look, without its form. Done saves them. */
+const StoredLookPicker = ({ look }) => {
+  const { t } = useTranslation();
+  const { run } = useTask();
+  const [openedIds] = useState(pieceIdsOf(look));
+  const { selected, toggle, isDirty, leave } = usePickedIds(openedIds);
 
-  // Each tick goes straight to the form, so that no way of leaving loses one.
-  useEffect(() => {
-    navigation.dispatch({
-      ...CommonActions.setParams({ pickedIds: [...selected] }),
-      source: formKey,
+  const onDone = async () => {
+    const change = LookActions.changePieces(look.id, {
+      added: [...selected].filter(id => !openedIds.includes(id)),
+      removed: openedIds.filter(id => !selected.has(id)),
     });
-  }, [selected, formKey, navigation]);
+    if (!isDirty || (await run(change, { notice: t('saved') })).isDone) leave();
+  };
 
-  return (
-    <Page
-      title={selected.size > 0 ? t('chosen', { count: selected.size }) : t('choosePieces')}
-      footer={
-        <ActionButton variant="filled" title={t('common:done')} onPress={navigation.goBack} />
-      }
-    >
-      <PiecePicker selected={selected} onToggle={toggle} />
-    </Page>
-  );
+  return <LookPicker look={look} selected={selected} onToggle={toggle} onDone={onDone} />;
 };
+
+StoredLookPicker.propTypes = { look: PropTypes.object.isRequired };
+
+export const LookPiecesPage = withLook(StoredLookPicker);

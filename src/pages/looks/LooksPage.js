@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditGuard } from '../../hooks';
 import { AddButton } from '../../widgets';
 import { ROUTES } from '../routes';
 import { ViewsPage } from '../shared';
-import { LookCalendar } from './LookCalendar';
+import { CalendarMonthContext, LookCalendar } from './LookCalendar';
 import { LookLog } from './LookLog';
 import { WearRankings } from './WearRankings';
 
@@ -16,8 +17,10 @@ export const LooksPage = () => {
   const navigation = useNavigation();
   const guard = useEditGuard();
   return (
-    <ViewsPage namespace="looks" views={VIEWS} hasAddButton>
-      <AddButton label={t('add')} onPress={guard(() => navigation.navigate(ROUTES.lookForm))} />
-    </ViewsPage>
+    <CalendarMonthContext value={useState()}>
+      <ViewsPage namespace="looks" views={VIEWS} hasAddButton>
+        <AddButton label={t('add')} onPress={guard(() => navigation.navigate(ROUTES.lookForm))} />
+      </ViewsPage>
+    </CalendarMonthContext>
   );
 };

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useMoney } from '../../hooks';
+import { useAmount, useMoney } from '../../hooks';
 import { formatDate } from '../../localization';
-import { WEAR_RANKINGS } from '../../selectors';
+import { costOf, isForeignOnly } from '../../records';
+import { selectRankingScope, WEAR_RANKINGS } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { AppText, ChipChoice, EmptyState, RowList } from '../../widgets';
 import { PieceRow } from '../shared';
@@ -12,11 +13,29 @@ import { PieceRow } from '../shared';
 export const WearRankings = () => {
   const { t } = useTranslation('looks');
   const money = useMoney();
+  const amount = useAmount();
   const [ranking, setRanking] = useState('mostWorn');
   const rows = useSelector(WEAR_RANKINGS[ranking]);
 
-  const describe = ({ piece, days, lastWorn, perWear }) => {
-    if (!days) return {};
+  const { owned, leftOut } = useSelector(state => selectRankingScope(state, ranking));
+
+  const describeScope = () => {
+    if (rows.length === owned) return t('wear.all', { count: owned });
+    const reasons = Object.entries(leftOut)
+      .filter(([, count]) => count > 0)
+      .map(([reason, count]) => t(`wear.reasons.${reason}`, { count }));
+    return t('wear.scope', { shown: rows.length, count: owned, reasons: reasons.join(', ') });
+  };
+  const describeWorth = ({ piece, value }) => {
+    if (value !== undefined) return { figure: money(value), caption: t('wear.appraisedCaption') };
+    const figure =
+      costOf(piece) !== undefined || isForeignOnly(piece, 'purchasePrice')
+        ? amount(piece, 'purchasePrice')
+        : undefined;
+    return { figure, caption: figure && t('wear.paidCaption') };
+  };
+  const describe = ({ piece, days, lastWorn, perWear, value }) => {
+    if (!days) return describeWorth({ piece, value });
     const daysWorn = t('wear.days', { count: days });
     const last = t('wear.last', { date: formatDate(lastWorn) });
     if (ranking === 'mostWorn' || ranking === 'resting')
@@ -41,9 +60,9 @@ export const WearRankings = () => {
             value={ranking}
             onChange={setRanking}
           />
-          {rows.length > 0 && (
+          {owned > 0 && (
             <AppText variant="small" tone="quiet">
-              {t('wear.owned', { count: rows.length })}
+              {describeScope()}
             </AppText>
           )}
         </>

@@ -1,26 +1,43 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import { LookActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
-import { isOwned } from '../../records';
-import { selectToday } from '../../selectors';
-import { readyMadeName } from './lookName';
+import { useEditGuard, useTask } from '../../hooks';
+import { formatDate } from '../../localization';
+import { isOwned, pieceIdsOf } from '../../records';
+import { piecesOfLook, selectTable } from '../../selectors';
+import { useConfirmAcquired } from './useConfirmAcquired';
 
-/** Logs a look's pieces for today. Null where that means nothing: it is today's, or all are gone. */
-export const useWearAgain = (look, pieces) => {
+/**
+ * Gives `wearAgain(look, days)`, which logs a look's pieces on those days, or else today, with one
+ * Undo. It resolves to whether anything was logged.
+ */
+export const useWearAgain = () => {
   const { t } = useTranslation('looks');
-  const { attempt, notify } = useFeedback();
+  const store = useStore();
+  const { run } = useTask();
+  const confirmAcquired = useConfirmAcquired();
   const guard = useEditGuard();
-  const today = useSelector(selectToday);
-  const gone = pieces.filter(piece => !isOwned(piece)).length;
-  if (look.dateWorn === today || gone === pieces.length) return null;
 
-  return guard(async () => {
-    const name = look.name === readyMadeName(look.dateWorn) ? readyMadeName(today) : look.name;
-    const changes = await attempt(LookActions.wearAgain(look.id, name));
-    if (!changes) return;
-    if (changes.length === 0) notify(t('alreadyLogged'));
-    else notify(gone > 0 ? t('loggedWithout', { count: gone }) : t('logged'), changes);
+  const describe = (looks, days, pieceCount) => {
+    if (looks.length === 0) return t('alreadyLogged', { count: days?.length ?? 1 });
+    const date = formatDate(looks[0].dateWorn, 'dayOfMonth');
+    const logged = days ? t('loggedDays', { count: looks.length, date }) : t('logged');
+    const count = pieceCount - Math.min(...looks.map(added => pieceIdsOf(added).length));
+    return count > 0 ? t('without', { logged, count }) : logged;
+  };
+
+  return guard(async (look, days) => {
+    const pieces = piecesOfLook(look, selectTable('jewelry')(store.getState()));
+    if (days && !(await confirmAcquired(pieces.filter(isOwned), [...days].sort()[0]))) return false;
+    const { value: changes } = await run(LookActions.wearAgain(look.id, days), {
+      notice: added =>
+        describe(
+          added.map(change => change.after),
+          days,
+          pieces.length
+        ),
+    });
+    return changes?.length > 0;
   });
 };

@@ -1,34 +1,56 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { LookActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
+import { useEditGuard, useTask } from '../../hooks';
 import { pieceIdsOf } from '../../records';
-import { selectLooksByDay, selectToday } from '../../selectors';
+import {
+  piecesOfLook,
+  selectLooksByDay,
+  selectPlansByDay,
+  selectTable,
+  selectToday,
+} from '../../selectors';
 import { useDialogs } from '../../widgets';
-import { ROUTES } from '../routes';
-import { readyMadeName } from './lookName';
+import { namesOfPieces } from './lookText';
+import { useOpenLook } from './useOpenLook';
 
-/** Logs a piece for today, in today's look if she agrees. Once worn, it opens that look instead. */
+/**
+ * Logs a piece for today: if she agrees, in one of today's looks or through today's plan for it.
+ * Once worn, it opens that look instead.
+ */
 export const useWearToday = piece => {
   const { t } = useTranslation('looks');
-  const navigation = useNavigation();
+  const store = useStore();
+  const openLook = useOpenLook();
   const { menu } = useDialogs();
-  const { attempt } = useFeedback();
+  const { run } = useTask();
   const guard = useEditGuard();
   const today = useSelector(selectToday);
-  const todaysLooks = useSelector(selectLooksByDay).get(today) ?? [];
-  const wornIn = todaysLooks.find(look => pieceIdsOf(look).includes(piece.id));
+  const holdsPiece = look => pieceIdsOf(look).includes(piece.id);
+  const looks = useSelector(selectLooksByDay).get(today) ?? [];
+  const plans = useSelector(selectPlansByDay).get(today)?.filter(holdsPiece) ?? [];
+  const wornIn = looks.find(holdsPiece);
 
-  const startLook = () =>
-    attempt(LookActions.wearToday(piece.id, readyMadeName(today)), t('logged'));
-  const offerToJoin = () =>
+  const startLook = () => run(LookActions.wearToday(piece.id), { notice: t('logged') });
+  const detailOf = look =>
+    namesOfPieces(piecesOfLook(look, selectTable('jewelry')(store.getState())));
+  const offerChoices = () =>
     menu(t('wearToday'), [
-      ...todaysLooks.map(({ id, name }) => ({
-        label: t('join', { name }),
+      ...plans.map(plan => ({
+        label: t('plan.woreNamed', { name: plan.name }),
+        detail: detailOf(plan),
+        icon: 'calendar-check-outline',
+        onPress: () => run(LookActions.confirmPlan(plan.id), { notice: t('logged') }),
+      })),
+      ...looks.map(look => ({
+        label: t('join', { name: look.name }),
+        detail: detailOf(look),
         icon: 'hanger',
-        onPress: () => attempt(LookActions.addPiece(id, piece.id), t('joined', { name })),
+        onPress: () =>
+          run(LookActions.changePieces(look.id, { added: [piece.id] }), {
+            notice: t('joined', { name: look.name }),
+          }),
       })),
       { label: t('startAnother'), icon: 'plus', onPress: startLook },
     ]);
@@ -36,7 +58,7 @@ export const useWearToday = piece => {
   return {
     isWornToday: !!wornIn,
     wearToday: wornIn
-      ? () => navigation.push(ROUTES.look, { id: wornIn.id })
-      : guard(todaysLooks.length > 0 ? offerToJoin : startLook),
+      ? () => openLook(wornIn)
+      : guard(looks.length + plans.length > 0 ? offerChoices : startLook),
   };
 };

@@ -7,7 +7,7 @@ export * from './NoMatches';
 export * from './Page';
 export * from './PhotoBanner';
 export * from './pieceDisplay';
-export * from './PiecePicker';
+export * from './piecePicker';
 export * from './PieceRow';
 export * from './PieceTile';
 export * from './TaskProgress';

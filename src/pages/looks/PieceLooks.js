@@ -1,0 +1,37 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { formatDate } from '../../localization';
+import { looksWithPiece, selectLooks, selectPlans } from '../../selectors';
+import { FactRow, SectionCard } from '../../widgets';
+import { LatestLooks } from './LatestLooks';
+
+const MOST_SHOWN = 3;
+
+/** For a piece's page: the plans that count on it, and its latest looks. */
+export const PieceLooks = ({ pieceId }) => {
+  const { t } = useTranslation('looks');
+  const allLooks = useSelector(selectLooks);
+  const plans = looksWithPiece(useSelector(selectPlans), pieceId);
+  const looks = useMemo(() => looksWithPiece(allLooks, pieceId), [allLooks, pieceId]);
+
+  return (
+    <>
+      {plans.length > 0 && (
+        <SectionCard title={t('plan.heading')}>
+          <LatestLooks looks={plans} most={MOST_SHOWN} params={{ pieceId }} />
+        </SectionCard>
+      )}
+      {looks.length > 0 && (
+        <SectionCard title={t('title')}>
+          <FactRow label={t('lastWorn')} value={formatDate(looks[0].dateWorn)} />
+          <LatestLooks looks={looks} most={MOST_SHOWN} params={{ pieceId }} />
+        </SectionCard>
+      )}
+    </>
+  );
+};
+
+PieceLooks.propTypes = { pieceId: PropTypes.string.isRequired };

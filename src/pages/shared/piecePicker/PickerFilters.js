@@ -1,0 +1,38 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow, SearchField } from '../../../widgets';
+import { FilterChip } from '../FilterChip';
+import { useLabelFilter } from '../useFilter';
+
+export const PickerFilters = ({ filters, onChange }) => {
+  const { t } = useTranslation('looks');
+  const category = useLabelFilter('category', filters.category, id => onChange({ category: id }));
+  const location = useLabelFilter('location', filters.location, id => onChange({ location: id }));
+  const isNotWornLately = !!filters.isNotWornLately;
+  return (
+    <>
+      <SearchField
+        placeholder={t('jewelry:searchHint')}
+        value={filters.query}
+        onChange={query => onChange({ query })}
+      />
+      <ChipRow>
+        <FilterChip filter={category} />
+        <FilterChip filter={location} />
+        <Chip
+          role="switch"
+          aria-checked={isNotWornLately}
+          isActive={isNotWornLately}
+          title={t('picker.notLately')}
+          onPress={() => onChange({ isNotWornLately: !isNotWornLately })}
+        />
+      </ChipRow>
+    </>
+  );
+};
+
+PickerFilters.propTypes = {
+  filters: PropTypes.object.isRequired,
+  onChange: PropTypes.func.isRequired,
+};

@@ -1,0 +1,96 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { formatDate } from '../../../localization';
+import { selectWear } from '../../../selectors';
+import { EmptyState, RowList } from '../../../widgets';
+import { NoMatches } from '../NoMatches';
+import { ChosenStrip } from './ChosenStrip';
+import { PickerFilters } from './PickerFilters';
+import { PickerTile } from './PickerTile';
+import { useLeadingPieces } from './useLeadingPieces';
+import { usePickerRows } from './usePickerRows';
+
+const COLUMNS = 3;
+const NOTHING = new Set();
+
+/**
+ * A grid of owned pieces to tick, under those that are `selected` and a `caption`. With `isSingle`
+ * a tap chooses one piece. `firstIds` lead the grid, `noteOf(id)` may say why, and `isSuggesting`
+ * brings forward what goes with the chosen pieces.
+ */
+export const PiecePicker = ({
+  selected = NOTHING,
+  hiddenIds,
+  firstIds = [],
+  noteOf,
+  caption,
+  isSingle,
+  isSuggesting,
+  onToggle,
+}) => {
+  const { t } = useTranslation('looks');
+  const wear = useSelector(selectWear);
+  const leading = useLeadingPieces(selected, firstIds, isSuggesting);
+  const { rows, filters, isFiltered, changeFilters, clearFilters } = usePickerRows({
+    selected,
+    hiddenIds,
+    leadingIds: leading.ids,
+  });
+
+  const captionOf = id => {
+    if (filters.isNotWornLately) {
+      const month = wear.get(id)?.lastWorn.slice(0, 7);
+      return month ? t('picker.worn', { date: formatDate(month) }) : t('wear.neverWorn.title');
+    }
+    const reason = leading.reasons.get(id);
+    return reason ? t(`picker.${reason}`) : noteOf?.(id);
+  };
+  const renderTile = ({ item: { id, piece } }) => (
+    <PickerTile
+      piece={piece}
+      caption={captionOf(id)}
+      isChecked={isSingle ? undefined : selected.has(id)}
+      onPress={onToggle}
+    />
+  );
+  const hasPieces = isFiltered || rows.length > 0;
+
+  return (
+    <>
+      {hasPieces && !isSingle && (
+        <ChosenStrip ids={selected} caption={caption} onRemove={onToggle} />
+      )}
+      <RowList
+        controls={hasPieces && <PickerFilters filters={filters} onChange={changeFilters} />}
+        rows={rows}
+        columns={COLUMNS}
+        renderRow={renderTile}
+        resetKey={JSON.stringify([filters, leading.reorders])}
+        empty={
+          isFiltered ? (
+            <NoMatches onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              icon="diamond-stone"
+              title={t('jewelry:picker.empty')}
+              message={t('jewelry:picker.emptyHint')}
+            />
+          )
+        }
+      />
+    </>
+  );
+};
+
+PiecePicker.propTypes = {
+  selected: PropTypes.instanceOf(Set),
+  hiddenIds: PropTypes.instanceOf(Set),
+  firstIds: PropTypes.arrayOf(PropTypes.string),
+  noteOf: PropTypes.func,
+  caption: PropTypes.string,
+  isSingle: PropTypes.bool,
+  isSuggesting: PropTypes.bool,
+  onToggle: PropTypes.func.isRequired,
+};

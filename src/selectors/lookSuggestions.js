@@ -1,0 +1,52 @@
+import { findInTable, giversOf, isOwned, pieceIdsOf, setOf } from '../records';
+import { foldText, memoizeByValue } from '../utilities';
+import { selectLooks } from './looks';
+import { selectTable } from './records';
+
+const MOST_WORN_TOGETHER = 6;
+
+const mostWornWith = (ids, looks) => {
+  const counts = new Map();
+  const isChosen = id => ids.has(id);
+  looks
+    .filter(look => pieceIdsOf(look).some(isChosen))
+    .forEach(look => {
+      const shared = pieceIdsOf(look).filter(isChosen).length;
+      pieceIdsOf(look).forEach(id => counts.set(id, (counts.get(id) ?? 0) + shared));
+    });
+  return [...counts].sort((a, b) => b[1] - a[1]).map(([id]) => id);
+};
+
+/**
+ * The owned pieces that go with the set `ids`, as a map from id to the reason: first the rest of
+ * their sets (`set`), then those most often worn with them (`together`).
+ */
+export const selectPiecesThatGoWith = (state, ids) => {
+  if (ids.size === 0) return new Map();
+  const table = selectTable('jewelry')(state);
+  const piecesOf = list => list.map(id => findInTable(table, id)).filter(Boolean);
+  const isOffered = piece => isOwned(piece) && !ids.has(piece.id);
+
+  const inSets = piecesOf([...ids]).flatMap(piece => setOf(piece, table));
+  const reasons = new Map(inSets.filter(isOffered).map(({ id }) => [id, 'set']));
+  piecesOf(mostWornWith(ids, selectLooks(state)))
+    .filter(piece => isOffered(piece) && !reasons.has(piece.id))
+    .slice(0, MOST_WORN_TOGETHER)
+    .forEach(({ id }) => reasons.set(id, 'together'));
+  return reasons;
+};
+
+/** `{ name, pieces }` for each of `people` who gave her something that she still owns. */
+export const giftsFromPeople = (people, pieceTable) => {
+  if (people.length === 0) return [];
+  const keyOf = memoizeByValue(foldText);
+  const gifts = pieceTable.rows.filter(
+    piece => (piece.giftFrom || piece.otherGivers) && isOwned(piece)
+  );
+  return people
+    .map(name => ({
+      name,
+      pieces: gifts.filter(piece => giversOf(piece).some(giver => keyOf(giver) === keyOf(name))),
+    }))
+    .filter(({ pieces }) => pieces.length > 0);
+};
