@@ -8,6 +8,8 @@ import { DARK_COLORS, LIGHT_COLORS } from './colors';
 const buildTheme = (paper, navigation, colors) => ({
   ...paper,
   roundness: 1,
+  // Our text styles are laid over this one, whose weight and spacing would otherwise show through.
+  fonts: { ...paper.fonts, labelLarge: {} },
   colors: {
     ...paper.colors,
     ...colors,
@@ -16,7 +18,7 @@ const buildTheme = (paper, navigation, colors) => ({
     primaryContainer: colors.accentWash,
     background: colors.ground,
     surface: colors.card,
-    surfaceVariant: colors.panel,
+    surfaceVariant: colors.line,
     onSurface: colors.text,
     onSurfaceVariant: colors.quiet,
     error: colors.bad,

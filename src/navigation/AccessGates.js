@@ -12,7 +12,7 @@ import {
   selectLockRound,
   selectMayLockOnReturn,
 } from '../selectors';
-import { Shield } from '../widgets';
+import { Inert } from '../widgets';
 
 /**
  * Lays the lock or the paywall over the app, whose open form survives beneath. `onUnlock` follows
@@ -39,9 +39,9 @@ export const AccessGates = ({ onUnlock, children }) => {
 
   return (
     <View style={styles.fill}>
-      <Shield isUp={isCovered} style={[styles.fill, isCovered && styles.undrawn]}>
+      <Inert isInert={isCovered} style={[styles.fill, isCovered && styles.undrawn]}>
         {hasOpened && children}
-      </Shield>
+      </Inert>
       {isCovered && (
         <View style={styles.cover}>
           {isLocked ? <LockPage key={round} /> : <PaywallPage onGranted={onUnlock} />}

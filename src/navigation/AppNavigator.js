@@ -9,7 +9,7 @@ import { useStore } from 'react-redux';
 
 import { ROUTES, SyncIndicator, TabHeaderContext } from '../pages';
 import { selectDraft } from '../selectors';
-import { Backstage } from './Backstage';
+import { PausedWhenHidden } from './PausedWhenHidden';
 import { STACKED_PAGES, TABS } from './routeTable';
 import { TabBar } from './TabBar';
 
@@ -21,7 +21,7 @@ const CAN_DETACH = Platform.OS !== 'web';
 const SYNC_INDICATOR = <SyncIndicator />;
 const NO_TITLE_CHANGES = { enabled: false };
 
-const backstage = ({ children }) => <Backstage>{children}</Backstage>;
+const screenLayout = ({ children }) => <PausedWhenHidden>{children}</PausedWhenHidden>;
 const tabBar = props => <TabBar {...props} />;
 
 const Home = () => (
@@ -29,7 +29,7 @@ const Home = () => (
     <Tabs.Navigator
       detachInactiveScreens={CAN_DETACH}
       tabBar={tabBar}
-      screenLayout={backstage}
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name, page }) => (
@@ -57,7 +57,7 @@ export const AppNavigator = ({ ref }) => {
     >
       <Stack.Navigator
         detachInactiveScreens={CAN_DETACH}
-        screenLayout={backstage}
+        screenLayout={screenLayout}
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
       >
         <Stack.Screen name={ROUTES.home} component={Home} />

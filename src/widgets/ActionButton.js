@@ -1,35 +1,66 @@
 import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { Button } from 'react-native-paper';
 
 import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
-import { Touchable } from './Touchable';
+import { usePress } from './usePress';
 
-const TONE_BY_VARIANT = {
-  outlined: 'accent',
-  filled: 'onAccent',
-  destructive: 'onAccent',
-  plain: 'accent',
+const MODES = {
+  outlined: 'outlined',
+  filled: 'contained',
+  destructive: 'contained',
+  plain: 'text',
 };
 
 /** Buttons are outlined, but for the one main action of a page. */
-export const ActionButton = ({ title, icon, variant = 'outlined', style, ...props }) => {
+export const ActionButton = ({
+  title,
+  label = title,
+  icon,
+  variant = 'outlined',
+  isDisabled,
+  isRepeatable,
+  onPress,
+  style,
+  ...props
+}) => {
   const styles = useStyles();
-  const tone = TONE_BY_VARIANT[variant];
-  return (
-    <Touchable style={[styles.button, styles[variant], style]} {...props}>
-      {icon && <Glyph name={icon} size={20} tone={tone} />}
-      <AppText variant="control" tone={tone} isCentered style={styles.title}>
+  const press = usePress();
+  // Paper cuts its own label to one line, so ours goes in the icon's slot, where large text can wrap.
+  const renderFace = ({ color }) => (
+    <View style={[styles.face, variant === 'plain' && styles.plainFace]}>
+      {icon && <Glyph name={icon} size={20} color={color} />}
+      <AppText variant="control" isCentered style={[styles.title, { color }]}>
         {title}
       </AppText>
-    </Touchable>
+    </View>
+  );
+  return (
+    <Button
+      compact
+      mode={MODES[variant]}
+      icon={renderFace}
+      accessibilityLabel={label}
+      disabled={isDisabled}
+      onPress={press(onPress, isRepeatable)}
+      style={[styles.button, !isDisabled && styles[variant], style]}
+      contentStyle={styles.content}
+      labelStyle={styles.unusedLabel}
+      {...props}
+    />
   );
 };
 
 ActionButton.propTypes = {
   title: PropTypes.string.isRequired,
+  label: PropTypes.string,
   icon: PropTypes.string,
-  variant: PropTypes.oneOf(Object.keys(TONE_BY_VARIANT)),
+  variant: PropTypes.oneOf(Object.keys(MODES)),
+  isDisabled: PropTypes.bool,
+  isRepeatable: PropTypes.bool,
+  onPress: PropTypes.func.isRequired,
   style: PropTypes.any,
 };
 
@@ -37,17 +68,22 @@ const useStyles = themedStyles(colors => ({
   button: {
     minHeight: TOUCH_SIZE,
     maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: CORNER_RADIUS,
+  },
+  outlined: { borderColor: colors.accent, backgroundColor: colors.card },
+  destructive: { backgroundColor: colors.bad },
+  content: { minHeight: TOUCH_SIZE - 2, flexDirection: 'column', alignItems: 'stretch' },
+  // The right margin matches the one that Paper gives the slot on its left.
+  face: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.small,
-    paddingHorizontal: SPACE.medium,
-    paddingVertical: SPACE.small,
-    borderRadius: CORNER_RADIUS,
+    marginRight: 8,
+    marginVertical: SPACE.small,
   },
+  plainFace: { marginLeft: 2 },
   title: { flexShrink: 1 },
-  outlined: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.card },
-  filled: { backgroundColor: colors.accent },
-  destructive: { backgroundColor: colors.bad },
-  plain: {},
+  unusedLabel: { display: 'none' },
 }));

@@ -1,40 +1,75 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../globalStyles';
-import { AppText } from './AppText';
+import { CORNER_RADIUS, SPACE, themedStyles, TYPE_SCALE } from '../globalStyles';
 import { Glyph } from './Glyph';
-import { Touchable } from './Touchable';
+import { usePress } from './usePress';
+import { useWebAria } from './useWebAria';
 
-/** A small button for a filter or a suggestion. With `onClear` it gains a cross of its own. */
-export const Chip = ({ title, isActive, hasMenu, onClear, clearLabel, ...props }) => {
+/**
+ * A small button for a filter or a suggestion. With `onClear` it gains a cross of its own. As a radio
+ * button, checkbox or switch (its `role`), it is checked while it `isActive`.
+ */
+export const Chip = ({
+  title,
+  label = title,
+  role = 'button',
+  isActive,
+  hasMenu,
+  isDisabled,
+  isRepeatable,
+  onPress,
+  onClear,
+  clearLabel,
+}) => {
   const styles = useStyles();
-  const Main = props.onPress ? Touchable : View;
+  const press = usePress();
+  const isCheckable = role !== 'button';
+  const view = useWebAria(isCheckable ? [{ role, 'aria-checked': !!isActive }] : []);
   const tone = isActive ? 'accent' : 'text';
-  return (
-    <View style={[styles.chip, isActive && styles.active]}>
-      <Main style={[styles.main, (hasMenu || onClear) && styles.beforeIcon]} {...props}>
-        <AppText variant="small" tone={tone} lines={1} style={styles.title}>
-          {title}
-        </AppText>
-        {hasMenu && !onClear && <Glyph name="menu-down" size={16} tone={tone} />}
-      </Main>
-      {onClear && (
-        <Touchable label={clearLabel} onPress={onClear} hitSlop={SPACE.small} style={styles.clear}>
-          <Glyph name="close" size={16} tone={tone} />
-        </Touchable>
-      )}
+  const renderCross = () => (
+    <View style={styles.cross}>
+      <Glyph name="close" size={16} tone={tone} />
     </View>
+  );
+  return (
+    <PaperChip
+      ref={view}
+      mode="outlined"
+      accessibilityLabel={onPress && label}
+      accessibilityRole={onPress ? 'button' : 'text'}
+      selected={isCheckable && !!isActive}
+      showSelectedCheck={false}
+      disabled={isDisabled}
+      onPress={press(onPress, isRepeatable)}
+      onClose={press(onClear)}
+      closeIcon={renderCross}
+      closeIconAccessibilityLabel={clearLabel}
+      style={[styles.chip, isActive && styles.active]}
+      textStyle={[
+        styles.title,
+        isActive && styles.activeTitle,
+        (hasMenu || onClear) && styles.beforeIcon,
+      ]}
+    >
+      {title}
+      {hasMenu && !onClear && <Glyph name="menu-down" size={14} tone={tone} />}
+    </PaperChip>
   );
 };
 
 Chip.propTypes = {
   title: PropTypes.string.isRequired,
+  label: PropTypes.string,
+  role: PropTypes.string,
   isActive: PropTypes.bool,
   hasMenu: PropTypes.bool,
+  isDisabled: PropTypes.bool,
+  isRepeatable: PropTypes.bool,
+  onPress: PropTypes.func,
   onClear: PropTypes.func,
   clearLabel: PropTypes.string,
-  onPress: PropTypes.func,
 };
 
 export const ChipRow = props => <View style={useStyles().row} {...props} />;
@@ -49,21 +84,20 @@ const useStyles = themedStyles(colors => ({
   },
   chip: {
     maxWidth: '100%',
-    flexDirection: 'row',
-    borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.card,
   },
   active: { borderColor: colors.accent, backgroundColor: colors.accentWash },
-  main: {
+  title: {
+    ...TYPE_SCALE.small,
     flexShrink: 1,
-    minHeight: 44,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 9,
+    marginVertical: 13,
+    marginLeft: 9,
+    marginRight: 9,
+    color: colors.text,
   },
-  beforeIcon: { paddingLeft: 8, paddingRight: 0 },
-  title: { flexShrink: 1 },
-  clear: { width: 30, alignItems: 'center', justifyContent: 'center' },
+  activeTitle: { color: colors.accent },
+  beforeIcon: { marginLeft: 8, marginRight: 1 },
+  cross: { width: 34, height: 44, marginRight: -8, alignItems: 'center', justifyContent: 'center' },
 }));

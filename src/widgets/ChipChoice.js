@@ -9,7 +9,6 @@ export const ChipChoice = ({ label, options, value, onChange }) => (
       <Chip
         key={option.value}
         role="radio"
-        aria-checked={option.value === value}
         isActive={option.value === value}
         title={option.label}
         onPress={() => onChange(option.value)}

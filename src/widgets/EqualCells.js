@@ -31,6 +31,6 @@ ButtonRow.propTypes = { children: PropTypes.node };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.medium },
-  tall: { flexGrow: 1, paddingHorizontal: SPACE.small },
+  tall: { flexGrow: 1 },
   cell: { flexGrow: 1, flexShrink: 1, gap: SPACE.small },
 });

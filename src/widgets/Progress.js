@@ -1,36 +1,31 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../globalStyles';
+import { CORNER_RADIUS, SPACE } from '../globalStyles';
 import { AppText } from './AppText';
 
-export const Progress = ({ label, fraction }) => {
-  const styles = useStyles();
-  const percent = Math.round(fraction * 100);
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.progress}
-    >
-      <AppText variant="small" tone="quiet">
-        {label}
-      </AppText>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percent}%` }]} />
-      </View>
+/** Without a `fraction`, it shows only that work is going on. */
+export const Progress = ({ label, fraction }) => (
+  <View style={styles.progress}>
+    <AppText variant="small" tone="quiet">
+      {label}
+    </AppText>
+    <View style={styles.bar}>
+      <ProgressBar
+        aria-label={label}
+        aria-valuenow={fraction && Math.round(fraction * 100)}
+        indeterminate={fraction === undefined}
+        progress={fraction}
+        style={styles.bar}
+      />
     </View>
-  );
-};
+  </View>
+);
 
-Progress.propTypes = { label: PropTypes.string.isRequired, fraction: PropTypes.number.isRequired };
+Progress.propTypes = { label: PropTypes.string.isRequired, fraction: PropTypes.number };
 
-const useStyles = themedStyles(colors => ({
+const styles = StyleSheet.create({
   progress: { gap: SPACE.small },
-  track: { borderRadius: CORNER_RADIUS, backgroundColor: colors.line, overflow: 'hidden' },
-  bar: { height: 6, backgroundColor: colors.accent },
-}));
+  bar: { height: 6, borderRadius: CORNER_RADIUS },
+});

@@ -1,37 +1,37 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
 
-import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
-import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { CORNER_RADIUS, themedStyles, TYPE_SCALE, useColors } from '../globalStyles';
+import { usePress } from './usePress';
+import { useWebAria } from './useWebAria';
+
+const ignore = () => {};
 
 /** One of a few options. The page's own views are `isPrimary` tabs; the rest are radio buttons. */
 export const Segments = ({ label, options, value, onChange, isPrimary }) => {
   const styles = useStyles();
-  const [onTone, offTone] = isPrimary ? ['onAccent', 'accent'] : ['onStrong', 'text'];
+  const colors = useColors();
+  const press = usePress();
+  const [role, state] = isPrimary ? ['tab', 'aria-selected'] : ['radio', 'aria-checked'];
+  const view = useWebAria(options.map(option => ({ role, [state]: option.value === value })));
+  const fill = isPrimary ? colors.accent : colors.strong;
+
+  const buttons = options.map(option => ({
+    ...option,
+    checkedColor: isPrimary ? colors.onAccent : colors.onStrong,
+    uncheckedColor: isPrimary ? colors.accent : colors.text,
+    style: [styles.segment, option.value === value && { backgroundColor: fill }],
+    labelStyle: styles.label,
+    onPress: press(() => onChange(option.value)),
+  }));
   return (
-    <View
-      role={isPrimary ? 'tablist' : 'radiogroup'}
-      aria-label={label}
-      style={[styles.bar, isPrimary && styles.primaryBar]}
-    >
-      {options.map(option => {
-        const isOn = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            {...(isPrimary
-              ? { role: 'tab', 'aria-selected': isOn }
-              : { role: 'radio', 'aria-checked': isOn })}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isOn && (isPrimary ? styles.primaryOn : styles.on)]}
-          >
-            <AppText variant="control" tone={isOn ? onTone : offTone} isCentered>
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+    <View ref={view} role={isPrimary ? 'tablist' : 'radiogroup'} aria-label={label}>
+      <SegmentedButtons
+        {...{ value, buttons }}
+        onValueChange={ignore}
+        style={[styles.bar, isPrimary && { borderColor: fill }]}
+      />
     </View>
   );
 };
@@ -47,7 +47,6 @@ Segments.propTypes = {
 
 const useStyles = themedStyles(colors => ({
   bar: {
-    flexDirection: 'row',
     flexWrap: 'wrap',
     borderWidth: 1,
     borderColor: colors.outline,
@@ -55,15 +54,17 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  primaryBar: { borderColor: colors.accent },
+  // As wide as its words, so that segments wrap rather than clip.
   segment: {
+    flex: 0,
     flexGrow: 1,
+    flexBasis: 'auto',
     minWidth: 44,
     maxWidth: '100%',
-    minHeight: TOUCH_SIZE - 2,
-    justifyContent: 'center',
-    paddingHorizontal: SPACE.small,
+    borderWidth: 0,
+    borderEndWidth: 0,
+    borderRadius: 0,
   },
-  on: { backgroundColor: colors.strong },
-  primaryOn: { backgroundColor: colors.accent },
+  // Paper's own padding is too wide for four segments on a small phone.
+  label: { ...TYPE_SCALE.control, marginHorizontal: -11, marginVertical: 4, maxWidth: '200%' },
 }));

@@ -4,7 +4,7 @@ import { Switch } from 'react-native-paper';
 
 import { useColors } from '../globalStyles';
 import { MenuRow } from './MenuRow';
-import { Shield } from './Shield';
+import { Inert } from './Inert';
 
 /** A `MenuRow` that is a switch as a whole: an easy target, and one stop for a screen reader. */
 export const SwitchRow = ({ title, isOn, onChange, ...props }) => {
@@ -18,9 +18,9 @@ export const SwitchRow = ({ title, isOn, onChange, ...props }) => {
       onPress={() => onChange(!isOn)}
       {...props}
     >
-      <Shield isUp style={styles.switch}>
+      <Inert isInert style={styles.switch}>
         <Switch value={isOn} color={colors.accent} />
-      </Shield>
+      </Inert>
     </MenuRow>
   );
 };

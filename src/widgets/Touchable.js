@@ -1,9 +1,7 @@
 import PropTypes from 'prop-types';
-import { use } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
-import { isSecondTap } from './secondTap';
-import { IsShieldedContext } from './Shield';
+import { usePress } from './usePress';
 
 // iOS has no trait for a tab, and would read one as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
@@ -21,11 +19,7 @@ export const Touchable = ({
   style,
   ...props
 }) => {
-  const isShielded = use(IsShieldedContext);
-  const press = event => {
-    const isAccident = isSecondTap(event?.nativeEvent) && !isRepeatable;
-    if (!isAccident && !isShielded()) onPress();
-  };
+  const press = usePress();
   // A browser presses only real buttons with the space bar.
   const onKeyDown = event => {
     if (event.key !== ' ' || role === 'button' || isDisabled) return;
@@ -37,7 +31,7 @@ export const Touchable = ({
       role={role === 'tab' ? TAB_ROLE : role}
       aria-label={label}
       disabled={isDisabled}
-      onPress={press}
+      onPress={press(onPress, isRepeatable)}
       onKeyDown={onKeyDown}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...props}

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { Shield } from './Shield';
+import { Inert } from './Inert';
 import { Touchable } from './Touchable';
 
 const pressAt = (label, timestamp, pageX = 100) =>
@@ -26,21 +26,21 @@ test('the second half of a double tap presses nothing, unless the control is for
   expect(pressed).toEqual(['Save', 'Undo', 'Save', 'Next']);
 });
 
-test('a keyboard that reaches a control beneath a shield cannot press it', () => {
+test('a keyboard that reaches a control beneath an inert view cannot press it', () => {
   const onPress = jest.fn();
-  const shielded = isUp => (
-    <Shield isUp={isUp}>
-      <Shield isUp={false}>
+  const tree = isInert => (
+    <Inert isInert={isInert}>
+      <Inert isInert={false}>
         <Touchable label="Export" onPress={onPress} />
-      </Shield>
-    </Shield>
+      </Inert>
+    </Inert>
   );
   const pressByKey = () =>
     screen.getByLabelText('Export', { includeHiddenElements: true }).props.onClick({});
-  render(shielded(true));
+  render(tree(true));
   pressByKey();
   expect(onPress).not.toHaveBeenCalled();
-  screen.rerender(shielded(false));
+  screen.rerender(tree(false));
   pressByKey();
   expect(onPress).toHaveBeenCalledTimes(1);
 });

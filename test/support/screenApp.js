@@ -56,7 +56,7 @@ const controlsNamed = name =>
   screen.UNSAFE_root.findAll(
     node =>
       typeof node.type === 'string' &&
-      PRESSABLE_ROLES.test(node.props.role) &&
+      PRESSABLE_ROLES.test(node.props.role ?? node.props.accessibilityRole) &&
       isNamed(node, name) &&
       !isHiddenFromAccessibility(node)
   );
@@ -68,6 +68,12 @@ export const control = name =>
     if (found.length !== 1) throw new Error(`${found.length} controls are named ${name}`);
     return found[0];
   }, PATIENCE);
+
+/** Whether the segment or chip with this name is the chosen one. */
+export const isChosen = async name => {
+  const { checked, selected } = (await control(name)).props.accessibilityState;
+  return !!(checked || selected);
+};
 
 export const text = wanted => screen.findByText(wanted, {}, PATIENCE);
 

@@ -23,4 +23,6 @@ export * from './usePickedIds';
 export * from './useSetLabel';
 export * from './useSubmit';
 export * from './useUnsavedInput';
+export * from './useViewState';
+export * from './ViewActions';
 export * from './ViewsPage';

@@ -13,8 +13,9 @@ export const Suggestions = ({ values, onPick }) =>
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.row}
     >
-      {values.map(value => (
-        <Chip key={value} title={value} isActive onPress={() => onPick(value)} />
+      {values.map((value, at) => (
+        // eslint-disable-next-line react/no-array-index-key -- each keystroke retitles chips rather than mount new ones
+        <Chip key={at} title={value} isActive onPress={() => onPick(value)} />
       ))}
     </ScrollView>
   );

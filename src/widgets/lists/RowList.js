@@ -4,6 +4,7 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_SIZE, ROW_HEIGHT, SPACE } from '../../globalStyles';
+import { ListCell } from './ListCell';
 
 const idOf = item => item.id;
 const kindOf = item => item.kind ?? 'row';
@@ -61,6 +62,7 @@ export const RowList = ({ ref, pinned, controls, rows, renderRow, empty, resetKe
         maxItemsInRecyclePool={SPARE_ROWS}
         overrideProps={FIRST_DRAW}
         numColumns={columns}
+        CellRendererComponent={ListCell}
         renderItem={renderRow}
         keyExtractor={idOf}
         getItemType={kindOf}

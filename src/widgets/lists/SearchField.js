@@ -1,65 +1,32 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
 
-import {
-  NO_OUTLINE,
-  SPACE,
-  themedStyles,
-  TOUCH_SIZE,
-  TYPE_SCALE,
-  useColors,
-} from '../../globalStyles';
+import { InputBox } from '../forms/InputBox';
 import { Glyph } from '../Glyph';
 import { IconAction } from '../IconAction';
 
-export const SearchField = ({ label, placeholder, value, onChange, ...props }) => {
+/** Not Paper's Searchbar, whose magnifier and idle cross are dead buttons to a screen reader. */
+export const SearchField = ({ label, value, onChange, ...props }) => {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const colors = useColors();
   return (
-    <View style={styles.field}>
-      <Glyph name="magnify" tone="accent" />
-      <TextInput
-        aria-label={label ?? t('search')}
-        placeholder={placeholder}
-        placeholderTextColor={colors.quiet}
-        value={value}
-        onChangeText={onChange}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
-        style={styles.input}
-        {...props}
-      />
-      {!!value && <IconAction icon="close" label={t('clearSearch')} onPress={() => onChange('')} />}
-    </View>
+    <InputBox
+      isUnderlined
+      aria-label={label ?? t('search')}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Glyph name="magnify" tone="accent" />}
+      accessory={
+        !!value && <IconAction icon="close" label={t('clearSearch')} onPress={() => onChange('')} />
+      }
+      {...{ value, onChange }}
+      {...props}
+    />
   );
 };
 
 SearchField.propTypes = {
   label: PropTypes.string,
-  placeholder: PropTypes.string,
   value: PropTypes.string.isRequired,
   onChange: PropTypes.func.isRequired,
 };
-
-const useStyles = themedStyles(colors => ({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.small,
-    borderBottomWidth: 1,
-    borderColor: colors.accent,
-  },
-  input: {
-    ...TYPE_SCALE.input,
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    paddingHorizontal: SPACE.small,
-    color: colors.text,
-    ...NO_OUTLINE,
-  },
-}));

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 
 import { foldText, hasEveryWord, searchWords, tidyLine } from '../../utilities';
 import { ActionButton } from '../ActionButton';
+import { AppText } from '../AppText';
 import { SearchField } from '../lists';
 import { MenuRow } from '../MenuRow';
 import { DialogFrame } from './DialogFrame';
 
 const FEW_OPTIONS = 12;
-const MOST_SHOWN = 60;
+const MOST_SHOWN = 30;
 
 /**
  * Answers the `value` of one of `options`, each `{ value, label, detail, count, icon, isSelected,
- * isDestructive }`. With `create(text)`, which resolves to `{ value }` or `{ error }`, a name that
+ * isDestructive }`. With `create(text)`, which resolves to a task's outcome, a name that
  * is not in the list can be added.
  */
 export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ...props }) => {
@@ -23,35 +24,48 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
   const folded = useMemo(() => options.map(option => foldText(option.label)), [options]);
   const words = searchWords(query);
   const matches = options.filter((option, at) => hasEveryWord(folded[at], words));
-  const canCreate = !!create && words.length > 0 && !folded.includes(foldText(query));
+  const named = options[folded.indexOf(foldText(query))];
+  const canCreate = !!create && words.length > 0 && !named;
 
+  const onType = text => {
+    setQuery(text);
+    setError(undefined);
+  };
   const onCreate = async () => {
-    const result = await create(query);
-    if (result.error) setError(result.error);
-    else onAnswer(result.value);
+    const outcome = await create(query);
+    if (outcome.error) setError(outcome.error);
+    else if (outcome.value) onAnswer(outcome.value);
   };
+  // Where names can be added, Return takes the name as typed: "Safe" is not "Bedroom safe".
   const onSubmit = () => {
-    if (matches.length === 1) onAnswer(matches[0].value);
-    else if (canCreate && matches.length === 0) onCreate();
+    if (named) onAnswer(named.value);
+    else if (canCreate) onCreate();
+    else if (words.length > 0 && matches.length === 1) onAnswer(matches[0].value);
   };
-  const leftOut = matches.length > MOST_SHOWN ? t('searchForMore', { count: MOST_SHOWN }) : message;
 
   return (
     <DialogFrame
       {...props}
-      message={error ?? leftOut}
+      message={message}
       onDismiss={onDismiss}
       buttons={<ActionButton title={t('cancel')} onPress={onDismiss} />}
       pinned={
         (!!create || options.length > FEW_OPTIONS) && (
-          <SearchField
-            label={create ? t('findOrAdd') : undefined}
-            placeholder={create ? t('findOrAdd') : t('search')}
-            autoCapitalize={create ? 'sentences' : 'none'}
-            value={query}
-            onChange={setQuery}
-            onSubmitEditing={onSubmit}
-          />
+          <>
+            <SearchField
+              label={create ? t('findOrAdd') : undefined}
+              placeholder={create ? t('findOrAdd') : t('search')}
+              autoCapitalize={create ? 'sentences' : 'none'}
+              value={query}
+              onChange={onType}
+              onSubmitEditing={onSubmit}
+            />
+            {!!error && (
+              <AppText role="alert" variant="small" tone="bad">
+                {error}
+              </AppText>
+            )}
+          </>
         )
       }
     >
@@ -77,6 +91,11 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
           onPress={() => onAnswer(option.value)}
         />
       ))}
+      {matches.length > MOST_SHOWN && (
+        <AppText variant="small" tone="quiet" isCentered>
+          {t('searchForMore', { count: MOST_SHOWN })}
+        </AppText>
+      )}
     </DialogFrame>
   );
 };

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { createContext, use, useEffect, useImperativeHandle, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { Shield } from '../Shield';
+import { Inert } from '../Inert';
 import { ChoiceDialog } from './ChoiceDialog';
 import { ConfirmDialog } from './ConfirmDialog';
 import { DateDialog } from './DateDialog';
@@ -65,7 +65,7 @@ export const DialogHost = ({ ref, children }) => {
 
   return (
     <DialogContext value={dialogs}>
-      <Shield isUp={!!open}>{children}</Shield>
+      <Inert isInert={!!open}>{children}</Inert>
       {open && (
         <open.Dialog
           key={open.key}

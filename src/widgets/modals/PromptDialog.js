@@ -28,8 +28,8 @@ export const PromptDialog = ({
 
   const onSubmit = async () => {
     const outcome = await submit(text);
-    if ('value' in outcome && !outcome.error) onAnswer(outcome.value);
-    else if (outcome.error) setError(outcome.error);
+    if (outcome.error) setError(outcome.error);
+    else if ('value' in outcome) onAnswer(outcome.value);
   };
 
   return (
@@ -53,7 +53,10 @@ export const PromptDialog = ({
           label={label}
           value={text}
           error={error}
-          onChange={setText}
+          onChange={next => {
+            setText(next);
+            setError(undefined);
+          }}
           onSubmitEditing={onSubmit}
           {...input}
         />

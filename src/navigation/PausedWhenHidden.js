@@ -4,7 +4,7 @@ import { useLayoutEffect, useMemo } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Provider, useStore } from 'react-redux';
 
-import { Shield } from '../widgets';
+import { Inert } from '../widgets';
 
 /** A view of the store that can be held still. It stays one object, or every row would render again. */
 const createPageStore = store => {
@@ -32,7 +32,7 @@ const createPageStore = store => {
  * While a page is out of sight it is out of reach, and its selectors keep the state that it last
  * showed. So a save recomputes only the page in front, however many reports are open behind it.
  */
-export const Backstage = ({ children }) => {
+export const PausedWhenHidden = ({ children }) => {
   const store = useStore();
   const isFocused = useIsFocused();
   const pageStore = useMemo(() => createPageStore(store), [store]);
@@ -40,14 +40,14 @@ export const Backstage = ({ children }) => {
 
   return (
     <Provider store={pageStore}>
-      <Shield isUp={!isFocused} style={[styles.fill, !isFocused && styles.undrawn]}>
+      <Inert isInert={!isFocused} style={[styles.fill, !isFocused && styles.undrawn]}>
         {children}
-      </Shield>
+      </Inert>
     </Provider>
   );
 };
 
-Backstage.propTypes = { children: PropTypes.node };
+PausedWhenHidden.propTypes = { children: PropTypes.node };
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

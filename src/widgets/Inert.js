@@ -1,0 +1,38 @@
+import PropTypes from 'prop-types';
+import { createContext, use, useCallback, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/**
+ * A function that says whether any view above is inert. Phones have no `inert`, so a keyboard can
+ * still reach a control there, which must ask. It never changes, so asking costs no render.
+ */
+export const IsInertContext = createContext(() => false);
+
+/** While `isInert`, its content stays mounted but out of reach of touch, keyboard and screen reader. */
+export const Inert = ({ isInert, style = styles.fill, children }) => {
+  const isAncestorInert = use(IsInertContext);
+  const isInertNow = useRef(isInert);
+  useLayoutEffect(() => {
+    isInertNow.current = isInert;
+  }, [isInert]);
+  const getIsInert = useCallback(() => isInertNow.current || isAncestorInert(), [isAncestorInert]);
+
+  return (
+    <View
+      inert={isInert}
+      aria-hidden={isInert}
+      collapsable={false}
+      style={[style, isInert && styles.untouchable]}
+    >
+      <IsInertContext value={getIsInert}>{children}</IsInertContext>
+    </View>
+  );
+};
+
+Inert.propTypes = {
+  isInert: PropTypes.bool.isRequired,
+  style: PropTypes.any,
+  children: PropTypes.node,
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, untouchable: { pointerEvents: 'none' } });

@@ -1,0 +1,83 @@
+import PropTypes from 'prop-types';
+import { TextInput, View } from 'react-native';
+import { TextInput as PaperTextInput } from 'react-native-paper';
+
+import {
+  CORNER_RADIUS,
+  NO_OUTLINE,
+  SPACE,
+  themedStyles,
+  TYPE_SCALE,
+  useColors,
+} from '../../globalStyles';
+
+const ANY_TEXT_SIZE = 0;
+
+/** Paper's input with no floating label, between an optional `leading` and `accessory`. */
+export const InputBox = ({ leading, accessory, isUnderlined, placeholder, onChange, ...props }) => {
+  const styles = useStyles();
+  const colors = useColors();
+  // Paper fixes the input's height and font size, and measures it for the label. Large text needs
+  // neither, and measuring would lay out and render every field twice.
+  const renderInput = ({ style, onLayout, ...input }) => (
+    <View style={styles.row}>
+      {leading}
+      <TextInput
+        {...input}
+        placeholder={placeholder}
+        placeholderTextColor={colors.quiet}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          accessory && styles.beforeAccessory,
+        ]}
+      />
+      {accessory}
+    </View>
+  );
+  return (
+    <PaperTextInput
+      dense
+      mode="outlined"
+      autoComplete="off"
+      maxFontSizeMultiplier={ANY_TEXT_SIZE}
+      // Not the accent, which is too near the colour of an error.
+      activeOutlineColor={colors.strong}
+      outlineStyle={isUnderlined ? styles.underline : styles.outline}
+      onChangeText={onChange}
+      render={renderInput}
+      {...props}
+    />
+  );
+};
+
+InputBox.propTypes = {
+  leading: PropTypes.node,
+  accessory: PropTypes.node,
+  isUnderlined: PropTypes.bool,
+  placeholder: PropTypes.string,
+  onChange: PropTypes.func.isRequired,
+};
+
+const useStyles = themedStyles(colors => ({
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  outline: { borderRadius: CORNER_RADIUS, backgroundColor: colors.card },
+  underline: {
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
+    borderColor: colors.accent,
+    backgroundColor: 'transparent',
+  },
+  input: {
+    ...TYPE_SCALE.input,
+    ...NO_OUTLINE,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    padding: SPACE.medium,
+    color: colors.text,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  beforeAccessory: { paddingRight: 0 },
+}));
