@@ -1,13 +1,19 @@
-import { asDeleted, LABEL_FIELDS } from '../records';
-import { selectLabels, selectRecord } from '../selectors';
-import { foldText } from '../utilities';
+import { asDeleted, LABEL_FIELDS, readForm } from '../records';
+import { selectLabelNamed, selectLabels, selectRecord } from '../selectors';
 import { commitEdits, commitForm } from './commitEdits';
-
-const findByName = (state, type, name) =>
-  selectLabels(state)[type].byFoldedName.get(foldText(name));
 
 const twinsOf = (state, type, id) =>
   (selectLabels(state)[type].byId.get(id)?.ids ?? []).map(twin => selectRecord(state, type, twin));
+
+/**
+ * Stores nothing. Gives `{ problems }`, or the `{ value }` for a form's field: the id of the label
+ * with that name, or `{ name }` for one that saving the form will create.
+ */
+const propose = (type, text) => (dispatch, getState) => {
+  const { changes, problems } = readForm(LABEL_FIELDS, { values: { name: text } });
+  if (problems) return { problems };
+  return { value: selectLabelNamed(getState(), type, changes.name)?.id ?? changes };
+};
 
 /** Resolves to `{ problems }`, or to the `{ id }` of the label with that name, new or not. */
 const create =
@@ -15,10 +21,10 @@ const create =
   async (dispatch, getState, { device }) => {
     const { problems } = await dispatch(
       commitForm(LABEL_FIELDS, { values: { name: text } }, (state, { name }) =>
-        findByName(state, type, name) ? [] : [{ type, id: device.randomId(), name }]
+        selectLabelNamed(state, type, name) ? [] : [{ type, id: device.randomId(), name }]
       )
     );
-    return problems ? { problems } : { id: findByName(getState(), type, text).id };
+    return problems ? { problems } : { id: selectLabelNamed(getState(), type, text).id };
   };
 
 /**
@@ -30,7 +36,6 @@ const rename = (type, id, text) =>
     twinsOf(state, type, id).map(label => ({ ...label, name }))
   );
 
-/** Pieces keep the id, which then names nothing, and so Undo gives them their label back. */
 const remove = (type, id) => commitEdits(state => twinsOf(state, type, id).map(asDeleted));
 
-export const LabelActions = { create, rename, remove };
+export const LabelActions = { propose, create, rename, remove };

@@ -1,20 +1,56 @@
-import { asDeleted, revertChange } from '../records';
-import { selectRecord } from '../selectors';
-import { commitEdits } from './commitEdits';
+import { asDeleted, copyOfCell, isPurged, planUndo, undoOf } from '../records';
+import { selectKeptUndo, selectRecord, selectTables } from '../selectors';
+import { commitEdits, commitPlan } from './commitEdits';
+import { storeLocal } from './storeBatch';
 
 const newId =
   () =>
   (dispatch, getState, { device }) =>
     device.randomId();
 
-const remove = (type, id) => commitEdits(state => [asDeleted(selectRecord(state, type, id))]);
-
-const undo = changes =>
+const changeEach = (type, ids, change) =>
   commitEdits(state =>
-    changes.flatMap(change => {
-      const current = selectRecord(state, change.after.type, change.after.id);
-      return current ? revertChange(current, change) : [];
-    })
+    ids
+      .map(id => selectRecord(state, type, id))
+      .filter(record => record && !isPurged(record))
+      .map(change)
   );
 
-export const RecordActions = { newId, remove, undo };
+const remove = (type, idOrIds) => changeEach(type, [].concat(idOrIds), asDeleted);
+
+/** Takes records out of Recently deleted. */
+const bringBack = (type, ids) => changeEach(type, ids, record => ({ ...record, deleted: false }));
+
+const undoPlan = (state, undoData) => {
+  const { edits, erasures } = planUndo(selectTables(state), undoData);
+  return { edits, records: erasures };
+};
+
+/** A value that she took from a conflict copy becomes a copy again. */
+const copiesFor = changes =>
+  changes.flatMap(({ after, copiedCell }) => (copiedCell ? copyOfCell(after, copiedCell) : []));
+
+const undo = changes =>
+  commitPlan(state => ({ ...undoPlan(state, undoOf(changes)), keptConflicts: copiesFor(changes) }));
+
+/**
+ * Takes back the commit that was made with `keepUndo`, however long ago. Resolves to how many of
+ * the pieces that it made are `removed` and `spared`, and how many others are `reverted`.
+ */
+const undoKept = () => async (dispatch, getState) => {
+  const kept = selectKeptUndo(getState()) ?? { steps: [] };
+  const changes = await dispatch(
+    commitPlan(state => undoPlan(state, kept), { local: { keptUndo: null } })
+  );
+  const made = kept.steps.filter(({ type, cells }) => type === 'jewelry' && !cells);
+  const removed = made.filter(({ type, id }) => isPurged(selectRecord(getState(), type, id)));
+  return {
+    removed: removed.length,
+    spared: made.length - removed.length,
+    reverted: changes.filter(({ after }) => after.type === 'jewelry').length,
+  };
+};
+
+const forgetKeptUndo = () => storeLocal({ keptUndo: null });
+
+export const RecordActions = { newId, remove, bringBack, undo, undoKept, forgetKeptUndo };

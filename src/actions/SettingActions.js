@@ -1,15 +1,21 @@
-import { SETTING_FIELDS } from '../records';
-import { selectCurrencySetting } from '../selectors';
+import { CURRENCY_FIELD, relabelled, withCorrectedCurrency } from '../records';
+import { selectAllRecords, selectCurrencySetting } from '../selectors';
 import { commitForm, storeLocal } from './commitEdits';
 
-const REQUIRED_FIELDS = SETTING_FIELDS.map(field => ({ ...field, isRequired: true }));
+const REQUIRED_FIELDS = [{ ...CURRENCY_FIELD, isRequired: true }];
 
-/** Relabels every amount, and converts none. */
+/** Relabels every amount, and converts none. Foreign ones in that currency become her own. */
 const setCurrency = code =>
-  commitForm(REQUIRED_FIELDS, { values: { currency: code } }, (state, changes) => [
-    { ...selectCurrencySetting(state), ...changes },
+  commitForm(REQUIRED_FIELDS, { values: { currency: code } }, (state, { currency }) => [
+    withCorrectedCurrency(selectCurrencySetting(state), currency),
+    ...selectAllRecords(state).flatMap(record => {
+      const next = relabelled(record, currency);
+      return next === record ? [] : next;
+    }),
   ]);
+
+const hideAmounts = areAmountsHidden => storeLocal({ areAmountsHidden });
 
 const rememberJewelryView = jewelryView => storeLocal({ jewelryView });
 
-export const SettingActions = { setCurrency, rememberJewelryView };
+export const SettingActions = { setCurrency, hideAmounts, rememberJewelryView };

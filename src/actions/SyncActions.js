@@ -1,17 +1,20 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import { describeError } from '../localization';
-import { asDeleted } from '../records';
+import { alignCurrencies, isPurged, withConflictCopy } from '../records';
 import {
+  selectCollection,
   selectDeviceId,
   selectHasUnsentChanges,
   selectIsSyncPaused,
   selectRecord,
   selectSettledIds,
+  selectSyncReport,
 } from '../selectors';
 import { ACCOUNT_CHANGED } from '../sync';
 import { createQueue, memoizeByObject } from '../utilities';
-import { commitEdits, storeBatch, storeLocal } from './commitEdits';
+import { commitPlan } from './commitEdits';
+import { storeBatch, storeLocal } from './storeBatch';
 import { runCycle } from './syncCycle';
 
 export { cycleStarted, photosArrived, stateSent } from './syncCycle';
@@ -32,7 +35,7 @@ const run =
   () =>
   (dispatch, getState, { database, device }) => {
     const turns = turnsOf(database);
-    turns.waiting ??= turns.inTurn(async () => {
+    const cycle = async () => {
       turns.waiting = null;
       const deviceId = selectDeviceId(getState());
       const report = selectIsSyncPaused(getState())
@@ -40,7 +43,9 @@ const run =
         : await dispatch(runCycle()).catch(reportOf);
       const isWiped = selectDeviceId(getState()) !== deviceId;
       dispatch(cycleEnded({ ...(isWiped ? {} : report), provider: device.cloud.provider }));
-    });
+    };
+    // Asked for before the wait, as a phone freezes an app that has left the screen.
+    turns.waiting ??= device.presence.keepRunning(() => turns.inTurn(cycle));
     return turns.waiting;
   };
 
@@ -69,28 +74,47 @@ const resume = () => runAfterStoring({ isSyncPaused: null });
 
 /** Forgets the earlier cloud account, so that the collection joins the one now signed in. */
 const acceptAccount = () =>
-  runAfterStoring({ syncMarker: null, syncCursor: null, syncSweep: null, lastSyncedAt: null });
+  runAfterStoring({ syncMarker: null, syncCursor: null, syncSweep: null, syncCompletePhotos: null, lastSyncedAt: null });
+
+/** Stores her `{ currency, isMislabelled }`, which lets the other device's file be merged. */
+const answerCurrency =
+  answer =>
+  async (dispatch, getState, { device }) => {
+    const { setting } = selectSyncReport(getState()).currencyClash ?? {};
+    const theirs = { records: setting ? [setting] : [], conflicts: [] };
+    await dispatch(
+      storeBatch(state => {
+        const stamp = { now: device.now(), deviceId: selectDeviceId(state) };
+        return alignCurrencies(selectCollection(state), theirs, { stamp, answer }).batch;
+      })
+    );
+    await dispatch(run());
+  };
 
 /** The id is remembered and synced, so that the copy leaves every device and stays away. */
-const dismissConflict = ({ id }) =>
-  storeBatch(state => ({
-    droppedConflictIds: [id],
-    local: { settledIds: [...new Set([...selectSettledIds(state), id])] },
-  }));
+const settle = (state, { id }) => ({
+  droppedConflictIds: [id],
+  local: { settledIds: [...new Set([...selectSettledIds(state), id])] },
+});
 
-/** Saves the copy as a new edit. A delete is done anew, as its tombstone may have been purged. */
+const dismissConflict = conflict => storeBatch(state => settle(state, conflict));
+
+/** Writes the copy's value as an ordinary edit. Resolves to the changes for Undo. */
 const restoreConflict = conflict => async dispatch => {
-  const { record } = conflict;
-  await dispatch(
-    commitEdits(state => [
-      record.deleted ? asDeleted(selectRecord(state, record.type, record.id)) : record,
-    ])
+  const { type, id } = conflict.record;
+  const changes = await dispatch(
+    commitPlan(state => {
+      const current = selectRecord(state, type, id);
+      const edits = current && !isPurged(current) ? [withConflictCopy(current, conflict)] : [];
+      return { edits, ...settle(state, conflict) };
+    })
   );
-  await dispatch(dismissConflict(conflict));
+  return changes.map((change, at) => (at === 0 ? { ...change, copiedCell: conflict.cell } : change));
 };
 
 export const SyncActions = {
   acceptAccount,
+  answerCurrency,
   connect,
   dismissConflict,
   followPresence,

@@ -1,8 +1,12 @@
 import { UserError } from '../utilities';
+import { upgradeToFormat2 } from './upgradeToFormat2';
 
 const stampColumn = (name, type) => `${name} ${type} AS (record ->> '${name}')`;
 
-/** Step N takes the file from version N to N + 1. A released step is never edited. */
+/**
+ * Step N takes the file from version N to N + 1, by statements and by functions of the transaction.
+ * A released step is never edited.
+ */
 export const MIGRATIONS = [
   [
     `CREATE TABLE records (
@@ -20,6 +24,12 @@ export const MIGRATIONS = [
     'CREATE TABLE conflicts (id TEXT PRIMARY KEY NOT NULL, conflict TEXT NOT NULL)',
     'CREATE TABLE local (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
   ],
+  [
+    ...['createdAt', 'updatedAt', 'updatedBy', 'seen'].map(
+      column => `ALTER TABLE records DROP COLUMN ${column}`
+    ),
+    upgradeToFormat2,
+  ],
 ];
 
 export const migrate = async (connection, migrations = MIGRATIONS) => {
@@ -28,7 +38,9 @@ export const migrate = async (connection, migrations = MIGRATIONS) => {
   if (current > migrations.length) throw new UserError('common:database.newer');
   for (let version = current; version < migrations.length; version += 1) {
     await connection.transaction(async transaction => {
-      for (const statement of migrations[version]) await transaction.execute(statement);
+      for (const part of migrations[version]) {
+ await (typeof part === 'function' ? part(transaction) : transaction.execute(part));
+}
       await transaction.execute(`PRAGMA user_version = ${version + 1}`);
     });
   }

@@ -3,6 +3,7 @@ import { useStore } from 'react-redux';
 
 import { SyncActions } from '../actions';
 import { selectNextCycle } from '../selectors';
+import { useSyncNotices } from './useSyncNotices';
 
 /**
  * Syncs at launch, on return, shortly after a save and with backoff after a failure. It listens to
@@ -10,6 +11,7 @@ import { selectNextCycle } from '../selectors';
  */
 export const useSyncSchedule = () => {
   const store = useStore();
+  useSyncNotices();
 
   useEffect(() => {
     const run = () => store.dispatch(SyncActions.run());

@@ -1,9 +1,18 @@
 import {
+  formatDate,
+  formatInstant,
+  formatMoney,
+  formatNumber,
+  labelOf,
+  translate,
+} from '../localization';
+import {
   foldText,
   groupInto,
   isCalendarText,
   isLongerThan,
   isPhotoName,
+  isSameValue,
   isStoredFileName,
   isWholeDate,
   parseCount,
@@ -27,6 +36,17 @@ const isObject = value => !!value && typeof value === 'object' && !Array.isArray
 const isListOf = (value, holds) => Array.isArray(value) && value.every(holds);
 const asIs = value => value;
 const accept = value => ({ value });
+const showNothing = () => '';
+const showDate = date => formatDate(date);
+const joinItems = items => items.filter(Boolean).join(', ');
+
+const nameOfReferred = (id, { labelType = 'jewelry' }, { find }) => find(labelType, id)?.name;
+
+/** Two devices can each create a label of one name, and those act as one. */
+const isSameReference = (a, b, field, context) => {
+  const names = [a, b].map(id => field.labelType && nameOfReferred(id, field, context));
+  return a === b || (names.every(Boolean) && foldText(names[0]) === foldText(names[1]));
+};
 
 const textKind = (tidy, usualLimit) => ({
   read: (text, { maxLength = usualLimit }) => {
@@ -35,6 +55,7 @@ const textKind = (tidy, usualLimit) => ({
     return { value: value || undefined };
   },
   write: asIs,
+  show: asIs,
   holds: isText,
 });
 
@@ -47,6 +68,7 @@ const wholeDateKind = mayBeFuture => ({
     return result.problem || isWholeDate(result.value) ? result : { problem: 'notWholeDate' };
   },
   write: asIs,
+  show: showDate,
   holds: value => isCalendarText(value) && isWholeDate(value),
 });
 
@@ -79,30 +101,66 @@ export const hasShapeOf = (fields, record) =>
       : FIELD_KINDS[field.kind].holds(record[field.key], field);
   });
 
+/** Whether two records or rows say the same in these fields. Bookkeeping does not count. */
+export const isSameInFields = (fields, a, b, context) =>
+  fields.every(field => {
+    const { isSame = isSameValue } = FIELD_KINDS[field.kind];
+    return (
+      field.isBookkeeping || keysOfField(field).every(key => isSame(a[key], b[key], field, context))
+    );
+  });
+
+/**
+ * A field of a record or row as text, which is empty if the field is blank. `context` is
+ * `{ currency, find(type, id) }`, with `showMoney(hundredths, currency)` in place of the usual.
+ */
+export const showValue = (field, record, context) => {
+  const value = record[field.key];
+  const own = value === undefined ? '' : FIELD_KINDS[field.kind].show(value, field, context);
+  const foreign = field.kind === 'money' && record[foreignKeyOf(field.key)];
+  if (!foreign) return own ?? '';
+  const typed = FIELD_KINDS.money.show(foreign.amount, field, { ...context, ...foreign });
+  return own ? translate('sync:values.withEquivalent', { typed, own }) : typed;
+};
+
+/** One row of a list of rows, as its labelled values. */
+export const showRow = (field, row, context) =>
+  joinItems(
+    field.fields.map(part => {
+      const value = !part.isBookkeeping && showValue(part, row, context);
+      return value && translate('sync:values.labelled', { label: labelOf(part), value });
+    })
+  );
+
 /**
  * What each kind of field does:
  * - `read(input, field, context)` turns what was typed into `{ value }` or `{ problem, params }`,
  *   where `context` is `{ decimalMark, dateOrder, today, currency }`;
  * - `write(value, context)` turns a stored value back into what a form shows;
- * - `holds(value, field)` says whether a value from a file has the right shape.
+ * - `show(value, field, context)` gives the text that `showValue` shows;
+ * - `holds(value, field)` says whether a value from a file has the right shape;
+ * - `isSame(a, b, field, context)` compares two values, where equality is too strict;
+ * - `isList` makes each of its items merge by itself.
  */
 export const FIELD_KINDS = {
   text: textKind(tidyLine, 500),
   longText: textKind(tidyLines, 50000),
   // With a foreign amount beside it, which forms.js reads and writes as part of the same input.
-  money: { read: (input, field, context) => readMoneyInput(input, context), holds: isHundredths },
+  money: { read: (input, field, context) => readMoneyInput(input, context), show: (value, field, { currency, showMoney = formatMoney }) => showMoney(value, currency), holds: isHundredths },
   measure: {
     read: readMeasure,
     write: (value, { decimalMark }) => String(value).replace('.', decimalMark),
+    show: formatNumber,
     holds: value => Number.isFinite(value) && value > 0,
   },
-  count: { read: parseCount, write: String, holds: value => Number.isInteger(value) && value > 0 },
-  roughDate: { read: readRoughDate, write: asIs, holds: isCalendarText },
+  count: { read: parseCount, write: String, show: formatNumber, holds: value => Number.isInteger(value) && value > 0 },
+  roughDate: { read: readRoughDate, write: asIs, show: showDate, holds: isCalendarText },
   date: wholeDateKind(false),
   anyDate: wholeDateKind(true),
   choice: {
     read: (value, { choices }) => (choices.includes(value) ? { value } : { problem: 'notChoice' }),
     write: asIs,
+    show: (value, { key }) => translate(`fields:choices.${key}.${value}`),
     holds: (value, { choices }) => choices.includes(value),
   },
   currency: {
@@ -111,23 +169,26 @@ export const FIELD_KINDS = {
         ? { value: text.trim().toUpperCase() }
         : { problem: 'notCurrency' },
     write: asIs,
+    show: asIs,
     holds: isCurrencyCode,
   },
-  reference: { read: accept, write: asIs, holds: isId },
-  references: { isList: true, read: accept, write: asIs, holds: value => isListOf(value, isId) },
-  photoName: { read: accept, write: asIs, holds: isPhotoName },
-  fileName: { read: accept, write: asIs, holds: isStoredFileName },
+  reference: { read: accept, write: asIs, show: nameOfReferred, holds: isId, isSame: isSameReference },
+  references: { isList: true, read: accept, write: asIs, show: (ids, field, context) => joinItems(ids.map(id => nameOfReferred(id, field, context))), holds: value => isListOf(value, isId) },
+  photoName: { read: accept, write: asIs, show: showNothing, holds: isPhotoName },
+  fileName: { read: accept, write: asIs, show: showNothing, holds: isStoredFileName },
   textList: {
     isList: true,
     read: readTextList,
     write: asIs,
+    show: joinItems,
     holds: value => isListOf(value, isText),
   },
-  flag: { read: accept, write: asIs, holds: value => typeof value === 'boolean' },
-  instant: { read: accept, write: asIs, holds: Number.isSafeInteger },
+  flag: { read: accept, write: asIs, show: value => translate(`sync:values.${value ? 'yes' : 'no'}`), holds: value => typeof value === 'boolean' },
+  instant: { read: accept, write: asIs, show: formatInstant, holds: Number.isSafeInteger },
   // A repeatable group of `field.fields`; forms.js reads and writes it row by row.
   rows: {
     isList: true,
+    show: (rows, field, context) => rows.map(row => showRow(field, row, context)).filter(Boolean).join('\n'),
     holds: (value, field) => isListOf(value, row => isObject(row) && hasShapeOf(field.fields, row)),
   },
 };

@@ -1,4 +1,5 @@
 import { isSameValue } from '../utilities';
+import { cellNameOf } from './cells';
 import { FIELD_KINDS } from './fieldKinds';
 import { foreignKeyOf, writeMoneyInput } from './money';
 
@@ -53,13 +54,13 @@ const readFields = (fields, values, context, problems, path = '') =>
 
 /**
  * Reads the fields that differ from `opened`, the values that the form began with (none for a new
- * record), so that a save leaves alone whatever changed elsewhere meanwhile. Gives `{ changes }`,
- * or `{ problems }` by field key; a row's is keyed like `gemstones.0.count`.
+ * record), and those that share a cell with them. Gives `{ changes }`, or `{ problems }` by field
+ * key; a row's is keyed like `gemstones.0.count`.
  */
 export const readForm = (fields, { values, opened }, context) => {
-  const changed = opened
-    ? fields.filter(({ key }) => !isSameValue(values[key], opened[key]))
-    : fields;
+  const isChanged = ({ key }) => !opened || !isSameValue(values[key], opened[key]);
+  const cells = new Set(fields.filter(isChanged).map(cellNameOf));
+  const changed = fields.filter(field => cells.has(cellNameOf(field)));
   const problems = new Map();
   const changes = readFields(changed, values, context, problems);
   return problems.size > 0 ? { problems: Object.fromEntries(problems) } : { changes };

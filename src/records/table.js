@@ -1,32 +1,40 @@
+import { groupInto } from '../utilities';
+import { recordKeyOf } from './stamps';
+
 /**
- * The records of one type, tombstones included. None is ever removed, so each keeps its position.
- * Positions of the newest few are kept apart, so that adding one does not copy the whole index.
+ * The records of one type, tombstones included. None is ever removed, so each keeps its position,
+ * and a table shares its index with the one that it grew from: adding rows does not copy it.
  */
-export const EMPTY_TABLE = { rows: [], positions: new Map(), recentPositions: new Map() };
-
-const MOST_RECENT = 200;
-
-const positionOf = (table, id) => table.positions.get(id) ?? table.recentPositions.get(id);
+export const EMPTY_TABLE = { rows: [], positions: new Map() };
 
 export const findInTable = (table, id) => {
-  const position = positionOf(table, id);
+  const position = table.positions.get(id);
   return position === undefined ? undefined : table.rows[position];
 };
 
 export const putInTable = (table, records) => {
-  const isLarge = table.recentPositions.size + records.length > MOST_RECENT;
-  const next = isLarge
-    ? {
-        rows: table.rows.slice(),
-        positions: new Map([...table.positions, ...table.recentPositions]),
-        recentPositions: new Map(),
-      }
-    : { ...table, rows: table.rows.slice(), recentPositions: new Map(table.recentPositions) };
-  const added = isLarge ? next.positions : next.recentPositions;
+  const rows = table.rows.slice();
+  const isLatest = rows.length > 0 && table.positions.size === rows.length;
+  const positions = isLatest ? table.positions : new Map(rows.map(({ id }, at) => [id, at]));
   records.forEach(record => {
-    const position = positionOf(next, record.id);
-    if (position === undefined) added.set(record.id, next.rows.push(record) - 1);
-    else next.rows[position] = record;
+    const position = positions.get(record.id);
+    if (position === undefined) positions.set(record.id, rows.push(record) - 1);
+    else rows[position] = record;
+  });
+  return { rows, positions };
+};
+
+/** `tables` holds a table for each type. */
+export const putInTables = (tables, records) => {
+  const next = { ...tables };
+  groupInto(records, record => record.type).forEach((group, type) => {
+    next[type] = putInTable(tables[type], group);
   });
   return next;
+};
+
+/** Gives `find(type, id)` over these tables, as they will be once `records` are stored. */
+export const finderOf = (tables, records = []) => {
+  const byKey = new Map(records.map(record => [recordKeyOf(record), record]));
+  return (type, id) => byKey.get(recordKeyOf({ type, id })) ?? findInTable(tables[type], id);
 };

@@ -12,6 +12,12 @@ export const WISH_ITEM_FIELDS = [
   { key: 'notes', kind: 'longText' },
 ];
 
+/** A wish that she bought is deleted, and names the piece that it became. */
+export const STORED_WISH_ITEM_FIELDS = [
+  ...WISH_ITEM_FIELDS,
+  { key: 'boughtAsId', kind: 'reference', isBookkeeping: true },
+];
+
 export const pieceFromWish = (
   { name, designer, store, price, priceForeign, linkText, notes, photos },
   today

@@ -1,6 +1,5 @@
 import { batchStored } from '../actions';
-import { EMPTY_TABLE, putInTable, RECORD_TYPES } from '../records';
-import { groupInto } from '../utilities';
+import { EMPTY_TABLE, putInTables, RECORD_TYPES } from '../records';
 
 const NO_RECORDS = Object.fromEntries(RECORD_TYPES.map(type => [type, EMPTY_TABLE]));
 
@@ -9,10 +8,5 @@ export const RecordsReducer = (state = NO_RECORDS, action = {}) => {
   if (!batchStored.match(action)) return state;
   const { records = [], isWipe } = action.payload;
   const base = isWipe ? NO_RECORDS : state;
-  if (records.length === 0) return base;
-  const next = { ...base };
-  groupInto(records, record => record.type).forEach((group, type) => {
-    next[type] = putInTable(base[type], group);
-  });
-  return next;
+  return records.length > 0 ? putInTables(base, records) : base;
 };

@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { LABEL_TYPES } from '../records';
-import { compareAscending, foldText, groupInto, sortKeyOf } from '../utilities';
-import { selectTable } from './records';
+import { LABEL_TYPES, piecesNaming } from '../records';
+import { compareAscending, compareDescending, foldText, groupInto, sortKeyOf } from '../utilities';
+import { selectTable, selectTables } from './records';
 
 const oldestFirst = (a, b) => a.createdAt - b.createdAt || compareAscending(a.id, b.id);
 
@@ -20,6 +20,7 @@ const indexLabels = table => {
       foldedName,
       sortKey: sortKeyOf(foldedName),
       ids: twins.map(twin => twin.id),
+      lastCheckedDate: twins.map(twin => twin.lastCheckedDate).sort(compareDescending)[0],
     }))
     .sort((a, b) => compareAscending(a.sortKey, b.sortKey));
   return {
@@ -34,3 +35,10 @@ export const selectLabels = createSelector(
   LABEL_TYPES.map(type => createSelector([selectTable(type)], indexLabels)),
   (...indexes) => Object.fromEntries(LABEL_TYPES.map((type, at) => [type, indexes[at]]))
 );
+
+export const selectLabelNamed = (state, type, name) =>
+  selectLabels(state)[type].byFoldedName.get(foldText(name));
+
+/** The pieces that deleting a label would clear it from, with those in Recently deleted. */
+export const selectPiecesWithLabel = (state, type, id) =>
+  piecesNaming(selectTables(state), type, selectLabels(state)[type].byId.get(id)?.ids ?? []);

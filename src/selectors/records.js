@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { CURRENCY_SETTING_ID, findInTable, photoNamesOfAll } from '../records';
+import { CURRENCY_SETTING_ID, finderOf, findInTable, photoNamesOfAll } from '../records';
+
+export const selectTables = state => state.records;
 
 export const selectTable = type => state => state.records[type];
 
@@ -13,12 +15,18 @@ export const selectLive = type =>
 export const selectPieces = selectLive('jewelry');
 
 /** Every record of every type, tombstones included. */
-export const selectAllRecords = createSelector([state => state.records], tables =>
+export const selectAllRecords = createSelector([selectTables], tables =>
   [].concat(...Object.values(tables).map(table => table.rows))
 );
 
-/** Conflict copies: each is `{ id, record }`, where `record` is the version that lost. */
+/** Conflict copies: each is `{ id, cell, stamp, record }`, where `record` holds the value that lost. */
 export const selectConflicts = state => state.conflicts;
+
+/** Every record and conflict copy. */
+export const selectCollection = state => ({
+  records: selectAllRecords(state),
+  conflicts: selectConflicts(state),
+});
 
 export const selectLocal = (state, key) => state.local[key] ?? undefined;
 
@@ -26,15 +34,24 @@ export const selectDeviceId = state => selectLocal(state, 'deviceId');
 
 export const selectDraft = state => selectLocal(state, 'draft');
 
+/** The Undo that `commitEdits` was asked to keep, with the details that it was given. */
+export const selectKeptUndo = state => selectLocal(state, 'keptUndo');
+
 export const selectToday = state => state.today;
 
 export const selectCurrencySetting = state => selectRecord(state, 'setting', CURRENCY_SETTING_ID);
 
 export const selectCurrency = state => selectCurrencySetting(state).currency;
 
-/** The photos that a record, a tombstone, a conflict copy or an unsaved form still names. */
+/** What `showValue` needs. */
+export const selectShowContext = createSelector(
+  [selectTables, selectCurrency],
+  (tables, currency) => ({ currency, find: finderOf(tables) })
+);
+
+/** The files that a record, a tombstone, a conflict copy, a draft or the photo queue still names. */
 export const selectPhotoNamesInUse = createSelector(
-  [selectAllRecords, selectConflicts, selectDraft],
-  (records, conflicts, draft) =>
-    new Set(photoNamesOfAll(records.concat(draft?.values ?? []), conflicts))
+  [selectAllRecords, selectConflicts, selectDraft, state => selectLocal(state, 'photoQueue')],
+  (records, conflicts, draft, queue) =>
+    new Set(photoNamesOfAll(records.concat(draft?.values ?? [], queue ?? []), conflicts))
 );

@@ -33,7 +33,7 @@ export const selectSyncReport = state => state.sync.report;
 
 export const selectSyncProvider = state => state.sync.report.provider;
 
-/** One of: off, paused, running, accountChanged, failed, waiting and done. */
+/** One of: off, paused, running, accountChanged, currencyClash, failed, waiting and done. */
 export const selectSyncPhase = state => {
   const { report, isRunning } = state.sync;
   if (selectIsSyncPaused(state) && report.provider !== 'none') return 'paused';

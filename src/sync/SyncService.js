@@ -65,5 +65,11 @@ export const createSyncService = ({ cloud, deviceId, marker, writeState, sha256,
       }
       return file.name;
     },
+
+    /** Removes files that ours now covers, unless another device has just done the same to ours. */
+    removeMerged: async (names, ownName) => {
+      if (names.length === 0 || !(await listStateFiles()).includes(ownName)) return;
+      for (const name of names) await cloud.remove(name);
+    },
   };
 };

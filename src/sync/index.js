@@ -1,3 +1,4 @@
+export * from './abandonedFiles';
 export * from './cloudAccount';
 export * from './photoExchange';
 export * from './photoSweep';

@@ -8,12 +8,16 @@ const PHOTOS_PER_ROUND = 40;
  * It remembers the cloud's list and what is on both sides, so a round with nothing new is free.
  *
  * `unfinished` names the uploads that began and may have left an empty file, and `keepUnfinished`
- * stores that list. A round resolves to how many photos are still `waiting`, and to `hasMore` when
+ * stores that list. `keepComplete` stores a checksum of the names once all are on both sides, so
+ * that a launch that finds it as `lastComplete` need not list the cloud. A round resolves to how many photos are still `waiting`, and to `hasMore` when
  * another round would move some at once.
  */
 export const createPhotoExchange = sha256 => {
   const onBothSides = new Set();
   let cloudPaths;
+  /** Names that an earlier launch found in the cloud. */
+  let knownInCloud;
+  const checksumOf = names => sha256(names.join());
 
   const download = async (names, { cloud, photos, onArrival }) => {
     let count = 0;
@@ -60,6 +64,11 @@ export const createPhotoExchange = sha256 => {
     if (open.length === 0) return { waiting: 0, hasMore: false };
 
     const here = new Set(await means.photos.list());
+    knownInCloud ??= new Set(means.lastComplete === checksumOf(photoNames) ? photoNames : []);
+    if (!cloudPaths && open.every(name => here.has(name) && knownInCloud.has(name))) {
+      open.forEach(name => onBothSides.add(name));
+      return { waiting: 0, hasMore: false };
+    }
     if (!cloudPaths || open.some(name => !here.has(name) && !cloudPaths.has(name))) {
       cloudPaths = await listCloudPhotos(means.cloud);
     }
@@ -80,9 +89,8 @@ export const createPhotoExchange = sha256 => {
     );
     const hasMoreToSend = await upload(toSend, means);
     if (fetched.error) throw fetched.error;
-    return {
-      waiting: open.filter(name => !onBothSides.has(name)).length,
-      hasMore: fetched.hasMore || hasMoreToSend,
-    };
+    const waiting = open.filter(name => !onBothSides.has(name)).length;
+    if (waiting === 0) await means.keepComplete(checksumOf(photoNames));
+    return { waiting, hasMore: fetched.hasMore || hasMoreToSend };
   };
 };

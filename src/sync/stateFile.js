@@ -1,7 +1,7 @@
-import { conflictCopyOf, isWellFormed } from '../records';
+import { isWellFormed, isWellFormedConflict, mendFormat1Record, upgradeFormat1 } from '../records';
 import { inChunks, letScreenDraw } from '../utilities';
 
-const STATE_FORMAT = 1;
+const STATE_FORMAT = 2;
 
 const RECORDS_PER_LINE = 200;
 const LONG_LINE = 20000;
@@ -35,11 +35,7 @@ export const createStateWriter = (deviceId, sha256) => {
   let lastLines = [];
 
   return async ({ records, conflicts, settledIds }) => {
-    const parts = Object.entries({
-      records,
-      conflicts: conflicts.map(conflict => conflict.record),
-      settledIds,
-    }).flatMap(([key, list]) => inChunks(list, RECORDS_PER_LINE).map(items => ({ key, items })));
+    const parts = Object.entries({ records, conflicts, settledIds }).flatMap(([key, list]) => inChunks(list, RECORDS_PER_LINE).map(items => ({ key, items })));
 
     const lines = [toLine({ format: STATE_FORMAT })];
     for (const { key, items } of parts) {
@@ -70,35 +66,41 @@ const parseLine = line => {
 
 const isText = value => typeof value === 'string';
 
+const CHECKS = { records: isWellFormed, conflicts: isWellFormedConflict, settledIds: isText };
+
+/** Format 1 kept whole records as its conflict copies. */
+const FORMAT_1_CHECKS = { ...CHECKS, conflicts: isWellFormed };
+
+const readItems = (key, items, format) => {
+  if (format > 1) return items.filter(CHECKS[key]);
+  const mended = key === 'settledIds' ? items : items.map(mendFormat1Record);
+  return mended.filter(FORMAT_1_CHECKS[key]);
+};
+
 /**
  * Resolves to `{ problem }`, 'newer' or 'damaged', or to what the file holds. Records that this
  * version cannot vouch for are left out and make it `isPartial`; they stay in their writer's file.
  */
 export const readStateFile = async (name, text, sha256) => {
-  const found = { records: [], conflicts: [], settledIds: [] };
-  const hashes = [];
-  let isPartial = false;
+  const [firstLine, ...lines] = text.split('\n');
+  const format = parseLine(firstLine)?.format;
+  if (!Number.isInteger(format) || format < 1) return { problem: 'damaged' };
+  if (format > STATE_FORMAT) return { problem: 'newer' };
 
-  for (let start = 0; start <= text.length;) {
-    const lineBreak = text.indexOf('\n', start);
-    const line = text.slice(start, lineBreak < 0 ? undefined : lineBreak);
+  const found = { records: [], conflicts: [], settledIds: [] };
+  const hashes = [sha256(firstLine)];
+  let isPartial = false;
+  for (const line of lines) {
     const value = parseLine(line);
-    if (start === 0) {
-      if (Number.isInteger(value?.format) && value.format > STATE_FORMAT)
-        return { problem: 'newer' };
-      if (value?.format !== STATE_FORMAT) return { problem: 'damaged' };
-    } else {
-      const key = Object.keys(found).find(each => Array.isArray(value?.[each]));
-      if (!key) return { problem: 'damaged' };
-      const sound = value[key].filter(key === 'settledIds' ? isText : isWellFormed);
-      isPartial ||= sound.length < value[key].length;
-      sound.forEach(item => found[key].push(item));
-    }
+    const key = Object.keys(found).find(each => Array.isArray(value?.[each]));
+    if (!key) return { problem: 'damaged' };
+    const sound = readItems(key, value[key], format);
+    isPartial ||= sound.length < value[key].length;
+    sound.forEach(item => found[key].push(item));
     hashes.push(sha256(line));
-    start += line.length + 1;
     await pauseAfter(line);
   }
 
   if (checksumOf(hashes, sha256) !== STATE_FILE_NAME.exec(name)[2]) return { problem: 'damaged' };
-  return { ...found, conflicts: found.conflicts.map(conflictCopyOf), isPartial };
+  return { ...found, ...(format === 1 && upgradeFormat1(found)), isPartial };
 };

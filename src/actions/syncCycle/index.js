@@ -16,10 +16,11 @@ import {
   createStateWriter,
   createSyncService,
   isSweepDue,
+  noteUnchangedFiles,
   sweepCloudPhotos,
 } from '../../sync';
 import { memoizeByObject } from '../../utilities';
-import { openDoors } from './doors';
+import { guardedServices } from './guardedServices';
 import { storeFile } from './storeFile';
 
 export const cycleStarted = createAction('Sync/started');
@@ -28,18 +29,18 @@ export const stateSent = createAction('Sync/stateSent');
 /** Says that photo files were added, so that placeholders look again. */
 export const photosArrived = createAction('Sync/photosArrived');
 
-const memoryOf = memoizeByObject(() => ({}));
+const cachesOf = memoizeByObject(() => ({}));
 
 /** What saves work from one cycle to the next. It lasts a day, for one device id and account. */
-const recall = (state, { database, device }) => {
-  const memory = memoryOf(database);
+const cachesFor = (state, { database, device }) => {
+  const caches = cachesOf(database);
   const key = [selectDeviceId(state), selectLocal(state, 'syncMarker'), selectToday(state)].join();
-  if (memory.key !== key) {
-    memory.key = key;
-    memory.writeState = createStateWriter(selectDeviceId(state), device.hashing.sha256);
-    memory.exchangePhotos = createPhotoExchange(device.hashing.sha256);
+  if (caches.key !== key) {
+    caches.key = key;
+    caches.writeState = createStateWriter(selectDeviceId(state), device.hashing.sha256);
+    caches.exchangePhotos = createPhotoExchange(device.hashing.sha256);
   }
-  return memory;
+  return caches;
 };
 
 /** The names of the files that are stored. Another version of the app may read more in them. */
@@ -48,44 +49,56 @@ const cursorIn = (state, appVersion) => {
   return cursor?.appVersion === appVersion ? cursor : { appVersion, whole: [], partial: [] };
 };
 
-const receive = async (service, doors, cursor) => {
+const receive = async (service, guarded, cursor) => {
   const { marker, known, files, unread } = await service.pull([...cursor.whole, ...cursor.partial]);
-  await doors.keep('syncMarker', marker);
+  await guarded.keep('syncMarker', marker);
 
   const whole = cursor.whole.filter(name => known.includes(name));
   const partial = cursor.partial.filter(name => known.includes(name));
+  let currencyClash;
   for (const file of files) {
-    await storeFile(file, doors.store);
-    (file.isPartial ? partial : whole).push(file.name);
+    const { clash } = await storeFile(file, guarded);
+    // A file in another currency waits, and is read again once she has answered.
+    if (clash) currencyClash ??= clash;
+    else (file.isPartial ? partial : whole).push(file.name);
   }
   const next = { ...cursor, whole, partial };
-  await doors.keep('syncCursor', next);
-  return { cursor: next, unread, hasNewRecords: files.length > 0 };
+  await guarded.keep('syncCursor', next);
+  return { cursor: next, unread, currencyClash, hasNewRecords: files.length > 0 };
 };
 
 /** Sends the state as it is at this moment. An edit made meanwhile still counts as unsent. */
-const send = (service, doors, cursor) => async (dispatch, getState) => {
+const send = (service, guarded, cursor) => async (dispatch, getState) => {
   const state = getState();
   const name = await service.push(selectAllRecords(state), {
     conflicts: selectConflicts(state),
     settledIds: selectSettledIds(state),
   });
-  await doors.keep('syncCursor', { ...cursor, whole: [...new Set([...cursor.whole, name])] });
+  await guarded.keep('syncCursor', { ...cursor, whole: [...new Set([...cursor.whole, name])] });
   dispatch(stateSent(selectChangeCount(state)));
+
+  // Our file now holds all that these do, so an abandoned one can go, with what she erased since.
+  const { since, abandoned } = noteUnchangedFiles(
+    cursor.whole,
+    selectLocal(state, 'syncUnchangedSince'),
+    guarded.stamp()
+  );
+  await guarded.keep('syncUnchangedSince', since);
+  await service.removeMerged(abandoned, name);
 };
 
 /** Pulls, pushes, then copies photos. Resolves to a report for the status, or rejects. */
 export const runCycle = () => async (dispatch, getState, extra) => {
   const { device } = extra;
-  const doors = openDoors(dispatch, getState, device);
-  const { cloud, deviceId } = doors;
+  const guarded = guardedServices(dispatch, getState, device);
+  const { cloud, deviceId } = guarded;
   const local = key => selectLocal(getState(), key);
   const photoNames = () => selectSyncedPhotoNames(getState());
   const service = createSyncService({
     cloud,
     deviceId,
     marker: local('syncMarker'),
-    writeState: content => recall(getState(), extra).writeState(content),
+    writeState: content => cachesFor(getState(), extra).writeState(content),
     sha256: device.hashing.sha256,
     randomId: device.randomId,
   });
@@ -93,19 +106,21 @@ export const runCycle = () => async (dispatch, getState, extra) => {
   dispatch(cycleStarted());
 
   const since = cursorIn(getState(), device.appVersion);
-  const { cursor, unread, hasNewRecords } = await receive(service, doors, since);
+  const { cursor, unread, currencyClash, hasNewRecords } = await receive(service, guarded, since);
   // A failure is held back, so that photos still come from a cloud too full to take our file.
   let failure = unread.find(file => file.error)?.error;
-  await dispatch(send(service, doors, cursor)).catch(error => {
+  await dispatch(send(service, guarded, cursor)).catch(error => {
     if (error.key === ACCOUNT_CHANGED) throw error;
     failure = error;
   });
-  const photos = await recall(getState(), extra).exchangePhotos(photoNames(), {
+  const photos = await cachesFor(getState(), extra).exchangePhotos(photoNames(), {
     cloud,
-    photos: doors.photos,
+    photos: guarded.photos,
     hasNewRecords,
+    lastComplete: local('syncCompletePhotos'),
+    keepComplete: checksum => guarded.keep('syncCompletePhotos', checksum),
     unfinished: local('syncUnfinishedPhotos') ?? [],
-    keepUnfinished: names => doors.keep('syncUnfinishedPhotos', names),
+    keepUnfinished: names => guarded.keep('syncUnfinishedPhotos', names),
     onArrival: () => dispatch(photosArrived()),
   });
   if (failure) throw failure;
@@ -114,11 +129,14 @@ export const runCycle = () => async (dispatch, getState, extra) => {
   const lastSweep = local('syncSweep');
   if (isSweepDue(lastSweep, now)) {
     const sweep = { cloud, service, photoNames: photoNames(), lastSweep, now };
-    await doors.keep('syncSweep', await sweepCloudPhotos(sweep));
+    await guarded.keep('syncSweep', await sweepCloudPhotos(sweep));
+    // So the next launch looks whether the cloud still has every photo.
+    if (lastSweep) await guarded.keep('syncCompletePhotos', null);
   }
-  await doors.keep('lastSyncedAt', now);
+  if (!currencyClash) await guarded.keep('lastSyncedAt', now);
   return {
-    outcome: 'done',
+    outcome: currencyClash ? 'currencyClash' : 'done',
+    currencyClash,
     needsUpdate: cursor.partial.length > 0 || unread.some(file => file.problem === 'newer'),
     isFileWaiting: unread.some(file => file.problem !== 'newer'),
     photosWaiting: photos.waiting,

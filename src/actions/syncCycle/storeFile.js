@@ -1,35 +1,79 @@
-import { reconcile } from '../../records';
-import { selectConflicts, selectRecord, selectSettledIds } from '../../selectors';
+import {
+  alignCurrencies,
+  finderOf,
+  isSettled,
+  LABEL_TYPES,
+  labelsReturning,
+  newConflicts,
+  reconcile,
+} from '../../records';
+import { selectCollection, selectConflicts, selectSettledIds, selectTables } from '../../selectors';
 import { inChunks, letScreenDraw } from '../../utilities';
 
-const RECORDS_PER_COMMIT = 400;
+const USUAL_RECORDS_PER_COMMIT = 400;
 
-/** Of these conflict copies, those that she has neither been shown nor settled. */
-const unheardOf = (state, copies) => {
-  if (copies.length === 0) return copies;
-  const ids = new Set([...selectSettledIds(state), ...selectConflicts(state).map(({ id }) => id)]);
-  return copies.filter(({ id }) => !ids.has(id));
-};
+/** Each commit makes the screens look at the whole collection, so their number is bounded. */
+const MOST_COMMITS = 25;
 
 const unlessEmpty = batch => (Object.values(batch).some(list => list.length > 0) ? batch : null);
 
-/** Short commits with pauses between them, so that a save never waits long for the database. */
-export const storeFile = async ({ records, conflicts, settledIds }, store) => {
+const unheardOf = (state, copies, records) =>
+  copies.length === 0
+    ? copies
+    : newConflicts(copies, {
+        conflicts: selectConflicts(state),
+        settledIds: selectSettledIds(state),
+        find: finderOf(selectTables(state), records),
+      });
+
+const mergeBatch = (state, incoming) => {
+  const { records, keptConflicts } = reconcile(incoming, finderOf(selectTables(state)));
+  return { records, keptConflicts: unheardOf(state, keptConflicts, records) };
+};
+
+const settledBatch = (state, incomingIds) => {
+  const known = selectSettledIds(state);
+  const settled = new Set([...known, ...incomingIds]);
+  if (settled.size === known.length) return null;
+  const dropped = selectConflicts(state).filter(copy => isSettled(copy, settled));
+  return { droppedConflictIds: dropped.map(({ id }) => id), local: { settledIds: [...settled] } };
+};
+
+/**
+ * Merges another device's file in short commits with pauses between them, so that a save never
+ * waits long. Resolves to `{ clash }`, having stored nothing, if she must first choose a currency.
+ */
+export const storeFile = async (file, { store, stamp }) => {
+  let aligned;
   await store(state => {
-    const settled = new Set(selectSettledIds(state));
-    const droppedConflictIds = settledIds.filter(id => !settled.has(id));
-    if (droppedConflictIds.length === 0) return null;
-    return { droppedConflictIds, local: { settledIds: [...settled, ...droppedConflictIds] } };
+    aligned = alignCurrencies(selectCollection(state), file, { stamp: stamp() });
+    return aligned.batch && unlessEmpty(aligned.batch);
   });
-  for (const slice of inChunks(records, RECORDS_PER_COMMIT)) {
-    await store(state => {
-      const batch = reconcile(slice, (type, id) => selectRecord(state, type, id));
-      return unlessEmpty({ ...batch, keptConflicts: unheardOf(state, batch.keptConflicts) });
-    });
-    if (slice.length === RECORDS_PER_COMMIT) await letScreenDraw();
+  if (aligned.clash) return aligned;
+
+  const { records, conflicts, settledIds } = aligned.incoming;
+  const labels = records.filter(({ type }) => LABEL_TYPES.includes(type));
+  const settingsFirst = [
+    ...records.filter(({ type }) => type === 'setting'),
+    ...labels.filter(label => !label.deleted),
+    ...records.filter(({ type }) => type !== 'setting' && !LABEL_TYPES.includes(type)),
+  ];
+  await store(state => settledBatch(state, settledIds));
+  const size = Math.max(USUAL_RECORDS_PER_COMMIT, Math.ceil(records.length / MOST_COMMITS));
+  for (const slice of inChunks(settingsFirst, size)) {
+    await store(state => unlessEmpty(mergeBatch(state, slice)));
+    if (slice.length === size) await letScreenDraw();
   }
+  // Labels are deleted last, when it is known whether a piece still names them.
   await store(state => {
-    const placed = conflicts.filter(({ record }) => selectRecord(state, record.type, record.id));
-    return unlessEmpty({ keptConflicts: unheardOf(state, placed) });
+    const batch = mergeBatch(
+      state,
+      labels.filter(label => label.deleted)
+    );
+    const returning = labelsReturning(selectTables(state), batch.records, labels, stamp());
+    const stored = [...batch.records, ...returning];
+    const keptConflicts = [...batch.keptConflicts, ...unheardOf(state, conflicts, stored)];
+    return unlessEmpty({ records: stored, keptConflicts });
   });
+  return {};
 };

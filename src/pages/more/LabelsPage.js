@@ -2,7 +2,9 @@ import { useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { formatDate } from '../../localization';
 import { selectLabelCounts, selectLabels } from '../../selectors';
+import { joinParts } from '../../utilities';
 import { AddButton, EmptyState, ItemRow, RowList } from '../../widgets';
 import { Page } from '../shared';
 import { useLabelEditing } from './useLabelEditing';
@@ -17,11 +19,12 @@ export const LabelsPage = () => {
 
   const renderRow = ({ item, index }) => {
     const count = counts.get(item.id) ?? 0;
+    const checked = item.lastCheckedDate && t('more:labels.lastChecked', { date: formatDate(item.lastCheckedDate) });
     return (
       <ItemRow
         index={index}
         title={item.name}
-        caption={t('pieces', { count })}
+        caption={joinParts(t('pieces', { count }), checked)}
         onPress={() => openMenu(item, count)}
       />
     );

@@ -1,24 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { LabelActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
-import { selectLabels } from '../../selectors';
+import { useEditGuard, useTask } from '../../hooks';
+import { selectLabels, selectPiecesWithLabel } from '../../selectors';
 import { foldText } from '../../utilities';
 import { useDialogs } from '../../widgets';
-import { useDeleteRecord, useSubmit } from '../shared';
+import { ROUTES } from '../routes';
+import { useDeleteRecord } from '../shared';
 
-/** `add()`, and `openMenu(label, pieceCount)` to rename, merge or delete a label of this type. */
+/** `add()`, and `openMenu(label, pieceCount)` to list, check, rename, merge or delete a label of this type. */
 export const useLabelEditing = type => {
   const { t } = useTranslation('more');
   const { choose, menu, prompt } = useDialogs();
-  const { attempt, notify } = useFeedback();
-  const submit = useSubmit();
+  const { run } = useTask();
+  const store = useStore();
+  const navigation = useNavigation();
   const deleteRecord = useDeleteRecord();
   const guard = useEditGuard();
   const { list, byFoldedName } = useSelector(selectLabels)[type];
 
-  const askName = (title, label, actionFor) =>
+  const askName = (title, label, actionFor, notice) =>
     prompt({
       title,
       label: t('fields:labels.name'),
@@ -26,16 +29,12 @@ export const useLabelEditing = type => {
       submit: name => {
         const twin = byFoldedName.get(foldText(name));
         if (twin && twin !== label) return { error: t('labels.taken', { name: twin.name }) };
-        return submit(actionFor(name));
+        return run(actionFor(name), { isQuiet: true, notice });
       },
     });
 
-  const rename = async label => {
-    const result = await askName(t('common:rename'), label, name =>
-      LabelActions.rename(type, label.id, name)
-    );
-    if (result) notify(t('labels.renamed'), result.changes);
-  };
+  const rename = label =>
+    askName(t('common:rename'), label, name => LabelActions.rename(type, label.id, name), t('labels.renamed'));
   const merge = async label => {
     const name = await choose({
       title: t('common:mergeInto'),
@@ -44,34 +43,50 @@ export const useLabelEditing = type => {
         .filter(other => other !== label)
         .map(other => ({ value: other.name, label: other.name })),
     });
-    if (name) attempt(LabelActions.rename(type, label.id, name), t('labels.merged', { name }));
+    if (name) run(LabelActions.rename(type, label.id, name), { notice: t('labels.merged', { name }) });
   };
-  const remove = ({ id, name }, count) =>
+  const remove = ({ id, name }) => {
+    const pieces = selectPiecesWithLabel(store.getState(), type, id);
+    const binned = pieces.filter(piece => piece.deleted).length;
+    const message = [
+      t('labels.deleteHint', { count: pieces.length }),
+      binned > 0 && t('labels.inRecentlyDeleted', { count: binned }),
+    ];
     deleteRecord({
       name,
-      message: t('labels.deleteHint', { count }),
+      message: message.filter(Boolean).join(' '),
       action: LabelActions.remove(type, id),
     });
+  };
 
   return {
     add: guard(() =>
       askName(t(`common:labels.${type}.add`), undefined, name => LabelActions.create(type, name))
     ),
-    openMenu: guard((label, count) =>
+    openMenu: (label, count) =>
       menu(label.name, [
-        { label: t('common:rename'), icon: 'pencil-outline', onPress: () => rename(label) },
+        count > 0 && {
+          label: t('labels.showPieces'),
+          icon: 'format-list-bulleted',
+          onPress: () => navigation.push(ROUTES.pieceList, { filters: { [type]: label.id } }),
+        },
+        count > 0 && type === 'location' && {
+          label: t('labels.check'),
+          icon: 'checkbox-marked-circle-outline',
+          onPress: guard(() => navigation.navigate(ROUTES.locationCheck, { locationId: label.id })),
+        },
+        { label: t('common:rename'), icon: 'pencil-outline', onPress: guard(() => rename(label)) },
         list.length > 1 && {
           label: t('common:merge'),
           icon: 'call-merge',
-          onPress: () => merge(label),
+          onPress: guard(() => merge(label)),
         },
         {
           label: t('common:delete'),
           icon: 'delete-outline',
           isDestructive: true,
-          onPress: () => remove(label, count),
+          onPress: () => remove(label),
         },
-      ])
-    ),
+      ]),
   };
 };

@@ -12,6 +12,7 @@ export * from './PieceRow';
 export * from './PieceTile';
 export * from './TaskProgress';
 export * from './useCurrencyChooser';
+export * from './useCurrencyQuestion';
 export * from './useDeleteRecord';
 export * from './useFilter';
 export * from './useIdSelection';

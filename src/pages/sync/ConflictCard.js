@@ -5,49 +5,73 @@ import { useSelector } from 'react-redux';
 
 import { SyncActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
-import { useEditGuard, useFeedback } from '../../hooks';
+import { useEditGuard, useMoney, useTask } from '../../hooks';
 import { formatInstant } from '../../localization';
-import { isSameValue } from '../../utilities';
-import { ActionButton, AppText, ButtonRow, SectionCard, useDialogs } from '../../widgets';
+import { selectShowContext } from '../../selectors';
+import { ActionButton, AppText, ButtonRow, Photo, SectionCard, useDialogs } from '../../widgets';
 import { describeConflict } from './describeConflict';
-import { Difference } from './Difference';
 
-/** Both buttons ask first, because each gives up one of the two versions on every device. */
+const PHOTO_SIDE = 72;
+
+const Side = ({ caption, text, photoName }) => (
+  <View style={styles.side}>
+    <AppText variant="small" tone="quiet">
+      {caption}
+    </AppText>
+    {!!photoName && <Photo name={photoName} side={PHOTO_SIDE} />}
+    {!!text && <AppText selectable>{text}</AppText>}
+  </View>
+);
+
+Side.propTypes = {
+  caption: PropTypes.string.isRequired,
+  text: PropTypes.string,
+  photoName: PropTypes.string,
+};
+
+/** One field's two values. Restore has Undo; Dismiss has none, and so asks first. */
 export const ConflictCard = ({ conflict }) => {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation('sync', { keyPrefix: 'conflicts' });
   const { confirm } = useDialogs();
-  const { attempt } = useFeedback();
+  const { run } = useTask();
   const guard = useEditGuard();
-  const { title, kind, differences } = useSelector(
-    state => describeConflict(state, conflict),
-    isSameValue
-  );
+  const money = useMoney();
+  const showMoney = (amount, currency) => money(amount, { currency });
+  const context = { ...useSelector(selectShowContext), showMoney };
+  const { title: name, kind, field, sides, isSame } = describeConflict(conflict, context);
 
-  const settle = async (way, action) => {
-    const say = key => t(`conflicts.${way}.${key}`, { name: title });
-    const question = { title: say('question'), message: say('warning'), confirmLabel: say('verb') };
-    if (await confirm(question)) attempt(action(conflict), say('done'));
+  const restore = () =>
+    run(SyncActions.restoreConflict(conflict), { notice: t('restore.done', { name }) });
+  const dismiss = async () => {
+    const question = {
+      title: t('dismiss.question', { name }),
+      message: t('dismiss.warning'),
+      confirmLabel: t('dismiss.verb'),
+    };
+    if (!isSame && !(await confirm(question))) return;
+    run(SyncActions.dismissConflict(conflict), { notice: t('dismiss.done', { name }) });
   };
 
   return (
     <View style={styles.margins}>
-      <SectionCard isPadded title={title}>
-        <AppText variant="small" tone="quiet">
-          {t('conflicts.savedAt', { kind, time: formatInstant(conflict.record.updatedAt) })}
-        </AppText>
-        {differences.map(difference => (
-          <Difference key={difference.label} {...difference} />
-        ))}
-        {differences.length === 0 && <AppText>{t('conflicts.same')}</AppText>}
+      <SectionCard isPadded title={name}>
+        <AppText variant="control">{t('subject', { kind, field })}</AppText>
+        {isSame && <AppText>{t('same')}</AppText>}
+        {sides && !isSame && (
+          <View style={styles.sides}>
+            <Side caption={t('now')} {...sides[0]} />
+            <Side caption={t('copy', { time: formatInstant(conflict.stamp[0]) })} {...sides[1]} />
+          </View>
+        )}
         <ButtonRow>
-          <ActionButton
-            title={t('conflicts.dismiss.verb')}
-            onPress={() => settle('dismiss', SyncActions.dismissConflict)}
-          />
-          <ActionButton
-            title={t('conflicts.restore.verb')}
-            onPress={guard(() => settle('restore', SyncActions.restoreConflict))}
-          />
+          <ActionButton title={t('dismiss.verb')} accessibilityHint={name} onPress={dismiss} />
+          {!isSame && (
+            <ActionButton
+              title={t('restore.verb')}
+              accessibilityHint={name}
+              onPress={guard(restore)}
+            />
+          )}
         </ButtonRow>
       </SectionCard>
     </View>
@@ -58,4 +82,6 @@ ConflictCard.propTypes = { conflict: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
   margins: { paddingHorizontal: SPACE.large, paddingBottom: SPACE.medium },
+  sides: { flexDirection: 'row', gap: SPACE.medium },
+  side: { flex: 1, gap: SPACE.small / 2 },
 });

@@ -18,6 +18,7 @@ export const SyncSummary = () => {
 
   const detailsByPhase = {
     failed: [report.problem],
+    currencyClash: [t('currency.detail', report.currencyClash)],
     waiting: [
       hasUnsentChanges && t('detail.unsent'),
       report.needsUpdate && t('detail.needsUpdate'),

@@ -7,6 +7,7 @@ const LOOK_BY_PHASE = {
   off: { icon: 'cloud-off-outline', tone: 'quiet' },
   paused: { icon: 'cloud-cancel-outline', tone: 'accent' },
   accountChanged: { icon: 'cloud-question-outline', tone: 'bad' },
+  currencyClash: { icon: 'cloud-question-outline', tone: 'accent' },
   running: { icon: 'cloud-sync-outline', tone: 'text' },
   waiting: { icon: 'cloud-clock-outline', tone: 'text' },
   failed: { icon: 'cloud-alert-outline', tone: 'bad' },

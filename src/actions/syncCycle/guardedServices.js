@@ -1,9 +1,9 @@
 import { selectDeviceId, selectLocal } from '../../selectors';
 import { isSameValue } from '../../utilities';
-import { storeBatch } from '../commitEdits';
+import { storeBatch } from '../storeBatch';
 
-/** Doors to the cloud, photos and database that all shut once a wipe has changed the device id. */
-export const openDoors = (dispatch, getState, device) => {
+/** The cloud, files and database for one cycle. Each refuses once a reset has changed the device id. */
+export const guardedServices = (dispatch, getState, device) => {
   const deviceId = selectDeviceId(getState());
   const isWiped = () => selectDeviceId(getState()) !== deviceId;
   const guard =
@@ -17,6 +17,7 @@ export const openDoors = (dispatch, getState, device) => {
 
   return {
     deviceId,
+    stamp: () => ({ now: device.now(), deviceId }),
     cloud: Object.fromEntries(calls.map(([name, call]) => [name, guard(call)])),
     photos: {
       ...device.photos,

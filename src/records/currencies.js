@@ -1,0 +1,103 @@
+import { stampOfCell } from './cells';
+import { stampRecord } from './edits';
+import { mergeRecords } from './merge';
+import { foreignKeyOf } from './money';
+import { FIELDS_BY_TYPE, hasAmount } from './recordTypes';
+import { CURRENCY_SETTING_ID } from './setting';
+import { coversStamp } from './stamps';
+
+const NOTHING = { records: [], keptConflicts: [] };
+
+const settingIn = ({ records }) =>
+  records.find(({ type, id }) => type === 'setting' && id === CURRENCY_SETTING_ID);
+
+const countAmounts = ({ records }) => records.filter(hasAmount).length;
+
+/**
+ * Her own amount becomes a foreign one in `from`, if that is given, and a foreign amount in `to`
+ * becomes her own. One that was typed in a third currency stays, and its equivalent in `from` goes.
+ */
+const convertAmount = (record, key, { from, to }) => {
+  const [own, foreign] = [record[key], record[foreignKeyOf(key)]];
+  const isInNewCurrency = foreign?.currency === to;
+  if (own === undefined ? !isInNewCurrency : !from) return record;
+  const asForeign = own === undefined ? undefined : { currency: from, amount: own };
+  return {
+    ...record,
+    [key]: isInNewCurrency ? foreign.amount : undefined,
+    [foreignKeyOf(key)]: foreign && !isInNewCurrency ? foreign : asForeign,
+  };
+};
+
+const convertAmounts = (fields, original, currencies) =>
+  fields.reduce((record, { key, kind, fields: rowFields }) => {
+    if (kind === 'money') return convertAmount(record, key, currencies);
+    if (!rowFields || !record[key]) return record;
+    const rows = record[key].map(row => convertAmounts(rowFields, row, currencies));
+    return rows.some((row, at) => row !== record[key][at]) ? { ...record, [key]: rows } : record;
+  }, original);
+
+/** The record in a collection whose currency has been corrected to this one. */
+export const relabelled = (record, currency) =>
+  convertAmounts(FIELDS_BY_TYPE[record.type], record, { to: currency });
+
+/** Nothing is stamped: every device makes the same change, and it must not outrank a real edit. */
+const inCurrencyOf = ({ currency: to, foreignCurrencies = [] }, side) => {
+  const from = settingIn(side).currency;
+  if (from === to) return side;
+  const convert = record =>
+    foreignCurrencies.includes(from)
+      ? convertAmounts(FIELDS_BY_TYPE[record.type], record, { from, to })
+      : relabelled(record, to);
+  return {
+    ...side,
+    records: side.records.map(convert),
+    conflicts: side.conflicts.map(copy => {
+      const record = convert(copy.record);
+      return record === copy.record ? copy : { ...copy, record };
+    }),
+  };
+};
+
+const withAnswer = (setting, sides, { currency, isMislabelled }) => {
+  const earlier = (setting.foreignCurrencies ?? []).filter(code => !sides.includes(code));
+  const other = isMislabelled ? [] : sides.filter(code => code !== currency);
+  const codes = [...earlier, ...other];
+  return { ...setting, currency, foreignCurrencies: codes.length > 0 ? codes : undefined };
+};
+
+/**
+ * Brings two collections, each `{ records, conflicts }`, into one currency before they merge, so
+ * that no amount is relabelled. The setting remembers her answer for every device and later file.
+ *
+ * Gives `{ clash }` if she must be asked, to be called again with her `answer`,
+ * `{ currency, isMislabelled }`. Otherwise gives `incoming` as it is to be merged, and the `batch`
+ * to store first.
+ */
+export const alignCurrencies = (here, incoming, { stamp, answer }) => {
+  const [mine, theirs] = [settingIn(here), settingIn(incoming)];
+  if (!theirs?.currency || mine.currency === theirs.currency) return { incoming, batch: NOTHING };
+
+  let setting = mergeRecords(mine, theirs).record;
+  const [winner, loser] = setting.currency === mine.currency ? [here, incoming] : [incoming, here];
+  const lostStamp = stampOfCell(settingIn(loser), 'currency');
+  if (!coversStamp(settingIn(winner).seen, lostStamp)) {
+    if (!answer && countAmounts(loser) > 0) {
+      const counts = { hereCount: countAmounts(here), thereCount: countAmounts(incoming) };
+      return { clash: { here: mine.currency, there: theirs.currency, ...counts, setting: theirs } };
+    }
+    const sides = [mine.currency, theirs.currency];
+    const decided = withAnswer(setting, sides, answer ?? { currency: setting.currency });
+    setting = stampRecord(decided, setting, stamp);
+  }
+
+  const converted = inCurrencyOf(setting, here);
+  const changedIn = key => converted[key].filter((item, at) => item !== here[key][at]);
+  return {
+    incoming: inCurrencyOf(setting, incoming),
+    batch: {
+      records: [...(setting === mine ? [] : [setting]), ...changedIn('records')],
+      keptConflicts: changedIn('conflicts'),
+    },
+  };
+};

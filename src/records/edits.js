@@ -1,0 +1,57 @@
+import { cellsOf, changedCells, DELETED_CELL, describeCell } from './cells';
+import { baseOf, isPurged, latestStampOf, WEAK } from './stamps';
+
+/** The stamp always moves forward, whatever the clock does. */
+const withLatestStamp = (record, previous, { now, deviceId }) => {
+  const updatedAt = previous ? Math.max(now, previous.updatedAt + 1) : now;
+  const { base, stamps, erased, ...content } = record;
+  return {
+    ...content,
+    createdAt: previous?.createdAt ?? record.createdAt ?? now,
+    updatedAt,
+    updatedBy: deviceId,
+    seen: { ...previous?.seen, [deviceId]: updatedAt },
+    deleted: record.deleted === true,
+    ...(previous?.erased && { erased: previous.erased }),
+  };
+};
+
+/** Marks these cells of `record` as written on this device. `stamp` is `{ now, deviceId }`. */
+export const stampCells = (record, previous, names, stamp) => {
+  const next = withLatestStamp(record, previous, stamp);
+  const written = names.map(name => [name, latestStampOf(next)]);
+  const stamps = { ...previous.stamps, ...Object.fromEntries(written) };
+  return { ...next, base: baseOf(previous), stamps };
+};
+
+const stampCreation = (record, previous, stamp) => {
+  const next = withLatestStamp(record, previous, stamp);
+  if (!stamp.isImport) return next;
+  const latest = latestStampOf(next);
+  // A weak base would lose to the deletion that it follows.
+  const revival = previous?.stamps && { stamps: { [DELETED_CELL]: latest } };
+  return { ...next, base: [...latest, WEAK], ...revival };
+};
+
+/** A removed row that returns at the end of its list stood elsewhere before, so the order changes. */
+const listsWithReturningRows = (previous, names) =>
+  names.flatMap(name => {
+    const { fields, isRow } = describeCell(previous.type, name);
+    if (!isRow || !previous.stamps?.[name]) return [];
+    return cellsOf(previous, [fields[0].key]).has(name) ? [] : fields[0].key;
+  });
+
+export const isCreation = previous => !previous || isPurged(previous);
+
+/**
+ * Marks a change made on this device, from the record as it should become and as it is stored.
+ * Gives `previous` itself if nothing differs. With `stamp.isImport`, a new record is weak.
+ */
+export const stampRecord = (record, previous, stamp) => {
+  if (isCreation(previous)) {
+    return previous && record.deleted ? previous : stampCreation(record, previous, stamp);
+  }
+  const names = changedCells(previous, record);
+  if (names.length === 0) return previous;
+  return stampCells(record, previous, names.concat(listsWithReturningRows(previous, names)), stamp);
+};
