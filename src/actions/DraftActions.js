@@ -1,7 +1,7 @@
 import { selectDraft } from '../selectors';
-import { storeBatch } from './commitEdits';
 import { removeUnusedPhotos } from './removeUnusedPhotos';
 import { DROP_DRAFT } from './saveForm';
+import { storeBatch } from './storeBatch';
 
 const routeNameOfDraft = state => selectDraft(state)?.route?.name;
 

@@ -1,14 +1,9 @@
-import { createAction } from '@reduxjs/toolkit';
-
+import { entitlementSlice } from '../billing';
 import { selectCanEdit, selectEntitlementTurn } from '../selectors';
 import { UserError } from '../utilities';
-import { editRefused } from './commitEdits';
 
-export const entitlementRecalled = createAction('Entitlement/recalled');
-export const entitlementAsked = createAction('Entitlement/asked');
-export const entitlementAnswered = createAction('Entitlement/answered');
-export const graceGranted = createAction('Entitlement/graceGranted');
-export const paywallDismissed = createAction('Entitlement/paywallDismissed');
+const { answered, cacheLoaded, checkFailed, checkStarted, editRefused, paywallDismissed } =
+  entitlementSlice.actions;
 
 const CACHE_FLAG = 'entitlement';
 
@@ -22,23 +17,27 @@ const accept =
   ({ state, expiresAt, checkedAt }) =>
   async (dispatch, getState, { device }) => {
     const entitlement = { state, expiresAt, checkedAt };
-    dispatch(entitlementAnswered(entitlement));
+    dispatch(answered(entitlement));
     // A full disk must not turn a purchase into a failure; the next check writes the cache again.
     await device.flags.write(CACHE_FLAG, entitlement).catch(() => {});
     return dispatch(canEditNow());
   };
 
-/** Asks the store. Never rejects: until an answer comes, the cached one stands. */
+/**
+ * Asks the store, and resolves to whether it answered that she may edit. Never rejects: until an
+ * answer comes, the cached one stands.
+ */
 const check =
   () =>
-  async (dispatch, getState, { entitlementService }) => {
-    dispatch(entitlementAsked());
+  async (dispatch, getState, { device, entitlementService }) => {
+    dispatch(checkStarted(device.now()));
     const turn = selectEntitlementTurn(getState());
     const answer = await entitlementService.getEntitlement().catch(() => null);
     // A purchase or a later check has overtaken this one.
-    if (turn !== selectEntitlementTurn(getState())) return;
-    if (answer) await dispatch(accept(answer));
-    else if (dispatch(canEditNow())) dispatch(graceGranted());
+    if (turn !== selectEntitlementTurn(getState())) return false;
+    if (answer) return dispatch(accept(answer));
+    dispatch(checkFailed(dispatch(canEditNow())));
+    return false;
   };
 
 /** Resolves once the cache is read; the check goes on behind it. */
@@ -46,7 +45,7 @@ const load =
   () =>
   async (dispatch, getState, { device }) => {
     const cached = await device.flags.read(CACHE_FLAG).catch(() => null);
-    if (cached) dispatch(entitlementRecalled(cached));
+    if (cached) dispatch(cacheLoaded(cached));
     dispatch(check());
   };
 

@@ -2,7 +2,7 @@ import { aPiece } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
 import { configureEntitlement } from '../../test/support/subscribe';
 import { startWatchedApp } from '../../test/support/watchedApp';
-import { createLocalEntitlementService } from '../authentication';
+import { createLocalEntitlementService } from '../billing';
 import { selectEntitlement, selectIsPaywallUp, selectPieces } from '../selectors';
 import { DAY_MS } from '../utilities';
 import { EntitlementActions, LockActions } from '.';
@@ -81,6 +81,22 @@ test('the trial is given once, whatever becomes of the clock or the collection',
   expect(app.select(selectEntitlement).state).toBe('expired');
   await expect(app.dispatch(startTrial())).rejects.toMatchObject({ key: 'entitlement:trialUsed' });
 });
+
+test.each([365, -365])(
+  'a clock wrong by %i days for one launch ends no subscription',
+  async days => {
+    let app = await startWatchedApp();
+    await app.dispatch(purchase('monthly'));
+    app.device.time += days * DAY_MS;
+    app = await app.relaunch();
+    expect(app.dispatch(askToEdit())).toBe(days < 0);
+
+    app.device.time -= days * DAY_MS;
+    app = await app.relaunch();
+    expect(app.select(selectEntitlement).state).toBe('active');
+    expect(app.dispatch(askToEdit())).toBe(true);
+  }
+);
 
 test('offline, the cache is trusted until 3 days after its end, with no paywall', async () => {
   let app = await startOnTrial();

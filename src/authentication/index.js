@@ -1,3 +1,3 @@
-export * from './localEntitlementService';
+export { createLocalEntitlementService } from '../billing';
 export * from './lockout';
 export * from './password';

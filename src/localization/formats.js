@@ -18,23 +18,23 @@ const STYLE_BY_LENGTH = { 4: 'year', 7: 'month', 10: 'day' };
 /** Sets the device's `locale` for every format below. Formatters are slow to build, so they are kept. */
 export const adoptLocale = deviceLocale => {
   locale = deviceLocale;
-  // Stored dates are Gregorian, whatever calendar the region prefers.
+  // Stored dates are Gregorian, whatever the region prefers. Hermes reads the calendar from the tag
+  // on iOS, and from the options on Android.
   const tag = `${locale.tag.split('-u-')[0]}-u-ca-gregory`;
+  const dateFormat = options => new Intl.DateTimeFormat(tag, { ...options, calendar: 'gregory' });
   const money = digits =>
     memoizeByValue(
       currency => new Intl.NumberFormat(tag, { style: 'currency', currency, ...digits })
     );
-  const sampleDate = new Intl.DateTimeFormat(tag).format(0);
+  const sampleDate = dateFormat().format(0);
   formatters = {
     dateSeparator: /[./-]/.exec(sampleDate)?.[0] ?? '/',
     usualMoney: money({}),
     exactMoney: money({ minimumFractionDigits: 2, maximumFractionDigits: 2 }),
     wholeMoney: money({ minimumFractionDigits: 0, maximumFractionDigits: 0 }),
     number: new Intl.NumberFormat(tag, { maximumFractionDigits: 3 }),
-    date: memoizeByValue(
-      style => new Intl.DateTimeFormat(tag, { ...DATE_PARTS[style], timeZone: 'UTC' })
-    ),
-    instant: new Intl.DateTimeFormat(tag, {
+    date: memoizeByValue(style => dateFormat({ ...DATE_PARTS[style], timeZone: 'UTC' })),
+    instant: dateFormat({
       ...DATE_PARTS.day,
       hour: 'numeric',
       minute: '2-digit',

@@ -6,37 +6,39 @@ import { Provider, useStore } from 'react-redux';
 
 import { Inert } from '../widgets';
 
-/** A view of the store that can be held still. It stays one object, or every row would render again. */
+/** The store as one page sees it, which can be paused. It stays one object, or every row would render again. */
 const createPageStore = store => {
   const listeners = new Set();
-  let heldState = null;
+  let pausedState = null;
   return {
     ...store,
-    getState: () => heldState ?? store.getState(),
+    getState: () => pausedState ?? store.getState(),
     subscribe: listener => {
-      const unsubscribe = store.subscribe(() => heldState || listener());
+      const unsubscribe = store.subscribe(() => pausedState || listener());
       listeners.add(listener);
       return () => {
         listeners.delete(listener);
         unsubscribe();
       };
     },
-    setHeld: isHeld => {
-      heldState = isHeld ? store.getState() : null;
+    setPaused: isPaused => {
+      pausedState = isPaused ? store.getState() : null;
       listeners.forEach(listener => listener());
     },
   };
 };
 
 /**
- * While a page is out of sight it is out of reach, and its selectors keep the state that it last
+ * A page out of sight is inert, and its selectors keep the state that it last
  * showed. So a save recomputes only the page in front, however many reports are open behind it.
+ * The navigator's `freezeOnBlur` does not serve: a browser lacks it, and it hides a page with
+ * `display: none`, under which a list measures its rows as 0 px and mounts them all.
  */
 export const PausedWhenHidden = ({ children }) => {
   const store = useStore();
   const isFocused = useIsFocused();
   const pageStore = useMemo(() => createPageStore(store), [store]);
-  useLayoutEffect(() => pageStore.setHeld(!isFocused), [pageStore, isFocused]);
+  useLayoutEffect(() => pageStore.setPaused(!isFocused), [pageStore, isFocused]);
 
   return (
     <Provider store={pageStore}>

@@ -1,3 +1,4 @@
+import { isRunning } from '../billing';
 import { DAY_MS } from '../utilities';
 
 const GRACE_MS = 3 * DAY_MS;
@@ -7,10 +8,23 @@ export const selectEntitlement = state => state.entitlement.cached;
 
 /** The grace runs only while the latest check has failed or is still unanswered. */
 export const selectCanEdit = (state, now) => {
-  const { cached, isConfirmed } = state.entitlement;
-  if (cached.state !== 'trial' && cached.state !== 'active') return false;
-  return now < (cached.expiresAt ?? Infinity) + (isConfirmed ? 0 : GRACE_MS);
+  const { cached, check } = state.entitlement;
+  const grace = check === 'answered' ? 0 : GRACE_MS;
+  return isRunning(cached) && now < (cached.expiresAt ?? Infinity) + grace;
 };
+
+/**
+ * What every page tells her, as of the latest check. It is the store's own `state`, except where
+ * the end date has passed with no answer since: 'inGrace' and then 'unconfirmed'.
+ */
+export const selectSubscriptionStatus = state => {
+  const { cached, check, askedAt } = state.entitlement;
+  const isOverdue = isRunning(cached) && askedAt >= (cached.expiresAt ?? Infinity);
+  if (!isOverdue || check === 'answered') return cached.state;
+  return selectCanEdit(state, askedAt) ? 'inGrace' : 'unconfirmed';
+};
+
+export const selectEntitlementCheck = state => state.entitlement.check;
 
 export const selectEntitlementTurn = state => state.entitlement.turn;
 

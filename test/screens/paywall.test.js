@@ -1,14 +1,24 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createLocalEntitlementService } from '../../src/authentication';
+import { createLocalEntitlementService } from '../../src/billing';
 import { createDevice } from '../../src/device';
 import { DAY_MS } from '../../src/utilities';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
-import { control, fill, launchScreens, openApp, settle, tap, text } from '../support/screenApp';
+import {
+  closeScreens,
+  control,
+  fill,
+  launchScreens,
+  openApp,
+  settle,
+  tap,
+  text,
+} from '../support/screenApp';
 
 const RING = 'Emerald ring';
 const LAPSED = 'Subscribe to make changes';
+const UNREACHABLE = 'The store could not be reached. Check your connection and try again.';
 const TRIAL = 'Start 3-day free trial';
 
 const configure = settings => createLocalEntitlementService(createDevice()).configure(settings);
@@ -55,7 +65,7 @@ test('a store that cannot be reached raises no paywall, and its plans can be ret
   await configure({ failure: 'unreachable' });
   launchScreens();
   await tap('Add jewelry');
-  await text('The plans could not be fetched from the store.');
+  await text(UNREACHABLE);
 
   await configure({ failure: null });
   await tap('Retry');
@@ -72,9 +82,35 @@ test('a trial that ends in mid-form keeps the draft, which is saved after subscr
   await text(LAPSED);
 
   await tap('Monthly, $2.99');
+  await text('Everything is unlocked');
+  expect(screen.queryByText(/Start a trial or subscribe/)).toBeNull();
   expect(screen.getByDisplayValue('Garnet brooch')).toBeOnTheScreen();
   await tap('Save');
   await text('Garnet brooch');
+});
+
+test('four days past the end with no store, every page says so and offers Retry', async () => {
+  const relaunch = await openWithRing();
+  await configure({ expiresAt: Date.now() + DAY_MS });
+  await relaunch();
+  await closeScreens();
+  await configure({ failure: 'unreachable' });
+  launchScreens({ makeDevice: () => ({ ...createDevice(), now: () => Date.now() + 5 * DAY_MS }) });
+
+  await tap('More', 'Subscription');
+  await text('Not confirmed');
+  expect(screen.queryByText('Subscribed')).toBeNull();
+  await control('Retry');
+  await tap('Back', 'Jewelry', 'Add jewelry');
+  await text('Your subscription is not confirmed');
+  await text(UNREACHABLE);
+
+  await configure({ failure: null, delayMs: 300, expiresAt: Date.now() + 30 * DAY_MS });
+  fireEvent.press(await control('Retry'));
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  await text('Everything is unlocked');
+  await tap('Add jewelry');
+  await control('Save');
 });
 
 test('a lapse is noticed on return, and subscribing then leads Home', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { LockActions } from '../../actions';
+import { useTask } from '../../hooks';
 import { selectLockStage, selectUsesBiometrics, selectWaitSeconds } from '../../selectors';
 import {
   ActionButton,
@@ -14,7 +15,6 @@ import {
 } from '../../widgets';
 import { Failure } from './Failure';
 import { SecretForm } from './SecretForm';
-import { useRequest } from './useRequest';
 
 const ICONS = {
   password: 'lock-outline',
@@ -31,7 +31,9 @@ export const LockPage = () => {
   const stage = useSelector(selectLockStage);
   const usesBiometrics = useSelector(selectUsesBiometrics);
   const isWaiting = useSelector(state => selectWaitSeconds(state) > 0);
-  const { send, isBusy, failure } = useRequest();
+  const { run, isBusy, error } = useTask();
+  // The lock covers the notices, so a failure shows on this page.
+  const send = action => run(action, { isQuiet: true });
   const [isResetting, setIsResetting] = useState(false);
   const shown = isResetting ? 'reset' : stage;
 
@@ -86,7 +88,7 @@ export const LockPage = () => {
         {isResetting ? (
           form(['confirmation'], LockActions.reset, { variant: 'destructive', takesFocus: false })
         ) : (
-          <Failure message={failure} />
+          <Failure message={error} />
         )}
         <ActionButton
           title={t(isResetting ? 'reset.cancel' : 'reset.open')}

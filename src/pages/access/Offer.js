@@ -4,60 +4,74 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { EntitlementActions } from '../../actions';
-import { selectEntitlement } from '../../selectors';
-import { ActionButton, AppText, MenuRow, SectionCard } from '../../widgets';
+import { useTask } from '../../hooks';
+import { selectEntitlementCheck, selectSubscriptionStatus } from '../../selectors';
+import { ActionButton, AppText, MenuRow, Progress, SectionCard } from '../../widgets';
 import { Failure } from './Failure';
-import { useRequest } from './useRequest';
 
 /** The trial, the plans and Restore. `onGranted` follows whichever of them allows editing. */
 export const Offer = ({ onGranted }) => {
   const { t } = useTranslation('entitlement');
   const dispatch = useDispatch();
-  const { state } = useSelector(selectEntitlement);
-  const { send, isBusy, failure } = useRequest();
+  const status = useSelector(selectSubscriptionStatus);
+  const check = useSelector(selectEntitlementCheck);
+  const request = useTask();
+  const { run: askForPlans, value: plans, error: plansError } = useTask();
   const [chargesNothing] = useState(() => dispatch(EntitlementActions.chargesNothing()));
-  // Undefined while the store is asked, and null when that failed.
-  const [plans, setPlans] = useState();
 
-  const askStore = useCallback(() => {
+  const listPlans = useCallback(
+    () => askForPlans(EntitlementActions.listPlans(), { isQuiet: true }),
+    [askForPlans]
+  );
+  useEffect(() => {
     // A subscription may have renewed, or a trial ended, since the last check.
     dispatch(EntitlementActions.check());
-    dispatch(EntitlementActions.listPlans()).then(setPlans, () => setPlans(null));
-  }, [dispatch]);
-  useEffect(askStore, [askStore]);
+    listPlans();
+  }, [dispatch, listPlans]);
 
-  const request = action => ({
-    isDisabled: isBusy,
-    onPress: () => send(action, canEdit => canEdit && onGranted?.()),
+  // The paywall covers the notices, so a failure shows here.
+  const send = async (action, message) => {
+    const notice = canEdit => canEdit && message;
+    if ((await request.run(action, { isQuiet: true, notice })).value) onGranted?.();
+  };
+  const sending = (action, message = t('granted')) => ({
+    isDisabled: request.isBusy,
+    onPress: () => send(action, message),
   });
+  const retry = () => {
+    listPlans();
+    send(EntitlementActions.check(), status === 'unconfirmed' && t('granted'));
+  };
 
+  const isAsking = request.isBusy || !(plans || plansError);
+  const isUnreachable = !isAsking && (!!plansError || check === 'failed');
   return (
     <>
-      <Failure message={failure} />
-      {state === 'none' && (
+      {isAsking && <Progress label={t('asking')} />}
+      <Failure message={request.error ?? (isUnreachable ? t('unreachable') : undefined)} />
+      {isUnreachable && <ActionButton title={t('retry')} onPress={retry} />}
+      {status === 'none' && (
         <ActionButton
           title={t('startTrial')}
           variant="filled"
-          {...request(EntitlementActions.startTrial())}
+          {...sending(EntitlementActions.startTrial(), null)}
         />
       )}
-      {state !== 'active' && (
-        <SectionCard title={t('plansTitle')} isPadded={!plans}>
-          {plans?.map(({ id, title, price }) => (
+      {status !== 'active' && !!plans && (
+        <SectionCard title={t('plansTitle')}>
+          {plans.map(({ id, title, price }) => (
             <MenuRow
               key={id}
               label={t('planLabel', { title, price })}
               title={title}
               value={price}
               endIcon="chevron-right"
-              {...request(EntitlementActions.purchase(id))}
+              {...sending(EntitlementActions.purchase(id))}
             />
           ))}
-          {!plans && <AppText tone="quiet">{t(plans === null ? 'noPlans' : 'asking')}</AppText>}
-          {plans === null && <ActionButton title={t('retry')} onPress={askStore} />}
         </SectionCard>
       )}
-      <ActionButton title={t('restore')} {...request(EntitlementActions.restore())} />
+      <ActionButton title={t('restore')} {...sending(EntitlementActions.restore())} />
       {chargesNothing && (
         <AppText variant="small" tone="quiet" isCentered>
           {t('chargesNothing')}

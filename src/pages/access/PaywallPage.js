@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { EntitlementActions } from '../../actions';
-import { selectEntitlement } from '../../selectors';
+import { selectSubscriptionStatus } from '../../selectors';
 import { ActionButton, EmptyState, PageFrame, ScrollBody, useBackButton } from '../../widgets';
 import { Offer } from './Offer';
+
+const WORDS_BY_STATUS = { none: 'welcome', inGrace: 'unconfirmed', unconfirmed: 'unconfirmed' };
 
 export const PaywallPage = ({ onGranted }) => {
   const { t } = useTranslation('entitlement');
   const dispatch = useDispatch();
-  const mood = useSelector(selectEntitlement).state === 'none' ? 'welcome' : 'lapsed';
+  const words = WORDS_BY_STATUS[useSelector(selectSubscriptionStatus)] ?? 'lapsed';
   const dismiss = () => dispatch(EntitlementActions.dismissPaywall());
   useBackButton(dismiss);
 
@@ -23,8 +25,8 @@ export const PaywallPage = ({ onGranted }) => {
         top={
           <EmptyState
             icon="diamond-stone"
-            title={t(`${mood}.title`)}
-            message={t(`${mood}.message`)}
+            title={t(`${words}.title`)}
+            message={t(`${words}.message`)}
           />
         }
       >

@@ -2,9 +2,9 @@ import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useTask } from '../../hooks';
 import { ActionButton, AppText, TextField } from '../../widgets';
 import { Failure } from './Failure';
-import { useRequest } from './useRequest';
 import { useWaitSeconds } from './useWaitSeconds';
 
 const BLANK = { current: '', password: '', repeat: '', confirmation: '' };
@@ -22,7 +22,7 @@ export const SecretForm = ({
   onDone,
 }) => {
   const { t } = useTranslation('lock');
-  const { send, isBusy, failure } = useRequest();
+  const { run, isBusy, error } = useTask();
   const [values, setValues] = useState(BLANK);
   const [problems, setProblems] = useState({});
   const inputs = useRef({});
@@ -35,13 +35,15 @@ export const SecretForm = ({
     if (takesFocus) inputs.current[first].focus();
   }, [first, takesFocus]);
 
-  const onAnswer = found => {
+  const submit = async () => {
+    if (mustWait) return;
+    const { isDone, value: found } = await run(action(values), { isQuiet: true });
+    if (!isDone) return;
     setProblems(found ?? {});
     if (!found) onDone?.();
     if (found?.current === 'wrong') setValues(typed => ({ ...typed, current: '' }));
     inputs.current[fields.find(key => found?.[key])]?.focus();
   };
-  const submit = () => mustWait || send(action(values), onAnswer);
 
   const labelOf = key => (key === 'current' && fields.length === 1 ? 'onlyPassword' : key);
   return (
@@ -75,7 +77,7 @@ export const SecretForm = ({
           {t('wait', { count: waitSeconds })}
         </AppText>
       )}
-      <Failure message={failure} />
+      <Failure message={error} />
       <ActionButton
         title={submitTitle}
         variant={variant}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { LockActions } from '../../actions';
-import { useFeedback } from '../../hooks';
+import { useTask } from '../../hooks';
 import { selectHasPassword, selectUsesBiometrics } from '../../selectors';
 import { AppText, MenuRow, ScrollBody, SectionCard, SwitchRow } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -14,7 +14,7 @@ export const SecurityPage = () => {
   const { t } = useTranslation('lock');
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const { attempt } = useFeedback();
+  const { run } = useTask();
   const hasPassword = useSelector(selectHasPassword);
   const usesBiometrics = useSelector(selectUsesBiometrics);
   const [hasBiometrics, setHasBiometrics] = useState(true);
@@ -48,9 +48,7 @@ export const SecurityPage = () => {
             title={t('biometrics.title')}
             isOn={usesBiometrics}
             isDisabled={!!obstacle && !usesBiometrics}
-            onChange={isOn =>
-              isOn ? begin('biometrics') : attempt(LockActions.disableBiometrics())
-            }
+            onChange={isOn => (isOn ? begin('biometrics') : run(LockActions.disableBiometrics()))}
           />
         </SectionCard>
         <AppText variant="small" tone="quiet">

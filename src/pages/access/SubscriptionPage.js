@@ -1,30 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useFeedback } from '../../hooks';
 import { formatInstant } from '../../localization';
-import { selectEntitlement } from '../../selectors';
+import { selectEntitlement, selectSubscriptionStatus } from '../../selectors';
 import { AppText, FactRow, ScrollBody, SectionCard } from '../../widgets';
 import { Page } from '../shared';
 import { Offer } from './Offer';
 
+const BY_STATUS = {
+  none: { explanation: 'common:readOnly' },
+  trial: { endLabel: 'runsUntil' },
+  active: { endLabel: 'runsUntil' },
+  inGrace: { endLabel: 'ranUntil', explanation: 'inGrace' },
+  unconfirmed: { endLabel: 'ranUntil', explanation: 'unconfirmed.message' },
+  expired: { explanation: 'common:readOnly' },
+};
+
 export const SubscriptionPage = () => {
   const { t } = useTranslation('entitlement');
-  const { notify } = useFeedback();
-  const { state, expiresAt, checkedAt } = useSelector(selectEntitlement);
-  const isRunning = state === 'trial' || state === 'active';
+  const { expiresAt, checkedAt } = useSelector(selectEntitlement);
+  const status = useSelector(selectSubscriptionStatus);
+  const { endLabel, explanation } = BY_STATUS[status];
 
   return (
     <Page title={t('title')}>
       <ScrollBody>
-        <SectionCard title={t(`states.${state}`)}>
-          {isRunning && !!expiresAt && (
-            <FactRow label={t('runsUntil')} value={formatInstant(expiresAt)} />
+        <SectionCard title={t(`states.${status}`)}>
+          {!!endLabel && !!expiresAt && (
+            <FactRow label={t(endLabel)} value={formatInstant(expiresAt)} />
           )}
           {!!checkedAt && <FactRow label={t('lastChecked')} value={formatInstant(checkedAt)} />}
         </SectionCard>
-        {!isRunning && <AppText tone="quiet">{t('common:readOnly')}</AppText>}
-        <Offer onGranted={() => notify(t('granted'))} />
+        {!!explanation && <AppText tone="quiet">{t(explanation)}</AppText>}
+        <Offer />
       </ScrollBody>
     </Page>
   );

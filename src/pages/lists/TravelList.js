@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { TravelActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
+import { useEditGuard, useTask } from '../../hooks';
 import { selectLabels, selectTravelList } from '../../selectors';
 import { ActionButton, AddButton, AppText, EmptyState, IconAction, RowList } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -13,8 +13,9 @@ import { PieceRow } from '../shared';
 export const TravelList = () => {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
-  const { attempt } = useFeedback();
+  const { run } = useTask();
   const guard = useEditGuard();
+  const edit = guard((action, notice) => run(action, { notice, mayOverlap: true }));
   const items = useSelector(selectTravelList);
   const locations = useSelector(selectLabels).location.byId;
   const packedCount = items.filter(item => item.packed).length;
@@ -25,15 +26,23 @@ export const TravelList = () => {
       index={index}
       subtitle={locations.get(piece.locationId)?.name ?? t('piece:noLocation')}
       isChecked={packed}
-      onPress={guard(() => attempt(TravelActions.setPacked(id, !packed)))}
+      onPress={() => edit(TravelActions.setPacked(id, !packed))}
       accessory={
-        <IconAction
-          icon="close"
-          label={t('common:removeNamed', { name: piece.name })}
-          onPress={guard(() =>
-            attempt(TravelActions.remove(id), t('travel.removed', { name: piece.name }))
-          )}
-        />
+        <>
+          <IconAction
+            icon="information-outline"
+            tone="quiet"
+            label={t('travel.open', { name: piece.name })}
+            onPress={() => navigation.navigate(ROUTES.piece, { id })}
+          />
+          <IconAction
+            icon="close"
+            label={t('common:removeNamed', { name: piece.name })}
+            onPress={() =>
+              edit(TravelActions.remove(id), t('travel.removed', { name: piece.name }))
+            }
+          />
+        </>
       }
     />
   );
@@ -50,7 +59,7 @@ export const TravelList = () => {
               <ActionButton
                 title={t('travel.clearPacked')}
                 isDisabled={packedCount === 0}
-                onPress={guard(() => attempt(TravelActions.clearPacked(), t('travel.cleared')))}
+                onPress={() => edit(TravelActions.clearPacked(), t('travel.cleared'))}
               />
             </View>
           )

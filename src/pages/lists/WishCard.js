@@ -2,40 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { RecordActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
-import { useEditGuard, useMoney, useShare } from '../../hooks';
-import { coverOf, pieceFromWish } from '../../records';
-import { selectToday } from '../../selectors';
+import { useAmount } from '../../hooks';
 import { joinParts } from '../../utilities';
 import { ActionButton, AppText, IconAction, ItemRow, SectionCard } from '../../widgets';
 import { ROUTES } from '../routes';
-import { pictureOf, useDeleteRecord } from '../shared';
+import { pictureOf } from '../shared';
+import { useWishActions } from './useWishActions';
 
 export const WishCard = ({ wish }) => {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
-  const money = useMoney();
-  const share = useShare();
-  const guard = useEditGuard();
-  const deleteRecord = useDeleteRecord();
-  const today = useSelector(selectToday);
-  const { id, name, designer, store, price, linkText, notes } = wish;
-
-  // Her notes are private, and stay out.
-  const summary = [
-    t('wish.shareTitle', { name }),
-    joinParts(designer, store, money(price)),
-    linkText,
-  ];
-  const onShare = () =>
-    share({ message: summary.filter(Boolean).join('\n'), photoName: coverOf(wish) });
-  const onBought = guard(() =>
-    navigation.navigate(ROUTES.pieceForm, { prefill: pieceFromWish(wish, today), wishId: id })
-  );
-  const onDelete = () => deleteRecord({ name, action: RecordActions.remove('wishItem', id) });
+  const amount = useAmount();
+  const { onShare, onBought, onDelete } = useWishActions(wish, { open: navigation.navigate });
+  const { id, name, designer, store, linkText, notes } = wish;
 
   return (
     <View style={styles.card}>
@@ -45,13 +26,18 @@ export const WishCard = ({ wish }) => {
           picture={pictureOf(wish)}
           title={name}
           subtitle={joinParts(designer, store)}
-          figure={money(price)}
+          figure={amount(wish, 'price')}
           caption={t(`wish.priority.${wish.priority}`)}
-          onPress={guard(() => navigation.navigate(ROUTES.wishForm, { id }))}
+          onPress={() => navigation.navigate(ROUTES.wish, { id })}
         />
-        {!!(linkText || notes) && (
-          <AppText selectable variant="small" tone="quiet" style={styles.notes}>
-            {[linkText, notes].filter(Boolean).join('\n')}
+        {!!linkText && (
+          <AppText variant="small" tone="quiet" lines={1} style={styles.notes}>
+            {linkText}
+          </AppText>
+        )}
+        {!!notes && (
+          <AppText variant="small" tone="quiet" lines={2} style={styles.notes}>
+            {notes}
           </AppText>
         )}
         <View style={styles.actions}>

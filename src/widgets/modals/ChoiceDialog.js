@@ -91,6 +91,11 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
           onPress={() => onAnswer(option.value)}
         />
       ))}
+      {matches.length === 0 && words.length > 0 && !create && (
+        <AppText tone="quiet" isCentered>
+          {t('noMatches')}
+        </AppText>
+      )}
       {matches.length > MOST_SHOWN && (
         <AppText variant="small" tone="quiet" isCentered>
           {t('searchForMore', { count: MOST_SHOWN })}

@@ -38,7 +38,7 @@ export const FormField = memo(
     const onChange = next => setValue(field.key, next);
 
     if (field.labelType)
-      return <LabelField {...{ label, value, onChange }} type={field.labelType} />;
+      return <LabelField {...{ label, value, error, onChange }} type={field.labelType} />;
     if (field.kind === 'choice') {
       const options = field.choices.map(choice => ({
         value: choice,

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { foldText, tidyLine } from '../../../utilities';
+import { foldText, groupInto, tidyLine } from '../../../utilities';
 import { Chip, ChipRow, IconAction, TextField } from '../../../widgets';
 import { FieldSuggestions } from './FieldSuggestions';
 
@@ -21,8 +21,13 @@ export const TextListField = ({ value, suggests, isSuggesting, onChange, ...prop
     onChange(nextText ? [...nextNames, nextText] : nextNames);
   };
   const isNew = name => !names.some(other => foldText(other) === foldText(name));
-  const add = (added, rest = '') =>
-    update([...names, ...new Set(added.map(tidyLine).filter(name => name && isNew(name)))], rest);
+  const add = (added, rest = '') => {
+    const all = [...names, ...added.map(tidyLine).filter(Boolean)];
+    update(
+      [...groupInto(all, foldText).values()].map(([first]) => first),
+      rest
+    );
+  };
   const onType = next => {
     const parts = next.split(',');
     add(parts.slice(0, -1), parts.at(-1).trimStart());

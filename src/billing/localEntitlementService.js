@@ -33,10 +33,13 @@ export const createLocalEntitlementService = ({ flags, now }) => {
     if (failure === 'unreachable') throw new UserError('entitlement:unreachable');
   };
 
+  const isPast = instant => instant !== null && instant <= now();
+
   const answer = async changesFor => {
     await connect();
     const { state, expiresAt } = await update(changesFor);
-    return { state, expiresAt, checkedAt: now() };
+    const hasEnded = state === 'active' && isPast(expiresAt);
+    return { state: hasEnded ? 'expired' : state, expiresAt, checkedAt: now() };
   };
 
   const sell = changesFor =>
@@ -45,12 +48,12 @@ export const createLocalEntitlementService = ({ flags, now }) => {
       return changesFor(customer);
     });
 
-  // The end is written down, so that setting the clock back does not undo it.
+  // A trial's end is written down, so that setting the clock back does not renew it. A plan's is
+  // not, so that one launch with a wrong clock does not take away what she paid for.
   const getEntitlement = () =>
-    answer(({ state, expiresAt }) => {
-      const isRunning = state === 'trial' || state === 'active';
-      return isRunning && expiresAt !== null && expiresAt <= now() ? { state: 'expired' } : null;
-    });
+    answer(({ state, expiresAt }) =>
+      state === 'trial' && isPast(expiresAt) ? { state: 'expired' } : null
+    );
 
   return {
     chargesNothing: true,

@@ -1,0 +1,2 @@
+export * from './entitlementSlice';
+export * from './localEntitlementService';
