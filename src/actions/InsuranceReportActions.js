@@ -1,10 +1,8 @@
-import { strToU8 } from 'fflate';
-
 import { isOwned } from '../records';
 import { selectCurrency, selectLabels, selectPieces, selectRecord } from '../selectors';
-import { reportDocument, scaleReportPhotos, summarizeReport } from '../transfer';
+import { reportDocument, summarizeReport } from '../transfer';
 import { compareAscending, localDayOf, sortKeyOf, UserError } from '../utilities';
-import { waitUntilUnlocked } from './waitUntilUnlocked';
+import { PrintActions } from './PrintActions';
 
 const byName = pieces =>
   pieces
@@ -20,54 +18,28 @@ const piecesFor = (state, pieceIds) =>
         .filter(piece => piece && !piece.deleted)
     : selectPieces(state).filter(isOwned);
 
-/** The report's figures, and the `outputs` that this device offers. */
-const preview =
-  pieceIds =>
-  (dispatch, getState, { device }) => ({
-    ...summarizeReport(piecesFor(getState(), pieceIds)),
-    outputs: device.printer.outputs,
-  });
-
-const download = async (files, { name, html }, mayHandOver) => {
-  const file = await files.create(`${name}.html`);
-  try {
-    await file.append(strToU8(html));
-    return (await mayHandOver()) && (await file.share('text/html'));
-  } finally {
-    await file.discard();
-  }
-};
+const preview = pieceIds => (dispatch, getState) =>
+  summarizeReport(piecesFor(getState(), pieceIds));
 
 /**
  * Makes the report and hands it to `output`. `includes` switches on `locations`, `notes` and
  * `givers`. Resolves to `{ isDelivered, missingPhotos }`.
  */
 const make =
-  ({ pieceIds, includes = {}, output }, task = {}) =>
+  ({ pieceIds, includes = {}, output }, task) =>
   async (dispatch, getState, { device }) => {
     const state = getState();
     const chosen = piecesFor(state, pieceIds);
     const { refusal } = summarizeReport(chosen);
     if (refusal) throw new UserError(refusal.key, refusal.params);
 
-    const pieces = pieceIds ? chosen : byName(chosen);
-    const photosByPiece = await scaleReportPhotos(pieces, device.photos, task);
-    const today = localDayOf(device.now());
-    const html = reportDocument(pieces, {
-      today,
+    const document = reportDocument(pieceIds ? chosen : byName(chosen), {
       includes,
-      photosByPiece,
+      today: localDayOf(device.now()),
       currency: selectCurrency(state),
       labels: selectLabels(state),
     });
-
-    const page = { name: `insurance-report-${today}`, html };
-    const mayHandOver = () => waitUntilUnlocked(getState, task.signal);
-    const isDelivered = await (output === 'download'
-      ? download(device.files, page, mayHandOver)
-      : device.printer.print(page, { localeTag: device.locale.tag, mayHandOver }));
-    const missingPhotos = [...photosByPiece.values()].flat().filter(({ jpeg }) => !jpeg).length;
-    return { isDelivered, missingPhotos };
+    return dispatch(PrintActions.deliver(document, output, task));
   };
 
 export const InsuranceReportActions = { preview, make };

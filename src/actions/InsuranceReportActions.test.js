@@ -175,13 +175,70 @@ test('whatever is typed stays text', async () => {
   await fc.assert(property, { seed: 3, numRuns: 40 });
 });
 
-test('300 pieces with photos that compress badly stay under 20 MB, and every photo is there', async () => {
+test('300 pieces with photos that compress badly stay under 15 MB, and every photo is there', async () => {
   await app.put(...Array.from({ length: 300 }, (_, at) => withPhotos(`p${at}`, 3)));
   app.device.photos.scaledJpeg = async (name, side) => 'A'.repeat(900 + side * side * 0.8);
   const html = await htmlOf();
-  expect(html.length).toBeLessThan(17e6);
+  expect(Buffer.byteLength(html)).toBeLessThanOrEqual(15e6);
   expect(html.length).toBeGreaterThan(12e6);
   expect(html.match(/<img /g)).toHaveLength(900);
+});
+
+test('long notes take their room from the photos, and too many are refused before any photo is read', async () => {
+  const withNotes = count =>
+    Array.from({ length: count }, (_, at) => ({
+      ...withPhotos(`p${at}`, 1),
+      notes: 'é"'.repeat(12000),
+    }));
+  const scaledJpeg = jest.fn(async (name, side) => 'A'.repeat(side * side * 0.2));
+  app.device.photos.scaledJpeg = scaledJpeg;
+  await app.put(...withNotes(100));
+  const html = await htmlOf({ includes: { notes: true } });
+  expect(Buffer.byteLength(html)).toBeLessThanOrEqual(15e6);
+  expect(html.match(/<img /g)).toHaveLength(100);
+
+  await app.put(...withNotes(160));
+  scaledJpeg.mockClear();
+  await expect(make({ includes: { notes: true } })).rejects.toMatchObject({
+    key: 'insurance:refused.tooLong',
+  });
+  expect(scaledJpeg).not.toHaveBeenCalled();
+});
+
+test('foreign amounts show with their piece, and the totals say how many they leave out', async () => {
+  const euros = amount => ({ currency: 'EUR', amount });
+  await app.put(
+    aPiece('a', { purchasePrice: 26000, purchasePriceForeign: euros(24000) }),
+    aPiece('b', {
+      purchasePriceForeign: euros(5000),
+      appraisals: [{ id: 'x', appraisedValueForeign: euros(9000) }],
+    })
+  );
+  const text = await textOf();
+  expect(text).toContain(
+    'Total appraised $0.00 Leaves out 1 amount in another currency ' +
+      'Total paid $260.00 Leaves out 1 amount in another currency Without appraisal 1'
+  );
+  expect(text).toContain('1 a Owned €240.00 ($260.00) – 2 b Owned €50.00 €90.00');
+});
+
+test('an heirloom that is out lists its papers, and who has it only with the locations', async () => {
+  await app.put(
+    { type: 'location', id: 'attic', name: 'Attic' },
+    aPiece('a', {
+      ...{ giftKind: 'inherited', giftFrom: 'Nana', otherGivers: ['Papa'], giftDate: '1987' },
+      ...{ locationId: 'attic', story: 'Secret', meantFor: 'Secret' },
+      papers: [{ id: 'p', fileName: 'a.pdf', title: 'GIA certificate' }],
+      stays: [{ id: 's', reason: 'lent', withWhom: 'Priya', dueDate: '2026-04-01' }],
+    })
+  );
+  expect(await textOf()).toContain(
+    'Origin Inherited · 1987 Papers on file GIA certificate Where it is now On loan · due back Apr 1, 2026'
+  );
+  const text = await textOf({ includes: { locations: true, givers: true, notes: true } });
+  expect(text).toContain('1987 · Nana and Papa');
+  expect(text).toContain('On loan · Priya · due back Apr 1, 2026 Usually kept in Attic');
+  expect(text).not.toMatch(/gift|Secret/i);
 });
 
 test('a missing or unreadable photo is told, and the rest are shown', async () => {

@@ -7,6 +7,7 @@ export * from './fieldKinds';
 export * from './format1';
 export * from './formEdits';
 export * from './forms';
+export * from './giftAlbum';
 export * from './gifts';
 export * from './giftWords';
 export * from './history';

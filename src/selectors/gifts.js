@@ -1,30 +1,33 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { appraisedValueOf, isGift } from '../records';
+import { appraisedValueOf, giversOf, isGift } from '../records';
 import {
   compareAscending,
   compareDescending,
+  filterByQuery,
   foldText,
-  hasEveryWord,
   memoizeByObject,
-  searchWords,
+  toSearchText,
 } from '../utilities';
-import { indexBy } from './indexedLists';
-import { keepSorted } from './keepSorted';
 import { selectTable, selectToday } from './records';
+import { indexBy, keepSorted } from './sortedLists';
 import { countUse, mergeSpellings } from './spellings';
 
 /** The key of the group for gifts with no person, date or occasion. */
 const UNKNOWN_GROUP = '';
+const NO_GIFTS = [];
 
-const giftOf = (side, piece, person, date, occasion) => ({
+/** The year filter's value for gifts with no date. */
+export const UNDATED_GIFTS = 'undated';
+
+const giftOf = (side, piece, people, date, occasion) => ({
   id: `${side}:${piece.id}`,
   side,
   piece,
-  person,
+  people,
   date,
   occasion,
-  personKey: person ? foldText(person) : UNKNOWN_GROUP,
+  personKeys: people.length > 0 ? [...new Set(people.map(foldText))] : [UNKNOWN_GROUP],
   yearKey: date ? date.slice(0, 4) : UNKNOWN_GROUP,
   occasionKey: occasion ? foldText(occasion) : UNKNOWN_GROUP,
   isOwned: piece.status === 'owned',
@@ -43,16 +46,26 @@ const selectSide = (isOnSide, build) => {
   return state => sort(selectTable('jewelry')(state));
 };
 
-/** Selectors of each side's gifts, the latest first. A piece can be on both. */
+/** Selectors of each side's gifts, the latest first. A piece can be on two sides. */
 export const GIFT_SIDES = {
   received: selectSide(isGift, piece =>
-    giftOf('received', piece, piece.giftFrom, piece.giftDate, piece.giftOccasion)
+    giftOf('received', piece, giversOf(piece), piece.giftDate, piece.giftOccasion)
   ),
   given: selectSide(
     piece => piece.status === 'given',
-    piece => giftOf('given', piece, piece.givenTo, piece.givenDate)
+    piece =>
+      giftOf('given', piece, [piece.givenTo].filter(Boolean), piece.givenDate, piece.givenOccasion)
+  ),
+  meant: selectSide(
+    piece => piece.status === 'owned' && !!piece.meantFor,
+    piece => giftOf('meant', piece, [piece.meantFor])
   ),
 };
+
+/** A gift from several people stands under each. */
+const indexByPerson = gifts => indexBy(gifts, 'personKeys');
+
+export const giftsOfPerson = (gifts, personKey) => indexByPerson(gifts).get(personKey) ?? NO_GIFTS;
 
 const spellingsIn = (lists, field) => {
   const uses = new Map();
@@ -62,29 +75,28 @@ const spellingsIn = (lists, field) => {
   return mergeSpellings(uses);
 };
 
-/** Everyone who gave or received, as `{ key, name, uses }` by folded name. */
-export const selectPeople = createSelector(
-  [GIFT_SIDES.received, GIFT_SIDES.given],
-  (received, given) => spellingsIn([received, given], 'person')
+/** Everyone on any side of the report, as `{ key, name, uses }` by folded name. */
+export const selectPeople = createSelector(Object.values(GIFT_SIDES), (...sides) =>
+  spellingsIn(sides, 'people')
 );
 
-const searchTextOfGift = memoizeByObject(gift =>
-  [foldText(gift.piece.name), gift.personKey, gift.occasionKey, gift.yearKey].join(' ')
+const searchTextOfGift = memoizeByObject(({ piece, people, occasion, yearKey }) =>
+  toSearchText([piece.name, piece.story, ...people, occasion, yearKey].join(' '))
 );
 
 export const findGifts = (gifts, { year, query = '' }) => {
-  const words = searchWords(query);
-  const inYear = year ? gifts.filter(gift => gift.yearKey === year) : gifts;
-  return words.length > 0
-    ? inYear.filter(gift => hasEveryWord(searchTextOfGift(gift), words))
-    : inYear;
+  const yearKey = year === UNDATED_GIFTS ? UNKNOWN_GROUP : year;
+  const inYear = year ? (indexBy(gifts, 'yearKey').get(yearKey) ?? NO_GIFTS) : gifts;
+  return filterByQuery(inYear, query, searchTextOfGift);
 };
 
-export const yearsOfGifts = gifts => [...new Set(gifts.map(gift => gift.yearKey))].filter(Boolean);
+/** The years that these gifts have, the latest first. */
+export const yearsOfGifts = gifts =>
+  [...indexBy(gifts, 'yearKey').keys()].filter(Boolean).sort(compareDescending);
 
 /** The number of gifts and of named people, and the appraised value of the gifts still owned. */
 export const summarizeGifts = gifts => {
-  const byPerson = indexBy(gifts, 'personKey');
+  const byPerson = indexByPerson(gifts);
   const people = byPerson.size - (byPerson.has(UNKNOWN_GROUP) ? 1 : 0);
   let appraised = 0;
   let owned = 0;
@@ -107,16 +119,26 @@ const byCount = (a, b) => b.gifts.length - a.gifts.length || compareAscending(a.
 export const groupGifts = (gifts, grouping, people) => {
   const names = grouping === 'occasion' ? spellingsIn([gifts], 'occasion') : people;
   const isByYear = grouping === 'year';
-  return [...indexBy(gifts, `${grouping}Key`)]
+  const groups = grouping === 'person' ? indexByPerson(gifts) : indexBy(gifts, `${grouping}Key`);
+  return [...groups]
     .map(([key, group]) => ({ key, name: isByYear ? key : names.get(key)?.name, gifts: group }))
     .sort((a, b) => !a.key - !b.key || (isByYear ? b.key - a.key : byCount(a, b)));
 };
+
+/** The same gifts as an album tells them: the oldest first, and the undated last. */
+export const oldestFirst = gifts => [
+  ...gifts.filter(gift => gift.date).reverse(),
+  ...gifts.filter(gift => !gift.date),
+];
+
+export const hasAnniversary = ({ date }, today) =>
+  date?.slice(5, 7) === today.slice(5, 7) && date < today.slice(0, 4);
 
 /** Gifts received in this month of an earlier year, by their day of the month. */
 export const selectAnniversaries = createSelector(
   [GIFT_SIDES.received, selectToday],
   (gifts, today) =>
     gifts
-      .filter(({ date }) => date?.slice(5, 7) === today.slice(5, 7) && date < today.slice(0, 4))
+      .filter(gift => hasAnniversary(gift, today))
       .sort((a, b) => compareAscending(a.date.slice(8), b.date.slice(8)))
 );

@@ -7,6 +7,7 @@ import {
   selectAnniversaries,
   selectPeople,
   summarizeGifts,
+  UNDATED_GIFTS,
 } from '.';
 
 const state = stateWith([
@@ -67,6 +68,33 @@ test('spellings group as one, and the unknown come last', () => {
 
 test('a year and a search combine', () => {
   expect(piecesOf(findGifts(received, { year: '2008', query: 'MEME' }))).toEqual(['pearls']);
+});
+
+test('the year filter can pick the undated', () => {
+  expect(piecesOf(findGifts(received, { year: UNDATED_GIFTS }))).toEqual(['ring']);
+});
+
+test('a gift from several people is under each and counts once, and a kind alone makes a gift', () => {
+  const shared = stateWith([
+    aPiece('a', { giftFrom: 'Aunt', otherGivers: ['Uncle', 'aunt'] }),
+    aPiece('b', { giftFrom: 'Aunt and Uncle' }),
+    aPiece('c', { giftKind: 'gift', meantFor: 'Niece' }),
+    aPiece('d', { meantFor: 'Niece', status: 'sold' }),
+  ]);
+  const gifts = GIFT_SIDES.received(shared);
+  expect(summarizeGifts(gifts)).toMatchObject({ count: 3, people: 3 });
+  expect(
+    groupGifts(gifts, 'person', selectPeople(shared)).map(group => [
+      group.key,
+      piecesOf(group.gifts),
+    ])
+  ).toEqual([
+    ['aunt', ['a']],
+    ['aunt and uncle', ['b']],
+    ['uncle', ['a']],
+    ['', ['c']],
+  ]);
+  expect(piecesOf(GIFT_SIDES.meant(shared))).toEqual(['c']);
 });
 
 test('anniversaries are this month in earlier years, by day', () => {

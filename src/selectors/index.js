@@ -1,3 +1,4 @@
+export * from './albums';
 export * from './entitlement';
 export * from './findEntries';
 export * from './gifts';
@@ -8,6 +9,7 @@ export * from './locationCheck';
 export * from './lock';
 export * from './looks';
 export * from './lookSuggestions';
+export * from './people';
 export * from './pieceEntries';
 export * from './plans';
 export * from './prepareSearch';

@@ -29,7 +29,7 @@ test('shares a PDF of what is owned, with notes only when they are switched on',
   await text('$3,200');
   await text('1 piece has no appraisal, and adds nothing to the total.');
   await tap('Share or print PDF');
-  await text('1 photo is not on this device, so the report leaves it out.');
+  await text('1 photo is not on this device, so it was left out.');
   await tap('Include notes', 'Share or print PDF');
   await control('Share or print PDF');
 

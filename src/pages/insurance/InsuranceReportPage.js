@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { InsuranceReportActions } from '../../actions';
-import { useFeedback, useMoney } from '../../hooks';
+import { useMoney } from '../../hooks';
 import { formatNumber } from '../../localization';
 import { selectPieces } from '../../selectors';
 import {
-  ActionButton,
   AppText,
   EmptyState,
   FigureStrip,
@@ -16,7 +15,7 @@ import {
   SectionCard,
   SwitchRow,
 } from '../../widgets';
-import { Page, TaskProgress, useLongTask } from '../shared';
+import { Page, usePrinting } from '../shared';
 
 const PRIVATE_DETAILS = ['locations', 'notes', 'givers'];
 
@@ -26,12 +25,13 @@ export const InsuranceReportPage = () => {
   const { pieceIds } = useRoute().params ?? {};
   const dispatch = useDispatch();
   const money = useMoney();
-  const { notify, warn } = useFeedback();
-  const task = useLongTask();
   const [includes, setIncludes] = useState({});
+  const { footer, isBusy } = usePrinting((output, task) =>
+    InsuranceReportActions.make({ pieceIds, includes, output }, task)
+  );
 
   const pieces = useSelector(selectPieces);
-  const { count, appraised, paid, refusal, outputs } = useMemo(
+  const { count, appraised, paid, refusal } = useMemo(
     () => dispatch(InsuranceReportActions.preview(pieceIds)),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The preview reads the pieces from the store.
     [dispatch, pieceIds, pieces]
@@ -51,27 +51,11 @@ export const InsuranceReportPage = () => {
     );
   }
 
-  const make = async output => {
-    const request = { pieceIds, includes, output };
-    const { result, error } = await task.run(controls =>
-      InsuranceReportActions.make(request, controls)
-    );
-    if (error) warn(error);
-    else if (result?.missingPhotos > 0) notify(t('missingPhotos', { count: result.missingPhotos }));
-  };
-
-  const footer = task.isRunning ? (
-    <TaskProgress task={task} label={t(task.fraction < 1 ? 'scaling' : 'layingOut')} />
-  ) : (
-    outputs.map((output, at) => (
-      <ActionButton
-        key={output}
-        title={t(`outputs.${output}`)}
-        variant={at === 0 ? 'filled' : 'outlined'}
-        onPress={() => make(output)}
-      />
-    ))
-  );
+  const foreign = appraised.foreign + paid.foreign;
+  const notes = [
+    appraised.unknown > 0 && t('withoutAppraisal', { count: appraised.unknown }),
+    foreign > 0 && t('foreignAmounts', { count: foreign }),
+  ].filter(Boolean);
 
   return (
     <Page title={t('title')} footer={footer}>
@@ -84,9 +68,9 @@ export const InsuranceReportPage = () => {
             { label: t('paid'), value: money(paid.total, { isBrief: true }) },
           ]}
         />
-        {appraised.unknown > 0 && (
+        {notes.length > 0 && (
           <AppText variant="small" tone="quiet">
-            {t('withoutAppraisal', { count: appraised.unknown })}
+            {notes.join(' ')}
           </AppText>
         )}
         <SectionCard title={t('private')}>
@@ -96,7 +80,7 @@ export const InsuranceReportPage = () => {
               title={t(`includes.${key}.title`)}
               detail={t(`includes.${key}.detail`)}
               isOn={!!includes[key]}
-              isDisabled={task.isRunning}
+              isDisabled={isBusy}
               onChange={isOn => setIncludes({ ...includes, [key]: isOn })}
             />
           ))}

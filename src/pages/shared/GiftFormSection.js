@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,13 +9,14 @@ import { ActionButton, SectionCard, SwitchRow, useDialogs } from '../../widgets'
 import { FormFields } from './forms';
 
 const DETAIL_FIELDS = GIFT_FIELDS.filter(({ key }) => key !== 'giftKind');
-const OTHER_GIVER = { key: 'giver', label: 'otherGiver', kind: 'text', suggests: 'person' };
 
 /** The Gift part of a piece's form. Its switch is stored, so a gift needs no other field. */
 export const GiftFormSection = ({ form }) => {
   const { t } = useTranslation('gifts');
   const { confirm } = useDialogs();
   const { giftFrom, otherGivers } = form.values;
+  const [isAddingGivers, setIsAddingGivers] = useState(otherGivers.length > 0);
+  const hasSeveralGivers = isAddingGivers || otherGivers.length > 0;
   const giftKind = form.values.giftKind || 'gift';
   const isOn = !isFormBlank(GIFT_FIELDS, form.values);
 
@@ -35,25 +37,6 @@ export const GiftFormSection = ({ form }) => {
     Object.entries(toFormValues(GIFT_FIELDS, {})).forEach(entry => form.setValue(...entry));
   };
 
-  const renderOtherGiver = (giver, index) => {
-    const path = `otherGivers.${index}.`;
-    const problem = index === otherGivers.length - 1 && form.problems.otherGivers;
-    return (
-      <FormFields
-        key={path}
-        layout={[['giver']]}
-        form={{
-          path,
-          fields: [OTHER_GIVER],
-          values: { giver },
-          problems: problem ? { [`${path}giver`]: problem } : {},
-          setValue: (key, name) =>
-            setValue('otherGivers', names => names.map((old, at) => (at === index ? name : old))),
-        }}
-      />
-    );
-  };
-
   return (
     <SectionCard
       isPadded
@@ -69,14 +52,14 @@ export const GiftFormSection = ({ form }) => {
       {isOn && (
         <>
           <FormFields form={giftForm} layout={[['giftKind'], ['giftFrom']]} />
-          {otherGivers.map(renderOtherGiver)}
-          {!!(otherGivers.at(-1) ?? giftFrom).trim() && (
+          {hasSeveralGivers && <FormFields form={giftForm} layout={[['otherGivers']]} />}
+          {!hasSeveralGivers && !!giftFrom.trim() && (
             <ActionButton
               variant="plain"
               icon="plus"
               title={t('form.addGiver')}
               style={styles.add}
-              onPress={() => setValue('otherGivers', names => [...names, ''])}
+              onPress={() => setIsAddingGivers(true)}
             />
           )}
           <FormFields form={giftForm} layout={[['giftDate', 'giftOccasion']]} />

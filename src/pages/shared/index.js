@@ -21,6 +21,7 @@ export * from './useLeaveGuard';
 export * from './useLongTask';
 export * from './useMeantFor';
 export * from './usePickedIds';
+export * from './usePrinting';
 export * from './useSetLabel';
 export * from './useSubmit';
 export * from './useUnsavedInput';

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
 import { PersonActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
-import { describeProblem } from '../../localization';
+import { useEditGuard, useFeedback, useTask } from '../../hooks';
 import { isOwned } from '../../records';
 import { selectPool, selectRecord } from '../../selectors';
 import { tidyLine } from '../../utilities';
@@ -16,7 +15,8 @@ export const useMeantFor = () => {
   const { t } = useTranslation('gifts');
   const store = useStore();
   const { choose } = useDialogs();
-  const { attempt, notify } = useFeedback();
+  const { notify } = useFeedback();
+  const { run } = useTask();
   const guard = useEditGuard();
 
   return guard(async ids => {
@@ -41,9 +41,9 @@ export const useMeantFor = () => {
     });
     if (name === undefined) return false;
 
-    const message = t(name ? 'meantFor.set' : 'meantFor.cleared', { count, name });
-    const result = await attempt(PersonActions.setMeantFor(ids, name), message);
-    if (result?.problems) notify(describeProblem(result.problems.meantFor));
-    return !!result?.changes;
+    const notice = t(name ? 'meantFor.set' : 'meantFor.cleared', { count, name });
+    const { isDone, problems, error } = await run(PersonActions.setMeantFor(ids, name), { notice });
+    if (problems) notify(error);
+    return !!isDone;
   });
 };

@@ -1,3 +1,2 @@
 export * from './reportDocument';
-export * from './reportPhotos';
 export * from './reportSummary';

@@ -1,72 +1,104 @@
-import { formatDate, formatMoney, formatNumber, translate } from '../../localization';
-import { costOf, isGift, latestAppraisalOf } from '../../records';
+import { translate } from '../../localization';
+import {
+  APPRAISAL_FIELDS,
+  GEMSTONE_FIELDS,
+  giversOf,
+  isGift,
+  isInherited,
+  JEWELRY_FIELDS,
+  joinWithAnd,
+  openStayOf,
+  showValue,
+  STAY_FIELDS,
+} from '../../records';
+import { memoizeByValue } from '../../utilities';
+import { appraisalOf, purchaseOf } from './reportSummary';
 
 const say = (key, params) => translate(`insurance:document.${key}`, params);
 
-const ifKnown = (value, describe) => (value === undefined ? undefined : describe(value));
+const FIELDS = [...JEWELRY_FIELDS, ...GEMSTONE_FIELDS, ...APPRAISAL_FIELDS, ...STAY_FIELDS];
+const fieldOf = memoizeByValue(key => FIELDS.find(field => field.key === key));
 
-const dateOf = date => ifKnown(date, formatDate);
+/** Gives `show(key, phrase)` for a piece or one of its rows: the field's text, in `phrase` if given. */
+const fieldTextsOf = (record, context) => (key, phrase) => {
+  const value = showValue(fieldOf(key), record, context);
+  return value && phrase ? say(phrase, { value }) : value;
+};
 
-const describeGemstone = ({ type, count, carat, color, cut, clarity }) => [
-  say('gemstone', { type, number: formatNumber(count) }),
-  ifKnown(carat, value => say('carat', { carat: formatNumber(value) })),
-  color,
-  cut,
-  clarity,
-];
+export const showPrice = (piece, context) =>
+  fieldTextsOf(purchaseOf(piece), context)('purchasePrice');
 
-const describeLength = ({ lengthValue, lengthUnit }) =>
-  ifKnown(lengthValue, value =>
-    say(`length.${lengthUnit ?? 'plain'}`, { length: formatNumber(value) })
-  );
+export const showAppraisedValue = (piece, context) =>
+  fieldTextsOf(appraisalOf(piece), context)('appraisedValue');
 
 /** How the piece left the collection. Who has it now is no business of an insurer. */
-export const departureOf = piece => {
+export const departureOf = (piece, context) => {
   if (piece.status === 'owned') return [];
+  const show = fieldTextsOf(piece, context);
+  return [show('status'), show(`${piece.status}Date`), show('lostReference', 'reference')];
+};
+
+const describeGemstone = (gemstone, context) => {
+  const show = fieldTextsOf(gemstone, context);
   return [
-    translate(`fields:choices.status.${piece.status}`),
-    dateOf(piece[`${piece.status}Date`]),
-    ifKnown(piece.lostReference, reference => say('reference', { reference })),
-  ].filter(Boolean);
+    say('gemstone', { type: gemstone.type, number: show('count') }),
+    show('carat', 'carat'),
+    ...['color', 'cut', 'clarity'].map(key => show(key)),
+  ];
+};
+
+/** Who has a piece that is out tells where it is, so that goes with the storage locations. */
+const describeStay = (stay, context) => {
+  const show = fieldTextsOf(stay, context);
+  return [
+    say(`out.${stay.reason}`),
+    context.includes.locations && show('withWhom'),
+    show('sentDate', 'out.since'),
+    show('dueDate', 'out.due'),
+  ];
 };
 
 /**
  * What the report says about a piece, as `{ label, lines }`, where a line is a list of parts.
  * Fields are named one by one here, so that a new field is never disclosed by accident.
  */
-export const factsOf = (piece, { currency, labels, includes }) => {
-  const money = amount => ifKnown(amount, value => formatMoney(value, currency));
+export const factsOf = (piece, context) => {
+  const { labels, includes } = context;
+  const show = fieldTextsOf(piece, context);
   const labelName = type => labels[type].byId.get(piece[`${type}Id`])?.name;
-  const appraisal = latestAppraisalOf(piece) ?? {};
-  const giver = includes.givers ? [piece.giftFrom, piece.giftOccasion] : [];
+  const showAppraisal = fieldTextsOf(appraisalOf(piece), context);
+  const stay = openStayOf(piece);
+  const origin = [
+    say(isInherited(piece) ? 'inherited' : 'received'),
+    show('giftDate'),
+    ...(includes.givers ? [joinWithAnd(giversOf(piece)), show('giftOccasion')] : []),
+  ];
 
   const facts = {
     category: [[labelName('category'), labelName('collection')]],
-    designer: [[piece.designer]],
-    description: [[piece.details]],
-    material: [[piece.material]],
-    gemstones: (piece.gemstones ?? []).map(describeGemstone),
+    designer: [[show('designer')]],
+    description: [[show('details')]],
+    material: [[show('material')]],
+    gemstones: (piece.gemstones ?? []).map(gemstone => describeGemstone(gemstone, context)),
     measures: [
       [
-        ifKnown(piece.size, size => say('size', { size })),
-        describeLength(piece),
-        ifKnown(piece.weightGrams, grams => say('weight', { grams: formatNumber(grams) })),
+        show('size', 'size'),
+        show('lengthValue', `length.${piece.lengthUnit ?? 'plain'}`),
+        show('weightGrams', 'weight'),
       ],
     ],
-    serialNumber: [[piece.serialNumber]],
-    purchase: [[money(costOf(piece)), dateOf(piece.purchaseDate), piece.purchaseStore]],
-    gift: isGift(piece) ? [[say('received'), dateOf(piece.giftDate), ...giver]] : [],
-    appraisal: [
-      [money(appraisal.appraisedValue), dateOf(appraisal.appraisalDate), appraisal.appraiser],
-    ],
-    location: includes.locations ? [[labelName('location')]] : [],
-    notes: includes.notes ? [[piece.notes]] : [],
+    serialNumber: [[show('serialNumber')]],
+    purchase: [[showPrice(piece, context), show('purchaseDate'), show('purchaseStore')]],
+    origin: isGift(piece) ? [origin] : [],
+    appraisal: [['appraisedValue', 'appraisalDate', 'appraiser'].map(key => showAppraisal(key))],
+    papers: (piece.papers ?? []).map(paper => [paper.title]),
+    out: stay ? [describeStay(stay, context)] : [],
+    [stay ? 'home' : 'location']: includes.locations ? [[labelName('location')]] : [],
+    notes: includes.notes ? [[show('notes')]] : [],
   };
 
   return Object.entries(facts)
-    .map(([key, lines]) => ({
-      label: say(`facts.${key}`),
-      lines: lines.map(parts => parts.filter(Boolean)).filter(parts => parts.length > 0),
-    }))
-    .filter(({ lines }) => lines.length > 0);
+    .map(([key, lines]) => ({ key, lines: lines.filter(parts => parts.some(Boolean)) }))
+    .filter(({ lines }) => lines.length > 0)
+    .map(({ key, lines }) => ({ label: say(`facts.${key}`), lines }));
 };

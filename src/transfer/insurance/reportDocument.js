@@ -1,23 +1,26 @@
-import { formatDate, formatMoney, formatNumber, i18n, translate } from '../../localization';
-import { appraisedValueOf, costOf } from '../../records';
-import { markup, toHtml, trusted } from './markup';
-import { departureOf, factsOf } from './pieceFacts';
+import { formatDate, formatMoney, formatNumber, translate } from '../../localization';
+import { htmlPage, isolatedParts, jpegImage, markup } from '../printing';
+import { departureOf, factsOf, showAppraisedValue, showPrice } from './pieceFacts';
 import { REPORT_STYLE } from './reportStyle';
 import { summarizeReport } from './reportSummary';
+
+// A cover is printed larger than the other photos, so it gets more shares of the budget.
+const COVER = { shares: 3, largestSide: 1000 };
+const OTHER = { shares: 1, largestSide: 800 };
 
 const say = (key, params) => translate(`insurance:document.${key}`, params);
 
 const statusName = status => translate(`fields:choices.status.${status}`);
 
-const amountCell = (amount, currency) =>
-  markup`<td class="amount">${amount === undefined ? '–' : formatMoney(amount, currency)}</td>`;
+const amountCell = text => markup`<td class="amount">${text || '–'}</td>`;
 
-/** Each part keeps its own direction, so that an Arabic store name cannot reorder a price. */
-const line = parts =>
-  markup`${parts.map((part, at) => markup`${at > 0 && ' · '}<bdi>${part}</bdi>`)}`;
+const totalCell = ({ total }, currency) => amountCell(formatMoney(total, currency));
 
-const figureCell = (label, figure, note) => markup`<td>
-<p class="quiet">${label}</p><p class="figure">${figure}</p><p class="quiet">${note}</p></td>`;
+const leftOutNote = ({ foreign }) => foreign > 0 && say('leavesOutForeign', { count: foreign });
+
+const figureCell = (label, figure, ...notes) => markup`<td>
+<p class="quiet">${label}</p><p class="figure">${figure}</p>
+${notes.map(note => markup`<p class="quiet">${note}</p>`)}</td>`;
 
 const figures = ({ count, appraised, paid, byStatus }, currency) => markup`
 <table class="figures" role="presentation"><tr>${[
@@ -26,11 +29,12 @@ const figures = ({ count, appraised, paid, byStatus }, currency) => markup`
     formatNumber(count),
     byStatus.length === 1 && statusName(byStatus[0].status)
   ),
-  figureCell(say('totalAppraised'), formatMoney(appraised.total, currency)),
+  figureCell(say('totalAppraised'), formatMoney(appraised.total, currency), leftOutNote(appraised)),
   figureCell(
     say('totalPaid'),
     formatMoney(paid.total, currency),
-    paid.unknown > 0 && say('withoutPrice', { count: paid.unknown })
+    paid.unknown > 0 && say('withoutPrice', { count: paid.unknown }),
+    leftOutNote(paid)
   ),
   figureCell(say('withoutAppraisal'), formatNumber(appraised.unknown)),
 ]}</tr></table>
@@ -41,64 +45,74 @@ const statusTable = ({ byStatus }, currency) => markup`<h2>${say('byStatus')}</h
 <table class="list"><thead><tr><th>${say('status')}</th><th class="amount">${say('pieces')}</th>
 <th class="amount">${say('appraised')}</th></tr></thead>${byStatus.map(
   ({ status, count, appraised }) => markup`<tr><td>${statusName(status)}</td>
-<td class="amount">${formatNumber(count)}</td>${amountCell(appraised.total, currency)}</tr>`
+<td class="amount">${formatNumber(count)}</td>${totalCell(appraised, currency)}</tr>`
 )}</table>`;
 
-const schedule = (pieces, { paid, appraised }, currency) => markup`<h2>${say('schedule')}</h2>
+const schedule = (pieces, { paid, appraised }, context) => markup`<h2>${say('schedule')}</h2>
 <table class="list"><thead><tr><th class="brief">${say('number')}</th><th>${say('piece')}</th>
 <th class="brief">${say('status')}</th><th class="amount">${say('paid')}</th>
 <th class="amount">${say('appraised')}</th></tr></thead>${pieces.map(
-  (piece, at) => markup`<tr><td class="brief quiet">${at + 1}</td><td>${line([piece.name])}</td>
+  (
+    piece,
+    at
+  ) => markup`<tr><td class="brief quiet">${at + 1}</td><td>${isolatedParts([piece.name])}</td>
 <td class="brief">${statusName(piece.status)}</td>
-${amountCell(costOf(piece), currency)}${amountCell(appraisedValueOf(piece), currency)}</tr>`
+${amountCell(showPrice(piece, context))}
+${amountCell(showAppraisedValue(piece, context))}</tr>`
 )}<tr class="total"><td colspan="3">${say('total')}</td>
-${amountCell(paid.total, currency)}${amountCell(appraised.total, currency)}</tr></table>`;
+${totalCell(paid, context.currency)}${totalCell(appraised, context.currency)}</tr></table>`;
 
 const photoFigure = ({ jpeg, caption }) => markup`<figure>
-<img alt="${caption ?? say('photo')}" src="data:image/jpeg;base64,${trusted(jpeg)}">
-${caption && markup`<figcaption>${line([caption])}</figcaption>`}</figure>`;
+${jpegImage(jpeg, caption ?? say('photo'))}
+${caption && markup`<figcaption>${isolatedParts([caption])}</figcaption>`}</figure>`;
 
 const factRow = ({ label, lines }) =>
-  markup`<tr><th>${label}</th><td>${lines.map(parts => markup`<p>${line(parts)}</p>`)}</td></tr>`;
+  markup`<tr><th>${label}</th><td>${lines.map(parts => markup`<p>${isolatedParts(parts)}</p>`)}</td></tr>`;
 
-const valueCell = (value, currency) =>
-  value === undefined
-    ? markup`<td class="amount value quiet">${say('notAppraised')}</td>`
-    : markup`<td class="amount value">${formatMoney(value, currency)}</td>`;
+const valueCell = text =>
+  markup`<td class="amount value ${!text && 'quiet'}">${text || say('notAppraised')}</td>`;
 
-const pieceEntry = (piece, number, context) => {
-  const photos = context.photosByPiece.get(piece.id);
+const pieceEntry = (piece, number, photos, context) => {
   const [cover, ...others] = photos.filter(photo => photo.jpeg);
   const missing = photos.filter(photo => !photo.jpeg).length;
-  const departure = departureOf(piece);
+  const departure = departureOf(piece, context);
   const noPhoto = missing > 0 ? say('missingPhotos', { count: missing }) : !cover && say('noPhoto');
   return markup`<article>
-<table role="presentation"><tr><td class="number">${number}</td><td><h3>${line([piece.name])}</h3>
-${departure.length > 0 && markup`<p class="departure">${line(departure)}</p>`}</td>
-${valueCell(appraisedValueOf(piece), context.currency)}</tr></table>
+<table role="presentation"><tr><td class="number">${number}</td><td><h3>${isolatedParts([piece.name])}</h3>
+${departure.length > 0 && markup`<p class="departure">${isolatedParts(departure)}</p>`}</td>
+${valueCell(showAppraisedValue(piece, context))}</tr></table>
 <table class="body" role="presentation"><tr>
 <td class="cover">${cover && photoFigure(cover)}<p class="quiet">${noPhoto}</p></td>
 <td><table class="facts">${factsOf(piece, context).map(factRow)}</table>
 <div class="others">${others.map(photoFigure)}</div></td></tr></table></article>`;
 };
 
-/**
- * The whole report as one page of HTML that runs and loads nothing. `context` is
- * `{ today, currency, labels, includes, photosByPiece }`.
- */
+/** The report as a document for `finishPage`. `context` is `{ today, currency, labels, includes }`. */
 export const reportDocument = (pieces, context) => {
   const { today, currency } = context;
   const summary = summarizeReport(pieces);
-  return toHtml(markup`<!doctype html>
-<html lang="${i18n.language}"><head><meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
-<title>${say('fileTitle', { date: today })}</title><style>${trusted(REPORT_STYLE)}</style></head>
-<body><header><h1>${say('title')}</h1>
+  const photosByPiece = pieces.map(({ photos = [] }) =>
+    photos.map((photo, at) => ({ ...photo, ...(at === 0 ? COVER : OTHER) }))
+  );
+
+  const toHtml = jpegOf => {
+    const entries = pieces.map((piece, at) => {
+      const photos = photosByPiece[at].map(photo => ({ ...photo, jpeg: jpegOf(photo) }));
+      return pieceEntry(piece, at + 1, photos, context);
+    });
+    const body = markup`<header><h1>${say('title')}</h1>
 <p class="quiet">${say('prepared', { date: formatDate(today) })}</p></header>
 <main>${figures(summary, currency)}
 ${summary.byStatus.length > 1 && statusTable(summary, currency)}
-${schedule(pieces, summary, currency)}
-<div class="pieces">${pieces.map((piece, at) => pieceEntry(piece, at + 1, context))}</div>
-</main></body></html>`);
+${schedule(pieces, summary, context)}
+<div class="pieces">${entries}</div></main>`;
+    return htmlPage({ title: say('fileTitle', { date: today }), style: REPORT_STYLE, body });
+  };
+  return {
+    fileName: `insurance-report-${today}`,
+    pieceCount: pieces.length,
+    photos: photosByPiece.flat(),
+    tooLongKey: 'insurance:refused.tooLong',
+    toHtml,
+  };
 };

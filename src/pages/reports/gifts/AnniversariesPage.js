@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { describeGift } from '../../../records';
 import { selectAnniversaries, selectToday } from '../../../selectors';
 import { EmptyState, RowList } from '../../../widgets';
-import { Page } from '../../shared';
-import { GiftRow } from './GiftRow';
+import { Page, PieceRow } from '../../shared';
 
 export const AnniversariesPage = () => {
   const { t } = useTranslation('gifts');
@@ -15,9 +15,10 @@ export const AnniversariesPage = () => {
       <RowList
         rows={gifts}
         renderRow={({ item, index }) => (
-          <GiftRow
-            gift={item}
+          <PieceRow
+            piece={item.piece}
             index={index}
+            subtitle={describeGift(item)}
             figure={t('anniversaries.years', { count: thisYear - item.yearKey })}
           />
         )}

@@ -1,70 +1,102 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useShare } from '../../../hooks';
-import { yearsOfGifts } from '../../../selectors';
-import { joinParts } from '../../../utilities';
-import { ChipChoice, ChipRow, IconAction, SearchField } from '../../../widgets';
-import { FilterChip, useYearFilter } from '../../shared';
-import { AnniversariesLink } from './AnniversariesLink';
+import { SPACE } from '../../../globalStyles';
+import { GIFT_SIDES } from '../../../selectors';
+import {
+  AppText,
+  Chip,
+  ChipChoice,
+  ChipRow,
+  IconAction,
+  SearchField,
+  useDialogs,
+} from '../../../widgets';
+import { FilterChip } from '../../shared';
 import { GiftSummary } from './GiftSummary';
-import { giftsAsText } from './giftText';
+import { useGiftYearFilter } from './useGiftYearFilter';
 
-/** The head of the Gifts report, for a `report` from `useGiftsReport`. */
+const GROUPINGS = ['person', 'year', 'occasion'];
+// Below this width the grouping's name does not fit beside the sides.
+const NARROW = 380;
+
+/** The head of the Gifts report: one line, and below it only what she has asked for. */
 export const GiftControls = ({ report }) => {
   const { t } = useTranslation('gifts');
-  const share = useShare();
-  const { side, year, query, grouping, gifts, change } = report;
-  const yearFilter = useYearFilter(
-    year,
-    () => yearsOfGifts(report.all),
-    next => change({ year: next })
-  );
-  const onShare = () =>
-    share({
-      message: giftsAsText(joinParts(t(`shareTitle.${side}`), year), report.sections, grouping),
-    });
+  const { choose } = useDialogs();
+  const { side, grouping, year, query } = report.view;
+  const { change } = report;
+  const yearFilter = useGiftYearFilter(report);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW * fontScale;
+  const hasGifts = report.all.length > 0;
+
+  const chooseGrouping = async () => {
+    const options = GROUPINGS.map(value => ({
+      value,
+      label: t(`groupings.${value}`),
+      isSelected: value === grouping,
+    }));
+    change({ grouping: (await choose({ title: t('groupBy'), options })) ?? grouping });
+  };
+
+  const groupingName = t(`groupings.${grouping}`);
+  const groupingProps = {
+    label: t('groupedBy', { grouping: groupingName }),
+    onPress: chooseGrouping,
+  };
 
   return (
-    <>
-      <GiftSummary gifts={gifts} side={side} />
-      {side === 'received' && <AnniversariesLink />}
+    <View style={styles.controls}>
       <View style={styles.line}>
-        <View style={styles.search}>
-          <SearchField
-            placeholder={t('searchHint')}
-            value={query}
-            onChange={next => change({ query: next })}
+        <View style={styles.sides}>
+          <ChipChoice
+            label={t('reports:views.gifts')}
+            options={Object.keys(GIFT_SIDES).map(value => ({ value, label: t(`sides.${value}`) }))}
+            value={side}
+            onChange={report.changeSide}
           />
         </View>
-        <IconAction
-          icon="share-variant-outline"
-          tone="accent"
-          label={t('common:share')}
-          isDisabled={gifts.length === 0}
-          onPress={onShare}
-        />
+        {hasGifts && report.isDated && (
+          <View style={isNarrow && styles.iconEnd}>
+            {isNarrow ? (
+              <IconAction icon="format-list-group" {...groupingProps} />
+            ) : (
+              <Chip hasMenu title={groupingName} {...groupingProps} />
+            )}
+          </View>
+        )}
       </View>
-      <ChipRow>
-        <ChipChoice
-          label={t('groupBy')}
-          options={report.groupings.map(value => ({ value, label: t(`groupings.${value}`) }))}
-          value={grouping}
-          onChange={next => change({ grouping: next })}
+      {report.isSearching && (
+        <SearchField
+          autoFocus
+          placeholder={t('searchHint')}
+          value={query}
+          onChange={next => change({ query: next })}
         />
-        <View style={styles.end}>
+      )}
+      {!!year && (
+        <ChipRow>
           <FilterChip filter={yearFilter} />
-        </View>
-      </ChipRow>
-    </>
+          <AppText variant="small" tone="quiet" style={styles.note}>
+            {yearFilter.leavesOut}
+          </AppText>
+        </ChipRow>
+      )}
+      {report.showsValues && hasGifts && side !== 'given' && (
+        <GiftSummary gifts={report.gifts} side={side} />
+      )}
+    </View>
   );
 };
 
 GiftControls.propTypes = { report: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row' },
-  search: { flex: 1 },
-  end: { marginLeft: 'auto' },
+  controls: { gap: SPACE.medium, marginBottom: -SPACE.small },
+  line: { flexDirection: 'row', alignItems: 'flex-start' },
+  sides: { flex: 1 },
+  iconEnd: { marginRight: -SPACE.medium, marginVertical: -1 },
+  note: { flexShrink: 1, marginLeft: SPACE.small },
 });

@@ -2,80 +2,82 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { GIFT_SIDES } from '../../../selectors';
-import { ActionButton, EmptyState, GroupHeading, RowList, Segments } from '../../../widgets';
+import { inChunks } from '../../../utilities';
+import { EmptyState, RowList } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { NoMatches } from '../../shared';
+import { NoMatches, ViewActions } from '../../shared';
 import { GiftControls } from './GiftControls';
-import { GiftRow } from './GiftRow';
-import { sectionRows } from './sectionRows';
+import { GiftHeaderActions } from './GiftHeaderActions';
+import { GiftSectionHeading } from './GiftSectionHeading';
+import { GiftStrip, useTileLayout } from './GiftStrip';
+import { StoryCard } from './StoryCard';
 import { useGiftsReport } from './useGiftsReport';
 
-const FEW_GIFTS = 25;
+/** Each section's heading and its strip. One that `isUnfolded` wraps into lines of `columns`. */
+const rowsOf = (sections, isUnfolded, columns) =>
+  sections.flatMap(section => [
+    { kind: 'heading', id: `heading:${section.key}`, section },
+    ...(isUnfolded(section) ? inChunks(section.gifts, columns) : [section.gifts]).map(
+      (gifts, line) => ({ kind: 'strip', id: `${line}:${section.key}`, section, gifts })
+    ),
+  ]);
 
 export const GiftsReport = () => {
   const { t } = useTranslation('gifts');
   const navigation = useNavigation();
   const report = useGiftsReport();
-  const { side, grouping, sections } = report;
+  const { view, sections } = report;
+  const { side, grouping } = view;
+  const { columns } = useTileLayout();
   const [unfolded, setUnfolded] = useState([]);
-  // In a large report, one giver's hundred gifts would bury everyone after them.
-  const isLarge = report.gifts.length > FEW_GIFTS && sections.length > 1;
-  const rows = useMemo(
-    () => sectionRows(sections, ({ key }) => isLarge && !unfolded.includes(`${grouping}:${key}`)),
-    [sections, isLarge, unfolded, grouping]
-  );
   const hasGifts = report.all.length > 0;
 
-  const renderRow = ({ item, index }) => {
-    if (!item.section) return <GiftRow gift={item} grouping={grouping} index={index + 1} />;
-    const { key, heading, gifts } = item.section;
-    if (item.kind === 'rest') {
-      return (
-        <ActionButton
-          variant="plain"
-          title={t('showAll', { count: gifts.length })}
-          accessibilityHint={heading}
-          onPress={() => setUnfolded([...unfolded, `${grouping}:${key}`])}
-        />
-      );
+  const rows = useMemo(() => {
+    const isUnfolded = ({ key }) =>
+      sections.length === 1 || unfolded.includes(`${side}:${grouping}:${key}`);
+    return rowsOf(sections, isUnfolded, columns);
+  }, [sections, unfolded, side, grouping, columns]);
+
+  const renderRow = ({ item: { kind, section, gifts } }) => {
+    const { key, heading, personKey } = section;
+    const openPerson = personKey && (() => navigation.navigate(ROUTES.person, { personKey }));
+    if (kind === 'heading') {
+      return <GiftSectionHeading {...{ section, grouping }} onPress={openPerson} />;
     }
-    const openPerson = () => navigation.navigate(ROUTES.person, { personKey: key });
+    // A lone tile would leave most of its line empty.
+    if (personKey && section.gifts.length === 1 && !report.showsValues) {
+      return <StoryCard gift={gifts[0]} personKey={personKey} />;
+    }
     return (
-      <GroupHeading
-        title={heading}
-        detail={t('count', { count: gifts.length })}
-        onPress={grouping === 'person' && key ? openPerson : undefined}
+      <GiftStrip
+        {...{ gifts, heading }}
+        showsPeople={grouping !== 'person'}
+        showsValue={report.showsValues}
+        onShowAll={openPerson ?? (() => setUnfolded([...unfolded, `${side}:${grouping}:${key}`]))}
       />
     );
   };
 
   return (
-    <RowList
-      controls={
-        <>
-          <Segments
-            label={t('reports:views.gifts')}
-            options={Object.keys(GIFT_SIDES).map(value => ({ value, label: t(`sides.${value}`) }))}
-            value={side}
-            onChange={report.changeSide}
-          />
-          {hasGifts && <GiftControls report={report} />}
-        </>
-      }
-      rows={rows}
-      renderRow={renderRow}
-      empty={
-        hasGifts ? (
-          <NoMatches onClear={report.clearFilters} />
-        ) : (
-          <EmptyState
-            icon="gift-outline"
-            title={t(`empty.${side}`)}
-            message={t(`emptyHint.${side}`)}
-          />
-        )
-      }
-    />
+    <>
+      <ViewActions>{hasGifts && <GiftHeaderActions report={report} />}</ViewActions>
+      <RowList
+        controls={<GiftControls report={report} />}
+        rows={rows}
+        renderRow={renderRow}
+        resetKey={[...Object.values(view), report.isSearching, report.showsValues].join()}
+        empty={
+          hasGifts ? (
+            <NoMatches onClear={report.clearFilters} />
+          ) : (
+            <EmptyState
+              icon="gift-outline"
+              title={t(`empty.${side}`)}
+              message={t(`emptyHint.${side}`)}
+            />
+          )
+        }
+      />
+    </>
   );
 };

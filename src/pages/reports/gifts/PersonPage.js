@@ -1,89 +1,115 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useShare } from '../../../hooks';
-import { formatDate } from '../../../localization';
-import { GIFT_SIDES, selectPeople, selectWear } from '../../../selectors';
+import { SPACE } from '../../../globalStyles';
+import { useEditGuard } from '../../../hooks';
+import { countGifts } from '../../../records';
+import { selectPerson, selectPersonSections } from '../../../selectors';
 import {
   ActionButton,
-  AppText,
   ButtonRow,
   EmptyState,
   GroupHeading,
   IconAction,
+  MenuRow,
   RowList,
+  SectionCard,
+  useDialogs,
 } from '../../../widgets';
+import { LastWornWith } from '../../looks';
+import { ROUTES } from '../../routes';
 import { Page } from '../../shared';
-import { GiftRow } from './GiftRow';
-import { giftsAsText } from './giftText';
-import { sectionRows } from './sectionRows';
-import { usePersonRenaming } from './usePersonRenaming';
+import { StoryCard } from './StoryCard';
+import { useAlbumActions } from './useAlbumActions';
+import { usePersonEditing } from './usePersonEditing';
+
+const rowsOf = sections => [
+  ...sections.flatMap(section => [{ kind: 'heading', id: section.key, section }, ...section.gifts]),
+  { kind: 'more', id: 'more' },
+];
 
 const PersonDetail = ({ person }) => {
   const { t } = useTranslation('gifts');
-  const share = useShare();
-  const { rename, merge } = usePersonRenaming(person);
-  const received = useSelector(GIFT_SIDES.received);
-  const given = useSelector(GIFT_SIDES.given);
-  const wear = useSelector(selectWear);
+  const navigation = useNavigation();
+  const { menu } = useDialogs();
+  const guard = useEditGuard();
+  const personKey = person.key;
+  const { rename, merge, split, likelyNames } = usePersonEditing(person);
+  const { show, makeKeepsake, shareText } = useAlbumActions({ personKey });
+  const sections = useSelector(state => selectPersonSections(state, personKey));
+  const rows = useMemo(() => rowsOf(sections), [sections]);
+  const hasAlbum = sections.some(({ key }) => key !== 'meant');
+  const isGiver = sections.some(({ key }) => key === 'received');
+  const meantIds = sections.find(({ key }) => key === 'meant')?.gifts.map(gift => gift.piece.id);
 
-  const sections = useMemo(
-    () =>
-      Object.entries({ received, given })
-        .map(([side, all]) => ({
-          key: side,
-          heading: t(`sides.${side}`),
-          gifts: all.filter(gift => gift.personKey === person.key),
-        }))
-        .filter(({ gifts }) => gifts.length > 0),
-    [received, given, person.key, t]
-  );
-  const rows = useMemo(() => sectionRows(sections), [sections]);
+  const openMenu = () =>
+    menu(person.name, [
+      meantIds && {
+        label: t('menu.giveNow', { count: meantIds.length }),
+        icon: 'gift-outline',
+        onPress: guard(() =>
+          navigation.navigate(ROUTES.statusForm, { ids: meantIds, status: 'given' })
+        ),
+      },
+      { label: t('common:rename'), icon: 'pencil-outline', onPress: rename },
+      { label: t('common:merge'), icon: 'call-merge', onPress: merge },
+      { label: t('people.split'), icon: 'call-split', onPress: split },
+    ]);
 
-  const renderRow = ({ item, index }) => {
+  const renderRow = ({ item }) => {
     if (item.kind === 'heading') {
-      const { heading, gifts } = item.section;
-      return <GroupHeading title={heading} detail={t('count', { count: gifts.length })} />;
+      return <GroupHeading title={item.section.heading} detail={countGifts(item.section.gifts)} />;
     }
-    const lastWorn = wear.get(item.piece.id)?.lastWorn;
-    const worn = lastWorn ? t('looks:wear.last', { date: formatDate(lastWorn) }) : t('notWorn');
+    if (item.kind !== 'more') return <StoryCard gift={item} personKey={personKey} />;
     return (
-      <GiftRow gift={item} grouping="person" index={index + 1}>
-        {item.side === 'received' && (!!lastWorn || item.isOwned) && (
-          <AppText variant="small" tone={lastWorn ? 'accent' : 'quiet'}>
-            {worn}
-          </AppText>
-        )}
-      </GiftRow>
+      <View style={styles.more}>
+        <LastWornWith personKey={personKey} />
+        {sections.length === 0 && <EmptyState icon="gift-outline" title={t('nobody')} />}
+      </View>
     );
   };
-  const onShare = () => share({ message: giftsAsText(person.name, sections, 'person') });
 
   return (
     <Page
-      title={t('reports:views.gifts')}
+      title={person.name}
       actions={
-        <IconAction icon="share-variant-outline" label={t('common:share')} onPress={onShare} />
+        <>
+          {hasAlbum && (
+            <IconAction
+              icon="share-variant-outline"
+              label={t('common:share')}
+              onPress={shareText}
+            />
+          )}
+          <IconAction icon="dots-vertical" label={t('common:moreActions')} onPress={openMenu} />
+        </>
       }
     >
       <RowList
         controls={
-          <>
-            <AppText
-              role="heading"
-              aria-level={2}
-              variant={person.name.length > 30 ? 'figure' : 'display'}
-            >
-              {person.name}
-            </AppText>
-            <ButtonRow>
-              <ActionButton title={t('common:rename')} onPress={rename} />
-              {merge && <ActionButton title={t('common:merge')} onPress={merge} />}
-            </ButtonRow>
-          </>
+          hasAlbum && (
+            <>
+              <ButtonRow>
+                <ActionButton variant="filled" icon="play" title={t('show.title')} onPress={show} />
+                <ActionButton title={t('keepsake:make.album')} onPress={makeKeepsake} />
+              </ButtonRow>
+              {isGiver && likelyNames && (
+                <SectionCard>
+                  <MenuRow
+                    icon="account-multiple-outline"
+                    title={t('people.splitOffer', { count: likelyNames.length })}
+                    detail={t('people.splitOfferHint')}
+                    endIcon="chevron-right"
+                    onPress={split}
+                  />
+                </SectionCard>
+              )}
+            </>
+          )
         }
         rows={rows}
         renderRow={renderRow}
@@ -94,12 +120,13 @@ const PersonDetail = ({ person }) => {
 
 PersonDetail.propTypes = { person: PropTypes.object.isRequired };
 
-/** What came from one person and what went to them. After an undone rename, `formerKey` is them. */
+/** One person's pieces and stories. After an undone rename, `formerKey` is them again. */
 export const PersonPage = () => {
   const { t } = useTranslation('gifts');
   const { personKey, formerKey } = useRoute().params;
-  const people = useSelector(selectPeople);
-  const person = people.get(formerKey) ?? people.get(personKey);
+  const person = useSelector(
+    state => (formerKey && selectPerson(state, formerKey)) ?? selectPerson(state, personKey)
+  );
   if (person) return <PersonDetail person={person} />;
   return (
     <Page title={t('reports:views.gifts')}>
@@ -107,3 +134,7 @@ export const PersonPage = () => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  more: { paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
+});

@@ -1,36 +1,36 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { findGifts, GIFT_SIDES, groupGifts, selectPeople } from '../../../selectors';
-import { groupTitleOf } from './giftText';
+import { findGifts, GIFT_SIDES, giftSections, selectPeople } from '../../../selectors';
+import { useViewState } from '../../shared';
 
-// A piece that she gave away has no occasion on record.
-const GROUPINGS = { received: ['person', 'year', 'occasion'], given: ['person', 'year'] };
 const UNFILTERED = { query: '', year: undefined };
 
-/** What the Gifts report shows, and `change` to alter its `side`, `grouping`, `year` or `query`. */
+/**
+ * What the Gifts report shows. `view` is `{ side, grouping, year, query }`, and `change` alters any
+ * of those, `isSearching` or `showsValues`.
+ */
 export const useGiftsReport = () => {
-  const [view, setView] = useState({ side: 'received', grouping: 'person', ...UNFILTERED });
-  const { side, year, query } = view;
-  const grouping = GROUPINGS[side].includes(view.grouping) ? view.grouping : 'person';
+  const [state, setState] = useViewState('gifts', {
+    side: 'received',
+    grouping: 'person',
+    ...UNFILTERED,
+  });
+  const { side, year, query, isSearching, showsValues } = state;
+  // What is meant for someone has no date or occasion yet.
+  const isDated = side !== 'meant';
+  const grouping = isDated ? state.grouping : 'person';
+  const view = useMemo(() => ({ side, grouping, year, query }), [side, grouping, year, query]);
   const all = useSelector(GIFT_SIDES[side]);
   const people = useSelector(selectPeople);
 
   const gifts = useMemo(() => findGifts(all, { year, query }), [all, year, query]);
-  const sections = useMemo(
-    () =>
-      groupGifts(gifts, grouping, people).map(group => ({
-        ...group,
-        heading: groupTitleOf(group, grouping, side),
-      })),
-    [gifts, grouping, people, side]
-  );
-  const change = changes => setView(current => ({ ...current, ...changes }));
+  const sections = useMemo(() => giftSections(gifts, view, people), [gifts, view, people]);
+  const change = changes => setState(current => ({ ...current, ...changes }));
 
   return {
-    ...{ side, year, query, grouping, all, gifts, sections, change },
-    groupings: GROUPINGS[side],
+    ...{ view, isDated, isSearching, showsValues, all, gifts, sections, change },
     clearFilters: () => change(UNFILTERED),
-    changeSide: next => change({ side: next, ...UNFILTERED }),
+    changeSide: next => change({ side: next, isSearching: false, ...UNFILTERED }),
   };
 };

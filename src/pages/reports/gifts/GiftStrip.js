@@ -1,0 +1,59 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { COLUMN_WIDTH, SPACE } from '../../../globalStyles';
+import { coverOf } from '../../../records';
+import { ActionButton } from '../../../widgets';
+import { GiftTile } from './GiftTile';
+
+const LARGE_TEXT = 1.3;
+const MOST_IN_STRIP = 8;
+
+/** How many tiles fit across the page, and the width of one. */
+export const useTileLayout = () => {
+  const { width, fontScale } = useWindowDimensions();
+  const columns = fontScale > LARGE_TEXT ? 2 : 3;
+  const room = Math.min(width, COLUMN_WIDTH) - 2 * SPACE.large - (columns - 1) * SPACE.medium;
+  return { columns, tileWidth: Math.floor(room / columns) };
+};
+
+/** A line of pieces to swipe along. A long one ends in a button that leads to them all. */
+export const GiftStrip = ({ gifts, heading, onShowAll, ...tileProps }) => {
+  const { t } = useTranslation('gifts');
+  const { tileWidth } = useTileLayout();
+  const shown = gifts.slice(0, MOST_IN_STRIP);
+  const isTextOnly = !shown.some(gift => coverOf(gift.piece));
+  return (
+    <ScrollView
+      // A recycled row must not keep how far its last strip was swiped.
+      key={gifts[0].id}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.strip}
+    >
+      {shown.map(gift => (
+        <GiftTile key={gift.id} {...{ gift, isTextOnly }} width={tileWidth} {...tileProps} />
+      ))}
+      {gifts.length > shown.length && (
+        <ActionButton
+          title={t('showAll', { count: gifts.length })}
+          accessibilityHint={heading}
+          style={{ width: tileWidth, height: isTextOnly ? undefined : tileWidth }}
+          onPress={onShowAll}
+        />
+      )}
+    </ScrollView>
+  );
+};
+
+GiftStrip.propTypes = {
+  gifts: PropTypes.array.isRequired,
+  heading: PropTypes.string.isRequired,
+  onShowAll: PropTypes.func.isRequired,
+};
+
+const styles = StyleSheet.create({
+  strip: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingBottom: SPACE.medium },
+});

@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { CORNER_RADIUS, SPACE, themedStyles } from '../../../globalStyles';
+import { useAmount } from '../../../hooks';
+import { formatDate } from '../../../localization';
+import { describePeople, latestAppraisalOf } from '../../../records';
+import { AppText, Photo, Tag, Touchable } from '../../../widgets';
+import { ROUTES } from '../../routes';
+import { pictureOf, tagOf } from '../../shared';
+
+/** A piece in a strip. Where the whole strip has no photo, it `isTextOnly`. */
+export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue }) => {
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const amount = useAmount();
+  const { piece, date } = gift;
+  const tag = gift.side !== 'given' && tagOf(piece);
+  const value =
+    showsValue &&
+    gift.isOwned &&
+    amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue', { isBrief: true });
+  const details = [showsPeople && describePeople(gift), date && formatDate(date), value];
+
+  return (
+    <Touchable
+      style={[{ width }, isTextOnly && styles.label]}
+      onPress={() => navigation.navigate(ROUTES.piece, { id: piece.id })}
+    >
+      {!isTextOnly && <Photo {...pictureOf(piece)} side={width} style={styles.photo} />}
+      <AppText variant="control" lines={isTextOnly ? 4 : 2} style={isTextOnly && styles.labelName}>
+        {piece.name}
+      </AppText>
+      {details.filter(Boolean).map(detail => (
+        <AppText key={detail} variant="small" tone="quiet" lines={3}>
+          {detail}
+        </AppText>
+      ))}
+      {!!tag && (
+        <View style={isTextOnly ? styles.tagBelow : [styles.tagOnPhoto, { height: width }]}>
+          <Tag lines={1}>{tag}</Tag>
+        </View>
+      )}
+    </Touchable>
+  );
+});
+
+GiftTile.propTypes = {
+  gift: PropTypes.object.isRequired,
+  width: PropTypes.number.isRequired,
+  isTextOnly: PropTypes.bool,
+  showsPeople: PropTypes.bool,
+  showsValue: PropTypes.bool,
+};
+
+const useStyles = themedStyles(colors => ({
+  photo: { marginBottom: SPACE.small },
+  label: {
+    minHeight: 76,
+    padding: SPACE.medium - 2,
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.panel,
+  },
+  labelName: { flexGrow: 1, marginBottom: SPACE.small },
+  tagOnPhoto: { position: 'absolute', justifyContent: 'flex-end', maxWidth: '100%', padding: 3 },
+  tagBelow: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACE.small },
+}));

@@ -1,0 +1,2 @@
+export * from './finishPage';
+export * from './markup';
