@@ -1,4 +1,5 @@
-// npm's "prepare" step, the only one that runs both for `npm pack` and for an install from git.
+// npm's "prepare" step, the only one that runs for `npm ci`, `npm pack` and an install from git,
+// and not for an install from a tarball, which has nothing to patch or build.
 const { execSync } = require('node:child_process');
 const { existsSync, lstatSync, mkdirSync, realpathSync, unlinkSync } = require('node:fs');
 const { basename, join, resolve } = require('node:path');
@@ -37,5 +38,8 @@ if (!isFetchingDependencies) {
   if (!existsSync(join(ROOT, 'node_modules/vite'))) {
     npm('ci --global=false --prefix=. --include=dev --ignore-scripts --no-audit --no-fund');
   }
+  npm('run patch');
   npm('run build:web');
+} else if (existsSync(join(ROOT, 'node_modules/patch-package'))) {
+  npm('run patch');
 }

@@ -1,4 +1,7 @@
+import { Platform } from 'react-native';
+
 import { phone } from '../../test/setup/phone';
+import { wait } from '../utilities';
 import { createDevice } from '.';
 import { hashing as browserHashing } from './hashing.web';
 
@@ -86,6 +89,26 @@ test('presence reports leaving and coming back, but not Face ID', () => {
   expect(places).toEqual(['background', 'foreground']);
 });
 
+test('timers stop once she has left, but for work that is kept running', async () => {
+  const onTimer = jest.fn();
+  const { setTimeout: outsideTheApp } = global;
+  phone.leave();
+  setTimeout(onTimer);
+  await new Promise(resolve => {
+    outsideTheApp(resolve, 5);
+  });
+  expect(onTimer).not.toHaveBeenCalled();
+
+  const failing = device.presence.keepRunning(() => Promise.reject(new Error('Offline')));
+  const longer = device.presence.keepRunning(() => wait(5).then(() => 'sent'));
+  await expect(failing).rejects.toThrow('Offline');
+  expect(await longer).toBe('sent');
+  await new Promise(resolve => {
+    outsideTheApp(resolve);
+  });
+  expect(phone.backgroundTasks.size).toBe(0);
+});
+
 test.each([
   ['en-US', 'MDY', 0],
   ['en-GB', 'DMY', 1],
@@ -129,6 +152,32 @@ describe('sharing', () => {
     phone.removeMailApp();
     expect(await device.sharing.mail(letter)).toBe(false);
   });
+
+  test('a letter takes its file along', async () => {
+    const attachment = { name: 'log.txt', text: 'Disk full' };
+    const letter = { to: 'help@example.com', subject: 'Help', body: 'Hello', attachment };
+    expect(await device.sharing.mail(letter)).toBe(true);
+    expect(phone.shared).toMatchObject([{ email: letter.to, subject: 'Help', ...attachment }]);
+  });
+
+  test('a paper opens in the viewer, or says why not', async () => {
+    await device.photos.writeBytes('a.pdf', Buffer.from('%PDF-1.4'));
+    await device.sharing.view('a.pdf', 'Receipt');
+    expect(phone.viewed).toMatchObject([{ type: 'application/pdf', title: 'Receipt' }]);
+    await expect(device.sharing.view('b.pdf')).rejects.toThrow('paperMissing');
+    phone.removeViewer();
+    await expect(device.sharing.view('a.pdf')).rejects.toThrow('noViewer');
+  });
+
+  // Android's sheets are activities of their own, and close when she opens the app again.
+  if (Platform.OS === 'ios')
+    test('an open sheet closes for the lock', async () => {
+      phone.nextShare('open');
+      const sharing = device.sharing.text({ message: 'Ring' });
+      while (phone.sheets.size === 0) await wait(1);
+      device.presence.dismissSheets();
+      expect([await sharing, phone.sheets.size]).toEqual(['cancelled', 0]);
+    });
 
   test('opens the system settings', async () => {
     await device.sharing.openSettings();

@@ -18,6 +18,6 @@ export const keepRunning = work => {
   running.add(result);
   return result.finally(() => {
     running.delete(result);
-    if (running.size === 0) AppSupport.endBackgroundWork();
+    if (running.size === 0 && Platform.OS === 'ios') AppSupport.endBackgroundWork();
   });
 };

@@ -19,7 +19,9 @@ const firstWeekdayIn = country => {
 
 /** Read off a sample date, because Hermes cannot format to parts everywhere. */
 const dateOrderIn = tag => {
-  const sample = new Intl.DateTimeFormat(`${tag}-u-ca-gregory-nu-latn`).format(
+  // iOS reads the tag's extension, and Android only the options.
+  const options = { calendar: 'gregory', numberingSystem: 'latn' };
+  const sample = new Intl.DateTimeFormat(`${tag}-u-ca-gregory-nu-latn`, options).format(
     new Date(2033, 10, 22)
   );
   if (/33.*11.*22/.test(sample)) return 'YMD';

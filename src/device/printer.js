@@ -16,9 +16,6 @@ const IOS_PAGE = { padding: 40, bgColor: '#FFFFFF' };
 // iOS never answers when its web view dies. Android gives up by itself after 30 seconds.
 const PATIENCE_MS = 120000;
 
-// On Android the library writes its options to the system log, which keeps 4 kB of a line.
-const LOG_FILLER = ' '.repeat(4096);
-
 // The library has one web view: a second call is refused on Android, and orphans the first on iOS.
 const inTurn = createQueue();
 
@@ -52,7 +49,7 @@ export const printer = {
     const folder = await claimScratchFolder();
     const path = `${folder.path}/${name}.pdf`;
     const paper = USES_LETTER.test(localeTag) ? LETTER : A4;
-    const options = { html: LOG_FILLER + html, ...paper };
+    const options = { html, ...paper };
     let isHandedOver = false;
     try {
       await inTurn(() => writePdf(path, options)).catch(failAs('insurance:cannotPrint'));

@@ -18,8 +18,7 @@ test('shares the PDF under its own name, and keeps it only until the next launch
   installPdfMaker();
   expect(await print()).toBe(true);
   expect(phone.shared).toMatchObject([{ name: 'report.pdf', type: 'application/pdf' }]);
-  // The blank start is all that Android's log gets to see.
-  expect(phone.shared[0].text).toMatch(/^ {4096}<p>指輪<\/p>$/);
+  expect(phone.shared[0].text).toBe('<p>指輪</p>');
   expect(phone.files()).toHaveLength(1);
   await files.clearTemporary();
   expect(phone.files()).toEqual([]);

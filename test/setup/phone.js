@@ -4,9 +4,12 @@ const { join } = require('node:path');
 
 const { createPicture, hasPosition, sizeOfPicture } = require('./picture');
 const { state, wipe } = require('./state');
+const { freezeTimers, thawTimers } = require('./timers');
 
 const moveTo = appState => {
   state.appState = appState;
+  if (appState === 'background') freezeTimers();
+  else thawTimers();
   [...state.appStateListeners].forEach(listener => listener(appState));
 };
 
@@ -109,6 +112,7 @@ const phone = {
 };
 
 [
+  'backgroundTasks',
   'biometrics',
   'folders',
   'keychain',

@@ -8,10 +8,11 @@ const freshInstall = () => ({
   answers: { photos: [], documents: [], shares: [], saves: [], crops: [] },
   appState: 'active',
   appStateListeners: new Set(),
-  backgroundWork: 0,
+  backgroundTasks: new Set(),
   biometrics: { enrolled: true, hasPasscode: true, answer: 'passed', prompts: [] },
   camera: 'granted',
   connections: new Map(),
+  frozenTimers: [],
   failingWrite: null,
   hasMailApp: true,
   hasViewer: true,
@@ -19,6 +20,7 @@ const freshInstall = () => ({
   openedUrls: [],
   pickerCallback: null,
   region: { tag: 'en-US', currency: 'USD', decimalMark: '.', isMetric: false },
+  restoreTimers: () => {},
   saved: [],
   settingsOpened: 0,
   shared: [],
@@ -47,6 +49,7 @@ const mountDisk = () =>
   Object.values(state.folders).forEach(folder => fs.mkdirSync(folder, { recursive: true }));
 
 const wipe = () => {
+  state.restoreTimers();
   state.connections.forEach(connection => connection.kill());
   fs.rmSync(state.root, { recursive: true, force: true });
   Object.assign(state, freshInstall());

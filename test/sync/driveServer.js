@@ -3,7 +3,8 @@ import { buffer } from 'node:stream/consumers';
 
 import { wait } from '../../src/utilities';
 
-const PAGE_SIZE = 2;
+// Drive's pages hold 100 files unless asked for more. These are a fiftieth of that, so lists page.
+const pageSizeFor = query => Number(query.get('pageSize') ?? 100) / 50;
 const STATUS_WORDS = { 401: 'UNAUTHENTICATED', 403: 'PERMISSION_DENIED' };
 
 const errorAnswer = (code, reason) => [
@@ -39,6 +40,7 @@ export const startDriveServer = async () => {
     files: [],
     token: 'token-1',
     delay: 0,
+    listRequests: 0,
     refuse: (test, status, reason) => refusals.push({ test, status, reason }),
     recover: () => {
       refusals = [];
@@ -52,8 +54,10 @@ export const startDriveServer = async () => {
 
   const list = query => {
     const found = drive.files.filter(file => matches(file, query.get('q') ?? ''));
+    if (query.get('orderBy') === 'createdTime') found.sort((a, b) => a.id.slice(2) - b.id.slice(2));
+    drive.listRequests += 1;
     const start = Number(query.get('pageToken'));
-    const end = start + PAGE_SIZE;
+    const end = start + pageSizeFor(query);
     return {
       files: found.slice(start, end).map(({ content, ...metadata }) => metadata),
       nextPageToken: end < found.length ? String(end) : undefined,

@@ -3,6 +3,7 @@
 import * as fs from 'node:fs';
 import { NativeModules } from 'react-native';
 
+import { wait } from '../../src/utilities';
 import { nativeError } from '../setup/state';
 import { startDriveServer } from './driveServer';
 
@@ -44,7 +45,10 @@ NativeModules.CloudStorageCloudKit = {
       : refuse('ERR_FILE_NOT_DOWNLOADABLE'),
   readFile: async path => readMirror(path).toString(),
   createFile: async (path, text) => iCloud.files.set(path, Buffer.from(text)),
-  downloadFile: async (path, file) => fs.writeFileSync(file, readMirror(path), { flag: 'wx' }),
+  downloadFile: async (path, file) =>
+    iCloud.failsToCopy
+      ? refuse('ERR_WRITE_ERROR')
+      : fs.writeFileSync(file, readMirror(path), { flag: 'wx' }),
   uploadFile: async (path, file) => iCloud.files.set(path, fs.readFileSync(file)),
   deleteFile: async path => {
     const realPath = path.replace(/\/\.([^/]+)\.icloud$/, '/$1');
@@ -97,7 +101,12 @@ export const setUpNativeClouds = () => {
   const { fetch: realFetch, setTimeout: realSetTimeout } = global;
 
   beforeEach(async () => {
-    Object.assign(iCloud, { isSignedIn: true, hasContainer: true, hangs: false });
+    Object.assign(iCloud, {
+      isSignedIn: true,
+      hasContainer: true,
+      hangs: false,
+      failsToCopy: false,
+    });
     Object.assign(iCloud, { files: new Map(), folders: new Set() });
     Object.assign(iCloud, { notDownloaded: new Set(), requested: new Set() });
     Object.assign(google, { hasPlayServices: true, isWithdrawn: false, signInError: null });
@@ -105,9 +114,12 @@ export const setUpNativeClouds = () => {
     google.drive = await startDriveServer();
 
     // Whatever host is asked for, the request goes to loopback.
-    global.fetch = (address, options) => {
+    global.fetch = async (address, options) => {
       const { pathname, search } = new URL(address);
-      return realFetch(`${google.drive.origin}${pathname}${search}`, options);
+      const response = await realFetch(`${google.drive.origin}${pathname}${search}`, options);
+      // React Native's `fetch` answers from a timer.
+      await wait(0);
+      return response;
     };
     // The Drive client never clears its timers, which would keep Jest from ending.
     global.setTimeout = (work, delay, ...args) => {

@@ -7,6 +7,7 @@ import { phone } from '../../../test/setup/phone';
 import { aPiece } from '../../../test/support/headlessApp';
 import { startSyncedApp, syncInTurn } from '../../../test/sync/syncedApp';
 import { SyncActions } from '../../actions';
+import { presence } from '../presence';
 import { createCloud } from '.';
 
 const PHOTO = Uint8Array.of(255, 216, 0, 128, 255, 217);
@@ -47,6 +48,18 @@ test('a missing file reads as null and is no error to remove', async () => {
   expect(await a.cloud.list('photos')).toEqual([]);
 });
 
+test('an edit is sent although she leaves the app at once', async () => {
+  a.device.presence = presence;
+  const stopFollowing = a.dispatch(SyncActions.followPresence());
+  phone.leave();
+  await a.sync();
+  stopFollowing();
+  phone.comeBack();
+  await b.sync();
+  await expectRingOn(b);
+  expect(phone.backgroundTasks.size).toBe(0);
+}, 10000);
+
 const testICloud = () => {
   test.each(['isSignedIn', 'hasContainer'])('sync is off unless iCloud %s', async need => {
     iCloud[need] = false;
@@ -74,6 +87,13 @@ const testICloud = () => {
     iCloud.notDownloaded.add('/old.txt');
     await a.cloud.remove('old.txt');
     expect(await a.cloud.list()).toEqual([]);
+  });
+
+  test('a photo that cannot be copied here is reported as a download', async () => {
+    await a.sync();
+    iCloud.failsToCopy = true;
+    await b.sync();
+    expect(b.report().problem).toMatch('could not be fetched from iCloud');
   });
 
   test('a call that hangs is given up', async () => {
@@ -155,7 +175,7 @@ const testDrive = () => {
     await expectRingOn(b);
   });
 
-  test('duplicate files do no harm, and a duplicate folder is filled again', async () => {
+  test('duplicate files do no harm', async () => {
     await a.sync();
     [...google.drive.files].forEach(file => google.drive.add(file, file.content));
     google.drive.files.reverse();
@@ -163,6 +183,21 @@ const testDrive = () => {
     await syncInTurn(await a.relaunch(), b);
     await expectRingOn(b);
     expect(b.find('jewelry', 'cuff').name).toBe('cuff');
+  });
+
+  test('two photo folders made at once end as one, whatever order Drive lists them in', async () => {
+    await a.sync();
+    google.drive.add(fileNamed('photos'));
+    google.drive.files.reverse();
+    await b.sync();
+    await expectRingOn(b);
+  });
+
+  test('a list asks for the largest pages', async () => {
+    await a.cloud.isSignedIn();
+    for (let count = 0; count < 40; count += 1) google.drive.add({ name: `${count}.txt` });
+    expect(await a.cloud.list()).toHaveLength(40);
+    expect(google.drive.listRequests).toBe(2);
   });
 
   test('an answer slower than the library’s own limit of 3 seconds is waited for', async () => {

@@ -27,6 +27,12 @@ const ignoring = (code, fallback) => error => {
 
 const orNull = promise => promise.catch(ignoring(CloudStorageErrorCode.FILE_NOT_FOUND, null));
 
+/** iCloud has one code for every failed copy, whichever way it went. */
+const asDownloadFailure = error => {
+  if (error.code !== CloudStorageErrorCode.WRITE_ERROR) throw error;
+  return failAs('device:cannotDownload')(error);
+};
+
 /** The library moves bytes only between files. */
 const withScratchFile = async work => {
   const folder = await claimScratchFolder();
@@ -58,7 +64,9 @@ export const createFileStore = (storage, { attempt, beforeRead = async () => {} 
   readBytes: path =>
     withScratchFile(async file => {
       await beforeRead(`/${path}`);
-      await attempt(() => orNull(storage.downloadFile(`/${path}`, file, SCOPE)));
+      await attempt(() =>
+        orNull(storage.downloadFile(`/${path}`, file, SCOPE)).catch(asDownloadFailure)
+      );
       return (await RNFS.exists(file)) ? toByteArray(await RNFS.readFile(file, 'base64')) : null;
     }),
 
@@ -66,7 +74,9 @@ export const createFileStore = (storage, { attempt, beforeRead = async () => {} 
     withScratchFile(async file => {
       const base64 = fromByteArray(bytes);
       await RNFS.writeFile(file, base64, 'base64').catch(failAs('device:cannotWrite'));
-      await attempt(() => storage.uploadFile(`/${path}`, file, { mimeType: 'image/jpeg' }, SCOPE));
+      await attempt(() =>
+        storage.uploadFile(`/${path}`, file, { mimeType: 'application/octet-stream' }, SCOPE)
+      );
     }),
 
   remove: path => attempt(() => orNull(storage.unlink(`/${path}`, SCOPE))),

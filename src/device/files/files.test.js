@@ -8,7 +8,7 @@ const bytesOf = text => new Uint8Array(Buffer.from(text));
 describe('pick', () => {
   test('reads any range, also at and past the end, and cleans up', async () => {
     phone.nextDocument('100% gold #1.csv', 'abcdef');
-    const file = await files.pick('csv');
+    const file = await files.pick('sheet');
     expect(file).toMatchObject({ name: '100% gold #1.csv', size: 6 });
     await files.clearTemporary();
     expect(await file.read(1, 2)).toEqual(bytesOf('bc'));
@@ -17,6 +17,11 @@ describe('pick', () => {
     expect(await file.read(6, 10)).toHaveLength(0);
     await file.close();
     expect(phone.files()).toEqual([]);
+  });
+
+  test('an empty file is empty, not unreadable', async () => {
+    phone.nextDocument('empty.csv', '');
+    expect(await files.pick('sheet')).toMatchObject({ size: 0 });
   });
 
   test('gives null on cancel, and explains a file that cannot be fetched', async () => {
@@ -42,6 +47,21 @@ describe('create', () => {
     await file.discard();
     expect(phone.files()).toHaveLength(1);
     await files.clearTemporary();
+    expect(phone.files()).toEqual([]);
+  });
+
+  test('a save counts only once it is written, which a share cannot promise', async () => {
+    const file = await files.create('backup.zip');
+    await file.append(bytesOf('PK'));
+    phone.nextSave('cancelled');
+    expect(await file.save('application/zip')).toBe(false);
+    phone.nextSave('failed');
+    await expect(file.save('application/zip')).rejects.toThrow('cannotSave');
+    expect(phone.saved).toEqual([]);
+
+    expect(await file.save('application/zip')).toBe(true);
+    expect(phone.saved).toMatchObject([{ name: 'backup.zip', text: 'PK' }]);
+    await file.discard();
     expect(phone.files()).toEqual([]);
   });
 

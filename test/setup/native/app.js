@@ -1,13 +1,33 @@
-const { state } = require('../state');
+const { Platform } = require('react-native');
 
-const AppSupport = {
-  dismissSheets: () => state.sheets.clear(),
-  beginBackgroundWork: () => {
-    state.backgroundWork = 1;
-  },
-  endBackgroundWork: () => {
-    state.backgroundWork = 0;
-  },
+const { state } = require('../state');
+const { thawTimers } = require('../timers');
+
+let lastTaskId = 0;
+
+const beginTask = id => {
+  state.backgroundTasks.add(id);
+  thawTimers();
 };
 
-module.exports = { AppSupport };
+const AppSupport = Platform.select({
+  ios: {
+    dismissSheets: () => state.sheets.clear(),
+    beginBackgroundWork: () => beginTask('ios'),
+    endBackgroundWork: () => state.backgroundTasks.delete('ios'),
+  },
+  android: {
+    // The service starts a moment later, and runs the task that JavaScript has registered.
+    beginBackgroundWork: async () => {
+      await null;
+      lastTaskId += 1;
+      beginTask(lastTaskId);
+      const { startHeadlessTask } = require('react-native/Libraries/ReactNative/AppRegistryImpl');
+      startHeadlessTask(lastTaskId, 'KeepRunning', {});
+    },
+  },
+});
+
+const HeadlessJsTaskSupport = { notifyTaskFinished: id => state.backgroundTasks.delete(id) };
+
+module.exports = { AppSupport, HeadlessJsTaskSupport };

@@ -3,6 +3,8 @@
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
+    <!-- React Native holds one while KeepRunningService finishes a sync. -->
+    <uses-permission android:name="android.permission.WAKE_LOCK" />
     <!-- The cropper asks for this up to Android 10. react-native-fs would declare it for all. -->
     <uses-permission
       android:name="android.permission.WRITE_EXTERNAL_STORAGE"
@@ -36,5 +38,6 @@
             <category android:name="android.intent.category.LAUNCHER" />
         </intent-filter>
       </activity>
+      <service android:name=".KeepRunningService" android:exported="false" />
     </application>
 </manifest>
