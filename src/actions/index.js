@@ -11,6 +11,7 @@ export * from './LocationCheckActions';
 export * from './LockActions';
 export * from './LookActions';
 export * from './PersonActions';
+export * from './photoQueue';
 export * from './PrintActions';
 export * from './RecordActions';
 export * from './SettingActions';

@@ -1,1 +1,3 @@
-export const dismissSheets = () => {};
+/** The cropper is a modal dialog, which the browser draws above the lock. */
+export const dismissSheets = () =>
+  document.querySelectorAll('dialog[open]').forEach(dialog => dialog.close());

@@ -18,6 +18,7 @@ export * from './merge';
 export * from './money';
 export * from './papers';
 export * from './people';
+export * from './photoQueue';
 export * from './photos';
 export * from './recordTypes';
 export * from './returningLabels';

@@ -10,6 +10,7 @@ export * from './lock';
 export * from './looks';
 export * from './lookSuggestions';
 export * from './people';
+export * from './photoQueue';
 export * from './pieceEntries';
 export * from './plans';
 export * from './prepareSearch';

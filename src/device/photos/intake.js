@@ -13,8 +13,8 @@ const limitsFor = ({ isPaper } = {}) => (isPaper ? PAPER_PICTURE : PHOTO);
 
 const storeOriginal = async (name, options) => {
   const picture = await originals.find(checkStoredName(name));
-  if (!picture) throw new UserError('device:originalGone');
-  await photoStore.writePicture(name, picture, limitsFor(options));
+  if (picture) await photoStore.writePicture(name, picture, limitsFor(options));
+  else if (!(await photoStore.has(name))) throw new UserError('device:originalGone');
   originals.noteStored(name);
 };
 

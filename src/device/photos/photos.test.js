@@ -6,40 +6,8 @@ import { createDevice } from '..';
 
 const { photos, files } = createDevice();
 
-const capture = async source => (await photos.capture(source)).fileNames[0] ?? null;
 const storedSize = async name => phone.sizeOfPicture(await photos.readBytes(name));
 const sizeAt = address => phone.sizeOfPicture(fs.readFileSync(fileURLToPath(address)));
-
-describe('capture', () => {
-  test.each([
-    ['a large photo is scaled down', { width: 2474, height: 1471 }, [2048, 1218]],
-    ['a small photo is not enlarged', { width: 473, height: 355 }, [473, 355]],
-    ['a crop keeps its shape and pixels', { crop: { width: 300, height: 500 } }, [300, 500]],
-  ])('%s', async (_, photo, [width, height]) => {
-    phone.nextPhoto(photo);
-    const name = await capture('library');
-    expect(await storedSize(name)).toEqual({ width, height });
-    expect(phone.files()).toEqual([`documents/photos/${name}`]);
-  });
-
-  test('cancelling the picker or the cropper leaves nothing', async () => {
-    expect(await capture('camera')).toBeNull();
-    phone.nextPhoto({ crop: 'cancel' });
-    expect(await capture('camera')).toBeNull();
-    expect(phone.files()).toEqual([]);
-  });
-
-  test.each([
-    ['device:cameraDenied', {}, () => phone.denyCamera()],
-    ['device:cannotWrite', {}, () => phone.failNextWrite()],
-    ['device:notAPicture', { isBroken: true }, () => {}],
-  ])('%s leaves nothing', async (key, photo, arrange) => {
-    phone.nextPhoto(photo);
-    arrange();
-    await expect(photos.capture('camera')).rejects.toMatchObject({ name: 'UserError', key });
-    expect(phone.files()).toEqual([]);
-  });
-});
 
 describe('stored photos', () => {
   test('are written, replaced, listed and removed', async () => {

@@ -7,25 +7,19 @@ import { CORNER_RADIUS, SPACE, themedStyles } from '../../../globalStyles';
 import { describeProblem, labelOf } from '../../../localization';
 import { CAPTION_FIELD, readField } from '../../../records';
 import { AppText, Glyph, Photo, Tag, Touchable, useDialogs } from '../../../widgets';
-import { useTakePhoto } from './useTakePhoto';
+import { useFormPhotos } from './useFormPhotos';
 
 const SIDE = 84;
 
-/** A form's photos, the cover first. Tapping one offers a caption, "Use as cover" and removal. */
+/** A form's photos, the cover first. Tapping one offers a caption, a crop, "Use as cover" and removal. */
 export const PhotosField = ({ form, isSingle }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { menu, prompt } = useDialogs();
-  const takePhoto = useTakePhoto(form);
+  const { add, crop, isTaking, cancel } = useFormPhotos(form, isSingle);
   const { photos } = form.values;
   const setPhotos = change => form.setValue('photos', change);
-
-  const onAdd = async () => {
-    form.setIsTakingPhoto(true);
-    const fileName = await takePhoto();
-    form.setIsTakingPhoto(false);
-    if (fileName) setPhotos(current => [...(isSingle ? [] : current), { fileName, caption: '' }]);
-  };
+  const addLabel = isSingle && photos.length > 0 ? 'photos.replace' : 'photos.add';
 
   const editCaption = async photo => {
     const caption = await prompt({
@@ -46,6 +40,7 @@ export const PhotosField = ({ form, isSingle }) => {
     const others = photos.filter(other => other !== photo);
     menu(title, [
       { label: t('photos.caption'), icon: 'text-short', onPress: () => editCaption(photo) },
+      { label: t('device:crop.title'), icon: 'crop', onPress: () => crop(photo) },
       photo !== photos[0] && {
         label: t('photos.makeCover'),
         icon: 'star-outline',
@@ -85,14 +80,14 @@ export const PhotosField = ({ form, isSingle }) => {
           </Touchable>
         );
       })}
-      <Touchable onPress={onAdd} style={styles.add}>
-        {form.isTakingPhoto ? (
+      <Touchable onPress={isTaking ? cancel : add} style={styles.add}>
+        {isTaking ? (
           <ActivityIndicator aria-hidden />
         ) : (
           <Glyph name="camera-plus-outline" tone="accent" />
         )}
         <AppText variant="small" tone="accent" isCentered>
-          {t(isSingle && photos.length > 0 ? 'photos.replace' : 'photos.add')}
+          {t(isTaking ? 'device:stopWaiting' : addLabel)}
         </AppText>
       </Touchable>
     </View>

@@ -5,3 +5,5 @@ export * from './FormPage';
 export * from './OptionalSection';
 export * from './PhotosField';
 export * from './RowsField';
+export * from './usePhotoSources';
+export * from './useTakePhotos';

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { CORNER_RADIUS, themedStyles } from '../../globalStyles';
+import { selectWaitingPhotos } from '../../selectors';
+import { MenuRow } from '../../widgets';
+import { useAddFromPhotos } from './useAddFromPhotos';
+
+/** The way back into the photo queue, shown only while photos wait in it. */
+export const WaitingPhotosLine = () => {
+  const { t } = useTranslation('photoQueue');
+  const styles = useStyles();
+  const { start } = useAddFromPhotos();
+  const count = useSelector(state => selectWaitingPhotos(state).length);
+  if (count === 0) return null;
+  return (
+    <View style={styles.line}>
+      <MenuRow
+        icon="image-multiple-outline"
+        title={t('waiting', { count })}
+        endIcon="chevron-right"
+        onPress={start}
+      />
+    </View>
+  );
+};
+
+const useStyles = themedStyles(colors => ({
+  line: { borderRadius: CORNER_RADIUS, backgroundColor: colors.panel },
+}));

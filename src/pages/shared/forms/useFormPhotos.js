@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { DeviceActions } from '../../../actions';
+import { useFeedback, useResumedDraft, useTask } from '../../../hooks';
+import { UserError } from '../../../utilities';
+import { useTakePhotos } from './useTakePhotos';
+
+/** Adds photos to a form and crops them. A form that is resumed gets the photo it was waiting for. */
+export const useFormPhotos = (form, isSingle) => {
+  const dispatch = useDispatch();
+  const isResumed = Boolean(useResumedDraft());
+  const { warn } = useFeedback();
+  const { run } = useTask();
+  const { takePhotos, isTaking, cancel } = useTakePhotos();
+  const taken = useRef([]);
+
+  const noteTaken = fileName => {
+    form.noteTakenPhoto(fileName);
+    taken.current.push(fileName);
+  };
+  const append = fileNames => {
+    if (fileNames.length === 0) return;
+    fileNames.forEach(noteTaken);
+    const added = fileNames.map(fileName => ({ fileName, caption: '' }));
+    form.setValue('photos', current => [...(isSingle ? [] : current), ...added]);
+  };
+
+  const whileSaveWaits = async work => {
+    form.setIsTakingPhoto(true);
+    await work().finally(() => form.setIsTakingPhoto(false));
+  };
+
+  // Android may end the app while the camera is in front.
+  const beforeOpening = () => {
+    form.holdDraft();
+    return form.keepNow();
+  };
+  const add = () =>
+    whileSaveWaits(() => takePhotos({ isMultiple: !isSingle, beforeOpening }).then(append));
+
+  const crop = ({ fileName }) =>
+    whileSaveWaits(async () => {
+      const { value: cropped } = await run(DeviceActions.cropPhoto(fileName));
+      if (!cropped) return;
+      noteTaken(cropped);
+      form.setValue('photos', current =>
+        current.map(photo =>
+          photo.fileName === fileName ? { ...photo, fileName: cropped } : photo
+        )
+      );
+    });
+
+  const onResume = useEffectEvent(async () => {
+    const { value: recovered } = await run(DeviceActions.recoverPhoto());
+    if (recovered?.fileName) append([recovered.fileName]);
+    else if (recovered) warn(new UserError('device:photoLost'));
+  });
+  useEffect(() => {
+    if (isResumed) onResume();
+  }, [isResumed]);
+
+  useEffect(() => {
+    const names = taken.current;
+    return () => {
+      dispatch(DeviceActions.releaseOriginals(names));
+    };
+  }, [dispatch]);
+
+  return { add, crop, isTaking, cancel };
+};

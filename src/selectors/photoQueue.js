@@ -1,0 +1,14 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { EMPTY_PHOTO_QUEUE, isWaitingPhoto } from '../records';
+import { selectLocal, selectPieces } from './records';
+
+export const selectPhotoQueue = state => selectLocal(state, 'photoQueue') ?? EMPTY_PHOTO_QUEUE;
+
+export const selectWaitingPhotos = createSelector([selectPhotoQueue], queue =>
+  queue.photos.filter(isWaitingPhoto)
+);
+
+export const selectIdsWithoutPhoto = createSelector([selectPieces], pieces =>
+  pieces.filter(piece => !piece.photos?.length).map(piece => piece.id)
+);
