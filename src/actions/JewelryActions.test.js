@@ -1,10 +1,11 @@
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { appraisedAt, formOver } from '../../test/support/records';
-import { appraisedValueOf } from '../records';
+import { appraisedValueOf, moneyInputOf, MOST_IN_SET, setOf } from '../records';
 import {
   selectDeletedPieces,
   selectPieces,
   selectStatistics,
+  selectTable,
   selectTravelList,
 } from '../selectors';
 import { JewelryActions, RecordActions, TravelActions } from '.';
@@ -80,7 +81,7 @@ test.each([
   ['sold', async () => (await sell('A', '1')).changes],
   ['given', async () => (await mark(['A'], 'given')).changes],
   ['lost', async () => (await mark(['A'], 'lost')).changes],
-  ['deleted', () => app.dispatch(JewelryActions.remove(['A']))],
+  ['deleted', () => app.dispatch(RecordActions.remove('jewelry', ['A']))],
 ])('a piece that is %s leaves the travel list, and Undo brings both back', async (_, leave) => {
   await app.put(aPiece('A'));
   await app.dispatch(TravelActions.add(['A']));
@@ -134,9 +135,76 @@ test('a new appraisal never erases the last', async () => {
 test('a deleted piece is restored with its gemstones and photos', async () => {
   const parts = { gemstones: [{ type: 'Ruby', count: 1 }], photos: [{ fileName: 'a.jpg' }] };
   await app.put(aPiece('A', parts));
-  await app.dispatch(JewelryActions.remove(['A']));
+  await app.dispatch(RecordActions.remove('jewelry', ['A']));
   app = await app.relaunch();
   expect([statistics().owned, app.select(selectDeletedPieces).length]).toEqual([0, 1]);
-  await app.dispatch(JewelryActions.restore(['A']));
+  await app.dispatch(RecordActions.bringBack('jewelry', ['A']));
   expect(app.select(selectPieces)).toMatchObject([parts]);
+});
+
+test('a foreign amount is kept as typed, and only its equivalent counts', async () => {
+  const save = (record, typed) => app.dispatch(JewelryActions.save(formOver(record, typed)));
+  await save({ type: 'jewelry', id: 'A' }, { name: 'Cuff', purchasePrice: '€2,400' });
+  expect(piece('A').purchasePriceForeign).toEqual({ currency: 'EUR', amount: 240000 });
+  expect(statistics().spent).toBe(0);
+
+  await save(piece('A'), { purchasePrice: moneyInputOf('EUR 2400', '2610') });
+  expect(statistics().spent).toBe(261000);
+  await save(piece('A'), { purchasePrice: '$80' });
+  expect([piece('A').purchasePrice, piece('A').purchasePriceForeign]).toEqual([8000, undefined]);
+});
+
+test('an undated appraisal from the form outranks an old one added later', async () => {
+  const row = (appraisedValue, appraisalDate) => ({ appraisedValue, appraisalDate, appraiser: '' });
+  const typed = { name: 'Ring', appraisals: [row('5000', ''), row('900', '1998')] };
+  await app.dispatch(JewelryActions.save(formOver({ type: 'jewelry', id: 'A' }, typed)));
+  expect(statistics().appraised).toBe(500000);
+});
+
+test('moving leaves alone where a sold piece was last kept', async () => {
+  await app.put(
+    aPiece('A', { locationId: 'box' }),
+    aPiece('B', { locationId: 'box', status: 'sold' })
+  );
+  await app.dispatch(JewelryActions.setLabel(['A', 'B'], 'location', 'safe'));
+  expect([piece('A').locationId, piece('B').locationId]).toEqual(['safe', 'box']);
+});
+
+describe('a set', () => {
+  const change = (id, addedIds, removedIds = []) =>
+    app.dispatch(JewelryActions.editSet(id, { addedIds, removedIds }));
+  const sets = () =>
+    [...'ABCD'].map(id =>
+      setOf(piece(id), app.select(selectTable('jewelry')))
+        .map(other => other.id)
+        .sort()
+        .join('')
+    );
+  beforeEach(() => app.put(...[...'ABCD'].map(id => aPiece(id))));
+
+  test('links both ways, takes in another set whole, and keeps a piece that is sold', async () => {
+    await change('A', ['B']);
+    await change('C', ['D']);
+    expect(sets()).toEqual(['B', 'A', 'D', 'C']);
+    await change('A', ['C']);
+    await sell('B', '1');
+    expect(sets()).toEqual(['BCD', 'ACD', 'ABD', 'ABC']);
+  });
+
+  test('stays together when one piece is taken out, leaves or is deleted', async () => {
+    await change('A', ['B', 'C', 'D']);
+    await change('A', [], ['D']);
+    expect(sets()).toEqual(['BC', 'AC', 'AB', '']);
+    await app.dispatch(RecordActions.remove('jewelry', ['C']));
+    expect(sets().slice(0, 2)).toEqual(['B', 'A']);
+    await app.dispatch(RecordActions.bringBack('jewelry', ['C']));
+    await change('A', [], ['B', 'C']);
+    expect(sets()).toEqual(['', 'C', 'B', '']);
+  });
+
+  test('is refused past its limit', async () => {
+    const ids = Array.from({ length: MOST_IN_SET }, (_, at) => `many${at}`);
+    await app.put(...ids.map(id => aPiece(id)));
+    await expect(change('A', ids)).rejects.toMatchObject({ key: 'piece:set.tooLarge' });
+  });
 });

@@ -1,52 +1,79 @@
-import { compareAscending } from '../utilities';
+import { compareAscending, endOfPeriod, isSurelyBefore } from '../utilities';
+import { rankedAppraisalsOf } from './appraisals';
 import { isGift } from './gifts';
-import { costOf } from './jewelry';
+import { costOf, isPurchase } from './jewelry';
+import { departureDateOf } from './status';
 
-// These sort against calendar text: "2024~" comes after every day of 2024.
+// These sort against calendar text.
 const BEFORE_ALL = '0';
 const AFTER_ALL = '9';
-const END_OF_PERIOD = '~';
 
-const departureOf = piece =>
-  ({
-    sold: { kind: 'sold', date: piece.soldDate, who: piece.soldTo, amount: piece.soldAmount },
-    given: { kind: 'given', date: piece.givenDate, who: piece.givenTo },
-    lost: { kind: 'lost', date: piece.lostDate, note: piece.lostReference },
-  })[piece.status];
+const arrivalsOf = piece =>
+  [
+    isPurchase(piece) && {
+      kind: 'bought',
+      date: piece.purchaseDate,
+      who: piece.purchaseStore,
+      amountKey: costOf(piece) === piece.purchasePrice ? 'purchasePrice' : undefined,
+    },
+    isGift(piece) && { kind: 'received', date: piece.giftDate, note: piece.giftOccasion },
+  ]
+    .filter(Boolean)
+    .map(event => ({ ...event, source: piece, place: event.date ?? BEFORE_ALL }));
+
+/** In the order that decides the value. An undated one falls within the time that she had the piece. */
+const appraisalsOf = (piece, firstPlace, lastDay) => {
+  let place = BEFORE_ALL;
+  return rankedAppraisalsOf(piece).map(({ appraisal, day }) => {
+    const { appraisalDate: date, appraiser: who } = appraisal;
+    const own = endOfPeriod(date ?? [firstPlace, day, lastDay].sort()[1]);
+    place = own > place ? own : place;
+    return { kind: 'appraised', date, who, source: appraisal, amountKey: 'appraisedValue', place };
+  });
+};
+
+const staysOf = (piece, lastDay) =>
+  (piece.stays ?? []).map(stay => ({
+    kind: stay.reason,
+    date: stay.sentDate,
+    who: stay.withWhom,
+    note: stay.note,
+    stay,
+    source: stay,
+    amountKey: 'cost',
+    place: endOfPeriod(stay.sentDate ?? stay.backDate ?? lastDay),
+  }));
+
+const departuresOf = (piece, lastDay) => {
+  const details = {
+    sold: { who: piece.soldTo, amountKey: 'soldAmount' },
+    given: { who: piece.givenTo, occasion: piece.givenOccasion, note: piece.givenNote },
+    lost: { note: piece.lostReference },
+  }[piece.status];
+  const place = endOfPeriod(lastDay);
+  const date = departureDateOf(piece);
+  return details ? [{ ...details, kind: piece.status, date, source: piece, place }] : [];
+};
 
 /**
- * What happened to a piece, oldest first, as `{ id, kind, date, who, amount, note }`. Where dates
- * leave the order open, it arrives, is appraised and then leaves.
+ * What happened to a piece, oldest first, as `{ id, kind, date, who, note }`. An event's amount is
+ * the field `amountKey` of its `source`. Where dates leave the order open, the piece arrives, is
+ * appraised or sent out, and then leaves.
  */
 export const historyOf = piece => {
-  const { purchaseDate, purchaseStore, giftDate, giftFrom, giftOccasion } = piece;
-  const arrivals = [
-    (purchaseDate ?? purchaseStore ?? costOf(piece)) !== undefined && {
-      kind: 'bought',
-      date: purchaseDate,
-      who: purchaseStore,
-      amount: costOf(piece),
-    },
-    isGift(piece) && { kind: 'received', date: giftDate, who: giftFrom, note: giftOccasion },
-  ].filter(Boolean);
-  const appraisals = (piece.appraisals ?? []).map(appraisal => ({
-    kind: 'appraised',
-    date: appraisal.appraisalDate,
-    who: appraisal.appraiser,
-    amount: appraisal.appraisedValue,
-  }));
-  const departure = departureOf(piece);
-  const placeOf = event =>
-    arrivals.includes(event)
-      ? (event.date ?? BEFORE_ALL)
-      : (event.date ?? departure?.date ?? AFTER_ALL) + END_OF_PERIOD;
-
-  return [...arrivals, ...appraisals, departure]
-    .filter(Boolean)
-    .sort((a, b) => compareAscending(placeOf(a), placeOf(b)))
-    .map((event, id) => ({ ...event, id }));
+  const arrivals = arrivalsOf(piece);
+  const firstPlace = arrivals.map(({ place }) => place).sort()[0] ?? BEFORE_ALL;
+  const lastDay = departureDateOf(piece) ?? AFTER_ALL;
+  return [
+    ...arrivals,
+    ...appraisalsOf(piece, firstPlace, lastDay),
+    ...staysOf(piece, lastDay),
+    ...departuresOf(piece, lastDay),
+  ]
+    .map((event, id) => ({ ...event, id }))
+    .sort((a, b) => compareAscending(a.place, b.place) || a.id - b.id);
 };
 
 /** The purchase or gift date that is surely later than `date`, if there is one. */
 export const arrivalAfter = (piece, date) =>
-  date && [piece.purchaseDate, piece.giftDate].find(arrival => arrival > date + END_OF_PERIOD);
+  [piece.purchaseDate, piece.giftDate].find(arrival => isSurelyBefore(date, arrival));

@@ -5,7 +5,7 @@ import { foreignKeyOf, isForeignOnly } from './money';
 import { PAPERS_FIELD } from './papers';
 import { PHOTOS_FIELD } from './photos';
 import { STATUS_FIELDS, STATUSES } from './status';
-import { STAY_FIELDS } from './stays';
+import { STAYS_FIELD } from './stays';
 
 export const NAME_FIELD = { key: 'name', kind: 'text', isRequired: true, maxLength: 80 };
 
@@ -57,7 +57,7 @@ export const JEWELRY_FIELDS = [
   ...Object.values(STATUS_FIELDS).flatMap(fields =>
     fields.map(field => ({ ...field, isRequired: false, cell: 'status' }))
   ),
-  { key: 'stays', kind: 'rows', fields: STAY_FIELDS },
+  STAYS_FIELD,
   PAPERS_FIELD,
   { key: 'goesWithIds', kind: 'references' },
   { key: 'lastSeenDate', kind: 'date', isBookkeeping: true },

@@ -25,6 +25,9 @@ export const STATUSES = Object.keys(STATUS_FIELDS);
 
 export const isOwned = piece => piece.status === 'owned' && !piece.deleted;
 
+/** When a piece that is sold, given away or lost left, if she knows. */
+export const departureDateOf = piece => piece[`${piece.status}Date`];
+
 const keysOfOtherStatuses = status =>
   STATUSES.flatMap(other => (other === status ? [] : STATUS_FIELDS[other].flatMap(keysOfField)));
 

@@ -39,3 +39,9 @@ export const weeksOf = (month, firstWeekday) => {
     })
   );
 };
+
+/** Sorts after every day of a year or a month, and before the next: "2024~". */
+export const endOfPeriod = date => `${date}~`;
+
+/** False where either date is unknown, or where a rough one leaves the order open. */
+export const isSurelyBefore = (date, other) => !!date && !!other && endOfPeriod(date) < other;

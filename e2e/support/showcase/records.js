@@ -41,14 +41,24 @@ const PIECES = [
     'Grandmother’s pearls',
     'necklaces',
     'safe',
-    { ...gift('Grandmother', '2008-06-14', 'Wedding'), ...appraised(185000, '2019') },
+    {
+      ...gift('Grandmother', '2008-06-14', 'Wedding'),
+      ...appraised(185000, '2019'),
+      story: 'She fastened them herself that morning.',
+      meantFor: 'Niece',
+    },
   ],
   [
     'drops',
     'Sapphire drops',
     'earrings',
     'tray',
-    { designer: 'Maison Lune', ...gift('Sister', '2024-01-19', 'Birthday'), ...appraised(94000) },
+    {
+      designer: 'Maison Lune',
+      ...gift('Sister', '2024-01-19', 'Birthday'),
+      ...appraised(94000),
+      goesWithIds: ['tennis'],
+    },
   ],
   [
     'cuff',
@@ -62,6 +72,7 @@ const PIECES = [
         soldDate: '2026-12-15',
         soldTo: 'Consignment shop',
         soldAmount: 24000,
+        soldFees: 3600,
       },
       ...bought(18000, '2016-08-27', 'Harbor craft fair'),
     },
@@ -71,7 +82,29 @@ const PIECES = [
     'Garnet flower brooch',
     'brooches',
     'bank',
-    { ...gift('Grandmother', '1987', 'Inheritance'), ...appraised(41000) },
+    {
+      ...{ ...gift('Grandmother', '1987'), giftKind: 'inherited', ...appraised(41000) },
+      material: '9k gold',
+      gemstones: [{ id: 'a', type: 'Garnet', count: 1 }],
+      story: 'Sewn into a coat hem for the crossing, and worn at every wedding since.',
+      stays: [
+        {
+          id: 'a',
+          reason: 'repair',
+          withWhom: 'Mall Shop',
+          backDate: '2021-03',
+          cost: 4500,
+          note: 'New clasp',
+        },
+        {
+          id: 'b',
+          reason: 'lent',
+          withWhom: 'Sister',
+          sentDate: '2026-12-20',
+          dueDate: '2027-02-01',
+        },
+      ],
+    },
   ],
   [
     'aqua',
@@ -88,14 +121,22 @@ const PIECES = [
     'Tennis bracelet',
     'bracelets',
     'safe',
-    { ...bought(148000, '2018-11-02', 'Estate sale'), ...appraised(210000) },
+    {
+      ...bought(148000, '2018-11-02', 'Estate sale'),
+      ...appraised(210000),
+      goesWithIds: ['drops'],
+    },
   ],
   [
     'opal',
     'Opal pendant',
     'pendants',
     'tray',
-    { designer: 'Studio Ash', ...bought(29500, '2024-10-05', 'Mall Shop') },
+    {
+      designer: 'Studio Ash',
+      ...bought(29500, '2024-10-05', 'Mall Shop'),
+      purchasePriceForeign: { currency: 'EUR', amount: 27000 },
+    },
   ],
 ];
 
@@ -126,6 +167,14 @@ exports.RECORDS = [
     occasion,
     jewelryIds,
   })),
+  {
+    type: 'look',
+    id: 'plan',
+    name: 'Saturday’s wedding',
+    plannedFor: '2027-01-09',
+    people: ['Sister'],
+    jewelryIds: ['pearls', 'drops', 'emerald'],
+  },
   ...['pearls', 'opal'].map((id, at) => ({
     type: 'travelItem',
     id,

@@ -4,7 +4,9 @@ import { AppraisalFormPage } from './pieceForms/AppraisalFormPage';
 import { PhotoViewerPage } from './PhotoViewerPage';
 import { PieceFormPage } from './pieceForms/PieceFormPage';
 import { PiecePage } from './piece/PiecePage';
+import { SetPickerPage } from './pieceForms/SetPickerPage';
 import { StatusFormPage } from './pieceForms/StatusFormPage';
+import { StayFormPage } from './pieceForms/StayFormPage';
 
 export { JewelryPage };
 
@@ -14,5 +16,7 @@ export const JEWELRY_PAGES = {
   [ROUTES.pieceForm]: PieceFormPage,
   [ROUTES.statusForm]: StatusFormPage,
   [ROUTES.appraisalForm]: AppraisalFormPage,
+  [ROUTES.stayForm]: StayFormPage,
+  [ROUTES.setPicker]: SetPickerPage,
   [ROUTES.photoViewer]: PhotoViewerPage,
 };

@@ -11,6 +11,7 @@ import { useCsvExport, useCsvImport } from '../csv';
 import { ROUTES } from '../routes';
 import { Page } from '../shared';
 import { CurrencyRow } from './CurrencyRow';
+import { HideAmountsRow } from './HideAmountsRow';
 import { SupportRow } from './SupportRow';
 
 const LABEL_ICONS = {
@@ -58,6 +59,7 @@ export const MorePage = () => {
         </SectionCard>
         <SectionCard title={t('sections.app')}>
           {link('lock-outline', t('security'), ROUTES.security)}
+          <HideAmountsRow />
           {link('cloud-outline', t('sync'), ROUTES.sync)}
           {link('card-account-details-star-outline', t('subscription'), ROUTES.subscription)}
         </SectionCard>

@@ -1,44 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
-import { Photo, Touchable } from '../../widgets';
+import { Photo, Tag, Touchable } from '../../widgets';
 import { ROUTES } from '../routes';
 
-/** A record's cover, large, over its other photos. Each opens the viewer. */
+/** A record's cover across the page. It opens the viewer, which has the other photos too. */
 export const PhotoBanner = ({ record: { name, photos = [] } }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (photos.length === 0) return null;
-  const open = index => navigation.navigate(ROUTES.photoViewer, { title: name, photos, index });
+  const open = () => navigation.navigate(ROUTES.photoViewer, { title: name, photos, index: 0 });
 
   return (
-    <>
-      <Touchable label={t('photos.open')} onPress={() => open(0)}>
-        <Photo isFull name={photos[0].fileName} style={styles.cover} />
-      </Touchable>
+    <Touchable label={t('photos.open')} onPress={open}>
+      <Photo isFull fit="cover" name={photos[0].fileName} style={styles.cover} />
       {photos.length > 1 && (
-        <ScrollView horizontal contentContainerStyle={styles.strip}>
-          {photos.map(({ fileName, caption }, index) => (
-            <Touchable
-              key={fileName}
-              label={caption ?? t('photos.numbered', { number: index + 1 })}
-              onPress={() => open(index)}
-            >
-              <Photo name={fileName} side={56} />
-            </Touchable>
-          ))}
-        </ScrollView>
+        <View style={styles.count}>
+          <Tag>{t('photos.position', { number: 1, total: photos.length })}</Tag>
+        </View>
       )}
-    </>
+    </Touchable>
   );
 };
 
 PhotoBanner.propTypes = { record: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
-  cover: { width: '100%', aspectRatio: 3 / 2, borderRadius: 0 },
-  strip: { gap: SPACE.small, paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
+  // Nearly square, so that upright and wide photos both lose little.
+  cover: { width: '100%', aspectRatio: 1.1, borderRadius: 0 },
+  count: { position: 'absolute', right: SPACE.medium, bottom: SPACE.medium },
 });

@@ -1,50 +1,54 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { scalable, SPACE, TOUCH_SIZE } from '../../../globalStyles';
 import { useRecord } from '../../../hooks';
-import { ActionButton, ButtonRow } from '../../../widgets';
+import { ActionButton, AppText, Glyph, Touchable } from '../../../widgets';
 import { useWearToday } from '../../looks';
+import { EVENT_ICONS } from './eventIcons';
 
+// Four fit at 320 px. With larger text they take more rows.
+const LEAST_WIDTH = 64;
+
+/** The piece's main actions, in one quiet row. */
 export const PieceButtons = ({ piece, actions }) => {
   const { t } = useTranslation('piece');
   const { isWornToday, wearToday } = useWearToday(piece);
   const isTravelling = useRecord('travelItem', piece.id)?.deleted === false;
+  const flexBasis = scalable(LEAST_WIDTH * useWindowDimensions().fontScale);
 
   if (piece.deleted) {
-    return (
-      <ActionButton variant="filled" title={t('more:deleted.restore')} onPress={actions.restore} />
-    );
+    return <ActionButton variant="filled" title={t('restore')} onPress={actions.restore} />;
   }
-  if (piece.status !== 'owned') {
-    return (
-      <ButtonRow>
-        <ActionButton
-          title={t(`status.edit.${piece.status}`)}
-          onPress={() => actions.mark(piece.status)}
-        />
-        <ActionButton title={t('mark.owned')} onPress={actions.markOwned} />
-      </ButtonRow>
-    );
-  }
+  const buttons =
+    piece.status === 'owned'
+      ? [
+          isWornToday
+            ? ['looks:wornToday', 'check', wearToday]
+            : ['looks:wearToday', 'hanger', wearToday],
+          isTravelling
+            ? ['lists:travel.takeOff', 'bag-suitcase-off-outline', actions.unpack]
+            : ['lists:travel.putOn', 'bag-suitcase-outline', actions.pack],
+          ['mark.sold', EVENT_ICONS.sold, () => actions.mark('sold')],
+          ['mark.given', EVENT_ICONS.given, () => actions.mark('given')],
+        ]
+      : [
+          [`status.edit.${piece.status}`, 'pencil-outline', () => actions.mark(piece.status)],
+          ['mark.owned', 'home-import-outline', actions.markOwned],
+        ];
+
   return (
-    <>
-      <ButtonRow>
-        <ActionButton
-          variant={isWornToday ? 'outlined' : 'filled'}
-          icon={isWornToday ? 'check' : undefined}
-          title={t(isWornToday ? 'looks:wornToday' : 'looks:wearToday')}
-          onPress={wearToday}
-        />
-        <ActionButton
-          title={t(isTravelling ? 'lists:travel.takeOff' : 'lists:travel.putOn')}
-          onPress={isTravelling ? actions.unpack : actions.pack}
-        />
-      </ButtonRow>
-      <ButtonRow>
-        <ActionButton title={t('mark.sold')} onPress={() => actions.mark('sold')} />
-        <ActionButton title={t('mark.given')} onPress={() => actions.mark('given')} />
-      </ButtonRow>
-    </>
+    <View style={styles.row}>
+      {buttons.map(([key, icon, onPress]) => (
+        <Touchable key={key} style={[styles.button, { flexBasis }]} onPress={onPress}>
+          <Glyph name={icon} tone="accent" />
+          <AppText variant="small" tone="accent" isCentered>
+            {t(key)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
   );
 };
 
@@ -52,3 +56,13 @@ PieceButtons.propTypes = {
   piece: PropTypes.object.isRequired,
   actions: PropTypes.object.isRequired,
 };
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
+  button: {
+    flexGrow: 1,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    paddingVertical: SPACE.small,
+  },
+});

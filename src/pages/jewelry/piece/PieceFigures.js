@@ -2,48 +2,66 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useMoney } from '../../../hooks';
+import { useAmount, useAreAmountsHidden, useMoney } from '../../../hooks';
 import { formatNumber } from '../../../localization';
-import { appraisedValueOf, costOf, gainOf } from '../../../records';
+import { costOf, gainOf, isForeignOnly, latestAppraisalOf, repairsOf } from '../../../records';
 import { costPerWear, selectWear } from '../../../selectors';
+import { totalOf } from '../../../utilities';
 import { FigureStrip } from '../../../widgets';
 
-/** Paid and appraised, what a sale made, and how much the piece is worn. Unknown ones stay out. */
+const BRIEF = { isBrief: true };
+
+const whyNoGain = piece => {
+  const keys = ['purchasePrice', 'soldAmount', 'soldFees'];
+  if (keys.some(key => isForeignOnly(piece, key))) return 'otherCurrency';
+  return costOf(piece) === undefined ? 'costUnknown' : 'saleAmountUnknown';
+};
+
+/** What it cost and is worth, what a sale made, and how much it is worn. Unknown ones stay out. */
 export const PieceFigures = ({ piece }) => {
   const { t } = useTranslation('piece');
   const money = useMoney();
+  const amount = useAmount();
+  const isHidden = useAreAmountsHidden();
   const wear = useSelector(selectWear).get(piece.id);
-  const gain = gainOf(piece);
+  const figure = (key, value, tone) => value && { label: t(`figures.${key}`), value, tone };
 
-  const amount = (key, hundredths, { tone, isComputed } = {}) =>
-    hundredths !== undefined && {
-      label: t(`figures.${key}`),
-      value: money(hundredths, { isBrief: true, isComputed }),
-      tone,
-    };
   const outcome = () => {
-    if (gain === undefined) {
-      const value = t(costOf(piece) === undefined ? 'costUnknown' : 'saleAmountUnknown');
-      return { label: t('figures.outcome'), value };
-    }
+    const gain = gainOf(piece);
+    if (gain === undefined) return figure('outcome', t(whyNoGain(piece)));
+    if (gain === 0 || isHidden) return figure('outcome', money(gain, BRIEF));
     return gain < 0
-      ? amount('loss', -gain, { tone: 'bad' })
-      : amount('gain', gain, { tone: 'good' });
+      ? figure('loss', money(-gain, BRIEF), 'bad')
+      : figure('gain', money(gain, BRIEF), 'good');
+  };
+
+  const repairCosts = () => {
+    const repairs = repairsOf(piece);
+    const { total, unknown } = totalOf(repairs, repair => repair.cost);
+    return [
+      unknown < repairs.length && money(total, BRIEF),
+      ...repairs
+        .filter(repair => isForeignOnly(repair, 'cost'))
+        .map(repair => amount(repair, 'cost', BRIEF)),
+    ]
+      .filter(Boolean)
+      .join(' + ');
   };
 
   return (
     <FigureStrip
       figures={[
-        amount('paid', costOf(piece)),
-        amount('appraised', appraisedValueOf(piece)),
-        amount('soldFor', piece.soldAmount),
+        figure('paid', amount({ ...piece, purchasePrice: costOf(piece) }, 'purchasePrice', BRIEF)),
+        figure('repairs', repairCosts()),
+        figure('appraised', amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue', BRIEF)),
+        figure('soldFor', amount(piece, 'soldAmount', BRIEF)),
         piece.status === 'sold' && outcome(),
         wear && {
           label: t('figures.daysWorn', { count: wear.days }),
           value: formatNumber(wear.days),
         },
         piece.status !== 'sold' &&
-          amount('perWear', costPerWear(piece, wear), { isComputed: true }),
+          figure('perWear', money(costPerWear(piece, wear), { ...BRIEF, isComputed: true })),
       ]}
     />
   );

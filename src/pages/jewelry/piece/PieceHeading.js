@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,54 +6,53 @@ import { useSelector } from 'react-redux';
 
 import { SPACE } from '../../../globalStyles';
 import { selectLabels } from '../../../selectors';
-import { joinParts } from '../../../utilities';
-import { AppText, Glyph, HEADER_CHARACTERS, Tag, Touchable } from '../../../widgets';
-import { tagOf, useLocationName } from '../../shared';
+import { foldText, groupInto } from '../../../utilities';
+import { AppText, Touchable } from '../../../widgets';
+import { ROUTES } from '../../routes';
 
-/** Where the piece is, which a tap changes, or that it is gone; then what it is, in a line. */
-export const PieceHeading = ({ piece, onMove }) => {
+const stoneTypesOf = ({ gemstones = [] }) =>
+  [...groupInto(gemstones, stone => foldText(stone.type)).values()].map(([first]) => first.type);
+
+/** The name, over what the piece is. Each of those words lists the pieces that share it. */
+export const PieceHeading = ({ piece }) => {
   const { t } = useTranslation('piece');
-  const location = useLocationName(piece);
-  const category = useSelector(selectLabels).category.byId.get(piece.categoryId)?.name;
-  const tag = tagOf(piece);
-  const place = location ?? t('noLocation');
-  const summary = joinParts(category, piece.designer, piece.material);
+  const navigation = useNavigation();
+  const category = useSelector(selectLabels).category.byId.get(piece.categoryId);
+  const links = [
+    ['category', category?.name, category?.id],
+    ['designer', piece.designer],
+    ['material', piece.material],
+    ...stoneTypesOf(piece).map(type => ['stone', type]),
+  ].filter(([, name]) => name);
 
   return (
     <View>
-      {piece.name.length > HEADER_CHARACTERS && <AppText variant="figure">{piece.name}</AppText>}
-      {tag ? (
-        <View style={styles.line}>
-          <Tag>{tag}</Tag>
-          {!!location && (
-            <AppText tone="quiet" style={styles.place}>
-              {t('lastKept', { location })}
-            </AppText>
-          )}
+      <AppText role="heading" aria-level={1} variant="title" style={styles.name}>
+        {piece.name}
+      </AppText>
+      {links.length > 0 && (
+        <View style={styles.links}>
+          {links.map(([filter, name, value = name], at) => (
+            <Touchable
+              key={`${filter} ${name}`}
+              label={t('listOthers', { name })}
+              style={styles.link}
+              onPress={() => navigation.push(ROUTES.pieceList, { filters: { [filter]: value } })}
+            >
+              <AppText tone="accent">{at < links.length - 1 ? `${name}  ·` : name}</AppText>
+            </Touchable>
+          ))}
         </View>
-      ) : (
-        <Touchable onPress={onMove} style={styles.line}>
-          <Glyph name="map-marker-outline" tone="accent" />
-          <AppText
-            variant={location ? 'figure' : 'name'}
-            tone={location ? 'text' : 'quiet'}
-            style={styles.place}
-          >
-            {place}
-          </AppText>
-          <AppText variant="control" tone="accent">
-            {t(location ? 'jewelry:selection.move' : 'common:choose')}
-          </AppText>
-        </Touchable>
       )}
-      {!!summary && <AppText tone="quiet">{summary}</AppText>}
     </View>
   );
 };
 
-PieceHeading.propTypes = { piece: PropTypes.object.isRequired, onMove: PropTypes.func.isRequired };
+PieceHeading.propTypes = { piece: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
-  line: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
-  place: { flex: 1 },
+  name: { marginTop: SPACE.small },
+  // The links are tall enough for a thumb, and overlap the space around them.
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.small, marginVertical: -8 },
+  link: { minHeight: 44, maxWidth: '100%', justifyContent: 'center' },
 });

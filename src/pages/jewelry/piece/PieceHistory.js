@@ -1,48 +1,89 @@
-import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
-import { useMoney } from '../../../hooks';
+import { useAmount } from '../../../hooks';
 import { formatDate } from '../../../localization';
-import { historyOf } from '../../../records';
-import { foldText, joinParts } from '../../../utilities';
-import { SectionCard, TimelineRow } from '../../../widgets';
-import { ROUTES } from '../../routes';
+import { describeOrigin, foreignKeyOf, giversOf, historyOf, openStayOf } from '../../../records';
+import { joinParts } from '../../../utilities';
+import { SectionCard, TimelineRow, useDialogs } from '../../../widgets';
+import { EVENT_ICONS } from './eventIcons';
 
-const ICONS = {
-  bought: 'shopping-outline',
-  received: 'gift-outline',
-  appraised: 'certificate-outline',
-  sold: 'cash',
-  given: 'hand-heart-outline',
-  lost: 'alert-outline',
-};
-
-export const PieceHistory = ({ piece }) => {
+export const PieceHistory = ({ piece, actions }) => {
   const { t } = useTranslation('piece');
-  const navigation = useNavigation();
-  const money = useMoney();
+  const { menu } = useDialogs();
+  const amount = useAmount();
   const events = historyOf(piece);
   if (events.length === 0) return null;
 
-  const openPerson = who => navigation.push(ROUTES.person, { personKey: foldText(who) });
+  const titleOf = ({ kind, who, stay }) => {
+    if (kind === 'received') return describeOrigin(piece);
+    const group = stay && stay === openStayOf(piece) ? 'stay.now' : 'history';
+    return t(`${group}.${kind}${who ? 'With' : ''}`, { who });
+  };
+
+  const periodOf = ({ date, stay }) => {
+    const [from, to] = [date, stay?.backDate].map(day => day && formatDate(day));
+    if (from && to && from !== to) return t('history.period', { from, to });
+    return stay && from && !to ? t('history.since', { date: from }) : (from ?? to);
+  };
+
+  const detailOf = event => {
+    const { kind, source, amountKey, note, occasion } = event;
+    const isConverted = source[amountKey] !== undefined && source[foreignKeyOf(amountKey)];
+    const fees = kind === 'sold' && amount(piece, 'soldFees', { isBrief: true });
+    return joinParts(
+      periodOf(event),
+      occasion,
+      kind === 'lost' && note ? t('history.reference', { note }) : note,
+      isConverted && amount({ ...source, [amountKey]: undefined }, amountKey, { isBrief: true }),
+      fees && t('history.fees', { amount: fees })
+    );
+  };
+
+  const openStayMenu = event =>
+    menu(titleOf(event), [
+      {
+        label: t('stay.editDetails'),
+        icon: 'pencil-outline',
+        onPress: () => actions.editStay({ stay: event.stay }),
+      },
+      {
+        label: t('stay.remove'),
+        icon: 'delete-outline',
+        isDestructive: true,
+        onPress: () => actions.removeStay(event.stay),
+      },
+    ]);
+
+  const openerOf = event => {
+    const { kind, who, stay } = event;
+    if (stay) return piece.deleted ? undefined : () => openStayMenu(event);
+    const people = { received: giversOf(piece), given: who && [who] }[kind] ?? [];
+    if (people.length < 2) return people[0] && (() => actions.openPerson(people[0]));
+    return () =>
+      menu(
+        titleOf(event),
+        people.map(label => ({ label, onPress: () => actions.openPerson(label) }))
+      );
+  };
+
   return (
-    <SectionCard title={t('story.title')}>
-      {events.map(({ id, kind, date, who, amount, note }) => (
+    <SectionCard title={t('history.title')}>
+      {events.map(event => (
         <TimelineRow
-          key={id}
-          icon={ICONS[kind]}
-          title={t(`story.${kind}${who ? 'With' : ''}`, { who })}
-          detail={joinParts(
-            date && formatDate(date),
-            kind === 'lost' && note ? t('story.reference', { note }) : note
-          )}
-          figure={money(amount)}
-          onPress={who && ['received', 'given'].includes(kind) ? () => openPerson(who) : undefined}
+          key={event.id}
+          icon={EVENT_ICONS[event.kind]}
+          title={titleOf(event)}
+          detail={detailOf(event)}
+          figure={event.amountKey && amount(event.source, event.amountKey, { isBrief: true })}
+          onPress={openerOf(event)}
         />
       ))}
     </SectionCard>
   );
 };
 
-PieceHistory.propTypes = { piece: PropTypes.object.isRequired };
+PieceHistory.propTypes = {
+  piece: PropTypes.object.isRequired,
+  actions: PropTypes.object.isRequired,
+};

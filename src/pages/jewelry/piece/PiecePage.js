@@ -1,51 +1,31 @@
 import { useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useRecord } from '../../../hooks';
-import { isPurged, STATUSES } from '../../../records';
-import { IconAction, ScrollBody, useDialogs } from '../../../widgets';
+import { isPurged } from '../../../records';
+import { AppText, IconAction, ScrollBody } from '../../../widgets';
+import { PieceLooks } from '../../looks';
 import { GonePage, Page, PhotoBanner } from '../../shared';
 import { PieceButtons } from './PieceButtons';
 import { PieceFacts } from './PieceFacts';
 import { PieceFigures } from './PieceFigures';
 import { PieceHeading } from './PieceHeading';
-import { PieceLooks } from '../PieceLooks';
 import { PieceHistory } from './PieceHistory';
+import { PiecePapers } from './PiecePapers';
+import { PieceSet } from './PieceSet';
+import { PieceWhereabouts } from './PieceWhereabouts';
 import { usePieceActions } from './usePieceActions';
-
-const STATUS_ICONS = { sold: 'cash', given: 'gift-outline', lost: 'alert-outline' };
+import { usePieceMenu } from './usePieceMenu';
 
 const PieceDetail = ({ piece }) => {
   const { t } = useTranslation('piece');
-  const { menu } = useDialogs();
   const actions = usePieceActions(piece);
-
-  // An owned piece has buttons for selling and giving.
-  const otherStatuses =
-    piece.status === 'owned'
-      ? ['lost']
-      : STATUSES.filter(status => status !== 'owned' && status !== piece.status);
-  const openMenu = () =>
-    menu(piece.name, [
-      { label: t('addAppraisal'), icon: 'certificate-outline', onPress: actions.appraise },
-      { label: t('duplicate'), icon: 'content-copy', onPress: actions.duplicate },
-      ...otherStatuses.map(status => ({
-        label: t(`mark.${status}`),
-        icon: STATUS_ICONS[status],
-        onPress: () => actions.mark(status),
-      })),
-      {
-        label: t('common:delete'),
-        icon: 'delete-outline',
-        isDestructive: true,
-        onPress: actions.remove,
-      },
-    ]);
+  const openMenu = usePieceMenu(piece, actions);
 
   return (
     <Page
-      title={piece.name}
       actions={
         !piece.deleted && (
           <>
@@ -56,11 +36,19 @@ const PieceDetail = ({ piece }) => {
       }
     >
       <ScrollBody top={<PhotoBanner record={piece} />}>
-        <PieceHeading piece={piece} onMove={actions.move} />
-        <PieceFigures piece={piece} />
+        <PieceHeading piece={piece} />
+        <PieceWhereabouts piece={piece} actions={actions} />
+        {!!piece.story && (
+          <AppText selectable variant="name" style={styles.story}>
+            {t('quoted', { text: piece.story })}
+          </AppText>
+        )}
         <PieceButtons piece={piece} actions={actions} />
-        <PieceHistory piece={piece} />
+        <PieceHistory piece={piece} actions={actions} />
+        <PieceFigures piece={piece} />
+        <PieceSet piece={piece} onChange={actions.editSet} />
         <PieceFacts piece={piece} />
+        <PiecePapers piece={piece} onAttach={actions.attachPaper} />
         <PieceLooks pieceId={piece.id} />
       </ScrollBody>
     </Page>
@@ -75,3 +63,5 @@ export const PiecePage = () => {
   if (!piece || isPurged(piece)) return <GonePage title={t('unknownPiece')} />;
   return <PieceDetail piece={piece} />;
 };
+
+const styles = StyleSheet.create({ story: { marginVertical: 2 } });

@@ -1,31 +1,36 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { JewelryActions, TravelActions } from '../../../actions';
-import { useEditGuard, useFeedback } from '../../../hooks';
+import { JewelryActions, RecordActions, StayActions, TravelActions } from '../../../actions';
+import { useEditGuard, useTask } from '../../../hooks';
 import { duplicateOf, wouldLoseDetails } from '../../../records';
+import { foldText } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { useDeleteRecord, useLabelChooser } from '../../shared';
+import { useDeleteRecord, useLabelChooser, useLocationName, useMeantFor } from '../../shared';
+import { useAttachPaper } from './useAttachPaper';
 
 /** Everything that can be done to one piece from its page, each behind the edit guard. */
 export const usePieceActions = piece => {
   const { t } = useTranslation('piece');
   const navigation = useNavigation();
   const { confirm } = useDialogs();
-  const { attempt } = useFeedback();
+  const { run } = useTask();
   const chooseLabel = useLabelChooser();
   const deleteRecord = useDeleteRecord();
   const guard = useEditGuard();
+  const setMeantFor = useMeantFor();
+  const attachPaper = useAttachPaper(piece.id);
+  const location = useLocationName(piece);
   const { id, name } = piece;
+  const opens = (route, params) => guard(more => navigation.push(route, { ...params, ...more }));
 
   const move = async () => {
     const label = await chooseLabel('location', piece.locationId);
     if (!label) return;
-    attempt(
-      JewelryActions.setLabel([id], 'location', label.id),
-      t('jewelry:selection.done.location', { count: 1 })
-    );
+    run(JewelryActions.setLabel([id], 'location', label.id), {
+      notice: label.name ? t('moved', { location: label.name }) : t('locationCleared'),
+    });
   };
 
   const markOwned = async () => {
@@ -35,26 +40,43 @@ export const usePieceActions = piece => {
       confirmLabel: t('mark.owned'),
     };
     if (wouldLoseDetails(piece, 'owned') && !(await confirm(question))) return;
-    attempt(JewelryActions.markOwned(id), t('status.done.owned'));
+    run(JewelryActions.markOwned(id), { notice: t('status.done.owned') });
   };
 
   return {
-    edit: guard(() => navigation.push(ROUTES.pieceForm, { id })),
+    edit: opens(ROUTES.pieceForm, { id }),
     duplicate: guard(() => navigation.push(ROUTES.pieceForm, { prefill: duplicateOf(piece) })),
-    appraise: guard(() => navigation.push(ROUTES.appraisalForm, { id })),
+    appraise: opens(ROUTES.appraisalForm, { id }),
+    editSet: opens(ROUTES.setPicker, { id }),
+    sendOut: opens(ROUTES.stayForm, { ids: [id] }),
+    addPastRepair: opens(ROUTES.stayForm, { ids: [id], isPastRepair: true }),
+    editStay: opens(ROUTES.stayForm, { ids: [id] }),
+    removeStay: guard(stay => run(StayActions.remove(id, stay.id), { notice: t('stay.removed') })),
+    bringBack: guard(() =>
+      run(StayActions.bringBack(id), {
+        notice: t(location ? 'stay.isBackIn' : 'stay.isBack', { location }),
+      })
+    ),
+    attachPaper: guard(attachPaper),
+    setMeantFor: () => setMeantFor([id]),
+    openPerson: person => navigation.push(ROUTES.person, { personKey: foldText(person) }),
     mark: guard(status => navigation.push(ROUTES.statusForm, { ids: [id], status })),
     markOwned: guard(markOwned),
     move: guard(move),
-    pack: guard(() => attempt(TravelActions.add([id]), t('lists:travel.added', { count: 1 }))),
-    unpack: guard(() => attempt(TravelActions.remove(id), t('lists:travel.removed', { name }))),
+    pack: guard(() =>
+      run(TravelActions.add([id]), { notice: t('lists:travel.added', { count: 1 }) })
+    ),
+    unpack: guard(() =>
+      run(TravelActions.remove(id), { notice: t('lists:travel.removed', { name }) })
+    ),
     restore: guard(() =>
-      attempt(JewelryActions.restore([id]), t('more:deleted.restored', { name }))
+      run(RecordActions.bringBack('jewelry', [id]), { notice: t('restored', { name }) })
     ),
     remove: () =>
       deleteRecord({
         name,
         message: t('jewelry:deleteHint', { count: 1 }),
-        action: JewelryActions.remove([id]),
+        action: RecordActions.remove('jewelry', id),
         onDeleted: navigation.goBack,
       }),
   };

@@ -3,29 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { JewelryActions } from '../../../actions';
-import { useFormDraft, useRecord } from '../../../hooks';
+import { useFormDraft } from '../../../hooks';
 import { NEW_APPRAISAL_FIELDS } from '../../../records';
 import { selectToday } from '../../../selectors';
-import { AppText } from '../../../widgets';
-import { FormFields, FormPage } from '../../shared';
+import { FormFields, FormPage, GonePage } from '../../shared';
+import { FormSubject } from './FormSubject';
+import { usePieces } from './usePieces';
 
 const LAYOUT = NEW_APPRAISAL_FIELDS.map(({ key }) => [key]);
 
 export const AppraisalFormPage = () => {
   const { t } = useTranslation('piece');
   const { id } = useRoute().params;
-  const piece = useRecord('jewelry', id);
+  const pieces = usePieces([id]);
   const form = useFormDraft(NEW_APPRAISAL_FIELDS, { appraisalDate: useSelector(selectToday) });
+  if (pieces.length === 0) return <GonePage title={t('unknownPiece')} />;
   return (
     <FormPage
       title={t('addAppraisal')}
       form={form}
       save={input => JewelryActions.appraise(id, input)}
       savedMessage={t('appraisalAdded')}
-      isUndoable
     >
-      <AppText variant="figure">{piece.name}</AppText>
-      <AppText tone="quiet">{t('appraisalHint')}</AppText>
+      <FormSubject pieces={pieces} hints={[t('appraisalHint')]} />
       <FormFields form={form} layout={LAYOUT} />
     </FormPage>
   );

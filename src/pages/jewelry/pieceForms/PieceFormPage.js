@@ -3,22 +3,29 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { JewelryActions } from '../../../actions';
-import { useFormDraft, useMoney, useRecord } from '../../../hooks';
+import { useFormDraft, useAmount, useRecord } from '../../../hooks';
 import { currentLocale, formatDate } from '../../../localization';
-import { PIECE_FORM_FIELDS } from '../../../records';
-import { selectToday } from '../../../selectors';
-import { joinParts, parseMoney } from '../../../utilities';
+import { NEW_APPRAISAL_FIELDS, PIECE_FORM_FIELDS, readForm } from '../../../records';
+import { selectCurrency, selectToday } from '../../../selectors';
+import { joinParts, pickKeys } from '../../../utilities';
 import { SectionCard } from '../../../widgets';
-import { FormFields, FormPage, OptionalSection, PhotosField, RowsField } from '../../shared';
+import {
+  FormFields,
+  FormPage,
+  GiftFormSection,
+  OptionalSection,
+  PhotosField,
+  RowsField,
+} from '../../shared';
+import { useConfirmEarlyDeparture } from './useConfirmEarlyDeparture';
 
 const LAYOUTS = {
-  basics: [['name'], ['designer'], ['categoryId', 'locationId']],
+  basics: [['name'], ['categoryId', 'locationId'], ['material', 'designer']],
   purchase: [['purchasePrice', 'purchaseDate'], ['purchaseStore']],
-  gift: [['giftFrom'], ['giftDate', 'giftOccasion']],
+  story: [['story'], ['meantFor']],
   gemstone: [['type'], ['count', 'carat'], ['color', 'cut', 'clarity']],
   appraisal: [['appraisedValue', 'appraisalDate'], ['appraiser']],
   description: [
-    ['material'],
     ['size', 'weightGrams'],
     ['lengthValue', 'lengthUnit'],
     ['serialNumber'],
@@ -28,14 +35,18 @@ const LAYOUTS = {
   ],
 };
 
+const ARRIVAL_KEYS = ['purchaseDate', 'giftDate'];
+
 /** Edits the piece `id`, or adds one, from `prefill` if given. Saving fulfils the wish `wishId`. */
 export const PieceFormPage = () => {
   const { t } = useTranslation('piece');
   const { id, prefill, wishId } = useRoute().params ?? {};
-  const money = useMoney();
+  const amount = useAmount();
+  const currency = useSelector(selectCurrency);
+  const confirmEarly = useConfirmEarlyDeparture();
   const today = useSelector(selectToday);
   const piece = useRecord('jewelry', id);
-  const { lengthUnit, decimalMark } = currentLocale();
+  const { lengthUnit } = currentLocale();
   const start = piece ?? prefill;
   const form = useFormDraft(PIECE_FORM_FIELDS, {
     ...start,
@@ -47,33 +58,47 @@ export const PieceFormPage = () => {
     locationId: form.values.locationId,
     purchaseStore: form.values.purchaseStore,
   });
-  const summarizeAppraisal = ({ appraisedValue, appraisalDate, appraiser }) =>
-    joinParts(
-      money(parseMoney(appraisedValue, decimalMark).value),
-      appraisalDate && formatDate(appraisalDate),
-      appraiser
+  // The row holds typed text, which a resumed draft may have left unreadable.
+  const summarizeAppraisal = values => {
+    const context = { ...currentLocale(), currency, today };
+    const { changes: appraisal } = readForm(NEW_APPRAISAL_FIELDS, { values }, context);
+    if (!appraisal) return t('form.unfinished');
+    return joinParts(
+      amount(appraisal, 'appraisedValue'),
+      appraisal.appraisalDate && formatDate(appraisal.appraisalDate),
+      appraisal.appraiser
     );
+  };
+  const confirmSave = () => {
+    const retyped = ARRIVAL_KEYS.some(key => form.values[key] !== form.opened[key]);
+    return !piece || !retyped || confirmEarly([piece], pickKeys(form.values, ARRIVAL_KEYS));
+  };
 
   return (
     <FormPage
       title={t(id ? 'form.edit' : 'form.new')}
       form={form}
       save={input => JewelryActions.save(input, wishId)}
+      confirmSave={confirmSave}
       savedMessage={t('common:saved')}
       nextRecord={id || wishId ? undefined : nextRecord}
     >
       <PhotosField form={form} />
       <FormFields form={form} layout={LAYOUTS.basics} />
-      {['purchase', 'gift'].map(section => (
-        <OptionalSection
-          key={section}
-          title={t(`form.${section}`)}
-          hint={section === 'gift' ? t('form.giftHint') : undefined}
-          clearQuestion={t(`form.clear.${section}`)}
-          form={form}
-          layout={LAYOUTS[section]}
-        />
-      ))}
+      <OptionalSection
+        title={t('form.purchase')}
+        clearQuestion={t('form.clearPurchase')}
+        form={form}
+        layout={LAYOUTS.purchase}
+      />
+      <GiftFormSection form={form} />
+      <OptionalSection
+        title={t('form.story')}
+        hint={t('form.storyHint')}
+        clearQuestion={t('form.clearStory')}
+        form={form}
+        layout={LAYOUTS.story}
+      />
       <RowsField
         form={form}
         fieldKey="gemstones"

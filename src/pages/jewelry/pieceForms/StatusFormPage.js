@@ -1,34 +1,41 @@
 import { useRoute } from '@react-navigation/native';
-import { useMemo } from 'react';
+import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { JewelryActions } from '../../../actions';
 import { useFormDraft } from '../../../hooks';
-import { currentLocale, formatDate } from '../../../localization';
-import { arrivalAfter, findInTable, STATUS_FIELDS, wouldLoseDetails } from '../../../records';
-import { selectTable, selectToday } from '../../../selectors';
-import { parseDate } from '../../../utilities';
-import { AppText, useDialogs } from '../../../widgets';
-import { FormFields, FormPage } from '../../shared';
+import { STATUS_FIELDS, wouldLoseDetails } from '../../../records';
+import { selectToday } from '../../../selectors';
+import { useDialogs } from '../../../widgets';
+import { FormFields, FormPage, GonePage } from '../../shared';
+import { FormSubject } from './FormSubject';
+import { useConfirmEarlyDeparture } from './useConfirmEarlyDeparture';
+import { usePieces } from './usePieces';
 
-/** Marks the pieces `ids` with a `status` other than owned, or corrects how one of them left. */
-export const StatusFormPage = () => {
+/** Who all of these pieces are meant for, if that is one person. */
+const sharedMeantFor = ([first, ...others]) =>
+  others.every(piece => piece.meantFor === first.meantFor) ? first.meantFor : undefined;
+
+const StatusForm = ({ pieces, status }) => {
   const { t } = useTranslation('piece');
-  const { ids, status } = useRoute().params;
   const { confirm } = useDialogs();
+  const confirmEarly = useConfirmEarlyDeparture();
   const today = useSelector(selectToday);
-  const table = useSelector(selectTable('jewelry'));
-  const pieces = useMemo(() => ids.map(id => findInTable(table, id)), [ids, table]);
 
-  const [first] = pieces;
-  const count = pieces.length;
-  const isCorrection = count === 1 && first.status === status;
+  const [isCorrection] = useState(pieces.length === 1 && pieces[0].status === status);
+  const marked = isCorrection ? pieces : pieces.filter(piece => piece.status !== status);
+  const count = marked.length;
   const fields = STATUS_FIELDS[status];
-  const form = useFormDraft(fields, isCorrection ? first : { [`${status}Date`]: today });
+  const dateKey = `${status}Date`;
+  const form = useFormDraft(
+    fields,
+    isCorrection ? pieces[0] : { [dateKey]: today, givenTo: sharedMeantFor(pieces) }
+  );
 
   const confirmClearing = () => {
-    const clearing = pieces.filter(piece => wouldLoseDetails(piece, status)).length;
+    const clearing = marked.filter(piece => wouldLoseDetails(piece, status)).length;
     return (
       clearing === 0 ||
       confirm({
@@ -39,37 +46,46 @@ export const StatusFormPage = () => {
       })
     );
   };
-  const confirmEarlyDate = () => {
-    const left = parseDate(
-      form.values[`${status}Date`].trim(),
-      currentLocale().dateOrder,
-      today
-    ).value;
-    const came = count === 1 ? arrivalAfter(first, left) : undefined;
-    return (
-      !came ||
-      confirm({
-        title: t(`status.earlyTitle.${status}`),
-        message: t('status.earlyMessage', { left: formatDate(left), came: formatDate(came) }),
-        confirmLabel: t('status.earlyConfirm'),
-      })
-    );
+  const confirmSave = async () => {
+    const leaving = marked.map(piece => ({ ...piece, status }));
+    return (await confirmEarly(leaving, { [dateKey]: form.values[dateKey] })) && confirmClearing();
   };
 
   return (
     <FormPage
       title={t(isCorrection ? `status.edit.${status}` : `mark.${status}`)}
       form={form}
-      save={({ values, opened }) =>
-        JewelryActions.markGone(ids, status, { values, opened: isCorrection ? opened : undefined })
+      save={input =>
+        isCorrection
+          ? JewelryActions.correctDeparture(status, input)
+          : JewelryActions.markGone(
+              marked.map(piece => piece.id),
+              status,
+              { values: input.values }
+            )
       }
-      confirmSave={async () => (await confirmEarlyDate()) && confirmClearing()}
+      confirmSave={confirmSave}
       savedMessage={isCorrection ? t('common:saved') : t(`status.done.${status}`, { count })}
-      isUndoable
     >
-      <AppText variant="figure">{count === 1 ? first.name : t('common:pieces', { count })}</AppText>
-      <AppText tone="quiet">{t(`status.hint.${status}`, { count })}</AppText>
+      <FormSubject
+        pieces={marked}
+        hints={[
+          count > 0 && t(`status.hint.${status}`, { count }),
+          count < pieces.length && t('status.keptAsIs', { count: pieces.length - count }),
+        ]}
+      />
       <FormFields form={form} layout={fields.map(({ key }) => [key])} />
     </FormPage>
   );
+};
+
+StatusForm.propTypes = { pieces: PropTypes.array.isRequired, status: PropTypes.string.isRequired };
+
+/** Marks the pieces `ids` with a `status` other than owned, or corrects how one of them left. */
+export const StatusFormPage = () => {
+  const { t } = useTranslation('piece');
+  const { ids, status } = useRoute().params;
+  const pieces = usePieces(ids);
+  if (pieces.length === 0) return <GonePage title={t('unknownPiece')} />;
+  return <StatusForm pieces={pieces} status={status} />;
 };

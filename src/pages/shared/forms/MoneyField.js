@@ -1,20 +1,107 @@
-import { StyleSheet } from 'react-native';
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { SPACE } from '../../../globalStyles';
+import { SPACE, TOUCH_SIZE } from '../../../globalStyles';
+import { useAreAmountsHidden } from '../../../hooks';
+import { moneyInputOf, textsOfMoneyInput } from '../../../records';
 import { selectCurrency } from '../../../selectors';
-import { AppText, TextField } from '../../../widgets';
+import { currencyMarksOf, foreignCurrencyOf } from '../../../utilities';
+import { AppText, TextField, Touchable } from '../../../widgets';
+import { useCurrencyChooser } from '../useCurrencyChooser';
 
-export const MoneyField = props => {
-  const currency = useSelector(selectCurrency);
-  const code = (
-    <AppText variant="small" tone="quiet" style={styles.code}>
-      {currency}
-    </AppText>
+/** Under "Hide amounts" it shows its text only once she taps it. */
+const AmountInput = ({ value, onFocus, ...props }) => {
+  const { t } = useTranslation('piece');
+  const [isRevealed, setIsRevealed] = useState(!value);
+  const isMasked = useAreAmountsHidden() && !isRevealed;
+  return (
+    <TextField
+      inputMode="decimal"
+      value={isMasked ? t('money.hidden') : value}
+      onFocus={() => {
+        setIsRevealed(true);
+        onFocus?.();
+      }}
+      {...props}
+    />
   );
-  return <TextField inputMode="decimal" accessory={code} {...props} />;
+};
+
+AmountInput.propTypes = { value: PropTypes.string.isRequired, onFocus: PropTypes.func };
+
+/**
+ * An amount and its currency, which she can type or, as a keypad has no signs, pick. A foreign
+ * amount asks what it was in her own currency.
+ */
+export const MoneyField = ({ label, value, onChange, ...props }) => {
+  const { t } = useTranslation('piece');
+  const chooseCurrency = useCurrencyChooser();
+  const ownCurrency = useSelector(selectCurrency);
+  const { text, ownText } = textsOfMoneyInput(value);
+  const foreign = foreignCurrencyOf(text, ownCurrency);
+  // A picked currency leads the form's text but not the input's, and outlasts an emptied input.
+  const [picked, setPicked] = useState(text.startsWith(`${foreign} `) ? foreign : undefined);
+  const typed = picked ? text.replace(`${picked} `, '') : text;
+  const currency = foreign ?? picked ?? ownCurrency;
+
+  const change = (nextTyped, nextPicked, nextOwnText) => {
+    const code = currencyMarksOf(nextTyped).length > 0 ? undefined : nextPicked;
+    const nextText = code && nextTyped.trim() ? `${code} ${nextTyped}` : nextTyped;
+    setPicked(code);
+    onChange(moneyInputOf(nextText, foreignCurrencyOf(nextText, ownCurrency) && nextOwnText));
+  };
+  const pickCurrency = async () => {
+    const code = await chooseCurrency({ title: t('money.currency'), current: currency });
+    if (!code || code === currency) return;
+    change(typed.replace(/[^\d.,]/g, ''), code === ownCurrency ? undefined : code, '');
+  };
+
+  return (
+    <View style={styles.fields}>
+      <AmountInput
+        {...props}
+        label={label}
+        value={typed}
+        onChange={next => change(next, picked, ownText)}
+        accessory={
+          <Touchable
+            label={t('money.currencyOf', { label, currency })}
+            style={styles.currency}
+            onPress={pickCurrency}
+          >
+            <AppText variant="small" tone="accent">
+              {currency}
+            </AppText>
+          </Touchable>
+        }
+      />
+      {!!foreign && (
+        <AmountInput
+          label={t('money.inOwnCurrency', { label, currency: ownCurrency })}
+          hint={t('money.ownHint')}
+          value={ownText}
+          onChange={next => onChange(moneyInputOf(text, next))}
+        />
+      )}
+    </View>
+  );
+};
+
+MoneyField.propTypes = {
+  label: PropTypes.string.isRequired,
+  value: PropTypes.oneOfType([PropTypes.string, PropTypes.object]).isRequired,
+  onChange: PropTypes.func.isRequired,
 };
 
 const styles = StyleSheet.create({
-  code: { alignSelf: 'center', paddingHorizontal: SPACE.medium },
+  fields: { gap: SPACE.medium },
+  currency: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

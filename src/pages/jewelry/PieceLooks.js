@@ -1,1 +1,0 @@
-export { PieceLooks } from '../looks';

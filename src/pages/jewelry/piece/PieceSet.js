@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+
+import { SPACE } from '../../../globalStyles';
+import { setOf } from '../../../records';
+import { selectTable } from '../../../selectors';
+import { GridTile, MenuRow, SectionCard } from '../../../widgets';
+import { ROUTES } from '../../routes';
+import { pictureOf, usePieceTag } from '../../shared';
+
+const SetTile = ({ piece }) => {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.tile}>
+      <GridTile
+        picture={pictureOf(piece)}
+        title={piece.name}
+        {...usePieceTag(piece)}
+        onPress={() => navigation.push(ROUTES.piece, { id: piece.id })}
+      />
+    </View>
+  );
+};
+
+SetTile.propTypes = { piece: PropTypes.object.isRequired };
+
+/** The rest of the piece's set. One that has left stays in it, marked. */
+export const PieceSet = ({ piece, onChange }) => {
+  const { t } = useTranslation('piece');
+  const others = useSelector(state => setOf(piece, selectTable('jewelry')(state)), shallowEqual);
+  if (others.length === 0) return null;
+
+  return (
+    <SectionCard title={t('set.title')}>
+      <View style={styles.tiles}>
+        {others.map(other => (
+          <SetTile key={other.id} piece={other} />
+        ))}
+      </View>
+      {!piece.deleted && (
+        <MenuRow icon="link-variant" tone="accent" title={t('set.change')} onPress={onChange} />
+      )}
+    </SectionCard>
+  );
+};
+
+PieceSet.propTypes = { piece: PropTypes.object.isRequired, onChange: PropTypes.func.isRequired };
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.small, paddingBottom: 0 },
+  tile: { width: '33.33%' },
+});

@@ -1,0 +1,60 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+
+import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../../globalStyles';
+import { ActionButton, AppText, Glyph, Touchable } from '../../../widgets';
+
+/** Something that is true of a piece now, beside the `action` that changes it. */
+export const StatusLine = ({ icon, title, detail, isUrgent, onPress, action, onAction }) => {
+  const styles = useStyles();
+  const Facts = onPress ? Touchable : View;
+  return (
+    <View style={styles.line}>
+      <Facts accessible style={styles.facts} {...(onPress && { onPress })}>
+        <Glyph name={isUrgent ? 'clock-alert-outline' : icon} tone={isUrgent ? 'bad' : 'accent'} />
+        <View style={styles.words}>
+          <AppText variant="name">{title}</AppText>
+          {!!detail && (
+            <AppText variant="small" tone={isUrgent ? 'bad' : 'quiet'}>
+              {detail}
+            </AppText>
+          )}
+        </View>
+      </Facts>
+      {!!action && <ActionButton variant="plain" title={action} onPress={onAction} />}
+    </View>
+  );
+};
+
+StatusLine.propTypes = {
+  icon: PropTypes.string.isRequired,
+  title: PropTypes.string.isRequired,
+  detail: PropTypes.string,
+  isUrgent: PropTypes.bool,
+  onPress: PropTypes.func,
+  action: PropTypes.string,
+  onAction: PropTypes.func,
+};
+
+const useStyles = themedStyles(colors => ({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: CORNER_RADIUS,
+    backgroundColor: colors.panel,
+  },
+  facts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: '60%',
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.medium,
+    paddingLeft: SPACE.medium,
+    paddingVertical: SPACE.small,
+  },
+  words: { flex: 1 },
+}));

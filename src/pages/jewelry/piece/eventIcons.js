@@ -1,0 +1,12 @@
+/** By the kind of event in a piece's history. */
+export const EVENT_ICONS = {
+  bought: 'shopping-outline',
+  received: 'gift-outline',
+  appraised: 'certificate-outline',
+  lent: 'account-arrow-right-outline',
+  repair: 'hammer-wrench',
+  consignment: 'storefront-outline',
+  sold: 'cash',
+  given: 'hand-heart-outline',
+  lost: 'alert-outline',
+};

@@ -1,0 +1,12 @@
+import { shallowEqual, useSelector } from 'react-redux';
+
+import { isPurged } from '../../../records';
+import { selectRecord } from '../../../selectors';
+
+/** The pieces with these ids, without any that was erased while a form waited. */
+export const usePieces = ids =>
+  useSelector(
+    state =>
+      ids.map(id => selectRecord(state, 'jewelry', id)).filter(piece => piece && !isPurged(piece)),
+    shallowEqual
+  );

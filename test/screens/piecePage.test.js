@@ -1,0 +1,99 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { phone } from '../setup/phone';
+import { aPiece } from '../support/headlessApp';
+import { aLabel } from '../support/records';
+import { control, fill, openApp, statistics, tap, text } from '../support/screenApp';
+
+const TODAY = '2027-01-06';
+
+test('a piece goes out, comes back with a cost, is consigned, and is sold less its fees', async () => {
+  const overdue = { id: 'a', reason: 'lent', withWhom: 'Sister', dueDate: '2027-01-05' };
+  const bought = { locationId: 'Safe', purchasePrice: 65000, purchaseDate: '2020' };
+  const relaunch = await openApp({
+    today: TODAY,
+    records: [aLabel('location', 'Safe'), aPiece('Ring', { ...bought, stays: [overdue] })],
+  });
+  await tap(/^Ring.*Lent, overdue/);
+  expect(await text('Overdue since Jan 5, 2027 · home is Safe')).toBeOnTheScreen();
+  await tap('It’s back');
+  expect(await text('Back in Safe')).toBeOnTheScreen();
+
+  await tap('More actions', 'Send out', 'Repair');
+  await fill({ 'With whom': 'Mall Shop', 'Due back': '2026-12-31' });
+  await tap('Save');
+  expect(await text('This is before it was sent')).toBeOnTheScreen();
+  await fill({ 'Due back': '2027-02-01' });
+  await tap('Save', /^At repair with Mall Shop Due/, 'It’s back, with a cost or note');
+  await fill({ Cost: '45', Note: 'New clasp' });
+  await tap('Save');
+  expect(await control(/^Repaired by Mall Shop Jan 6, 2027 · New clasp \$45/)).toBeOnTheScreen();
+
+  await tap('More actions', 'Send out', 'Consignment', 'Save', 'Mark sold');
+  await fill({ 'Sold amount': '900', Fees: '135' });
+  await tap('Save');
+  expect(await text('$115')).toBeOnTheScreen();
+
+  await tap('Edit');
+  await fill({ 'Purchase date': '2019' });
+  await tap('Save', 'Edit sale');
+  await fill({ 'Sold date': '2021-03-01' });
+  await tap('Save', 'Edit');
+  await fill({ 'Purchase date': '2022' });
+  await tap('Save');
+  expect(await text('Sold before you had it?')).toBeOnTheScreen();
+  await tap('Save anyway');
+
+  await relaunch();
+  expect(await statistics()).toMatchObject({ 'Money spent': '$650', 'Money received': '$900' });
+});
+
+test('a foreign price asks for its equivalent, and "Hide amounts" masks both', async () => {
+  await openApp({ today: TODAY });
+  await tap('Add jewelry', 'Purchase');
+  await fill({ Name: 'Cuff', Price: '€2,400' });
+  expect(await control('Currency of Price: EUR')).toBeOnTheScreen();
+  await tap('Save', /^Cuff/);
+  expect(await screen.findAllByText('€2,400')).not.toHaveLength(0);
+
+  await tap('Edit', 'Currency of Price: EUR', /^GBP/);
+  await fill({ 'Price in USD': '3,000' });
+  await tap('Save');
+  expect(await text('£2,400')).toBeOnTheScreen();
+  await tap('Back');
+  expect(await statistics()).toMatchObject({ 'Money spent': '$3,000' });
+
+  await tap('More', 'Hide amounts', 'Jewelry', /^Cuff/);
+  expect(screen.queryByText(/\d,\d{3}/)).toBeNull();
+  await tap('Edit');
+  expect(screen.getAllByDisplayValue('•••')).toHaveLength(2);
+  fireEvent(screen.getByLabelText('Price'), 'focus');
+  expect(screen.getByDisplayValue('2400')).toBeOnTheScreen();
+});
+
+test('a piece takes a photo, a paper and a set from its page, and goes to its heir', async () => {
+  await openApp({ records: [aPiece('Ring', { meantFor: 'Niece' }), aPiece('Cuff')] });
+  await tap(/^Ring/);
+  phone.nextPhoto();
+  await tap('Add photo', 'Take a photo');
+  expect(await control('Open photo')).toBeOnTheScreen();
+
+  phone.nextDocument('Receipt.pdf', Buffer.from('%PDF-1.4\n%%EOF'));
+  await tap('More actions', 'Attach a paper', 'Choose a PDF or picture', 'Receipt');
+  expect(phone.viewed).toHaveLength(1);
+
+  await tap('More actions', 'Goes with…', /^Cuff/, 'Save', 'Give it now');
+  expect(screen.getByDisplayValue('Niece')).toBeOnTheScreen();
+  await tap('Save', /^Cuff/);
+  expect(await control(/^Ring Given away/)).toBeOnTheScreen();
+});
+
+test('a draft that holds a typed appraisal date opens after the app is ended', async () => {
+  const appraisals = [{ id: 'a', appraisedValue: 900, appraisalDate: '2020' }];
+  const relaunch = await openApp({ records: [aPiece('Ring', { appraisals })] });
+  await tap(/^Ring/, 'Edit', 'Edit Appraisal 1');
+  await fill({ 'Appraisal date': '3/4/2021' });
+  await tap('Add gemstone');
+  await relaunch();
+  expect(await text('$9.00 · Mar 4, 2021')).toBeOnTheScreen();
+});
