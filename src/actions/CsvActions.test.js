@@ -211,7 +211,7 @@ describe('export, then import into an empty app', () => {
     roughDate: fc.oneof(days, fc.constantFrom('1987', '1999-03')),
   };
   const recordsOf = fields => {
-    const simple = fields.filter(({ kind }) => BY_KIND[kind]);
+    const simple = fields.filter(({ kind, isBookkeeping }) => BY_KIND[kind] && !isBookkeeping);
     return fc.record(Object.fromEntries(simple.map(({ key, kind }) => [key, BY_KIND[kind]])), {
       requiredKeys: simple.filter(({ isRequired }) => isRequired).map(({ key }) => key),
     });

@@ -8,16 +8,19 @@ const numberPattern = (decimalMark, groupMark) =>
 const PATTERNS = { '.': numberPattern('.', ','), ',': numberPattern(',', '.') };
 const LONGEST_NUMBER = 40;
 
-const CURRENCY = '(?:[A-Z]{0,3}[$£¥€₹₩₽₺₪฿₫₴₦₱円元]|[A-Z]{3}|kr\\.?|zł|Kč|Fr\\.?|Rs\\.?)';
-const CURRENCY_AT_AN_END = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$`, 'g');
+// The zeros of the Arabic, Persian, Devanagari, Bengali and Burmese digits.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0x1040];
+const OTHER_DIGIT = /[٠-٩۰-۹०-९০-৯၀-၉]/g;
 
-/** Arabic and Persian keypads type their own digits, each block starting at a multiple of 16. */
+const valueOfDigit = digit => {
+  const code = digit.charCodeAt(0);
+  return code - ZEROS.find(zero => code - zero < 10);
+};
+
+/** Some keypads type their own digits and marks. */
 export const plainDigits = text =>
   /[^ -~]/.test(text)
-    ? text
-        .normalize('NFKC')
-        .replace(/[٠-٩۰-۹]/g, digit => digit.charCodeAt(0) % 16)
-        .replace('٫', '.')
+    ? text.normalize('NFKC').replace(OTHER_DIGIT, valueOfDigit).replace('٫', '.').replace(/٬/g, ' ')
     : text;
 
 /** The digits on each side of the given decimal mark, or null where the text does not fit it. */
@@ -41,21 +44,9 @@ const parseScaled = (text, decimalMark, places, unreadable) => {
   return { value: Number(digits.whole + fraction.padEnd(places, '0')) };
 };
 
-/** The currency signs and codes at the ends of an amount. */
-export const currencyMarksOf = text =>
-  (text.length > LONGEST_NUMBER
-    ? []
-    : (plainDigits(text).trim().match(CURRENCY_AT_AN_END) ?? [])
-  ).map(mark => mark.replace(/[\s.]/g, ''));
-
-export const currencyMarkOf = text => currencyMarksOf(text)[0];
-
-/** Gives `{ value }` in hundredths, or `{ problem, params }`. */
-export const parseMoney = (text, decimalMark) => {
-  const plain = plainDigits(text).trim();
-  if (plain.length > LONGEST_NUMBER) return { problem: 'notMoney' };
-  return parseScaled(plain.replace(CURRENCY_AT_AN_END, ''), decimalMark, 2, 'notMoney');
-};
+/** Reads bare digits into `{ value }` in hundredths, or `{ problem, params }`. */
+export const parseHundredths = (digits, decimalMark) =>
+  parseScaled(digits, decimalMark, 2, 'notMoney');
 
 /** A carat, length or weight: above zero, with up to three decimals. */
 export const parseMeasure = (text, decimalMark) => {

@@ -1,12 +1,13 @@
 import { translate } from '../../localization';
 import { FIELD_KINDS, LABEL_FIELDS } from '../../records';
-import { foldText, memoizeByValue } from '../../utilities';
+import { foldText, memoizeByValue, parseAmount } from '../../utilities';
 import { markOfCurrencyCell } from './currencies';
 import { readDateCell } from './dateCells';
-import { unguardText } from './formulaGuard';
+import { unguardText } from './textGuard';
 import { readGemstones, readStoneField } from './gemstoneText';
 import { headingKeyOf } from './headings';
 import { withoutHtml } from './htmlText';
+import { itemsOf, unescapeItem } from './listText';
 import { isUnit, MEASURES, readMeasureCell } from './measureCells';
 import { readMoneyCell } from './numberCells';
 import { isPieceId } from './rowIds';
@@ -69,6 +70,10 @@ const readerOfKind = (column, context) => {
       return choiceReader(column);
     case 'gemstones':
       return readGemstones;
+    case 'textList':
+      return cell => FIELD_KINDS.textList.read(itemsOf(cell).map(unescapeItem), field);
+    case 'foreign':
+      return cell => ({ value: parseAmount(cell, { decimalMark: '.' }).foreign });
     case 'unit':
       return readUnit;
     case 'currency':

@@ -1,10 +1,6 @@
-import {
-  currenciesOfMark,
-  currencyMarkOf,
-  groupInto,
-  isCurrencySign,
-  isKnownCurrency,
-} from '../../utilities';
+import { currenciesOfMark, currencyMarksOf, groupInto } from '../../utilities';
+
+export const currencyMarkOf = text => currencyMarksOf(text).find(mark => currenciesOfMark(mark));
 
 const ROWS_THAT_VOTE = 200;
 
@@ -20,15 +16,11 @@ export const foreignMarkOf = (mark, stated, currency) => {
 };
 
 /** The sign or code in a Currency cell. */
-export const markOfCurrencyCell = cell =>
-  /^[a-z]{3}$/i.test(cell) ? cell.toUpperCase() : currencyMarkOf(cell);
+export const markOfCurrencyCell = cell => currenciesOfMark(cell) && cell.toUpperCase();
 
 /** The sign or code in "Price (€)" or "cost_eur". */
 export const markOfHeading = heading =>
-  heading
-    .split(/[\s()[\]_,/-]+/)
-    .map(word => (isKnownCurrency(word.toUpperCase()) ? word.toUpperCase() : word))
-    .find(word => isKnownCurrency(word) || isCurrencySign(word));
+  heading.split(/[\s()[\]_,/-]+/).find(word => currenciesOfMark(word));
 
 /** The currency of most of the sheet's first rows. Amounts with no sign count for `usual`. */
 export const currencyOfSheet = (rows, columns, usual) => {

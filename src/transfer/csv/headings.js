@@ -1,5 +1,5 @@
 import { translate } from '../../localization';
-import { foldText, isKnownCurrency } from '../../utilities';
+import { currenciesOfMark, foldText } from '../../utilities';
 import { headingOf, SHEET_FIELDS } from './columns';
 import { markOfHeading } from './currencies';
 import { isUnit } from './measureCells';
@@ -17,7 +17,7 @@ export const wordsOfHeading = heading =>
 export const headingKeyOf = heading => {
   const words = wordsOfHeading(heading);
   const telling = words.filter(
-    word => !FILLER.test(word) && !isUnit(word) && !isKnownCurrency(word.toUpperCase())
+    word => !FILLER.test(word) && !isUnit(word) && !currenciesOfMark(word)
   );
   return (telling.length > 0 ? telling : words).sort().join(' ');
 };

@@ -1,4 +1,5 @@
-import { currencyMarkOf, parseMoney } from '../../utilities';
+import { parseMoney } from '../../utilities';
+import { currencyMarkOf } from './currencies';
 
 const WITH_EXPONENT = /^\d(?:[.,]\d{1,20})?e[+-]?\d{1,2}$/i;
 const WITH_ROUNDING_NOISE = /^\d{1,9}[.,]\d{2,3}(?:0{6}|9{6})\d{0,12}$/;

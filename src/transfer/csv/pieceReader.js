@@ -3,7 +3,7 @@ import { clipText, memoizeByValue, tidyLine, tidyLines } from '../../utilities';
 import { meansNothing } from './cellReaders';
 import { LEFT_OUT } from './columns';
 import { createFieldFiller, statusNeededBy } from './fieldFillers';
-import { unguardText } from './formulaGuard';
+import { unguardText } from './textGuard';
 import { isArrivalHeading } from './headings';
 
 const joinLines = (first, second) => (first && second ? `${first}\n${second}` : first || second);

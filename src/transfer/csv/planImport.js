@@ -1,7 +1,7 @@
 import { letScreenDraw, tidyLine } from '../../utilities';
 import { headingOf, LEFT_OUT, ROWS_PER_SLICE, SHEET_FIELDS, TO_NOTES } from './columns';
 import { currencyOfSheet } from './currencies';
-import { unguardText } from './formulaGuard';
+import { unguardText } from './textGuard';
 import { createLabelIds } from './labelIds';
 import { matchColumns } from './matchColumns';
 import { settleNotation } from './notation';
