@@ -90,7 +90,7 @@ test('merging always asks and counts what changes, and the page follows the pers
   const sales = ['A', 'B'].map(id => aPiece(id, { status: 'sold', soldTo: 'Gran' }));
   await open(...sales, aPiece('Pin', { giftFrom: 'Aunt and Uncle' }));
   await tap(/^Gran 1 gift/, 'More actions', 'Merge', 'Grandmother', 'Grandmother');
-  expect(await text(/Gran: 1 gift to you and 2 sales\./)).toBeOnTheScreen();
+  expect(await text(/Gran: 2 sales and 1 gift to you\./)).toBeOnTheScreen();
   await tap('Merge');
   expect(await text('3 gifts')).toBeOnTheScreen();
   await tap('Undo');
@@ -109,4 +109,34 @@ test('merging always asks and counts what changes, and the page follows the pers
   expect(await control(/^Pin with Uncle/)).toBeOnTheScreen();
   await tap('Back');
   expect(await control(/^Uncle 1 gift/)).toBeOnTheScreen();
+});
+
+test('the Gift switch alone makes a gift, which can become an inheritance from two people', async () => {
+  await openApp();
+  await tap('Reports', 'Gifts');
+  expect(await text(/switch on Gift/)).toBeOnTheScreen();
+  await tap('Jewelry', 'Add jewelry', 'Gift');
+  await fill({ Name: 'Pin' });
+  await tap('Save', 'Reports');
+  expect(await heading('Unknown giver')).toBeOnTheScreen();
+
+  await tap('Pin', 'Edit', 'Inherited');
+  await fill({ 'Gift from': 'Aunt' });
+  await tap('Add another giver');
+  await fill({ 'Other givers': 'Uncle' });
+  await tap('Save', 'Back');
+  expect(await control(/^Pin Inherited · with Uncle/)).toBeOnTheScreen();
+  expect(await control(/^Uncle 1 piece/)).toBeOnTheScreen();
+});
+
+test('what is meant for someone is given to them in one form', async () => {
+  await openApp({ records: ['A', 'B', 'C'].map(id => aPiece(id, { meantFor: 'Niece' })) });
+  await tap('Reports', 'Gifts', 'Meant for', /^Niece 3 pieces/);
+  expect(screen.queryByText('Make a keepsake')).toBeNull();
+  await tap('More actions', 'Give the 3 pieces now');
+  await fill({ 'Given occasion': 'Wedding' });
+  await tap('Save');
+  expect(await heading('To Niece')).toBeOnTheScreen();
+  expect(screen.getAllByText(/^Wedding · /)).toHaveLength(3);
+  expect(screen.queryByText('Meant for Niece')).toBeNull();
 });

@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   controls: { gap: SPACE.medium, marginBottom: -SPACE.small },
   line: { flexDirection: 'row', alignItems: 'flex-start' },
   sides: { flex: 1 },
-  iconEnd: { marginRight: -SPACE.medium, marginVertical: -1 },
+  iconEnd: { marginRight: -SPACE.large + 2, marginVertical: -1 },
   note: { flexShrink: 1, marginLeft: SPACE.small },
 });

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { COLUMN_WIDTH, SPACE } from '../../../globalStyles';
+import { COLUMN_WIDTH, scalable, SPACE } from '../../../globalStyles';
 import { coverOf } from '../../../records';
 import { ActionButton } from '../../../widgets';
 import { GiftTile } from './GiftTile';
@@ -15,7 +15,7 @@ export const useTileLayout = () => {
   const { width, fontScale } = useWindowDimensions();
   const columns = fontScale > LARGE_TEXT ? 2 : 3;
   const room = Math.min(width, COLUMN_WIDTH) - 2 * SPACE.large - (columns - 1) * SPACE.medium;
-  return { columns, tileWidth: Math.floor(room / columns) };
+  return { columns, tileWidth: scalable(Math.floor(room / columns)) };
 };
 
 /** A line of pieces to swipe along. A long one ends in a button that leads to them all. */

@@ -29,7 +29,7 @@ export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue
       style={[{ width }, isTextOnly && styles.label]}
       onPress={() => navigation.navigate(ROUTES.piece, { id: piece.id })}
     >
-      {!isTextOnly && <Photo {...pictureOf(piece)} side={width} style={styles.photo} />}
+      {!isTextOnly && <Photo {...pictureOf(piece)} style={styles.photo} />}
       <AppText variant="control" lines={isTextOnly ? 4 : 2} style={isTextOnly && styles.labelName}>
         {piece.name}
       </AppText>
@@ -39,7 +39,7 @@ export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue
         </AppText>
       ))}
       {!!tag && (
-        <View style={isTextOnly ? styles.tagBelow : [styles.tagOnPhoto, { height: width }]}>
+        <View style={isTextOnly ? styles.tagBelow : styles.tagOnPhoto}>
           <Tag lines={1}>{tag}</Tag>
         </View>
       )}
@@ -49,14 +49,14 @@ export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue
 
 GiftTile.propTypes = {
   gift: PropTypes.object.isRequired,
-  width: PropTypes.number.isRequired,
+  width: PropTypes.oneOfType([PropTypes.number, PropTypes.string]).isRequired,
   isTextOnly: PropTypes.bool,
   showsPeople: PropTypes.bool,
   showsValue: PropTypes.bool,
 };
 
 const useStyles = themedStyles(colors => ({
-  photo: { marginBottom: SPACE.small },
+  photo: { width: '100%', aspectRatio: 1, marginBottom: SPACE.small },
   label: {
     minHeight: 76,
     padding: SPACE.medium - 2,
@@ -64,6 +64,13 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.panel,
   },
   labelName: { flexGrow: 1, marginBottom: SPACE.small },
-  tagOnPhoto: { position: 'absolute', justifyContent: 'flex-end', maxWidth: '100%', padding: 3 },
+  tagOnPhoto: {
+    position: 'absolute',
+    justifyContent: 'flex-end',
+    width: '100%',
+    aspectRatio: 1,
+    alignItems: 'flex-start',
+    padding: 3,
+  },
   tagBelow: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACE.small },
 }));

@@ -54,7 +54,7 @@ export const KeepsakePage = () => {
               <Photo key={gift.id} name={coverOf(gift.piece)} side={74} style={styles.photo} />
             ))}
           </View>
-          <AppText variant="title" isCentered>
+          <AppText variant="figure" isCentered>
             {title.trim() || album.title}
           </AppText>
           <AppText tone="accent" isCentered>

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../../../globalStyles';
+import { CORNER_RADIUS, scalable, SPACE, themedStyles } from '../../../globalStyles';
 import { formatDate } from '../../../localization';
 import { coverOf, describeGift, describeOrigin } from '../../../records';
 import { selectWear } from '../../../selectors';
@@ -13,11 +13,15 @@ import { AppText, Photo, Touchable } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { tagOf } from '../../shared';
 
+// With larger text the words go below the photo.
+const NARROWEST_WORDS = 140;
+
 /** A piece on a person's page: its photo, how it came or went, its story, and where it is now. */
 export const StoryCard = memo(({ gift, personKey }) => {
   const { t } = useTranslation('gifts');
   const navigation = useNavigation();
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { piece, side } = gift;
   const lastWorn = useSelector(state => selectWear(state).get(piece.id)?.lastWorn);
   const photoName = coverOf(piece);
@@ -42,7 +46,7 @@ export const StoryCard = memo(({ gift, personKey }) => {
       onPress={() => navigation.navigate(ROUTES.piece, { id: piece.id })}
     >
       {!!photoName && <Photo name={photoName} style={styles.photo} />}
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: scalable(NARROWEST_WORDS * fontScale) }]}>
         <AppText variant="heading" lines={3}>
           {piece.name}
         </AppText>
@@ -71,6 +75,7 @@ StoryCard.propTypes = { gift: PropTypes.object.isRequired, personKey: PropTypes.
 const useStyles = themedStyles(colors => ({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     marginHorizontal: SPACE.large,
     marginBottom: SPACE.medium,
     borderWidth: 1,
@@ -79,7 +84,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  photo: { width: '40%', minHeight: 140, borderRadius: 0 },
-  words: { flex: 1, gap: 2, padding: SPACE.medium },
+  photo: { flexGrow: 1, flexBasis: '40%', minHeight: 140, borderRadius: 0 },
+  words: { flexGrow: 1000, flexShrink: 1, gap: 2, padding: SPACE.medium },
   story: { marginVertical: 3 },
 }));

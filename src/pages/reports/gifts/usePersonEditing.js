@@ -35,7 +35,7 @@ export const usePersonEditing = person => {
   const { run } = useTask();
   const guard = useEditGuard();
 
-  const mentionsOf = key => [...countMentions(store.getState(), key)];
+  const mentionsOf = key => [...countMentions(store.getState(), key)].sort((a, b) => b[1] - a[1]);
   const listMentions = mentions =>
     joinWithAnd(mentions.map(([role, count]) => t(`mentions.${role}`, { count })));
   const runAndFollow = async (name, action, options) => {
