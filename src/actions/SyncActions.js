@@ -74,7 +74,13 @@ const resume = () => runAfterStoring({ isSyncPaused: null });
 
 /** Forgets the earlier cloud account, so that the collection joins the one now signed in. */
 const acceptAccount = () =>
-  runAfterStoring({ syncMarker: null, syncCursor: null, syncSweep: null, syncCompletePhotos: null, lastSyncedAt: null });
+  runAfterStoring({
+    syncMarker: null,
+    syncCursor: null,
+    syncSweep: null,
+    syncCompletePhotos: null,
+    lastSyncedAt: null,
+  });
 
 /** Stores her `{ currency, isMislabelled }`, which lets the other device's file be merged. */
 const answerCurrency =
@@ -109,7 +115,9 @@ const restoreConflict = conflict => async dispatch => {
       return { edits, ...settle(state, conflict) };
     })
   );
-  return changes.map((change, at) => (at === 0 ? { ...change, copiedCell: conflict.cell } : change));
+  return changes.map((change, at) =>
+    at === 0 ? { ...change, copiedCell: conflict.cell } : change
+  );
 };
 
 export const SyncActions = {

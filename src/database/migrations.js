@@ -39,8 +39,8 @@ export const migrate = async (connection, migrations = MIGRATIONS) => {
   for (let version = current; version < migrations.length; version += 1) {
     await connection.transaction(async transaction => {
       for (const part of migrations[version]) {
- await (typeof part === 'function' ? part(transaction) : transaction.execute(part));
-}
+        await (typeof part === 'function' ? part(transaction) : transaction.execute(part));
+      }
       await transaction.execute(`PRAGMA user_version = ${version + 1}`);
     });
   }

@@ -26,7 +26,8 @@ export const useSyncNotices = () => {
       const isNewTrouble =
         TROUBLES.includes(report.outcome) && report.outcome !== lastReport.outcome;
       [lastReport, knownIds] = [report, ids];
-      if (isNewTrouble) warn(new UserError(`sync:notices.${report.outcome}`, { problem: report.problem }));
+      if (isNewTrouble)
+        warn(new UserError(`sync:notices.${report.outcome}`, { problem: report.problem }));
       else if (count > 0 && report.outcome !== 'off') {
         notify(translate('sync:notices.conflicts', { count }));
       }

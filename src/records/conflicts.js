@@ -1,5 +1,12 @@
 import { isSameValue } from '../utilities';
-import { cellsOf, contentOfCells, DELETED_CELL, describeCell, stampOfCell, withCells } from './cells';
+import {
+  cellsOf,
+  contentOfCells,
+  DELETED_CELL,
+  describeCell,
+  stampOfCell,
+  withCells,
+} from './cells';
 import { hasShapeOf, isId, isSameInFields } from './fieldKinds';
 import { FIELDS_BY_TYPE, hasSoundFiles, isStamp, RECORD_TYPES } from './recordTypes';
 import { coversStamp, isPurged, recordKeyOf } from './stamps';
@@ -64,6 +71,8 @@ export const newConflicts = (copies, { conflicts, settledIds, find }) => {
   const [shown, settled] = [new Set(conflicts.map(({ id }) => id)), new Set(settledIds)];
   return copies.filter(copy => {
     const record = find(copy.record.type, copy.record.id);
-    return record && !shown.has(copy.id) && !isSettled(copy, settled) && !isErasedCopy(copy, record);
+    return (
+      record && !shown.has(copy.id) && !isSettled(copy, settled) && !isErasedCopy(copy, record)
+    );
   });
 };

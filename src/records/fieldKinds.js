@@ -146,14 +146,23 @@ export const FIELD_KINDS = {
   text: textKind(tidyLine, 500),
   longText: textKind(tidyLines, 50000),
   // With a foreign amount beside it, which forms.js reads and writes as part of the same input.
-  money: { read: (input, field, context) => readMoneyInput(input, context), show: (value, field, { currency, showMoney = formatMoney }) => showMoney(value, currency), holds: isHundredths },
+  money: {
+    read: (input, field, context) => readMoneyInput(input, context),
+    show: (value, field, { currency, showMoney = formatMoney }) => showMoney(value, currency),
+    holds: isHundredths,
+  },
   measure: {
     read: readMeasure,
     write: (value, { decimalMark }) => String(value).replace('.', decimalMark),
     show: formatNumber,
     holds: value => Number.isFinite(value) && value > 0,
   },
-  count: { read: parseCount, write: String, show: formatNumber, holds: value => Number.isInteger(value) && value > 0 },
+  count: {
+    read: parseCount,
+    write: String,
+    show: formatNumber,
+    holds: value => Number.isInteger(value) && value > 0,
+  },
   roughDate: { read: readRoughDate, write: asIs, show: showDate, holds: isCalendarText },
   date: wholeDateKind(false),
   anyDate: wholeDateKind(true),
@@ -172,8 +181,20 @@ export const FIELD_KINDS = {
     show: asIs,
     holds: isCurrencyCode,
   },
-  reference: { read: accept, write: asIs, show: nameOfReferred, holds: isId, isSame: isSameReference },
-  references: { isList: true, read: accept, write: asIs, show: (ids, field, context) => joinItems(ids.map(id => nameOfReferred(id, field, context))), holds: value => isListOf(value, isId) },
+  reference: {
+    read: accept,
+    write: asIs,
+    show: nameOfReferred,
+    holds: isId,
+    isSame: isSameReference,
+  },
+  references: {
+    isList: true,
+    read: accept,
+    write: asIs,
+    show: (ids, field, context) => joinItems(ids.map(id => nameOfReferred(id, field, context))),
+    holds: value => isListOf(value, isId),
+  },
   photoName: { read: accept, write: asIs, show: showNothing, holds: isPhotoName },
   fileName: { read: accept, write: asIs, show: showNothing, holds: isStoredFileName },
   textList: {
@@ -183,12 +204,21 @@ export const FIELD_KINDS = {
     show: joinItems,
     holds: value => isListOf(value, isText),
   },
-  flag: { read: accept, write: asIs, show: value => translate(`sync:values.${value ? 'yes' : 'no'}`), holds: value => typeof value === 'boolean' },
+  flag: {
+    read: accept,
+    write: asIs,
+    show: value => translate(`sync:values.${value ? 'yes' : 'no'}`),
+    holds: value => typeof value === 'boolean',
+  },
   instant: { read: accept, write: asIs, show: formatInstant, holds: Number.isSafeInteger },
   // A repeatable group of `field.fields`; forms.js reads and writes it row by row.
   rows: {
     isList: true,
-    show: (rows, field, context) => rows.map(row => showRow(field, row, context)).filter(Boolean).join('\n'),
+    show: (rows, field, context) =>
+      rows
+        .map(row => showRow(field, row, context))
+        .filter(Boolean)
+        .join('\n'),
     holds: (value, field) => isListOf(value, row => isObject(row) && hasShapeOf(field.fields, row)),
   },
 };

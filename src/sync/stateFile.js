@@ -35,7 +35,9 @@ export const createStateWriter = (deviceId, sha256) => {
   let lastLines = [];
 
   return async ({ records, conflicts, settledIds }) => {
-    const parts = Object.entries({ records, conflicts, settledIds }).flatMap(([key, list]) => inChunks(list, RECORDS_PER_LINE).map(items => ({ key, items })));
+    const parts = Object.entries({ records, conflicts, settledIds }).flatMap(([key, list]) =>
+      inChunks(list, RECORDS_PER_LINE).map(items => ({ key, items }))
+    );
 
     const lines = [toLine({ format: STATE_FORMAT })];
     for (const { key, items } of parts) {

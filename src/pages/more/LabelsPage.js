@@ -19,7 +19,9 @@ export const LabelsPage = () => {
 
   const renderRow = ({ item, index }) => {
     const count = counts.get(item.id) ?? 0;
-    const checked = item.lastCheckedDate && t('more:labels.lastChecked', { date: formatDate(item.lastCheckedDate) });
+    const checked =
+      item.lastCheckedDate &&
+      t('more:labels.lastChecked', { date: formatDate(item.lastCheckedDate) });
     return (
       <ItemRow
         index={index}

@@ -34,7 +34,12 @@ export const useLabelEditing = type => {
     });
 
   const rename = label =>
-    askName(t('common:rename'), label, name => LabelActions.rename(type, label.id, name), t('labels.renamed'));
+    askName(
+      t('common:rename'),
+      label,
+      name => LabelActions.rename(type, label.id, name),
+      t('labels.renamed')
+    );
   const merge = async label => {
     const name = await choose({
       title: t('common:mergeInto'),
@@ -43,7 +48,8 @@ export const useLabelEditing = type => {
         .filter(other => other !== label)
         .map(other => ({ value: other.name, label: other.name })),
     });
-    if (name) run(LabelActions.rename(type, label.id, name), { notice: t('labels.merged', { name }) });
+    if (name)
+      run(LabelActions.rename(type, label.id, name), { notice: t('labels.merged', { name }) });
   };
   const remove = ({ id, name }) => {
     const pieces = selectPiecesWithLabel(store.getState(), type, id);
@@ -70,11 +76,14 @@ export const useLabelEditing = type => {
           icon: 'format-list-bulleted',
           onPress: () => navigation.push(ROUTES.pieceList, { filters: { [type]: label.id } }),
         },
-        count > 0 && type === 'location' && {
-          label: t('labels.check'),
-          icon: 'checkbox-marked-circle-outline',
-          onPress: guard(() => navigation.navigate(ROUTES.locationCheck, { locationId: label.id })),
-        },
+        count > 0 &&
+          type === 'location' && {
+            label: t('labels.check'),
+            icon: 'checkbox-marked-circle-outline',
+            onPress: guard(() =>
+              navigation.navigate(ROUTES.locationCheck, { locationId: label.id })
+            ),
+          },
         { label: t('common:rename'), icon: 'pencil-outline', onPress: guard(() => rename(label)) },
         list.length > 1 && {
           label: t('common:merge'),
