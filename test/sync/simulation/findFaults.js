@@ -1,64 +1,115 @@
-import { selectPieces } from '../../../src/selectors';
+import { cellsOf, coversAll, isPurged, recordKeyOf } from '../../../src/records';
+import { selectAllRecords } from '../../../src/selectors';
 import { readStateFile, writerOf } from '../../../src/sync';
-import { isSameValue } from '../../../src/utilities';
+import { groupInto, isSameValue } from '../../../src/utilities';
+import { cellOf } from './ledger';
 
-const idsOf = conflicts => conflicts.map(({ id }) => id).sort();
+const placeOf = ({ id, cell }) => `${id} ${cell}`;
 
-/**
- * Judges the end of a history by its own ledger, and not by the merge rule's `seen`. Each change in
- * `ledger` is `{ id, version, madeOn, isDelete }`, where `madeOn` is the version that the owner had
- * before her. `settled` holds the versions that she restored or dismissed as conflict copies.
- */
-export const findFaults = ({ apps, ledger, settled, versionOf }) => {
-  const faults = [];
-  const replaced = new Set(ledger.map(change => change.madeOn));
-  const [first] = apps;
+const endingOf = app => ({
+  records: Object.fromEntries(app.select(selectAllRecords).map(each => [recordKeyOf(each), each])),
+  conflicts: Object.fromEntries(app.conflicts().map(copy => [copy.id, copy])),
+});
 
-  new Set(ledger.map(change => change.id)).forEach(id => {
-    // Each device purges a tombstone's content by its own clock.
-    const endings = apps
-      .map(app => app.find('jewelry', id))
-      .map(record => (record?.deleted ? versionOf(record) : record));
-    if (!endings.every(ending => isSameValue(ending, endings[0]))) faults.push(`diverged: ${id}`);
+const findDivergence = apps => {
+  const [first, ...others] = apps.map(endingOf);
+  return ['records', 'conflicts'].flatMap(part =>
+    others
+      .flatMap(other =>
+        Object.keys({ ...first[part], ...other[part] }).filter(
+          key => !isSameValue(first[part][key], other[part][key])
+        )
+      )
+      .map(key => `diverged: ${key}`)
+  );
+};
 
-    const final = first.find('jewelry', id);
-    if (!final || !replaced.has(versionOf(final))) return;
-    const wasDeleted = ledger.some(change => change.id === id && change.isDelete);
-    faults.push(`${wasDeleted && !final.deleted ? 'back from deletion' : 'rolled back'}: ${id}`);
-  });
-
-  if (!apps.every(app => isSameValue(idsOf(app.conflicts()), idsOf(first.conflicts())))) {
-    faults.push('diverged: conflict copies');
+/** Whether every other write to the cell is one that this write knowingly followed. */
+const isUnrivalled = (write, writes) => {
+  const followed = new Set([write]);
+  for (const each of followed) {
+    const earlier = writes.find(({ name }) => name === each.over?.name);
+    if (earlier) followed.add(earlier);
   }
+  // An edit of an imported piece may meet the real piece, which has written all of its cells.
+  return followed.size === writes.length && ![...followed].some(each => each.isOnImport);
+};
 
-  const copies = first.conflicts().map(({ record }) => record);
-  if (copies.some(copy => settled.has(versionOf(copy)))) faults.push('settled copy is back');
+const judgeCell = (writes, app, ledger) => {
+  const [{ id, cell }] = writes;
+  const piece = app.find('jewelry', id);
+  const ending = piece && !isPurged(piece) ? cellOf(piece, cell) : { value: 'gone' };
+  const isHere = each => placeOf(each) === placeOf({ id, cell });
+  const copies = app.conflicts().filter(copy => isHere({ id: copy.record.id, cell: copy.cell }));
+  const kept = [ending.value, ...copies.map(copy => cellsOf(copy.record).get(cell))];
+  const givenUp = [...writes.flatMap(write => write.over ?? []), ...ledger.settled.filter(isHere)];
+  const isRewritten = ledger.rewrittenIds.has(id);
 
-  // Two devices may restore the same copy, so the words count and not only the version.
-  const wasSeenOff = ({ version }) => replaced.has(version) || settled.has(version);
-  ledger.forEach(change => {
-    const { id, notes, isRestore } = change;
-    const twins = isRestore ? ledger.filter(each => each.isRestore && each.notes === notes) : [];
-    if (change.isDelete || [change, ...twins].some(wasSeenOff)) return;
-    const kept = [first.find('jewelry', id), ...copies];
-    if (!kept.some(record => record?.notes === notes)) faults.push(`lost: ${notes} on ${id}`);
+  return writes.flatMap(write => {
+    const isItsValue = value => isSameValue(value, write.value);
+    if (write.mayBeLost || write.isErased) return [];
+    if (ending.name === write.over?.name && !isRewritten && !ledger.erasedIds.has(id)) {
+      return `rolled back: ${write.name}`;
+    }
+    if (isItsValue(ending.value) || givenUp.some(({ name }) => name === write.name)) return [];
+    if (!isRewritten && isUnrivalled(write, writes)) return `not on the piece: ${write.name}`;
+    // A deletion that loses leaves the piece, and one that wins leaves it in Recently deleted.
+    const isSafe = cell === 'deleted' || kept.some(isItsValue);
+    return isSafe || givenUp.some(({ value }) => isItsValue(value)) ? [] : `lost: ${write.name}`;
   });
+};
+
+const judgePiece = async (writes, apps) => {
+  const [{ id }] = writes;
+  const piece = apps[0].find('jewelry', id);
+  const standing = writes.filter(write => !write.mayBeLost && !write.isErased);
+  if (standing.length === 0 || !piece) return [];
+  const faults = [];
+  if (piece.deleted && !writes.some(write => write.cell === 'deleted' && write.value)) {
+    faults.push(`removed though nobody deleted it: ${id}`);
+  }
+  const location = piece.locationId && apps[0].find('location', piece.locationId);
+  if (location?.deleted && !isPurged(location)) faults.push(`in a deleted location: ${id}`);
+
+  const added = standing.filter(write => !write.over?.value).map(write => write.value?.fileName);
+  const removed = writes.map(write => write.over?.value?.fileName);
+  for (const app of apps) {
+    const files = await app.device.photos.list();
+    piece.photos
+      ?.map(photo => photo.fileName)
+      .filter(name => added.includes(name) && !removed.includes(name) && !files.includes(name))
+      .forEach(name => faults.push(`file missing: ${name}`));
+  }
   return faults;
 };
 
+/** Judges the end of a history by the ledger of what she meant, and not by the merge's own rules. */
+export const findFaults = async (apps, ledger) => {
+  const faults = findDivergence(apps);
+  groupInto(ledger.writes, placeOf).forEach(writes =>
+    faults.push(...judgeCell(writes, apps[0], ledger))
+  );
+  for (const writes of groupInto(ledger.writes, write => write.id).values()) {
+    faults.push(...(await judgePiece(writes, apps)));
+  }
+  const settledIds = ledger.settled.filter(each => !each.mayBeLost).map(each => each.copyId);
+  if (apps[0].conflicts().some(({ id }) => settledIds.includes(id))) faults.push('copy is back');
+  return [...new Set(faults)];
+};
+
 /** A device that says it is synced must have all that the cloud has, and the cloud all of its own. */
-export const findFalseClaims = async (app, versionOf) => {
+export const findFalseClaims = async app => {
   if (app.phase() !== 'done') return [];
   const inCloud = [];
   for (const [name, text] of app.cloud.account) {
     const file = writerOf(name) && (await readStateFile(name, text, app.device.hashing.sha256));
     inCloud.push(...(file?.records ?? []));
   }
-  const versions = new Set(inCloud.map(versionOf));
-  const isUnsent = piece => !versions.has(versionOf(piece));
-  const isUnread = ({ type, id, updatedAt }) => !(app.find(type, id)?.updatedAt >= updatedAt);
+  const versions = groupInto(inCloud, recordKeyOf);
+  const isSent = record => versions.get(recordKeyOf(record))?.some(v => isSameValue(v, record));
+  const isRead = ({ type, id, seen }) => coversAll(app.find(type, id)?.seen ?? {}, seen);
   return [
-    ...(app.select(selectPieces).some(isUnsent) ? ['said synced with an edit unsent'] : []),
-    ...(inCloud.some(isUnread) ? ['said synced with an edit unread'] : []),
+    ...(app.select(selectAllRecords).every(isSent) ? [] : ['said synced with an edit unsent']),
+    ...(inCloud.every(isRead) ? [] : ['said synced with an edit unread']),
   ];
 };
