@@ -1,6 +1,7 @@
 import { CURRENCY_FIELD, relabelled, withCorrectedCurrency } from '../records';
 import { selectAllRecords, selectCurrencySetting } from '../selectors';
-import { commitForm, storeLocal } from './commitEdits';
+import { commitForm } from './commitEdits';
+import { storeLocal } from './storeBatch';
 
 const REQUIRED_FIELDS = [{ ...CURRENCY_FIELD, isRequired: true }];
 

@@ -1,5 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
-
+import { entitlementSlice } from '../billing';
 import { currentLocale } from '../localization';
 import {
   hasAmount,
@@ -23,8 +22,6 @@ import { localDayOf, UserError } from '../utilities';
 import { storeBatch } from './storeBatch';
 
 export { batchStored, storeBatch, storeLocal } from './storeBatch';
-
-export const editRefused = createAction('Records/editRefused');
 
 /** The `{ before, after }` of the records that differ, and of those that change with them. */
 const stampEdits = (state, edits, stamp) => {
@@ -71,7 +68,7 @@ export const commitPlan =
     const build = state => {
       const now = device.now();
       if (!selectCanEdit(state, now)) {
-        dispatch(editRefused());
+        dispatch(entitlementSlice.actions.editRefused());
         throw new UserError('common:readOnly');
       }
       const stamp = { now, deviceId: selectDeviceId(state), isImport };

@@ -21,4 +21,4 @@ export * from './StayActions';
 export * from './SyncActions';
 export * from './TravelActions';
 export * from './WishActions';
-export { batchStored, editRefused } from './commitEdits';
+export { batchStored } from './storeBatch';

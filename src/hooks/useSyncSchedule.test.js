@@ -1,4 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
+import { showMessage } from 'react-native-flash-message';
 import { Provider } from 'react-redux';
 
 import { aPiece } from '../../test/support/headlessApp';
@@ -6,8 +7,11 @@ import { createMemoryCloud } from '../../test/sync/memoryCloud';
 import { startSyncedApp } from '../../test/sync/syncedApp';
 import { useSyncSchedule } from './useSyncSchedule';
 
+jest.mock('react-native-flash-message', () => ({ showMessage: jest.fn() }));
+
 const listeners = new Set();
 const presence = {
+  keepRunning: work => work(),
   subscribe: listener => {
     listeners.add(listener);
     return () => listeners.delete(listener);
@@ -25,6 +29,7 @@ beforeEach(async () => {
   app = await startSyncedApp(createMemoryCloud(), { presence });
   jest.useFakeTimers({ doNotFake: ['setImmediate'], now: 0 });
   cycles = [];
+  showMessage.mockClear();
   app.cloud.isSignedIn = async () => cycles.push(Date.now() / 1000) > 0;
   const wrapper = ({ children }) => <Provider store={app.store}>{children}</Provider>;
   hook = renderHook(useSyncSchedule, { wrapper });
@@ -66,6 +71,9 @@ test('failures are retried with a wait that doubles up to five minutes, until on
   await app.put(aPiece('ring'));
   await pass(700);
   expect(cycles).toEqual([0, 3, 8, 18, 38, 78, 158, 318, 618]);
+  expect(showMessage.mock.calls.map(([{ message }]) => message)).toEqual([
+    expect.stringMatching(/^Could not sync\. The cloud could not be reached/),
+  ]);
 
   app.cloud.isOnline = true;
   await pass(300);

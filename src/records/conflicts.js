@@ -1,4 +1,4 @@
-import { isSameValue } from '../utilities';
+import { isSameValue, memoizeByValue } from '../utilities';
 import {
   cellsOf,
   contentOfCells,
@@ -42,6 +42,10 @@ export const differsInSubstance = (type, cell, a, b, find = () => undefined) => 
   return !a || !b || !parts?.length || !isSameInFields(parts, a, b, { find });
 };
 
+const optionalFieldsOf = memoizeByValue(type =>
+  FIELDS_BY_TYPE[type].map(field => ({ ...field, isRequired: false }))
+);
+
 export const isWellFormedConflict = conflict =>
   typeof conflict?.cell === 'string' &&
   isStamp(conflict.stamp) &&
@@ -49,12 +53,7 @@ export const isWellFormedConflict = conflict =>
   isId(conflict.record.id) &&
   conflict.id === `${versionIdOf(conflict.record, conflict.stamp)}/${conflict.cell}` &&
   hasSoundFiles(conflict.record) &&
-  hasShapeOf(
-    FIELDS_BY_TYPE[conflict.record.type].filter(
-      field => !field.isRequired || conflict.record[field.key] !== undefined
-    ),
-    conflict.record
-  ) &&
+  hasShapeOf(optionalFieldsOf(conflict.record.type), conflict.record) &&
   (conflict.cell === DELETED_CELL || !conflict.record.deleted);
 
 /** A copy goes when the version that it came from is erased. */

@@ -1,10 +1,14 @@
 import { cellsOf, changedCells, DELETED_CELL, describeCell } from './cells';
 import { baseOf, isPurged, latestStampOf, WEAK } from './stamps';
 
+/** Copying all but a few keys is slow, so it is done only for a record that has them. */
+const withoutCellStamps = ({ base, stamps, erased, ...content }) => content;
+
 /** The stamp always moves forward, whatever the clock does. */
 const withLatestStamp = (record, previous, { now, deviceId }) => {
   const updatedAt = previous ? Math.max(now, previous.updatedAt + 1) : now;
-  const { base, stamps, erased, ...content } = record;
+  const content =
+    record.base || record.stamps || record.erased ? withoutCellStamps(record) : record;
   return {
     ...content,
     createdAt: previous?.createdAt ?? record.createdAt ?? now,

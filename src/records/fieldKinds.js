@@ -15,6 +15,7 @@ import {
   isSameValue,
   isStoredFileName,
   isWholeDate,
+  memoizeByObject,
   parseCount,
   parseDate,
   parseMeasure,
@@ -92,14 +93,22 @@ const readMeasure = (text, field, { decimalMark }) => {
 /** The keys of a record that a field takes up. */
 export const keysOfField = ({ key, kind }) => (kind === 'money' ? [key, foreignKeyOf(key)] : [key]);
 
-export const hasShapeOf = (fields, record) =>
-  fields.every(field => {
-    const foreign = field.kind === 'money' ? record[foreignKeyOf(field.key)] : undefined;
-    if (foreign !== undefined && !isForeignAmount(foreign)) return false;
-    return record[field.key] === undefined
-      ? !field.isRequired
-      : FIELD_KINDS[field.kind].holds(record[field.key], field);
+const shapeOf = memoizeByObject(fields => {
+  const checks = new Map();
+  fields.forEach(field => {
+    const { holds } = FIELD_KINDS[field.kind];
+    checks.set(field.key, value => holds(value, field));
+    if (field.kind === 'money') checks.set(foreignKeyOf(field.key), isForeignAmount);
   });
+  return { checks, required: fields.filter(field => field.isRequired).map(({ key }) => key) };
+});
+
+/** Visits the keys that a record has, which are far fewer than a piece's fields. */
+export const hasShapeOf = (fields, record) => {
+  const { checks, required } = shapeOf(fields);
+  const holds = key => record[key] === undefined || (checks.get(key)?.(record[key]) ?? true);
+  return Object.keys(record).every(holds) && required.every(key => record[key] !== undefined);
+};
 
 /** Whether two records or rows say the same in these fields. Bookkeeping does not count. */
 export const isSameInFields = (fields, a, b, context) =>

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 
-import { conflictCopyOf, isWellFormed, JEWELRY_FIELDS, STAMP_KEYS, stampRecord } from '../records';
+import { copyOfCell, isWellFormed, JEWELRY_FIELDS, STAMP_KEYS, stampRecord } from '../records';
 import { createStateWriter, readStateFile, writerOf } from './stateFile';
 
 const sha256 = text => createHash('sha256').update(text).digest('hex');
@@ -23,7 +23,7 @@ test('any text comes back the same, from a file that is all ASCII', () =>
       const record = piece('ring', { notes });
       const content = {
         records: [record],
-        conflicts: [conflictCopyOf(record)],
+        conflicts: [copyOfCell(record, 'notes')],
         settledIds: [notes],
       };
       const file = await write(content);

@@ -5,6 +5,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { createCloud } from '../../src/device/cloud';
+import { currencySetting } from '../../src/records';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { control, openApp, tap, text } from '../support/screenApp';
@@ -13,6 +14,7 @@ import { startSyncedApp } from '../sync/syncedApp';
 const IS_IOS = Platform.OS === 'ios';
 const DONE = IS_IOS ? 'Handed to iCloud' : 'Synced';
 const SIGNED_OUT = "Sync off — sign in to your device's cloud account";
+const RING = { name: 'Ruby ring', notes: 'From Nana' };
 
 setUpNativeClouds();
 
@@ -30,10 +32,11 @@ const syncOtherPhone = async (...records) => {
 };
 
 const openWithConflict = async () => {
-  const other = await syncOtherPhone(aPiece('ring', { name: 'Ruby ring', purchasePrice: 30000 }));
+  const other = await syncOtherPhone(aPiece('ring', { ...RING, purchasePrice: 30000 }));
   const relaunch = await openApp({
-    records: [aPiece('ring', { name: 'Ruby ring', purchasePrice: 25000, notes: 'From Nana' })],
+    records: [aPiece('ring', { ...RING, purchasePrice: 25000 })],
   });
+  await text(/^A change made in two places was kept/);
   await tap('Sync status: 1 conflict copy to review');
   await text(DONE);
   return { other, relaunch };
@@ -65,14 +68,14 @@ test('signed out it says so, and after signing in it shows when it last synced',
   expect(await text(/^Last (synced|handed to iCloud) .*\d{4}/)).toBeOnTheScreen();
 });
 
-test('a conflict copy shows what differs, and Restore brings it back on both phones', async () => {
+test('a conflict copy shows just its field’s two values, and Restore brings it back on both phones', async () => {
   const { other } = await openWithConflict();
-  ['Price', '$300.00', '$250.00', 'Notes', 'Blank', 'From Nana'].forEach(words =>
+  ['Piece · Price', '$300.00', '$250.00'].forEach(words =>
     expect(screen.getByText(words)).toBeOnTheScreen()
   );
-  expect(screen.queryByText('Name')).toBeNull();
+  expect(screen.queryByText('From Nana')).toBeNull();
 
-  await tap('Restore', 'Restore');
+  await tap('Restore');
   await text('Copy of Ruby ring restored');
   expect(screen.queryByText('1 conflict copy')).toBeNull();
   await tap('Sync now');
@@ -86,12 +89,32 @@ test('a conflict copy still shows with sync off, and Dismiss asks first', async 
   signOut();
   await relaunch();
   await tap('Sync status: 1 conflict copy to review', 'Dismiss', 'Cancel');
-  expect([await text(SIGNED_OUT), await text('From Nana')]).toHaveLength(2);
+  expect([await text(SIGNED_OUT), await text('$250.00')]).toHaveLength(2);
 
   await tap('Dismiss', 'Dismiss');
-  await waitFor(() => expect(screen.queryByText('From Nana')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('$250.00')).toBeNull());
   await tap('Back');
   expect(await control(`Sync status: ${SIGNED_OUT}`)).toBeOnTheScreen();
+});
+
+test('with another phone in yen, nothing is added until she has chosen a currency', async () => {
+  await syncOtherPhone(
+    currencySetting('JPY'),
+    aPiece('pin', { name: 'Pearl pin', purchasePrice: 5000000 })
+  );
+  await openApp({ records: [aPiece('ring', { ...RING, purchasePrice: 25000 })] });
+  await text(/^Your devices use different currencies/);
+  expect(screen.queryByText('Pearl pin')).toBeNull();
+
+  await tap(
+    /^Sync status: Sync is waiting/,
+    'Choose the currency',
+    /^USD/,
+    /^Yes, keep them in JPY/
+  );
+  await text(DONE);
+  await tap('Back', /Pearl pin/);
+  expect((await screen.findAllByText(/¥50,000/)).length).toBeGreaterThan(0);
 });
 
 test('a changed account gets nothing until she agrees', async () => {

@@ -33,7 +33,7 @@ test.each([
   ['cut at a line', text => text.slice(0, text.lastIndexOf('\n')), 'isFileWaiting'],
   ['altered', text => text.replace('p7', 'p8'), 'isFileWaiting'],
   ['not JSON', () => '<html>', 'isFileWaiting'],
-  ['of a newer format', text => text.replace('"format":1', '"format":2'), 'needsUpdate'],
+  ['of a newer format', text => text.replace('"format":2', '"format":3'), 'needsUpdate'],
 ])(
   'a file that is %s changes nothing, holds up no other, and is retried',
   async (_, spoil, flag) => {

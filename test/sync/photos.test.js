@@ -1,5 +1,5 @@
 import { RecordActions, StartupActions, SyncActions } from '../../src/actions';
-import { storeLocal } from '../../src/actions/commitEdits';
+import { storeLocal } from '../../src/actions/storeBatch';
 import { selectNextCycle, selectPhotoArrivals } from '../../src/selectors';
 import { DAY_MS, UserError } from '../../src/utilities';
 import { aPiece } from '../support/headlessApp';
@@ -57,6 +57,27 @@ test('a photo that was cleared away here comes back when another device still us
   await b.put(aPiece('twin', { photos: [{ fileName: 'ring.jpg' }] }));
   await syncInTurn(b, a);
   expect(await a.device.photos.readBytes('ring.jpg')).toEqual(BYTES);
+});
+
+test('a paper travels as a photo does', async () => {
+  await a.device.photos.writeBytes('receipt.pdf', BYTES);
+  await a.put(aPiece('ring', { papers: [{ id: 'r', fileName: 'receipt.pdf', title: 'Receipt' }] }));
+  await syncInTurn(a, b);
+  expect(cloudPhotos()).toEqual([expect.stringMatching(/^photos\/receipt\.\w{20}\.pdf$/)]);
+  expect([await b.device.photos.readBytes('receipt.pdf'), b.phase()]).toEqual([BYTES, 'done']);
+});
+
+test('a launch with every photo on both sides does not list them again', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  await a.sync();
+  const again = await a.relaunch();
+  again.cloud.calls.length = 0;
+  await again.sync();
+  expect([again.cloud.calls, again.phase()]).toEqual([['list'], 'done']);
+
+  await addPieceWithPhoto(again, 'cuff');
+  await again.sync();
+  expect(cloudPhotos()).toHaveLength(2);
 });
 
 test('a full cloud still gives records and photos', async () => {
@@ -117,13 +138,15 @@ describe('a deleted piece’s photo', () => {
     expect(cloudPhotos()).toEqual([expect.stringMatching('photos/kept.')]);
   });
 
-  test('stays while the file of a device that is away names it', async () => {
-    await liveFor(20, a);
+  test('stays while the file of a device that is away names it, and goes after that file', async () => {
+    await liveFor(9, a);
     expect(cloudPhotos()).toHaveLength(2);
+    await liveFor(2, a);
+    expect(cloudPhotos()).toHaveLength(1);
   });
 
   test('stays while a file cannot be read', async () => {
-    account.set(`state_other_${'0'.repeat(20)}.jsonl`, '{"format":2}');
+    account.set(`state_other_${'0'.repeat(20)}.jsonl`, '{"format":3}');
     await liveFor(20, b, a);
     expect(cloudPhotos()).toHaveLength(2);
   });

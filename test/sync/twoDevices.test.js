@@ -1,8 +1,10 @@
 import { EntitlementActions, RecordActions, StartupActions, SyncActions } from '../../src/actions';
-import { newTravelItem, RECORD_TYPES } from '../../src/records';
+import { storeBatch, storeLocal } from '../../src/actions/storeBatch';
+import { asPurged, isPurged, newTravelItem, RECORD_TYPES } from '../../src/records';
 import {
   selectAllRecords,
   selectCurrency,
+  selectDraft,
   selectLabels,
   selectLastSyncedAt,
   selectPieces,
@@ -26,6 +28,8 @@ beforeEach(async () => {
 const notesOn = app => app.find('jewelry', 'ring').notes;
 const writeNotes = (app, notes) => app.put(aPiece('ring', { notes }));
 const stateFiles = () => [...account.keys()].filter(name => name.startsWith('state_'));
+const erase = app =>
+  app.dispatch(storeBatch(() => ({ records: [asPurged(app.find('jewelry', 'ring'))] })));
 const passDays = days =>
   [a, b].forEach(({ device }) => Object.assign(device, { time: device.time + days * DAY_MS }));
 
@@ -133,10 +137,47 @@ test('a device that was away for 60 days cannot bring back a purged record', asy
   await a.dispatch(RecordActions.remove('jewelry', 'ring'));
   await a.sync();
   passDays(60);
-  await a.dispatch(StartupActions.purgeTombstones());
+  await erase(a);
   await syncInTurn(a, b, a);
   expect([a, b].map(app => app.select(selectPieces))).toEqual([[], []]);
   expect([...account.values()].join()).not.toContain('"name":"ring"');
+});
+
+test('an edit that an erasure had not seen waits in Recently deleted', async () => {
+  await writeNotes(b, 'Unseen');
+  await a.dispatch(RecordActions.remove('jewelry', 'ring'));
+  await erase(a);
+  await syncInTurn(a, b, a);
+  expect(a.find('jewelry', 'ring')).toMatchObject({ deleted: true, notes: 'Unseen' });
+});
+
+test('a lost device’s file leaves the cloud after 30 days, and what she erased stays erased', async () => {
+  await b.put(aPiece('cuff'));
+  await syncInTurn(b, a);
+  await a.dispatch(RecordActions.remove('jewelry', 'ring'));
+  await erase(a);
+  passDays(29);
+  await a.sync();
+  expect(stateFiles()).toHaveLength(2);
+
+  const fresh = await startSyncedApp(createMemoryCloud(new Map(account)));
+  await fresh.sync();
+  expect(isPurged(fresh.find('jewelry', 'ring'))).toBe(true);
+
+  passDays(1);
+  await a.sync();
+  expect([...account.values()].join().match(/"name":"(ring|cuff)"/g)).toEqual(['"name":"cuff"']);
+  await b.sync();
+  expect([stateFiles().length, b.phase()]).toEqual([2, 'done']);
+});
+
+test('another device’s file stays while this one’s cannot be sent', async () => {
+  const before = stateFiles();
+  passDays(31);
+  await writeNotes(a, 'Unsent');
+  a.cloud.writeText = async () => {};
+  await a.sync();
+  expect([a.phase(), stateFiles()]).toEqual(['failed', before]);
 });
 
 describe('two edits made apart', () => {
@@ -158,6 +199,25 @@ describe('two edits made apart', () => {
     await syncInTurn(a, b, a);
     expect([a, b].map(notesOn)).toEqual(['Earlier', 'Earlier']);
     expect([a.conflicts(), b.conflicts()]).toEqual([[], []]);
+  });
+
+  test('Undo after Restore keeps both values', async () => {
+    const changes = await a.dispatch(SyncActions.restoreConflict(a.conflicts()[0]));
+    await a.dispatch(RecordActions.undo(changes));
+    await syncInTurn(a, b);
+    expect([notesOn(b), b.conflicts().map(({ record }) => record.notes)]).toEqual([
+      'Later',
+      ['Earlier'],
+    ]);
+  });
+
+  test('erasing the piece takes the copy, the draft and the words from every device', async () => {
+    await b.dispatch(storeLocal({ draft: { id: 'ring', values: { notes: 'Draft' } } }));
+    await a.dispatch(RecordActions.remove('jewelry', 'ring'));
+    await erase(a);
+    await syncInTurn(a, b, a);
+    expect([a.conflicts(), b.conflicts(), b.select(selectDraft)]).toEqual([[], [], undefined]);
+    expect([...account.values()].join()).not.toMatch(/Earlier|Later/);
   });
 
   test('after a lapse Restore is refused, while Dismiss and sync still work', async () => {

@@ -2,13 +2,7 @@ import { LabelActions, RecordActions, SyncActions } from '../../../src/actions';
 import { commitEdits } from '../../../src/actions/commitEdits';
 import { saveForm } from '../../../src/actions/saveForm';
 import { storeBatch } from '../../../src/actions/storeBatch';
-import {
-  asPurged,
-  isPurged,
-  isUndone,
-  PIECE_FORM_FIELDS,
-  withStatus,
-} from '../../../src/records';
+import { asPurged, isPurged, isUndone, PIECE_FORM_FIELDS, withStatus } from '../../../src/records';
 import { selectKeptUndo, selectLabels, selectPieces, selectTable } from '../../../src/selectors';
 import { pickKeys } from '../../../src/utilities';
 import { aPiece } from '../../support/headlessApp';
@@ -76,7 +70,8 @@ export const createOwnerEvents = ({ random, ledger, phones, newWord }) => {
       const photos = piece.photos?.filter(other => other !== photo);
       return photo && change(phone, { ...piece, photos }, `photos/${photo.id}`);
     },
-    reorderPhotos: (phone, piece) => phone.app.put({ ...piece, photos: piece.photos?.toReversed() }),
+    reorderPhotos: (phone, piece) =>
+      phone.app.put({ ...piece, photos: piece.photos?.toReversed() }),
     move: async (phone, piece) => {
       const { list } = phone.app.select(selectLabels).location;
       const name = (random.chance(0.7) && random.pick(list)?.name) || newWord();
@@ -96,7 +91,9 @@ export const createOwnerEvents = ({ random, ledger, phones, newWord }) => {
     const values = { ...opened, [key]: newWord(), photos: [...opened.photos, photo] };
     const before = pieceOn(phone, id);
     const finish = piece => [{ status: 'owned', ...piece }];
-    await phone.app.dispatch(saveForm('jewelry', PIECE_FORM_FIELDS, { id, opened, values }, finish));
+    await phone.app.dispatch(
+      saveForm('jewelry', PIECE_FORM_FIELDS, { id, opened, values }, finish)
+    );
     const after = pieceOn(phone, id);
     if (isPurged(before)) {
       ledger.rewrittenIds.add(id);

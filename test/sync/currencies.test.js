@@ -1,0 +1,109 @@
+import { RecordActions, SettingActions, SyncActions } from '../../src/actions';
+import { selectCurrency } from '../../src/selectors';
+import { aPiece } from '../support/headlessApp';
+import { createMemoryCloud } from './memoryCloud';
+import { startSyncedApp, syncInTurn } from './syncedApp';
+
+const yen = amount => ({ currency: 'JPY', amount });
+const dollars = amount => ({ currency: 'USD', amount });
+const aWish = (id, price) => ({ type: 'wishItem', id, name: id, priority: 2, price });
+
+let inDollars;
+let inYen;
+
+const amountsOn = app => {
+  const [ring, wish] = [app.find('jewelry', 'ring'), app.find('wishItem', 'tiara')];
+  return {
+    currency: app.select(selectCurrency),
+    ring: ring?.purchasePrice ?? ring?.purchasePriceForeign,
+    wish: wish?.price ?? wish?.priceForeign,
+  };
+};
+const meet = () => syncInTurn(inDollars, inYen, inDollars, inYen);
+const expectOnBoth = amounts => {
+  expect([inDollars, inYen].map(amountsOn)).toEqual([amounts, amounts]);
+  expect([inDollars, inYen].map(app => [app.phase(), app.conflicts()])).toEqual(
+    Array(2).fill(['done', []])
+  );
+};
+
+beforeEach(async () => {
+  const account = new Map();
+  inDollars = await startSyncedApp(createMemoryCloud(account));
+  inYen = await startSyncedApp(createMemoryCloud(account), {
+    locale: { ...inDollars.device.locale, currency: 'JPY' },
+    time: inDollars.device.time + 1000,
+  });
+  const appraisals = [{ id: 'a', appraisedValue: 40000 }];
+  await inDollars.put(aPiece('ring', { purchasePrice: 25000, appraisals }));
+});
+
+describe('a phone in yen that saved a wish before its first sync', () => {
+  beforeEach(async () => {
+    await inYen.put(aWish('tiara', 5000000));
+    await meet();
+  });
+
+  test('relabels nothing and adds nothing until she answers', () => {
+    expect([inDollars, inYen].map(amountsOn)).toEqual([
+      { currency: 'USD', ring: 25000 },
+      { currency: 'JPY', wish: 5000000 },
+    ]);
+    expect(inYen.report().currencyClash).toMatchObject({ here: 'JPY', there: 'USD', hereCount: 1 });
+  });
+
+  test.each(['dollar', 'yen'])(
+    'keeps its yen as foreign after an answer on the %s phone',
+    async on => {
+      const app = on === 'yen' ? inYen : inDollars;
+      await app.dispatch(SyncActions.answerCurrency({ currency: 'USD', isMislabelled: false }));
+      await meet();
+      expectOnBoth({ currency: 'USD', ring: 25000, wish: yen(5000000) });
+    }
+  );
+
+  test('keeps the dollars as foreign, in rows and in what is entered before the answer arrives', async () => {
+    await inYen.dispatch(SyncActions.answerCurrency({ currency: 'JPY', isMislabelled: false }));
+    await inDollars.put(aPiece('ring', { purchasePrice: 26000 }));
+    await meet();
+    expectOnBoth({ currency: 'JPY', ring: dollars(26000), wish: 5000000 });
+    expect(inYen.find('jewelry', 'ring').appraisals).toEqual([
+      { id: 'a', appraisedValueForeign: dollars(40000) },
+    ]);
+  });
+
+  test('is relabelled only if she says that it was mislabelled', async () => {
+    await inDollars.dispatch(SyncActions.answerCurrency({ currency: 'USD', isMislabelled: true }));
+    await meet();
+    expectOnBoth({ currency: 'USD', ring: 25000, wish: 5000000 });
+  });
+
+  test('asks again if the two phones were answered differently, and loses no amount', async () => {
+    Object.assign(inYen.cloud, { isOnline: false });
+    await inYen.dispatch(SyncActions.answerCurrency({ currency: 'JPY', isMislabelled: false }));
+    await inDollars.dispatch(SyncActions.answerCurrency({ currency: 'USD', isMislabelled: false }));
+    Object.assign(inYen.cloud, { isOnline: true });
+    await meet();
+    await inYen.dispatch(SyncActions.answerCurrency({ currency: 'USD', isMislabelled: false }));
+    await meet();
+    expectOnBoth({ currency: 'USD', ring: 25000, wish: yen(5000000) });
+  });
+});
+
+test('a phone with no amounts that was set to another currency cannot relabel the collection', async () => {
+  await inYen.dispatch(SettingActions.setCurrency('CHF'));
+  await meet();
+  expect([inDollars.phase(), amountsOn(inDollars).currency]).toEqual(['currencyClash', 'USD']);
+});
+
+test('a correction relabels on every device without a question, and adopts foreign amounts', async () => {
+  await inDollars.put({ ...aWish('tiara'), priceForeign: { currency: 'CAD', amount: 8000 } });
+  await meet();
+  const { changes } = await inYen.dispatch(SettingActions.setCurrency('CAD'));
+  await meet();
+  expectOnBoth({ currency: 'CAD', ring: 25000, wish: 8000 });
+
+  await inYen.dispatch(RecordActions.undo(changes));
+  await meet();
+  expectOnBoth({ currency: 'USD', ring: 25000, wish: { currency: 'CAD', amount: 8000 } });
+});

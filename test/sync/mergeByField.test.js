@@ -1,0 +1,267 @@
+import { JewelryActions, LabelActions, RecordActions, TravelActions } from '../../src/actions';
+import { commitEdits } from '../../src/actions/commitEdits';
+import { storeBatch } from '../../src/actions/storeBatch';
+import { asPurged, isPurged, isWellFormed, withStatus } from '../../src/records';
+import {
+  selectAllRecords,
+  selectKeptUndo,
+  selectLabels,
+  selectPhotoNamesInUse,
+  selectPieces,
+} from '../../src/selectors';
+import { aPiece } from '../support/headlessApp';
+import { aLabel, aLook, formOver } from '../support/records';
+import { createFormat1Device, format1File } from './format1Device';
+import { createMemoryCloud } from './memoryCloud';
+import { startPair, startSyncedApp, syncInTurn } from './syncedApp';
+
+let account;
+let a;
+let b;
+
+const photo = id => ({ id, fileName: `${id}.jpg` });
+const appraisal = (id, appraisedValue) => ({ id, appraisedValue });
+const ringOn = app => app.find('jewelry', 'ring');
+const editRing = (app, fields) => app.put({ type: 'jewelry', id: 'ring', ...fields });
+const copiesOn = app => app.conflicts().map(({ cell, record }) => [cell, record[cell]]);
+const erase = (app, type, id) =>
+  app.dispatch(storeBatch(() => ({ records: [asPurged(app.find(type, id))] })));
+const meet = async () => {
+  await syncInTurn(a, b, a, b);
+  expect(ringOn(a)).toEqual(ringOn(b));
+};
+
+beforeEach(async () => {
+  ({ account, a, b } = await startPair());
+  await a.put(aLabel('location', 'Safe'), aPiece('ring', { photos: [photo('front')] }));
+  await syncInTurn(a, b, a);
+});
+
+describe('edits made apart', () => {
+  test('B adds a photo and an appraisal while A moves the piece and adds a photo', async () => {
+    const appraisals = [appraisal('b', 500000)];
+    await editRing(b, { photos: [photo('front'), photo('b')], appraisals });
+    await editRing(a, { photos: [photo('front'), photo('a')], locationId: 'Safe' });
+    await meet();
+    const photos = ['front', 'a', 'b'].map(photo);
+    expect(ringOn(a)).toMatchObject({ photos, appraisals, locationId: 'Safe' });
+    expect(a.conflicts()).toEqual([]);
+  });
+
+  test('A moves 200 pieces while B writes 20 notes, sells one and deletes one', async () => {
+    const ids = Array.from({ length: 200 }, (_, at) => `p${at}`);
+    await a.put(...ids.map(id => aPiece(id)));
+    await meet();
+    await b.put(...ids.slice(0, 10).map(id => aPiece(id, { notes: id })));
+    await b.put(withStatus(b.find('jewelry', 'p50'), 'sold', { soldAmount: 1 }));
+    await b.dispatch(RecordActions.remove('jewelry', 'p51'));
+    a.device.time += 1000;
+    await a.put(...ids.map(id => aPiece(id, { locationId: 'Safe' })));
+    b.device.time += 2000;
+    await b.put(...ids.slice(10, 20).map(id => aPiece(id, { notes: id })));
+    await meet();
+
+    const pieces = ids.map(id => a.find('jewelry', id));
+    expect(pieces.filter(piece => piece.locationId === 'Safe')).toHaveLength(200);
+    expect(pieces.filter(piece => piece.notes === piece.id)).toHaveLength(20);
+    expect([pieces[50].status, pieces[51].deleted, a.conflicts()]).toEqual(['sold', true, []]);
+  });
+
+  test('each adds a piece to one look', async () => {
+    await a.put(aLook('gala', '2025-12-31', ['ring']), aPiece('cuff'), aPiece('pin'));
+    await meet();
+    await a.put(aLook('gala', '2025-12-31', ['ring', 'cuff']));
+    await b.put(aLook('gala', '2025-12-31', ['ring', 'pin']));
+    await meet();
+    expect([b.find('look', 'gala').jewelryIds, b.conflicts()]).toEqual([
+      ['ring', 'cuff', 'pin'],
+      [],
+    ]);
+  });
+
+  test.each([
+    ['deletes', () => {}],
+    ['deletes and erases', () => erase(a, 'location', 'Safe')],
+  ])('A %s a location while B files a piece there', async (_, finish) => {
+    await a.dispatch(LabelActions.remove('location', 'Safe'));
+    await finish();
+    await editRing(b, { locationId: 'Safe' });
+    await meet();
+    const { byId } = a.select(selectLabels).location;
+    expect([byId.get(ringOn(a).locationId).name, a.conflicts()]).toEqual(['Safe', []]);
+  });
+
+  test('a location stays deleted when she was told of all its pieces', async () => {
+    await editRing(b, { locationId: 'Safe' });
+    await meet();
+    await a.dispatch(LabelActions.remove('location', 'Safe'));
+    await editRing(b, { notes: 'Polished' });
+    await meet();
+    expect([b.select(selectLabels).location.list, ringOn(b).locationId]).toEqual([[], undefined]);
+  });
+});
+
+describe('a form that was open while the piece changed', () => {
+  const NEW_APPRAISAL = { appraisedValue: '900', appraisalDate: '', appraiser: '' };
+  const SHOWN_PHOTO = { ...photo('front'), caption: '' };
+  let save;
+
+  beforeEach(() => {
+    const opened = ringOn(a);
+    save = typed => a.dispatch(JewelryActions.save(formOver(opened, typed)));
+  });
+
+  test('adds its rows to those that arrived, once if Save is tapped twice', async () => {
+    await editRing(b, {
+      photos: [photo('front'), photo('b')],
+      appraisals: [appraisal('b', 500000)],
+    });
+    await meet();
+    const typed = { photos: [SHOWN_PHOTO, photo('a')], appraisals: [NEW_APPRAISAL] };
+    await Promise.all([save(typed), save(typed)]);
+    expect(ringOn(a).appraisals.map(row => row.appraisedValue)).toEqual([500000, 90000]);
+    expect([...a.select(selectPhotoNamesInUse)]).toEqual(['front.jpg', 'b.jpg', 'a.jpg']);
+    expect(a.conflicts()).toEqual([]);
+  });
+
+  test('keeps a copy of a value that it replaces unseen, and leaves the others alone', async () => {
+    await editRing(b, { notes: 'From B', size: '6', photos: undefined });
+    await meet();
+    await save({ notes: 'From A', photos: [SHOWN_PHOTO, photo('a')] });
+    await meet();
+    expect(ringOn(b)).toMatchObject({ notes: 'From A', size: '6', photos: [photo('a')] });
+    expect(copiesOn(b)).toEqual([['notes', 'From B']]);
+  });
+
+  test('is saved whole if the piece has been erased', async () => {
+    await b.dispatch(RecordActions.remove('jewelry', 'ring'));
+    await erase(b, 'jewelry', 'ring');
+    await meet();
+    await save({ notes: 'Typed' });
+    await meet();
+    expect(ringOn(b)).toMatchObject({ name: 'ring', notes: 'Typed', deleted: false });
+  });
+});
+
+describe('Undo', () => {
+  test('takes back only what still stands, and returns a row to its place', async () => {
+    await editRing(a, { photos: ['front', 'x', 'y'].map(photo) });
+    const changes = await editRing(a, { notes: 'A', size: '5', photos: ['x', 'y'].map(photo) });
+    await meet();
+    await editRing(b, { size: '6', photos: ['x', 'y', 'b'].map(photo) });
+    await meet();
+    await a.dispatch(RecordActions.undo(changes));
+    await meet();
+    expect(ringOn(b)).toMatchObject({ size: '6', photos: ['front', 'x', 'y', 'b'].map(photo) });
+    expect(ringOn(b).notes).toBeUndefined();
+  });
+
+  test('add to the travel list, Undo, add, tick, Undo leaves nothing malformed', async () => {
+    await a.dispatch(RecordActions.undo(await a.dispatch(TravelActions.add(['ring']))));
+    const changes = await a.dispatch(TravelActions.add(['ring']));
+    await a.put({ type: 'travelItem', id: 'ring', packed: true });
+    await a.dispatch(RecordActions.undo(changes));
+    await meet();
+    expect(a.select(selectAllRecords).every(isWellFormed)).toBe(true);
+    expect([b.find('travelItem', 'ring').deleted, b.report().needsUpdate]).toEqual([true, false]);
+  });
+});
+
+test('nothing malformed can be committed, stamped or not', async () => {
+  const before = a.store.getState().records;
+  await expect(a.put(aPiece('cuff'), aPiece('pin', { name: undefined }))).rejects.toThrow(
+    'malformed'
+  );
+  const unstamped = storeBatch(() => ({ records: [{ ...ringOn(a), purchasePrice: '5' }] }));
+  await expect(a.dispatch(unstamped)).rejects.toThrow('malformed');
+  expect((await a.relaunch()).store.getState().records).toEqual(before);
+});
+
+describe('a new phone that imports A’s export', () => {
+  let fresh;
+
+  beforeEach(async () => {
+    await editRing(a, { notes: 'Written after the export' });
+    await a.sync();
+    fresh = await startSyncedApp(createMemoryCloud(account), { time: a.device.time + 9000 });
+    const rows = ['ring', 'cuff', 'pin', 'clip'].map(id => aPiece(id, { locationId: id }));
+    const labels = rows.map(({ id }) => aLabel('location', id));
+    await fresh.dispatch(commitEdits(() => [...labels, ...rows], { isImport: true, keepUndo: {} }));
+  });
+
+  test.each([
+    ['and connects', () => {}],
+    ['taps Undo, and connects', () => fresh.dispatch(RecordActions.undoKept())],
+  ])('%s gets the real pieces, and no copy', async (_, beforeSync) => {
+    await beforeSync();
+    await syncInTurn(fresh, a, fresh);
+    [a, fresh].forEach(app => {
+      const real = { photos: [photo('front')], notes: 'Written after the export', deleted: false };
+      expect([ringOn(app), app.conflicts()]).toMatchObject([real, []]);
+    });
+  });
+
+  test('can undo it after a restart, sparing what has been edited or worn and its labels', async () => {
+    await fresh.put(aPiece('cuff', { size: '6' }), aLook('gala', '2025-12-31', ['pin']));
+    await fresh.sync();
+    const app = await fresh.relaunch();
+    const counts = await app.dispatch(RecordActions.undoKept());
+    expect([counts, app.select(selectKeptUndo)]).toEqual([
+      { removed: 1, spared: 3, reverted: 0 },
+      undefined,
+    ]);
+    expect(app.select(selectPieces).map(({ id }) => id)).toEqual(['ring', 'cuff', 'pin']);
+    const names = app.select(selectLabels).location.list.map(({ name }) => name);
+    expect(names).toEqual(['cuff', 'pin', 'Safe']);
+  });
+});
+
+describe('a device that still writes format 1', () => {
+  test('leaves newer fields alone, and a copy of any other edit that it overwrites', async () => {
+    const old = createFormat1Device(account, () => a.device.time);
+    old.put(aPiece('cuff'));
+    old.sync();
+    await a.sync();
+    await a.put(aPiece('cuff', { story: 'From Oma', size: '6' }));
+    a.device.time += 1000;
+    old.put(aPiece('cuff', { notes: 'Old phone' }));
+    old.sync();
+    await a.sync();
+    expect(a.find('jewelry', 'cuff')).toMatchObject({ story: 'From Oma', notes: 'Old phone' });
+    expect(copiesOn(a)).toEqual([['size', '6']]);
+  });
+
+  test('deletes nothing by undoing an import, however often its file is read', async () => {
+    const old = createFormat1Device(account, () => a.device.time + 1000);
+    old.put(aPiece('ring', { deleted: true }));
+    old.purge('ring');
+    old.sync();
+    await meet();
+    old.put(aPiece('cuff'));
+    old.sync();
+    await meet();
+    expect([ringOn(a).deleted, isPurged(ringOn(a))]).toEqual([false, false]);
+  });
+
+  test('has its whole copies split by field, unless they were settled', async () => {
+    const old = createFormat1Device(account, () => 50);
+    const winners = ['cuff', 'pin'].map(id => old.put(aPiece(id, { notes: 'Won' })));
+    const conflicts = winners.map(piece => ({
+      ...piece,
+      updatedBy: 'c',
+      notes: 'Lost',
+      size: '6',
+    }));
+    const stray = old.put({ type: 'travelItem', id: 'ring', deleted: true, packed: true });
+    const content = { records: [...winners, stray], conflicts, settledIds: ['jewelry/pin/50/c'] };
+    account.set(...format1File('format1', content));
+    await a.sync();
+    expect([copiesOn(a), a.report().needsUpdate]).toEqual([
+      [
+        ['notes', 'Lost'],
+        ['size', '6'],
+      ],
+      false,
+    ]);
+  });
+});
