@@ -65,6 +65,29 @@ const look = (page, name, size) =>
     [name, size]
   );
 
+/** A browser's own WebP, with the orientation of `TURNED` in an Exif chunk. */
+const turnedWebp = webp => {
+  const exif = Buffer.from(TURNED, 'hex').subarray(10);
+  const file = Buffer.concat([webp, Buffer.from('EXIF'), Buffer.of(exif.length, 0, 0, 0), exif]);
+  file.writeUInt32LE(file.length - 8, 4);
+  file[20] += 8;
+  return file;
+};
+
+test('a WebP is turned upright, and a crop is cut from the original', async ({ page }) => {
+  await page.goto(site.address);
+  const webp = await capture(page, turnedWebp(await draw(page, 900, 600, 'image/webp')));
+  expect(await look(page, webp, 'full')).toBe('600×900 red white');
+
+  const wide = await capture(page, await draw(page, 4000, 2000, 'image/jpeg'));
+  const cropping = page.evaluate(name => device.photos.crop(name), wide);
+  const corner = page.getByRole('button', { name: 'Bottom right corner' });
+  await corner.dragTo(page.getByRole('button', { name: 'Move the frame' }));
+  await corner.press('ArrowLeft');
+  await page.getByRole('button', { name: 'Keep this part' }).click();
+  expect(await look(page, await cropping, 'full')).toMatch(/^15\d\d×(79|80)\d red red$/);
+});
+
 test('photos are stored upright, within 2048 px, on white and without metadata', async ({
   page,
 }) => {
@@ -159,7 +182,7 @@ test('files come in by range, go out as downloads and are cleared', async ({ pag
   let picked;
   const pick = () => {
     picked = page.evaluate(async () => {
-      const file = await device.files.pick('csv');
+      const file = await device.files.pick('sheet');
       return [file.name, file.size, [...(await file.read(1, 9))]];
     });
   };

@@ -1,22 +1,20 @@
 import { selectPhotoQueue } from '../../selectors';
-import { createQueue, memoizeByObject } from '../../utilities';
-import { commitEdits } from '../commitEdits';
-import { storeLocal } from '../storeBatch';
-
-// Photos become ready while she saves others, and each change writes the whole queue.
-const turnsOf = memoizeByObject(createQueue);
+import { commitPlan } from '../commitEdits';
+import { storeBatch } from '../storeBatch';
 
 /** Stores `change(queue, state)`, in one transaction with the pieces that `editPieces` gives. */
-export const changeQueue =
-  (change, editPieces) =>
-  (dispatch, getState, { database }) =>
-    turnsOf(database)(() => {
-      const queue = selectPhotoQueue(getState());
-      const photoQueue = change(queue, getState());
-      if (photoQueue === queue) return [];
-      const local = { photoQueue };
-      return dispatch(editPieces ? commitEdits(editPieces, { local }) : storeLocal(local));
-    });
+export const changeQueue = (change, editPieces) => {
+  const batchFor = state => {
+    const queue = selectPhotoQueue(state);
+    const photoQueue = change(queue, state);
+    return photoQueue === queue ? null : { local: { photoQueue } };
+  };
+  if (!editPieces) return storeBatch(batchFor);
+  return commitPlan(state => {
+    const batch = batchFor(state);
+    return { ...batch, edits: batch ? editPieces(state) : [] };
+  });
+};
 
 export const findPhoto = (queue, fileName) => queue.photos.find(one => one.fileName === fileName);
 

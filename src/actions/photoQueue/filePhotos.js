@@ -23,7 +23,7 @@ const filePhoto =
   async (dispatch, getState, { device }) => {
     if (!(await dispatch(preparePhoto(fileName)))) return;
     const markFiled = queue =>
-      isWaitingPhoto(findPhoto(queue, fileName))
+      queue.photos.some(photo => photo.fileName === fileName && isWaitingPhoto(photo))
         ? { ...withPhotoChanged(queue, fileName, outcome), lastPieceId: outcome.pieceId }
         : queue;
     await dispatch(

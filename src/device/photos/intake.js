@@ -30,8 +30,8 @@ const crop = async name => {
 
 /** How pictures become photos. Every path ends in one encoding, which leaves the position behind. */
 export const createIntake = () => {
-  // Originals picked in this run, which no clean-up may take from whoever picked them.
-  const picked = new Set();
+  // The launch's clean-up may still be running when she picks. A later one, for Reset, spares nothing.
+  let pickedSinceLaunch = new Set();
   let unclaimed = flags.read(INTERRUPTED).catch(() => null);
 
   const whileRecoverable = async (note, work) => {
@@ -42,14 +42,11 @@ export const createIntake = () => {
   const pick = async (source, options) => {
     const launch = () => pickPictures(source, options);
     const pictures = await (source === 'camera' ? whileRecoverable({}, launch) : launch());
-    pictures.forEach(({ fileName }) => picked.add(fileName));
+    pictures.forEach(({ fileName }) => pickedSinceLaunch?.add(fileName));
     return pictures;
   };
 
-  const release = name => {
-    picked.delete(name);
-    return originals.release(checkStoredName(name));
-  };
+  const release = name => originals.release(checkStoredName(name));
 
   const cropAndStore = async fileName => {
     const picture = await originals.find(fileName);
@@ -106,8 +103,9 @@ export const createIntake = () => {
     clearOriginals: async keptNames => {
       const kept = new Set([...keptNames, (await flags.read(INTERRUPTED))?.fileName]);
       for (const name of await originals.list()) {
-        if (!kept.has(name) && !picked.has(name)) await originals.release(name);
+        if (!kept.has(name) && !pickedSinceLaunch?.has(name)) await originals.release(name);
       }
+      pickedSinceLaunch = null;
     },
     addPicture: async (bytes, options) => {
       const name = newPhotoName();

@@ -1,0 +1,84 @@
+const { chooseFile, expect, test } = require('./support');
+const { expectAccessible, expectToFit } = require('./support/accessibility');
+const { control, openApp, shown, tap } = require('./support/app');
+const { drawRing } = require('./support/backupFile');
+
+const count = length => Array.from({ length }, (_, index) => index + 1);
+const asFile = (name, bytes) => ({ name, mimeType: 'image/jpeg', buffer: Buffer.from(bytes) });
+const addFromPhotos = (page, files) =>
+  chooseFile(page, () => control(page, 'Add from photos').first().click(), files);
+
+/** Counts every tap from now on, across reloads. */
+const countTaps = async page => {
+  const taps = { count: 0 };
+  await page.exposeFunction('noteTap', () => {
+    taps.count += 1;
+  });
+  const listen = () => window.addEventListener('pointerdown', () => window.noteTap(), true);
+  await page.addInitScript(listen);
+  await page.evaluate(listen);
+  return taps;
+};
+
+test('30 photos become 30 named pieces in at most 33 taps, a restart included', async ({
+  page,
+}) => {
+  await openApp(page);
+  const ring = await drawRing(page, 20);
+  const taps = await countTaps(page);
+  await addFromPhotos(page, [
+    asFile('notes.jpg', 'No picture'),
+    ...count(30).map(number => asFile(`IMG_${1000 + number}.jpg`, ring)),
+  ]);
+  await expect(page.getByText(/could not be read as a picture: notes\.jpg/)).toBeVisible();
+
+  for (const number of count(30)) {
+    await expect(shown(page, `Photo ${number} of 30`)).toBeVisible();
+    if (number === 3) {
+      await expectAccessible(page, 'photo queue');
+      await expectToFit(page, 'photo queue');
+      await page.reload();
+      await tap(page, '28 photos are waiting for a name');
+    }
+    await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+    await page.keyboard.insertText(`Ring ${number}`);
+    await tap(page, 'Save and next');
+  }
+  await expect(shown(page, 'You have 30 new pieces.')).toBeVisible();
+  await tap(page, 'Done');
+  await expect(page.getByText(/^30 pieces/)).toBeVisible();
+  expect(taps.count).toBeLessThanOrEqual(33);
+});
+
+test('250 photos named in an imported sheet reach their pieces in at most 5 taps', async ({
+  page,
+}) => {
+  await openApp(page);
+  const sheet = ['Name,Photo', ...count(250).map(number => `Piece ${number},DSC${number}.JPG`)];
+  await tap(page, 'More');
+  await chooseFile(
+    page,
+    () => tap(page, 'Import CSV or Excel'),
+    asFile('box.csv', sheet.join('\n'))
+  );
+  await tap(page, 'Import 250 pieces');
+  await expect(control(page, 'Import 250 pieces')).toBeHidden();
+  await expect(control(page, 'Undo')).toBeVisible();
+  await page.reload();
+
+  const dot = await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width: 20, height: 20 } });
+  const taps = await countTaps(page);
+  await addFromPhotos(
+    page,
+    count(250).map(number => asFile(`DSC${number}.jpg`, dot))
+  );
+  await tap(page, 'Add 250 photos to their pieces');
+  await expect(shown(page, '250 photos added')).toBeVisible({ timeout: 60_000 });
+  await tap(page, 'Done');
+  await expect(
+    control(page, /^Piece /)
+      .first()
+      .getByTestId('photo')
+  ).toBeVisible();
+  expect(taps.count).toBeLessThanOrEqual(5);
+});

@@ -1,0 +1,51 @@
+import { phone } from '../setup/phone';
+import { aPiece } from '../support/headlessApp';
+import { control, fill, openApp, tap, text } from '../support/screenApp';
+
+const storedPhotos = () => phone.files().filter(path => path.startsWith('documents/photos'));
+
+test('the camera opens again after each piece, and the queue waits for her', async () => {
+  const relaunch = await openApp({ records: [aPiece('Old cuff')] });
+  [1, 2, 3].forEach(() => phone.nextPhoto());
+  await tap('Add from photos', 'Take a photo', 'Save and next');
+
+  await fill({ Name: 'Ruby ring' });
+  await tap('Rings', 'Save and next');
+  await text('Photo 2 of 2');
+  await tap('A piece I have…', /^Old cuff/);
+  await text('Photo 3 of 3');
+  await tap('Skip');
+  await text('You have 1 new piece. 1 photo stays in the queue for later.');
+  await tap('Done');
+
+  await relaunch();
+  await tap('1 photo is waiting for a name', 'Same piece as last', 'Photo 1, added');
+  await text('Added to Old cuff');
+  expect(storedPhotos()).toHaveLength(3);
+});
+
+test('a form takes several photos, gives up on a slow one, and gets one back after a restart', async () => {
+  const relaunch = await openApp();
+  phone.nextPhotos([{}, { isBroken: true, name: 'scan.jpg' }, {}]);
+  await tap('Add jewelry', 'Add photo', 'Choose from library');
+  await text('These could not be read, and were left out: scan.jpg');
+  await control('Photo 2');
+
+  let finishLoading;
+  phone.nextPhoto({
+    loads: new Promise(resolve => {
+      finishLoading = resolve;
+    }),
+  });
+  await tap('Add photo', 'Choose from library');
+  expect(await control('Save')).toBeDisabled();
+  await tap('Stop waiting');
+  expect(await control('Save')).toBeEnabled();
+  finishLoading();
+
+  phone.nextPhoto({ crop: 'open' });
+  await tap('Add photo', 'Take a photo');
+  await relaunch();
+  await control('Photo 3');
+  expect(storedPhotos()).toHaveLength(3);
+});
