@@ -44,7 +44,7 @@ test('Xcode builds every source file and font, and names no file that is missing
 });
 
 test('Android moves the app’s own database to a new phone', () => {
-  const [database] = matches(read('src/device/openDatabase.js'), /name: '(.*)'/g);
+  const [database] = matches(read('src/device/openDatabase.js'), /LIVE = '(.*)'/g);
   expect(read(`${ANDROID}/res/xml/data_extraction_rules.xml`)).toContain(`path="${database}"`);
 });
 
