@@ -1,7 +1,7 @@
-import { hundredthsToText, MAX_HUNDREDTHS, parseAmount } from '../utilities';
+import { hundredthsToText, MAX_HUNDREDTHS, memoizeByValue, parseAmount } from '../utilities';
 
 /** A money field holds her own currency. An amount in another stands beside it, under this key. */
-export const foreignKeyOf = key => `${key}Foreign`;
+export const foreignKeyOf = memoizeByValue(key => `${key}Foreign`);
 
 export const isHundredths = value =>
   Number.isInteger(value) && value >= 0 && value <= MAX_HUNDREDTHS;

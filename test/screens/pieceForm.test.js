@@ -26,7 +26,7 @@ test('errors stand at their fields, and a double tap on Save makes one piece', a
   const save = await control('Save');
   fireEvent.press(save);
   fireEvent.press(save);
-  expect(await text('1 piece · $410.00 paid')).toBeOnTheScreen();
+  expect(await text('1 piece · $410 paid')).toBeOnTheScreen();
   await tap(/^Ring/);
   expect(await text('Dec 24, 2026')).toBeOnTheScreen();
 });

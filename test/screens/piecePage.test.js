@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { aLabel } from '../support/records';
-import { control, fill, openApp, statistics, tap, text } from '../support/screenApp';
+import { control, fill, openApp, settle, statistics, tap, text } from '../support/screenApp';
 
 const TODAY = '2027-01-06';
 
@@ -45,7 +45,10 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
   await tap('Save anyway');
 
   await relaunch();
-  expect(await statistics()).toMatchObject({ 'Money spent': '$650', 'Money received': '$900' });
+  expect(await statistics()).toMatchObject({
+    'Money spent': '$650.00',
+    'Money received': '$900.00',
+  });
 });
 
 test('a foreign price asks for its equivalent, and "Hide amounts" masks both', async () => {
@@ -61,7 +64,7 @@ test('a foreign price asks for its equivalent, and "Hide amounts" masks both', a
   await tap('Save');
   expect(await text('£2,400')).toBeOnTheScreen();
   await tap('Back');
-  expect(await statistics()).toMatchObject({ 'Money spent': '$3,000' });
+  expect(await statistics()).toMatchObject({ 'Money spent': '$3,000.00' });
 
   await tap('More', 'Hide amounts', 'Jewelry', /^Cuff/);
   expect(screen.queryByText(/\d,\d{3}/)).toBeNull();
@@ -79,7 +82,7 @@ test('a piece takes a photo, a paper and a set from its page, and goes to its he
   expect(await control('Open photo')).toBeOnTheScreen();
 
   phone.nextDocument('Receipt.pdf', Buffer.from('%PDF-1.4\n%%EOF'));
-  await tap('More actions', 'Attach a paper', 'Choose a PDF or picture', 'Receipt');
+  await tap('More actions', 'Attach a paper', 'Choose from files', 'Receipt');
   expect(phone.viewed).toHaveLength(1);
 
   await tap('More actions', 'Goes with…', /^Cuff/, 'Save', 'Give it now');
@@ -93,7 +96,7 @@ test('a draft that holds a typed appraisal date opens after the app is ended', a
   const relaunch = await openApp({ records: [aPiece('Ring', { appraisals })] });
   await tap(/^Ring/, 'Edit', 'Edit Appraisal 1');
   await fill({ 'Appraisal date': '3/4/2021' });
-  await tap('Add gemstone');
+  await settle(600); // A draft is kept a moment after she types.
   await relaunch();
   expect(await text('$9.00 · Mar 4, 2021')).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ export const PieceHeading = ({ piece }) => {
               style={styles.link}
               onPress={() => navigation.push(ROUTES.pieceList, { filters: { [filter]: value } })}
             >
-              <AppText tone="accent">{at < links.length - 1 ? `${name}  ·` : name}</AppText>
+              <AppText tone="accent">{at < links.length - 1 ? `${name} ·` : name}</AppText>
             </Touchable>
           ))}
         </View>

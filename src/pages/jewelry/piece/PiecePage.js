@@ -7,13 +7,14 @@ import { useRecord } from '../../../hooks';
 import { isPurged } from '../../../records';
 import { AppText, IconAction, ScrollBody } from '../../../widgets';
 import { PieceLooks } from '../../looks';
-import { GonePage, Page, PhotoBanner } from '../../shared';
+import { GonePage, Page } from '../../shared';
 import { PieceButtons } from './PieceButtons';
 import { PieceFacts } from './PieceFacts';
 import { PieceFigures } from './PieceFigures';
 import { PieceHeading } from './PieceHeading';
 import { PieceHistory } from './PieceHistory';
 import { PiecePapers } from './PiecePapers';
+import { PiecePhoto } from './PiecePhoto';
 import { PieceSet } from './PieceSet';
 import { PieceWhereabouts } from './PieceWhereabouts';
 import { usePieceActions } from './usePieceActions';
@@ -35,7 +36,7 @@ const PieceDetail = ({ piece }) => {
         )
       }
     >
-      <ScrollBody top={<PhotoBanner record={piece} />}>
+      <ScrollBody top={<PiecePhoto piece={piece} />}>
         <PieceHeading piece={piece} />
         <PieceWhereabouts piece={piece} actions={actions} />
         {!!piece.story && (

@@ -1,34 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
 
 import { DeviceActions, PaperActions } from '../../../actions';
 import { useTask } from '../../../hooks';
-import { useDialogs } from '../../../widgets';
-
-const SOURCE_ICONS = { camera: 'camera-outline', library: 'image-outline', files: 'file-outline' };
+import { usePhotoSources } from '../../shared';
 
 /** Asks where the paper is, and attaches it. */
 export const useAttachPaper = pieceId => {
   const { t } = useTranslation('piece');
-  const dispatch = useDispatch();
-  const { choose } = useDialogs();
+  const { chooseSource, explain } = usePhotoSources();
   const { run } = useTask();
 
-  const chooseSource = sources =>
-    choose({
-      title: t('papers.attach'),
-      options: sources.map(value => ({
-        value,
-        label: t(`papers.sources.${value}`),
-        icon: SOURCE_ICONS[value],
-      })),
-    });
-
   return async () => {
-    const sources = dispatch(DeviceActions.paperSources());
-    const source = sources.length > 1 ? await chooseSource(sources) : sources[0];
+    const source = await chooseSource(t('papers.attach'));
     if (!source) return;
-    const { value: paper } = await run(DeviceActions.choosePaper(source));
+    const { value: paper, cause } = await run(DeviceActions.choosePaper(source), { isQuiet: true });
+    if (cause) explain(cause);
     if (!paper) return;
     const title = paper.title || t('papers.untitled');
     run(PaperActions.attach(pieceId, { ...paper, title }), {

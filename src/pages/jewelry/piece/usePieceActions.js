@@ -7,7 +7,7 @@ import { duplicateOf, wouldLoseDetails } from '../../../records';
 import { foldText } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { useDeleteRecord, useLabelChooser, useLocationName, useMeantFor } from '../../shared';
+import { useDeleteRecord, useSetLabel, useLocationName, useMeantFor } from '../../shared';
 import { useAttachPaper } from './useAttachPaper';
 
 /** Everything that can be done to one piece from its page, each behind the edit guard. */
@@ -16,7 +16,7 @@ export const usePieceActions = piece => {
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const { run } = useTask();
-  const chooseLabel = useLabelChooser();
+  const setLabel = useSetLabel();
   const deleteRecord = useDeleteRecord();
   const guard = useEditGuard();
   const setMeantFor = useMeantFor();
@@ -24,14 +24,6 @@ export const usePieceActions = piece => {
   const location = useLocationName(piece);
   const { id, name } = piece;
   const opens = (route, params) => guard(more => navigation.push(route, { ...params, ...more }));
-
-  const move = async () => {
-    const label = await chooseLabel('location', piece.locationId);
-    if (!label) return;
-    run(JewelryActions.setLabel([id], 'location', label.id), {
-      notice: label.name ? t('moved', { location: label.name }) : t('locationCleared'),
-    });
-  };
 
   const markOwned = async () => {
     const question = {
@@ -62,7 +54,7 @@ export const usePieceActions = piece => {
     openPerson: person => navigation.push(ROUTES.person, { personKey: foldText(person) }),
     mark: guard(status => navigation.push(ROUTES.statusForm, { ids: [id], status })),
     markOwned: guard(markOwned),
-    move: guard(move),
+    move: () => setLabel([piece], 'location'),
     pack: guard(() =>
       run(TravelActions.add([id]), { notice: t('lists:travel.added', { count: 1 }) })
     ),

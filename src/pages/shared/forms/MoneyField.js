@@ -8,7 +8,7 @@ import { SPACE, TOUCH_SIZE } from '../../../globalStyles';
 import { useAreAmountsHidden } from '../../../hooks';
 import { moneyInputOf, textsOfMoneyInput } from '../../../records';
 import { selectCurrency } from '../../../selectors';
-import { currencyMarksOf, foreignCurrencyOf } from '../../../utilities';
+import { currencyMarksOf, foreignCurrencyOf, withoutCurrencyMarks } from '../../../utilities';
 import { AppText, TextField, Touchable } from '../../../widgets';
 import { useCurrencyChooser } from '../useCurrencyChooser';
 
@@ -56,7 +56,7 @@ export const MoneyField = ({ label, value, onChange, ...props }) => {
   const pickCurrency = async () => {
     const code = await chooseCurrency({ title: t('money.currency'), current: currency });
     if (!code || code === currency) return;
-    change(typed.replace(/[^\d.,]/g, ''), code === ownCurrency ? undefined : code, '');
+    change(withoutCurrencyMarks(typed), code === ownCurrency ? undefined : code, '');
   };
 
   return (

@@ -1,0 +1,52 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+
+import { JewelryActions } from '../../../actions';
+import { SPACE, themedStyles } from '../../../globalStyles';
+import { useEditGuard, useTask } from '../../../hooks';
+import { AppText, Glyph, Touchable } from '../../../widgets';
+import { PhotoBanner, useTakePhotos } from '../../shared';
+
+const AddPhoto = ({ pieceId }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const guard = useEditGuard();
+  const { run } = useTask();
+  const { takePhotos, isTaking } = useTakePhotos();
+
+  const add = async () => {
+    const fileNames = await takePhotos();
+    if (fileNames.length > 0)
+      run(JewelryActions.addPhotos(pieceId, fileNames), { notice: t('saved') });
+  };
+
+  return (
+    <Touchable isDisabled={isTaking} style={styles.offer} onPress={guard(add)}>
+      <Glyph name="camera-plus-outline" size={32} tone="accent" />
+      <AppText variant="control" tone="accent">
+        {t('photos.add')}
+      </AppText>
+    </Touchable>
+  );
+};
+
+AddPhoto.propTypes = { pieceId: PropTypes.string.isRequired };
+
+/** The cover, or the offer of one. */
+export const PiecePhoto = ({ piece }) =>
+  piece.photos?.length > 0 || piece.deleted ? (
+    <PhotoBanner record={piece} />
+  ) : (
+    <AddPhoto pieceId={piece.id} />
+  );
+
+PiecePhoto.propTypes = { piece: PropTypes.object.isRequired };
+
+const useStyles = themedStyles(colors => ({
+  offer: {
+    alignItems: 'center',
+    gap: SPACE.small,
+    padding: SPACE.large,
+    backgroundColor: colors.panel,
+  },
+}));
