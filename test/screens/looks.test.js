@@ -31,7 +31,7 @@ test('she plans a look by eye, sees what to fetch, packs it, and answers for an 
   await tap('Choose pieces');
   expect(await control(/^Pin From sister$/)).not.toBeChecked();
   await tap(/^Ring/, /^Drops Same set Lent$/);
-  await seeAll('Planned for Jan 9 · 1 piece is out · 1 piece is in Safe');
+  await seeAll('Planned for Jan 9 · 1 out · 1 in Safe');
   await tap('Done', 'Save', /^Saturday’s look Planned for Jan 9/);
   await seeAll('Fetch from Safe', 'Out');
   await tap('Add “Pin”', 'Pack this look');

@@ -36,25 +36,30 @@ export const LookCard = memo(({ look }) => {
   const named = hasPhoto ? gone : [...gone, ...owned];
   const extra = pieces.length - MOST_THUMBNAILS;
 
-  const pickDays = guard(() => navigation.push(ROUTES.wearAgain, { id: look.id }));
+  const onOtherDays = {
+    accessibilityHint: look.name,
+    onPress: guard(() => navigation.push(ROUTES.wearAgain, { id: look.id })),
+  };
   const buttons = owned.length > 0 && (
     <View style={styles.buttons}>
-      {look.dateWorn !== today && (
-        <ActionButton
-          variant="plain"
-          title={t('wearAgain')}
-          accessibilityHint={look.name}
-          onPress={() => wearAgain(look)}
-          style={styles.again}
-        />
+      {look.dateWorn === today ? (
+        <ActionButton variant="plain" title={t('wearAgainOn')} {...onOtherDays} />
+      ) : (
+        <>
+          <ActionButton
+            variant="plain"
+            title={t('wearAgain')}
+            accessibilityHint={look.name}
+            onPress={() => wearAgain(look)}
+          />
+          <IconAction
+            icon="calendar-multiple-check"
+            tone="accent"
+            label={t('wearAgainOn')}
+            {...onOtherDays}
+          />
+        </>
       )}
-      <IconAction
-        icon="calendar-multiple-check"
-        tone="accent"
-        label={t('wearAgainOn')}
-        accessibilityHint={look.name}
-        onPress={pickDays}
-      />
     </View>
   );
 
@@ -90,6 +95,5 @@ const styles = StyleSheet.create({
     gap: 3,
     marginTop: 3,
   },
-  buttons: { flexDirection: 'row', justifyContent: 'flex-end', marginTop: -SPACE.medium },
-  again: { flexShrink: 1, marginRight: 'auto' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -SPACE.medium },
 });

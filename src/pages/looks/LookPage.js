@@ -8,20 +8,11 @@ import { useEditGuard } from '../../hooks';
 import { formatDate } from '../../localization';
 import { coverOf, dayOfLook, isPlan } from '../../records';
 import { foldText } from '../../utilities';
-import {
-  ActionButton,
-  AppText,
-  Chip,
-  ChipRow,
-  HEADER_CHARACTERS,
-  IconAction,
-  ScrollBody,
-} from '../../widgets';
+import { AppText, Chip, ChipRow, HEADER_CHARACTERS, IconAction, ScrollBody } from '../../widgets';
 import { ROUTES } from '../routes';
 import { Page, PhotoBanner, useDeleteRecord } from '../shared';
 import { LookPicture } from './LookPicture';
 import { PlanDetails } from './PlanDetails';
-import { packableIdsOf, usePack } from './usePack';
 import { usePiecesOf } from './usePiecesOf';
 import { withLook } from './withLook';
 import { WornDetails } from './WornDetails';
@@ -31,9 +22,7 @@ const LookDetail = ({ look }) => {
   const navigation = useNavigation();
   const guard = useEditGuard();
   const deleteRecord = useDeleteRecord();
-  const pack = usePack();
   const pieces = usePiecesOf(look);
-  const packableIds = packableIdsOf(pieces);
   const { id, name, people = [] } = look;
 
   const onEdit = guard(() => navigation.push(ROUTES.lookForm, { id }));
@@ -89,13 +78,6 @@ const LookDetail = ({ look }) => {
           <PlanDetails plan={look} pieces={pieces} onChoosePieces={onChoosePieces} />
         ) : (
           <WornDetails look={look} pieces={pieces} onChoosePieces={onChoosePieces} />
-        )}
-        {packableIds.length > 0 && (
-          <ActionButton
-            icon="bag-suitcase-outline"
-            title={t('pack.look')}
-            onPress={() => pack(packableIds)}
-          />
         )}
       </ScrollBody>
     </Page>

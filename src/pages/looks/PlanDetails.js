@@ -7,10 +7,11 @@ import { useSelector } from 'react-redux';
 import { LookActions } from '../../actions';
 import { CORNER_RADIUS } from '../../globalStyles';
 import { useEditGuard, useTask } from '../../hooks';
-import { isPlanDue, pieceIdsOf } from '../../records';
+import { isOwned, isPlanDue, pieceIdsOf } from '../../records';
 import { selectToday } from '../../selectors';
 import { ActionButton, ButtonRow } from '../../widgets';
 import { GiftOffers } from './GiftOffers';
+import { PackButton } from './PackButton';
 import { PiecesCard } from './PiecesCard';
 import { PlanQuestion } from './PlanQuestion';
 import { usePlanActions } from './usePlanActions';
@@ -40,7 +41,7 @@ export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
           title={t('choosePieces')}
           onPress={onChoosePieces}
         />
-        {!isDue && <ActionButton title={t('plan.move')} onPress={move} />}
+        {pieces.some(isOwned) && <PackButton pieces={pieces} />}
       </ButtonRow>
       <PiecesCard title={t('plan.goneTitle')} pieces={gone} />
       <PiecesCard title={t('plan.outTitle')} pieces={out} />
@@ -60,6 +61,9 @@ export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
         onAdd={addGift}
         onSeeAll={onChoosePieces}
       />
+      {!isDue && (
+        <ActionButton icon="calendar-arrow-right" title={t('plan.moveToOther')} onPress={move} />
+      )}
     </>
   );
 };

@@ -8,6 +8,7 @@ import { isOwned } from '../../records';
 import { selectToday } from '../../selectors';
 import { ActionButton, ButtonRow } from '../../widgets';
 import { ROUTES } from '../routes';
+import { PackButton } from './PackButton';
 import { PiecesCard } from './PiecesCard';
 import { useWearAgain } from './useWearAgain';
 
@@ -36,6 +37,7 @@ export const WornDetails = ({ look, pieces, onChoosePieces }) => {
         </ButtonRow>
       )}
       <PiecesCard title={t('common:pieces', { count: pieces.length })} pieces={pieces} />
+      {pieces.some(isOwned) && <PackButton pieces={pieces} icon="bag-suitcase-outline" />}
     </>
   );
 };

@@ -13,14 +13,17 @@ export const describePlannedDay = (day, today, style = 'dayOfMonth') => {
   return translate('looks:plan.for', { date: formatDate(day, isOtherYear ? 'day' : style) });
 };
 
-/** `whereaboutsOf` in a line, with what stands in the way first. */
-export const describeWhereabouts = ({ places = [], out = [], gone = [] }) =>
-  joinParts(
-    gone.length > 0 && translate('looks:plan.gone', { count: gone.length }),
-    out.length > 0 && translate('looks:plan.out', { count: out.length }),
-    ...places.map(
-      ({ location, pieces }) =>
-        location &&
-        translate('looks:plan.located', { count: pieces.length, location: location.name })
+/** `whereaboutsOf` in a line, with what stands in the way first. Several facts are each told briefly. */
+export const describeWhereabouts = ({ places = [], out = [], gone = [] }) => {
+  const facts = [
+    { key: 'gone', pieces: gone },
+    { key: 'out', pieces: out },
+    ...places.filter(place => place.location).map(place => ({ key: 'located', ...place })),
+  ].filter(({ pieces }) => pieces.length > 0);
+  const group = facts.length > 1 ? 'plan.brief' : 'plan';
+  return joinParts(
+    ...facts.map(({ key, pieces, location }) =>
+      translate(`looks:${group}.${key}`, { count: pieces.length, location: location?.name })
     )
   );
+};

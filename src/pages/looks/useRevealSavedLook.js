@@ -27,7 +27,10 @@ export const useRevealSavedLook = (list, rows, clearSearch) => {
     }
     const index = newId.current ? rows.findIndex(row => row.id === newId.current) : -1;
     newId.current = undefined;
-    if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 0.5 });
+    if (index < 0) return;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    const isInSight = startIndex < index && index < endIndex;
+    if (!isInSight) list.current.scrollToIndex({ index, viewPosition: 0.5 });
   });
   useEffect(() => reveal(), [records, rows]);
 };

@@ -1,9 +1,7 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { selectPiecesThatGoWith } from '../../../selectors';
-
-const NO_REASONS = new Map();
 
 /**
  * The pieces that stand first in the picker, as `{ ids, reasons, reorders }`: those chosen when it
@@ -14,21 +12,32 @@ const NO_REASONS = new Map();
  */
 export const useLeadingPieces = (selected, firstIds, isSuggesting) => {
   const store = useStore();
-  const reasons = useMemo(
-    () => (isSuggesting ? selectPiecesThatGoWith(store.getState(), selected) : NO_REASONS),
-    [isSuggesting, store, selected]
-  );
-  const inFullOrder = () => new Set([...selected, ...reasons.keys(), ...firstIds]);
-  const [leading, setLeading] = useState(() => ({ ids: inFullOrder(), reorders: 0, selected }));
+  const suggest = () =>
+    isSuggesting ? selectPiecesThatGoWith(store.getState(), selected) : new Map();
+  const ordered = (reasons, reorders) => ({
+    ids: new Set([...selected, ...reasons.keys(), ...firstIds]),
+    reasons,
+    reorders,
+    selected,
+  });
+  const [leading, setLeading] = useState(() => ordered(suggest(), 0));
+  if (!isSuggesting || selected === leading.selected) return leading;
 
-  if (isSuggesting && selected !== leading.selected) {
-    const ticked = [...selected].find(id => !leading.selected.has(id));
-    const isNew = id => !leading.ids.has(id);
-    const fresh = ticked ? [...reasons.keys()].filter(isNew) : [];
-    if (fresh.length === 0) setLeading({ ...leading, selected });
-    else if (isNew(ticked)) {
-      setLeading({ ids: inFullOrder(), reorders: leading.reorders + 1, selected });
-    } else setLeading({ ...leading, ids: new Set([...leading.ids, ...fresh]), selected });
-  }
-  return { ids: leading.ids, reorders: leading.reorders, reasons };
+  const reasons = suggest();
+  const isNew = id => !leading.ids.has(id);
+  const ticked = [...selected].find(id => !leading.selected.has(id));
+  const added = ticked ? [...reasons.keys()].filter(isNew) : [];
+  // A ticked piece keeps its reason, or its row would change height.
+  const keptReasons = [...leading.reasons].filter(([id]) => selected.has(id));
+  const next =
+    added.length > 0 && isNew(ticked)
+      ? ordered(reasons, leading.reorders + 1)
+      : {
+          ids: added.length > 0 ? new Set([...leading.ids, ...added]) : leading.ids,
+          reasons: new Map([...keptReasons, ...reasons]),
+          reorders: leading.reorders,
+          selected,
+        };
+  setLeading(next);
+  return next;
 };
