@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { createContext, use, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
@@ -7,11 +7,9 @@ import { useEditGuard } from '../../hooks';
 import { selectLooks, selectLooksToRepeat, selectPlans, selectToday } from '../../selectors';
 import { AppText, MonthGrid } from '../../widgets';
 import { ROUTES } from '../routes';
+import { useViewState } from '../shared';
 import { LookList, useLookRows } from './LookList';
 import { useDayMarks } from './useDayMarks';
-
-/** The month that she turned to and its setter. The tab holds them, so they outlast this view. */
-export const CalendarMonthContext = createContext(null);
 
 export const LookCalendar = () => {
   const { t } = useTranslation('looks');
@@ -19,7 +17,7 @@ export const LookCalendar = () => {
   const store = useStore();
   const guard = useEditGuard();
   const today = useSelector(selectToday);
-  const [month = today.slice(0, 7), setMonth] = use(CalendarMonthContext);
+  const [month = today.slice(0, 7), setMonth] = useViewState('month');
   const allPlans = useSelector(selectPlans);
   const allLooks = useSelector(selectLooks);
   const [plans, looks] = useMemo(

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useEditGuard } from '../../hooks';
 import { AddButton } from '../../widgets';
 import { ROUTES } from '../routes';
 import { ViewsPage } from '../shared';
-import { CalendarMonthContext, LookCalendar } from './LookCalendar';
+import { LookCalendar } from './LookCalendar';
 import { LookLog } from './LookLog';
 import { WearRankings } from './WearRankings';
 
@@ -17,10 +16,8 @@ export const LooksPage = () => {
   const navigation = useNavigation();
   const guard = useEditGuard();
   return (
-    <CalendarMonthContext value={useState()}>
-      <ViewsPage namespace="looks" views={VIEWS} hasAddButton>
-        <AddButton label={t('add')} onPress={guard(() => navigation.navigate(ROUTES.lookForm))} />
-      </ViewsPage>
-    </CalendarMonthContext>
+    <ViewsPage namespace="looks" views={VIEWS} hasAddButton>
+      <AddButton label={t('add')} onPress={guard(() => navigation.navigate(ROUTES.lookForm))} />
+    </ViewsPage>
   );
 };

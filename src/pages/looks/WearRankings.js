@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -8,13 +7,13 @@ import { costOf, isForeignOnly } from '../../records';
 import { selectRankingScope, WEAR_RANKINGS } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { AppText, ChipChoice, EmptyState, RowList } from '../../widgets';
-import { PieceRow } from '../shared';
+import { PieceRow, useViewState } from '../shared';
 
 export const WearRankings = () => {
   const { t } = useTranslation('looks');
   const money = useMoney();
   const amount = useAmount();
-  const [ranking, setRanking] = useState('mostWorn');
+  const [ranking, setRanking] = useViewState('ranking', 'mostWorn');
   const rows = useSelector(WEAR_RANKINGS[ranking]);
 
   const { owned, leftOut } = useSelector(state => selectRankingScope(state, ranking));

@@ -21,8 +21,7 @@ export const PickerFilters = ({ filters, onChange }) => {
         <FilterChip filter={category} />
         <FilterChip filter={location} />
         <Chip
-          role="switch"
-          aria-checked={isNotWornLately}
+          role="checkbox"
           isActive={isNotWornLately}
           title={t('picker.notLately')}
           onPress={() => onChange({ isNotWornLately: !isNotWornLately })}
