@@ -1,11 +1,12 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow, SearchField } from '../../../widgets';
 import { FilterChip } from '../FilterChip';
 import { useLabelFilter } from '../useFilter';
 
-export const PickerFilters = ({ filters, onChange }) => {
+export const PickerFilters = memo(({ filters, onChange }) => {
   const { t } = useTranslation('looks');
   const category = useLabelFilter('category', filters.category, id => onChange({ category: id }));
   const location = useLabelFilter('location', filters.location, id => onChange({ location: id }));
@@ -29,7 +30,7 @@ export const PickerFilters = ({ filters, onChange }) => {
       </ChipRow>
     </>
   );
-};
+});
 
 PickerFilters.propTypes = {
   filters: PropTypes.object.isRequired,

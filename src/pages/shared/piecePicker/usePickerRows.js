@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { isOwned } from '../../../records';
@@ -27,6 +27,7 @@ export const usePickerRows = ({ selected, leadingIds, hiddenIds }) => {
   const today = useSelector(selectToday);
   const [openedWith] = useState(selected);
   const [filters, setFilters] = useState(NO_FILTERS);
+  const changeFilters = useCallback(changes => setFilters(now => ({ ...now, ...changes })), []);
   const isFiltered = Object.values(filters).some(Boolean);
 
   const found = useMemo(() => {
@@ -51,7 +52,7 @@ export const usePickerRows = ({ selected, leadingIds, hiddenIds }) => {
     rows,
     filters,
     isFiltered,
-    changeFilters: changes => setFilters(current => ({ ...current, ...changes })),
+    changeFilters,
     clearFilters: () => setFilters(NO_FILTERS),
   };
 };
