@@ -16,9 +16,8 @@ export const useAttachPaper = pieceId => {
     const { value: paper, cause } = await run(DeviceActions.choosePaper(source), { isQuiet: true });
     if (cause) explain(cause);
     if (!paper) return;
-    const title = paper.title || t('papers.untitled');
-    run(PaperActions.attach(pieceId, { ...paper, title }), {
-      notice: t('papers.attached', { title }),
+    run(PaperActions.attach(pieceId, paper), {
+      notice: t('papers.attached', { title: paper.title }),
     });
   };
 };
