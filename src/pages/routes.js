@@ -38,6 +38,7 @@ export const ROUTES = {
   importPreview: 'ImportPreview',
   importRows: 'ImportRows',
   insuranceReport: 'InsuranceReport',
+  damage: 'Damage',
   restore: 'Restore',
   sync: 'Sync',
   security: 'Security',
