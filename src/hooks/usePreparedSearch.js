@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 
-import { prepareSearch } from '../selectors';
+import { prepareSearch, selectJewelryView } from '../selectors';
 
 const AFTER_FIRST_PAINT_MS = 500;
 
@@ -15,10 +15,12 @@ export const usePreparedSearch = () => {
       if (!slices.next().done) timer = setTimeout(runSlice, 0, slices);
     };
     const prepare = () => {
-      if (store.getState().records === prepared) return;
-      prepared = store.getState().records;
+      const state = store.getState();
+      const { order } = selectJewelryView(state);
+      if (state.records === prepared?.records && order === prepared.order) return;
+      prepared = { records: state.records, order };
       clearTimeout(timer);
-      timer = setTimeout(runSlice, AFTER_FIRST_PAINT_MS, prepareSearch(store.getState()));
+      timer = setTimeout(runSlice, AFTER_FIRST_PAINT_MS, prepareSearch(state));
     };
     prepare();
     const unsubscribe = store.subscribe(prepare);

@@ -11,7 +11,7 @@ import {
   yearsBefore,
 } from '../utilities';
 import { searchTextOf } from './pieceEntries';
-import { indexBy } from './sortedLists';
+import { createWordSearch, indexBy } from './sortedLists';
 import { countUse, mergeSpellings } from './spellings';
 
 /** As a label filter: the pieces that have no label of that type. */
@@ -93,18 +93,18 @@ const withChoices = (entries, choices) => {
 
 const searchTextOfLabel = memoizeByObject(label => toSearchText(label.name));
 
+const wordSearch = createWordSearch(searchTextOf);
+
+export const indexWordsOf = wordSearch.prepare;
+
 const withTerm = (entries, term, labels) => {
-  const named = LABEL_TYPES.flatMap(type => labels[type].list).filter(label =>
-    hasTerm(searchTextOfLabel(label), term)
+  const underLabels = LABEL_TYPES.flatMap(type =>
+    labels[type].list
+      .filter(label => hasTerm(searchTextOfLabel(label), term))
+      .flatMap(label => label.ids)
+      .map(id => indexBy(entries, labelKeyOf(type)).get(id) ?? [])
   );
-  const ids = new Set(named.flatMap(label => label.ids));
-  return entries.filter(
-    entry =>
-      hasTerm(searchTextOf(entry), term) ||
-      ids.has(entry.categoryId) ||
-      ids.has(entry.locationId) ||
-      ids.has(entry.collectionId)
-  );
+  return wordSearch.find(entries, term, underLabels);
 };
 
 /**

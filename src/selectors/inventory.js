@@ -4,7 +4,7 @@ import { isPurged, LABEL_TYPES, labelKeyOf } from '../records';
 import { compareAscending, compareDescending } from '../utilities';
 import { selectLabels } from './labels';
 import { nameKeyOf, selectEntries, selectEntriesBy } from './pieceEntries';
-import { selectTable } from './records';
+import { selectLocal, selectTable } from './records';
 import { indexBy } from './sortedLists';
 import { selectEntriesByLastWorn } from './wear';
 
@@ -18,11 +18,17 @@ export const PIECE_ORDERS = {
   lastWorn: selectEntriesByLastWorn,
 };
 
+const FIRST_VIEW = { order: 'added', isGrid: false };
+
+/** How she last left the jewelry list on this device. */
+export const selectJewelryView = state => selectLocal(state, 'jewelryView') ?? FIRST_VIEW;
+
 /**
  * What was paid for all these entries, and the appraised value of those with `valuedStatus`. Both
  * sums are in her own currency, and the counts beside them say what each leaves out.
  */
 export const totalsOfEntries = (entries, valuedStatus = 'owned') => {
+  const count = entries.length;
   let paid = 0;
   let unpriced = 0;
   let foreignPrices = 0;
@@ -30,19 +36,19 @@ export const totalsOfEntries = (entries, valuedStatus = 'owned') => {
   let appraised = 0;
   let unappraised = 0;
   let foreignValues = 0;
-  for (let at = 0; at < entries.length; at += 1) {
+  for (let at = 0; at < count; at += 1) {
     const entry = entries[at];
-    if (entry.price !== undefined) paid += entry.price;
+    const { price, status, value } = entry;
+    if (price !== undefined) paid += price;
     else if (entry.isPriceForeign) foreignPrices += 1;
     else unpriced += 1;
-    if (entry.status === valuedStatus) {
+    if (status === valuedStatus) {
       valued += 1;
-      if (entry.value !== undefined) appraised += entry.value;
+      if (value !== undefined) appraised += value;
       else if (entry.isValueForeign) foreignValues += 1;
       else unappraised += 1;
     }
   }
-  const count = entries.length;
   return { count, paid, unpriced, foreignPrices, valued, appraised, unappraised, foreignValues };
 };
 

@@ -1,6 +1,7 @@
 import { inChunks } from '../utilities';
+import { indexWordsOf } from './findEntries';
 import { GIFT_SIDES } from './gifts';
-import { PIECE_ORDERS } from './inventory';
+import { PIECE_ORDERS, selectJewelryView } from './inventory';
 import { foldedNameOf, searchTextOfLook, selectLooks } from './looks';
 import { nameKeyOf, searchTextOf, selectEntries } from './pieceEntries';
 import { selectWear } from './wear';
@@ -18,6 +19,8 @@ export function* prepareSearch(state) {
     });
     yield;
   }
+  indexWordsOf(PIECE_ORDERS[selectJewelryView(state).order](state));
+  yield;
   for (const looks of inChunks(selectLooks(state), RECORDS_PER_SLICE)) {
     looks.forEach(searchTextOfLook);
     yield;

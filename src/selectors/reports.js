@@ -16,6 +16,20 @@ export const yearsOfPurchases = entries =>
 /** Each is a key of an entry. */
 export const PURCHASE_GROUPINGS = ['store', 'month', 'year'];
 
+const spendingOn = entries => {
+  const count = entries.length;
+  let total = 0;
+  let unknown = 0;
+  let foreign = 0;
+  for (let at = 0; at < count; at += 1) {
+    const { price } = entries[at];
+    if (price !== undefined) total += price;
+    else if (entries[at].isPriceForeign) foreign += 1;
+    else unknown += 1;
+  }
+  return { total, unknown, foreign };
+};
+
 /**
  * Spending by `store`, `month` or `year`, in one `year` or in all. Each group is `{ id, name,
  * total, unknown, foreign, entries }`, the largest total first; an empty `id` is the undated or
@@ -32,13 +46,7 @@ export const purchaseReport = (purchases, { grouping, year }) => {
   const groups = [];
   spellingsById.forEach((spellings, id) => {
     const entries = [].concat(...spellings.sort(byUse).map(text => index.get(text)));
-    const group = { id, name: spellings[0], entries, total: 0, unknown: 0, foreign: 0 };
-    entries.forEach(entry => {
-      if (entry.price !== undefined) group.total += entry.price;
-      else if (entry.isPriceForeign) group.foreign += 1;
-      else group.unknown += 1;
-    });
-    groups.push(group);
+    groups.push({ id, name: spellings[0], entries, ...spendingOn(entries) });
   });
   groups.sort((a, b) => b.total - a.total || compareDescending(a.id, b.id));
   return {

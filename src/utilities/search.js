@@ -10,6 +10,7 @@ const MARKS_BETWEEN_DIGITS = new RegExp(`(\\d)[${PUNCTUATION}]+(?=\\d)`, 'g');
 const LETTER_AFTER_UNSPACED = new RegExp(`([${UNSPACED}])(?=[a-z])`, 'g');
 const NEEDS_MORE_THAN_FOLDING = new RegExp(`[${PUNCTUATION}${UNSPACED}]`);
 const MATCHES_ANYWHERE = new RegExp(`[\\d%$£¥${UNSPACED}]`);
+const PLAIN_BEFORE_STOP = /^[a-z]+[.,]$/;
 const SHORTEST_PLURAL = 4;
 
 const wordsOf = text =>
@@ -23,6 +24,8 @@ const wordsOf = text =>
 /** "21-43-81", "rose-gold" and "l'amour" are found both by their parts and as one word. */
 const spellOut = word => {
   if (!NEEDS_MORE_THAN_FOLDING.test(word)) return word;
+  // Most are only a word before a comma or a full stop.
+  if (PLAIN_BEFORE_STOP.test(word)) return word.slice(0, -1);
   const parts = wordsOf(word);
   if (parts.length > 1) parts.push(parts.join(''));
   if (/'(?!s\b)/.test(word)) parts.push(...wordsOf(word.slice(word.indexOf("'"))));
@@ -59,7 +62,12 @@ export const searchTermsOf = query =>
       : [` ${word}`, ...otherNumbersOf(word).map(form => ` ${form} `)]
   );
 
-export const hasTerm = (searchText, term) => term.some(form => searchText.includes(form));
+export const isWordTerm = term => term[0].startsWith(' ');
+
+export const hasTerm = (searchText, term) => {
+  for (let at = 0; at < term.length; at += 1) if (searchText.includes(term[at])) return true;
+  return false;
+};
 
 /** The items whose `searchTextOf(item)` holds every word of the query, in their order. */
 export const filterByQuery = (items, query, searchTextOf) =>

@@ -4,13 +4,14 @@ const indexesOf = memoizeByObject(() => new Map());
 
 const buildIndex = (list, field) => {
   const index = new Map();
+  const isComputed = typeof field === 'function';
   const add = (value, item) => {
     const group = index.get(value);
     if (!group) index.set(value, [item]);
     else if (group[group.length - 1] !== item) group.push(item);
   };
   list.forEach(item => {
-    const value = item[field];
+    const value = isComputed ? field(item) : item[field];
     if (Array.isArray(value)) value.forEach(one => add(one, item));
     else add(value, item);
   });
@@ -18,14 +19,17 @@ const buildIndex = (list, field) => {
 };
 
 /**
- * A list's items by their value of `field`, each group in the list's order. An item whose value is
- * an array stands under each of its elements. The index is built once, and follows `keepSorted`.
+ * A list's items by their value of `field`, a key or a lasting function, each group in the list's
+ * order. An item whose value is an array stands under each of its elements. The index is built once,
+ * and follows `keepSorted`.
  */
 export const indexBy = (list, field) => {
   const indexes = indexesOf(list);
   if (!indexes.has(field)) indexes.set(field, buildIndex(list, field));
   return indexes.get(field);
 };
+
+export const builtIndexOf = (list, field) => indexesOf(list).get(field);
 
 const placeOf = (sorted, item, compare) => {
   let low = 0;

@@ -3,6 +3,15 @@ import { withItemsChanged } from './indexedLists';
 
 const MOST_INSERTIONS = 50;
 
+/** Where two versions of a table differ. It stops at one more than is worth moving. */
+const changedPositions = (rows, lastRows) => {
+  const changed = [];
+  for (let at = rows.length - 1; at >= 0; at -= 1) {
+    if (rows[at] !== lastRows[at] && changed.push(at) > MOST_INSERTIONS) break;
+  }
+  return changed;
+};
+
 /**
  * Returns a function from a table to the `itemOf` each of its live records, in order; a falsy item
  * is left out. It remembers its last answer, so that one save moves one item instead of sorting
@@ -18,10 +27,7 @@ export const keepSorted = (itemOf, compare) => {
       .filter(Boolean);
 
   const sort = memoizeByObject(rows => {
-    const changed = [];
-    for (let at = 0; at < rows.length && changed.length <= MOST_INSERTIONS; at += 1) {
-      if (rows[at] !== lastRows[at]) changed.push(at);
-    }
+    const changed = changedPositions(rows, lastRows);
     if (changed.length > MOST_INSERTIONS || rows.length < lastRows.length) {
       sorted = itemsOf(rows).sort(compare);
     } else {
