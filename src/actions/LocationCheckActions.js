@@ -5,7 +5,8 @@ import {
   selectRecord,
   selectToday,
 } from '../selectors';
-import { commitEdits, storeBatch, storeLocal } from './commitEdits';
+import { commitEdits } from './commitEdits';
+import { storeBatch, storeLocal } from './storeBatch';
 
 const withSeenDate = (piece, day) =>
   piece.lastSeenDate > day ? piece : { ...piece, lastSeenDate: day };

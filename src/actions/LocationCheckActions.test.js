@@ -2,7 +2,7 @@ import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { aLabel } from '../../test/support/records';
 import { checkKeyOf, selectLastChecked, selectLocationCheck, selectToday } from '../selectors';
 import { LocationCheckActions } from '.';
-import { storeLocal } from './commitEdits';
+import { storeLocal } from './storeBatch';
 
 const { finish, markFound, reopen, toggle } = LocationCheckActions;
 

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
+import { SettingActions } from '../../actions';
+import { useAreAmountsHidden, useTask } from '../../hooks';
 import { IconAction, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
 
@@ -9,6 +11,8 @@ export const JewelryHeaderActions = ({ list, onSelect }) => {
   const { t } = useTranslation('jewelry');
   const navigation = useNavigation();
   const { menu } = useDialogs();
+  const { run } = useTask();
+  const isHidden = useAreAmountsHidden();
 
   const openMenu = () =>
     menu(t('title'), [
@@ -21,6 +25,11 @@ export const JewelryHeaderActions = ({ list, onSelect }) => {
           navigation.navigate(ROUTES.insuranceReport, {
             pieceIds: list.entries.map(({ id }) => id),
           }),
+      },
+      {
+        label: t(isHidden ? 'showAmounts' : 'hideAmounts'),
+        icon: isHidden ? 'eye-outline' : 'eye-off-outline',
+        onPress: () => run(SettingActions.hideAmounts(!isHidden), { mayOverlap: true }),
       },
     ]);
 

@@ -8,6 +8,7 @@ import { SPACE } from '../../globalStyles';
 import { PIECE_ORDERS } from '../../selectors';
 import { IconAction, RowList, SearchField, useDialogs } from '../../widgets';
 import { LocationCheckLink } from '../locationCheck';
+import { WaitingPhotosLine } from '../photoQueue';
 import { ROUTES } from '../routes';
 import { NoMatches, PieceTile } from '../shared';
 import { JewelryFilters } from './JewelryFilters';
@@ -52,7 +53,6 @@ export const JewelryList = memo(({ list, selected, onToggle }) => {
 
   return (
     <RowList
-      key={String(isGrid)}
       ref={rowList}
       pinned={
         <View style={styles.searchLine}>
@@ -64,6 +64,7 @@ export const JewelryList = memo(({ list, selected, onToggle }) => {
       }
       controls={
         <>
+          {!selected && <WaitingPhotosLine />}
           <JewelryFilters filters={filters} onChange={list.changeFilters} />
           {entries.length > 0 && <TotalsLine entries={entries} status={filters.status} />}
           {!!locationId && !selected && <LocationCheckLink locationId={locationId} />}
@@ -72,7 +73,8 @@ export const JewelryList = memo(({ list, selected, onToggle }) => {
       rows={entries}
       columns={isGrid ? GRID_COLUMNS : 1}
       renderRow={renderRow}
-      resetKey={list.resetKey}
+      resetKey={JSON.stringify([query, filters, order])}
+      revealId={list.addedId}
       empty={<NoMatches onClear={list.clearFilters} />}
     />
   );

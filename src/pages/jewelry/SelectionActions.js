@@ -3,7 +3,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { JewelryActions } from '../../actions';
+import { RecordActions } from '../../actions';
 import { useEditGuard, useTask } from '../../hooks';
 import { isOwned, openStayOf } from '../../records';
 import { selectRecord } from '../../selectors';
@@ -38,7 +38,7 @@ export const SelectionActions = ({ pieces, onDone }) => {
     });
     if (!isSure) return;
     const notice = t('selection.deleted', { count });
-    const { isDone } = await run(JewelryActions.remove(idsOf(pieces)), { notice });
+    const { isDone } = await run(RecordActions.remove('jewelry', idsOf(pieces)), { notice });
     if (isDone) onDone();
   });
 

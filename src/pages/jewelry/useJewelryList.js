@@ -9,13 +9,12 @@ import {
   PIECE_ORDERS,
   searchThatShows,
   selectDeviceId,
+  selectJewelryView,
   selectLabels,
-  selectLocal,
   selectTable,
   selectToday,
 } from '../../selectors';
 
-const FIRST_VIEW = { order: 'added', isGrid: false };
 const NO_FILTERS = { traits: [] };
 
 /** Calls `onAdded(ids)`, while rendering, with the pieces that she has just added on this device. */
@@ -35,10 +34,10 @@ const useAddedPieces = onAdded => {
  */
 export const useJewelryList = firstFilters => {
   const { run } = useTask();
-  const rememberedView = useSelector(state => selectLocal(state, 'jewelryView'));
-  const [view, setView] = useState(rememberedView ?? FIRST_VIEW);
+  const rememberedView = useSelector(selectJewelryView);
+  const [view, setView] = useState(rememberedView);
   const [search, setSearch] = useState({ query: '', filters: { ...NO_FILTERS, ...firstFilters } });
-  const [additions, setAdditions] = useState(0);
+  const [addedId, setAddedId] = useState();
 
   const all = useSelector(PIECE_ORDERS[view.order]);
   const labels = useSelector(selectLabels);
@@ -47,7 +46,7 @@ export const useJewelryList = firstFilters => {
   useAddedPieces(ids => {
     const added = all.filter(({ id }) => ids.has(id));
     setSearch(searchThatShows(added, search, { labels, today }));
-    if (view.order === 'added') setAdditions(additions + 1);
+    setAddedId(added[0]?.id);
   });
 
   const setQuery = useCallback(query => setSearch(now => ({ ...now, query })), []);
@@ -66,7 +65,7 @@ export const useJewelryList = firstFilters => {
       ...search,
       all,
       entries,
-      resetKey: JSON.stringify([search, view.order, additions]),
+      addedId,
       /** The labels that the list is filtered by, as the fields of a piece. */
       filteredLabels: Object.fromEntries(
         LABEL_TYPES.filter(type => labels[type].byId.has(search.filters[type])).map(type => [
@@ -82,6 +81,6 @@ export const useJewelryList = firstFilters => {
         run(SettingActions.rememberJewelryView({ ...view, ...change }), { mayOverlap: true });
       },
     }),
-    [view, search, all, entries, additions, labels, setQuery, changeFilters, run]
+    [view, search, all, entries, addedId, labels, setQuery, changeFilters, run]
   );
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -14,7 +14,7 @@ import {
 } from '../../selectors';
 import { EmptyState, ItemRow, RowList, Segments } from '../../widgets';
 import { ROUTES } from '../routes';
-import { FilterChip, useYearFilter } from '../shared';
+import { FilterChip, useViewState, useYearFilter } from '../shared';
 import { EmptyYear } from './EmptyYear';
 import {
   describePurchaseGroup,
@@ -30,8 +30,8 @@ export const PurchaseReport = () => {
   const styles = useStyles();
   const navigation = useNavigation();
   const money = useMoney();
-  const [grouping, setGrouping] = useState('store');
-  const [year, setYear] = useState();
+  const [grouping, setGrouping] = useViewState('purchaseGrouping', 'store');
+  const [year, setYear] = useViewState('purchaseYear');
   const purchases = useSelector(selectPurchases);
   const yearFilter = useYearFilter(year, () => yearsOfPurchases(purchases), setYear);
   const { groups, total, unknown, foreign, undatedLeftOut } = useMemo(

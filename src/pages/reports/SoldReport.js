@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -9,7 +9,7 @@ import { gainOf } from '../../records';
 import { salesReport, selectSales, yearsOfSales } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { AppText, EmptyState, RowList } from '../../widgets';
-import { FilterChip, PieceRow, useYearFilter } from '../shared';
+import { FilterChip, PieceRow, useViewState, useYearFilter } from '../shared';
 import { EmptyYear } from './EmptyYear';
 import { hasKnownTotal, leftOutNote, undatedNote } from './reportText';
 import { ReportTotal } from './ReportTotal';
@@ -21,7 +21,7 @@ export const SoldReport = () => {
   const money = useMoney();
   const amount = useAmount();
   const isHidden = useAreAmountsHidden();
-  const [year, setYear] = useState();
+  const [year, setYear] = useViewState('saleYear');
   const sales = useSelector(selectSales);
   const yearFilter = useYearFilter(year, () => yearsOfSales(sales), setYear);
   const report = useMemo(() => salesReport(sales, { year }), [sales, year]);

@@ -5,62 +5,95 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_SIZE, ROW_HEIGHT, SPACE } from '../../globalStyles';
 import { ListCell } from './ListCell';
+import { useGradualRows } from './useGradualRows';
 
 const idOf = item => item.id;
 const kindOf = item => item.kind ?? 'row';
 // A new first row must appear, not be held above the top edge.
 const NO_ANCHORING = { disabled: true };
-// How far beyond its window a list draws: FlashList's default on phones, and half that in a browser.
-const DRAW_DISTANCE = 250;
 // A browser would take our own scroll to the top for a drag, and blur the search in mid-word.
 const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
-const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const SPARE_ROWS = 2;
-const FIRST_ROWS = 45;
-const REST_AFTER_MS = 600;
+const TILE_HEIGHT = 160;
+// About the height that a phone has for rows.
+const FIRST_DRAW_HEIGHT = 576;
 
-/**
- * Props for FlashList, which works out a place for every row and draws those near its window. A
- * long list starts with what is in sight, and gets the rest on a scroll or a pause in typing.
- */
-const useGradualRows = (rows, resetKey) => {
-  const [settled, setSettled] = useState(null);
-  const isNew = rows.length > FIRST_ROWS && (!settled || settled.resetKey !== resetKey);
-  useEffect(() => {
-    if (!isNew) return undefined;
-    const timer = setTimeout(setSettled, REST_AFTER_MS, { resetKey });
-    return () => clearTimeout(timer);
-  }, [isNew, resetKey]);
-  const data = useMemo(() => (isNew ? rows.slice(0, FIRST_ROWS) : rows), [isNew, rows]);
-  if (!isNew) return { data, drawDistance: DRAW_DISTANCE };
-  const onScroll = event => event.nativeEvent.contentOffset.y > 0 && setSettled({ resetKey });
-  // Room for the rest, so that a jump far down is not cut short.
-  const room = <View style={{ height: (rows.length - FIRST_ROWS) * ROW_HEIGHT }} />;
-  return { data, drawDistance: 0, onScroll, ListFooterComponent: room };
+/** The index to start from when the number of columns changes, which lays the list out anew. */
+const usePlaceAcrossColumns = (list, columns) => {
+  const [place, setPlace] = useState({ columns });
+  if (place.columns !== columns) {
+    setPlace({ columns, index: Math.max(list.current.getFirstVisibleIndex(), 0) || undefined });
+  }
+  return place.index;
+};
+
+/** A new `{ id, index, rows }` each time that `id` changes to one of the rows. */
+const useRowToReveal = (rows, id) => {
+  const [revealed, setRevealed] = useState({ id });
+  const index = id && id !== revealed.id ? rows.findIndex(row => row.id === id) : -1;
+  if (index >= 0) setRevealed({ id, index, rows });
+  return revealed;
+};
+
+/** Scrolls to a row that is not well in sight. */
+const reveal = (list, index) => {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  if (index === 0) list.scrollToOffset({ offset: 0, animated: false });
+  else if (index <= startIndex || index >= endIndex) {
+    list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
 };
 
 /**
  * The frame of every list page: `pinned` controls stay put, `controls` scroll away, and the rows
- * below are virtual. Rows need an `id`, and a `kind` where they differ in shape. The list returns
- * to its top when `resetKey` changes.
+ * below are virtual. Rows need an `id`, and a `kind` where they differ in shape; `rowHeight` is an
+ * estimate. The list returns to its top when `resetKey` changes, keeps its place when `columns`
+ * does, and brings a row into sight when `revealId` does.
  */
-export const RowList = ({ ref, pinned, controls, rows, renderRow, empty, resetKey, columns }) => {
+export const RowList = ({
+  ref,
+  pinned,
+  controls,
+  rows,
+  renderRow,
+  empty,
+  resetKey,
+  revealId,
+  columns = 1,
+  rowHeight = columns > 1 ? TILE_HEIGHT : ROW_HEIGHT,
+}) => {
   const list = useRef();
-  const gradualRows = useGradualRows(rows, resetKey);
+  const revealed = useRowToReveal(rows, revealId);
+  const firstIndex = usePlaceAcrossColumns(list, columns);
+  const gradualRows = useGradualRows(rows, {
+    resetKey,
+    heightPerItem: rowHeight / columns,
+    isWhole: revealed.rows === rows && revealed.index > 0,
+  });
+  const firstDraw = useMemo(
+    () => ({ initialDrawBatchSize: Math.ceil(FIRST_DRAW_HEIGHT / rowHeight) }),
+    [rowHeight]
+  );
   useImperativeHandle(ref, () => list.current);
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
+  useEffect(() => {
+    if (revealed.rows) reveal(list.current, revealed.index);
+  }, [revealed]);
 
+  const isGrid = columns > 1;
   return (
     <>
       {!!pinned && <View style={styles.pinned}>{pinned}</View>}
       <FlashList
+        key={columns}
         ref={list}
         testID="rows"
         {...gradualRows}
+        initialScrollIndex={firstIndex}
         maxItemsInRecyclePool={SPARE_ROWS}
-        overrideProps={FIRST_DRAW}
+        overrideProps={firstDraw}
         numColumns={columns}
         CellRendererComponent={ListCell}
         renderItem={renderRow}
@@ -71,10 +104,12 @@ export const RowList = ({ ref, pinned, controls, rows, renderRow, empty, resetKe
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_ON_SCROLL}
         ListHeaderComponent={
-          <View style={controls ? styles.controls : styles.gap}>{controls}</View>
+          <View style={[controls ? styles.controls : styles.gap, isGrid && styles.aboveGrid]}>
+            {controls}
+          </View>
         }
         ListEmptyComponent={empty}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={isGrid ? styles.grid : styles.content}
       />
     </>
   );
@@ -88,12 +123,19 @@ RowList.propTypes = {
   renderRow: PropTypes.func.isRequired,
   empty: PropTypes.element,
   resetKey: PropTypes.any,
+  revealId: PropTypes.string,
   columns: PropTypes.number,
+  rowHeight: PropTypes.number,
 };
+
+const paddingBottom = ADD_BUTTON_SIZE + SPACE.large * 2;
 
 const styles = StyleSheet.create({
   pinned: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
   controls: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingVertical: SPACE.medium },
   gap: { height: SPACE.medium },
-  content: { paddingBottom: ADD_BUTTON_SIZE + SPACE.large * 2 },
+  content: { paddingBottom },
+  // Tiles have a small margin of their own.
+  grid: { paddingBottom, paddingHorizontal: SPACE.large - SPACE.small },
+  aboveGrid: { paddingHorizontal: SPACE.small },
 });
