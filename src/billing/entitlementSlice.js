@@ -39,6 +39,4 @@ export const entitlementSlice = createSlice({
     editRefused: state => ({ ...state, isPaywallUp: true }),
     paywallDismissed: state => ({ ...state, isPaywallUp: false, wasPaywallDismissed: true }),
   },
-  extraReducers: builder =>
-    builder.addCase('Records/editRefused', state => ({ ...state, isPaywallUp: true })),
 });

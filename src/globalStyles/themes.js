@@ -8,6 +8,8 @@ import { DARK_COLORS, LIGHT_COLORS } from './colors';
 const buildTheme = (paper, navigation, colors) => ({
   ...paper,
   roundness: 1,
+  // Each input would animate a floating label that we never show, in JavaScript in a browser.
+  animation: { scale: 0 },
   // Our text styles are laid over this one, whose weight and spacing would otherwise show through.
   fonts: { ...paper.fonts, labelLarge: {} },
   colors: {

@@ -12,9 +12,11 @@ jest.mock('@react-navigation/native', () => ({
 }));
 
 test('a hidden page computes nothing, its actions see the true state, and it catches up when shown', () => {
-  const store = configureStore({ reducer: (n = 0, { type } = {}) => (type === 'add' ? n + 1 : n) });
+  const store = configureStore({
+    reducer: { count: (n = 0, { type } = {}) => (type === 'add' ? n + 1 : n) },
+  });
   const seen = new Set();
-  const selectCount = count => seen.add(count) && count;
+  const selectCount = ({ count }) => seen.add(count) && count;
   const onPress = jest.fn();
   const Page = () => {
     const dispatch = useDispatch();
@@ -46,7 +48,7 @@ test('a hidden page computes nothing, its actions see the true state, and it cat
   add();
   expect(screen.queryByTestId('count')).toBeNull();
   screen.getByTestId('count', { includeHiddenElements: true }).props.onPress();
-  expect(onPress).toHaveBeenCalledWith(3);
+  expect(onPress).toHaveBeenCalledWith({ count: 3 });
   expect([...seen]).toEqual([0, 1]);
 
   screen.rerender(page(true));

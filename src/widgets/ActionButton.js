@@ -5,6 +5,7 @@ import { Button } from 'react-native-paper';
 import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
+import { memoWithHandlers } from './memoWithHandlers';
 import { usePress } from './usePress';
 
 const MODES = {
@@ -15,43 +16,45 @@ const MODES = {
 };
 
 /** Buttons are outlined, but for the one main action of a page. */
-export const ActionButton = ({
-  title,
-  label = title,
-  icon,
-  variant = 'outlined',
-  isDisabled,
-  isRepeatable,
-  onPress,
-  style,
-  ...props
-}) => {
-  const styles = useStyles();
-  const press = usePress();
-  // Paper cuts its own label to one line, so ours goes in the icon's slot, where large text can wrap.
-  const renderFace = ({ color }) => (
-    <View style={[styles.face, variant === 'plain' && styles.plainFace]}>
-      {icon && <Glyph name={icon} size={20} color={color} />}
-      <AppText variant="control" isCentered style={[styles.title, { color }]}>
-        {title}
-      </AppText>
-    </View>
-  );
-  return (
-    <Button
-      compact
-      mode={MODES[variant]}
-      icon={renderFace}
-      accessibilityLabel={label}
-      disabled={isDisabled}
-      onPress={press(onPress, isRepeatable)}
-      style={[styles.button, !isDisabled && styles[variant], style]}
-      contentStyle={styles.content}
-      labelStyle={styles.unusedLabel}
-      {...props}
-    />
-  );
-};
+export const ActionButton = memoWithHandlers(
+  ({
+    title,
+    label = title,
+    icon,
+    variant = 'outlined',
+    isDisabled,
+    isRepeatable,
+    onPress,
+    style,
+    ...props
+  }) => {
+    const styles = useStyles();
+    const press = usePress();
+    // Paper cuts its own label to one line, so ours goes in the icon's slot, where large text can wrap.
+    const renderFace = ({ color }) => (
+      <View style={[styles.face, variant === 'plain' && styles.plainFace]}>
+        {icon && <Glyph name={icon} size={20} color={color} />}
+        <AppText variant="control" isCentered style={[styles.title, { color }]}>
+          {title}
+        </AppText>
+      </View>
+    );
+    return (
+      <Button
+        compact
+        mode={MODES[variant]}
+        icon={renderFace}
+        accessibilityLabel={label}
+        disabled={isDisabled}
+        onPress={press(onPress, isRepeatable)}
+        style={[styles.button, !isDisabled && styles[variant], style]}
+        contentStyle={styles.content}
+        labelStyle={styles.unusedLabel}
+        {...props}
+      />
+    );
+  }
+);
 
 ActionButton.propTypes = {
   title: PropTypes.string.isRequired,

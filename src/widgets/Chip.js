@@ -4,6 +4,7 @@ import { Chip as PaperChip } from 'react-native-paper';
 
 import { CORNER_RADIUS, SPACE, themedStyles, TYPE_SCALE } from '../globalStyles';
 import { Glyph } from './Glyph';
+import { memoWithHandlers } from './memoWithHandlers';
 import { usePress } from './usePress';
 import { useWebAria } from './useWebAria';
 
@@ -11,53 +12,55 @@ import { useWebAria } from './useWebAria';
  * A small button for a filter or a suggestion. With `onClear` it gains a cross of its own. As a radio
  * button, checkbox or switch (its `role`), it is checked while it `isActive`.
  */
-export const Chip = ({
-  title,
-  label = title,
-  role = 'button',
-  isActive,
-  hasMenu,
-  isDisabled,
-  isRepeatable,
-  onPress,
-  onClear,
-  clearLabel,
-}) => {
-  const styles = useStyles();
-  const press = usePress();
-  const isCheckable = role !== 'button';
-  const view = useWebAria(isCheckable ? [{ role, 'aria-checked': !!isActive }] : []);
-  const tone = isActive ? 'accent' : 'text';
-  const renderCross = () => (
-    <View style={styles.cross}>
-      <Glyph name="close" size={16} tone={tone} />
-    </View>
-  );
-  return (
-    <PaperChip
-      ref={view}
-      mode="outlined"
-      accessibilityLabel={onPress && label}
-      accessibilityRole={onPress ? 'button' : 'text'}
-      selected={isCheckable && !!isActive}
-      showSelectedCheck={false}
-      disabled={isDisabled}
-      onPress={press(onPress, isRepeatable)}
-      onClose={press(onClear)}
-      closeIcon={renderCross}
-      closeIconAccessibilityLabel={clearLabel}
-      style={[styles.chip, isActive && styles.active]}
-      textStyle={[
-        styles.title,
-        isActive && styles.activeTitle,
-        (hasMenu || onClear) && styles.beforeIcon,
-      ]}
-    >
-      {title}
-      {hasMenu && !onClear && <Glyph name="menu-down" size={14} tone={tone} />}
-    </PaperChip>
-  );
-};
+export const Chip = memoWithHandlers(
+  ({
+    title,
+    label = title,
+    role = 'button',
+    isActive,
+    hasMenu,
+    isDisabled,
+    isRepeatable,
+    onPress,
+    onClear,
+    clearLabel,
+  }) => {
+    const styles = useStyles();
+    const press = usePress();
+    const isCheckable = role !== 'button';
+    const view = useWebAria(isCheckable ? [{ role, 'aria-checked': !!isActive }] : []);
+    const tone = isActive ? 'accent' : 'text';
+    const renderCross = () => (
+      <View style={styles.cross}>
+        <Glyph name="close" size={16} tone={tone} />
+      </View>
+    );
+    return (
+      <PaperChip
+        ref={view}
+        mode="outlined"
+        accessibilityLabel={onPress && label}
+        accessibilityRole={onPress ? 'button' : 'text'}
+        selected={isCheckable && !!isActive}
+        showSelectedCheck={false}
+        disabled={isDisabled}
+        onPress={press(onPress, isRepeatable)}
+        onClose={press(onClear)}
+        closeIcon={renderCross}
+        closeIconAccessibilityLabel={clearLabel}
+        style={[styles.chip, isActive && styles.active]}
+        textStyle={[
+          styles.title,
+          isActive && styles.activeTitle,
+          (hasMenu || onClear) && styles.beforeIcon,
+        ]}
+      >
+        {title}
+        {hasMenu && !onClear && <Glyph name="menu-down" size={14} tone={tone} />}
+      </PaperChip>
+    );
+  }
+);
 
 Chip.propTypes = {
   title: PropTypes.string.isRequired,

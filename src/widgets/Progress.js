@@ -1,25 +1,30 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
+import { ActivityIndicator, ProgressBar } from 'react-native-paper';
 
 import { CORNER_RADIUS, SPACE } from '../globalStyles';
 import { AppText } from './AppText';
 
-/** Without a `fraction`, it shows only that work is going on. */
+/**
+ * Without a `fraction`, it shows only that work is going on. That takes a spinner, since Paper's
+ * indeterminate bar can go on animating after it is unmounted.
+ */
 export const Progress = ({ label, fraction }) => (
   <View style={styles.progress}>
-    <AppText variant="small" tone="quiet">
+    {fraction === undefined && <ActivityIndicator aria-label={label} />}
+    <AppText variant="small" tone="quiet" isCentered={fraction === undefined}>
       {label}
     </AppText>
-    <View style={styles.bar}>
-      <ProgressBar
-        aria-label={label}
-        aria-valuenow={fraction && Math.round(fraction * 100)}
-        indeterminate={fraction === undefined}
-        progress={fraction}
-        style={styles.bar}
-      />
-    </View>
+    {fraction !== undefined && (
+      <View style={styles.bar}>
+        <ProgressBar
+          aria-label={label}
+          aria-valuenow={Math.round(fraction * 100)}
+          progress={fraction}
+          style={styles.bar}
+        />
+      </View>
+    )}
   </View>
 );
 

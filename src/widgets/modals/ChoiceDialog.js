@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { foldText, hasEveryWord, searchWords, tidyLine } from '../../utilities';
+import { filterByQuery, foldText, memoizeByObject, tidyLine, toSearchText } from '../../utilities';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { SearchField } from '../lists';
@@ -11,6 +11,9 @@ import { DialogFrame } from './DialogFrame';
 
 const FEW_OPTIONS = 12;
 const MOST_SHOWN = 30;
+
+const searchTextOf = memoizeByObject(option => toSearchText(option.label));
+const foldedLabelOf = memoizeByObject(option => foldText(option.label));
 
 /**
  * Answers the `value` of one of `options`, each `{ value, label, detail, count, icon, isSelected,
@@ -21,11 +24,10 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [error, setError] = useState();
-  const folded = useMemo(() => options.map(option => foldText(option.label)), [options]);
-  const words = searchWords(query);
-  const matches = options.filter((option, at) => hasEveryWord(folded[at], words));
-  const named = options[folded.indexOf(foldText(query))];
-  const canCreate = !!create && words.length > 0 && !named;
+  const typed = foldText(query);
+  const matches = filterByQuery(options, query, searchTextOf);
+  const named = options.find(option => typed && foldedLabelOf(option) === typed);
+  const canCreate = !!create && !!typed && !named;
 
   const onType = text => {
     setQuery(text);
@@ -40,7 +42,7 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
   const onSubmit = () => {
     if (named) onAnswer(named.value);
     else if (canCreate) onCreate();
-    else if (words.length > 0 && matches.length === 1) onAnswer(matches[0].value);
+    else if (typed && matches.length === 1) onAnswer(matches[0].value);
   };
 
   return (
@@ -91,7 +93,7 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
           onPress={() => onAnswer(option.value)}
         />
       ))}
-      {matches.length === 0 && words.length > 0 && !create && (
+      {matches.length === 0 && !!typed && !create && (
         <AppText tone="quiet" isCentered>
           {t('noMatches')}
         </AppText>
