@@ -18,7 +18,6 @@ export const DeviceActions = {
   releaseOriginals: withDevice((device, names) =>
     Promise.allSettled(names.map(device.photos.releaseOriginal))
   ),
-  paperSources: withDevice(device => device.photos.sources),
   choosePaper: withDevice(choosePaper),
   openPaper: withDevice((device, { fileName, title }) => device.sharing.view(fileName, title)),
   locatePhoto: withDevice((device, name, size) => device.photos.locate(name, size)),

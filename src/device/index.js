@@ -6,7 +6,8 @@ import { flags } from './flags';
 import { hashing, randomId } from './hashing';
 import { installation } from './installation';
 import { readLocale } from './locale';
-import { openDatabase } from './openDatabase';
+import { damagedDatabase, openDatabase } from './openDatabase';
+import { watchUncaughtErrors } from './uncaughtErrors';
 import { createPhotos } from './photos';
 import { presence } from './presence';
 import { printer } from './printer';
@@ -20,6 +21,8 @@ export const createDevice = () => ({
   appVersion,
   locale: readLocale(),
   openDatabase,
+  damagedDatabase,
+  watchUncaughtErrors,
   installation,
   flags,
   secrets,

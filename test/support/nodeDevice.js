@@ -151,6 +151,24 @@ export const createNodeDevice = ({
     appVersion: '1.0.0',
     locale: US_LOCALE,
     openDatabase: async () => openSqlite(join(folder, 'jewelry.db')),
+    watchUncaughtErrors: () => () => {},
+    damagedDatabase: {
+      setAside: async () =>
+        ['', '-wal', '-journal'].forEach(suffix => {
+          const [live, damaged] = ['jewelry', 'damaged'].map(name =>
+            join(folder, `${name}.db${suffix}`)
+          );
+          fs.rmSync(damaged, { force: true });
+          if (fs.existsSync(live)) fs.renameSync(live, damaged);
+        }),
+      exists: async () => fs.existsSync(join(folder, 'damaged.db')),
+      open: async () => openSqlite(join(folder, 'damaged.db')),
+      readBytes: async () => new Uint8Array(fs.readFileSync(join(folder, 'damaged.db'))),
+      remove: async () =>
+        ['', '-wal'].forEach(suffix =>
+          fs.rmSync(join(folder, `damaged.db${suffix}`), { force: true })
+        ),
+    },
     installation: {
       readId: () => unbackedUp.read('id'),
       writeId: id => unbackedUp.write('id', id),
