@@ -1,19 +1,15 @@
 import { findInTable, giversOf, isOwned, pieceIdsOf, setOf } from '../records';
 import { foldText, memoizeByValue } from '../utilities';
-import { selectLooks } from './looks';
+import { looksWithPiece, selectLooks } from './looks';
 import { selectTable } from './records';
 
 const MOST_WORN_TOGETHER = 6;
 
 const mostWornWith = (ids, looks) => {
   const counts = new Map();
-  const isChosen = id => ids.has(id);
-  looks
-    .filter(look => pieceIdsOf(look).some(isChosen))
-    .forEach(look => {
-      const shared = pieceIdsOf(look).filter(isChosen).length;
-      pieceIdsOf(look).forEach(id => counts.set(id, (counts.get(id) ?? 0) + shared));
-    });
+  [...ids]
+    .flatMap(id => looksWithPiece(looks, id).flatMap(pieceIdsOf))
+    .forEach(id => counts.set(id, (counts.get(id) ?? 0) + 1));
   return [...counts].sort((a, b) => b[1] - a[1]).map(([id]) => id);
 };
 

@@ -74,8 +74,9 @@ export const underMonthHeadings = memoizeByObject(looks => {
   return rows;
 });
 
-export const looksWithPiece = (looks, pieceId) =>
-  looks.filter(look => pieceIdsOf(look).includes(pieceId));
+const NONE = [];
+
+export const looksWithPiece = (looks, pieceId) => indexBy(looks, 'jewelryIds').get(pieceId) ?? NONE;
 
 export const looksWithPerson = (looks, personKey) =>
   looks.filter(look => look.people?.some(name => foldText(name) === personKey));

@@ -11,6 +11,8 @@ import { ROUTES } from '../routes';
 import { LookCard } from './LookCard';
 import { PlanCard } from './PlanCard';
 
+const CARD_HEIGHT = 134;
+
 const PlansHeading = () => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
@@ -40,7 +42,7 @@ export const useLookRows = (plans, looks) =>
 
 /** Takes the props of `RowList`, with `rows` from `useLookRows`. */
 export const LookList = ({ rows, ...props }) => (
-  <RowList rows={rows} renderRow={renderRow} {...props} />
+  <RowList rows={rows} renderRow={renderRow} rowHeight={CARD_HEIGHT} {...props} />
 );
 
 LookList.propTypes = { rows: PropTypes.array.isRequired };

@@ -7,7 +7,7 @@ import { findLooks, selectLooks, selectPlans, selectTable } from '../../selector
 import { EmptyState, SearchField } from '../../widgets';
 import { NoMatches } from '../shared';
 import { LookList, useLookRows } from './LookList';
-import { useRevealSavedLook } from './useRevealSavedLook';
+import { useSavedLook } from './useSavedLook';
 
 export const LookLog = () => {
   const { t } = useTranslation('looks');
@@ -24,13 +24,21 @@ export const LookLog = () => {
   const hasLooks = allPlans.length + allLooks.length > 0;
   const clearSearch = () => setQuery('');
   useScrollToTop(list);
-  useRevealSavedLook(list, rows, clearSearch);
+
+  // What she saves must be in sight, so a search that would hide it is cleared.
+  const saved = useSavedLook();
+  const [handled, setHandled] = useState(saved);
+  if (saved !== handled) {
+    setHandled(saved);
+    if (!rows.some(row => row.id === saved.id)) clearSearch();
+  }
 
   return (
     <LookList
       ref={list}
       rows={rows}
       resetKey={query}
+      revealId={saved?.id}
       pinned={
         hasLooks && <SearchField placeholder={t('searchHint')} value={query} onChange={setQuery} />
       }

@@ -1,5 +1,4 @@
 import PropTypes from 'prop-types';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
@@ -13,9 +12,8 @@ const MOST_SHOWN = 3;
 /** For a piece's page: the plans that count on it, and its latest looks. */
 export const PieceLooks = ({ pieceId }) => {
   const { t } = useTranslation('looks');
-  const allLooks = useSelector(selectLooks);
   const plans = looksWithPiece(useSelector(selectPlans), pieceId);
-  const looks = useMemo(() => looksWithPiece(allLooks, pieceId), [allLooks, pieceId]);
+  const looks = looksWithPiece(useSelector(selectLooks), pieceId);
 
   return (
     <>

@@ -6,9 +6,10 @@ import { formatDate } from '../../../localization';
 import { selectWear } from '../../../selectors';
 import { EmptyState, RowList } from '../../../widgets';
 import { NoMatches } from '../NoMatches';
+import { markedNameOf } from '../pieceDisplay';
+import { PieceTile } from '../PieceTile';
 import { ChosenStrip } from './ChosenStrip';
 import { PickerFilters } from './PickerFilters';
-import { PickerTile } from './PickerTile';
 import { useLeadingPieces } from './useLeadingPieces';
 import { usePickerRows } from './usePickerRows';
 
@@ -48,8 +49,9 @@ export const PiecePicker = ({
     return reason ? t(`picker.${reason}`) : noteOf?.(id);
   };
   const renderTile = ({ item: { id, piece } }) => (
-    <PickerTile
+    <PieceTile
       piece={piece}
+      title={markedNameOf(piece)}
       caption={captionOf(id)}
       isChecked={isSingle ? undefined : selected.has(id)}
       onPress={onToggle}
