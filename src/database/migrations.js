@@ -25,6 +25,8 @@ export const MIGRATIONS = [
     'CREATE TABLE local (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
   ],
   [
+    // What this step rewrites must not linger in free pages after she erases it.
+    'PRAGMA secure_delete = ON',
     ...['createdAt', 'updatedAt', 'updatedBy', 'seen'].map(
       column => `ALTER TABLE records DROP COLUMN ${column}`
     ),

@@ -1,13 +1,10 @@
 import { isSameValue, pickKeys } from '../utilities';
 import { cellsOf, changedCells, isReordered, withCells } from './cells';
 import { copyOfCell, differsInSubstance } from './conflicts';
-import { FIELD_KINDS } from './fieldKinds';
-
-const isSameRow = (a, b) =>
-  typeof a === 'object' && isSameValue({ ...a, id: undefined }, { ...b, id: undefined });
+import { FIELD_KINDS, isSameInFields } from './fieldKinds';
 
 /** The rows of one list that she added, edited or removed, and its order if she changed that. */
-const cellsWrittenInList = (current, key, { values, opened }, changes) => {
+const cellsWrittenInList = (current, { key, fields }, { values, opened }, changes) => {
   const [stored, before, typed, read] = [current, opened, values, changes].map(source =>
     cellsOf({ type: current.type, [key]: source[key] })
   );
@@ -15,7 +12,8 @@ const cellsWrittenInList = (current, key, { values, opened }, changes) => {
   const isWritten = name => {
     if (name === key) return isReordered(before.get(key), read.get(key));
     // The same save, tapped twice, gives its new rows other ids.
-    if (!before.has(name)) return !addedMeanwhile.some(([, row]) => isSameRow(row, read.get(name)));
+    const isRepeat = ([, row]) => fields && isSameInFields(fields, row, read.get(name));
+    if (!before.has(name)) return !addedMeanwhile.some(isRepeat);
     return !read.has(name) || !isSameValue(typed.get(name), before.get(name));
   };
   return [...new Set([...before.keys(), ...read.keys()])]
@@ -28,11 +26,10 @@ const cellsWrittenInList = (current, key, { values, opened }, changes) => {
  * `{ values, opened }`, and `changes` is what `readForm` made of it.
  */
 export const withFormChanges = (current, fields, form, changes) => {
-  const lists = fields
-    .filter(({ key, kind }) => FIELD_KINDS[kind].isList && key in changes)
-    .map(({ key }) => key);
-  const written = lists.flatMap(key => cellsWrittenInList(current, key, form, changes));
-  return { ...current, ...changes, ...pickKeys(withCells(current, written), lists) };
+  const lists = fields.filter(({ key, kind }) => FIELD_KINDS[kind].isList && key in changes);
+  const written = lists.flatMap(field => cellsWrittenInList(current, field, form, changes));
+  const keys = lists.map(({ key }) => key);
+  return { ...current, ...changes, ...pickKeys(withCells(current, written), keys) };
 };
 
 /**

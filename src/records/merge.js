@@ -148,17 +148,32 @@ const mergeVersions = (local, incoming, find) => {
   return { record, conflicts: [] };
 };
 
+/** The usual case, which needs no look at the cells: `later` is `version` with more edits. */
+const isContinuedBy = (version, later) =>
+  later.updatedAt > version.updatedAt &&
+  !later.erased &&
+  !version.erased &&
+  !isPurged(version) &&
+  coversAll(later.seen, version.seen) &&
+  isSameValue(baseOf(later), baseOf(version)) &&
+  Object.entries(version.stamps ?? {}).every(
+    ([name, stamp]) => later.stamps?.[name] && compareStamps(later.stamps[name], stamp) >= 0
+  );
+
+const addsNothingTo = (version, other) =>
+  isBareTombstone(other)
+    ? !version.erased && coversAll(other.seen, version.seen)
+    : isContinuedBy(version, other);
+
 /**
  * Merges two versions of a record, cell by cell, into `{ record, conflicts }`. The record is
  * `local` itself if nothing is new. `find(type, id)` tells labels of the same name.
  */
 export const mergeRecords = (local, incoming, find) => {
-  const isOutdatedBy = (version, other) =>
-    isBareTombstone(other) && !version.erased && coversAll(other.seen, version.seen);
-  if (isSameValue(local, incoming) || isOutdatedBy(incoming, local)) {
+  if (isSameValue(local, incoming) || addsNothingTo(incoming, local)) {
     return { record: local, conflicts: [] };
   }
-  if (isOutdatedBy(local, incoming)) return { record: incoming, conflicts: [] };
+  if (addsNothingTo(local, incoming)) return { record: incoming, conflicts: [] };
   const { record, conflicts } = mergeVersions(
     fromBareTombstone(local, incoming),
     fromBareTombstone(incoming, local),

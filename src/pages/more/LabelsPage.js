@@ -4,7 +4,6 @@ import { useSelector } from 'react-redux';
 
 import { formatDate } from '../../localization';
 import { selectLabelCounts, selectLabels } from '../../selectors';
-import { joinParts } from '../../utilities';
 import { AddButton, EmptyState, ItemRow, RowList } from '../../widgets';
 import { Page } from '../shared';
 import { useLabelEditing } from './useLabelEditing';
@@ -26,7 +25,8 @@ export const LabelsPage = () => {
       <ItemRow
         index={index}
         title={item.name}
-        caption={joinParts(t('pieces', { count }), checked)}
+        subtitle={checked}
+        caption={t('pieces', { count })}
         onPress={() => openMenu(item, count)}
       />
     );

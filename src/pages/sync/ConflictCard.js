@@ -60,9 +60,12 @@ export const ConflictCard = ({ conflict }) => {
         {sides && !isSame && (
           <View style={styles.sides}>
             <Side caption={t('now')} {...sides[0]} />
-            <Side caption={t('copy', { time: formatInstant(conflict.stamp[0]) })} {...sides[1]} />
+            <Side caption={t('copy')} {...sides[1]} />
           </View>
         )}
+        <AppText variant="small" tone="quiet">
+          {t('savedAt', { time: formatInstant(conflict.stamp[0]) })}
+        </AppText>
         <ButtonRow>
           <ActionButton title={t('dismiss.verb')} accessibilityHint={name} onPress={dismiss} />
           {!isSame && (

@@ -20,11 +20,12 @@ const describeRow = (row, field, context) => {
 
 const describeValue = (value, { fields, isRow }, context) => {
   if (isRow) return describeRow(value, fields[0], context);
-  const text =
-    fields.length === 1
-      ? showValue(fields[0], value ?? {}, context)
-      : showRow({ fields }, value ?? {}, context);
-  return { text: text || say('blank') };
+  const lines = fields.map((field, at) =>
+    at === 0
+      ? showValue(field, value ?? {}, context)
+      : showRow({ fields: [field] }, value ?? {}, context)
+  );
+  return { text: lines.filter(Boolean).join('\n') || say('blank') };
 };
 
 const describeSides = (type, cell, values, context) => {
