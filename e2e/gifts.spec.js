@@ -43,6 +43,7 @@ test('the jewelry comes first, Show turns by a swipe, and a keepsake gives each 
   await page.mouse.move(200, 300);
   await page.mouse.wheel(300, 0);
   await expect(shown(page, '2 of 4')).toBeVisible();
+  await expect.poll(() => page.getByTestId('slides').evaluate(list => list.scrollLeft)).toBe(390);
   await page.keyboard.press('ArrowRight');
   await expect(page.getByRole('heading', { name: 'Ring 2' })).toBeInViewport({ ratio: 1 });
 

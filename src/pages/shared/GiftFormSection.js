@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
 import { GIFT_FIELDS, isFormBlank, toFormValues } from '../../records';
-import { ActionButton, SectionCard, SwitchRow, useDialogs } from '../../widgets';
+import { ActionButton, SectionCard, Segments, SwitchRow, useDialogs } from '../../widgets';
 import { FormFields } from './forms';
 
-const DETAIL_FIELDS = GIFT_FIELDS.filter(({ key }) => key !== 'giftKind');
+const [KIND_FIELD, ...DETAIL_FIELDS] = GIFT_FIELDS;
 
 /** The Gift part of a piece's form. Its switch is stored, so a gift needs no other field. */
 export const GiftFormSection = ({ form }) => {
@@ -25,7 +25,8 @@ export const GiftFormSection = ({ form }) => {
     form.setValue('giftKind', giftKind);
     form.setValue(key, value);
   };
-  const giftForm = { ...form, setValue, values: { ...form.values, giftKind } };
+  const giftForm = { ...form, setValue };
+  const kinds = KIND_FIELD.choices.map(value => ({ value, label: t(`origin.${value}.alone`) }));
 
   const switchOff = async () => {
     const question = {
@@ -51,7 +52,13 @@ export const GiftFormSection = ({ form }) => {
     >
       {isOn && (
         <>
-          <FormFields form={giftForm} layout={[['giftKind'], ['giftFrom']]} />
+          <Segments
+            label={t('fields:labels.giftKind')}
+            options={kinds}
+            value={giftKind}
+            onChange={kind => form.setValue('giftKind', kind)}
+          />
+          <FormFields form={giftForm} layout={[['giftFrom']]} />
           {hasSeveralGivers && <FormFields form={giftForm} layout={[['otherGivers']]} />}
           {!hasSeveralGivers && !!giftFrom.trim() && (
             <ActionButton

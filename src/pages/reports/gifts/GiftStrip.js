@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -21,7 +22,9 @@ export const useTileLayout = () => {
 /** A line of pieces to swipe along. A long one ends in a button that leads to them all. */
 export const GiftStrip = ({ gifts, heading, onShowAll, ...tileProps }) => {
   const { t } = useTranslation('gifts');
-  const { tileWidth } = useTileLayout();
+  const { columns, tileWidth } = useTileLayout();
+  // The tiles that are out of sight wait until the page has been drawn.
+  const drawn = useDeferredValue(MOST_IN_STRIP, columns);
   const shown = gifts.slice(0, MOST_IN_STRIP);
   const isTextOnly = !shown.some(gift => coverOf(gift.piece));
   return (
@@ -33,10 +36,10 @@ export const GiftStrip = ({ gifts, heading, onShowAll, ...tileProps }) => {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.strip}
     >
-      {shown.map(gift => (
+      {shown.slice(0, drawn).map(gift => (
         <GiftTile key={gift.id} {...{ gift, isTextOnly }} width={tileWidth} {...tileProps} />
       ))}
-      {gifts.length > shown.length && (
+      {gifts.length > MOST_IN_STRIP && drawn === MOST_IN_STRIP && (
         <ActionButton
           title={t('showAll', { count: gifts.length })}
           accessibilityHint={heading}
