@@ -117,7 +117,7 @@ test('a file that is cut short is refused, and another can be chosen on the spot
   await expect(control(page, 'Restore')).toBeHidden();
 
   await chooseFile(page, () => tap(page, 'Choose another file'), whole);
-  await expect(page.getByText(/5 photos are not in this file/)).toBeVisible();
+  await expect(page.getByText(/5 photos or papers are not in this file/)).toBeVisible();
   await tap(page, 'Back', 'Jewelry');
   await expect(shown(page, 'No jewelry yet — add your first piece.')).toBeVisible();
 });

@@ -1,8 +1,9 @@
 import { configureStore } from '@reduxjs/toolkit';
 
 import { EntitlementActions, LockActions, StartupActions } from './actions';
-import { createLocalEntitlementService } from './authentication';
+import { createLocalEntitlementService } from './billing';
 import { openStorage } from './database';
+import { createErrorLog, logFailedActions } from './errorLog';
 import { adoptLocale } from './localization';
 import { reducers } from './reducers';
 
@@ -12,10 +13,10 @@ const defaultServices = device => ({
   uptime: () => globalThis.performance.now(),
 });
 
-const loadEverything = ({ dispatch }) =>
+const loadEverything = ({ dispatch }, contents) =>
   Promise.all([
     dispatch(EntitlementActions.load()),
-    dispatch(StartupActions.load()).then(() => dispatch(LockActions.load())),
+    dispatch(StartupActions.load(contents)).then(() => dispatch(LockActions.load())),
   ]);
 
 const watchPresence = ({ dispatch }, device) =>
@@ -27,24 +28,26 @@ const watchPresence = ({ dispatch }, device) =>
 /**
  * Everything but the screens: opens and migrates the database, then builds and fills the store.
  * `services` joins `{ device, database }` as the extra argument of every thunk.
+ * `isGivenUp` sets aside a database that will not open.
  */
-export const launch = async (device, services = {}) => {
+export const launch = async (device, services = {}, { isGivenUp } = {}) => {
   adoptLocale(device.locale);
-  const connection = await device.openDatabase();
+  const { errorLog = createErrorLog(device) } = services;
+  const { database, contents } = await openStorage(device, { isGivenUp });
   try {
-    const database = await openStorage(connection);
+    const extraArgument = { ...defaultServices(device), ...services, device, database, errorLog };
     const store = configureStore({
       reducer: reducers,
       middleware: withDefaults =>
         withDefaults({
-          thunk: { extraArgument: { ...defaultServices(device), ...services, device, database } },
+          thunk: { extraArgument },
           // Both checks walk every record on every action.
           immutableCheck: false,
           serializableCheck: false,
-        }),
+        }).prepend(logFailedActions(errorLog)),
       devTools: false,
     });
-    await loadEverything(store);
+    await loadEverything(store, contents);
     const stopWatching = watchPresence(store, device);
     const close = () => {
       stopWatching();
@@ -52,7 +55,7 @@ export const launch = async (device, services = {}) => {
     };
     return { store, close };
   } catch (error) {
-    await connection.closeAsync().catch(() => {});
+    await database.close().catch(() => {});
     throw error;
   }
 };

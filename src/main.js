@@ -1,45 +1,75 @@
 import PropTypes from 'prop-types';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 
 import { StartupActions } from './actions';
 import { createDevice } from './device';
+import { createErrorLog } from './errorLog';
 import { launch } from './launch';
 import { i18n } from './localization';
 import { Root } from './navigation';
-import { StartupProblemPage } from './pages';
+import { ErrorBoundary, ErrorPage, StartupProblemPage } from './pages';
 import { AppFrame } from './widgets';
 
-const start = async (makeDevice, services) => {
-  const app = await launch(makeDevice(), services);
+const start = async (device, services, options) => {
+  const app = await launch(device, services, options);
   // Whatever cannot be tidied now is tried again at the next launch.
   const tidied = app.store.dispatch(StartupActions.tidyUp()).catch(() => {});
   return { store: app.store, close: () => tidied.then(app.close) };
 };
 
+const errorPage = ({ onRetry }) => <ErrorPage onRetry={onRetry} />;
+const lastResort = props => <StartupProblemPage {...props} />;
+
 /** The whole app. Tests hand in another device or other services. */
 export const App = ({ makeDevice = createDevice, services }) => {
-  const [tries, setTries] = useState(0);
+  const device = useMemo(() => makeDevice(), [makeDevice]);
+  const errorLog = useMemo(() => createErrorLog(device), [device]);
+  const [options, setOptions] = useState({});
   const [{ store, error }, setOutcome] = useState({});
 
+  useEffect(
+    () => device.watchUncaughtErrors(uncaught => errorLog.add('uncaught', uncaught)),
+    [device, errorLog]
+  );
+
   useEffect(() => {
-    const starting = start(makeDevice, services);
-    starting.then(setOutcome, failure => setOutcome({ error: failure }));
+    const starting = start(device, { ...services, errorLog }, options);
+    starting.then(setOutcome, failure => {
+      errorLog.add('launch', failure);
+      setOutcome({ error: failure });
+    });
     return () => {
       starting.then(app => app.close()).catch(() => {});
     };
-  }, [makeDevice, services, tries]);
+  }, [device, services, errorLog, options]);
+
+  const startAgain = newOptions => {
+    setOutcome({});
+    setOptions(newOptions);
+  };
+  const logRenderError = thrown => errorLog.add('page', thrown);
 
   return (
     <I18nextProvider i18n={i18n}>
       <AppFrame>
         {store && (
           <Provider store={store}>
-            <Root />
+            <ErrorBoundary fallback={lastResort} onError={logRenderError}>
+              <ErrorBoundary fallback={errorPage} onError={logRenderError}>
+                <Root />
+              </ErrorBoundary>
+            </ErrorBoundary>
           </Provider>
         )}
-        {error && <StartupProblemPage error={error} onRetry={() => setTries(tries + 1)} />}
+        {error && (
+          <StartupProblemPage
+            error={error}
+            onRetry={() => startAgain({})}
+            onGiveUp={() => startAgain({ isGivenUp: true })}
+          />
+        )}
       </AppFrame>
     </I18nextProvider>
   );

@@ -1,48 +1,47 @@
 import {
-  selectAllRecords,
-  selectConflicts,
+  selectCollection,
   selectDeviceId,
   selectPhotoNamesInUse,
-  selectRecord,
+  selectSettledIds,
+  selectTables,
 } from '../selectors';
 import {
+  copyFilesThen,
   deliverBackup,
+  filesToRestore,
   isEmptyBatch,
   openBackup,
-  outlookOf,
-  photosToRestore,
   planRestore,
-  withPhotosCopied,
+  previewRestore,
 } from '../transfer';
-import { storeBatch, storeLocal } from './commitEdits';
+import { releasing } from './releasedFiles';
+import { storeBatch } from './storeBatch';
+import { storeWhenPossible } from './storeWhenPossible';
 import { photosArrived } from './SyncActions';
 import { waitUntilUnlocked } from './waitUntilUnlocked';
 
 /** The `local` value that says when this device last made a backup. */
 export const LAST_BACKUP_KEY = 'lastBackupAt';
 
-// Nothing from `local`, the keychain or the flags: no password hash, entitlement or draft.
-const contentsOf = state => ({
-  records: selectAllRecords(state),
-  conflicts: selectConflicts(state),
-});
-
-const hereOf = (state, device) => ({
-  ...contentsOf(state),
-  find: (type, id) => selectRecord(state, type, id),
+const restoreTargetOf = (state, device) => ({
+  ...selectCollection(state),
+  tables: selectTables(state),
+  settledIds: selectSettledIds(state),
   stamp: { now: device.now(), deviceId: selectDeviceId(state) },
 });
 
 /**
- * Resolves to `{ madeAt, parts, missingPhotos, malformed }`, or to null if she did not take it.
- * Here and below, `task` is `{ signal, onProgress }`.
+ * Saves the records and conflict copies, and nothing that belongs to this device. Resolves to
+ * `{ madeAt, parts, missingFiles }`, or to null if she did not save it. Here and below, `task` is
+ * `{ signal, onProgress }`.
  */
 const backUp =
   (task = {}) =>
   async (dispatch, getState, { device }) => {
-    const mayHandOver = () => waitUntilUnlocked(getState, task.signal);
-    const made = await deliverBackup(contentsOf(getState()), device, { ...task, mayHandOver });
-    if (made) await dispatch(storeLocal({ [LAST_BACKUP_KEY]: made.madeAt }));
+    const maySave = () => waitUntilUnlocked(getState, task.signal);
+    const made = await deliverBackup(selectCollection(getState()), device, { ...task, maySave });
+    if (made)
+      await dispatch(storeWhenPossible(() => ({ local: { [LAST_BACKUP_KEY]: made.madeAt } })));
     return made;
   };
 
@@ -52,34 +51,45 @@ const choose =
   (dispatch, getState, { device }) =>
     device.files.pick('zip');
 
-/** Checks the whole file and changes nothing. Resolves to `{ backup, outlook }`. */
+/** Checks the whole file and changes nothing. Resolves to `{ backup, preview }`. */
 const inspect =
   (file, task) =>
   async (dispatch, getState, { device }) => {
     const backup = await openBackup(file, device.hashing, task);
-    const storedPhotos = new Set(await device.photos.list());
-    return { backup, outlook: outlookOf(backup, hereOf(getState(), device), storedPhotos) };
+    const storedFiles = new Set(await device.photos.list());
+    const here = restoreTargetOf(getState(), device);
+    return { backup, preview: previewRestore(backup, here, storedFiles) };
   };
 
-/** Merges an inspected backup in one transaction. `bringBack` lists the types to undelete. */
+/**
+ * Merges an inspected backup in one transaction, with the `choices` that `planRestore` takes.
+ * Resolves to `{ isChanged }`, or stores nothing and resolves to a currency `{ clash }`.
+ */
 const restore =
-  (backup, { bringBack } = {}, task = {}) =>
+  (backup, choices, task = {}) =>
   async (dispatch, getState, { device }) => {
-    const storedPhotos = new Set(await device.photos.list());
-    const here = hereOf(getState(), device);
-    const planned = planRestore(backup, here, bringBack).batch;
-    const names = photosToRestore(backup, here, planned, storedPhotos);
+    const storedFiles = new Set(await device.photos.list());
+    const here = restoreTargetOf(getState(), device);
+    const planned = planRestore(backup, here, choices);
+    if (planned.clash) return planned;
+    const names = filesToRestore(backup, here, planned.batch, storedFiles);
+    // Noted first, so that the next launch removes the copies if the app is ended among them.
+    if (names.length > 0) await dispatch(storeBatch(state => ({ local: releasing(state, names) })));
 
-    // Planned again, as sync may have brought newer work while the photos were copied.
+    let plan = planned;
     const merge = storeBatch(state => {
-      const { batch } = planRestore(backup, hereOf(state, device), bringBack);
-      return isEmptyBatch(batch) ? null : batch;
+      const latest = restoreTargetOf(state, device);
+      // Sync may have brought newer work while the files were copied.
+      if (latest.tables !== here.tables || latest.conflicts !== here.conflicts) {
+        plan = planRestore(backup, latest, choices);
+      }
+      return plan.clash || isEmptyBatch(plan.batch) ? null : plan.batch;
     });
     const isNamed = name => selectPhotoNamesInUse(getState()).has(name);
     const copying = { backup, names, photos: device.photos, isNamed };
-    const stored = await withPhotosCopied(copying, () => dispatch(merge), task);
+    const stored = await copyFilesThen(copying, () => dispatch(merge), task);
     if (names.length > 0) dispatch(photosArrived());
-    return { isChanged: !!stored || names.length > 0 };
+    return plan.clash ? plan : { isChanged: !!stored || names.length > 0 };
   };
 
 export const BackupActions = { backUp, choose, inspect, restore };

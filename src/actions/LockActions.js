@@ -1,9 +1,11 @@
-import { createAction } from '@reduxjs/toolkit';
-
 import {
+  appLeft,
+  appReturned,
   discardKeptPassword,
   findPasswordProblems,
   keepPassword,
+  lockMoved,
+  resetBegan,
   wasAwayTooLong,
 } from '../authentication';
 import { translate } from '../localization';
@@ -16,21 +18,10 @@ import {
   selectWaitSeconds,
 } from '../selectors';
 import { foldText, UserError } from '../utilities';
-import { storeLocal } from './commitEdits';
-import {
-  countWaitDown,
-  fetchKeptPassword,
-  forgetTries,
-  lockMoved,
-  provePassword,
-} from './passwordProof';
+import { countWaitDown, fetchKeptPassword, forgetTries, provePassword } from './passwordProof';
+import { ResetActions } from './ResetActions';
 import { securitySettings } from './securitySettings';
-import { StartupActions } from './StartupActions';
-
-export { lockMoved };
-export const appLeft = createAction('Lock/appLeft');
-export const appReturned = createAction('Lock/appReturned');
-export const resetBegan = createAction('Lock/resetBegan');
+import { storeWhenPossible } from './storeWhenPossible';
 
 /**
  * The database alone says whether there is a password, so the records and their lock come and go
@@ -56,12 +47,13 @@ const noticePresence =
     if (place === 'background') dispatch(appLeft(leftAt ?? moment));
     else if (leftAt) {
       const mustLock = selectHasPassword(getState()) && wasAwayTooLong(leftAt, moment);
+      if (mustLock) device.presence.dismissSheets();
       dispatch(appReturned({ mustLock }));
     }
   };
 
 /** A proof counts only if the lock has not closed again while it was being given. */
-const advance = (round, stage) => (dispatch, getState) => {
+const moveIfSameRound = (round, stage) => (dispatch, getState) => {
   if (round === selectLockRound(getState())) dispatch(lockMoved(stage));
 };
 
@@ -70,7 +62,7 @@ const unlock =
   async (dispatch, getState) => {
     const round = selectLockRound(getState());
     const problems = await dispatch(provePassword(current));
-    if (!problems) dispatch(advance(round, 'open'));
+    if (!problems) dispatch(moveIfSameRound(round, 'open'));
     return problems;
   };
 
@@ -82,9 +74,9 @@ const unlockByBiometrics =
     const isOffered = selectLockStage(state) === 'password' && selectUsesBiometrics(state);
     if (!isOffered || selectWaitSeconds(state) > 0) return;
     if ((await device.biometrics.prompt(translate('lock:biometrics.prompt'))) !== 'passed') return;
-    // A full disk must not keep the owner out; the count merely stays.
+    // A failed write must not keep the owner out; the count merely stays.
     await dispatch(forgetTries()).catch(() => {});
-    dispatch(advance(selectLockRound(state), 'open'));
+    dispatch(moveIfSameRound(selectLockRound(state), 'open'));
   };
 
 /** Resolves to false on cancel. The browser has no owner to ask. */
@@ -101,7 +93,7 @@ const confirmOwner =
   async (dispatch, getState, { device }) => {
     const state = getState();
     if (selectLockStage(state) === 'owner' && (await isOwner(device, 'lock:owner.prompt'))) {
-      dispatch(advance(selectLockRound(state), 'newPassword'));
+      dispatch(moveIfSameRound(selectLockRound(state), 'newPassword'));
     }
   };
 
@@ -112,7 +104,9 @@ const replaceLostPassword =
     if (selectLockStage(state) !== 'newPassword') throw new UserError('lock:owner.failed');
     const problems = findPasswordProblems(form);
     if (problems) return problems;
-    await dispatch(storeLocal({ usesBiometrics: null, passwordTries: null }));
+    await dispatch(
+      storeWhenPossible(() => ({ local: { usesBiometrics: null, passwordTries: null } }))
+    );
     await keepPassword(device, form.password);
     dispatch(
       lockMoved(selectLockRound(state) === selectLockRound(getState()) ? 'open' : 'password')
@@ -130,7 +124,7 @@ const reset =
     if (!(await isOwner(device, 'lock:reset.prompt'))) return {};
     dispatch(resetBegan());
     try {
-      await dispatch(StartupActions.wipe({ isSyncPaused: true }));
+      await dispatch(ResetActions.wipe({ isSyncPaused: true }));
     } finally {
       await dispatch(load());
     }

@@ -1,98 +1,61 @@
-import { createAction } from '@reduxjs/toolkit';
-
-import {
-  asDefault,
-  asPurged,
-  builtInCategories,
-  currencySetting,
-  isPurged,
-  TOMBSTONE_MS,
-} from '../records';
-import { selectRecord, selectToday } from '../selectors';
-import { localDayOf } from '../utilities';
-import { batchStored, storeBatch } from './commitEdits';
-import { removeUnusedPhotos } from './removeUnusedPhotos';
-
-export const dayChanged = createAction('Calendar/dayChanged');
-
-const noticeDay =
-  () =>
-  (dispatch, getState, { device }) => {
-    const today = localDayOf(device.now());
-    if (today !== selectToday(getState())) dispatch(dayChanged(today));
-  };
-
-const defaultsFor = device =>
-  [...builtInCategories(), currencySetting(device.locale.currency)].map(asDefault);
-
-/** A new id is always safe, so failing to keep it must not stop the launch. */
-const newDeviceId = async device => {
-  const deviceId = device.randomId();
-  await device.installation.writeId(deviceId).catch(() => {});
-  return deviceId;
-};
+import { selectRecord } from '../selectors';
+import { CalendarActions } from './CalendarActions';
+import { batchStored } from './storeBatch';
+import { DeletedActions } from './DeletedActions';
+import { findDamage } from './findDamage';
+import { defaultRecordsFor, keepDeviceId } from './newDatabase';
+import { PhotoQueueActions } from './photoQueue';
+import { selectReleasedFiles } from './releasedFiles';
+import { removeReleasedFiles } from './removeUnusedPhotos';
+import { ResetActions } from './ResetActions';
+import { storeWhenPossible } from './storeWhenPossible';
 
 /**
- * Fills the store from the database and adds the defaults. The device id is also kept where
- * phone backups do not reach: if the two differ, this database is a copy and needs its own id.
+ * Fills the store with the database's `contents`, mended where they are damaged, and adds the
+ * defaults. If the device id that phone backups cannot reach is another, this database is a copy
+ * and takes a new one.
  */
 const load =
-  () =>
-  async (dispatch, getState, { database, device }) => {
-    const [{ records, conflicts, local }, keptId] = await Promise.all([
-      database.readAll(),
-      device.installation.readId().catch(() => null),
-    ]);
+  contents =>
+  async (dispatch, getState, { device }) => {
+    const keptId = await device.installation.readId().catch(() => null);
+    const { records, conflicts, repair } = await findDamage(contents, { device, keptId });
+    const { local } = contents;
     dispatch(batchStored({ isWipe: true, records, keptConflicts: conflicts, local }));
-    dispatch(noticeDay());
-    await dispatch(
-      storeBatch(async state => {
-        const defaults = defaultsFor(device).filter(
-          ({ type, id }) => !selectRecord(state, type, id)
-        );
-        if (keptId !== local.deviceId) {
-          return { records: defaults, local: { deviceId: await newDeviceId(device) } };
-        }
-        return defaults.length > 0 ? { records: defaults } : null;
-      })
-    );
+    dispatch(CalendarActions.noticeDay());
+
+    const batch = { records: [...repair.records], local: { ...repair.local } };
+    const isMissing = ({ type, id }) => !selectRecord(getState(), type, id);
+    batch.records.push(...defaultRecordsFor(device).filter(isMissing));
+    // After damage, sync must read this device's old file as another's before it writes its own.
+    if (keptId !== local.deviceId || repair.local.damage) batch.local.deviceId = device.randomId();
+    // Format 1 kept no such list, and removed every unused file at launch.
+    if (!local.releasedFiles) {
+      const isIntact = records.length > 0 && !repair.local.damage;
+      batch.local.releasedFiles = isIntact ? await device.photos.list() : [];
+    }
+    if (batch.records.length + Object.keys(batch.local).length === 0) return;
+
+    const { isWritten } = await dispatch(storeWhenPossible(() => batch));
+    if (isWritten && batch.local.deviceId) await keepDeviceId(device, batch.local.deviceId);
   };
 
-const purgeTombstones =
-  () =>
-  (dispatch, getState, { database, device }) =>
-    dispatch(
-      storeBatch(async state => {
-        const expired = await database.tombstonesStoredBefore(device.now() - TOMBSTONE_MS);
-        const records = expired
-          .map(({ type, id }) => selectRecord(state, type, id))
-          .filter(record => !isPurged(record))
-          .map(asPurged);
-        return records.length > 0 ? { records } : null;
-      })
-    );
-
-/** Clears what has expired or was left behind. Only files that predate this call can go. */
+/** Clears what has expired or was let go of. A step that fails is logged, and left to the next launch. */
 const tidyUp =
   () =>
   async (dispatch, getState, { device }) => {
-    const [storedNames] = await Promise.all([device.photos.list(), device.files.clearTemporary()]);
-    await dispatch(purgeTombstones());
-    await dispatch(removeUnusedPhotos(storedNames));
+    await device.files.clearTemporary();
+    const steps = [
+      DeletedActions.purgeExpired,
+      () => removeReleasedFiles(selectReleasedFiles(getState())),
+      PhotoQueueActions.resume,
+    ];
+    for (const step of steps) await dispatch(step()).catch(() => {});
   };
 
-/** Leaves this device as new, but for the `local` values given. No tombstone is written. */
-const wipe =
-  (local = {}) =>
-  async (dispatch, getState, { device }) => {
-    await dispatch(
-      storeBatch(async () => ({
-        isWipe: true,
-        records: defaultsFor(device),
-        local: { ...local, deviceId: await newDeviceId(device) },
-      }))
-    );
-    await dispatch(tidyUp());
-  };
-
-export const StartupActions = { load, noticeDay, purgeTombstones, tidyUp, wipe };
+export const StartupActions = {
+  load,
+  tidyUp,
+  purgeTombstones: DeletedActions.purgeExpired,
+  wipe: ResetActions.wipe,
+};

@@ -1,10 +1,12 @@
-import { createAction } from '@reduxjs/toolkit';
-
-import { isKeptPassword, readKeptPassword, triesAt, withOneMoreTry } from '../authentication';
+import {
+  isKeptPassword,
+  lockMoved,
+  readKeptPassword,
+  triesAt,
+  withOneMoreTry,
+} from '../authentication';
 import { selectPasswordTries, selectWaitSeconds } from '../selectors';
-import { storeBatch } from './commitEdits';
-
-export const lockMoved = createAction('Lock/moved');
+import { storeWhenPossible } from './storeWhenPossible';
 
 /** The kept password. Where there is none to be had, the lock closes and says why. */
 export const fetchKeptPassword =
@@ -25,7 +27,7 @@ export const countWaitDown =
   () =>
   (dispatch, getState, { uptime }) =>
     dispatch(
-      storeBatch(
+      storeWhenPossible(
         state =>
           selectWaitSeconds(state) > 0 && {
             local: { passwordTries: triesAt(selectPasswordTries(state), uptime()) },
@@ -34,18 +36,19 @@ export const countWaitDown =
     ).catch(() => {});
 
 export const forgetTries = () =>
-  storeBatch(state => selectPasswordTries(state) && { local: { passwordTries: null } });
+  storeWhenPossible(state => selectPasswordTries(state) && { local: { passwordTries: null } });
 
 /** Resolves to a falsy value during a wait. */
 const recordTry = uptime =>
-  storeBatch(state => {
+  storeWhenPossible(state => {
     const tries = triesAt(selectPasswordTries(state), uptime());
     return tries.waitMs === 0 && { local: { passwordTries: withOneMoreTry(tries) } };
   });
 
 /**
  * Resolves to null for the right password, or to `{ current }` with the key of the problem. The try
- * is stored before it is checked, so that killing the app does not make a wrong guess free.
+ * is stored before it is checked, so that killing the app does not make a wrong guess free. On a
+ * full disk it is counted in memory.
  */
 export const provePassword =
   current =>

@@ -2,7 +2,7 @@ import { discardKeptPassword, findPasswordProblems, keepPassword } from '../auth
 import { translate } from '../localization';
 import { selectHasPassword } from '../selectors';
 import { UserError } from '../utilities';
-import { storeLocal } from './commitEdits';
+import { storeLocal } from './storeBatch';
 import { provePassword } from './passwordProof';
 
 // The thunks that take a form resolve to its problems by field, or to null when they are done.

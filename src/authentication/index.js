@@ -1,3 +1,3 @@
-export { createLocalEntitlementService } from '../billing';
 export * from './lockout';
 export * from './password';
+export * from './lockSlice';

@@ -1,57 +1,120 @@
 import { isPurged } from '../records';
-import { createQueue, UserError } from '../utilities';
+import { createQueue } from '../utilities';
 import { commit } from './commit';
+import { explainWriteFailure, isDamage, isDiskRefusal } from './failures';
 import { migrate } from './migrations';
+import { inCurrentFormat, NO_CONTENTS, readContents, readVersion } from './readContents';
+import { salvage } from './salvage';
 
-/** One string and one parse cross to JavaScript several times faster than 10,000 row objects. */
-const readJsonColumn = async (connection, table, column) => {
-  const { rows } = await connection.execute(
-    `SELECT '[' || ifnull(group_concat(${column}), '') || ']' AS list FROM ${table}`
-  );
-  return JSON.parse(rows[0].list);
-};
-
-const readAll = async connection => {
-  const { rows } = await connection.execute('SELECT key, value FROM local');
-  return {
-    local: Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)])),
-    conflicts: await readJsonColumn(connection, 'conflicts', 'conflict'),
-    records: await readJsonColumn(connection, 'records', 'record'),
-  };
-};
-
-const explainWriteFailure = error => {
-  const isFull = /full|quota|no space/i.test(error.message);
-  throw new UserError(`common:database.${isFull ? 'full' : 'writeFailed'}`);
+const prepare = async connection => {
+  await migrate(connection);
+  // A save then waits for the disk once. The browser's storage has no such mode, and ignores this.
+  await connection.execute('PRAGMA journal_mode = WAL');
+  // Purged and reset records are overwritten in the file, not merely unlinked.
+  await connection.execute('PRAGMA secure_delete = ON');
 };
 
 /** The log holds earlier versions of what was just erased. If this fails, later saves overwrite them. */
 const emptyLog = connection =>
   connection.execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
 
-/** Migrates an open SQLite connection and wraps it as the app's `database`. */
-export const openStorage = async connection => {
-  await migrate(connection);
-  // A save then waits for the disk once. The browser's storage has no such mode, and ignores this.
-  await connection.execute('PRAGMA journal_mode = WAL');
-  // Purged and reset records are overwritten in the file, not merely unlinked.
-  await connection.execute('PRAGMA secure_delete = ON');
+const ifDamaged = recover => error => (isDamage(error) ? recover() : Promise.reject(error));
 
-  return {
+const salvageSetAside = async ({ damagedDatabase }) => {
+  const { lost, local, ...contents } = await damagedDatabase.open().then(
+    connection => salvage(connection).finally(connection.closeAsync),
+    ifDamaged(() => ({ ...NO_CONTENTS, lost: null }))
+  );
+  return inCurrentFormat({ ...contents, local: { ...local, damage: { lost, isNew: true } } });
+};
+
+/**
+ * Opens and migrates the device's database. Resolves to the app's `database` and its `contents`.
+ * A full disk does not stop it. A damaged file is set aside and what it still yields goes into a
+ * new one, with `local.damage` saying so; with `isGivenUp`, any failure to read counts as damage.
+ */
+export const openStorage = async (device, { isGivenUp = false } = {}) => {
+  let connection;
+  let isPrepared = false;
+  // Batches that the store already holds, to be written before any other.
+  let deferred = [];
+
+  const prepareOnce = async () => {
+    if (!isPrepared) await prepare(connection);
+    isPrepared = true;
+  };
+
+  const readLive = async () => {
+    connection = await device.openDatabase();
+    isPrepared = false;
+    try {
+      await prepareOnce();
+    } catch (error) {
+      if (!isDiskRefusal(error)) throw error;
+      // In this mode SQLite reads its log without making a side file.
+      await connection.execute('PRAGMA locking_mode = EXCLUSIVE');
+      const isNew = (await readVersion(connection)) === 0;
+      return isNew ? NO_CONTENTS : inCurrentFormat(await readContents(connection));
+    }
+    return readContents(connection);
+  };
+
+  // The new database stays empty until all that was salvaged is in it, so a kill only repeats this.
+  const read = async () => {
+    const contents = await readLive();
+    if (contents.records.length > 0 || !(await device.damagedDatabase.exists())) return contents;
+    const salvaged = await salvageSetAside(device);
+    const { records, conflicts, local } = salvaged;
+    deferred = [{ isWipe: true, records, keptConflicts: conflicts, local }, ...deferred];
+    return salvaged;
+  };
+
+  const startAfresh = async () => {
+    await connection?.closeAsync().catch(() => {});
+    await device.damagedDatabase.setAside();
+    return read();
+  };
+
+  const writeInOrder = async (batch, options) => {
+    await prepareOnce();
+    while (deferred.length > 0) {
+      await commit(connection, deferred[0], { now: options.now });
+      deferred.shift();
+    }
+    await commit(connection, batch, options);
+    if (batch.isWipe || batch.records?.some(isPurged)) await emptyLog(connection);
+  };
+
+  // Reading every row does not touch every page, so a write may be the first to meet damage.
+  const write = (batch, options) =>
+    writeInOrder(batch, options).catch(
+      ifDamaged(() => startAfresh().then(() => writeInOrder(batch, options)))
+    );
+
+  const database = {
     /** Runs work that reads the store and then commits, with no other such work in between. */
     exclusively: createQueue(),
-    commit: async (batch, options) => {
-      await commit(connection, batch, options).catch(explainWriteFailure);
-      if (batch.isWipe || batch.records?.some(isPurged)) await emptyLog(connection);
+    commit: (batch, options) => write(batch, options).catch(explainWriteFailure),
+    /** Resolves to false if the disk refused the batch, which then goes with the next commit. */
+    commitOrDefer: async (batch, options) => {
+      try {
+        await write(batch, options);
+        return true;
+      } catch (error) {
+        if (!isDiskRefusal(error)) explainWriteFailure(error);
+        deferred.push(batch);
+        return false;
+      }
     },
-    readAll: () => readAll(connection),
-    tombstonesStoredBefore: async instant => {
-      const { rows } = await connection.execute(
-        'SELECT type, id FROM records WHERE storedAt <= ? AND deleted',
-        [instant]
-      );
-      return rows;
-    },
+    readAll: () => readContents(connection),
     close: () => connection.closeAsync(),
   };
+
+  try {
+    const contents = await read().catch(isGivenUp ? startAfresh : ifDamaged(startAfresh));
+    return { database, contents };
+  } catch (error) {
+    await connection?.closeAsync().catch(() => {});
+    throw error;
+  }
 };

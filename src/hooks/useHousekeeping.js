@@ -1,22 +1,22 @@
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { DeviceActions, StartupActions } from '../actions';
+import { CalendarActions, DeletedActions, DeviceActions } from '../actions';
 
 const MINUTE_MS = 60000;
 
-/** Keeps "today" current, and purges old tombstones on each return to the app. */
+/** Keeps "today" current, and purges old tombstones on each new day. */
 export const useHousekeeping = () => {
   const dispatch = useDispatch();
 
   useEffect(() => {
-    const clock = setInterval(() => dispatch(StartupActions.noticeDay()), MINUTE_MS);
+    const noticeDay = () => {
+      if (!dispatch(CalendarActions.noticeDay())) return;
+      dispatch(DeletedActions.purgeExpired()).catch(() => {}); // Tried again tomorrow.
+    };
+    const clock = setInterval(noticeDay, MINUTE_MS);
     const stopWatching = dispatch(
-      DeviceActions.watchPresence(presence => {
-        if (presence !== 'foreground') return;
-        dispatch(StartupActions.noticeDay());
-        dispatch(StartupActions.purgeTombstones()).catch(() => {}); // Tried again on the next return.
-      })
+      DeviceActions.watchPresence(presence => presence === 'foreground' && noticeDay())
     );
     return () => {
       clearInterval(clock);

@@ -1,10 +1,11 @@
-import { UserError } from '../utilities';
+import { isOutOfSpace, UserError } from '../utilities';
 import { formatNumber } from './formats';
 import { translate } from './i18n';
 
 /** The sentence for any failure. One that we did not foresee keeps its own words as the cause. */
 export const describeError = error => {
   if (error instanceof UserError) return translate(error.key, error.params);
+  if (isOutOfSpace(error)) return translate('common:database.full');
   return translate('common:unexpected', { cause: error?.message ?? String(error) });
 };
 

@@ -1,4 +1,6 @@
 export * from './albums';
+export * from './damage';
+export * from './deleted';
 export * from './entitlement';
 export * from './findEntries';
 export * from './gifts';

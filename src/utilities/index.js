@@ -1,6 +1,7 @@
 export * from './collections';
 export * from './currencies';
 export * from './dates';
+export * from './isOutOfSpace';
 export * from './money';
 export * from './parseAmount';
 export * from './parseDate';

@@ -1,13 +1,14 @@
 import { StartupActions } from '../../src/actions';
+import { launch } from '../../src/launch';
 import { recordKeyOf } from '../../src/records';
 import { selectAllRecords, selectConflicts, selectPhotoNamesInUse } from '../../src/selectors';
 import { sha256 } from '../support/backups';
-import { launchFor } from './scenarios';
 
 const digestOf = items => sha256(JSON.stringify(items.map(item => JSON.stringify(item)).sort()));
 
-// A first launch that is cut off may draw its device id again.
-const summarize = ({ records, conflicts, local: { deviceId, ...local } }) => ({
+// A first launch that is cut off may draw its device id again, and a restore
+// notes its files for tidying before it stores anything.
+const summarize = ({ records, conflicts, local: { deviceId, releasedFiles, ...local } }) => ({
   recordCount: new Set(records.map(recordKeyOf)).size,
   records: digestOf(records),
   conflicts: digestOf(conflicts),
@@ -25,8 +26,8 @@ export const inDatabase = store =>
   store.dispatch((dispatch, getState, { database }) => database.readAll().then(summarize));
 
 /** Launches and tidies as the app does, checks the file and the photos, and says what is there. */
-export const afterReopening = async (scenario, device) => {
-  const { store, close } = await launchFor(scenario, device);
+export const afterReopening = async device => {
+  const { store, close } = await launch(device);
   await store.dispatch(StartupActions.tidyUp());
   await close();
 

@@ -16,11 +16,12 @@ import {
 import { DAY_MS } from '../../src/utilities';
 import { startHeadlessApp } from '../support/headlessApp';
 import { createNodeDevice } from '../support/nodeDevice';
+import { purgeAfter } from '../support/purge';
 
 const MADE_AT = Date.UTC(2026, 5, 1, 12);
 
-const open = async (daysLater = 1) => {
-  const device = createNodeDevice({ hasLog: true, time: MADE_AT + daysLater * DAY_MS });
+const open = async () => {
+  const device = createNodeDevice({ hasLog: true, time: MADE_AT + DAY_MS });
   const fixture = join(__dirname, '../fixtures/format-1/jewelry.sqlite');
   copyFileSync(fixture, join(device.folder, 'jewelry.db'));
   await device.installation.writeId('first-phone');
@@ -61,18 +62,23 @@ test('a database of format 1 opens with every type of record', async () => {
 
 test('its conflict copy is there, and no photo that it names would be tidied away', async () => {
   const { select } = await open();
-  expect(select(selectConflicts)).toMatchObject([{ record: { id: 'cuff', updatedBy: 'tablet' } }]);
+  expect(select(selectConflicts)).toMatchObject([
+    { cell: 'photos/rival.jpg', record: { id: 'cuff' } },
+  ]);
   expect([...select(selectPhotoNamesInUse)].sort()).toEqual(
     ['binned', 'draft', 'front', 'hallmark', 'look', 'rival', 'wish'].map(name => `${name}.jpg`)
   );
 });
 
 test('what was deleted stays deleted, and keeps its content for 30 days', async () => {
-  const { find } = await open(29);
+  const app = await open();
+  const { find } = app;
+  await purgeAfter(app, 29);
   expect(find('jewelry', 'binned')).toMatchObject({ deleted: true, name: 'binned' });
   expect(find('category', 'built-in-anklets').deleted).toBe(true);
   expect(isPurged(find('jewelry', 'purged'))).toBe(true);
-  expect(isPurged((await open(31)).find('jewelry', 'binned'))).toBe(true);
+  await purgeAfter(app, 1);
+  expect(isPurged(find('jewelry', 'binned'))).toBe(true);
 });
 
 test('its unsaved form can be resumed and saved', async () => {

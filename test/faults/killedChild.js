@@ -1,12 +1,14 @@
-// Plays one scenario, and is killed at write number `killAt`. Left alive, it lists its writes.
+// Plays one scenario and lists its writes. Before each write in `copyAt` it copies the phone, as a
+// kill there would leave it; at `killAt` it is killed. Every second of these writes is half done.
 import fs from 'node:fs';
 
+import { launch } from '../../src/launch';
 import { startHeadlessApp } from '../support/headlessApp';
 import { createNodeDevice } from '../support/nodeDevice';
 import { interceptCalls, SPILLING, SQLITE_WRITES } from './interceptCalls';
-import { ACTIONS, launchFor, repeatable } from './scenarios';
+import { ACTIONS, repeatable } from './scenarios';
 
-const { scenario, folder, inputs, hasLog, killAt, isTorn } = JSON.parse(process.argv[2]);
+const { scenario, folder, inputs, hasLog, copyAt = [], killAt } = JSON.parse(process.argv[2]);
 const writes = [];
 let phase = 'before BEGIN';
 
@@ -44,9 +46,11 @@ const FIRST_HALF = {
 };
 
 const onWrite = ({ name, args, proceed }) => {
-  if (writes.length === killAt) {
-    if (isTorn && FIRST_HALF[name]) proceed(FIRST_HALF[name](args));
-    process.kill(process.pid, 'SIGKILL');
+  const at = writes.length;
+  if (at === killAt || copyAt.includes(at)) {
+    if (at % 2 === 1 && FIRST_HALF[name]) proceed(FIRST_HALF[name](args));
+    if (at === killAt) process.kill(process.pid, 'SIGKILL');
+    fs.cpSync(folder, `${folder}-${at}`, { recursive: true });
   }
   writes.push(`${name} of ${fileOf(args[0])} ${phase}`);
   // What a killed process wrote reaches the disk anyway.
@@ -63,7 +67,7 @@ const play = async () => {
   const stop = interceptCalls([[fs, calls]], onWrite);
   if (app) await ACTIONS[scenario](app, inputs);
   // Closing copies the log into the database.
-  await (app ?? (await launchFor(scenario, device))).close();
+  await (app ?? (await launch(device))).close();
   stop();
   console.log(JSON.stringify(writes));
 };

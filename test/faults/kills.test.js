@@ -8,7 +8,7 @@ import fc from 'fast-check';
 import { createNodeDevice } from '../support/nodeDevice';
 import { bundleChild } from './childProcess';
 import { afterReopening } from './contents';
-import { LAUNCHES, prepareCollection, prepareInputs } from './scenarios';
+import { LAUNCHES, phoneOf, PHONES, prepareInputs, repeatable } from './scenarios';
 
 const SEED = Number(process.env.FAULT_SEED ?? 1);
 // More than one statement's worth of rows.
@@ -20,7 +20,8 @@ const KILLS = [
   ['import', 22, 12],
   ['restore', 24, 12],
   ['first launch', 22, 13],
-  ['upgrade', 18, 13],
+  ['upgrade', 22, 16],
+  ['repair', 22, 16],
 ].flatMap(([scenario, withLog, withJournal]) => [
   { scenario, count: withLog, keeps: 'log' },
   { scenario, count: withJournal, keeps: 'journal' },
@@ -28,7 +29,7 @@ const KILLS = [
 
 const inputs = fs.mkdtempSync(join(tmpdir(), 'jewelry-kills-'));
 const folder = join(inputs, 'phone');
-const preparedFor = hasLog => join(inputs, hasLog ? 'with-log' : 'with-journal');
+const preparedFor = (phone, hasLog) => join(inputs, `${phone} with ${hasLog ? 'log' : 'journal'}`);
 let runChild;
 
 beforeAll(async () => {
@@ -36,7 +37,9 @@ beforeAll(async () => {
   // Optimising SQLite's WebAssembly would take longer than the child lives.
   runChild = job => run(job, { flags: ['--liftoff-only'] });
   for (const hasLog of [true, false]) {
-    await prepareCollection(createNodeDevice({ folder: preparedFor(hasLog), hasLog }), PIECES);
+    for (const [phone, prepare] of Object.entries(PHONES)) {
+      await prepare(createNodeDevice({ folder: preparedFor(phone, hasLog), hasLog }), PIECES);
+    }
   }
   await prepareInputs(inputs, PIECES);
 });
@@ -45,16 +48,18 @@ afterAll(() => fs.rmSync(inputs, { recursive: true }));
 
 const resetPhone = ({ scenario, hasLog }) => {
   fs.rmSync(folder, { recursive: true, force: true });
-  if (!LAUNCHES[scenario]?.isNewInstall)
-    fs.cpSync(preparedFor(hasLog), folder, { recursive: true });
+  fs.cpSync(preparedFor(phoneOf(scenario), hasLog), folder, { recursive: true });
 };
 
-const reopen = async ({ scenario, hasLog }) => {
-  const contents = await afterReopening(scenario, createNodeDevice({ folder, hasLog, time: 0 }));
+const reopen = async ({ hasLog }, phoneFolder = folder) => {
+  const contents = await afterReopening(
+    repeatable(createNodeDevice({ folder: phoneFolder, hasLog }))
+  );
   // SQLite leaves a journal that never got its header for the next write to reuse.
   const files = fs
-    .readdirSync(folder, { recursive: true })
-    .filter(path => path !== 'jewelry.db-journal');
+    .readdirSync(phoneFolder, { recursive: true })
+    .filter(path => !path.endsWith('.db-journal') && path !== 'temporary');
+  fs.rmSync(phoneFolder, { recursive: true });
   return { ...contents, files: files.sort() };
 };
 
@@ -80,7 +85,8 @@ test.each(KILLS)(
     expect(unharmed).toMatchObject({ status: 0, stderr: '' });
     const whole = await reopen(job);
     // A launch that was cut off is finished by the next, so it has only one right outcome.
-    expect(isDeepStrictEqual(absent, whole)).toBe(scenario in LAUNCHES);
+    if (scenario in LAUNCHES) expect(whole).toEqual(absent);
+    else expect(whole).not.toEqual(absent);
 
     const writes = JSON.parse(unharmed.stdout);
     const points = choosePoints(writes, count);
@@ -91,14 +97,16 @@ test.each(KILLS)(
     const spill = `writeSync of ${job.hasLog ? 'log' : 'database'} before COMMIT`;
     if (scenario !== 'first launch') expect(kinds).toContain(spill);
 
-    for (const [turn, killAt] of points.entries()) {
-      resetPhone(job);
-      expect(runChild({ ...job, killAt, isTorn: turn % 2 === 1 }).signal).toBe('SIGKILL');
-      const found = await reopen(job);
-      const point = `${killAt}: ${writes[killAt]}`;
-      const isWhole = point.endsWith('in COMMIT')
-        ? isDeepStrictEqual(found, whole)
-        : point.endsWith('after COMMIT');
+    // A copy of the files is what a kill leaves, so one process serves every point but its last.
+    const killAt = Math.max(...points);
+    resetPhone(job);
+    expect(runChild({ ...job, copyAt: points, killAt }).signal).toBe('SIGKILL');
+    const lastBegin = writes.findLastIndex(kind => kind.endsWith('before COMMIT'));
+    const lastCommit = writes.findLastIndex(kind => kind.endsWith('in COMMIT'));
+    for (const at of points) {
+      const found = await reopen(job, at === killAt ? folder : `${folder}-${at}`);
+      const point = `${at}: ${writes[at]}`;
+      const isWhole = at > lastCommit || (at > lastBegin && isDeepStrictEqual(found, whole));
       expect({ point, ...found }).toEqual({ point, ...(isWhole ? whole : absent) });
     }
   },

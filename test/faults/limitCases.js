@@ -73,9 +73,9 @@ const withNotes = (app, count, length) => {
 const roundTrip = fill => async app => {
   await fill(app);
   return async () => {
-    const { parts, missingPhotos } = await app.dispatch(BackupActions.backUp());
-    const paths = app.device.shared.map(({ path }) => path);
-    return `${parts} parts, ${missingPhotos} left out, ${await restoreOnNewPhone(app, paths)}`;
+    const { parts, missingFiles } = await app.dispatch(BackupActions.backUp());
+    const paths = app.device.saved.map(({ path }) => path);
+    return `${parts} parts, ${missingFiles} left out, ${await restoreOnNewPhone(app, paths)}`;
   };
 };
 

@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { copyFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import {
@@ -8,8 +8,7 @@ import {
   JewelryActions,
   TravelActions,
 } from '../../src/actions';
-import { MIGRATIONS } from '../../src/database/migrations';
-import { launch } from '../../src/launch';
+import { migrate, MIGRATIONS } from '../../src/database/migrations';
 import { selectPieces } from '../../src/selectors';
 import { backUp, fillCollection } from '../support/backups';
 import { aPiece, startHeadlessApp } from '../support/headlessApp';
@@ -17,6 +16,8 @@ import { createNodeDevice, pickedFile } from '../support/nodeDevice';
 import { formOver } from '../support/records';
 
 const NOW = Date.UTC(2026, 5, 1, 12);
+const FORMAT_1_DATABASE = join(process.cwd(), 'test/fixtures/format-1/jewelry.sqlite');
+const FORMAT_1_PHOTOS = ['binned', 'draft', 'front', 'hallmark', 'look', 'rival', 'wish'];
 const NOTES = 'Kept in its own box. '.repeat(10);
 
 const numbered = (count, make) => Array.from({ length: count }, (_, at) => make(at));
@@ -37,14 +38,16 @@ export const repeatable = device => {
 };
 
 /** The collection that the actions start from: pieces on a trip, a wish and an open form. */
-export const prepareCollection = async (device, size) => {
+const prepareCollection = async (device, size) => {
   const app = await startHeadlessApp({ device: repeatable(device) });
   const owned = pieces(size, 'owned');
   await device.photos.writeBytes('wished.jpg', jpeg('wished'));
   const photos = [{ fileName: 'wished.jpg' }];
   await app.put(...owned, { type: 'wishItem', id: 'brooch', name: 'Brooch', priority: 1, photos });
   await app.dispatch(TravelActions.add(owned.slice(0, size / 4).map(({ id }) => id)));
-  await app.dispatch(DraftActions.keep({ id: 'bought', values: { name: 'Broo', photos } }));
+  await device.photos.writeBytes('taken.jpg', jpeg('taken'));
+  const values = { name: 'Broo', photos: [...photos, { fileName: 'taken.jpg' }] };
+  await app.dispatch(DraftActions.keep({ id: 'bought', values }));
   await app.close();
 };
 
@@ -64,8 +67,7 @@ export const prepareInputs = async (folder, size) => {
 
 /** What the owner does in an open app. Each changes several kinds of record at once. */
 export const ACTIONS = {
-  save: async ({ device, dispatch }) => {
-    await device.photos.writeBytes('taken.jpg', jpeg('taken'));
+  save: async ({ dispatch }) => {
     const photos = ['wished.jpg', 'taken.jpg'].map(fileName => ({ fileName, caption: '' }));
     const typed = { name: 'Brooch', purchasePrice: '80', notes: NOTES.repeat(50), photos };
     await dispatch(
@@ -86,33 +88,66 @@ export const ACTIONS = {
     const file = pickedFile(join(inputs, 'backup.zip'));
     try {
       const { backup } = await dispatch(BackupActions.inspect(file));
-      await dispatch(BackupActions.restore(backup));
+      await dispatch(BackupActions.restore(backup, { currencyAnswer: { currency: 'EUR' } }));
     } finally {
       await file.close();
     }
   },
 };
 
-// Neither statement can run twice unnoticed, nor be left half done.
-const LATER_STEP = [
-  'CREATE TABLE later (value)',
-  `UPDATE records SET record = json_set(record, '$.name', (record ->> 'name') || ' II')
-   WHERE type = 'jewelry'`,
-];
+/** The released database's rows, and `size` more pieces with a conflict copy on every tenth. */
+const prepareFormat1 = async (device, size) => {
+  const released = createNodeDevice({ hasLog: true });
+  copyFileSync(FORMAT_1_DATABASE, join(released.folder, 'jewelry.db'));
+  const from = await released.openDatabase();
+  const rowsOf = async columns => (await from.execute(`SELECT ${columns}`)).rows.map(Object.values);
+  const rows = {
+    records: await rowsOf('type, id, storedAt, record FROM records'),
+    conflicts: await rowsOf('* FROM conflicts'),
+    local: await rowsOf('* FROM local'),
+  };
+  await from.closeAsync();
+  rmSync(released.folder, { recursive: true });
 
-/** Launches that migrate: of a new install, and of a later release that rewrites every piece. */
-export const LAUNCHES = {
-  'first launch': { isNewInstall: true, steps: [] },
-  upgrade: { isNewInstall: false, steps: [LATER_STEP] },
-};
-
-/** Launches the release that this scenario belongs to. */
-export const launchFor = async (scenario, device) => {
-  const released = MIGRATIONS.length;
-  MIGRATIONS.push(...(LAUNCHES[scenario]?.steps ?? []));
-  try {
-    return await launch(device);
-  } finally {
-    MIGRATIONS.splice(released);
+  const by = id => ({
+    createdAt: 1,
+    updatedAt: 1,
+    updatedBy: id,
+    seen: { [id]: 1 },
+    deleted: false,
+  });
+  pieces(size, 'owned').forEach((piece, at) => {
+    rows.records.push(['jewelry', piece.id, NOW, JSON.stringify({ ...piece, ...by('tablet') })]);
+    const copy = { id: `copy${at}`, record: { ...piece, ...by('laptop'), name: 'Renamed' } };
+    if (at % 10 === 0) rows.conflicts.push([copy.id, JSON.stringify(copy)]);
+  });
+  const connection = await device.openDatabase();
+  await migrate(connection, MIGRATIONS.slice(0, 1));
+  await connection.execute('PRAGMA journal_mode = WAL');
+  for (const [table, list] of Object.entries(rows)) {
+    const blanks = list.map(row => `(${row.map(() => '?')})`);
+    await connection.execute(`INSERT INTO ${table} VALUES ${blanks}`, list.flat());
   }
+  await connection.closeAsync();
+  for (const name of FORMAT_1_PHOTOS) await device.photos.writeBytes(`${name}.jpg`, jpeg(name));
+  await device.installation.writeId('first-phone');
 };
+
+const prepareDamage = async (device, size) => {
+  await prepareCollection(device, size);
+  const connection = await device.openDatabase();
+  await connection.execute("INSERT INTO local VALUES ('bent', '{')");
+  await connection.closeAsync();
+};
+
+/** Launches that write, each with what prepares its phone. */
+export const LAUNCHES = {
+  'first launch': async () => {},
+  upgrade: prepareFormat1,
+  repair: prepareDamage,
+};
+
+/** The name of the prepared phone that a scenario starts from. */
+export const phoneOf = scenario => (scenario in LAUNCHES ? scenario : 'collection');
+
+export const PHONES = { ...LAUNCHES, collection: prepareCollection };

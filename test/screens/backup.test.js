@@ -21,15 +21,15 @@ const choose = async bytes => {
 
 const storedPhotos = () => phone.files().filter(path => path.startsWith('documents/photos'));
 
-test('a backup counts once it is shared, and restores on a new phone', async () => {
+test('a backup counts once it is written, and restores on a new phone', async () => {
   await openApp({ records: [aPiece('ring', { name: 'Halo ring' })], today: '2026-03-14' });
-  phone.nextShare('cancelled');
+  phone.nextSave('cancelled');
   await tapInMore('Back up');
   await text('The backup was not saved.');
   await text(/^No backup made on this device yet\. The file is not encrypted/);
   await tap('Back up');
   await text(/^Last backup: Mar 14, 2026.* not encrypted/);
-  const { bytes } = phone.shared.at(-1);
+  const { bytes } = phone.saved.at(-1);
 
   await closeScreens();
   phone.reset();

@@ -4,8 +4,8 @@ import { readFileSync } from 'node:fs';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { BackupActions } from '../../src/actions';
-import { storeBatch } from '../../src/actions/commitEdits';
-import { recordKeyOf } from '../../src/records';
+import { storeBatch } from '../../src/actions/storeBatch';
+import { asPurged, conflictCopyOf, recordKeyOf } from '../../src/records';
 import { selectAllRecords, selectConflicts } from '../../src/selectors';
 import { aPiece } from './headlessApp';
 
@@ -19,13 +19,17 @@ export const fileOf = bytes => ({
 
 export const backUp = async (app, task) => {
   await app.dispatch(BackupActions.backUp(task));
-  return new Uint8Array(readFileSync(app.device.shared.at(-1).path));
+  return new Uint8Array(readFileSync(app.device.saved.at(-1).path));
 };
 
-export const restore = async (app, bytes, options, task) => {
-  const { backup, outlook } = await app.dispatch(BackupActions.inspect(fileOf(bytes)));
-  await app.dispatch(BackupActions.restore(backup, options, task));
-  return outlook;
+/** Resolves to the preview. `bringBack` lists the groups of offers to accept, such as 'jewelry'. */
+export const restore = async (app, bytes, { bringBack = [], currencyAnswer } = {}, task = {}) => {
+  const { backup, preview } = await app.dispatch(BackupActions.inspect(fileOf(bytes)));
+  const keys = preview.offers
+    .filter(({ group }) => bringBack.includes(group))
+    .map(({ key }) => key);
+  await app.dispatch(BackupActions.restore(backup, { bringBack: keys, currencyAnswer }, task));
+  return preview;
 };
 
 /** Every record, conflict copy and photo, in a form that can be compared. */
@@ -85,7 +89,7 @@ export const fillCollection = async app => {
     }),
     aPiece('cuff', { status: 'sold', soldDate: '2024-01-01', soldAmount: 0 }),
     aPiece('binned', { deleted: true, photos: [photo('binned')] }),
-    { type: 'jewelry', id: 'purged', deleted: true },
+    aPiece('purged', { deleted: true }),
     {
       type: 'look',
       id: 'gala',
@@ -97,6 +101,8 @@ export const fillCollection = async app => {
     { type: 'travelItem', id: 'ring', jewelryId: 'ring', packed: true, addedAt: 5 },
     { type: 'wishItem', id: 'tiara', name: 'Tiara', priority: 1, photos: [photo('wish')] }
   );
-  const record = { ...app.find('jewelry', 'cuff'), updatedBy: 'tablet', photos: [photo('rival')] };
-  await app.dispatch(storeBatch(() => ({ keptConflicts: [{ id: 'cuff-copy', record }] })));
+  const cuff = app.find('jewelry', 'cuff');
+  const copy = conflictCopyOf(cuff, 'photos/rival.jpg', [cuff.updatedAt, 'tablet'], photo('rival'));
+  const records = [asPurged(app.find('jewelry', 'purged'))];
+  await app.dispatch(storeBatch(() => ({ records, keptConflicts: [copy] })));
 };

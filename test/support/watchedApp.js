@@ -17,6 +17,7 @@ export const startWatchedApp = async ({ device = createNodeDevice(), services } 
     time: device.time ?? Date.UTC(2026, 2, 1, 12),
     uptime: device.uptime ?? 500000,
     presence: {
+      ...device.presence,
       subscribe: listener => {
         onPresence = listener;
         return () => {};

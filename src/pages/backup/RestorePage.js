@@ -3,84 +3,69 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupActions } from '../../actions';
-import { useFeedback } from '../../hooks';
-import { describeError } from '../../localization';
+import { useHeldPage, useTask } from '../../hooks';
 import { ActionButton, AppText, EmptyState, ScrollBody } from '../../widgets';
-import { Page, TaskProgress, useLongTask } from '../shared';
-import { BackupOutlook } from './BackupOutlook';
+import { Page, TaskProgress, useCurrencyQuestion } from '../shared';
+import { RestorePreview } from './RestorePreview';
 import { chosenFile, useBackupChooser } from './useBackupChooser';
 
 const RestoreSteps = () => {
   const { t } = useTranslation('backup');
   const navigation = useNavigation();
-  const { notify, warn } = useFeedback();
   const chooseBackup = useBackupChooser();
-  const task = useLongTask();
+  const askCurrency = useCurrencyQuestion();
+  const check = useTask();
+  const task = useTask();
   const [file] = useState(chosenFile);
-  const [{ result: checked, error: refusal }, setCheck] = useState({});
-  const [bringBack, setBringBack] = useState([]);
+  const [accepted, setAccepted] = useState(new Set());
+  useHeldPage();
 
-  const { run } = task;
+  const { runWithProgress: runCheck } = check;
   useEffect(() => {
-    run(controls => BackupActions.inspect(file, controls)).then(setCheck);
+    runCheck(controls => BackupActions.inspect(file, controls), { isQuiet: true });
     // The phone's copy of the file goes now, or else at the next launch.
     return () => {
       file.close().catch(() => {});
     };
-  }, [file, run]);
+  }, [file, runCheck]);
 
-  const restore = async () => {
-    const { result, error } = await task.run(controls =>
-      BackupActions.restore(checked.backup, { bringBack }, controls)
+  const restore = async currencyAnswer => {
+    const choices = { bringBack: [...accepted], currencyAnswer };
+    const { isDone, value } = await task.runWithProgress(
+      controls => BackupActions.restore(check.value.backup, choices, controls),
+      { notice: ({ clash, isChanged }) => !clash && t(isChanged ? 'restored' : 'unchanged') }
     );
-    if (error) warn(error);
-    if (!result) return;
-    notify(t(result.isChanged ? 'restored' : 'unchanged'));
-    if (navigation.isFocused()) navigation.goBack();
+    if (value?.clash) {
+      const answer = await askCurrency(value.clash);
+      if (answer) await restore(answer);
+    } else if (isDone && navigation.isFocused()) navigation.goBack();
   };
 
-  if (refusal) {
-    return (
-      <Page title={t('restoreBackup')}>
-        <ScrollBody>
-          <EmptyState
-            icon="file-alert-outline"
-            title={t('cannotRestore')}
-            message={describeError(refusal)}
-          >
+  const restoreButton = task.isBusy ? (
+    <TaskProgress task={task} label={t('restoring')} />
+  ) : (
+    <ActionButton title={t('restore')} variant="filled" onPress={() => restore()} />
+  );
+  return (
+    <Page title={t('restoreBackup')} footer={check.isDone && restoreButton}>
+      <ScrollBody>
+        {!check.isDone && !check.error && (
+          <TaskProgress task={{ ...check, cancel: navigation.goBack }} label={t('checking')} />
+        )}
+        {!!check.error && (
+          <EmptyState icon="file-alert-outline" title={t('cannotRestore')} message={check.error}>
             <AppText isCentered>{t('unchanged')}</AppText>
             <ActionButton title={t('chooseAnother')} variant="filled" onPress={chooseBackup} />
           </EmptyState>
-        </ScrollBody>
-      </Page>
-    );
-  }
-
-  if (!checked) {
-    const checking = { fraction: task.fraction ?? 0, cancel: navigation.goBack };
-    return (
-      <Page title={t('restoreBackup')}>
-        <ScrollBody>
-          <TaskProgress task={checking} label={t('checking')} />
-        </ScrollBody>
-      </Page>
-    );
-  }
-
-  const footer = task.isRunning ? (
-    <TaskProgress task={task} label={t('restoring')} />
-  ) : (
-    <ActionButton title={t('restore')} variant="filled" onPress={restore} />
-  );
-  return (
-    <Page title={t('restoreBackup')} footer={footer}>
-      <ScrollBody>
-        <BackupOutlook
-          {...checked}
-          bringBack={bringBack}
-          onBringBack={setBringBack}
-          isBusy={task.isRunning}
-        />
+        )}
+        {check.isDone && (
+          <RestorePreview
+            {...check.value}
+            accepted={accepted}
+            onChange={setAccepted}
+            isBusy={task.isBusy}
+          />
+        )}
       </ScrollBody>
     </Page>
   );

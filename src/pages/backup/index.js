@@ -1,8 +1,11 @@
 import { ROUTES } from '../routes';
+import { DamagePage } from './DamagePage';
 import { RestorePage } from './RestorePage';
 
+export * from './MakeBackupRow';
 export * from './BackupRows';
 
 export const BACKUP_PAGES = {
+  [ROUTES.damage]: DamagePage,
   [ROUTES.restore]: RestorePage,
 };

@@ -1,64 +1,93 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { JewelryActions } from '../../actions';
-import { useEditGuard, useFeedback } from '../../hooks';
+import { DeletedActions } from '../../actions';
+import { useEditGuard, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
-import { TOMBSTONE_DAYS } from '../../records';
-import { selectDeletedPieces } from '../../selectors';
+import { coverOf, TOMBSTONE_DAYS } from '../../records';
+import { selectRecentlyDeleted } from '../../selectors';
 import { localDayOf } from '../../utilities';
-import { ActionButton, AppText, EmptyState, RowList } from '../../widgets';
-import { Page, PieceRow } from '../shared';
+import {
+  ActionButton,
+  AppText,
+  EmptyState,
+  IconAction,
+  ItemRow,
+  RowList,
+  useDialogs,
+} from '../../widgets';
+import { Page } from '../shared';
+
+const ICONS = { jewelry: 'diamond-stone', look: 'hanger', wishItem: 'star-outline' };
 
 export const RecentlyDeletedPage = () => {
-  const { t } = useTranslation('more');
-  const { attempt } = useFeedback();
+  const { t } = useTranslation('deleted');
+  const { run } = useTask();
+  const { confirm } = useDialogs();
   const guard = useEditGuard();
-  const pieces = useSelector(selectDeletedPieces);
-  const hint = t('deleted.hint', { count: TOMBSTONE_DAYS });
+  const deleted = useSelector(selectRecentlyDeleted);
+  const hint = t('hint', { count: TOMBSTONE_DAYS });
 
-  const restore = guard(({ id, name }) =>
-    attempt(JewelryActions.restore([id]), t('deleted.restored', { name }))
+  const bringBack = guard((records, notice) => run(DeletedActions.bringBack(records), { notice }));
+  const erase = guard(async (records, title) => {
+    const question = { title, message: t('eraseWarning'), confirmLabel: t('eraseNow') };
+    if (!(await confirm({ ...question, isDestructive: true }))) return;
+    await run(DeletedActions.eraseNow(records), { notice: t('erased') });
+  });
+
+  const renderRow = ({ item, index }) => (
+    <ItemRow
+      index={index}
+      picture={{ name: coverOf(item), icon: ICONS[item.type] }}
+      title={item.name}
+      subtitle={t(`on.${item.type}`, { date: formatDate(localDayOf(item.updatedAt)) })}
+      accessory={
+        <>
+          <ActionButton
+            variant="plain"
+            title={t('restore')}
+            accessibilityHint={item.name}
+            onPress={() => bringBack([item], t('restored', { name: item.name }))}
+          />
+          <IconAction
+            icon="delete-forever-outline"
+            label={t('eraseNamed', { name: item.name })}
+            onPress={() => erase([item], t('eraseQuestion', { name: item.name }))}
+          />
+        </>
+      }
+    />
   );
-  const restoreAll = guard(() =>
-    attempt(
-      JewelryActions.restore(pieces.map(({ id }) => id)),
-      t('deleted.restoredAll', { count: pieces.length })
-    )
+
+  const count = deleted.length;
+  const footer = count > 0 && (
+    <>
+      {count > 1 && (
+        <ActionButton
+          title={t('restoreAll', { count })}
+          onPress={() => bringBack(deleted, t('restoredAll', { count }))}
+        />
+      )}
+      <ActionButton
+        variant="plain"
+        title={t(count > 1 ? 'eraseAll' : 'eraseNow')}
+        onPress={() =>
+          erase(
+            deleted,
+            t(count > 1 ? 'eraseAllQuestion' : 'eraseQuestion', { count, name: deleted[0].name })
+          )
+        }
+      />
+    </>
   );
 
   return (
-    <Page
-      title={t('deleted.title')}
-      footer={
-        pieces.length > 1 && (
-          <ActionButton
-            title={t('deleted.restoreAll', { count: pieces.length })}
-            onPress={restoreAll}
-          />
-        )
-      }
-    >
+    <Page title={t('title')} footer={footer}>
       <RowList
-        controls={pieces.length > 0 && <AppText tone="quiet">{hint}</AppText>}
-        rows={pieces}
-        renderRow={({ item, index }) => (
-          <PieceRow
-            piece={item}
-            index={index}
-            tag={undefined}
-            subtitle={t('deleted.on', { date: formatDate(localDayOf(item.updatedAt)) })}
-            accessory={
-              <ActionButton
-                variant="plain"
-                title={t('deleted.restore')}
-                accessibilityHint={item.name}
-                onPress={() => restore(item)}
-              />
-            }
-          />
-        )}
-        empty={<EmptyState icon="delete-empty-outline" title={t('deleted.empty')} message={hint} />}
+        controls={count > 0 && <AppText tone="quiet">{hint}</AppText>}
+        rows={deleted}
+        renderRow={renderRow}
+        empty={<EmptyState icon="delete-empty-outline" title={t('empty')} message={hint} />}
       />
     </Page>
   );

@@ -1,7 +1,7 @@
-import { isPhotoName, UserError } from '../../utilities';
+import { isStoredFileName, UserError } from '../../utilities';
 
 export const FORMAT_NAME = 'jewelry-inventory-backup';
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 export const MANIFEST_PATH = 'backup.json';
 
 export const MEGABYTE = 1e6;
@@ -15,14 +15,13 @@ export const BACKUP_LIMITS = {
   recordBytes: 200 * MEGABYTE,
 };
 
-const PHOTO_FOLDER = 'photos/';
+/** The folders whose entries are the device's stored files, each under its own name. */
+export const FILE_FOLDERS = ['photos', 'papers'];
 
-export const photoPathOf = name => PHOTO_FOLDER + name;
-
-/** `records`, `conflicts` or `photos`; undefined for a path that no backup holds. */
+/** `records`, `conflicts`, `photos` or `papers`; undefined for a path that no backup holds. */
 export const folderOf = path => {
-  if (path.startsWith(PHOTO_FOLDER) && isPhotoName(path.slice(PHOTO_FOLDER.length)))
-    return 'photos';
+  const folder = FILE_FOLDERS.find(name => path.startsWith(`${name}/`));
+  if (folder) return isStoredFileName(path.slice(folder.length + 1)) ? folder : undefined;
   return /^(records|conflicts)\/\w{1,40}-\d{1,6}\.json$/.exec(path)?.[1];
 };
 

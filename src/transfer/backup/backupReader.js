@@ -1,16 +1,16 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
-import { isWellFormed, recordKeyOf } from '../../records';
+import { isWellFormed, isWellFormedConflict, recordKeyOf, upgradeFormat1 } from '../../records';
 import { letScreenDraw } from '../../utilities';
 import { stopIfCancelled } from '../stopIfCancelled';
 import {
   BACKUP_LIMITS,
+  FILE_FOLDERS,
   folderOf,
   FORMAT_NAME,
   FORMAT_VERSION,
   MANIFEST_PATH,
   MEGABYTE,
-  photoPathOf,
   refusal,
 } from './backupFormat';
 import { isReadableEntry, readZipDirectory, readZipEntry } from './zipReader';
@@ -19,10 +19,18 @@ const LEAVES_ITS_FOLDER = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 // A backup that was unzipped and zipped again usually sits inside one folder.
 const MANIFEST_IN_ANY_FOLDER = /^((?:\.\/)?(?:[^/]+\/)?)backup\.json$/;
 
-const IS_SOUND = {
+const LIST_FOLDERS = ['records', 'conflicts'];
+
+/** Format 1 kept the whole record that lost a conflict. */
+const checksFor = version => ({
   records: isWellFormed,
-  conflicts: conflict => typeof conflict?.id === 'string' && isWellFormed(conflict.record),
-};
+  conflicts: version === 1 ? conflict => isWellFormed(conflict?.record) : isWellFormedConflict,
+});
+
+const inCurrentFormat = (version, { records, conflicts }) =>
+  version === 1
+    ? upgradeFormat1({ records, conflicts: conflicts.map(({ record }) => record) })
+    : { records, conflicts };
 
 const parseJson = bytes => {
   try {
@@ -61,7 +69,8 @@ const readManifest = async (file, entries) => {
   if (manifest?.format !== FORMAT_NAME) throw refusal('foreign');
   if (manifest.version > FORMAT_VERSION) throw refusal('newer');
   const isSound =
-    manifest.version === FORMAT_VERSION &&
+    Number.isInteger(manifest.version) &&
+    manifest.version >= 1 &&
     Number.isInteger(manifest.madeAt) &&
     !Number.isNaN(new Date(manifest.madeAt).getTime()) &&
     Number.isInteger(manifest.part) &&
@@ -81,20 +90,20 @@ const listedEntries = (manifest, entries) => {
     })
   );
   // The manifest has no checksum of its own, and must not lose a list of records unnoticed.
-  const isUnlisted = path => folderOf(path) in IS_SOUND && !listed.has(path);
+  const isUnlisted = path => LIST_FOLDERS.includes(folderOf(path)) && !listed.has(path);
   if ([...entries.keys()].some(isUnlisted)) throw refusal('damaged');
   const all = [...listed.values()];
   checkTotalSize(all, BACKUP_LIMITS.fileBytes);
   checkTotalSize(
-    all.filter(({ folder }) => folder !== 'photos'),
+    all.filter(({ folder }) => LIST_FOLDERS.includes(folder)),
     BACKUP_LIMITS.recordBytes
   );
   return listed;
 };
 
 /**
- * Checks a picked file from end to end, and gives its records and conflict copies. Photos stay in
- * the file, so `readPhoto` works until that is closed. Any fault rejects with the reason.
+ * Checks a picked file from end to end, and gives its records and conflict copies. Photos and
+ * papers stay in it, so `readFile` works until that is closed. Any fault rejects with the reason.
  */
 export const openBackup = async (file, hashing, { signal, onProgress } = {}) => {
   const entries = await listEntries(file);
@@ -106,22 +115,24 @@ export const openBackup = async (file, hashing, { signal, onProgress } = {}) => 
     return bytes;
   };
 
-  const found = { records: [], conflicts: [], photos: [] };
+  const found = { records: [], conflicts: [] };
+  const storedFiles = new Map();
+  const checks = checksFor(manifest.version);
   let checked = 0;
-  for (const entry of listed.values()) {
+  for (const [path, entry] of listed) {
     stopIfCancelled(signal);
     const bytes = await readChecked(entry);
-    if (entry.folder === 'photos') found.photos.push(entry);
+    if (FILE_FOLDERS.includes(entry.folder)) storedFiles.set(path.split('/')[1], entry);
     else {
       const items = parseJson(bytes);
-      if (!Array.isArray(items) || !items.every(IS_SOUND[entry.folder])) throw refusal('badRecord');
+      if (!Array.isArray(items) || !items.every(checks[entry.folder])) throw refusal('badRecord');
       items.forEach(item => found[entry.folder].push(item));
       await letScreenDraw();
     }
     checked += 1;
     onProgress?.(checked / listed.size);
   }
-  const { records, conflicts, photos } = found;
+  const { records, conflicts } = inCurrentFormat(manifest.version, found);
   if (new Set(records.map(recordKeyOf)).size < records.length) throw refusal('badRecord');
 
   return {
@@ -129,8 +140,8 @@ export const openBackup = async (file, hashing, { signal, onProgress } = {}) => 
     part: manifest.part > 1 || manifest.isLastPart === false ? manifest.part : undefined,
     records,
     conflicts,
-    photoCount: photos.length,
-    hasPhoto: name => listed.has(photoPathOf(name)),
-    readPhoto: name => readChecked(listed.get(photoPathOf(name))),
+    fileNames: [...storedFiles.keys()],
+    folderOfFile: name => storedFiles.get(name)?.folder,
+    readFile: name => readChecked(storedFiles.get(name)),
   };
 };

@@ -83,7 +83,7 @@ test.each([
   };
   const backup = await open(zipSync({ ...litter, ...Object.fromEntries(files.reverse()) }));
   expect(backup.records).toEqual(records);
-  expect(await backup.readPhoto('front.jpg')).toEqual(unzipSync(bytes)['photos/front.jpg']);
+  expect(await backup.readFile('front.jpg')).toEqual(unzipSync(bytes)['photos/front.jpg']);
 });
 
 test.each([
@@ -93,7 +93,7 @@ test.each([
   ['an empty file', 'cutShort', () => new Uint8Array(0)],
   ['a file without its last byte', 'cutShort', () => bytes.subarray(0, -1)],
   ['half a file', 'cutShort', () => bytes.subarray(0, bytes.length / 2)],
-  ['a newer format', 'newer', () => withManifest({ version: 2, files: 'elsewhere' })],
+  ['a newer format', 'newer', () => withManifest({ version: 3, files: 'elsewhere' })],
   ['records that the manifest lost', 'damaged', () => withManifest({ files: {} })],
   ['an impossible date', 'damaged', () => withManifest({ madeAt: 9e15 })],
   [

@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { translate } from '../../localization';
-import { isWellFormed, photoNamesOf } from '../../records';
+import { photoNamesOfAll } from '../../records';
 import {
   groupInto,
   inChunks,
@@ -17,7 +17,6 @@ import {
   FORMAT_VERSION,
   MANIFEST_PATH,
   MEGABYTE,
-  photoPathOf,
 } from './backupFormat';
 import { createZipWriter } from './zipWriter';
 
@@ -27,10 +26,14 @@ const RECORDS_PER_CHECK = 1000;
 // What each entry adds to the manifest and the zip's directory, at most.
 const LISTING_BYTES = 500;
 
-const everyRecordIn = ({ records, conflicts }) =>
-  records.concat(conflicts.map(({ record }) => record));
-
-export const photoNamesIn = contents => [...new Set(everyRecordIn(contents).flatMap(photoNamesOf))];
+/** The entry of each stored file that the contents name, as `{ name, path }`. */
+const fileEntriesOf = ({ records, conflicts }) => {
+  const papers = new Set(records.flatMap(record => record.papers ?? []).map(row => row.fileName));
+  return photoNamesOfAll(records, conflicts).map(name => ({
+    name,
+    path: `${papers.has(name) || !isPhotoName(name) ? 'papers' : 'photos'}/${name}`,
+  }));
+};
 
 const checkRecordBytes = (count, limits) => {
   if (count > limits.recordBytes) {
@@ -38,22 +41,14 @@ const checkRecordBytes = (count, limits) => {
   }
 };
 
-/** One record that restore would refuse must not make the whole file useless, so it goes apart. */
-const sortOut = async ({ records, conflicts }, limits) => {
-  const malformed = new Set();
+/** A character takes a byte at least, so this refuses before anything is written. */
+const checkTextSize = async ({ records, conflicts }, limits) => {
   let characters = 0;
-  for (const chunk of inChunks(everyRecordIn({ records, conflicts }), RECORDS_PER_CHECK)) {
-    chunk.filter(record => !isWellFormed(record)).forEach(record => malformed.add(record));
-    // A character takes a byte at least, so this refuses before anything is written.
+  for (const chunk of inChunks(records.concat(conflicts), RECORDS_PER_CHECK)) {
     characters += JSON.stringify(chunk).length;
     checkRecordBytes(characters, limits);
     await letScreenDraw();
   }
-  return {
-    records: records.filter(record => !malformed.has(record)),
-    conflicts: conflicts.filter(({ record }) => !malformed.has(record)),
-    malformed: [...malformed],
-  };
 };
 
 /** Writes `items` as numbered JSON lists, one item to a line. */
@@ -71,9 +66,9 @@ const writeSlices = async (add, stem, items) => {
   }
 };
 
-/** Writes every record, then photos off the end of `waiting` for as long as they fit. */
-const writePart = async (file, { records, conflicts, malformed, waiting, heading }, context) => {
-  const { device, limits, signal, onPhoto } = context;
+/** Writes every record, then files off the end of `waiting` for as long as they fit. */
+const writePart = async (file, { records, conflicts, waiting, heading }, context) => {
+  const { device, limits, signal, onFile } = context;
   const zip = createZipWriter(file, heading.madeAt);
   const files = {};
   const add = async (path, bytes) => {
@@ -91,17 +86,16 @@ const writePart = async (file, { records, conflicts, malformed, waiting, heading
     await writeSlices(add, `records/${type}`, group);
   }
   await writeSlices(add, 'conflicts/copies', conflicts);
-  await writeSlices(zip.add, 'malformed/records', malformed);
   checkRecordBytes(zip.bytesWritten(), limits);
 
   while (waiting.length > 0) {
-    const name = waiting[waiting.length - 1];
+    const { name, path } = waiting[waiting.length - 1];
     const bytes = await device.photos.readBytes(name);
     const isUsable = !!bytes && bytes.length <= limits.entryBytes;
     if (isUsable && !hasRoomFor(bytes)) break;
-    if (isUsable) await add(photoPathOf(name), bytes);
+    if (isUsable) await add(path, bytes);
     waiting.pop();
-    onPhoto(isUsable);
+    onFile(isUsable);
   }
 
   const manifest = { ...heading, isLastPart: waiting.length === 0, files };
@@ -110,19 +104,19 @@ const writePart = async (file, { records, conflicts, malformed, waiting, heading
 };
 
 /**
- * Writes `{ records, conflicts }` and their photos, and hands the file to the owner. Photos that do
+ * Writes `{ records, conflicts }` and their files, and has the owner save the zip. Files that do
  * not fit go in further parts, each a backup in its own right. Resolves to null if she declines one.
  */
 export const deliverBackup = async (contents, device, task) => {
-  const { signal, onProgress, mayHandOver, limits = BACKUP_LIMITS } = task;
+  const { signal, onProgress, maySave, limits = BACKUP_LIMITS } = task;
   const madeAt = device.now();
-  const sorted = await sortOut(contents, limits);
-  const waiting = photoNamesIn(contents).filter(isPhotoName).reverse();
-  const photoCount = waiting.length;
-  let missingPhotos = 0;
-  const onPhoto = isWritten => {
-    if (!isWritten) missingPhotos += 1;
-    onProgress?.(1 - waiting.length / photoCount);
+  await checkTextSize(contents, limits);
+  const waiting = fileEntriesOf(contents).reverse();
+  const fileCount = waiting.length;
+  let missingFiles = 0;
+  const onFile = isWritten => {
+    if (!isWritten) missingFiles += 1;
+    onProgress?.(1 - waiting.length / fileCount);
   };
 
   let part = 0;
@@ -133,11 +127,11 @@ export const deliverBackup = async (contents, device, task) => {
     const heading = { format: FORMAT_NAME, version: FORMAT_VERSION, madeAt, appVersion, part };
     const file = await device.files.create(name);
     try {
-      await writePart(file, { ...sorted, waiting, heading }, { device, limits, signal, onPhoto });
-      if (!(await mayHandOver()) || !(await file.share('application/zip'))) return null;
+      await writePart(file, { ...contents, waiting, heading }, { device, limits, signal, onFile });
+      if (!(await maySave()) || !(await file.save('application/zip'))) return null;
     } finally {
       await file.discard();
     }
   } while (waiting.length > 0);
-  return { madeAt, parts: part, missingPhotos, malformed: sorted.malformed.length };
+  return { madeAt, parts: part, missingFiles };
 };

@@ -1,5 +1,5 @@
 export { openBackup } from './backupReader';
 export { deliverBackup } from './backupWriter';
-export * from './restoreOutlook';
-export * from './restorePhotos';
+export * from './restorePreview';
+export * from './restoreFiles';
 export * from './restorePlan';

@@ -1,65 +1,80 @@
-import { isPurged, reconcile, recordKeyOf, stampRecord } from '../../records';
+import {
+  alignCurrencies,
+  finderOf,
+  isPurged,
+  labelsReturning,
+  newConflicts,
+  reconcile,
+  recordKeyOf,
+  withoutDeletion,
+} from '../../records';
 import { isSameValue } from '../../utilities';
+import { acceptOffers, findOffers } from './restoreOffers';
 
-/** What she may want back. A deleted label or travel item was tidying, not a loss. */
-export const REVIVABLE_TYPES = ['jewelry', 'look', 'wishItem'];
+const lastOfEach = (items, keyOf) => [...new Map(items.map(item => [keyOf(item), item])).values()];
 
-/**
- * Undoes a deletion with a fresh stamp, so that sync keeps it. A tombstone that still has its
- * content may hold newer work than the backup does.
- */
-const revive = (saved, tombstone, stamp) => {
-  if (!isPurged(tombstone)) return stampRecord({ ...tombstone, deleted: false }, tombstone, stamp);
-  const seen = { ...tombstone.seen };
-  Object.entries(saved.seen).forEach(([deviceId, at]) => {
-    seen[deviceId] = Math.max(at, seen[deviceId] ?? 0);
+/** A new profile's built-in categories and currency are not her work, so the backup's replace them. */
+const defaultsReplaced = (backup, { tables }) => {
+  if (tables.jewelry.rows.length > 0) return [];
+  const find = finderOf(tables, []);
+  return backup.records.filter(saved => {
+    const local = find(saved.type, saved.id);
+    return local?.updatedAt === 0 && !isSameValue(saved, local);
   });
-  return stampRecord(saved, { ...tombstone, seen }, stamp);
 };
 
+/** The backup's records as they may be merged: none deletes or erases a record that is here. */
+const withoutDeletions = (records, find) =>
+  records.flatMap(saved => {
+    const local = find(saved.type, saved.id);
+    if (!local) return saved;
+    if (local.deleted && saved.deleted) return [];
+    return isPurged(local) ? saved : withoutDeletion(saved, local);
+  });
+
 /**
- * What restoring `backup` would store, as `batch`, and the records `deletedSince` it was made.
- * It is sync's rule, except that a deletion in the backup never touches a record that is here.
- * `here` is `{ records, find(type, id), conflicts, stamp }`; `bringBack` lists record types.
+ * Plans a restore, which merges field by field as sync does. `here` is
+ * `{ tables, records, conflicts, settledIds, stamp }`.
+ *
+ * Gives the `batch` to store and the `offers` of what was deleted since, of which `bringBack` lists
+ * the keys that she accepts. Gives only `{ clash }` while two currencies need her `currencyAnswer`.
  */
-export const planRestore = (backup, here, bringBack = []) => {
-  const localOf = ({ type, id }) => here.find(type, id);
-  const hasPieces = here.records.some(({ type }) => type === 'jewelry');
-  // A new profile's built-in categories and currency are not her work, so the backup's replace them.
-  const isUnusedDefault = saved => !hasPieces && localOf(saved)?.updatedAt === 0;
-  const replacedDefaults = backup.records.filter(
-    saved => isUnusedDefault(saved) && !isSameValue(saved, localOf(saved))
-  );
-  const offered = backup.records.filter(
-    saved => !isUnusedDefault(saved) && !(saved.deleted && localOf(saved))
-  );
+export const planRestore = (backup, here, { bringBack = [], currencyAnswer } = {}) => {
+  const { tables, stamp } = here;
+  const records = defaultsReplaced(backup, here);
+  const findReplaced = finderOf(tables, records);
+  const ownSide = { ...here, records: here.records.map(({ type, id }) => findReplaced(type, id)) };
+  const aligned = alignCurrencies(ownSide, backup, { stamp, answer: currencyAnswer });
+  if (aligned.clash) return { clash: aligned.clash };
+  const saved = aligned.incoming;
 
-  const deletedSince = offered.filter(
-    saved =>
-      REVIVABLE_TYPES.includes(saved.type) &&
-      localOf(saved)?.deleted &&
-      reconcile([saved], here.find).records.length === 0
-  );
-  const revived = new Map(
-    deletedSince
-      .filter(({ type }) => bringBack.includes(type))
-      .map(saved => [recordKeyOf(saved), revive(saved, localOf(saved), here.stamp)])
-  );
-  const merged = reconcile(
-    offered,
-    (type, id) => revived.get(recordKeyOf({ type, id })) ?? here.find(type, id)
-  );
+  const steps = [records, aligned.batch.records];
+  const recordsSoFar = () => lastOfEach(steps.flat(), recordKeyOf);
+  const finderSoFar = () => finderOf(tables, recordsSoFar());
 
-  const copies = new Map(
-    [...backup.conflicts, ...merged.keptConflicts].map(copy => [copy.id, copy])
-  );
-  here.conflicts.forEach(({ id }) => copies.delete(id));
+  const findAligned = finderSoFar();
+  const merged = reconcile(withoutDeletions(saved.records, findAligned), findAligned);
+  steps.push(merged.records);
+  steps.push(labelsReturning(tables, recordsSoFar(), saved.records, stamp));
+
+  const collection = { records: here.records, find: finderSoFar(), stamp };
+  const offers = findOffers(saved.records, collection);
+  const keys = new Set(bringBack);
+  const accepted = offers.filter(({ key }) => keys.has(key));
+  if (accepted.length > 0) {
+    steps.push(acceptOffers(accepted, saved.records, collection));
+    steps.push(labelsReturning(tables, recordsSoFar(), saved.records, stamp));
+  }
+
+  const copies = lastOfEach([...saved.conflicts, ...merged.keptConflicts], ({ id }) => id);
+  const addedCopies = newConflicts(copies, { ...here, find: finderSoFar() });
   return {
     batch: {
-      records: [...replacedDefaults, ...merged.records, ...revived.values()],
-      keptConflicts: [...copies.values()],
+      records: recordsSoFar(),
+      keptConflicts: [...aligned.batch.keptConflicts, ...addedCopies],
     },
-    deletedSince,
+    addedCopies,
+    offers,
   };
 };
 

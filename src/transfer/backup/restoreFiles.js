@@ -1,15 +1,15 @@
 import { stopIfCancelled } from '../stopIfCancelled';
 
 /**
- * Copies photos out of the backup one at a time, then runs `commit`, which stores the records that
+ * Copies files out of the backup one at a time, then runs `commit`, which stores the records that
  * name them. If either fails or is cancelled, the copies are removed, but for any that `isNamed`.
  */
-export const withPhotosCopied = async ({ backup, names, photos, isNamed }, commit, task) => {
+export const copyFilesThen = async ({ backup, names, photos, isNamed }, commit, task) => {
   let copied = 0;
   try {
     for (const name of names) {
       stopIfCancelled(task.signal);
-      await photos.writeBytes(name, await backup.readPhoto(name));
+      await photos.writeBytes(name, await backup.readFile(name));
       copied += 1;
       task.onProgress?.(copied / names.length);
     }

@@ -1,0 +1,113 @@
+import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
+import { createNodeDevice } from '../../test/support/nodeDevice';
+import { isPurged } from '../records';
+import { selectRecentlyDeleted } from '../selectors';
+import { DAY_MS } from '../utilities';
+import { DeletedActions, DraftActions, StartupActions } from '.';
+
+const YEAR = 365;
+
+let app;
+beforeEach(async () => {
+  app = await startHeadlessApp({ device: createNodeDevice({ time: Date.UTC(2027, 0, 6) }) });
+});
+afterEach(() => app.close());
+
+const withPhotos = (...names) => ({ photos: names.map(name => ({ fileName: `${name}.jpg` })) });
+const storePhotos = async (...names) => {
+  for (const name of names) await app.device.photos.writeBytes(`${name}.jpg`, new Uint8Array(1));
+};
+const storedPhotos = async () =>
+  (await app.device.photos.list()).map(name => name.replace('.jpg', '')).sort();
+const remove = (id, type = 'jewelry') => {
+  app.device.time += 5;
+  return app.put({ type, id, deleted: true });
+};
+const listed = () => app.select(selectRecentlyDeleted).map(({ id }) => id);
+
+/** Launches once after each of these moves of the clock. */
+const launchAfter = async (...moves) => {
+  for (const days of moves) {
+    app.device.time += days * DAY_MS;
+    await app.close();
+    app = await startHeadlessApp({ device: app.device });
+    await app.dispatch(StartupActions.tidyUp());
+  }
+};
+
+test('after 30 days a deleted piece loses its content, and the files that nothing else names', async () => {
+  await storePhotos('own', 'shared', 'draft');
+  await launchAfter(0);
+  await app.put(
+    aPiece('A', withPhotos('own', 'shared', 'draft')),
+    aPiece('B', withPhotos('shared'))
+  );
+  await app.dispatch(DraftActions.keep({ values: withPhotos('draft') }));
+  await remove('A');
+
+  await launchAfter(29, 0, 1);
+  expect(listed()).toEqual(['A']);
+  expect(await storedPhotos()).toEqual(['draft', 'own', 'shared']);
+  await launchAfter(0);
+  expect(listed()).toEqual([]);
+  expect(isPurged(app.find('jewelry', 'A'))).toBe(true);
+  expect(await storedPhotos()).toEqual(['draft', 'shared']);
+});
+
+test('a file goes at the launch after a record lets go of it, and never otherwise', async () => {
+  await storePhotos('removed', 'kept', 'unclaimed');
+  await app.put(aPiece('A', withPhotos('removed', 'kept')));
+  await app.put(aPiece('A', withPhotos('kept')));
+  expect(await storedPhotos()).toEqual(['kept', 'removed', 'unclaimed']);
+  await launchAfter(0, 50, 50);
+  expect(await storedPhotos()).toEqual(['kept', 'unclaimed']);
+});
+
+test.each([
+  ['a year ahead for one launch', [29, YEAR, -YEAR, 0, 0]],
+  ['six weeks ahead for one launch', [29, 42, -42, 0, 0]],
+  ['corrected after being a year behind', [29, YEAR, 0, 0]],
+  ['a week behind for one launch', [29, -7, 7, 0]],
+])('a clock that is %s purges nothing, and the count goes on', async (_, moves) => {
+  await launchAfter(0);
+  await app.put(aPiece('A'));
+  await remove('A');
+  await launchAfter(...moves);
+  expect(listed()).toEqual(['A']);
+  await launchAfter(1, 0);
+  expect(listed()).toEqual([]);
+});
+
+test('a piece that is brought back and deleted again waits anew', async () => {
+  await launchAfter(0);
+  await app.put(aPiece('A'));
+  await remove('A');
+  await launchAfter(30);
+  await app.dispatch(DeletedActions.bringBack([{ type: 'jewelry', id: 'A' }]));
+  await remove('A');
+  await launchAfter(29, 0);
+  expect(listed()).toEqual(['A']);
+});
+
+test('looks and wishes wait too, but not a wish that she bought; "Erase now" takes their files', async () => {
+  await storePhotos('look', 'wish', 'edited');
+  const wish = { type: 'wishItem', name: 'Tiara', priority: 1 };
+  await app.put(
+    aPiece('A', withPhotos('edited')),
+    { type: 'look', id: 'gala', name: 'Gala', dateWorn: '2026-01-01', ...withPhotos('look') },
+    { ...wish, id: 'tiara', ...withPhotos('wish') },
+    { ...wish, id: 'bought', boughtAsId: 'A', deleted: true }
+  );
+  await app.put(aPiece('A', withPhotos()));
+  await remove('gala', 'look');
+  await remove('tiara', 'wishItem');
+  expect(listed()).toEqual(['tiara', 'gala']);
+
+  const asSeen = app.select(selectRecentlyDeleted);
+  await app.dispatch(DeletedActions.bringBack([asSeen[0]]));
+  await app.dispatch(DeletedActions.eraseNow(asSeen));
+  expect(app.find('wishItem', 'tiara')).toMatchObject({ name: 'Tiara', deleted: false });
+  expect(isPurged(app.find('look', 'gala'))).toBe(true);
+  // The photo removed in an edit waits for its Undo.
+  expect(await storedPhotos()).toEqual(['edited', 'wish']);
+});

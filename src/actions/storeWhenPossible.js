@@ -1,0 +1,17 @@
+import { batchStored } from './storeBatch';
+
+/**
+ * Like `storeBatch`, for what opening and unlocking the app depend on. If the disk is full the
+ * store takes the batch anyway, and the database gets it with the next write that succeeds.
+ * Resolves to `{ isWritten }`, or to null if `build` gives nothing.
+ */
+export const storeWhenPossible =
+  build =>
+  (dispatch, getState, { database, device }) =>
+    database.exclusively(async () => {
+      const batch = await build(getState());
+      if (!batch) return null;
+      const isWritten = await database.commitOrDefer(batch, { now: device.now() });
+      dispatch(batchStored(batch));
+      return { isWritten };
+    });

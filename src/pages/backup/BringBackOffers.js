@@ -1,0 +1,85 @@
+import PropTypes from 'prop-types';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useMoney } from '../../hooks';
+import { showRow } from '../../records';
+import { selectShowContext } from '../../selectors';
+import { groupInto, joinParts } from '../../utilities';
+import { ActionButton, ItemRow, SectionCard, SwitchRow } from '../../widgets';
+
+const NAMES_AT_A_TIME = 20;
+
+const OfferGroup = ({ group, offers, accepted, onChange, isBusy }) => {
+  const { t } = useTranslation('backup');
+  const money = useMoney();
+  const showContext = useSelector(selectShowContext);
+  const [shownCount, setShownCount] = useState(NAMES_AT_A_TIME);
+
+  const accept = (some, isOn) => {
+    const keys = new Set(accepted);
+    some.forEach(({ key }) => (isOn ? keys.add(key) : keys.delete(key)));
+    onChange(keys);
+  };
+  const detailOf = ({ field, row, position }) => {
+    if (!row) return undefined;
+    if (group === 'photos') {
+      return joinParts(t('common:photos.numbered', { number: position + 1 }), row.caption);
+    }
+    const showMoney = (hundredths, currency) => money(hundredths, { currency });
+    return row.title ?? showRow(field, row, { ...showContext, showMoney });
+  };
+
+  return (
+    <>
+      <SwitchRow
+        title={t([`bringBack.${group}`, 'bringBack.rows'], { count: offers.length })}
+        isOn={offers.every(({ key }) => accepted.has(key))}
+        isDisabled={isBusy}
+        onChange={isOn => accept(offers, isOn)}
+      />
+      {offers.slice(0, shownCount).map(offer => (
+        <ItemRow
+          key={offer.key}
+          isInCard
+          title={offer.title}
+          subtitle={detailOf(offer)}
+          isChecked={accepted.has(offer.key)}
+          isDisabled={isBusy}
+          onPress={() => accept([offer], !accepted.has(offer.key))}
+        />
+      ))}
+      {offers.length > shownCount && (
+        <ActionButton
+          variant="plain"
+          title={t('showMore', { count: offers.length - shownCount })}
+          onPress={() => setShownCount(shownCount + NAMES_AT_A_TIME)}
+        />
+      )}
+    </>
+  );
+};
+
+OfferGroup.propTypes = {
+  group: PropTypes.string.isRequired,
+  offers: PropTypes.array.isRequired,
+  accepted: PropTypes.instanceOf(Set).isRequired,
+  onChange: PropTypes.func.isRequired,
+  isBusy: PropTypes.bool,
+};
+
+/** Names what has been deleted or removed since the backup, to bring back singly or by kind. */
+export const BringBackOffers = ({ offers, ...props }) => {
+  const { t } = useTranslation('backup');
+  const groups = useMemo(() => [...groupInto(offers, ({ group }) => group)], [offers]);
+  return (
+    <SectionCard title={t('deletedSince')}>
+      {groups.map(([group, itsOffers]) => (
+        <OfferGroup key={group} group={group} offers={itsOffers} {...props} />
+      ))}
+    </SectionCard>
+  );
+};
+
+BringBackOffers.propTypes = { offers: PropTypes.array.isRequired };

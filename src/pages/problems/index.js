@@ -1,0 +1,3 @@
+export * from './ErrorBoundary';
+export * from './ErrorPage';
+export * from './StartupProblemPage';

@@ -1,0 +1,6 @@
+import { selectLocal } from './records';
+
+/** The report on the last damage that a launch found, until she erases what was kept of it. */
+export const selectDamage = state => selectLocal(state, 'damage');
+
+export const selectHasUnseenDamage = state => !!selectDamage(state) && !selectDamage(state).isSeen;

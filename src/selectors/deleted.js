@@ -1,0 +1,14 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { isPurged } from '../records';
+import { selectTable } from './records';
+
+// A wish that she bought became a piece; she did not delete it.
+const isListed = record => record.deleted && !isPurged(record) && !record.boughtAsId;
+
+/** The pieces, looks and wishes that she deleted and can still bring back, latest first. */
+export const selectRecentlyDeleted = createSelector(
+  ['jewelry', 'look', 'wishItem'].map(selectTable),
+  (...tables) =>
+    tables.flatMap(({ rows }) => rows.filter(isListed)).sort((a, b) => b.updatedAt - a.updatedAt)
+);

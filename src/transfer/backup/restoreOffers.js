@@ -1,0 +1,94 @@
+import {
+  broughtBack,
+  canBringBack,
+  isPurged,
+  LABEL_TYPES,
+  labelKeyOf,
+  photoNamesOf,
+  recordKeyOf,
+  removedRowsOf,
+  stampRecord,
+} from '../../records';
+import { foldText } from '../../utilities';
+
+/** An erased wish has lost its mark, and format 1 made none; the piece took its name and photos. */
+const wasBought = (wish, tombstone, { records }) => {
+  if (tombstone.boughtAsId) return true;
+  if (tombstone.stamps && !isPurged(tombstone)) return false;
+  const photos = photoNamesOf(wish);
+  const isFromWish = piece =>
+    piece.createdAt >= wish.createdAt &&
+    (foldText(piece.name) === foldText(wish.name) ||
+      photoNamesOf(piece).some(name => photos.includes(name)));
+  return records.some(
+    record => record.type === 'jewelry' && !isPurged(record) && isFromWish(record)
+  );
+};
+
+const hasNamesake = (label, { records }) =>
+  records.some(
+    ({ type, deleted, name }) =>
+      type === label.type && !deleted && foldText(name) === foldText(label.name)
+  );
+
+const recordOffers = (saved, tombstone, collection) => {
+  const { type } = saved;
+  if (!canBringBack(type)) return [];
+  if (type === 'wishItem' && wasBought(saved, tombstone, collection)) return [];
+  if (LABEL_TYPES.includes(type) && hasNamesake(saved, collection)) return [];
+  return [{ key: recordKeyOf(saved), group: type, title: tombstone.name ?? saved.name, saved }];
+};
+
+const rowOffers = (saved, current) =>
+  removedRowsOf(saved, current)
+    .filter(({ field }) => field.kind === 'rows')
+    .map(({ field, row }) => {
+      const position = saved[field.key].indexOf(row);
+      const key = `${recordKeyOf(saved)}/${field.key}/${position}`;
+      return { key, group: field.key, title: current.name, saved, field, row, position };
+    });
+
+/**
+ * What the backup has that has been deleted or removed since, each as `{ key, group, title, saved }`.
+ * A row of a list also has its `field`, `row` and `position`.
+ */
+export const findOffers = (savedRecords, collection) =>
+  savedRecords.flatMap(saved => {
+    const current = collection.find(saved.type, saved.id);
+    if (saved.deleted || current === saved) return [];
+    if (current.deleted) return recordOffers(saved, current, collection);
+    return current.stamps || current.updatedAt !== saved.updatedAt ? rowOffers(saved, current) : [];
+  });
+
+const withRow = (record, { field, row, position }) => {
+  const rows = record[field.key] ?? [];
+  return { ...record, [field.key]: [...rows.slice(0, position), row, ...rows.slice(position)] };
+};
+
+/** The records that change, stamped as ordinary edits. A label returns to the pieces that had it. */
+export const acceptOffers = (offers, savedRecords, { find, stamp }) => {
+  const changed = new Map();
+  const change = ({ type, id }, edit) => {
+    const key = recordKeyOf({ type, id });
+    changed.set(key, edit(changed.get(key) ?? find(type, id)));
+  };
+
+  offers.forEach(offer =>
+    change(offer.saved, current =>
+      offer.row
+        ? stampRecord(withRow(current, offer), current, stamp)
+        : broughtBack(offer.saved, current, stamp)
+    )
+  );
+  offers
+    .filter(({ group }) => LABEL_TYPES.includes(group))
+    .forEach(({ saved: label }) => {
+      const key = labelKeyOf(label.type);
+      const refile = piece =>
+        isPurged(piece) || piece[key]
+          ? piece
+          : stampRecord({ ...piece, [key]: label.id }, piece, stamp);
+      savedRecords.filter(saved => saved[key] === label.id).forEach(saved => change(saved, refile));
+    });
+  return [...changed.values()].filter(record => record !== find(record.type, record.id));
+};
