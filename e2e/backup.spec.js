@@ -3,6 +3,7 @@ const { readFileSync } = require('node:fs');
 const { strFromU8, unzipSync } = require('fflate');
 
 const { chooseFile, expect, takeDownload, test } = require('./support');
+const { damageDatabase } = require('./support/damage');
 const { control, fill, openApp, shown, startTrial, tap } = require('./support/app');
 const {
   backupFileOf,
@@ -120,4 +121,26 @@ test('a file that is cut short is refused, and another can be chosen on the spot
   await expect(page.getByText(/5 photos or papers are not in this file/)).toBeVisible();
   await tap(page, 'Back', 'Jewelry');
   await expect(shown(page, 'No jewelry yet — add your first piece.')).toBeVisible();
+});
+
+test('a damaged database is set aside, what can be read opens, and a backup mends it', async ({
+  page,
+}) => {
+  await openApp(page);
+  const backup = backupFileOf(RECORDS);
+  await restoreBackup(page, backup);
+  await damageDatabase(page, '"Tiara"');
+  await expect(shown(page, 'Wishes not read')).toBeVisible();
+  const { path } = await takeDownload(page, () => tap(page, /^Save the damaged file/));
+  expect(readFileSync(path, 'latin1')).toMatch(/^SQLite format 3\0[^]*Bedroom safe/);
+  await tap(page, 'Continue');
+  await expect(shown(page, '翡翠の指輪')).toBeVisible();
+
+  await damageDatabase(page, 'SQLite format 3');
+  await chooseFile(page, () => tap(page, 'Restore backup'), backup);
+  await tap(page, 'Restore', 'Erase what was kept', 'Erase');
+  await expect(shown(page, 'Erased')).toBeVisible();
+  await page.reload();
+  await tap(page, 'Lists', /^Wish/);
+  await expect(shown(page, 'Tiara')).toBeVisible();
 });
