@@ -8,7 +8,7 @@ import { useTheme } from 'react-native-paper';
 import { useStore } from 'react-redux';
 
 import { ROUTES, SyncIndicator, TabHeaderContext } from '../pages';
-import { selectDraft } from '../selectors';
+import { selectDraft, selectHasUnseenDamage } from '../selectors';
 import { PausedWhenHidden } from './PausedWhenHidden';
 import { STACKED_PAGES, TABS } from './routeTable';
 import { TabBar } from './TabBar';
@@ -39,21 +39,31 @@ const Home = () => (
   </TabHeaderContext>
 );
 
-/** A form that was open when the app was ended opens again, as it was. */
-const resumeDraft = ({ route, ...draft }) => ({
-  routes: [{ name: ROUTES.home }, { name: route.name, params: { ...route.params, draft } }],
+const routeOfDraft = ({ route, ...draft }) => ({
+  name: route.name,
+  params: { ...route.params, draft },
 });
+
+/** A form that was open when the app was ended opens again, under any new report of damage. */
+const openingStateOf = state => {
+  const draft = selectDraft(state);
+  const pages = [
+    ...(draft ? [routeOfDraft(draft)] : []),
+    ...(selectHasUnseenDamage(state) ? [{ name: ROUTES.damage }] : []),
+  ];
+  return pages.length > 0 ? { routes: [{ name: ROUTES.home }, ...pages] } : undefined;
+};
 
 export const AppNavigator = ({ ref }) => {
   const { navigation: theme } = useTheme();
   const store = useStore();
-  const [draft] = useState(() => selectDraft(store.getState()));
+  const [openingState] = useState(() => openingStateOf(store.getState()));
   return (
     <NavigationContainer
       ref={ref}
       theme={theme}
       documentTitle={NO_TITLE_CHANGES}
-      initialState={draft && resumeDraft(draft)}
+      initialState={openingState}
     >
       <Stack.Navigator
         detachInactiveScreens={CAN_DETACH}

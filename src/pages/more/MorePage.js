@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { DeviceActions } from '../../actions';
 import { LABEL_TYPES } from '../../records';
-import { selectDeletedPieces } from '../../selectors';
+import { selectRecentlyDeleted } from '../../selectors';
 import { AppText, MenuRow, ScrollBody, SectionCard } from '../../widgets';
 import { BackupRows } from '../backup';
 import { useCsvExport, useCsvImport } from '../csv';
@@ -26,7 +26,7 @@ export const MorePage = () => {
   const dispatch = useDispatch();
   const importCsv = useCsvImport();
   const exportCsv = useCsvExport();
-  const deletedCount = useSelector(selectDeletedPieces).length;
+  const deletedCount = useSelector(selectRecentlyDeleted).length;
 
   const link = (icon, title, route, { params, value } = {}) => (
     <MenuRow
@@ -53,7 +53,7 @@ export const MorePage = () => {
             })
           )}
           <CurrencyRow />
-          {link('delete-restore', t('deleted.title'), ROUTES.recentlyDeleted, {
+          {link('delete-restore', t('deleted:title'), ROUTES.recentlyDeleted, {
             value: deletedCount > 0 ? String(deletedCount) : undefined,
           })}
         </SectionCard>
