@@ -1,6 +1,12 @@
+/** Goes to an empty page of the same origin, so that SQLite lets go of its files. */
+const leaveApp = async page => {
+  await page.route('**/empty', route => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/empty');
+};
+
 /** Leaves the app, and overwrites the first `text` in the files of the browser's SQLite with zeros. */
 const damageDatabase = async (page, text) => {
-  await page.goto('/favicon.svg');
+  await leaveApp(page);
   await page.evaluate(async wanted => {
     const root = await navigator.storage.getDirectory();
     const pool = await root.getDirectoryHandle('.opsqlite-opfs-sahpool');
