@@ -81,7 +81,6 @@ export const ShowPage = () => {
       </View>
       <FlatList
         ref={list}
-        testID="slides"
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}
