@@ -7,7 +7,6 @@ import { photoStore } from './photoStore';
 const THUMBNAILS_AT_ONCE = 3;
 
 export const createPhotos = () => {
-  const intake = createIntake();
   const makeThumbnail = newestFirst(THUMBNAILS_AT_ONCE, async name => {
     // With no room for a thumbnail, the photo itself still shows.
     const size = await photoStore.makeThumbnail(name).then(
@@ -18,7 +17,7 @@ export const createPhotos = () => {
   });
 
   return {
-    ...intake,
+    ...createIntake(),
     locate: async (name, size) => {
       const address = await photoStore.addressOf(checkStoredName(name), size);
       if (address || size === 'full') return address;
@@ -33,10 +32,6 @@ export const createPhotos = () => {
       return photoStore
         .scaleToBase64(name, { longestSide, quality })
         .catch(failAs('device:notAPicture'));
-    },
-    remove: async name => {
-      await photoStore.remove(checkStoredName(name));
-      await intake.releaseOriginal(name);
     },
   };
 };

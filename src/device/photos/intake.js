@@ -18,6 +18,13 @@ const storeOriginal = async (name, options) => {
   originals.noteStored(name);
 };
 
+const release = name => originals.release(checkStoredName(name));
+
+const remove = async name => {
+  await photoStore.remove(checkStoredName(name));
+  await release(name);
+};
+
 const crop = async name => {
   const original = await originals.find(checkStoredName(name));
   const newName = newPhotoName();
@@ -46,8 +53,7 @@ export const createIntake = () => {
     return pictures;
   };
 
-  const release = name => originals.release(checkStoredName(name));
-
+  /** Resolves to whether she kept the photo. */
   const cropAndStore = async fileName => {
     const picture = await originals.find(fileName);
     const outcome = await whileRecoverable({ fileName }, () => cropPicture(picture, fileName));
@@ -57,24 +63,27 @@ export const createIntake = () => {
     return outcome !== 'cancelled';
   };
 
-  const capture = async (source, options = {}) => {
-    const pictures = await pick(source, options);
-    const isCropped = CROPS_SINGLE_PHOTOS && pictures.length === 1 && !options.isPaper;
+  const capture = async (source, { signal, isMultiple, isPaper } = {}) => {
+    const pictures = await pick(source, { signal, isMultiple });
+    const isCropped = CROPS_SINGLE_PHOTOS && pictures.length === 1 && !isPaper;
+    const keep = isCropped
+      ? cropAndStore
+      : fileName => storeOriginal(fileName, { isPaper }).then(() => true);
+
     const [fileNames, skipped] = [[], []];
     for (const { fileName, originalName, problem } of pictures) {
       try {
         if (problem) throw new UserError(problem);
-        if (options.signal?.aborted) await release(fileName);
-        else if (!isCropped)
-          await storeOriginal(fileName, options).then(() => fileNames.push(fileName));
-        else if (await cropAndStore(fileName)) fileNames.push(fileName);
+        if (!signal?.aborted && (await keep(fileName))) fileNames.push(fileName);
       } catch (error) {
         await release(fileName);
         if (pictures.length === 1) throw error;
         skipped.push(originalName);
       }
     }
-    return { fileNames, skipped };
+    if (!signal?.aborted) return { fileNames, skipped };
+    for (const { fileName } of pictures) await remove(fileName);
+    return { fileNames: [], skipped: [] };
   };
 
   const recover = async () => {
@@ -99,6 +108,7 @@ export const createIntake = () => {
     capture,
     crop,
     recover,
+    remove,
     releaseOriginal: release,
     clearOriginals: async keptNames => {
       const kept = new Set([...keptNames, (await flags.read(INTERRUPTED))?.fileName]);

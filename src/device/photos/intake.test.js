@@ -102,6 +102,21 @@ test('several photos are stored uncropped, and each can be cropped from its orig
   expect(await stored(await photos.crop(fileNames[0]))).toEqual([1024, 1024]);
 });
 
+test('giving up on several photos leaves none of them', async () => {
+  phone.nextPhotos([{}, {}, {}]);
+  const controller = new AbortController();
+  const taking = capture('library', { isMultiple: true, signal: controller.signal });
+  while ((await photos.list()).length === 0) await null;
+  controller.abort();
+  expect([await taking, phone.files()]).toEqual([undefined, []]);
+});
+
+test('files keep their names, and one that is empty is skipped', async () => {
+  phone.nextDocuments({ 'Ruby ring.jpg': phone.picture(30, 20), 'Empty.jpg': '' });
+  const { fileNames, skipped } = await photos.capture('files', { isMultiple: true });
+  expect([await stored(fileNames[0]), skipped]).toEqual([[30, 20], ['Empty.jpg']]);
+});
+
 test('bytes become a photo like any other', async () => {
   const name = await photos.addPicture(phone.picture(3000, 1500, { withPosition: true }));
   expect(await stored(name)).toEqual([2048, 1024]);

@@ -157,6 +157,6 @@ NamingStep.propTypes = {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
-  below: { gap: SPACE.small, paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
+  below: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
   outcome: { paddingVertical: SPACE.large },
 });
