@@ -5,7 +5,7 @@ import { control, fill, openApp, tap, text } from '../support/screenApp';
 const storedPhotos = () => phone.files().filter(path => path.startsWith('documents/photos'));
 
 test('the camera opens again after each piece, and the queue waits for her', async () => {
-  const relaunch = await openApp({ records: [aPiece('Old cuff')] });
+  const relaunch = await openApp({ records: [aPiece('cuff', { name: 'Old cuff' })] });
   [1, 2, 3].forEach(() => phone.nextPhoto());
   await tap('Add from photos', 'Take a photo', 'Save and next');
 
