@@ -40,7 +40,7 @@ test('375 pieces are moved, stolen, found, sold and restored, and add up after a
   await tap(page, 'Save');
   await expect(shown(page, '$35.50')).toBeVisible();
   await tap(page, 'Back', /^Amulet 1 /, 'More actions', 'Delete', 'Delete');
-  await expect(shown(page, /^22 pieces/)).toBeVisible();
+  await expect(shown(page, /^21 pieces/)).toBeVisible();
   await tap(page, 'More', /^Recently deleted/, 'Restore');
   await expect(shown(page, 'Nothing deleted')).toBeVisible();
 
@@ -54,7 +54,9 @@ test('375 pieces are moved, stolen, found, sold and restored, and add up after a
   });
 });
 
-test('going back keeps her place in the list', async ({ page }) => {
+test('the list keeps her place after a page and in the grid, and Tab follows its order', async ({
+  page,
+}) => {
   await openApp(page);
   await importSheet(
     page,
@@ -69,6 +71,23 @@ test('going back keeps her place in the list', async ({ page }) => {
   await expect(control(page, 'Edit')).toBeVisible();
   await tap(page, 'Back');
   await expect(control(page, 'Blue bead')).toBeInViewport();
+  for (const view of ['Show as grid', 'Show as list']) {
+    await tap(page, view);
+    await expect(control(page, 'Blue bead')).toBeInViewport();
+  }
+
+  await tap(page, 'Sort', 'Name', 'Add jewelry');
+  await fill(page, { Name: 'Bead 150 b' });
+  await tap(page, 'Save');
+  await expect(control(page, 'Bead 150 b')).toBeInViewport();
+
+  await tap(page, 'Sort', 'Recently added', 'Sort', 'Name');
+  await expect(list.getByRole('button', { name: /^Bead/ }).first()).toHaveAccessibleName('Bead 0');
+  await control(page, 'Bead 0').focus();
+  for (const name of ['Bead 1', 'Bead 2', 'Bead 3']) {
+    await page.keyboard.press('Tab');
+    await expect(control(page, name)).toBeFocused();
+  }
 });
 
 test('a second tab is told to use the first, and can take over when that closes', async ({

@@ -1,6 +1,7 @@
 export * from './useEditGuard';
 export * from './useFeedback';
 export * from './useFormDraft';
+export * from './useGridColumns';
 export * from './useHeldPage';
 export * from './useHousekeeping';
 export * from './useMoney';

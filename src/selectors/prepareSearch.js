@@ -4,6 +4,7 @@ import { GIFT_SIDES } from './gifts';
 import { PIECE_ORDERS, selectJewelryView } from './inventory';
 import { foldedNameOf, searchTextOfLook, selectLooks } from './looks';
 import { nameKeyOf, searchTextOf, selectEntries } from './pieceEntries';
+import { LOOK_PREPARATIONS } from './prepareLooks';
 import { selectWear } from './wear';
 
 const RECORDS_PER_SLICE = 250;
@@ -25,7 +26,8 @@ export function* prepareSearch(state) {
     looks.forEach(searchTextOfLook);
     yield;
   }
-  for (const select of [selectWear, ...Object.values({ ...PIECE_ORDERS, ...GIFT_SIDES })]) {
+  const lists = Object.values({ ...PIECE_ORDERS, ...GIFT_SIDES });
+  for (const select of [selectWear, ...lists, ...LOOK_PREPARATIONS]) {
     select(state);
     yield;
   }

@@ -45,10 +45,6 @@ export const clipText = (text, limit) => {
   return `${kept.join('').trimEnd()}…`;
 };
 
-export const searchWords = query => foldText(query).split(' ').filter(Boolean);
-
-export const hasEveryWord = (foldedText, words) => words.every(word => foldedText.includes(word));
-
 /** A key that sorts "Ring 2" before "Ring 10" with a plain comparison; Intl.Collator is slow on phones. */
 export const sortKeyOf = text => foldText(text).replace(/\d+/g, digits => digits.padStart(9, '0'));
 

@@ -12,7 +12,11 @@ const records = [
   aPiece('Ring', { locationId: 'Box', designer: 'Cartier', gemstones: diamond }),
   aPiece('Earrings', { locationId: 'Box', designer: 'cartier', purchasePrice: 90000 }),
   aPiece('Pin', { locationId: 'Box', giftFrom: 'Aunt', purchasePrice: 0 }),
-  aPiece('Chain', { locationId: 'Box', purchasePriceForeign: { currency: 'EUR', amount: 240000 } }),
+  aPiece('Chain', {
+    locationId: 'Box',
+    purchaseStore: 'Abroad',
+    purchasePriceForeign: { currency: 'EUR', amount: 240000 },
+  }),
   aPiece('Cuff', { locationId: 'Box', stays: lent('2026-12-01') }),
   aPiece('Watch', {
     locationId: 'Box',
@@ -110,4 +114,10 @@ test('the reports say what their totals leave out, and keep her choices', async 
   expect(await control('5 pieces have no appraisal')).toBeOnTheScreen();
   await tap('3 pieces have no price');
   expect(listed()).toEqual(['Cuff', 'Pin', 'Ring']);
+
+  await tap('Back', 'Purchases', /^2020, month/, /^Watch/, 'More actions', 'Delete', 'Delete');
+  await tap('Back');
+  expect(await text('No purchases in 2020')).toBeOnTheScreen();
+  await tap('Show all years', 'Store');
+  expect(await control(/^Abroad 1 piece, 1 in another currency$/)).toBeOnTheScreen();
 });

@@ -18,8 +18,8 @@ const listed = () =>
     .map(name => name.props.children)
     .sort();
 
-test('search and filters combine, total what is shown, and clear together', async () => {
-  await openApp({ records });
+test('filters combine and clear, a bulk delete has one Undo, and the view is remembered', async () => {
+  const relaunch = await openApp({ records });
   await tap('Location', 'Box');
   expect(await text('2 pieces · $900 paid (1 without a price)')).toBeOnTheScreen();
   await tap('More filters', 'Gifts');
@@ -27,10 +27,18 @@ test('search and filters combine, total what is shown, and clear together', asyn
   await fill({ Search: 'cuff' });
   await tap('Clear filters');
   expect(listed()).toEqual(['Cuff', 'Pin', 'Ring']);
-});
 
-test('the order and the grid are remembered', async () => {
-  const relaunch = await openApp({ records });
+  await tap('Location', 'Box', 'List actions', 'Select pieces', 'Select all');
+  await tap('More actions', 'Delete');
+  expect(await text('Delete 2 pieces?')).toBeOnTheScreen();
+  await tap('Delete', 'Clear filter Box');
+  expect(listed()).toEqual(['Ring']);
+  await tap('Undo');
+  await text('Undone');
+  expect(listed()).toEqual(['Cuff', 'Pin', 'Ring']);
+
+  await tap('List actions', 'Hide amounts');
+  expect(screen.queryByText(/\$/)).toBeNull();
   await tap('Sort', 'Price', 'Show as grid');
   await relaunch();
   expect(await control('Show as list')).toBeOnTheScreen();
@@ -50,18 +58,6 @@ test('a sale before the purchase asks, shows its gain, and clears when owned aga
 
   await tap('Mark owned', 'Mark owned', 'Back');
   expect(await statistics()).toMatchObject({ 'Items owned': '3', 'Money received': '$0.00' });
-});
-
-test('what is selected is deleted in bulk, and one Undo brings it back', async () => {
-  await openApp({ records });
-  await tap('Location', 'Box', 'List actions', 'Select pieces', 'Select all');
-  await tap('More actions', 'Delete');
-  expect(await text('Delete 2 pieces?')).toBeOnTheScreen();
-  await tap('Delete', 'Clear filter Box');
-  expect(listed()).toEqual(['Ring']);
-  await tap('Undo');
-  await text('Undone');
-  expect(listed()).toEqual(['Cuff', 'Pin', 'Ring']);
 });
 
 test('deleting a label says how many use it, keeps them, and leaves the active filter', async () => {
@@ -89,10 +85,10 @@ test('labels are added, renamed and merged, and a taken name is refused', async 
 
 test('the currency is relabelled, not converted', async () => {
   await openApp({ records });
-  await tap('More', 'Currency');
-  expect(await text(/does not convert/)).toBeOnTheScreen();
-  await fill({ 'Currency code': 'gbp' });
-  await tap('Save');
+  await tap('More', /^Currency/);
+  expect(await text(/not convert/)).toBeOnTheScreen();
+  await fill({ Search: 'gbp' });
+  await tap(/GBP/);
   expect(await statistics()).toMatchObject({ 'Money spent': '£1,100.00' });
 });
 

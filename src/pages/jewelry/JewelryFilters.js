@@ -88,6 +88,7 @@ export const JewelryFilters = memo(({ filters, onChange }) => {
       })),
       ...PIECE_TRAITS.map(trait => ({
         label: t(`traits.${trait}`),
+        detail: trait === 'out' ? t('outHint') : undefined,
         count: entriesWith({ traits: [...traits, trait] }).length,
         isSelected: traits.includes(trait),
         onPress: () => toggleTrait(trait),

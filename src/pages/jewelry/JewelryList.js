@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
+import { useGridColumns } from '../../hooks';
 import { PIECE_ORDERS } from '../../selectors';
 import { IconAction, RowList, SearchField, useDialogs } from '../../widgets';
 import { LocationCheckLink } from '../locationCheck';
@@ -15,13 +16,12 @@ import { JewelryFilters } from './JewelryFilters';
 import { JewelryRow } from './JewelryRow';
 import { TotalsLine } from './TotalsLine';
 
-const GRID_COLUMNS = 3;
-
 /** The search, filters and rows of a `list` from `useJewelryList`. Every render measures the rows. */
 export const JewelryList = memo(({ list, selected, onToggle }) => {
   const { t } = useTranslation('jewelry');
   const navigation = useNavigation();
   const { menu } = useDialogs();
+  const gridColumns = useGridColumns();
   const rowList = useRef();
   useScrollToTop(rowList);
 
@@ -71,7 +71,7 @@ export const JewelryList = memo(({ list, selected, onToggle }) => {
         </>
       }
       rows={entries}
-      columns={isGrid ? GRID_COLUMNS : 1}
+      columns={isGrid ? gridColumns : 1}
       renderRow={renderRow}
       resetKey={JSON.stringify([query, filters, order])}
       revealId={list.addedId}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { useAmount, useAreAmountsHidden } from '../../hooks';
 import { formatDate, translate } from '../../localization';
+import { openStayOf } from '../../records';
 import { selectWear } from '../../selectors';
 import { memoizeByValue } from '../../utilities';
 import { PieceRow } from '../shared';
@@ -18,8 +19,11 @@ const CAPTION_BY_ORDER = {
 
 const captionOf = memoizeByValue(key => translate(`jewelry:captions.${key}`));
 
-const worthOf = ({ status, value, isValueForeign }) =>
-  status === 'owned' && (value !== undefined || isValueForeign ? 'appraised' : 'paid');
+/** A piece that is gone or out has a tag in the figure's place. */
+const worthOf = ({ piece, status, value, isValueForeign }) =>
+  status === 'owned' &&
+  !openStayOf(piece) &&
+  (value !== undefined || isValueForeign ? 'appraised' : 'paid');
 
 /** A row of the jewelry list. Its figure is the one that the list is sorted by, or else its worth. */
 export const JewelryRow = memo(({ entry, order, isChecked, ...props }) => {

@@ -70,7 +70,7 @@ export const useJewelryList = firstFilters => {
       filteredLabels: Object.fromEntries(
         LABEL_TYPES.filter(type => labels[type].byId.has(search.filters[type])).map(type => [
           labelKeyOf(type),
-          search.filters[type],
+          labels[type].byId.get(search.filters[type]).id,
         ])
       ),
       setQuery,

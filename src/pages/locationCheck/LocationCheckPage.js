@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
+import { useHeldPage } from '../../hooks';
 import { translate } from '../../localization';
 import { expectedAt, PIECE_ORDERS, selectLabels, selectLocationCheck } from '../../selectors';
 import { GonePage } from '../shared';
@@ -10,15 +11,17 @@ import { TickOffPage } from './TickOffPage';
 
 /** A check of the location `locationId`: first its pieces to tick off, then those not seen. */
 export const LocationCheckPage = () => {
-  const { locationId } = useRoute().params;
+  const { params } = useRoute();
   const entries = useSelector(PIECE_ORDERS.name);
   const labels = useSelector(selectLabels);
+  const location = labels.location.byId.get(params.locationId);
+  const locationId = location?.id;
   const check = useSelector(state => selectLocationCheck(state, locationId));
   const { expected, outCount } = useMemo(
     () => expectedAt(entries, labels, locationId),
     [entries, labels, locationId]
   );
-  const location = labels.location.byId.get(locationId);
+  useHeldPage();
   if (!location) return <GonePage title={translate('locationCheck:start')} />;
 
   const props = { locationId, name: location.name, expected };

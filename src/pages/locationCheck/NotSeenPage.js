@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { LocationCheckActions } from '../../actions';
-import { SPACE } from '../../globalStyles';
+import { SPACE, themedStyles } from '../../globalStyles';
 import { useEditGuard, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
 import { selectLastChecked } from '../../selectors';
@@ -17,6 +17,7 @@ import { Page, PieceRow, useSetLabel } from '../shared';
 /** What a finished check did not find. A piece leaves the list once it is found, moved or lost. */
 export const NotSeenPage = ({ locationId, name, expected, notSeenIds }) => {
   const { t } = useTranslation('locationCheck');
+  const styles = useStyles();
   const navigation = useNavigation();
   const { run } = useTask();
   const guard = useEditGuard();
@@ -127,11 +128,15 @@ NotSeenPage.propTypes = {
   notSeenIds: PropTypes.arrayOf(PropTypes.string).isRequired,
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
+    marginTop: -SPACE.medium,
     paddingHorizontal: SPACE.medium,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
   },
-});
+}));

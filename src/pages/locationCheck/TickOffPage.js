@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { LocationCheckActions } from '../../actions';
-import { useEditGuard, useTask } from '../../hooks';
+import { useEditGuard, useGridColumns, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
 import { findEntries, selectLabels, selectLastChecked } from '../../selectors';
 import {
@@ -21,7 +21,6 @@ import {
 import { ROUTES } from '../routes';
 import { NoMatches, Page, PieceTile } from '../shared';
 
-const GRID_COLUMNS = 3;
 const FEW_PIECES = 12;
 const NO_TICKS = {};
 
@@ -31,6 +30,7 @@ export const TickOffPage = ({ locationId, name, expected, outCount, ticks = NO_T
   const { run } = useTask();
   const { confirm } = useDialogs();
   const guard = useEditGuard();
+  const columns = useGridColumns();
   const labels = useSelector(selectLabels);
   const lastChecked = useSelector(state => selectLastChecked(state, locationId));
   const [query, setQuery] = useState('');
@@ -86,7 +86,7 @@ export const TickOffPage = ({ locationId, name, expected, outCount, ticks = NO_T
           </AppText>
         }
         rows={rows}
-        columns={GRID_COLUMNS}
+        columns={columns}
         resetKey={query}
         renderRow={({ item }) => (
           <PieceTile

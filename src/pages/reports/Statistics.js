@@ -50,7 +50,7 @@ export const Statistics = () => {
           const label = t(`statistics.${key}`);
           const value = gaps[key] ? money(number) : formatNumber(number);
           return (
-            <View key={key} style={[styles.card, gaps[key] && styles.wide]}>
+            <View key={key} style={styles.card}>
               <SectionCard isPadded title={label}>
                 <View>
                   <View accessible role="group" aria-label={`${label}: ${value}`}>
@@ -70,6 +70,5 @@ export const Statistics = () => {
 const styles = StyleSheet.create({
   cards: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.small },
   card: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: SPACE.small },
-  wide: { width: '100%' },
   link: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginVertical: -SPACE.medium },
 });

@@ -1,20 +1,35 @@
 import PropTypes from 'prop-types';
-import { useLayoutEffect, useRef } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
+
+import { keepCellOrder } from './keepCellOrder';
 
 /**
  * FlashList's cell. A size is reported a moment after drawing, and FlashList throws "index out of
  * bounds" if the row has gone by then, so a report for a row no longer in this cell is dropped.
  */
-export const ListCell = ({ index, onLayout, ...props }) => {
+export const ListCell = ({ ref, index, onLayout, ...props }) => {
+  const cell = useRef();
+  useImperativeHandle(ref, () => cell.current, []);
   const shownIndex = useRef();
   useLayoutEffect(() => {
     shownIndex.current = index;
+    keepCellOrder(cell.current, index);
     return () => {
       shownIndex.current = undefined;
     };
   }, [index]);
-  return <View {...props} onLayout={event => shownIndex.current === index && onLayout(event)} />;
+  return (
+    <View
+      {...props}
+      ref={cell}
+      onLayout={event => shownIndex.current === index && onLayout(event)}
+    />
+  );
 };
 
-ListCell.propTypes = { index: PropTypes.number.isRequired, onLayout: PropTypes.func.isRequired };
+ListCell.propTypes = {
+  ref: PropTypes.object,
+  index: PropTypes.number.isRequired,
+  onLayout: PropTypes.func.isRequired,
+};

@@ -1,1 +1,0 @@
-export { indexBy } from './sortedLists';

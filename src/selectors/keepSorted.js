@@ -1,1 +1,0 @@
-export { keepSorted } from './sortedLists';
