@@ -3,6 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { isErasedCopy, isPurged, isWellFormed, recordKeyOf } from '../records';
 import { selectConflicts, selectDraft, selectKeptUndo, selectRecord } from '../selectors';
 import { UserError } from '../utilities';
+import { withReleasedFiles } from './releasedFiles';
 
 export const batchStored = createAction('Records/stored');
 
@@ -50,13 +51,13 @@ const withErasures = (state, batch) => {
  */
 export const storeBatch =
   (build, { onProgress } = {}) =>
-  (dispatch, getState, { database, device }) =>
+  (dispatch, getState, { database }) =>
     database.exclusively(async () => {
       const built = await build(getState());
       if (!built) return built;
       if (built.records?.every(isWellFormed) === false) throw new UserError('sync:malformed');
-      const batch = withErasures(getState(), built);
-      await database.commit(batch, { now: device.now(), onProgress });
+      const batch = withReleasedFiles(getState(), withErasures(getState(), built));
+      await database.commit(batch, { onProgress });
       dispatch(batchStored(batch));
       return batch;
     });

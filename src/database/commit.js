@@ -3,13 +3,13 @@ import { inChunks } from '../utilities';
 const ROWS_PER_STATEMENT = 500;
 const TABLES = ['records', 'conflicts', 'local'];
 
-const putRecords = (transaction, records, now) => {
+const putRecords = (transaction, records) => {
   const params = [];
-  records.forEach(record => params.push(now, record.type, record.id, JSON.stringify(record)));
+  records.forEach(record => params.push(record.type, record.id, JSON.stringify(record)));
   return transaction.execute(
-    `INSERT INTO records (storedAt, type, id, record)
-     VALUES (?, ?, ?, ?)${', (?, ?, ?, ?)'.repeat(records.length - 1)}
-     ON CONFLICT DO UPDATE SET storedAt = excluded.storedAt, record = excluded.record`,
+    `INSERT INTO records (type, id, record)
+     VALUES (?, ?, ?)${', (?, ?, ?)'.repeat(records.length - 1)}
+     ON CONFLICT DO UPDATE SET record = excluded.record`,
     params
   );
 };
@@ -21,14 +21,14 @@ const putRecords = (transaction, records, now) => {
  * - `local` holds values for this device only, where null removes one;
  * - `isWipe` empties the database first.
  */
-export const commit = (connection, batch, { now, onProgress }) =>
+export const commit = (connection, batch, { onProgress } = {}) =>
   connection.transaction(async transaction => {
     const { records = [], keptConflicts = [], droppedConflictIds = [], local = {}, isWipe } = batch;
     for (const table of isWipe ? TABLES : []) await transaction.execute(`DELETE FROM ${table}`);
 
     let stored = 0;
     for (const chunk of inChunks(records, ROWS_PER_STATEMENT)) {
-      await putRecords(transaction, chunk, now);
+      await putRecords(transaction, chunk);
       stored += chunk.length;
       onProgress?.(stored / records.length);
     }

@@ -27,7 +27,7 @@ export const MIGRATIONS = [
   [
     // What this step rewrites must not linger in free pages after she erases it.
     'PRAGMA secure_delete = ON',
-    ...['createdAt', 'updatedAt', 'updatedBy', 'seen'].map(
+    ...['createdAt', 'updatedAt', 'updatedBy', 'seen', 'deleted', 'storedAt'].map(
       column => `ALTER TABLE records DROP COLUMN ${column}`
     ),
     upgradeToFormat2,

@@ -1,6 +1,6 @@
 import { stampOfCell } from './cells';
 import { stampRecord } from './edits';
-import { mergeRecords } from './merge';
+import { mergeByCell } from './merge';
 import { foreignKeyOf } from './money';
 import { FIELDS_BY_TYPE, hasAmount } from './recordTypes';
 import { CURRENCY_SETTING_ID } from './setting';
@@ -78,7 +78,7 @@ export const alignCurrencies = (here, incoming, { stamp, answer }) => {
   const [mine, theirs] = [settingIn(here), settingIn(incoming)];
   if (!theirs?.currency || mine.currency === theirs.currency) return { incoming, batch: NOTHING };
 
-  let setting = mergeRecords(mine, theirs).record;
+  let setting = mergeByCell(mine, theirs).record;
   const [winner, loser] = setting.currency === mine.currency ? [here, incoming] : [incoming, here];
   const lostStamp = stampOfCell(settingIn(loser), 'currency');
   if (!coversStamp(settingIn(winner).seen, lostStamp)) {

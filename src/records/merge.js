@@ -169,7 +169,7 @@ const addsNothingTo = (version, other) =>
  * Merges two versions of a record, cell by cell, into `{ record, conflicts }`. The record is
  * `local` itself if nothing is new. `find(type, id)` tells labels of the same name.
  */
-export const mergeRecords = (local, incoming, find) => {
+export const mergeByCell = (local, incoming, find) => {
   if (isSameValue(local, incoming) || addsNothingTo(incoming, local)) {
     return { record: local, conflicts: [] };
   }
@@ -193,7 +193,7 @@ export const reconcile = (incomingRecords, findLocal) => {
   const merge = incoming => {
     const local = find(incoming.type, incoming.id);
     const { record, conflicts } = local
-      ? mergeRecords(local, incoming, find)
+      ? mergeByCell(local, incoming, find)
       : { record: incoming, conflicts: [] };
     if (record !== local) changed.set(recordKeyOf(record), record);
     conflicts.forEach(copy => copies.set(copy.id, copy));
@@ -219,7 +219,7 @@ export const withoutDeletion = (saved, local) => {
  */
 export const broughtBack = (saved, local, stamp) => {
   if (!isPurged(local)) {
-    const { record } = mergeRecords(local, withoutDeletion(saved, local));
+    const { record } = mergeByCell(local, withoutDeletion(saved, local));
     return stampRecord({ ...record, deleted: false }, record, stamp);
   }
   const previous = { ...saved, ...joinHistories(saved, local), base: baseOf(saved) };

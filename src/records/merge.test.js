@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { stampRecord } from './edits';
-import { broughtBack, mergeRecords, reconcile, withoutDeletion } from './merge';
+import { broughtBack, mergeByCell, reconcile, withoutDeletion } from './merge';
 import { isWellFormed } from './recordTypes';
 import { asDefault, asPurged, erasedUpTo, isPurged } from './stamps';
 
@@ -14,8 +14,8 @@ const rows = (...ids) => ids.map(id => ({ id, fileName: `${id}.jpg` }));
 
 /** Merges both ways round, which must agree. Gives the record, and what each copy holds. */
 const meet = (a, b, find) => {
-  const { record, conflicts } = mergeRecords(a, b, find);
-  const other = mergeRecords(b, a, find);
+  const { record, conflicts } = mergeByCell(a, b, find);
+  const other = mergeByCell(b, a, find);
   expect(other.record).toEqual(record);
   expect(other.conflicts).toEqual(expect.arrayContaining(conflicts));
   const copies = conflicts.map(({ record: { type, id, deleted, ...cell } }) => cell);
@@ -130,8 +130,8 @@ test('a default replaces nothing and is never a conflict', () => {
   const [dollars, euros] = ['USD', 'EUR'].map(currency =>
     asDefault({ type: 'setting', id: 'currency', currency })
   );
-  expect(mergeRecords(dollars, euros)).toEqual({ record: dollars, conflicts: [] });
-  expect(mergeRecords(euros, dollars)).toEqual({ record: euros, conflicts: [] });
+  expect(mergeByCell(dollars, euros)).toEqual({ record: dollars, conflicts: [] });
+  expect(mergeByCell(euros, dollars)).toEqual({ record: euros, conflicts: [] });
 });
 
 test('devices that edit and meet in any order end with one well-formed record', () => {
@@ -149,7 +149,7 @@ test('devices that edit and meet in any order end with one well-formed record', 
     fc.property(fc.array(step, { maxLength: 25, size: 'max' }), steps => {
       const versions = [first, first, edit(undefined, 'd2', 150, { story: 'sheet' }, true)];
       const pull = (at, from) => {
-        versions[at] = mergeRecords(versions[at], versions[from]).record;
+        versions[at] = mergeByCell(versions[at], versions[from]).record;
       };
       steps.forEach(({ at, from, now, change: fields }) => {
         if (from < 3) pull(at, from);

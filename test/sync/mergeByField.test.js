@@ -1,7 +1,13 @@
-import { JewelryActions, LabelActions, RecordActions, TravelActions } from '../../src/actions';
+import {
+  DeletedActions,
+  JewelryActions,
+  LabelActions,
+  RecordActions,
+  TravelActions,
+} from '../../src/actions';
 import { commitEdits } from '../../src/actions/commitEdits';
 import { storeBatch } from '../../src/actions/storeBatch';
-import { asPurged, isPurged, isWellFormed, withStatus } from '../../src/records';
+import { isPurged, isWellFormed, withStatus } from '../../src/records';
 import {
   selectAllRecords,
   selectKeptUndo,
@@ -24,8 +30,7 @@ const appraisal = (id, appraisedValue) => ({ id, appraisedValue });
 const ringOn = app => app.find('jewelry', 'ring');
 const editRing = (app, fields) => app.put({ type: 'jewelry', id: 'ring', ...fields });
 const copiesOn = app => app.conflicts().map(({ cell, record }) => [cell, record[cell]]);
-const erase = (app, type, id) =>
-  app.dispatch(storeBatch(() => ({ records: [asPurged(app.find(type, id))] })));
+const erase = (app, type, id) => app.dispatch(DeletedActions.eraseNow([app.find(type, id)]));
 const meet = async () => {
   await syncInTurn(a, b, a, b);
   expect(ringOn(a)).toEqual(ringOn(b));

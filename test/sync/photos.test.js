@@ -132,14 +132,14 @@ describe('a deleted piece’s photo', () => {
 
   test('leaves the cloud once no file has named it for 30 days', async () => {
     await b.sync();
-    await liveFor(9, a, b);
+    await liveFor(10, a, b);
     expect(cloudPhotos()).toHaveLength(2);
     await liveFor(1, a, b);
     expect(cloudPhotos()).toEqual([expect.stringMatching('photos/kept.')]);
   });
 
   test('stays while the file of a device that is away names it, and goes after that file', async () => {
-    await liveFor(9, a);
+    await liveFor(10, a);
     expect(cloudPhotos()).toHaveLength(2);
     await liveFor(2, a);
     expect(cloudPhotos()).toHaveLength(1);

@@ -1,6 +1,12 @@
-import { EntitlementActions, RecordActions, StartupActions, SyncActions } from '../../src/actions';
-import { storeBatch, storeLocal } from '../../src/actions/storeBatch';
-import { asPurged, isPurged, newTravelItem, RECORD_TYPES } from '../../src/records';
+import {
+  DeletedActions,
+  EntitlementActions,
+  RecordActions,
+  ResetActions,
+  SyncActions,
+} from '../../src/actions';
+import { storeLocal } from '../../src/actions/storeBatch';
+import { isPurged, newTravelItem, RECORD_TYPES } from '../../src/records';
 import {
   selectAllRecords,
   selectCurrency,
@@ -28,8 +34,7 @@ beforeEach(async () => {
 const notesOn = app => app.find('jewelry', 'ring').notes;
 const writeNotes = (app, notes) => app.put(aPiece('ring', { notes }));
 const stateFiles = () => [...account.keys()].filter(name => name.startsWith('state_'));
-const erase = app =>
-  app.dispatch(storeBatch(() => ({ records: [asPurged(app.find('jewelry', 'ring'))] })));
+const erase = app => app.dispatch(DeletedActions.eraseNow([app.find('jewelry', 'ring')]));
 const passDays = days =>
   [a, b].forEach(({ device }) => Object.assign(device, { time: device.time + days * DAY_MS }));
 
@@ -245,7 +250,7 @@ test('a restored phone has a new id, and its unsent edit that loses is still kep
 });
 
 describe('Reset on one of two devices', () => {
-  const reset = app => app.dispatch(StartupActions.wipe({ isSyncPaused: true }));
+  const reset = app => app.dispatch(ResetActions.wipe({ isSyncPaused: true }));
 
   test('leaves the cloud and the other device alone until she resumes', async () => {
     const before = new Map(account);

@@ -1,8 +1,7 @@
-import { LabelActions, RecordActions, SyncActions } from '../../../src/actions';
+import { DeletedActions, LabelActions, RecordActions, SyncActions } from '../../../src/actions';
 import { commitEdits } from '../../../src/actions/commitEdits';
 import { saveForm } from '../../../src/actions/saveForm';
-import { storeBatch } from '../../../src/actions/storeBatch';
-import { asPurged, isPurged, isUndone, PIECE_FORM_FIELDS, withStatus } from '../../../src/records';
+import { isPurged, isUndone, PIECE_FORM_FIELDS, withStatus } from '../../../src/records';
 import { selectKeptUndo, selectLabels, selectPieces, selectTable } from '../../../src/selectors';
 import { pickKeys } from '../../../src/utilities';
 import { aPiece } from '../../support/headlessApp';
@@ -132,7 +131,7 @@ export const createOwnerEvents = ({ random, ledger, phones, newWord }) => {
       const piece = random.pick(binnedOn(phone));
       if (!piece) return;
       ledger.noteErased(piece.id, piece.seen);
-      await phone.app.dispatch(storeBatch(() => ({ records: [asPurged(piece)] })));
+      await phone.app.dispatch(DeletedActions.eraseNow([piece]));
     },
 
     removeLocation: phone => {

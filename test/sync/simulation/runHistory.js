@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 
-import { StartupActions, SyncActions } from '../../../src/actions';
+import { DeletedActions, ResetActions, SyncActions } from '../../../src/actions';
 import { canBringBack, isPurged, RECORD_TYPES } from '../../../src/records';
 import { selectTable } from '../../../src/selectors';
 import { DAY_MS } from '../../../src/utilities';
@@ -63,7 +63,7 @@ const createDeviceEvents = ({ random, ledger, account, weather, faults, now }, o
       ledger.noteReset(phone);
       Object.assign(phone, { form: undefined, undos: [] });
       Object.assign(weather, { meanwhile: () => {} });
-      await phone.app.dispatch(StartupActions.wipe({ isSyncPaused: true }));
+      await phone.app.dispatch(ResetActions.wipe({ isSyncPaused: true }));
       await phone.app.dispatch(SyncActions.resume());
     },
     backUp: async phone => backups.push(await backUp(phone.app)),
@@ -83,7 +83,7 @@ const createDeviceEvents = ({ random, ledger, account, weather, faults, now }, o
 
 const purge = async (phone, ledger) => {
   const befores = piecesOn(phone).filter(piece => !isPurged(piece));
-  await phone.app.dispatch(StartupActions.purgeTombstones());
+  await phone.app.dispatch(DeletedActions.purgeExpired());
   befores
     .filter(({ id }) => isPurged(phone.app.find('jewelry', id)))
     .forEach(({ id, seen }) => ledger.noteErased(id, seen));
