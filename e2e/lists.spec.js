@@ -16,7 +16,7 @@ test('the grid can be searched in the instant that it appears', async ({ page })
   await page.addInitScript(() => {
     // Types the name of the fifth tile after the tiles are laid out, and before their sizes are reported.
     const tileWatcher = new MutationObserver(() => {
-      const fifth = document.body.textContent.match(/Ring 1\d\d/g)?.[4];
+      const fifth = document.body?.textContent.match(/Ring 1\d\d/g)?.[4];
       if (!fifth) return;
       tileWatcher.disconnect();
       const layoutWatcher = new ResizeObserver(() => {
