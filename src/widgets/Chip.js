@@ -101,6 +101,6 @@ const useStyles = themedStyles(colors => ({
     color: colors.text,
   },
   activeTitle: { color: colors.accent },
-  beforeIcon: { marginLeft: 8, marginRight: 1 },
+  beforeIcon: { marginLeft: 7, marginRight: 0 },
   cross: { width: 34, height: 44, marginRight: -8, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
+import { scalable, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { formatDate } from '../localization';
 import { addMonths } from '../utilities';
 import { ActionButton } from './ActionButton';
@@ -72,6 +72,7 @@ const useStyles = themedStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   cell: {
     minWidth: '20%',
+    flexBasis: scalable(50),
     flexGrow: 1,
     minHeight: TOUCH_SIZE,
     paddingHorizontal: SPACE.small,

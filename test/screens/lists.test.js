@@ -17,7 +17,7 @@ const leaveAndReturn = async (whileAway = () => {}) => {
   await settle();
 };
 
-test('a picker’s ticks survive the lock, the paywall and a restart, and Back asks', async () => {
+test('typed text survives the lock, and a picker’s ticks also the paywall and a restart, and Back asks', async () => {
   let uptime = 0;
   const relaunch = await openApp({
     records: [aPiece('ring', { name: 'Ring' }), aPiece('cuff', { name: 'Cuff' })],
@@ -27,16 +27,24 @@ test('a picker’s ticks survive the lock, the paywall and a restart, and Back a
     await fill({ Password: 'abcd12' });
     await tap('Unlock');
   };
+  const lockAndUnlock = async () => {
+    await leaveAndReturn(() => {
+      uptime += 90000;
+    });
+    await unlock();
+  };
   await tap('More', 'Security', 'Set password');
   await fill({ 'New password': 'abcd12', 'Repeat new password': 'abcd12' });
   await tap('Save');
   await control('Change password');
-  await tap('Back', 'Lists', 'Add pieces', /^Ring/);
+  await tap('Back', 'Locations', 'Add location');
+  await fill({ Name: 'Attic' });
+  await lockAndUnlock();
+  await control('Cancel');
+  expect(screen.getByDisplayValue('Attic')).toBeOnTheScreen();
 
-  await leaveAndReturn(() => {
-    uptime += 90000;
-  });
-  await unlock();
+  await tap('Cancel', 'Back', 'Lists', 'Add pieces', /^Ring/);
+  await lockAndUnlock();
   await control('Add 1 piece');
 
   await leaveAndReturn(lapse);
@@ -54,7 +62,7 @@ test('a picker’s ticks survive the lock, the paywall and a restart, and Back a
   await relaunch();
   await unlock();
   await control('Add jewelry');
-}, 60000);
+});
 
 test('after a lapse a wish still opens to read, with its photo, and its price can be hidden', async () => {
   const wish = {

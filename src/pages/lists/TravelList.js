@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { TravelActions } from '../../actions';
@@ -10,12 +10,16 @@ import { ActionButton, AddButton, AppText, EmptyState, IconAction, RowList } fro
 import { ROUTES } from '../routes';
 import { PieceRow } from '../shared';
 
+// At this width, a row's two buttons stack to leave its name room.
+const NARROW_WIDTH = 350;
+
 export const TravelList = () => {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
   const { run } = useTask();
   const guard = useEditGuard();
   const edit = guard((action, notice) => run(action, { notice, mayOverlap: true }));
+  const { width, fontScale } = useWindowDimensions();
   const items = useSelector(selectTravelList);
   const locations = useSelector(selectLabels).location.byId;
   const packedCount = items.filter(item => item.packed).length;
@@ -28,7 +32,7 @@ export const TravelList = () => {
       isChecked={packed}
       onPress={() => edit(TravelActions.setPacked(id, !packed))}
       accessory={
-        <>
+        <View style={width / fontScale > NARROW_WIDTH && styles.sideBySide}>
           <IconAction
             icon="information-outline"
             tone="quiet"
@@ -42,7 +46,7 @@ export const TravelList = () => {
               edit(TravelActions.remove(id), t('travel.removed', { name: piece.name }))
             }
           />
-        </>
+        </View>
       }
     />
   );
@@ -83,6 +87,7 @@ export const TravelList = () => {
 };
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
   head: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -13,7 +13,8 @@ const DialogContext = createContext(null);
 /**
  * `confirm`, `choose`, `prompt` and `pickDate` each take their dialog's props and resolve to its
  * answer, or to undefined when it is dismissed. `menu(title, items)` runs the chosen item's
- * `onPress`; falsy items are left out. `dismiss()` closes whichever is open.
+ * `onPress`; falsy items are left out. `dismiss()` closes whichever is open, and `isPrompting()`
+ * says whether that would lose typed text.
  */
 export const useDialogs = () => use(DialogContext);
 
@@ -28,6 +29,7 @@ const createDialogs = setOpen => {
       Keyboard.dismiss();
       const onAnswer = answer => {
         setOpen(current => (current?.onAnswer === onAnswer ? null : current));
+        if (latest?.onAnswer === onAnswer) latest.isAnswered = true;
         resolve(answer);
       };
       const key = (latest?.key ?? 0) + 1;
@@ -42,6 +44,7 @@ const createDialogs = setOpen => {
     prompt: show(PromptDialog),
     pickDate: show(DateDialog),
     dismiss: () => latest?.onDismiss(),
+    isPrompting: () => latest?.Dialog === PromptDialog && !latest.isAnswered,
     menu: async (title, items) => {
       const options = items.filter(Boolean).map((item, value) => ({ ...item, value }));
       return options[await choose({ title, options })]?.onPress();
