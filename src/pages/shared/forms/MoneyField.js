@@ -100,6 +100,7 @@ const styles = StyleSheet.create({
   fields: { gap: SPACE.medium },
   currency: {
     minWidth: TOUCH_SIZE,
+    paddingHorizontal: SPACE.small,
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
