@@ -1,5 +1,3 @@
-import { translate } from '../localization';
-import { SUPPORT_ADDRESS } from '../utilities';
 import { choosePaper } from './choosePaper';
 
 const withDevice =
@@ -24,11 +22,4 @@ export const DeviceActions = {
   openSettings: withDevice(device => device.sharing.openSettings()),
   share: withDevice((device, content) => device.sharing.text(content)),
   watchPresence: withDevice((device, listener) => device.presence.subscribe(listener)),
-  writeToSupport: withDevice(device =>
-    device.sharing.mail({
-      to: SUPPORT_ADDRESS,
-      subject: translate('more:support.subject', { version: device.appVersion }),
-      body: translate('more:support.body', { version: device.appVersion }),
-    })
-  ),
 };

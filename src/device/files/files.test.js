@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { Platform } from 'react-native';
 
 import { phone } from '../../../test/setup/phone';
 import { files } from '.';
@@ -53,6 +54,10 @@ describe('create', () => {
   test('a save counts only once it is written, which a share cannot promise', async () => {
     const file = await files.create('backup.zip');
     await file.append(bytesOf('PK'));
+    phone.nextShare('abandoned');
+    expect(await file.share('application/zip')).toBe(Platform.OS === 'android');
+    expect(phone.shared).toEqual([]);
+
     phone.nextSave('cancelled');
     expect(await file.save('application/zip')).toBe(false);
     phone.nextSave('failed');
@@ -62,6 +67,7 @@ describe('create', () => {
     expect(await file.save('application/zip')).toBe(true);
     expect(phone.saved).toMatchObject([{ name: 'backup.zip', text: 'PK' }]);
     await file.discard();
+    await files.clearTemporary();
     expect(phone.files()).toEqual([]);
   });
 

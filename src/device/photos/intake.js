@@ -4,7 +4,7 @@ import { cropPicture, CROPS_SINGLE_PHOTOS } from './cropPicture';
 import { originals } from './originals';
 import { checkStoredName, newPhotoName, PAPER_PICTURE, PHOTO } from './photoRules';
 import { photoStore } from './photoStore';
-import { PHOTO_SOURCES, pickPictures, recoverPicture } from './pickPictures';
+import { clearPickerFiles, PHOTO_SOURCES, pickPictures, recoverPicture } from './pickPictures';
 
 // Set while the camera or the cropper is in front, as Android may end the app behind either.
 const INTERRUPTED = 'photoInProgress';
@@ -111,7 +111,9 @@ export const createIntake = () => {
     remove,
     releaseOriginal: release,
     clearOriginals: async keptNames => {
-      const kept = new Set([...keptNames, (await flags.read(INTERRUPTED))?.fileName]);
+      const interrupted = await flags.read(INTERRUPTED);
+      if (!interrupted) await clearPickerFiles();
+      const kept = new Set([...keptNames, interrupted?.fileName]);
       for (const name of await originals.list()) {
         if (!kept.has(name) && !pickedSinceLaunch?.has(name)) await originals.release(name);
       }

@@ -144,6 +144,7 @@ describe('when the app is ended', () => {
     fs.writeFileSync(`${phone.folders.caches}/rn_image_picker_lib_temp_1.jpg`, written);
     launch();
     await device.files.clearTemporary();
+    await photos.clearOriginals([]);
     const { fileName } = await photos.recover();
     expect(fileName && (await stored(fileName))).toEqual(isRecovered ? [2048, 1536] : null);
     expect(phone.files()).toHaveLength(Number(isRecovered));

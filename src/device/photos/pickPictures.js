@@ -95,6 +95,10 @@ export const pickPictures = (source, { isMultiple = false, signal } = {}) =>
       .catch(reject);
   });
 
+export const clearPickerFiles = async () => {
+  if (!isPickerOpen) await removeLeftovers(PICKER_FILES);
+};
+
 /** Makes an original of what Android's camera wrote after the app was ended, and gives its name. */
 export const recoverPicture = async () => {
   if (isPickerOpen) return null;
@@ -102,6 +106,6 @@ export const recoverPicture = async () => {
     .filter(({ name, size }) => name.startsWith(PICKER_FILES.prefix) && size > 0)
     .sort((a, b) => b.mtime - a.mtime);
   const picture = newest && (await keepPicture('', path => RNFS.moveFile(newest.path, path)));
-  await removeLeftovers(PICKER_FILES);
+  await clearPickerFiles();
   return picture?.fileName ?? null;
 };

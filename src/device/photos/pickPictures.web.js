@@ -11,5 +11,7 @@ export const pickPictures = async (source, options) =>
     return { fileName, originalName: file.name };
   });
 
+export const clearPickerFiles = async () => {};
+
 /** A page is not ended behind its file chooser. */
 export const recoverPicture = async () => null;
