@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useGridColumns } from '../../../hooks';
 import { formatDate } from '../../../localization';
 import { selectWear } from '../../../selectors';
 import { EmptyState, RowList } from '../../../widgets';
@@ -13,7 +14,6 @@ import { PickerFilters } from './PickerFilters';
 import { useLeadingPieces } from './useLeadingPieces';
 import { usePickerRows } from './usePickerRows';
 
-const COLUMNS = 3;
 const NOTHING = new Set();
 
 /**
@@ -32,6 +32,7 @@ export const PiecePicker = ({
   onToggle,
 }) => {
   const { t } = useTranslation('looks');
+  const columns = useGridColumns();
   const wear = useSelector(selectWear);
   const leading = useLeadingPieces(selected, firstIds, isSuggesting);
   const { rows, filters, isFiltered, changeFilters, clearFilters } = usePickerRows({
@@ -67,7 +68,7 @@ export const PiecePicker = ({
       <RowList
         controls={hasPieces && <PickerFilters filters={filters} onChange={changeFilters} />}
         rows={rows}
-        columns={COLUMNS}
+        columns={columns}
         renderRow={renderTile}
         resetKey={JSON.stringify([filters, leading.reorders])}
         empty={
