@@ -7,9 +7,6 @@ const PIECES = ['Ring', 'Pin', 'Cuff', 'Drops'].map((name, at) => ({
   ...(name === 'Cuff' && { goesWithIds: ['Drops'] }),
 }));
 
-// The time zone is set by hand below, which a context that has one of its own would refuse.
-test.use({ timezoneId: undefined });
-
 test('a plan keeps its day across time zones and midnight, and waits for her answer', async ({
   page,
 }) => {

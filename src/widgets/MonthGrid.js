@@ -81,7 +81,7 @@ export const MonthGrid = ({
           variant="small"
           tone={isFilled ? 'onAccent' : 'text'}
           maxFontSizeMultiplier={1.5}
-          style={[styles.number, isFilled && styles.filledNumber]}
+          style={[styles.number, mark && styles.numberOnPicture, isFilled && styles.filledNumber]}
         >
           {Number(day.slice(8))}
         </AppText>
@@ -170,5 +170,6 @@ const useStyles = themedStyles(colors => ({
   faded: { flex: 1, opacity: 0.45 },
   tick: { right: 2, bottom: 2 },
   number: { position: 'absolute', paddingHorizontal: 3, borderBottomRightRadius: CORNER_RADIUS },
+  numberOnPicture: { backgroundColor: colors.card },
   filledNumber: { backgroundColor: colors.accent },
 }));
