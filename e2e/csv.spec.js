@@ -7,7 +7,7 @@ const { control, openApp, shown, startTrial, tap } = require('./support/app');
 
 const EXAMPLE = join(__dirname, '../examples/collection.csv');
 
-const importFile = (page, file) => chooseFile(page, () => tap(page, 'Import CSV'), file);
+const importFile = (page, file) => chooseFile(page, () => tap(page, 'Import CSV or Excel'), file);
 const fileOf = text => ({ name: 'sheet.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 const rowsIn = path =>
   Papa.parse(readFileSync(path, 'utf8'), { header: true, skipEmptyLines: true }).data;

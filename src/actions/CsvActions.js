@@ -1,4 +1,4 @@
-import { currencySetting, hasAmount, isPurged } from '../records';
+import { currencySetting, hasAmount, isUndone } from '../records';
 import {
   selectAllRecords,
   selectCurrency,
@@ -7,27 +7,24 @@ import {
   selectPieces,
   selectRecord,
 } from '../selectors';
-import { planImport, readSheet, writeCsv } from '../transfer';
-import { localDayOf, UserError } from '../utilities';
+import { planImport, readSheet, storePictures, writeCsv } from '../transfer';
+import { isSameValue, localDayOf, UserError } from '../utilities';
 import { commitEdits } from './commitEdits';
+import { removeUnusedPhotos } from './removeUnusedPhotos';
 import { waitUntilUnlocked } from './waitUntilUnlocked';
 
-/** A piece in Recently deleted is still here. One whose import was undone is not. */
-const isAlreadyHere = (state, id) => {
-  const piece = selectRecord(state, 'jewelry', id);
-  return !!piece && !isPurged(piece);
-};
+export { decideRows } from '../transfer';
 
 /** A file may set the currency only where the owner has not, and no amount would be relabelled. */
 const canChangeCurrency = (state, locale) =>
   (selectCurrencySetting(state).updatedAt === 0 || selectCurrency(state) === locale.currency) &&
   !selectAllRecords(state).some(hasAmount);
 
-/** Opens the file chooser. Resolves to the file as a sheet, or to null on cancel. */
+/** Opens the file chooser. Resolves to the file's sheets, or to null on cancel. */
 const pickSheet =
   ({ onPicked } = {}) =>
   async (dispatch, getState, { device }) => {
-    const file = await device.files.pick('csv');
+    const file = await device.files.pick('sheet');
     if (!file) return null;
     try {
       onPicked?.(file);
@@ -39,10 +36,10 @@ const pickSheet =
 
 /** Resolves to the plan that the preview shows and `importPlan` stores. */
 const previewSheet =
-  (sheet, answers = {}, { isStale } = {}) =>
+  (file, answers = {}, { isStale } = {}) =>
   (dispatch, getState, { device }) => {
     const state = getState();
-    return planImport(sheet, answers, {
+    return planImport(file, answers, {
       isStale,
       now: device.now(),
       today: localDayOf(device.now()),
@@ -52,26 +49,74 @@ const previewSheet =
       labels: selectLabels(state),
       currency: selectCurrency(state),
       canChangeCurrency: canChangeCurrency(state, device.locale),
-      isAlreadyHere: id => isAlreadyHere(state, id),
+      pieces: selectPieces(state),
+      findPiece: id => selectRecord(state, 'jewelry', id),
     });
   };
 
-/** One transaction; resolves to the changes for Undo. Sync may have run since the plan was made. */
-const importPlan =
-  (plan, { onProgress } = {}) =>
-  (dispatch, getState, { device }) =>
-    dispatch(
-      commitEdits(
-        state => {
-          const pieces = plan.pieces.filter(({ id }) => !isAlreadyHere(state, id));
-          if (pieces.length === 0) return [];
-          if (plan.currency === selectCurrency(state)) return plan.labels.concat(pieces);
-          if (!canChangeCurrency(state, device.locale)) throw new UserError('csv:currencyChanged');
-          return plan.labels.concat(pieces, currencySetting(plan.currency));
-        },
-        { onProgress }
-      )
+/** Sync may have run since the preview. A piece that has arrived meanwhile is left alone. */
+const piecesToAdd = (state, plan, photosByRow, newId) =>
+  plan.added.flatMap(row => {
+    const photos = photosByRow.get(row);
+    const piece = photos ? { ...row.piece, photos } : row.piece;
+    const stored = selectRecord(state, 'jewelry', piece.id);
+    // She may add a row although its piece is here, and it is then another piece.
+    if (row.kind === 'copy' || (stored && row.kind !== 'new')) return { ...piece, id: newId() };
+    return !stored || isUndone(stored) ? piece : [];
+  });
+
+/** A piece is updated only while it still is, in those fields, what she was shown. */
+const piecesToUpdate = (state, plan, photosByRow) =>
+  plan.updated.flatMap(row => {
+    const current = selectRecord(state, 'jewelry', row.stored.id);
+    const isAsShown = ['deleted', 'status', ...Object.keys(row.changes)].every(key =>
+      isSameValue(current[key], row.stored[key])
     );
+    return isAsShown
+      ? { ...current, ...row.changes, photos: current.photos ?? photosByRow.get(row) }
+      : [];
+  });
+
+const commitImport = (plan, photosByRow, device, onProgress) =>
+  commitEdits(
+    state => {
+      const pieces = piecesToAdd(state, plan, photosByRow, device.randomId).concat(
+        piecesToUpdate(state, plan, photosByRow)
+      );
+      if (pieces.length === 0) return [];
+      if (plan.currency === selectCurrency(state)) return plan.labels.concat(pieces);
+      if (!canChangeCurrency(state, device.locale)) throw new UserError('csv:currencyChanged');
+      return plan.labels.concat(pieces, currencySetting(plan.currency));
+    },
+    { isImport: true, keepUndo: { fileName: plan.fileName, madeAt: device.now() }, onProgress }
+  );
+
+/**
+ * Stores a workbook's pictures, and then the plan in one transaction. Resolves to the `changes` for
+ * Undo, and the rows whose `unreadablePictures` were skipped.
+ */
+const importPlan =
+  (plan, { signal, onProgress } = {}) =>
+  async (dispatch, getState, { device }) => {
+    const rows = plan.added.concat(plan.updated).filter(({ pictures }) => pictures);
+    const fileNames = [];
+    const addPicture = async bytes => {
+      fileNames.push(await device.photos.addPicture(bytes));
+      return fileNames.at(-1);
+    };
+    try {
+      const { photosByRow, unreadablePictures } = await storePictures(rows, addPicture, {
+        signal,
+        onProgress,
+      });
+      const changes = await dispatch(
+        commitImport(plan, photosByRow, device, rows.length > 0 ? undefined : onProgress)
+      );
+      return { changes, unreadablePictures };
+    } finally {
+      await dispatch(removeUnusedPhotos(fileNames));
+    }
+  };
 
 /** Offers every piece in the share sheet. Resolves to their number, or to null on cancel. */
 const exportPieces =

@@ -69,6 +69,3 @@ export const parseAmount = (text, { decimalMark, currency: ownCurrency, stated }
     ? result
     : { foreign: { currency, amount: result.value } };
 };
-
-export const parseMoney = (text, decimalMark) =>
-  parseHundredths(splitAmount(text).digits ?? text, decimalMark);

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
-import { control, openApp, rows, settle, tap, text } from '../support/screenApp';
+import { control, isChosen, openApp, rows, settle, tap, text } from '../support/screenApp';
 
 const openMore = async () => {
   await tap('More');
@@ -12,14 +12,14 @@ const openMore = async () => {
 const importFile = async content => {
   phone.nextDocument('jewelry.csv', content);
   await openMore();
-  await tap('Import CSV');
+  await tap('Import CSV or Excel');
 };
 
 describe('import', () => {
   test('fills the empty list, once for a double tap, and Undo empties it again', async () => {
     await openApp();
     phone.nextDocument('box.csv', 'Item,Maker,Cost\nGold ring,Ash,16.99\nPin,,19.99\n,,5');
-    await tap('Import CSV');
+    await tap('Import CSV or Excel');
     await text('$36.98');
     await text('1 row has no name and is left out (row 4).');
 
@@ -33,14 +33,28 @@ describe('import', () => {
     expect(await text(/No jewelry yet/)).toBeOnTheScreen();
   });
 
-  test('says that a file is already in', async () => {
+  test('tells known rows from changed, updates and leaves out as asked, and undoes it later', async () => {
     await openApp();
-    await importFile('Name\nRing');
-    await tap('Import 1 piece');
-    await text('Imported 1 piece');
-    await importFile('Name\nRing');
+    await importFile('Name,Price\nRing,5\nCuff,7');
+    await tap('Import 2 pieces');
+    await text('Imported 2 pieces');
+    await importFile('Name,Price\nRing,5.00\nCuff,7');
     await text(/This file is already in/);
     expect(await control('Nothing to import')).toBeDisabled();
+    await tap('Back');
+
+    await importFile('Name,Price,Recipient\nRing,6,\nCuff,7,\nPin,8,Niece\nClip,9,');
+    await text('Price: $5.00 → $6.00');
+    await tap('Update it from the sheet', 'Given to', 'Rows', 'Import row 5, Clip');
+    await text('Row 5 · Left out');
+    await text('Given away');
+    await tap('Import 1 and update 1');
+    await text('Imported 1 piece · Updated 1 piece');
+
+    await openMore();
+    await tap('Undo last import', 'Undo import');
+    await text('Removed 1 piece · Took back 1 update');
+    expect(screen.queryByText('Undo last import')).toBeNull();
   });
 
   test('asks for a name column, and takes the correction', async () => {
@@ -56,7 +70,7 @@ describe('import', () => {
     await openApp();
     await importFile('Name,Bought on,Price,Era\nRing,03/04/2020,lots,Deco');
     await text('Row 2, Price: “lots”');
-    expect(await control('Mar 4, 2020')).toBeChecked();
+    expect(await isChosen('Mar 4, 2020')).toBe(true);
 
     await tap('Apr 3, 2020', 'Era: Add to Notes', 'Leave out');
     fireEvent.press(await screen.findByRole('button', { expanded: false }));
@@ -64,10 +78,10 @@ describe('import', () => {
     expect(screen.getAllByText('Apr 3, 2020')).toHaveLength(2);
   });
 
-  test('refuses a workbook with the fix, and offers another try', async () => {
+  test('refuses a damaged workbook with the fix, and offers another try', async () => {
     await openApp();
     await importFile(Buffer.from('504b030414000600e9ff', 'hex'));
-    await text(/save it as “CSV UTF-8”/);
+    await text(/save it as .xlsx or “CSV UTF-8”/);
     phone.nextDocument('saved.csv', 'Name\nRing');
     await tap('Choose another file');
     expect(await control('Import 1 piece')).toBeEnabled();

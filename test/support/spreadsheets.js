@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { CsvActions } from '../../src/actions';
+import { CsvActions, decideRows } from '../../src/actions';
 import { startHeadlessApp } from './headlessApp';
 import { createNodeDevice } from './nodeDevice';
 
@@ -17,15 +17,23 @@ export const startSheetApp = async locale => {
     writeFileSync(device.nextPick, content);
     return app.dispatch(CsvActions.pickSheet());
   };
-  const preview = async (content, answers) =>
-    app.dispatch(CsvActions.previewSheet(await pick(content), answers));
+  /** `fates` is by row number, and `updatesAll` takes every changed row. */
+  const preview = async (content, { fates, updatesAll, ...answers } = {}) => {
+    const plan = await app.dispatch(CsvActions.previewSheet(await pick(content), answers));
+    const fateOf = row => fates?.[row.number] ?? (updatesAll && 'update');
+    return {
+      ...decideRows(plan, Object.fromEntries(plan.rows.map(row => [row.id, fateOf(row)]))),
+      columns: plan.tables.flatMap(table => table.columns),
+      placesOf: kind => plan.rows.filter(row => row.kind === kind).map(row => row.place),
+    };
+  };
   return {
     ...app,
     pick,
     preview,
     importSheet: async (content, answers) => {
       const plan = await preview(content, answers);
-      return { ...plan, changes: await app.dispatch(CsvActions.importPlan(plan)) };
+      return { ...plan, ...(await app.dispatch(CsvActions.importPlan(plan))) };
     },
     exportText: async () => {
       await app.dispatch(CsvActions.exportPieces());

@@ -6,18 +6,22 @@ import { useSelector } from 'react-redux';
 import { formatDate, formatNumber } from '../../localization';
 import { selectToday } from '../../selectors';
 import { readDate, readDigits } from '../../utilities';
-import { AppText, SectionCard, Segments } from '../../widgets';
+import { AppText, ChipChoice, SectionCard, Segments } from '../../widgets';
+import { glimpseOf } from './glimpse';
 
 /** Columns whose values fit two readings. Each option shows what it makes of one of them. */
 export const ImportGuesses = ({ plan, flips = {}, onFlip }) => {
   const { t } = useTranslation('csv');
   const today = useSelector(selectToday);
-  const guesses = plan.columns.flatMap(({ heading, guesses: own }) =>
-    own.map(guess => ({ ...guess, heading }))
-  );
+  const guesses = plan.tables
+    .flatMap(({ columns }) => columns)
+    .flatMap(({ heading, guesses: own }) => own.map(guess => ({ ...guess, heading })));
   if (guesses.length === 0) return null;
 
   const describeOption = ({ name, example }, option) => {
+    if (name === 'meaning') {
+      return plan.targets.fields.find(({ key }) => key === option)?.label ?? t('guesses.notes');
+    }
     if (name === 'unit') return t('guesses.measure', { number: example, unit: option });
     if (name === 'dateOrder') {
       const date = readDate(example, option, today);
@@ -31,11 +35,15 @@ export const ImportGuesses = ({ plan, flips = {}, onFlip }) => {
   return (
     <SectionCard isPadded title={t('guesses.title')}>
       {guesses.map(guess => {
-        const question = t('guesses.question', { heading: guess.heading, example: guess.example });
+        const question = t('guesses.question', {
+          heading: glimpseOf(guess.heading),
+          example: glimpseOf(guess.example),
+        });
+        const Choice = guess.name === 'meaning' ? ChipChoice : Segments;
         return (
           <Fragment key={guess.id}>
             <AppText>{question}</AppText>
-            <Segments
+            <Choice
               label={question}
               value={flips[guess.id] ?? guess.value}
               options={guess.options.map(value => ({ value, label: describeOption(guess, value) }))}

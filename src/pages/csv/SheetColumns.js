@@ -3,40 +3,60 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
+import { useAreAmountsHidden } from '../../hooks';
+import { joinParts } from '../../utilities';
 import { PickField, SectionCard, SwitchRow, useDialogs } from '../../widgets';
-import { glimpseOf } from './glimpse';
+import { glimpseOf, maskDigits } from './glimpse';
 
 /** Each column with a value from it and what it becomes. A tap picks something else. */
-export const SheetColumns = ({ plan, chosen = {}, onChoose }) => {
+export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
   const { t } = useTranslation('csv');
   const dialogs = useDialogs();
+  const areAmountsHidden = useAreAmountsHidden();
   const { toNotes, leftOut, fields } = plan.targets;
   const options = [
     { value: toNotes, label: t('columns.toNotes') },
     { value: leftOut, label: t('columns.leftOut') },
     ...fields.map(({ key, label }) => ({ value: key, label })),
   ];
-  const columns = plan.columns.map(column => ({
-    ...column,
-    target: chosen[column.index] ?? column.target,
-  }));
+  const columns = table.columns.map(column =>
+    chosen[column.id] ? { ...column, target: chosen[column.id], otherTargets: [] } : column
+  );
   const isField = target => target !== toNotes && target !== leftOut;
   const unmatched = columns.filter(({ target }) => !isField(target));
-  const allTo = (some, target) => Object.fromEntries(some.map(({ index }) => [index, target]));
+  const allTo = (some, target) => Object.fromEntries(some.map(({ id }) => [id, target]));
 
   const onPick = async column => {
     const target = await dialogs.choose({
       title: t('columns.pick', { heading: glimpseOf(column.heading) }),
       options: options.map(option => ({ ...option, isSelected: option.value === column.target })),
     });
-    if (!target || target === column.target) return;
+    if (!target) return;
     // A field takes one column, so the one that had it goes to Notes.
     const displaced = columns.filter(other => isField(target) && other.target === target);
-    onChoose({ ...allTo(displaced, toNotes), [column.index]: target });
+    onChoose({ ...allTo(displaced, toNotes), [column.id]: target });
   };
 
+  const labelOf = target => options.find(({ value }) => value === target).label;
+  const textOf = ({ target, otherTargets }) =>
+    otherTargets.length > 0
+      ? t('columns.byRow', { fields: [target, ...otherTargets].map(labelOf).join(t('columns.or')) })
+      : labelOf(target);
+  const sampleOf = ({ sample, target }) => {
+    const isAmount = fields.find(({ key }) => key === target)?.isAmount;
+    return isAmount && areAmountsHidden ? maskDigits(glimpseOf(sample)) : glimpseOf(sample);
+  };
+  const name = joinParts(
+    table.sheetName,
+    table.headingRow > 1 && t('columns.fromRow', { row: table.headingRow })
+  );
+
   return (
-    <SectionCard title={t('columns.title')}>
+    <SectionCard
+      title={
+        plan.tables.length > 1 && name ? t('columns.titleOfTable', { name }) : t('columns.title')
+      }
+    >
       {unmatched.length > 1 && (
         <SwitchRow
           title={t('columns.allToNotes')}
@@ -47,10 +67,10 @@ export const SheetColumns = ({ plan, chosen = {}, onChoose }) => {
       <View style={styles.columns}>
         {columns.map(column => (
           <PickField
-            key={column.index}
+            key={column.id}
             label={glimpseOf(column.heading)}
-            text={options.find(({ value }) => value === column.target).label}
-            hint={t('columns.sample', { sample: glimpseOf(column.sample) })}
+            text={textOf(column)}
+            hint={t('columns.sample', { sample: sampleOf(column) })}
             onPress={() => onPick(column)}
           />
         ))}
@@ -61,6 +81,7 @@ export const SheetColumns = ({ plan, chosen = {}, onChoose }) => {
 
 SheetColumns.propTypes = {
   plan: PropTypes.object.isRequired,
+  table: PropTypes.object.isRequired,
   chosen: PropTypes.object,
   onChoose: PropTypes.func.isRequired,
 };

@@ -1,7 +1,7 @@
 import { ROUTES } from '../routes';
 import { ImportPage } from './ImportPage';
 
-export * from './useCsvExport';
+export * from './SheetRows';
 export * from './useCsvImport';
 
 export const IMPORT_PAGES = {

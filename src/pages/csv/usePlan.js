@@ -1,25 +1,29 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { CsvActions } from '../../actions';
+import { CsvActions, decideRows } from '../../actions';
 import { useFeedback } from '../../hooks';
 
-/** The plan for these answers. While a new one is worked out, the last stays and is not `isCurrent`. */
-export const usePlan = (sheet, answers) => {
+/**
+ * The plan for her `answers` about the sheet and the `fates` that she gave its rows. While a new one is worked
+ * out, the last stays and is not `isCurrent`.
+ */
+export const usePlan = (file, answers, fates) => {
   const dispatch = useDispatch();
   const { warn } = useFeedback();
   const [latest, setLatest] = useState({});
 
   useEffect(() => {
     let isStale = false;
-    dispatch(CsvActions.previewSheet(sheet, answers, { isStale: () => isStale })).then(
-      plan => !isStale && setLatest({ plan, sheet, answers }),
+    dispatch(CsvActions.previewSheet(file, answers, { isStale: () => isStale })).then(
+      plan => !isStale && setLatest({ plan, file, answers }),
       warn
     );
     return () => {
       isStale = true;
     };
-  }, [dispatch, warn, sheet, answers]);
+  }, [dispatch, warn, file, answers]);
 
-  return { plan: latest.plan, isCurrent: latest.sheet === sheet && latest.answers === answers };
+  const plan = useMemo(() => latest.plan && decideRows(latest.plan, fates), [latest, fates]);
+  return { plan, isCurrent: latest.file === file && latest.answers === answers };
 };

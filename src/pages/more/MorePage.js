@@ -7,7 +7,7 @@ import { LABEL_TYPES } from '../../records';
 import { selectRecentlyDeleted } from '../../selectors';
 import { AppText, MenuRow, ScrollBody, SectionCard } from '../../widgets';
 import { BackupRows } from '../backup';
-import { useCsvExport, useCsvImport } from '../csv';
+import { SheetRows } from '../csv';
 import { ROUTES } from '../routes';
 import { Page } from '../shared';
 import { CurrencyRow } from './CurrencyRow';
@@ -24,8 +24,6 @@ export const MorePage = () => {
   const { t } = useTranslation('more');
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const importCsv = useCsvImport();
-  const exportCsv = useCsvExport();
   const deletedCount = useSelector(selectRecentlyDeleted).length;
 
   const link = (icon, title, route, { params, value } = {}) => (
@@ -41,8 +39,7 @@ export const MorePage = () => {
     <Page title={t('title')}>
       <ScrollBody>
         <SectionCard title={t('sections.files')}>
-          <MenuRow icon="table-arrow-down" title={t('importCsv')} onPress={importCsv} />
-          <MenuRow icon="table-arrow-up" title={t('exportCsv')} onPress={exportCsv} />
+          <SheetRows />
           {link('file-document-outline', t('jewelry:insuranceReport'), ROUTES.insuranceReport)}
           <BackupRows />
         </SectionCard>

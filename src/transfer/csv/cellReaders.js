@@ -1,109 +1,176 @@
 import { translate } from '../../localization';
 import { FIELD_KINDS, LABEL_FIELDS } from '../../records';
-import { foldText, memoizeByValue, parseAmount } from '../../utilities';
-import { markOfCurrencyCell } from './currencies';
+import { currenciesOfMark, memoizeByValue } from '../../utilities';
+import { FIELD_BY_KEY, isDateField } from './columns';
 import { readDateCell } from './dateCells';
-import { unguardText } from './textGuard';
+import { isFigure } from './findHeadings';
 import { readGemstones, readStoneField } from './gemstoneText';
 import { headingKeyOf } from './headings';
-import { withoutHtml } from './htmlText';
+import { withoutEntities, withoutHtml } from './htmlText';
 import { itemsOf, unescapeItem } from './listText';
 import { isUnit, MEASURES, readMeasureCell } from './measureCells';
-import { readMoneyCell } from './numberCells';
+import { readMoneyCell, withDecimals } from './numberCells';
 import { isPieceId } from './rowIds';
+import { unguardText } from './textGuard';
+import {
+  answerIn,
+  isEitherGift,
+  isFormulaError,
+  isOneOf,
+  meansNothing,
+  patternOf,
+  WORDS,
+} from './words';
 
-const WORDS = translate('csv:words', { returnObjects: true });
-const wordSetOf = list => new Set(list.split(', '));
-const [NOTHING, UNKNOWN, YES, NO] = [WORDS.nothing, WORDS.unknown, WORDS.yes, WORDS.no].map(
-  wordSetOf
-);
-const LONGEST_PLACEHOLDER = 14;
-const TEXT_KINDS = ['text', 'longText', 'reference', 'gemstones'];
+const [isUnknown, isSelf, isStillOwned, isNotGift] = [
+  'unknown',
+  'self',
+  'stillOwned',
+  'notGift',
+].map(isOneOf);
+const PLAN_TO_GIVE = patternOf('future');
+const SHORTENED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
+const KARAT = /^(8|9|10|12|14|15|18|21|22|24) ?(k|kt|ct|c|[ck]arats?)?\.?$/i;
 
-const choiceReader = ({ field: { key, choices }, heading }) => {
-  const meanings = new Map(
-    choices.flatMap(choice =>
-      [
-        choice,
-        translate(`fields:choices.${key}.${choice}`),
-        ...(WORDS[key]?.[choice]?.split(', ') ?? []),
-      ].map(word => [headingKeyOf(String(word)), choice])
+const TEXT_KINDS = ['text', 'longText', 'textList', 'reference', 'gemstones'];
+/** N and Y are ring sizes and colour grades. */
+const FIELDS_WITH_LETTERS = ['size', 'color', 'locationId'];
+
+const isTextField = field => TEXT_KINDS.includes(field.kind);
+
+const choicesByWord = memoizeByValue(key => {
+  const labels = translate(`fields:choices.${key}`, { returnObjects: true });
+  return new Map(
+    Object.entries(labels).flatMap(([choice, label]) =>
+      [choice, label, ...WORDS[key][choice].split(', ')].map(word => [headingKeyOf(word), choice])
     )
   );
-  // A column headed "Sold" holds yes and no.
-  const ifYes = meanings.get(headingKeyOf(heading));
-  return cell => {
-    const answer = foldText(cell);
-    if (ifYes && YES.has(answer)) return { value: ifYes };
-    if (ifYes && ifYes !== choices[0] && NO.has(answer)) return {};
-    const value = meanings.get(headingKeyOf(cell));
-    return value === undefined ? { problem: 'notChoice' } : { value };
-  };
+});
+
+const readGiftKind = cell => {
+  const kind = choicesByWord('giftKind').get(headingKeyOf(cell));
+  if (kind) return { topic: kind, answer: true };
+  return isNotGift(cell) ? { topic: 'gift', answer: false } : { problem: 'notChoice' };
 };
 
-const labelReader =
-  ({ field }, { labelIdOf }) =>
-  cell => {
-    const name = FIELD_KINDS.text.read(cell, LABEL_FIELDS[0]);
-    return name.value ? { value: labelIdOf(field.labelType, name.value) } : name;
-  };
+/** A status that cannot be read is still not "sold", so that nothing else may imply it. */
+const readStatus = (cell, { meaning } = {}) => {
+  if (isEitherGift(cell)) {
+    const topic = FIELD_BY_KEY[meaning]?.topic;
+    return topic ? { topic, answer: true } : { topic: 'unclear', answer: true, isNoted: true };
+  }
+  const status = choicesByWord('status').get(headingKeyOf(cell));
+  if (status) return { topic: status, answer: true };
+  if (isStillOwned(cell)) return { topic: 'owned', answer: true, isNoted: true };
+  const asGift = readGiftKind(cell);
+  return asGift.problem ? { ...asGift, topic: 'unclear', answer: true } : asGift;
+};
+
+const readAnswer = (cell, { topic }) => {
+  const named = readStatus(cell);
+  const answer = named.topic === topic ? named.answer : answerIn(cell, true);
+  return answer === undefined ? { problem: 'notAnswer' } : { topic, answer };
+};
+
+const readPerson = (cell, field) => {
+  if (field.topic && isSelf(cell)) return { isNoted: true };
+  if (isFigure(cell)) return { problem: 'notPerson' };
+  if (field.key === 'givenTo' && PLAN_TO_GIVE.test(cell)) return { problem: 'notYetGiven' };
+  return FIELD_KINDS.text.read(cell, field);
+};
+
+const readFineness = cell => {
+  const [, number, unit = 'k'] = KARAT.exec(cell) ?? [];
+  if (!number) return { problem: 'notKarat' };
+  return { value: number + (/^k/i.test(unit) ? 'k' : 'ct') };
+};
 
 const readUnit = cell => (isUnit(cell.toLowerCase()) ? {} : { problem: 'notUnit' });
 
-const readerOfKind = (column, context) => {
-  const { field } = column;
-  if (field.part === 'stones') return cell => readStoneField(cell, field.key);
-  if (field.labelType) return labelReader(column, context);
+const readLabel = (cell, field, { labelIdOf }) => {
+  const name = FIELD_KINDS.text.read(cell, LABEL_FIELDS[0]);
+  return name.value ? { value: labelIdOf(field.labelType, name.value) } : name;
+};
+
+const readByKind = (cell, field, context) => {
+  if (field.part === 'stones') return readStoneField(cell, field.key);
+  if (field.labelType) return readLabel(cell, field, context);
+  if (isDateField(field)) return readDateCell(cell, field, context);
+  if (field.key === 'status') return readStatus(cell, context);
+  if (field.key === 'giftKind') return readGiftKind(cell);
   if (field.key === 'lengthUnit') {
-    const { units } = MEASURES.lengthValue;
-    return cell => ({ ...readUnit(cell), value: units.get(cell.toLowerCase())?.storedUnit });
+    const value = MEASURES.lengthValue.units.get(cell.toLowerCase())?.storedUnit;
+    return { ...readUnit(cell), value };
   }
+  const isNumber = context.numberTexts?.has(cell);
+  const notation = isNumber ? { ...context, decimalMark: '.' } : context;
   switch (field.kind) {
     case 'money':
-      return cell => readMoneyCell(cell, context);
-    case 'measure':
-      return cell => readMeasureCell(cell, field.key, context);
-    case 'date':
-    case 'roughDate':
-      return cell => readDateCell(cell, field, context);
-    case 'choice':
-      return choiceReader(column);
-    case 'gemstones':
-      return readGemstones;
-    case 'textList':
-      return cell => FIELD_KINDS.textList.read(itemsOf(cell).map(unescapeItem), field);
     case 'foreign':
-      return cell => ({ value: parseAmount(cell, { decimalMark: '.' }).foreign });
+      return readMoneyCell(isNumber ? withDecimals(cell, 2) : cell, notation);
+    case 'measure':
+      return readMeasureCell(isNumber ? withDecimals(cell, 3) : cell, field.key, notation);
+    case 'answer':
+      return readAnswer(cell, field);
+    case 'fineness':
+      return readFineness(cell);
+    case 'gemstones':
+      return readGemstones(cell);
+    case 'textList':
+      return FIELD_KINDS.textList.read(itemsOf(cell).map(unescapeItem), field);
     case 'unit':
-      return readUnit;
+      return readUnit(cell);
     case 'currency':
-      return cell => (markOfCurrencyCell(cell) ? {} : { problem: 'notCurrency' });
+      return currenciesOfMark(cell, context.currency) ? {} : { problem: 'notCurrency' };
     case 'id':
-      return cell => (isPieceId(cell) ? {} : { problem: 'notId' });
-    case 'longText':
-      return cell =>
-        FIELD_KINDS.longText.read(context.isOwnExport ? cell : withoutHtml(cell), field);
+      return isPieceId(cell) ? {} : { problem: 'notId' };
     default:
-      return cell => FIELD_KINDS[field.kind].read(cell, field, context);
+      return FIELD_KINDS[field.kind].read(cell, field, context);
   }
 };
 
-export const meansNothing = cell =>
-  cell.length <= LONGEST_PLACEHOLDER && NOTHING.has(cell.toLowerCase());
+/** "No" under "Sold to" is no buyer but says something of the sale. Elsewhere it is no value. */
+const readStrayAnswer = (cell, field) => {
+  const takesLetters = FIELDS_WITH_LETTERS.includes(field.key);
+  const answer = answerIn(cell, !takesLetters && !/\d/.test(cell));
+  if (answer === undefined) return undefined;
+  // A single letter may also be somebody's initial.
+  const aside = { isAside: true, isNoted: cell.length === 1 && isTextField(field) };
+  if (field.topic) return { ...aside, topic: field.topic, answer };
+  return answer ? { problem: 'onlyAnswer' } : aside;
+};
+
+/** Reads a cell that a person, or another program, wrote. */
+const readLooseCell = (cell, field, context) => {
+  if (field.key !== 'name' && meansNothing(cell)) return {};
+  if (isFormulaError(cell)) return { problem: 'formulaError' };
+  if (field.key === 'name') return readByKind(withoutEntities(cell), field, context);
+  if (field.kind === 'longText') return readByKind(withoutHtml(cell), field, context);
+  const stray = field.kind !== 'answer' && readStrayAnswer(cell, field);
+  if (stray) return stray;
+  if (field.suggests === 'person' && field.kind === 'text') {
+    return cell === '0' ? {} : readPerson(withoutEntities(cell), field);
+  }
+  if (isTextField(field)) return readByKind(withoutEntities(cell), field, context);
+  const result = readByKind(cell, field, context);
+  return result.problem && isUnknown(cell) ? {} : result;
+};
 
 /**
- * Returns a function from a filled cell to `{ value }`, `{ problem, params }`, or `{}` where it only
- * says "n/a". Each distinct cell is read once. Text in our own export is taken at its word.
+ * Returns a function that reads a filled cell, each distinct one once. It gives any of:
+ * - `{ value }`, `{ foreign }` or `{ problem, params }`;
+ * - `{ topic, answer }`, where the cell says that the piece is, or is not, sold and so on.
+ *   `isAside` marks a yes or no under a heading that asks for something else;
+ * - `{ isNoted }`, for words that belong in Notes and are no problem;
+ * - `{}`, where it only says "n/a".
+ * Text in our own export is taken at its word.
  */
-export const createCellReader = (column, context) => {
-  const read = readerOfKind(column, context);
-  const isText = TEXT_KINDS.includes(column.field.kind);
-  const isLiteral = isText && (context.isOwnExport || column.field.key === 'name');
-  return memoizeByValue(guarded => {
-    const cell = unguardText(guarded);
-    if (isLiteral) return read(cell);
-    if (meansNothing(cell)) return {};
-    const result = read(cell);
-    return result.problem && !isText && UNKNOWN.has(cell.toLowerCase()) ? {} : result;
-  });
+export const createCellReader = (field, context) => {
+  const { isOwnExport, unguard = unguardText } = context;
+  const read = isOwnExport && isTextField(field) ? readByKind : readLooseCell;
+  return memoizeByValue(cell =>
+    field.isVerbatim && SHORTENED_NUMBER.test(cell)
+      ? { problem: 'shortened' }
+      : read(unguard(cell), field, context)
+  );
 };

@@ -1,5 +1,12 @@
 import { labelOf, translate } from '../../localization';
-import { APPRAISAL_FIELDS, foreignKeyOf, GEMSTONE_FIELDS, JEWELRY_FIELDS } from '../../records';
+import {
+  APPRAISAL_FIELDS,
+  foreignKeyOf,
+  GEMSTONE_FIELDS,
+  GIFT_FIELDS,
+  JEWELRY_FIELDS,
+  STATUS_FIELDS,
+} from '../../records';
 
 /** What the Gemstones cell itself holds. Any other field of a stone has a column of its own. */
 const IN_GEMSTONES_CELL = ['type', 'count', 'carat'];
@@ -32,14 +39,29 @@ const columnsOf = field => {
   return field.isBookkeeping || ['rows', 'references'].includes(field.kind) ? [] : [field];
 };
 
-const PIECE_COLUMNS = JEWELRY_FIELDS.flatMap(columnsOf);
+const FIELDS_BY_TOPIC = Object.entries({ ...STATUS_FIELDS, gift: GIFT_FIELDS });
+
+/** A field's `topic` is what it says of its piece: that it was a gift, or sold, given or lost. */
+const withTopic = field => ({
+  ...field,
+  topic: FIELDS_BY_TOPIC.find(([, fields]) => fields.some(({ key }) => key === field.key))?.[0],
+});
+
+const PIECE_COLUMNS = JEWELRY_FIELDS.flatMap(columnsOf).map(withTopic);
 
 const foreignColumnOf = field => ({
   key: foreignKeyOf(field.key),
   kind: 'foreign',
   part: field.part,
+  topic: field.topic,
   moneyField: field,
 });
+
+/** Columns of yes and no, each about one `topic`. */
+const ANSWER_COLUMNS = Object.entries({
+  ...{ isGift: 'gift', isInherited: 'inherited', isOwned: 'owned' },
+  ...{ isSold: 'sold', isGiven: 'given', isLost: 'lost' },
+}).map(([key, topic]) => ({ key, topic, kind: 'answer', isImportOnly: true }));
 
 const placeOf = ({ key }) =>
   FIRST_COLUMNS.includes(key) ? FIRST_COLUMNS.indexOf(key) : FIRST_COLUMNS.length;
@@ -51,6 +73,8 @@ export const SHEET_FIELDS = [
   { key: 'currency', kind: 'currency', part: 'row' },
   { key: 'id', kind: 'id', part: 'row' },
   { key: 'weightUnit', kind: 'unit', part: 'row', isImportOnly: true },
+  { key: 'fineness', kind: 'fineness', isImportOnly: true },
+  ...ANSWER_COLUMNS,
 ].sort((a, b) => placeOf(a) - placeOf(b));
 
 export const FIELD_BY_KEY = Object.fromEntries(SHEET_FIELDS.map(field => [field.key, field]));
@@ -60,6 +84,8 @@ export const headingOf = field =>
   field.moneyField
     ? translate('csv:headings.foreign', { heading: labelOf(field.moneyField) })
     : translate(`csv:headings.${field.key}`, { defaultValue: labelOf(field) });
+
+export const isDateField = field => field?.kind === 'date' || field?.kind === 'roughDate';
 
 /** The two fates of a column that is no field. */
 export const TO_NOTES = 'toNotes';

@@ -3,7 +3,7 @@ import { countKnownHeadings } from './headings';
 /** The headings are sought among this many rows that are not empty. */
 export const TOP_ROWS = 30;
 
-const countFilled = cells => cells.filter(Boolean).length;
+export const countFilled = cells => cells.filter(Boolean).length;
 
 /** A number, an amount or a date in figures. */
 export const isFigure = cell => /^[#$£€]?\d[\d\s.,/-]*[$£€]?$/.test(cell);

@@ -1,4 +1,6 @@
 import { GEMSTONE_FIELDS, readField } from '../../records';
+import { escapeItem, itemsOf, unescapeItem, writeList } from './listText';
+import { wordsIn } from './words';
 
 const LONGEST_CELL = 20000;
 const FIELD_BY_KEY = Object.fromEntries(GEMSTONE_FIELDS.map(field => [field.key, field]));
@@ -6,19 +8,33 @@ const FIELD_BY_KEY = Object.fromEntries(GEMSTONE_FIELDS.map(field => [field.key,
 const NUMBER = '(\\d{1,6}(?:[.,]\\d+)?|[.,]\\d+)';
 const CARAT_UNIT = '(?:carats?|ctw|tcw|cttw|cts?)\\b\\.?';
 const AS_EXPORTED = new RegExp(`^((?:\\\\.|[^\\\\×])+)×\\s*(\\d+)(?:\\s+${NUMBER})?$`);
-const CARAT_WITH_UNIT = new RegExp(`(?<![\\d./])${NUMBER} ?${CARAT_UNIT}`, 'i');
+// In "18ct white gold" the carat is the metal's.
+const CARAT_WITH_UNIT = new RegExp(
+  `(?<![\\d./])${NUMBER} ?${CARAT_UNIT}(?!\\.? ?(?:(?:yellow|white|rose) )?gold\\b)`,
+  'i'
+);
 const CARAT_AT_END = / (\d{0,6}[.,]\d+)$/;
 const COUNT_AFTER = /(?:× ?|(?<![a-z\d])(?<!\d )x ?)(\d+)(?![\d.,]| ?mm)/i;
-const COUNT_BEFORE = /^(\d+)(?: ?[x×] | ?×| )(?!mm\b|[x×\d])/i;
-const ONLY_A_CARAT = new RegExp(`^${NUMBER} ?${CARAT_UNIT}$`, 'i');
+const COUNT_BEFORE = /^(\d+)(?: ?[x×](?: |$)| ?×| )(?!mm\b|[x×\d])/i;
+const CARAT_OF_EACH = /\b(?:each|ea\b\.?|apiece|per stone)/i;
+const COUNT_TIMES_CARAT = new RegExp(`\\d ?[x×] ?${NUMBER} ?${CARAT_UNIT}`, 'i');
+const CARAT_OF_ALL = /\b(?:in total|total(?: weight)?|tw|in all)\b/i;
 
-const escapeItem = text => text.replace(/[\\;×]/g, '\\$&');
-const unescapeItem = text => text.replace(/\\([\\;×])/g, '$1');
+const either = name => `(?:${wordsIn(name).join('|')})`;
+const CLARITY = '(?:FL|IF|VVS[12]?|VS[12]?|SI[123]?|I[123])';
+const COLOR_GRADE = '[D-Z](?:[-/][D-Z])?';
 
-const itemsOf = cell =>
-  cell.includes(';')
-    ? [...`${cell};`.matchAll(/((?:\\.|[^;])*?);/gs)].map(([, item]) => item.trim())
-    : [cell];
+/** Grades are found anywhere in a phrase, and these words only where they are a whole phrase. */
+const GRADES = {
+  clarity: new RegExp(`(?:^|[ /]|(?<=\\())(${CLARITY}(?:[-/]${CLARITY})?)(?: clarity)?(?=$|[ )])`),
+  color: new RegExp(`(?:^|(?<=[ (]))(?:colou?r )?(${COLOR_GRADE})(?: colou?r)?(?= *\\)? *$)`),
+};
+const WHOLE_PHRASES = {
+  color: new RegExp(`^${either('stoneColors')}$`, 'i'),
+  cut: new RegExp(`^(?:${either('stoneCuts')}|.+ cut)$`, 'i'),
+  clarity: new RegExp(`^${CLARITY}$`, 'i'),
+  remark: new RegExp(`^(?:${either('stoneRemarks')}|[\\d., x×-]+mm)$`, 'i'),
+};
 
 /** `Diamond×2 0.5; Ruby×1` */
 export const writeGemstones = stones =>
@@ -29,10 +45,7 @@ export const writeGemstones = stones =>
 /** One field of every stone, in the stones' order: `G; ; Red`. */
 export const writeStoneField = (stones, key) =>
   stones.some(stone => stone[key] !== undefined)
-    ? stones
-        .map(stone => escapeItem(String(stone[key] ?? '')))
-        .join('; ')
-        .trim()
+    ? writeList(stones.map(stone => String(stone[key] ?? '')))
     : '';
 
 // No stone weighs a thousand carats, so either mark is a decimal mark.
@@ -43,48 +56,83 @@ const readStoneText = (key, text = '') =>
     { decimalMark: text.includes(',') ? ',' : '.' }
   );
 
-/** Takes the count and carat out of words such as "2 diamonds (0.5 ct)". What is left is the stone. */
-const pickApart = words => {
-  let rest = words.replace(/\s+/g, ' ');
+/** Takes the figures and grades out of words such as "2 diamonds (0.5 ct)". What is left is the stone. */
+const pickApart = phrase => {
+  const whole = Object.keys(WHOLE_PHRASES).find(key => WHOLE_PHRASES[key].test(phrase));
+  if (whole) return { [whole]: phrase };
+
+  let rest = phrase.replace(/\s+/g, ' ');
   const take = pattern => {
-    const found = pattern.exec(rest)?.[1];
+    const found = pattern.exec(rest);
     if (found) rest = rest.replace(pattern, ' ').trim();
-    return found;
+    return found ? (found[1] ?? found[0]) : undefined;
   };
+  const isTimes = COUNT_TIMES_CARAT.test(rest);
   const carat = take(CARAT_WITH_UNIT) ?? take(CARAT_AT_END);
+  const isTotal = carat && take(CARAT_OF_ALL);
+  const isEach = carat && (take(CARAT_OF_EACH) ?? (isTimes && !isTotal));
   const count = take(COUNT_AFTER) ?? take(COUNT_BEFORE);
-  return { type: rest.replace(/\( *\)/g, '').replace(/^[ :-]|[ :-]{1,3}$/g, ''), count, carat };
+  const clarity = take(GRADES.clarity);
+  const color = take(GRADES.color);
+  // A comma may have parted a pair of brackets.
+  const type = rest.replace(/\( *\)|\( *$|^ *\)$/g, '').replace(/^[ :-]|[ :@-]{1,3}$/g, '');
+  return { type, count, carat, isEach, clarity, color };
 };
 
-const stoneTextsOf = item => {
+/** The stone with what a later phrase says of it; undefined where that is said already. */
+const describedBy = (stone, { remark, type, ...details }) => {
+  const given = Object.entries(details).filter(([, text]) => text);
+  if (given.some(([key]) => stone[key])) return undefined;
+  return {
+    ...stone,
+    ...Object.fromEntries(given),
+    type: remark ? `${stone.type}, ${remark}` : stone.type,
+  };
+};
+
+const phrasesOf = item => {
   const exported = AS_EXPORTED.exec(item);
   if (exported) {
     return [{ type: unescapeItem(exported[1]), count: exported[2], carat: exported[3] }];
   }
-  const phrases = [];
-  item.split(/,(?!\d)|(?<!\d),|\n| [&+] /).forEach(part => {
-    const phrase = part.trim();
-    // In "Diamond, 0.5 ct" the comma does not start another stone.
-    if (phrases.length > 0 && ONLY_A_CARAT.test(phrase)) phrases.push(`${phrases.pop()} ${phrase}`);
-    else if (phrase) phrases.push(phrase);
-  });
-  return phrases.map(pickApart);
+  return item
+    .split(/,(?!\d)|(?<!\d),|\n| [&+] /)
+    .map(part => part.trim())
+    .filter(Boolean)
+    .map(pickApart);
+};
+
+/** In "Diamond, 0.5 ct, G, VS1" only the first phrase names a stone. The others describe it. */
+const stoneTextsOf = cell => {
+  const stones = [];
+  itemsOf(cell)
+    .flatMap(phrasesOf)
+    .forEach(phrase => {
+      const described = !phrase.type && stones.length > 0 && describedBy(stones.at(-1), phrase);
+      if (described) stones[stones.length - 1] = described;
+      else stones.push(phrase);
+    });
+  return stones;
+};
+
+const stoneOf = (texts, at) => {
+  const stone = { id: `stone-${at + 1}` };
+  for (const { key } of GEMSTONE_FIELDS) {
+    const { value, problem } = readStoneText(key, texts[key]);
+    if (problem) return undefined;
+    if (value !== undefined) stone[key] = value;
+  }
+  // A stone's carat is the total for its row.
+  if (texts.isEach) stone.carat = Math.round(stone.carat * stone.count * 1000) / 1000;
+  return stone;
 };
 
 /** Reads our own form, and lists as people type them, into `{ value }` or `{ problem }`. */
 export const readGemstones = cell => {
-  if (cell.length > LONGEST_CELL) return { problem: 'notGemstones' };
-  const stones = [];
-  for (const texts of itemsOf(cell).flatMap(stoneTextsOf)) {
-    const stone = { id: `stone-${stones.length + 1}` };
-    for (const [key, text] of Object.entries(texts)) {
-      const { value, problem } = readStoneText(key, text);
-      if (problem) return { problem: 'notGemstones' };
-      if (value !== undefined) stone[key] = value;
-    }
-    stones.push(stone);
-  }
-  return stones.length > 0 ? { value: stones } : { problem: 'notGemstones' };
+  const stones = cell.length > LONGEST_CELL ? [] : stoneTextsOf(cell).map(stoneOf);
+  return stones.length > 0 && stones.every(Boolean)
+    ? { value: stones }
+    : { problem: 'notGemstones' };
 };
 
 /** Reads what `writeStoneField` writes: `{ value }` holds one value, or undefined, for each stone. */

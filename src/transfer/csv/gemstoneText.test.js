@@ -21,6 +21,12 @@ test.each([
   ['2 diamonds (0.5 ct), 3 x Ruby', 'diamonds×2 0.5; Ruby×3'],
   ['1.25 carat emerald', 'emerald×1 1.25'],
   ['Diamond, 0.5 ct', 'Diamond×1 0.5'],
+  ['4 rubies 0.15 ct each', 'rubies×4 0.6'],
+  ['Diamond, 3 x 0.1ct', 'Diamond×3 0.3'],
+  ['4 rubies, 0.15ct ea.', 'rubies×4 0.6'],
+  ['4 rubies 0.6 ct total', 'rubies×4 0.6'],
+  ['Diamond in 18ct white gold', 'Diamond in 18ct white gold×1'],
+  ['Pearl, 7mm, cultured', 'Pearl, 7mm, cultured×1'],
   ['Onyx 2', 'Onyx 2×1'],
   ['7 mm pearl', '7 mm pearl×1'],
   ['Opal 8 x 6 mm', 'Opal 8 x 6 mm×1'],
@@ -28,6 +34,19 @@ test.each([
   ['Diamond 1/2 ct', 'Diamond 1/2 ct×1'],
 ])('%s reads as %s', (cell, written) => {
   expect(writeGemstones(readGemstones(cell).value)).toBe(written);
+});
+
+test.each([
+  ['Diamond, 0.7ct, H, VS2', { carat: 0.7, color: 'H', clarity: 'VS2' }],
+  ['Diamond 0.7ct H VS2', { carat: 0.7, color: 'H', clarity: 'VS2' }],
+  ['Diamond (0.7 ct, G-H/SI1)', { carat: 0.7, color: 'G-H', clarity: 'SI1' }],
+  ['Diamond (G VS1)', { color: 'G', clarity: 'VS1' }],
+  ['Diamond; F; VVS1', { color: 'F', clarity: 'VVS1' }],
+  ['Diamond, yellow, oval', { color: 'yellow', cut: 'oval' }],
+])('%s is one stone', (cell, grades) => {
+  expect(readGemstones(cell).value).toEqual([
+    { id: 'stone-1', type: 'Diamond', count: 1, ...grades },
+  ]);
 });
 
 test.each(['Ruby×0', '0.5 ct', ';', 'Ruby×1 0.12345'])('%s is a problem', cell => {

@@ -1,15 +1,16 @@
-import { translate } from '../../localization';
 import { currenciesOfMark, foldText } from '../../utilities';
-import { headingOf, SHEET_FIELDS } from './columns';
-import { markOfHeading } from './currencies';
+import { FIELD_BY_KEY, headingOf, SHEET_FIELDS } from './columns';
 import { isUnit } from './measureCells';
+import { WORDS } from './words';
 
 const LONGEST_HEADING = 100;
-const FILLER = /^(?:of|the|html|optional|required|d{1,2}|m{1,2}|y{2}|y{4})$/;
+// HomeBox starts each of its headings with HB.
+const FILLER = /^(?:of|the|hb|html|optional|required|d{1,2}|m{1,2}|y{2}|y{4}|y|n|yes)$/;
 
 export const wordsOfHeading = heading =>
   foldText(heading.slice(0, LONGEST_HEADING).replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/#/g, ' number ')
+    .replace(/yes ?(?:\/|or) ?no/, '')
     .split(/[^a-z\d\u00c0-\u1fff\u3040-\uffff]+/)
     .filter(Boolean);
 
@@ -22,32 +23,41 @@ export const headingKeyOf = heading => {
   return (telling.length > 0 ? telling : words).sort().join(' ');
 };
 
-const WORDS = translate('csv:words', { returnObjects: true });
 const keysIn = list => list?.split(', ').map(headingKeyOf) ?? [];
 
-/** Headings such as "Occasion", which mean this field only beside another of its group. */
-export const looseKeysOf = field => keysIn(WORDS.looseHeadings[field.key]);
+const LOOSE_KEYS = SHEET_FIELDS.map(field => [field, keysIn(WORDS.looseHeadings[field.key])]);
 
-/** "Date" and "Acquired" say when a piece came, but not whether it was bought. */
-export const isArrivalHeading = heading =>
-  keysIn(WORDS.arrivalHeadings).includes(headingKeyOf(heading));
+/** The fields that a heading such as "From" may mean. The rest of each row says which. */
+export const looseFieldsOf = key =>
+  LOOSE_KEYS.filter(([, keys]) => keys.includes(key)).map(([field]) => field);
 
-/** The keys of the headings that can mean each field, the likeliest first. */
+/** "Date" and "Acquired" say when a piece came, which is a purchase unless the row shows a gift. */
+export const isArrivalKey = key => keysIn(WORDS.arrivalHeadings).includes(key);
+
+/** The keys of the headings that propose each field outright, the likeliest first. */
 export const HEADING_KEYS = new Map(
-  SHEET_FIELDS.map(field => [
-    field,
-    [...new Set([...keysIn(WORDS.headings[field.key]), headingKeyOf(headingOf(field))])],
-  ])
+  SHEET_FIELDS.map(field => {
+    const own = headingKeyOf(headingOf(field));
+    const isOwnLoose = looseFieldsOf(own).includes(field);
+    const keys = [...keysIn(WORDS.headings[field.key]), ...(isOwnLoose ? [] : [own])];
+    return [field, [...new Set(keys)]];
+  })
 );
 
-const KNOWN_KEYS = new Set([...HEADING_KEYS.values()].flat());
+const KNOWN_KEYS = new Set(
+  [...HEADING_KEYS.values(), ...LOOSE_KEYS.map(([, keys]) => keys)].flat()
+);
+
+export const isKnownHeading = cell => !!cell && KNOWN_KEYS.has(headingKeyOf(cell));
+
+export const isNameHeading = cell =>
+  !!cell && HEADING_KEYS.get(FIELD_BY_KEY.name).includes(headingKeyOf(cell));
 
 /** The heading with the unit or currency that stands in the row below it; undefined if none does. */
 export const withUnitBelow = (heading, cell) => {
   const unit = cell.replace(/^[([]|[)\]]$/g, '');
   if (!unit || unit === '-') return heading;
-  return isUnit(unit) || markOfHeading(unit) === unit ? `${heading} (${unit})` : undefined;
+  return isUnit(unit) || currenciesOfMark(unit) ? `${heading} (${unit})` : undefined;
 };
 
-export const countKnownHeadings = cells =>
-  cells.filter(cell => cell && KNOWN_KEYS.has(headingKeyOf(cell))).length;
+export const countKnownHeadings = cells => cells.filter(isKnownHeading).length;

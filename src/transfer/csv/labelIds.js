@@ -4,12 +4,12 @@ import { foldText } from '../../utilities';
  * Finds a label by name in the store's index of labels, or makes it and lists it in `created`.
  * With `allowsSingular`, the category "ring" is "Rings".
  */
-export const createLabelIds = (labels, { newId, allowsSingular }) => {
+export const createLabelIds = (labels, newId) => {
   const createdByName = new Map();
   const find = (type, folded) =>
     labels[type].byFoldedName.get(folded) ?? createdByName.get(`${type} ${folded}`);
 
-  const labelIdOf = (type, name) => {
+  const labelIdOf = (type, name, { allowsSingular }) => {
     const folded = foldText(name);
     const endings = allowsSingular && type === 'category' ? ['', 's', 'es'] : [''];
     const known = endings.map(ending => find(type, folded + ending)).find(Boolean);

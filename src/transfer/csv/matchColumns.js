@@ -1,87 +1,181 @@
-import { GIFT_FIELDS, STATUS_FIELDS } from '../../records';
-import { createCellReader, meansNothing } from './cellReaders';
-import { SHEET_FIELDS, TO_NOTES } from './columns';
-import { isFigure } from './findHeadings';
-import { HEADING_KEYS, headingKeyOf, looseKeysOf } from './headings';
+import { shareThatFits } from './cellsFit';
+import { FIELD_BY_KEY, headingOf, isDateField, SHEET_FIELDS, TO_NOTES } from './columns';
+import { HEADING_KEYS, headingKeyOf, isArrivalKey, looseFieldsOf } from './headings';
 import { isPieceId } from './rowIds';
+import { answerIn, meansNothing } from './words';
 
-const SAMPLE_SIZE = 20;
-const ANY_CONTEXT = { decimalMark: '.', today: '9999', labelIdOf: String };
+const SAMPLE_SIZE = 40;
+const MOST = 0.5;
 
-const GROUPS = [GIFT_FIELDS, ...Object.values(STATUS_FIELDS)];
+/** "Sold" over yes and no is an answer, before it is anything else. */
+const FIELDS_IN_TURN = [
+  ...SHEET_FIELDS.filter(({ kind }) => kind === 'answer'),
+  ...SHEET_FIELDS.filter(({ kind }) => kind !== 'answer'),
+];
 
+/** Distinct cells, so that a thousand rows of "No" do not hide the one that says more. */
 const samplesOf = (rows, index) => {
-  const samples = [];
-  for (let at = 0; at < rows.length && samples.length < SAMPLE_SIZE; at += 1) {
-    const cell = rows[at][index];
-    if (cell) samples.push(cell);
+  const samples = new Set();
+  for (let at = 0; at < rows.length && samples.size < SAMPLE_SIZE; at += 1) {
+    const cell = rows[at].cells[index];
+    if (cell) samples.add(cell);
   }
-  return samples;
+  return [...samples];
 };
 
-// A year is evidence of a date column, even where the field wants a whole date.
-const leniently = field => (field.kind === 'date' ? { ...field, kind: 'roughDate' } : field);
+const fieldsProposedBy = ({ key }) =>
+  SHEET_FIELDS.filter(field => HEADING_KEYS.get(field).includes(key));
 
-const readsMostly = (column, field) =>
-  ['DMY', 'MDY'].some(dateOrder => {
-    const read = createCellReader(
-      { ...column, field: leniently(field) },
-      { ...ANY_CONTEXT, dateOrder }
+const isAmountOrDate = field => field.kind === 'money' || isDateField(field);
+
+/** Nobody pays 1987 and 2019 as often as they buy in those years. 2000 could be either. */
+const holdsYears = ({ samples }) =>
+  samples.every(cell => !/^\d{5}/.test(cell)) &&
+  samples.some(cell => /^\d{4}$/.test(cell) && cell % 50 > 0);
+
+/** An export is known by its IDs and its Currency column, and its headings mean what they say. */
+export const isExportedTable = ({ headings, rows }) => {
+  const idIndex = headings.indexOf(headingOf(FIELD_BY_KEY.id));
+  return (
+    headings.includes(headingOf(FIELD_BY_KEY.currency)) &&
+    rows.some(({ cells }) => isPieceId(cells[idIndex]))
+  );
+};
+
+/* eslint-disable no-param-reassign -- Each step below fills in the columns that it can decide. */
+
+const createMatcher = (columns, context) => {
+  const fit = (column, field) => shareThatFits(column, field, context);
+  const isFree = field => !columns.some(column => column.target === field.key);
+  const undecided = () => columns.filter(column => !column.target && !column.readings);
+
+  /** The other field that both the heading and the cells allow: "Bought" over 1995. */
+  const rivalOf = (column, field) =>
+    isAmountOrDate(field) &&
+    column.samples.some(cell => /^[1-9]\d{3,4}$/.test(cell)) &&
+    fieldsProposedBy(column).find(
+      other =>
+        other !== field &&
+        isAmountOrDate(other) &&
+        isFree(other) &&
+        fit(column, other) >= fit(column, field)
     );
-    const telling = column.samples.filter(cell => !meansNothing(cell));
-    return telling.filter(cell => read(cell).problem).length * 2 <= telling.length;
-  });
 
-const countFieldsFor = key => [...HEADING_KEYS.values()].filter(keys => keys.includes(key)).length;
+  const matchByHeading = isEnough =>
+    FIELDS_IN_TURN.forEach(field => {
+      if (!isFree(field) || (field.part === 'stones' && isFree(FIELD_BY_KEY.gemstones))) return;
+      const fitting = HEADING_KEYS.get(field)
+        .flatMap(key => undecided().filter(column => column.key === key))
+        .filter(column => isEnough(fit(column, field), field, column));
+      const column = fitting.find(candidate => !rivalOf(candidate, field)) ?? fitting[0];
+      if (column) column.target = field.key;
+    });
 
-/** Where a heading could mean several things ("Item", "Sold", "ID"), the cells decide. */
-const suits = (column, field, matched) => {
-  if (field.key === 'id') return column.samples.some(isPieceId);
-  if (field.part === 'stones') return matched.has('gemstones');
-  const isAmbiguous = field.key === 'name' ? column.key !== 'name' : countFieldsFor(column.key) > 1;
-  if (!isAmbiguous) return true;
-  return field.kind === 'text' ? !column.samples.every(isFigure) : readsMostly(column, field);
-};
+  const askAmountOrDate = column => {
+    const field = FIELD_BY_KEY[column.target];
+    const rival = field && !column.isChosen && rivalOf(column, field);
+    if (!rival) return;
+    const [date, amount] = isDateField(field) ? [field, rival] : [rival, field];
+    // A year changes no total, unless it is that of a sale.
+    const harmless = holdsYears(column) && !date.topic ? date.key : TO_NOTES;
+    column.options = [date.key, amount.key, TO_NOTES];
+    column.target = column.options.includes(column.answer) ? column.answer : harmless;
+  };
 
-/** A loose heading counts only where the field has none of its own, not even over an empty column. */
-const keysToTry = (field, sheetKeys, matched) => {
-  const keys = HEADING_KEYS.get(field);
-  const group = GROUPS.find(fields => fields.some(({ key }) => key === field.key));
-  const isInCompany = group?.some(({ key }) => matched.has(key));
-  return isInCompany && !keys.some(key => sheetKeys.includes(key)) ? looseKeysOf(field) : keys;
+  const matchLoosely = (column, tableKeys) => {
+    const hasOwnHeading = field => HEADING_KEYS.get(field).some(key => tableKeys.includes(key));
+    const isRepeated = tableKeys.indexOf(column.key) !== tableKeys.lastIndexOf(column.key);
+    const fields = looseFieldsOf(column.key);
+    const readings = (
+      isRepeated && fields.some(isDateField) ? SHEET_FIELDS.filter(isDateField) : fields
+    )
+      .filter(
+        field => isFree(field) && !(hasOwnHeading(field) && !field.topic && isDateField(field))
+      )
+      .filter(field => fit(column, field) > 0);
+    if (readings.length === 0) return;
+    // Under two headings of "Date", no row can say which is which.
+    if (isRepeated) {
+      column.options = [...readings.map(({ key }) => key), TO_NOTES];
+      column.target = column.options.includes(column.answer) ? column.answer : TO_NOTES;
+      return;
+    }
+    const answers = readings.filter(({ kind }) => kind === 'answer');
+    if (answers.length > 0 && answers.every(field => fit(column, field) >= MOST)) {
+      column.options = [...answers.map(({ key }) => key), TO_NOTES];
+      column.target = column.options.includes(column.answer) ? column.answer : TO_NOTES;
+      return;
+    }
+    column.readings = readings.filter(({ kind }) => kind !== 'answer');
+    const { purchaseDate, fineness } = FIELD_BY_KEY;
+    if (isArrivalKey(column.key) && readings.includes(purchaseDate)) column.usual = purchaseDate;
+    const isAllKarats = readings.includes(fineness) && fit(column, fineness) === 1;
+    if (isAllKarats && !isFree(FIELD_BY_KEY.material)) column.likeliest = fineness;
+  };
+
+  /** Names the field that the heading proposed in vain, so that the preview can say why. */
+  const explainNotes = column => {
+    const isAnswers = column.samples.every(
+      cell => meansNothing(cell) || answerIn(cell, true) !== undefined
+    );
+    column.target = TO_NOTES;
+    column.misfit =
+      !isAnswers &&
+      fieldsProposedBy(column).find(
+        field => isFree(field) && field.key !== 'id' && fit(column, field) < MOST
+      );
+  };
+
+  return { isFree, undecided, matchByHeading, askAmountOrDate, matchLoosely, explainNotes };
 };
 
 /**
- * The sheet's columns that hold anything, each with a `target`: a field's key, `TO_NOTES` or
- * `LEFT_OUT`. `chosen` holds the owner's own targets by column index; the rest are guessed.
+ * A heading proposes, and the cells must agree. Gives the table's columns that hold anything, with:
+ * - `target`: a field's key, `TO_NOTES` or `LEFT_OUT`, and `options` where the owner is to be asked;
+ * - or else `readings`: the fields that a loose heading may mean, which each row chooses among.
+ * `answers` holds her own `targets` by column id, and her `flips` by question id.
  */
-export const matchColumns = (sheet, chosen = {}) => {
-  const sheetKeys = sheet.headings.map(headingKeyOf);
-  const columns = sheet.headings
-    .map((heading, index) => ({
-      index,
-      heading,
-      key: sheetKeys[index],
-      samples: samplesOf(sheet.rows, index),
-    }))
+export const matchColumns = (table, answers, context) => {
+  const tableKeys = table.headings.map(headingKeyOf);
+  const columns = table.headings
+    .map((heading, index) => {
+      const id = table.firstColumnId + index;
+      const target = answers.targets?.[id];
+      const answer = answers.flips?.[`${id}.meaning`];
+      const samples = samplesOf(table.rows, index);
+      return {
+        id,
+        index,
+        heading,
+        key: tableKeys[index],
+        samples,
+        target,
+        isChosen: !!target,
+        answer,
+      };
+    })
     .filter(({ samples }) => samples.length > 0);
+  const matcher = createMatcher(columns, context);
 
-  const targets = { ...chosen };
-  const matched = new Set(Object.values(chosen));
-  SHEET_FIELDS.filter(({ key }) => !matched.has(key)).forEach(field => {
-    const column = keysToTry(field, sheetKeys, matched)
-      .flatMap(key => columns.filter(other => other.key === key && !targets[other.index]))
-      .find(candidate => suits(candidate, field, matched));
-    if (!column) return;
-    targets[column.index] = field.key;
-    matched.add(field.key);
-  });
+  if (context.isOwnExport) {
+    matcher.undecided().forEach(column => {
+      const field = SHEET_FIELDS.find(other => headingOf(other) === column.heading);
+      if (field && matcher.isFree(field))
+        Object.assign(column, { target: field.key, isChosen: true });
+    });
+  }
+  matcher.matchByHeading(share => share >= MOST);
+  // A few sound values under a heading with one meaning are worth having. The rest are problems.
+  matcher.matchByHeading(
+    (share, field, column) =>
+      share > 0 && field.key !== 'name' && fieldsProposedBy(column).length === 1
+  );
+  columns.forEach(matcher.askAmountOrDate);
+  matcher.undecided().forEach(column => matcher.matchLoosely(column, tableKeys));
+  matcher.undecided().forEach(matcher.explainNotes);
 
-  return columns.map(({ index, heading, samples }) => ({
-    index,
-    heading,
-    sample: samples[0],
-    target: targets[index] ?? TO_NOTES,
-    field: SHEET_FIELDS.find(({ key }) => key === targets[index]),
+  return columns.map(column => ({
+    ...column,
+    field: FIELD_BY_KEY[column.target] ?? column.readings?.[0],
   }));
 };

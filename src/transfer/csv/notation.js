@@ -1,7 +1,9 @@
 import { readDate, readDigits } from '../../utilities';
-import { dateTextOf } from './dateCells';
+import { isDateField, TO_NOTES } from './columns';
+import { dateTextOf, isEmptyDate } from './dateCells';
 import { wordsOfHeading } from './headings';
 import { MEASURES, unitOfHeading } from './measureCells';
+import { isEitherGift } from './words';
 
 const EITHER_MARK = /^[^\d.,]*(?:[a-z]\. ?)?[1-9]\d{0,2}([.,])\d{3}\D*$/i;
 const DIGITS = /\d(?:[\d.,'’ ]{0,40}\d)?/;
@@ -10,7 +12,7 @@ const ANY_TODAY = '2099';
 
 const isNumeric = ({ field }) =>
   ['money', 'measure'].includes(field?.kind) && field.part !== 'stones';
-const isDated = ({ field }) => field?.kind === 'date' || field?.kind === 'roughDate';
+const isDated = ({ field }) => isDateField(field);
 
 const markProvedBy = cell => {
   const digits = DIGITS.exec(cell)?.[0] ?? '';
@@ -20,7 +22,9 @@ const markProvedBy = cell => {
 };
 
 const figuresOf = cell =>
-  cell[4] === '-' && cell[2] !== '-' ? null : IN_FIGURES.exec(dateTextOf(cell));
+  (cell[4] === '-' && cell[2] !== '-') || isEmptyDate(cell)
+    ? null
+    : IN_FIGURES.exec(dateTextOf(cell));
 
 const orderProvedBy = cell => {
   const [, first, , second] = figuresOf(cell) ?? [];
@@ -45,15 +49,17 @@ const provedIn = (rows, columns, provedBy) => {
 const findCell = (rows, { index }, isSought) =>
   rows.find(cells => cells[index] && isSought(cells[index], cells))?.[index];
 
-const settleDecimalMark = (rows, column, columns) => {
+const settleDecimalMark = (rows, column, columns, numberTexts) => {
   // Any number but one like 1,234 reads the same by either mark.
-  const example = findCell(rows, column, cell => EITHER_MARK.test(cell));
+  const example = findCell(rows, column, cell => EITHER_MARK.test(cell) && !numberTexts?.has(cell));
   if (!example) return { value: '.' };
-  const proved = provedIn(rows, [column], markProvedBy);
+  // A workbook's number says nothing of how its author types one.
+  const provedBy = cell => !numberTexts?.has(cell) && markProvedBy(cell);
+  const proved = provedIn(rows, [column], provedBy);
   if (proved.length === 1) return { value: proved[0] };
   // No price has three decimals, and no jewel is a thousand centimetres long.
   const isDot = (EITHER_MARK.exec(example)[1] === '.') === (column.field.kind === 'measure');
-  const value = proved[0] ?? provedIn(rows, columns.filter(isNumeric), markProvedBy)[0];
+  const value = proved[0] ?? provedIn(rows, columns.filter(isNumeric), provedBy)[0];
   return { value: value ?? (isDot ? '.' : ','), example, options: ['.', ','] };
 };
 
@@ -62,12 +68,27 @@ const orderInHeading = heading =>
     /\b(d)d?\W(m)|\b(m)m?\W(d)/.exec(heading.toLowerCase())?.slice(1).join('')
   ];
 
+/** With a year of two digits, any of the three figures may be the year. */
+const ordersThatFit = (rows, { index }) => {
+  const dates = [...new Set(rows.map(cells => cells[index]))]
+    .filter(cell => cell && figuresOf(cell))
+    .map(dateTextOf);
+  return ['YMD', 'DMY', 'MDY'].filter(order =>
+    dates.every(date => readDate(date, order, ANY_TODAY))
+  );
+};
+
 const settleDateOrder = (rows, column, columns, locale) => {
   const inFigures = findCell(rows, column, figuresOf);
   if (!inFigures) return { value: 'DMY' };
   const [, , separator, , year] = figuresOf(inFigures);
   if (locale.dateOrder === 'YMD' && year.length === 2) {
-    return { value: 'YMD', example: dateTextOf(inFigures), options: ['YMD', 'DMY', 'MDY'] };
+    const options = ordersThatFit(rows, column);
+    if (options[0] === 'YMD') {
+      return options.length === 1
+        ? { value: 'YMD' }
+        : { value: 'YMD', example: dateTextOf(inFigures), options };
+    }
   }
   const proved = provedIn(rows, [column], orderProvedBy);
   if (proved.length === 1) return { value: proved[0] };
@@ -94,14 +115,21 @@ const settleUnit = (rows, column, columns, locale) => {
   return { value: locale.lengthUnit, example, options: example && ['cm', 'in', 'mm'] };
 };
 
+const settleGifted = (rows, column) => {
+  const example = findCell(rows, column, isEitherGift);
+  return { value: TO_NOTES, example, options: example && ['isGift', 'isGiven', TO_NOTES] };
+};
+
 /**
- * How a column writes its values, settled from all of them: `{ decimalMark, dateOrder, unit }`, as
- * far as they apply. Each is `{ value }`, with `example` and `options` where it had to be guessed.
+ * How a column writes its values, settled from all of them: `{ decimalMark, dateOrder, unit,
+ * meaning }`, as far as they apply.
+ * Each is `{ value }`, with `example` and `options` where it had to be guessed.
  */
-export const settleNotation = (rows, column, columns, locale) => {
+export const settleNotation = (rows, column, columns, { locale, numberTexts }) => {
   if (isDated(column)) return { dateOrder: settleDateOrder(rows, column, columns, locale) };
+  if (column.field.key === 'status') return { meaning: settleGifted(rows, column) };
   if (!isNumeric(column)) return {};
-  const decimalMark = settleDecimalMark(rows, column, columns);
+  const decimalMark = settleDecimalMark(rows, column, columns, numberTexts);
   return MEASURES[column.field.key]
     ? { decimalMark, unit: settleUnit(rows, column, columns, locale) }
     : { decimalMark };

@@ -34,12 +34,12 @@ describe('matching columns', () => {
       'toNotes name details designer purchasePrice toNotes',
     ],
     ['ITEM_NAME,PricePaid (USD),Date of purchase\na,1,2020', 'name purchasePrice purchaseDate'],
-    ['Item,Description,Serial #\n1,Ring,x', 'toNotes name serialNumber'],
+    ['Item,Description,Serial #\n1,Ring,X9', 'toNotes name serialNumber'],
     ['Name,Brand,Vendor\na,b,c', 'name designer purchaseStore'],
     ['Name,Price,Price\na,1,2', 'name purchasePrice toNotes'],
-    ['Name,Sold\na,yes', 'name status'],
+    ['Name,Sold\na,yes', 'name isSold'],
     ['Name,Sold\na,2020-01-02', 'name soldDate'],
-    ['Name,Sold,Purchased\na,2019,120.00', 'name soldDate toNotes'],
+    ['Name,Sold,Purchased\na,2019,120.00', 'name toNotes purchasePrice'],
     ['Name,Sold\na,$40', 'name soldAmount'],
     ['Name,Occasion,Sale price,Color\na,Evening,5,Gold', 'name toNotes toNotes toNotes'],
     ['Name,Given by,Date given,Occasion\na,b,2020,c', 'name giftFrom giftDate giftOccasion'],
@@ -49,7 +49,10 @@ describe('matching columns', () => {
 
   test('a sheet without names waits for the owner to pick a column', async () => {
     const content = 'carat,cut,price\n0.23,Ideal,326';
-    expect(await app.preview(content)).toMatchObject({ hasNameColumn: false, pieces: [] });
+    expect(await app.preview(content)).toMatchObject({
+      tables: [{ hasNameColumn: false }],
+      pieces: [],
+    });
     const { pieces } = await app.preview(content, { targets: { 0: 'leftOut', 1: 'name' } });
     expect(pieces).toMatchObject([{ name: 'Ideal', purchasePrice: 32600 }]);
     expect(pieces[0].notes).toBeUndefined();
@@ -159,7 +162,7 @@ describe('status', () => {
   });
 
   test('a sale for 0 to a buyer is a sale for 0', async () => {
-    const piece = await pieceOf('Name,Sold for,Buyer\nRing,0,Niece');
+    const piece = await pieceOf('Name,Sold for,Sold to\nRing,0,Niece');
     expect(piece).toMatchObject({ status: 'sold', soldAmount: 0 });
   });
 
@@ -185,7 +188,7 @@ describe('no cell is dropped', () => {
 
   test('rows without a name are listed', async () => {
     const plan = await app.preview('Name,Price\n,1\nRing,2\n\u200b,3');
-    expect([plan.pieces.length, plan.namelessRows]).toEqual([1, [2, 4]]);
+    expect([plan.pieces.length, plan.placesOf('nameless')]).toEqual([1, [2, 4]]);
   });
 
   test('carat and cut go to their stones, or to Notes where they do not pair', async () => {

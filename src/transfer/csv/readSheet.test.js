@@ -4,9 +4,20 @@ import Papa from 'papaparse';
 import { readSheet } from './readSheet';
 import { splitRows } from './splitRows';
 
-const read = content => {
+/** The first table of a file. */
+const read = async content => {
   const bytes = new Uint8Array(Buffer.from(content));
-  return readSheet({ name: 'sheet.csv', size: bytes.length, read: async () => bytes });
+  const { sheets } = await readSheet({
+    size: bytes.length,
+    read: async (at, length) => bytes.subarray(at, at + length),
+  });
+  const [{ tables, otherRows }] = sheets;
+  return {
+    ...tables[0],
+    rows: tables[0].rows.map(row => row.cells),
+    rowNumbers: tables[0].rows.map(row => row.number),
+    otherRows: otherRows.map(row => row.number),
+  };
 };
 
 describe('the same two pieces', () => {
@@ -24,7 +35,7 @@ describe('the same two pieces', () => {
     ['with spaces after commas', '"Name", "Price"\n"Émeraude", "5"\n"Pin, gold", "6"'],
     ['under a title', `Jewelry\nKept at home, mostly\n,\n${plain}`],
     ['among empty rows', 'Name,Price\n\nÉmeraude,5\n , \n"Pin, gold",6\n\n\n'],
-    ['above totals', `${plain}-----,---\nTotal:,11\n`],
+    ['above a ruled line', `${plain}-----,---\n`],
     ['with repeated headings', 'Name,Price\nÉmeraude,5\n\ufeffName,Price\n"Pin, gold",6'],
   ])('%s', async (_, content) => {
     expect(await read(content)).toMatchObject({
@@ -38,7 +49,7 @@ describe('the same two pieces', () => {
 });
 
 test('rows are numbered as a spreadsheet shows them, and those left out are listed', async () => {
-  const sheet = await read('My box\n\nName,Notes\nA,"two\nlines"\n\nTotal eclipse pin,\nTotal,2');
+  const sheet = await read('My box\n\nName,Notes\nA,"two\nlines"\n\nPin,\n---,---');
   expect(sheet).toMatchObject({ headingRow: 3, rowNumbers: [4, 6], otherRows: [1, 7] });
 });
 
@@ -52,6 +63,14 @@ test('in a plain list of names a comma is part of the name', async () => {
   expect((await read('Name\nPin, gold\nRing')).rows).toEqual([['Pin, gold'], ['Ring']]);
 });
 
+test.each([',', ';', '\t'])('a cell may open with a quotation, between %j', async mark => {
+  const lines = ['Name|Notes', '"Love" bangle|"a|""b"" c"', 'Pin|"Mizpah" on the "back"'];
+  expect((await read(lines.join('\n').replaceAll('|', mark))).rows).toEqual([
+    ['"Love" bangle', `a${mark}"b" c`],
+    ['Pin', '"Mizpah" on the "back"'],
+  ]);
+});
+
 test('a file without headings keeps its first piece', async () => {
   const sheet = await read('Ring,120\nPin,80');
   expect(sheet).toMatchObject({ headings: ['Column A', 'Column B'], rowNumbers: [1, 2] });
@@ -59,7 +78,7 @@ test('a file without headings keeps its first piece', async () => {
 
 describe('refusals', () => {
   test.each([
-    ['a workbook', Buffer.from('504b030414000600e9ff', 'hex'), 'notText'],
+    ['a damaged workbook', Buffer.from('504b030414000600e9ff', 'hex'), 'notText'],
     ['UTF-16 with no mark', Buffer.from('Name\nRing', 'utf16le'), 'notText'],
     ['a legacy encoding', Buffer.from('Name\nÉmeraude', 'latin1'), 'notDecoded'],
     ['an empty file', ' \n', 'empty'],
@@ -73,8 +92,10 @@ describe('refusals', () => {
     await expect(read(content)).rejects.toMatchObject({ key: `csv:refusals.${reason}` });
   });
 
-  test('a file over 50 MB is not even read', async () => {
-    await expect(readSheet({ size: 50 * 1024 * 1024 + 1 })).rejects.toMatchObject({
+  test('a file over 50 MB is refused by its first bytes', async () => {
+    await expect(
+      readSheet({ size: 50 * 1024 * 1024 + 1, read: async () => Buffer.from('Name') })
+    ).rejects.toMatchObject({
       key: 'csv:refusals.tooLarge',
     });
   });
@@ -100,7 +121,7 @@ test('any table that follows RFC 4180 splits back into its cells', async () => {
       const rows = [['Name', 'Notes'], ...table];
       const split = await splitRows(Papa.unparse(rows, { delimiter }));
       const trimmed = rows.map(cells => cells.map(text => text.trim()));
-      expect(split.rows).toEqual(trimmed.filter(cells => cells.some(Boolean)));
+      expect(split.map(row => row.cells)).toEqual(trimmed.filter(cells => cells.some(Boolean)));
     }),
     { seed: 4180, numRuns: 300 }
   );
@@ -110,13 +131,13 @@ test('rows are the same wherever a slice of a long file ends', async () => {
   const tail = `,"a ""b""" ,"two\r\nlines"\r\n,\r"c",d\r"${'y'.repeat(250000)}"\r\n`;
   for (let length = 99950; length < 100000; length += 1) {
     const split = await splitRows(`sep=,\nName\n${'x'.repeat(length)}${tail}`);
-    expect(split.rows.map(cells => cells.map(cell => (cell[99] ? cell.length : cell)))).toEqual([
+    expect(split.map(({ cells }) => cells.map(cell => (cell[99] ? cell.length : cell)))).toEqual([
       ['Name'],
       [length, 'a "b"', 'two\r\nlines'],
       ['c', 'd'],
       [250000],
     ]);
-    expect(split.rowNumbers).toEqual([1, 2, 4, 5]);
+    expect(split.map(row => row.number)).toEqual([1, 2, 4, 5]);
   }
 });
 

@@ -33,3 +33,6 @@ export const createRowIds = sha256 => {
     return { id, isCopy };
   };
 };
+
+/** The id for a row whose piece was deleted. It too is the same on every device. */
+export const nextIdAfter = (id, sha256) => asUuid(sha256(`after ${id}`));

@@ -4,7 +4,7 @@ import { letScreenDraw, UserError } from '../../utilities';
 import { findHeadings, TOP_ROWS } from './findHeadings';
 
 export const MAX_ROWS = 50000;
-const MAX_COLUMNS = 200;
+export const MAX_COLUMNS = 200;
 // A spreadsheet program may save every one of its million empty rows.
 const MAX_ROWS_WITH_EMPTY = 1100000;
 const LONGEST_ROW = 2000000;
@@ -52,7 +52,8 @@ const chooseSeparator = text => {
 
 export const tooManyRows = () => new UserError('csv:refusals.tooManyRows', { count: MAX_ROWS });
 
-const tooManyColumns = () => new UserError('csv:refusals.tooManyColumns', { count: MAX_COLUMNS });
+export const tooManyColumns = () =>
+  new UserError('csv:refusals.tooManyColumns', { count: MAX_COLUMNS });
 
 /** How many empty rows `text` begins with, and their length. Parsing them would cost far more. */
 const emptyRowsAtStart = (text, separator) => {
@@ -79,14 +80,26 @@ const firstRows = (text, separator) => {
     : new UserError('csv:refusals.rowTooLong');
 };
 
-/** The rows that are not empty, as trimmed cells, and the number that a spreadsheet shows for each. */
+/** Quotes the cells, such as `"Love" bangle`, that only happen to begin with a quotation. */
+const withQuotationsQuoted = (text, separator) => {
+  const mark = separator[0].replace(/\W/, '\\$&');
+  const cellEnd = `(?=[${mark}\\r\\n]|$)`;
+  const quoted = `"[^"]*(?:""[^"]*){0,1000}" *${cellEnd}`;
+  const quotation = `"[^"${mark}\\r\\n]{1,200}"[^"${mark}\\r\\n][^${mark}\\r\\n]{0,500}${cellEnd}`;
+  return text.replace(
+    new RegExp(`(?<=^|[${mark}\\r\\n] ?)(?:${quoted}|(${quotation}))`, 'g'),
+    (cell, isQuotation) => (isQuotation ? `"${cell.replace(/"/g, '""')}"` : cell)
+  );
+};
+
+/** The rows that are not empty, each as its trimmed `cells` and the `number` that a spreadsheet shows. */
 export const splitRows = async fileText => {
-  const lines = fileText.replace(/\ufeff/g, '');
+  let lines = fileText.replace(/\ufeff/g, '');
+  let isMended = false;
   const declared = SEPARATOR_LINE.exec(startOf(lines));
   const separator = declared?.[1] ?? chooseSeparator(lines);
 
   const rows = [];
-  const rowNumbers = [];
   let passed = 0;
   for (let at = declared?.[0].length ?? 0; at < lines.length;) {
     const rest = lines.slice(at, at + LONGEST_ROW + 1);
@@ -95,21 +108,23 @@ export const splitRows = async fileText => {
       empty.count > 0 ? { ...empty, data: [], errors: [] } : firstRows(rest, separator);
     passed += empty.count;
     // After a stray quote there is no telling where cells and rows end.
-    if (errors.length > 0) {
+    if (errors.length > 0 && isMended) {
       throw new UserError('csv:refusals.strayQuote', { row: passed + errors[0].row + 1 });
+    }
+    if (errors.length > 0) {
+      lines = lines.slice(0, at) + withQuotationsQuoted(lines.slice(at), separator);
+      isMended = true;
+      continue; // eslint-disable-line no-continue
     }
     for (const untrimmed of data) {
       passed += 1;
       if (untrimmed.splice(MAX_COLUMNS).join('').trim()) throw tooManyColumns();
       const cells = trimAll(untrimmed);
-      if (isFilled(cells)) {
-        rows.push(cells);
-        rowNumbers.push(passed);
-      }
+      if (isFilled(cells)) rows.push({ number: passed, cells });
     }
     if (rows.length > MAX_ROWS + TOP_ROWS || passed > MAX_ROWS_WITH_EMPTY) throw tooManyRows();
     at += length;
     await letScreenDraw();
   }
-  return { rows, rowNumbers };
+  return rows;
 };

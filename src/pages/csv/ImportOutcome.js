@@ -1,0 +1,65 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMoney } from '../../hooks';
+import { formatNumber } from '../../localization';
+import { appraisedValueOf, costOf, isGift, isOwned, STATUSES } from '../../records';
+import { groupInto, totalOf } from '../../utilities';
+import { AppText, FigureStrip } from '../../widgets';
+
+const knownTotalOf = (pieces, amountOf) => {
+  const { total, unknown } = totalOf(pieces, amountOf);
+  return unknown < pieces.length ? total : undefined;
+};
+
+const outcomeOf = ({ pieces, added, updated }) => ({
+  byStatus: groupInto(pieces, piece => piece.status),
+  gifts: pieces.filter(isGift).length,
+  photos: added.concat(updated).reduce((sum, row) => sum + (row.pictures?.length ?? 0), 0),
+  paid: knownTotalOf(pieces, costOf),
+  // As everywhere in the app, only what she owns counts towards its worth.
+  appraised: knownTotalOf(pieces.filter(isOwned), appraisedValueOf),
+});
+
+/** What the new pieces come to, so that a misreading shows before anything is stored. */
+export const ImportOutcome = ({ plan }) => {
+  const { t } = useTranslation('csv');
+  const money = useMoney();
+  const { byStatus, gifts, photos, paid, appraised } = useMemo(() => outcomeOf(plan), [plan]);
+
+  const counted = (key, count, tone) => ({
+    label: t(`figures.${key}`, { count }),
+    value: formatNumber(count),
+    tone,
+  });
+  const summed = (key, total) =>
+    total !== undefined && {
+      label: t(`figures.${key}`),
+      value: money(total, { currency: plan.currency }),
+    };
+  const ofStatus = status =>
+    (status !== 'lost' || byStatus.has(status)) &&
+    counted(status, byStatus.get(status)?.length ?? 0);
+
+  return (
+    <>
+      <AppText tone="quiet">{plan.fileName}</AppText>
+      {plan.pieces.length > 0 && (
+        <>
+          <FigureStrip figures={[...STATUSES.map(ofStatus), counted('gifts', gifts)]} />
+          <FigureStrip
+            figures={[
+              summed('paid', paid),
+              summed('appraised', appraised),
+              photos > 0 && counted('photos', photos),
+              plan.problems.length > 0 && counted('problems', plan.problems.length, 'bad'),
+            ]}
+          />
+        </>
+      )}
+    </>
+  );
+};
+
+ImportOutcome.propTypes = { plan: PropTypes.object.isRequired };

@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { useAreAmountsHidden, useMoney } from '../../hooks';
+import { labelOf } from '../../localization';
+import { finderOf, JEWELRY_FIELDS, showValue } from '../../records';
+import { selectTables } from '../../selectors';
+import { clipText, joinParts } from '../../utilities';
+import { glimpseOf, maskDigits } from './glimpse';
+
+const LONGEST_SHOWN = 1000;
+
+/** Puts a plan's rows into words. Their labels and currency may be ones that are not stored yet. */
+export const useRowText = ({ currency, newLabels }) => {
+  const { t } = useTranslation('csv');
+  const tables = useSelector(selectTables);
+  const money = useMoney();
+  const areAmountsHidden = useAreAmountsHidden();
+
+  return useMemo(() => {
+    const context = {
+      currency,
+      find: finderOf(tables, newLabels),
+      showMoney: (hundredths, code) => money(hundredths, { currency: code }),
+    };
+    const show = (field, record) => clipText(showValue(field, record, context), LONGEST_SHOWN);
+
+    const factsOf = piece =>
+      JEWELRY_FIELDS.map(field => ({ label: labelOf(field), value: show(field, piece) })).filter(
+        ({ value }) => value
+      );
+    const changesOf = ({ stored, changes, changedFields, pictures }) => [
+      ...changedFields.map(field =>
+        t('changed.change', {
+          label: labelOf(field),
+          before: show(field, stored) || t('changed.empty'),
+          after: show(field, { ...stored, ...changes }) || t('changed.empty'),
+        })
+      ),
+      ...(pictures ? [t('changed.photo')] : []),
+    ];
+    const titleOf = ({ piece, cells }) => {
+      if (piece) return piece.name;
+      const text = glimpseOf(joinParts(...cells));
+      return areAmountsHidden ? maskDigits(text) : text;
+    };
+    const priceField = JEWELRY_FIELDS.find(({ key }) => key === 'purchasePrice');
+    return { factsOf, changesOf, titleOf, priceOf: piece => show(priceField, piece) };
+  }, [t, tables, money, areAmountsHidden, currency, newLabels]);
+};

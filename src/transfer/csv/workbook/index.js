@@ -1,0 +1,1 @@
+export { isWorkbook, readWorkbook } from './readWorkbook';
