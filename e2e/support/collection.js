@@ -4,7 +4,7 @@ const { control, tap } = require('./app');
 /** Imports a sheet through More, as it is matched by itself, and returns to the Jewelry tab. */
 const importSheet = async (page, file, count) => {
   await tap(page, 'More');
-  await chooseFile(page, () => tap(page, 'Import CSV'), file);
+  await chooseFile(page, () => tap(page, 'Import CSV or Excel'), file);
   await tap(page, `Import ${count} pieces`, 'Jewelry');
   await expect(control(page, 'Sort')).toBeVisible();
 };

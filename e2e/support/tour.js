@@ -58,7 +58,7 @@ exports.tour = async (page, backup, visit) => {
   await tap(page, 'Back');
   await chooseFile(
     page,
-    () => tap(page, 'Import CSV'),
+    () => tap(page, 'Import CSV or Excel'),
     require.resolve('../../examples/collection.csv')
   );
   await control(page, 'Import 15 pieces').waitFor();

@@ -97,11 +97,6 @@ const editSet = (id, change) =>
     return pieces;
   });
 
-const remove = ids => commitEdits(state => changePieces(state, ids, asDeleted));
-
-const restore = ids =>
-  commitEdits(state => changePieces(state, ids, piece => ({ ...piece, deleted: false })));
-
 export const JewelryActions = {
   save,
   markGone,
@@ -111,6 +106,4 @@ export const JewelryActions = {
   setLabel,
   addPhotos,
   editSet,
-  remove,
-  restore,
 };

@@ -36,7 +36,6 @@ export const ROUTES = {
   labels: 'Labels',
   recentlyDeleted: 'RecentlyDeleted',
   importPreview: 'ImportPreview',
-  importRows: 'ImportRows',
   insuranceReport: 'InsuranceReport',
   damage: 'Damage',
   restore: 'Restore',
