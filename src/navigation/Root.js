@@ -8,14 +8,10 @@ import {
   usePreparedSearch,
   useSyncSchedule,
 } from '../hooks';
-import { ROUTES } from '../pages';
 import { DialogHost, Notices, PhotoSourceContext } from '../widgets';
 import { AccessGates } from './AccessGates';
 import { AppNavigator } from './AppNavigator';
 import { BrowserBack } from './BrowserBack';
-
-// Finding the file can take longer than the lock waits.
-const PAGES_HOLDING_A_FILE = [ROUTES.importPreview];
 
 /** The app once its store is filled: gates over dialogs, over pages and their notices. */
 export const Root = () => {
@@ -29,7 +25,6 @@ export const Root = () => {
 
   const goHomeUnlessHeld = () => {
     if (!navigator.isReady() || heldRoutes.size > 0 || dialogs.current.isPrompting()) return;
-    if (PAGES_HOLDING_A_FILE.includes(navigator.getCurrentRoute().name)) return;
     dialogs.current.dismiss();
     if (navigator.getRootState().index > 0) navigator.dispatch(StackActions.popToTop());
   };

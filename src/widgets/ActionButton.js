@@ -17,17 +17,7 @@ const MODES = {
 
 /** Buttons are outlined, but for the one main action of a page. */
 export const ActionButton = memoWithHandlers(
-  ({
-    title,
-    label = title,
-    icon,
-    variant = 'outlined',
-    isDisabled,
-    isRepeatable,
-    onPress,
-    style,
-    ...props
-  }) => {
+  ({ title, label = title, icon, variant = 'outlined', isDisabled, onPress, style, ...props }) => {
     const styles = useStyles();
     const press = usePress();
     // Paper cuts its own label to one line, so ours goes in the icon's slot, where large text can wrap.
@@ -46,7 +36,7 @@ export const ActionButton = memoWithHandlers(
         icon={renderFace}
         accessibilityLabel={label}
         disabled={isDisabled}
-        onPress={press(onPress, isRepeatable)}
+        onPress={press(onPress)}
         style={[styles.button, !isDisabled && styles[variant], style]}
         contentStyle={styles.content}
         labelStyle={styles.unusedLabel}
@@ -62,7 +52,6 @@ ActionButton.propTypes = {
   icon: PropTypes.string,
   variant: PropTypes.oneOf(Object.keys(MODES)),
   isDisabled: PropTypes.bool,
-  isRepeatable: PropTypes.bool,
   onPress: PropTypes.func.isRequired,
   style: PropTypes.any,
 };

@@ -20,7 +20,6 @@ export const Chip = memoWithHandlers(
     isActive,
     hasMenu,
     isDisabled,
-    isRepeatable,
     onPress,
     onClear,
     clearLabel,
@@ -44,7 +43,7 @@ export const Chip = memoWithHandlers(
         selected={isCheckable && !!isActive}
         showSelectedCheck={false}
         disabled={isDisabled}
-        onPress={press(onPress, isRepeatable)}
+        onPress={press(onPress)}
         onClose={press(onClear)}
         closeIcon={renderCross}
         closeIconAccessibilityLabel={clearLabel}
@@ -69,7 +68,6 @@ Chip.propTypes = {
   isActive: PropTypes.bool,
   hasMenu: PropTypes.bool,
   isDisabled: PropTypes.bool,
-  isRepeatable: PropTypes.bool,
   onPress: PropTypes.func,
   onClear: PropTypes.func,
   clearLabel: PropTypes.string,

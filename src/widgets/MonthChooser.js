@@ -32,7 +32,6 @@ export const MonthChooser = ({ month, lastMonth, onPickMonth, onPickYear }) => {
         {periods.map(period => (
           <Touchable
             key={period}
-            label={formatDate(period, 'longMonth')}
             isDisabled={period > lastMonth}
             onPress={() => (year ? onPickMonth : setYear)(period)}
             style={[styles.cell, year && styles.month, month.startsWith(period) && styles.current]}
