@@ -1,5 +1,3 @@
-import { createAction } from '@reduxjs/toolkit';
-
 import { describeError } from '../localization';
 import { alignCurrencies, isPurged, withConflictCopy } from '../records';
 import {
@@ -11,15 +9,13 @@ import {
   selectSettledIds,
   selectSyncReport,
 } from '../selectors';
-import { ACCOUNT_CHANGED } from '../sync';
+import { ACCOUNT_CHANGED, cycleEnded } from '../sync';
 import { createQueue, memoizeByObject } from '../utilities';
 import { commitPlan } from './commitEdits';
 import { storeBatch, storeLocal } from './storeBatch';
 import { runCycle } from './syncCycle';
 
-export { cycleStarted, photosArrived, stateSent } from './syncCycle';
-
-export const cycleEnded = createAction('Sync/ended');
+export { photosArrived } from '../sync';
 
 const OUTCOME_BY_ERROR = { [ACCOUNT_CHANGED]: 'accountChanged', 'sync:problems.signedOut': 'off' };
 

@@ -21,8 +21,6 @@ import {
 import { localDayOf, UserError } from '../utilities';
 import { storeBatch } from './storeBatch';
 
-export { batchStored, storeBatch, storeLocal } from './storeBatch';
-
 /** The `{ before, after }` of the records that differ, and of those that change with them. */
 const stampEdits = (state, edits, stamp) => {
   const changes = new Map();

@@ -4,3 +4,4 @@ export * from './photoExchange';
 export * from './photoSweep';
 export * from './stateFile';
 export * from './SyncService';
+export * from './syncSlice';

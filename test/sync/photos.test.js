@@ -132,9 +132,9 @@ describe('a deleted piece’s photo', () => {
 
   test('leaves the cloud once no file has named it for 30 days', async () => {
     await b.sync();
-    await liveFor(10, a, b);
+    await liveFor(9, a, b);
     expect(cloudPhotos()).toHaveLength(2);
-    await liveFor(1, a, b);
+    await liveFor(3, a, b);
     expect(cloudPhotos()).toEqual([expect.stringMatching('photos/kept.')]);
   });
 

@@ -1,5 +1,3 @@
-import { createAction } from '@reduxjs/toolkit';
-
 import {
   selectAllRecords,
   selectChangeCount,
@@ -15,19 +13,16 @@ import {
   createPhotoExchange,
   createStateWriter,
   createSyncService,
+  cycleStarted,
   isSweepDue,
   noteUnchangedFiles,
+  photosArrived,
+  stateSent,
   sweepCloudPhotos,
 } from '../../sync';
 import { memoizeByObject } from '../../utilities';
 import { guardedServices } from './guardedServices';
 import { storeFile } from './storeFile';
-
-export const cycleStarted = createAction('Sync/started');
-export const stateSent = createAction('Sync/stateSent');
-
-/** Says that photo files were added, so that placeholders look again. */
-export const photosArrived = createAction('Sync/photosArrived');
 
 const cachesOf = memoizeByObject(() => ({}));
 

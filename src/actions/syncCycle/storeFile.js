@@ -17,7 +17,7 @@ const MOST_COMMITS = 25;
 
 const unlessEmpty = batch => (Object.values(batch).some(list => list.length > 0) ? batch : null);
 
-const unheardOf = (state, copies, records) =>
+const onlyNewCopies = (state, copies, records) =>
   copies.length === 0
     ? copies
     : newConflicts(copies, {
@@ -28,7 +28,7 @@ const unheardOf = (state, copies, records) =>
 
 const mergeBatch = (state, incoming) => {
   const { records, keptConflicts } = reconcile(incoming, finderOf(selectTables(state)));
-  return { records, keptConflicts: unheardOf(state, keptConflicts, records) };
+  return { records, keptConflicts: onlyNewCopies(state, keptConflicts, records) };
 };
 
 const settledBatch = (state, incomingIds) => {
@@ -53,14 +53,14 @@ export const storeFile = async (file, { store, stamp }) => {
 
   const { records, conflicts, settledIds } = aligned.incoming;
   const labels = records.filter(({ type }) => LABEL_TYPES.includes(type));
-  const settingsFirst = [
+  const inMergeOrder = [
     ...records.filter(({ type }) => type === 'setting'),
     ...labels.filter(label => !label.deleted),
     ...records.filter(({ type }) => type !== 'setting' && !LABEL_TYPES.includes(type)),
   ];
   await store(state => settledBatch(state, settledIds));
   const size = Math.max(USUAL_RECORDS_PER_COMMIT, Math.ceil(records.length / MOST_COMMITS));
-  for (const slice of inChunks(settingsFirst, size)) {
+  for (const slice of inChunks(inMergeOrder, size)) {
     await store(state => unlessEmpty(mergeBatch(state, slice)));
     if (slice.length === size) await letScreenDraw();
   }
@@ -72,7 +72,7 @@ export const storeFile = async (file, { store, stamp }) => {
     );
     const returning = labelsReturning(selectTables(state), batch.records, labels, stamp());
     const stored = [...batch.records, ...returning];
-    const keptConflicts = [...batch.keptConflicts, ...unheardOf(state, conflicts, stored)];
+    const keptConflicts = [...batch.keptConflicts, ...onlyNewCopies(state, conflicts, stored)];
     return unlessEmpty({ records: stored, keptConflicts });
   });
   return {};

@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 
 import { DeletedActions, ResetActions, SyncActions } from '../../../src/actions';
 import { canBringBack, isPurged, RECORD_TYPES } from '../../../src/records';
-import { selectTable } from '../../../src/selectors';
+import { selectDeviceId, selectTable } from '../../../src/selectors';
 import { DAY_MS } from '../../../src/utilities';
 import { backUp, restore } from '../../support/backups';
 import { aPiece } from '../../support/headlessApp';
@@ -76,6 +76,11 @@ const createDeviceEvents = ({ random, ledger, account, weather, faults, now }, o
         const after = phone.app.find('jewelry', before.id);
         if (after.deleted && !before.deleted) faults.push(`a restore deleted ${before.id}`);
         if (before.deleted && !after.deleted) ledger.noteWrite(phone, before, after, 'deleted');
+        // A location that she brings back takes its pieces again.
+        const mayBeRefiled = bringBack.length > 0 && !before.locationId && after.locationId;
+        if (mayBeRefiled && after.stamps?.locationId?.[1] === phone.app.select(selectDeviceId)) {
+          ledger.noteWrite(phone, before, after, 'locationId');
+        }
       });
     },
   };
