@@ -2,11 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { gainOf, isForeignOnly, isPurchase } from '../records';
 import { compareAscending, compareDescending, foldText, groupInto, totalOf } from '../utilities';
-import { indexBy } from './sortedLists';
 import { totalsOfEntries } from './inventory';
 import { selectTravelList, selectWishList } from './lists';
 import { selectLooks } from './looks';
 import { selectEntries, selectEntriesBy } from './pieceEntries';
+import { indexBy } from './sortedLists';
 
 export const selectPurchases = selectEntriesBy(() => 0, isPurchase);
 
@@ -16,7 +16,7 @@ export const yearsOfPurchases = entries =>
 /** Each is a key of an entry. */
 export const PURCHASE_GROUPINGS = ['store', 'month', 'year'];
 
-const spendingOn = entries => {
+const purchaseGroupOf = (id, name, entries) => {
   const count = entries.length;
   let total = 0;
   let unknown = 0;
@@ -27,7 +27,16 @@ const spendingOn = entries => {
     else if (entries[at].isPriceForeign) foreign += 1;
     else unknown += 1;
   }
-  return { total, unknown, foreign };
+  return { id, name, entries, total, unknown, foreign };
+};
+
+/** A store's spellings make one group, under the commonest. Each is folded once, not per piece. */
+const storeGroupsOf = index => {
+  const byUse = (a, b) => index.get(b).length - index.get(a).length || compareAscending(a, b);
+  return [...groupInto([...index.keys()], foldText)].map(([id, spellings]) => {
+    const lists = spellings.sort(byUse).map(text => index.get(text));
+    return purchaseGroupOf(id, spellings[0], [].concat(...lists));
+  });
 };
 
 /**
@@ -40,20 +49,17 @@ export const purchaseReport = (purchases, { grouping, year }) => {
   const index = year
     ? groupInto(boughtIn(year), entry => entry[grouping])
     : indexBy(purchases, grouping);
-  const byUse = (a, b) => index.get(b).length - index.get(a).length || compareAscending(a, b);
-  // Only a store has spellings. Folding each of those, not each piece, keeps this quick.
-  const spellingsById = groupInto([...index.keys()], grouping === 'store' ? foldText : String);
-  const groups = [];
-  spellingsById.forEach((spellings, id) => {
-    const entries = [].concat(...spellings.sort(byUse).map(text => index.get(text)));
-    groups.push({ id, name: spellings[0], entries, ...spendingOn(entries) });
-  });
+  const groups =
+    grouping === 'store'
+      ? storeGroupsOf(index)
+      : [...index.keys()].map(id => purchaseGroupOf(id, id, index.get(id)));
   groups.sort((a, b) => b.total - a.total || compareDescending(a.id, b.id));
+  const sumOf = key => groups.reduce((sum, group) => sum + group[key], 0);
   return {
     groups,
-    total: totalOf(groups, group => group.total).total,
-    unknown: totalOf(groups, group => group.unknown).total,
-    foreign: totalOf(groups, group => group.foreign).total,
+    total: sumOf('total'),
+    unknown: sumOf('unknown'),
+    foreign: sumOf('foreign'),
     undatedLeftOut: year ? boughtIn('').length : 0,
   };
 };

@@ -48,7 +48,7 @@ export const JewelryPage = () => {
                 onPress={addFromPhotos}
               />
               <ActionButton
-                title={t('more:importCsv')}
+                title={t('csv:importFile')}
                 icon="table-arrow-down"
                 onPress={importCsv}
               />

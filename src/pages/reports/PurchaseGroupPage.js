@@ -19,13 +19,14 @@ export const PurchaseGroupPage = () => {
   const money = useMoney();
   const amount = useAmount();
   const purchases = useSelector(selectPurchases);
-  const group = useMemo(() => {
-    const found = purchaseReport(purchases, { grouping, year }).groups.find(
-      ({ id }) => id === groupId
-    );
-    found?.entries.sort((a, b) => compareDescending(a.price, b.price));
-    return found;
-  }, [purchases, grouping, year, groupId]);
+  const group = useMemo(
+    () => purchaseReport(purchases, { grouping, year }).groups.find(({ id }) => id === groupId),
+    [purchases, grouping, year, groupId]
+  );
+  const rows = useMemo(
+    () => [...(group?.entries ?? [])].sort((a, b) => compareDescending(a.price, b.price)),
+    [group]
+  );
 
   return (
     <Page title={group ? purchaseGroupTitle(group, grouping) : t('views.purchases')}>
@@ -38,7 +39,7 @@ export const PurchaseGroupPage = () => {
             />
           )
         }
-        rows={group?.entries ?? []}
+        rows={rows}
         renderRow={({ item: { piece, store, purchaseDate, price, isPriceForeign }, index }) => (
           <PieceRow
             piece={piece}
