@@ -1,5 +1,6 @@
-import { findInTable, giversOf, isOwned, pieceIdsOf, setOf } from '../records';
-import { foldText, memoizeByValue } from '../utilities';
+import { findInTable, isOwned, pieceIdsOf, setOf } from '../records';
+import { foldText } from '../utilities';
+import { giftsOfPerson } from './gifts';
 import { looksWithPiece, selectLooks } from './looks';
 import { selectTable } from './records';
 
@@ -32,17 +33,14 @@ export const selectPiecesThatGoWith = (state, ids) => {
   return reasons;
 };
 
-/** `{ name, pieces }` for each of `people` who gave her something that she still owns. */
-export const giftsFromPeople = (people, pieceTable) => {
-  if (people.length === 0) return [];
-  const keyOf = memoizeByValue(foldText);
-  const gifts = pieceTable.rows.filter(
-    piece => (piece.giftFrom || piece.otherGivers) && isOwned(piece)
-  );
-  return people
+/** `{ name, pieces }` for each of `people` with some of the `received` gifts that she still owns. */
+export const giftsFromPeople = (people, received) =>
+  people
+    .filter(name => name.trim())
     .map(name => ({
       name,
-      pieces: gifts.filter(piece => giversOf(piece).some(giver => keyOf(giver) === keyOf(name))),
+      pieces: giftsOfPerson(received, foldText(name))
+        .filter(gift => gift.isOwned)
+        .map(gift => gift.piece),
     }))
     .filter(({ pieces }) => pieces.length > 0);
-};

@@ -2,6 +2,7 @@ import { aPiece } from '../../test/support/headlessApp';
 import { aLabel, aLook, stateWith } from '../../test/support/records';
 import {
   findLooks,
+  GIFT_SIDES,
   giftsFromPeople,
   looksWithPerson,
   piecesOfLook,
@@ -59,9 +60,9 @@ test.each([
 
 test('a person is the same in any spelling, and offers the gifts that she still owns', () => {
   expect(idsOf(looksWithPerson(selectLooks(state), 'zoe'))).toEqual(['dinner', 'old']);
-  const gifts = giftsFromPeople(['Stranger', 'Zoe'], table);
+  const gifts = giftsFromPeople(['Stranger', 'Zoe'], GIFT_SIDES.received(state));
   expect(gifts.map(({ name, pieces }) => [name, idsOf(pieces)])).toEqual([
-    ['Zoe', ['drops', 'cuff']],
+    ['Zoe', ['cuff', 'drops']],
   ]);
 });
 

@@ -105,7 +105,9 @@ test('"Wear today" tells today’s looks apart by their pieces, and ticks outlas
   await seeAll('$100');
   await tap('Back', 'More', 'Security', 'Set password');
   await fill({ 'New password': 'abcd', 'Repeat new password': 'abcd' });
-  await tap('Save', 'Back', 'Looks', 'Add look', 'Choose pieces', /^Tiara/);
+  await tap('Save');
+  await control('Change password');
+  await tap('Back', 'Looks', 'Add look', 'Choose pieces', /^Tiara/);
 
   act(phone.leave);
   uptime += 90000;
