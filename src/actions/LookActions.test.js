@@ -10,7 +10,7 @@ import {
   selectWear,
   WEAR_RANKINGS,
 } from '../selectors';
-import { LookActions, RecordActions, StartupActions } from '.';
+import { CalendarActions, LookActions, RecordActions } from '.';
 
 const aPlan = (id, plannedFor, jewelryIds, fields) =>
   aLook(id, undefined, jewelryIds, { plannedFor, ...fields });
@@ -22,7 +22,7 @@ const setClock = localTime => {
 };
 const passTo = localTime => {
   setClock(localTime);
-  app.dispatch(StartupActions.noticeDay());
+  app.dispatch(CalendarActions.noticeDay());
 };
 const start = async (...records) => {
   const device = createNodeDevice();
