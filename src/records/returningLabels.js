@@ -4,7 +4,10 @@ import { isPurged } from './stamps';
 import { finderOf } from './table';
 
 /** Format 1 left a deleted label's id on its pieces, so there a piece that names it proves nothing. */
-const wasClearedFromPieces = label => label.deleted && !!(label.stamps?.deleted ?? label.erased);
+const isDeletedByFormat1 = label => label.deleted && !label.stamps?.deleted && !label.erased;
+
+const mayReturn = (version, current = version) =>
+  current.deleted && !isPurged(version) && ![version, current].some(isDeletedByFormat1);
 
 /**
  * The deleted labels that a piece names once `records` are stored, stamped as live again: she was
@@ -15,7 +18,7 @@ export const labelsReturning = (tables, records, incoming, stamp) => {
   const [storedLabels, incomingLabels] = [records.filter(isLabel), incoming.filter(isLabel)];
   const findLabel = finderOf(tables, storedLabels);
   const withContent = [...LABEL_TYPES.flatMap(type => tables[type].rows), ...incomingLabels].filter(
-    label => !isPurged(label) && wasClearedFromPieces(findLabel(label.type, label.id) ?? label)
+    label => mayReturn(label, findLabel(label.type, label.id))
   );
   if (withContent.length === 0) return [];
 

@@ -248,6 +248,17 @@ describe('a device that still writes format 1', () => {
     expect([ringOn(a).deleted, isPurged(ringOn(a))]).toEqual([false, false]);
   });
 
+  test('does not get back a location that it deleted, though its pieces keep the id', async () => {
+    const old = createFormat1Device(account, () => a.device.time);
+    old.put(aPiece('cuff', { locationId: 'Box' }));
+    old.put({ ...aLabel('location', 'Box'), deleted: true });
+    old.sync();
+    await meet();
+    await erase(a, 'location', 'Box');
+    await meet();
+    expect(b.select(selectLabels).location.list.map(({ name }) => name)).toEqual(['Safe']);
+  });
+
   test('has its whole copies split by field, unless they were settled', async () => {
     const old = createFormat1Device(account, () => 50);
     const winners = ['cuff', 'pin'].map(id => old.put(aPiece(id, { notes: 'Won' })));
