@@ -3,11 +3,24 @@ import { join } from 'node:path';
 
 import { Database } from 'node-sqlite3-wasm';
 
-import { DamageActions, LockActions, ResetActions, StartupActions } from '../../src/actions';
-import { selectDamage, selectDeviceId, selectIsLocked, selectPieces } from '../../src/selectors';
+import {
+  DamageActions,
+  LockActions,
+  ResetActions,
+  StartupActions,
+  SyncActions,
+} from '../../src/actions';
+import {
+  selectConflicts,
+  selectDamage,
+  selectDeviceId,
+  selectIsLocked,
+  selectPieces,
+} from '../../src/selectors';
 import { backUp, everythingIn, restore } from '../support/backups';
 import { aPiece, startHeadlessApp } from '../support/headlessApp';
 import { ALLOW_LOG, connectionOver, createNodeDevice } from '../support/nodeDevice';
+import { startPair, syncInTurn } from '../sync/syncedApp';
 
 const PIECES = 1000;
 const PHOTOS = 50;
@@ -160,4 +173,27 @@ test('damage that only a write meets is mended then, and the write is kept', asy
   const reopened = await app.relaunch();
   expect(pieceCount(reopened)).toBe(PIECES + 1);
   expect(reopened.select(selectDamage)).toMatchObject({ mended: [] });
+});
+
+test('sync brings back what damage took, also from this phone’s own file, and spreads none of it', async () => {
+  const { a, b } = await startPair();
+  await a.put(aPiece('ring', { name: 'Halo ring' }));
+  await syncInTurn(a, b);
+  await a.put(aPiece('cuff', { name: 'Silver cuff' }));
+  await a.sync();
+  await a.close();
+  const path = join(a.device.folder, 'jewelry.db');
+  const text = fs.readFileSync(path, 'latin1');
+  const bent = text
+    .replace('"name":"Halo', '"namf":"Halo')
+    .replace('"Silver cuff"', '{Silver cuff"');
+  fs.writeFileSync(path, bent, 'latin1');
+
+  const app = await launchOn(a.device);
+  const namesIn = phone => phone.select(selectPieces).map(({ name }) => name);
+  expect(namesIn(app)).toEqual(['Unnamed']);
+  await app.dispatch(SyncActions.run());
+  await b.sync();
+  expect([namesIn(app), namesIn(b)]).toEqual(Array(2).fill(['Halo ring', 'Silver cuff']));
+  expect([app.select(selectConflicts), b.conflicts()]).toEqual([[], []]);
 });

@@ -43,17 +43,39 @@ test('a backup counts once it is written, and restores on a new phone', async ()
   expect(phone.files()).toEqual([]);
 });
 
-test('offers to bring back a piece that was deleted since', async () => {
+test('names what it would bring back, and asks which currency is the collection’s', async () => {
   await openApp({
-    records: [aPiece('ring', { name: 'Old ring', deleted: true })],
+    records: [
+      aPiece('ring', { name: 'Old ring', deleted: true }),
+      aPiece('pin', { name: 'Jade pin', purchasePrice: 8000 }),
+      { type: 'location', id: 'safe', name: 'Bedroom safe', deleted: true },
+    ],
     today: '2026-04-01',
   });
   await choose(BACKUP);
   expect(await control('Bring back 1 piece')).not.toBeChecked();
-  await tap('Bring back 1 piece', 'Restore');
+  await text('Old ring');
+  await text(/amounts are in EUR, and those here are in USD/);
+  await tap('Bring back 1 piece', 'Restore', /^USD/, /^Keep/);
   await text('Backup restored.');
   await tap('Jewelry');
-  expect(await text('Old ring')).toBeTruthy();
+  await text('Old ring');
+  await text('$80');
+});
+
+test('Recently deleted brings back a look, and erases a wish only after asking', async () => {
+  await openApp({
+    records: [
+      { type: 'look', id: 'gala', name: 'Gala', dateWorn: '2025-12-31', deleted: true },
+      { type: 'wishItem', id: 'tiara', name: 'Tiara', priority: 1, deleted: true },
+    ],
+  });
+  await tapInMore(/^Recently deleted 2/);
+  await tap('Erase Tiara now', 'Cancel');
+  await text(/^Wish, deleted/);
+  await tap('Erase Tiara now', 'Erase now', 'Restore');
+  await text('Restored “Gala”');
+  await text('Nothing deleted');
 });
 
 test('a failed write is told and leaves no photo, and trying again works', async () => {

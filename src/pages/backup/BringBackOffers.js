@@ -31,15 +31,21 @@ const OfferGroup = ({ group, offers, accepted, onChange, isBusy }) => {
     return row.title ?? showRow(field, row, { ...showContext, showMoney });
   };
 
+  const [only] = offers.length === 1 ? offers : [];
+  const title = t([`bringBack.${group}`, 'bringBack.rows'], { count: offers.length });
+  const detail = only && joinParts(only.title, detailOf(only));
+
   return (
     <>
       <SwitchRow
-        title={t([`bringBack.${group}`, 'bringBack.rows'], { count: offers.length })}
+        title={title}
+        detail={detail}
+        accessibilityHint={detail}
         isOn={offers.every(({ key }) => accepted.has(key))}
         isDisabled={isBusy}
         onChange={isOn => accept(offers, isOn)}
       />
-      {offers.slice(0, shownCount).map(offer => (
+      {offers.slice(0, only ? 0 : shownCount).map(offer => (
         <ItemRow
           key={offer.key}
           isInCard
@@ -72,7 +78,10 @@ OfferGroup.propTypes = {
 /** Names what has been deleted or removed since the backup, to bring back singly or by kind. */
 export const BringBackOffers = ({ offers, ...props }) => {
   const { t } = useTranslation('backup');
-  const groups = useMemo(() => [...groupInto(offers, ({ group }) => group)], [offers]);
+  const groups = useMemo(() => {
+    const recordsFirst = [...offers.filter(({ row }) => !row), ...offers.filter(({ row }) => row)];
+    return [...groupInto(recordsFirst, ({ group }) => group)];
+  }, [offers]);
   return (
     <SectionCard title={t('deletedSince')}>
       {groups.map(([group, itsOffers]) => (

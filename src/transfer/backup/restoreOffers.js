@@ -9,20 +9,26 @@ import {
   removedRowsOf,
   stampRecord,
 } from '../../records';
-import { foldText } from '../../utilities';
+import { foldText, memoizeByObject } from '../../utilities';
 
-/** An erased wish has lost its mark, and format 1 made none; the piece took its name and photos. */
+/** What a piece takes over from the wish that it fulfils. */
+const marksOf = record => [foldText(record.name), ...photoNamesOf(record)];
+
+/** When the latest piece with each name or photo was added. */
+const latestPieceByMark = memoizeByObject(records => {
+  const latest = new Map();
+  records
+    .filter(record => record.type === 'jewelry' && !isPurged(record))
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .forEach(piece => marksOf(piece).forEach(mark => latest.set(mark, piece.createdAt)));
+  return latest;
+});
+
+/** An erased wish has lost its `boughtAsId`, and format 1 set none, so there a later piece tells. */
 const wasBought = (wish, tombstone, { records }) => {
-  if (tombstone.boughtAsId) return true;
-  if (tombstone.stamps && !isPurged(tombstone)) return false;
-  const photos = photoNamesOf(wish);
-  const isFromWish = piece =>
-    piece.createdAt >= wish.createdAt &&
-    (foldText(piece.name) === foldText(wish.name) ||
-      photoNamesOf(piece).some(name => photos.includes(name)));
-  return records.some(
-    record => record.type === 'jewelry' && !isPurged(record) && isFromWish(record)
-  );
+  if (tombstone.stamps && !isPurged(tombstone)) return !!tombstone.boughtAsId;
+  const isTakenOver = mark => latestPieceByMark(records).get(mark) >= wish.createdAt;
+  return !!tombstone.boughtAsId || marksOf(wish).some(isTakenOver);
 };
 
 const hasNamesake = (label, { records }) =>
