@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 
-import { StartupActions } from './actions';
+import { RecoveryActions, StartupActions } from './actions';
 import { createDevice } from './device';
 import { createErrorLog } from './errorLog';
 import { launch } from './launch';
@@ -30,8 +30,13 @@ export const App = ({ makeDevice = createDevice, services }) => {
   const [{ store, error }, setOutcome] = useState({});
 
   useEffect(
-    () => device.watchUncaughtErrors(uncaught => errorLog.add('uncaught', uncaught)),
-    [device, errorLog]
+    () =>
+      device.watchUncaughtErrors(async uncaught => {
+        await errorLog.add('uncaught', uncaught);
+        // If a malformed record is the cause, it must not end the next launch too.
+        await store?.dispatch(RecoveryActions.mendRecords()).catch(() => {});
+      }),
+    [device, errorLog, store]
   );
 
   useEffect(() => {

@@ -15,6 +15,7 @@ import {
   previewRestore,
 } from '../transfer';
 import { releasing } from './releasedFiles';
+import { mendRecords } from './repairs';
 import { storeBatch } from './storeBatch';
 import { storeWhenPossible } from './storeWhenPossible';
 import { photosArrived } from './SyncActions';
@@ -38,6 +39,8 @@ const restoreTargetOf = (state, device) => ({
 const backUp =
   (task = {}) =>
   async (dispatch, getState, { device }) => {
+    // One malformed record would make restore refuse the whole file.
+    await dispatch(mendRecords());
     const maySave = () => waitUntilUnlocked(getState, task.signal);
     const made = await deliverBackup(selectCollection(getState()), device, { ...task, maySave });
     if (made)

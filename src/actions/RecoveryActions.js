@@ -1,10 +1,12 @@
 import { withReleasedFiles } from './releasedFiles';
+import { mendRecords } from './repairs';
 import { storeWhenPossible } from './storeWhenPossible';
 
-/** Drops what would bring a failing page back: the unsaved form, and the list's remembered view. */
-const forgetOpenPages = () =>
-  storeWhenPossible(state =>
-    withReleasedFiles(state, { local: { draft: null, jewelryView: null } })
-  );
+/** Clears what would make a page fail again: malformed records, the draft and the list's view. */
+const clearCauses = () => async dispatch => {
+  await dispatch(mendRecords());
+  const local = { draft: null, jewelryView: null };
+  await dispatch(storeWhenPossible(state => withReleasedFiles(state, { local })));
+};
 
-export const RecoveryActions = { forgetOpenPages };
+export const RecoveryActions = { clearCauses, mendRecords };

@@ -1,14 +1,14 @@
+import { isWellFormedConflict } from '../records';
 import { selectRecord } from '../selectors';
 import { CalendarActions } from './CalendarActions';
 import { batchStored } from './storeBatch';
 import { DeletedActions } from './DeletedActions';
-import { findDamage } from './findDamage';
-import { defaultRecordsFor, keepDeviceId } from './newDatabase';
+import { defaultRecordsFor, storeWithDeviceId } from './newDatabase';
 import { PhotoQueueActions } from './photoQueue';
 import { selectReleasedFiles } from './releasedFiles';
 import { removeReleasedFiles } from './removeUnusedPhotos';
+import { findMalformedQuickly, mendRecords, planRepair } from './repairs';
 import { ResetActions } from './ResetActions';
-import { storeWhenPossible } from './storeWhenPossible';
 
 /**
  * Fills the store with the database's `contents`, mended where they are damaged, and adds the
@@ -16,28 +16,29 @@ import { storeWhenPossible } from './storeWhenPossible';
  * and takes a new one.
  */
 const load =
-  contents =>
+  ({ records, conflicts, local }) =>
   async (dispatch, getState, { device }) => {
     const keptId = await device.installation.readId().catch(() => null);
-    const { records, conflicts, repair } = await findDamage(contents, { device, keptId });
-    const { local } = contents;
-    dispatch(batchStored({ isWipe: true, records, keptConflicts: conflicts, local }));
+    const isEmptied = records.length === 0 && !!keptId;
+    const repair = await planRepair(findMalformedQuickly(records), { local, isEmptied }, device);
+    const keptConflicts = conflicts.filter(isWellFormedConflict);
+    dispatch(batchStored({ isWipe: true, records, keptConflicts, local }));
     dispatch(CalendarActions.noticeDay());
 
-    const batch = { records: [...repair.records], local: { ...repair.local } };
     const isMissing = ({ type, id }) => !selectRecord(getState(), type, id);
-    batch.records.push(...defaultRecordsFor(device).filter(isMissing));
-    // After damage, sync must read this device's old file as another's before it writes its own.
-    if (keptId !== local.deviceId || repair.local.damage) batch.local.deviceId = device.randomId();
-    // Format 1 kept no such list, and removed every unused file at launch.
-    if (!local.releasedFiles) {
-      const isIntact = records.length > 0 && !repair.local.damage;
-      batch.local.releasedFiles = isIntact ? await device.photos.list() : [];
-    }
+    const batch = {
+      records: [...repair.records, ...defaultRecordsFor(device).filter(isMissing)],
+      local: {
+        ...(keptId !== local.deviceId && { deviceId: device.randomId() }),
+        // Format 1 kept no such list, and removed every unused file at launch.
+        ...(!local.releasedFiles && {
+          releasedFiles: records.length > 0 ? await device.photos.list() : [],
+        }),
+        ...repair.local,
+      },
+    };
     if (batch.records.length + Object.keys(batch.local).length === 0) return;
-
-    const { isWritten } = await dispatch(storeWhenPossible(() => batch));
-    if (isWritten && batch.local.deviceId) await keepDeviceId(device, batch.local.deviceId);
+    await dispatch(storeWithDeviceId(() => batch));
   };
 
 /** Clears what has expired or was let go of. A step that fails is logged, and left to the next launch. */
@@ -45,6 +46,8 @@ const tidyUp =
   () =>
   async (dispatch, getState, { device }) => {
     await device.files.clearTemporary();
+    // No file goes unless every record has been found sound, or mended.
+    await dispatch(mendRecords());
     const steps = [
       DeletedActions.purgeExpired,
       () => removeReleasedFiles(selectReleasedFiles(getState())),

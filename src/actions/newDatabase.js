@@ -1,4 +1,5 @@
 import { asDefault, builtInCategories, currencySetting } from '../records';
+import { storeWhenPossible } from './storeWhenPossible';
 
 export const defaultRecordsFor = device =>
   [...builtInCategories(), currencySetting(device.locale.currency)].map(asDefault);
@@ -9,3 +10,11 @@ export const defaultRecordsFor = device =>
  */
 export const keepDeviceId = (device, deviceId) =>
   device.installation.writeId(deviceId).catch(() => {});
+
+/** `storeWhenPossible` for a batch that may hold a new device id. */
+export const storeWithDeviceId =
+  build =>
+  async (dispatch, getState, { device }) => {
+    const { batch, isWritten } = (await dispatch(storeWhenPossible(build))) ?? {};
+    if (isWritten && batch.local.deviceId) await keepDeviceId(device, batch.local.deviceId);
+  };

@@ -3,7 +3,7 @@ import { batchStored } from './storeBatch';
 /**
  * Like `storeBatch`, for what opening and unlocking the app depend on. If the disk is full the
  * store takes the batch anyway, and the database gets it with the next write that succeeds.
- * Resolves to `{ isWritten }`, or to null if `build` gives nothing.
+ * Resolves to `{ batch, isWritten }`, or to null if `build` gives nothing.
  */
 export const storeWhenPossible =
   build =>
@@ -13,5 +13,5 @@ export const storeWhenPossible =
       if (!batch) return null;
       const isWritten = await database.commitOrDefer(batch, { now: device.now() });
       dispatch(batchStored(batch));
-      return { isWritten };
+      return { batch, isWritten };
     });

@@ -56,7 +56,7 @@ test('names what it would bring back, and asks which currency is the collectionâ
   expect(await control('Bring back 1 piece')).not.toBeChecked();
   await text('Old ring');
   await text(/amounts are in EUR, and those here are in USD/);
-  await tap('Bring back 1 piece', 'Restore', /^USD/, /^Keep/);
+  await tap('Bring back 1 piece', 'Restore', /^USD/, /^Yes, keep/);
   await text('Backup restored.');
   await tap('Jewelry');
   await text('Old ring');

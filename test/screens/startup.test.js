@@ -80,6 +80,21 @@ test('damage is reported once, what can be read opens, and a backup brings back 
   expect(fs.readdirSync(phone.folders.databases).join()).not.toContain('damaged');
 });
 
+test('a value that breaks the list is mended, and the app goes on', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await fillPhone();
+  await runSql(
+    "UPDATE records SET record = json_set(record, '$.appraisals', 5, '$.photos', json('[null]')) WHERE id = 'pin'"
+  );
+  launchScreens();
+  await tap(/^(Go Home|More)$/);
+  await closeScreens();
+  launchScreens();
+  await text(/^(Damage report|Jade pin)$/);
+  expect(screen.queryByText('Something went wrong')).toBeNull();
+  logged.mockRestore();
+});
+
 test('a draft that crashes its page leads, past the lock, to a backup, the log and Home', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await fillPhone(async ({ dispatch }) => {

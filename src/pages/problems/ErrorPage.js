@@ -25,7 +25,7 @@ const WaysOn = ({ onRetry }) => {
   const hasDraft = !!useSelector(selectDraft);
 
   const goHome = async () => {
-    if ((await task.run(RecoveryActions.forgetOpenPages())).isDone) onRetry();
+    if ((await task.run(RecoveryActions.clearCauses())).isDone) onRetry();
   };
 
   return (
