@@ -8,7 +8,6 @@ import { PhotoQueueActions } from './photoQueue';
 import { selectReleasedFiles } from './releasedFiles';
 import { removeReleasedFiles } from './removeUnusedPhotos';
 import { findMalformedQuickly, mendRecords, planRepair } from './repairs';
-import { ResetActions } from './ResetActions';
 
 /**
  * Fills the store with the database's `contents`, mended where they are damaged, and adds the
@@ -59,6 +58,4 @@ const tidyUp =
 export const StartupActions = {
   load,
   tidyUp,
-  purgeTombstones: DeletedActions.purgeExpired,
-  wipe: ResetActions.wipe,
 };

@@ -7,11 +7,11 @@ import { batchStored } from './storeBatch';
  */
 export const storeWhenPossible =
   build =>
-  (dispatch, getState, { database, device }) =>
+  (dispatch, getState, { database }) =>
     database.exclusively(async () => {
       const batch = await build(getState());
       if (!batch) return null;
-      const isWritten = await database.commitOrDefer(batch, { now: device.now() });
+      const isWritten = await database.commitOrDefer(batch);
       dispatch(batchStored(batch));
       return { batch, isWritten };
     });

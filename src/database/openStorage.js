@@ -78,7 +78,7 @@ export const openStorage = async (device, { isGivenUp = false } = {}) => {
   const writeInOrder = async (batch, options) => {
     await prepareOnce();
     while (deferred.length > 0) {
-      await commit(connection, deferred[0], { now: options.now });
+      await commit(connection, deferred[0]);
       deferred.shift();
     }
     await commit(connection, batch, options);
@@ -96,9 +96,9 @@ export const openStorage = async (device, { isGivenUp = false } = {}) => {
     exclusively: createQueue(),
     commit: (batch, options) => write(batch, options).catch(explainWriteFailure),
     /** Resolves to false if the disk refused the batch, which then goes with the next commit. */
-    commitOrDefer: async (batch, options) => {
+    commitOrDefer: async batch => {
       try {
-        await write(batch, options);
+        await write(batch);
         return true;
       } catch (error) {
         if (!isDiskRefusal(error)) explainWriteFailure(error);

@@ -48,7 +48,7 @@ export const AccessGates = ({ onUnlock, children }) => {
         </View>
       )}
       {/* The app is shown a moment before it hears of its return, and must not show a record then. */}
-      {mayLockOnReturn && !isCovered && <View testID="curtain" style={styles.cover} />}
+      {mayLockOnReturn && !isCovered && <View testID="privacyCover" style={styles.cover} />}
     </View>
   );
 };

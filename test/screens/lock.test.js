@@ -119,7 +119,7 @@ test('five wrong tries bring a wait that counts down', async () => {
 test('unlocking leads Home, but an unsaved form stays as it was', async () => {
   await openWithPassword();
   act(phone.leave);
-  expect(screen.getByTestId('curtain')).toBeOnTheScreen();
+  expect(screen.getByTestId('privacyCover')).toBeOnTheScreen();
   await stayAway(60);
   await enter(PASSWORD);
   await tap('Jewelry', 'Add jewelry');
