@@ -5,6 +5,7 @@ import {
   selectSettledIds,
   selectTables,
 } from '../selectors';
+import { photosArrived } from '../sync';
 import {
   copyFilesThen,
   deliverBackup,
@@ -18,7 +19,6 @@ import { releasing } from './releasedFiles';
 import { mendRecords } from './repairs';
 import { storeBatch } from './storeBatch';
 import { storeWhenPossible } from './storeWhenPossible';
-import { photosArrived } from './SyncActions';
 import { waitUntilUnlocked } from './waitUntilUnlocked';
 
 /** The `local` value that says when this device last made a backup. */

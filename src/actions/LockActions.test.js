@@ -239,8 +239,10 @@ describe('coming back', () => {
     ['to a clock that is earlier than it was', 1000, -HOUR_MS, 'password'],
   ])('%s', async (_, milliseconds, clockMove, stage) => {
     const app = await startWithPassword();
+    const dismissSheets = jest.spyOn(app.device.presence, 'dismissSheets');
     await app.stayAway(milliseconds, clockMove);
     expect(stageOf(app)).toBe(stage);
+    expect(dismissSheets).toHaveBeenCalledTimes(stage === 'open' ? 0 : 1);
   });
 
   test('locks nothing without a password', async () => {

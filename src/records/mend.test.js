@@ -4,7 +4,7 @@ import { recordsWithEveryField } from '../../test/fixtures/everyField';
 import { changedCells } from './cells';
 import { stampRecord } from './edits';
 import { mendRecord } from './mend';
-import { mergeRecords } from './merge';
+import { mergeRecords } from './.js';
 import { isWellFormed } from './recordTypes';
 
 const RECORDS = recordsWithEveryField().map(record =>
