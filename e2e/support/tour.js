@@ -1,5 +1,6 @@
 const { chooseFile } = require('.');
 const { control, tap } = require('./app');
+const { drawRing } = require('./backupFile');
 
 /** Each stop is a name and the taps that lead to it from the stop before. */
 const STOPS = [
@@ -11,33 +12,44 @@ const STOPS = [
   ['viewer', 'Open photo'],
   ['piece form', 'Close', 'Edit'],
   ['date', 'Pick a date'],
+  ['years', /Choose a year/],
   ['appraisal form', 'Cancel', 'Back', 'More actions', 'Add appraisal'],
   ['sale form', 'Back', 'Mark sold'],
+  ['send out', 'Back', 'More actions', 'Send out'],
   ['a piece’s looks', 'Back', 'All 4 looks'],
-  ['sold piece', 'Back', 'Back', /^Silver cuff/],
+  ['piece that is out', 'Back', 'Back', /^Garnet/],
+  ['piece in a set', 'Back', /^Sapphire/],
+  ['sold piece', 'Back', /^Silver cuff/],
   ['question', 'More actions', 'Delete'],
   ['notice', 'Delete'],
   ['recently deleted', 'Close notice', 'More', /^Recently deleted/],
   ['more', 'Restore', 'Close notice', 'Back'],
   ['looks', 'Looks'],
-  ['look', /^New Year/],
-  ['look form', 'Edit'],
+  ['plan', /^Saturday’s wedding/],
+  ['pack plans', 'Back', /Pack plans/],
+  ['look', 'Back', /^New Year/],
+  ['wear again', 'Wear again on…'],
+  ['look form', 'Back', 'Edit'],
   ['piece picker', 'Choose pieces'],
   ['calendar', 'Done', 'Back', 'Back', 'Calendar', 'Previous month'],
   ['wear', 'Wear', 'Best cost per wear'],
   ['travel list', 'Lists'],
   ['travel picker', 'Add pieces'],
   ['wish list', 'Back', 'Wish list'],
-  ['wish form', 'Add wish'],
+  ['wish', /^Moonstone/],
+  ['wish form', 'Back', 'Add wish'],
   ['purchases', 'Back', 'Reports'],
   ['purchase group', /^Mall Shop/],
   ['gifts', 'Back', 'Gifts'],
-  ['person', /^Sister/],
-  ['anniversaries', 'Back', /^This month/],
+  ['person', /^Grandmother(?!’)/],
+  ['show', 'Show'],
+  ['keepsake', 'Close', 'Make a keepsake'],
+  ['anniversaries', 'Back', 'Back', 'More actions', /^This month/],
   ['sold', 'Back', 'Sold'],
   ['statistics', 'Statistics'],
   ['labels', 'More', 'Locations'],
-  ['currency', 'Back', /^Currency/],
+  ['location check', /^Bedroom safe/, 'Check this location'],
+  ['currency', 'Back', 'Back', /^Currency/],
   ['insurance report', 'Cancel', 'Insurance report'],
   ['sync', 'Back', 'Sync'],
   ['subscription', 'Back', 'Subscription'],
@@ -61,6 +73,14 @@ exports.tour = async (page, backup, visit) => {
     () => tap(page, 'Import CSV or Excel'),
     require.resolve('../../examples/collection.csv')
   );
-  await control(page, 'Import 15 pieces').waitFor();
+  await control(page, 'Import 8 pieces').waitFor();
   await visit('import');
+  await tap(page, 'Rows');
+  await visit('import rows');
+  await tap(page, 'Back', 'Jewelry');
+  const buffer = Buffer.from(await drawRing(page, 20));
+  const photo = { name: 'IMG_0001.jpg', mimeType: 'image/jpeg', buffer };
+  await chooseFile(page, () => tap(page, 'Add from photos'), photo);
+  await control(page, 'Save and next').waitFor();
+  await visit('add from photos');
 };
