@@ -1,6 +1,6 @@
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
-import { control, fill, openApp, tap, text } from '../support/screenApp';
+import { control, fill, openApp, settle, tap, text } from '../support/screenApp';
 
 const storedPhotos = () => phone.files().filter(path => path.startsWith('documents/photos'));
 
@@ -21,6 +21,7 @@ test('the camera opens again after each piece, and the queue waits for her', asy
   await relaunch();
   await tap('1 photo is waiting for a name', 'Same piece as last', 'Photo 1, added');
   await text('Added to Old cuff');
+  await tap('Close');
   expect(storedPhotos()).toHaveLength(3);
 });
 
@@ -45,6 +46,7 @@ test('a form takes several photos, gives up on a slow one, and gets one back aft
 
   phone.nextPhoto({ crop: 'open' });
   await tap('Add photo', 'Take a photo');
+  while (!phone.sheets.has('cropper')) await settle();
   await relaunch();
   await control('Photo 3');
   expect(storedPhotos()).toHaveLength(3);

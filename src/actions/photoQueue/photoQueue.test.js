@@ -3,7 +3,7 @@ import { aPiece, startHeadlessApp } from '../../../test/support/headlessApp';
 import { createDevice } from '../../device';
 import { photoNamesOf } from '../../records';
 import { selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../../selectors';
-import { LabelActions, PhotoQueueActions as Queue, StartupActions } from '..';
+import { LabelActions, PhotoQueueActions as Queue, ResetActions, StartupActions } from '..';
 import { preparePhotos } from './preparePhotos';
 
 let app;
@@ -138,6 +138,6 @@ test('a crop replaces the queued photo, and a reset leaves no picture', async ()
   app.device.photos.storeOriginal = () => new Promise(() => {});
   phone.nextPhoto();
   await app.dispatch(Queue.add('library'));
-  await app.dispatch(StartupActions.wipe());
+  await app.dispatch(ResetActions.wipe());
   expect([waiting(), phone.files()]).toEqual([[], []]);
 });

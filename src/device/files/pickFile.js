@@ -37,7 +37,7 @@ const openPicked = async picked => {
 };
 
 export const pickFile = async kind => {
-  const [picked] = await chooseDocuments(kind === 'csv' ? 'sheet' : kind);
+  const [picked] = await chooseDocuments(kind);
   if (!picked) return null;
   checkSize(picked.size);
   return openPicked(picked).catch(failAs('device:cannotRead'));

@@ -8,7 +8,7 @@ const TYPES = {
 };
 
 export const pickFile = async kind => {
-  const [file] = await chooseFiles(TYPES[kind === 'csv' ? 'sheet' : kind]);
+  const [file] = await chooseFiles(TYPES[kind]);
   if (!file) return null;
   const read = async (offset, length) => {
     const part = file.slice(offset, offset + length);

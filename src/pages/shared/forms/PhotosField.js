@@ -1,9 +1,8 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, View } from 'react-native';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../../../globalStyles';
+import { CORNER_RADIUS, SPACE, themedStyles, useColors } from '../../../globalStyles';
 import { describeProblem, labelOf } from '../../../localization';
 import { CAPTION_FIELD, readField } from '../../../records';
 import { AppText, Glyph, Photo, Tag, Touchable, useDialogs } from '../../../widgets';
@@ -15,6 +14,7 @@ const SIDE = 84;
 export const PhotosField = ({ form, isSingle }) => {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { accent } = useColors();
   const { menu, prompt } = useDialogs();
   const { add, crop, isTaking, cancel } = useFormPhotos(form, isSingle);
   const { photos } = form.values;
@@ -82,7 +82,7 @@ export const PhotosField = ({ form, isSingle }) => {
       })}
       <Touchable onPress={isTaking ? cancel : add} style={styles.add}>
         {isTaking ? (
-          <ActivityIndicator aria-hidden />
+          <ActivityIndicator aria-hidden color={accent} />
         ) : (
           <Glyph name="camera-plus-outline" tone="accent" />
         )}
