@@ -4,7 +4,7 @@ import { recordsWithEveryField } from '../../test/fixtures/everyField';
 import { changedCells } from './cells';
 import { stampRecord } from './edits';
 import { mendRecord } from './mend';
-import { mergeRecords } from './.js';
+import { mergeByCell } from './merge';
 import { isWellFormed } from './recordTypes';
 
 const RECORDS = recordsWithEveryField().map(record =>
@@ -19,7 +19,7 @@ test('whatever value a key takes, the record is mended, and the sound version th
     fc.pre(!isWellFormed(damaged));
     const { record } = mendRecord(damaged);
     expect(isWellFormed(record)).toBe(true);
-    [mergeRecords(record, sound), mergeRecords(sound, record)].forEach(merged => {
+    [mergeByCell(record, sound), mergeByCell(sound, record)].forEach(merged => {
       expect(changedCells(sound, merged.record)).toEqual([]);
       expect(merged.conflicts).toEqual([]);
     });
