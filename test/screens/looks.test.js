@@ -103,6 +103,7 @@ test('"Wear today" tells today’s looks apart by their pieces, and ticks outlas
   await open([today('morning', 'Pin'), today('evening', 'Tiara')], { uptime: () => uptime });
   await tap(/^Ring/, 'Wear today', /^Add to “Wednesday’s look” Tiara$/);
   await seeAll('$100');
+  expect(await control(/^Wednesday’s look Jan 6, 2027 Tiara, Ring$/)).toBeOnTheScreen();
   await tap('Back', 'More', 'Security', 'Set password');
   await fill({ 'New password': 'abcd', 'Repeat new password': 'abcd' });
   await tap('Save');
@@ -119,4 +120,7 @@ test('"Wear today" tells today’s looks apart by their pieces, and ticks outlas
   await tap('Not worn lately');
   expect(await control(/^Drops Never worn/)).toBeOnTheScreen();
   expect(screen.queryByText('Pin')).toBeNull();
+  await tap('Not worn lately', 'Location', /^Safe/);
+  expect(await control(/^Ring/)).not.toBeChecked();
+  expect(screen.queryByText('Drops')).toBeNull();
 });
