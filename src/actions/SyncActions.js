@@ -15,8 +15,6 @@ import { commitPlan } from './commitEdits';
 import { storeBatch, storeLocal } from './storeBatch';
 import { runCycle } from './syncCycle';
 
-export { photosArrived } from '../sync';
-
 const OUTCOME_BY_ERROR = { [ACCOUNT_CHANGED]: 'accountChanged', 'sync:problems.signedOut': 'off' };
 
 const turnsOf = memoizeByObject(() => ({ inTurn: createQueue(), waiting: null }));
