@@ -144,3 +144,23 @@ test('a damaged database is set aside, what can be read opens, and a backup mend
   await tap(page, 'Lists', /^Wish/);
   await expect(shown(page, 'Tiara')).toBeVisible();
 });
+
+test('with no room left the collection opens, and a save says why it failed', async ({
+  profile,
+  baseURL,
+}) => {
+  const page = await profile.open();
+  await startTrial(page);
+  await restoreBackup(page, backupFileOf(RECORDS));
+  const browser = await page.context().newCDPSession(page);
+  const setQuota = quotaSize =>
+    browser.send('Storage.overrideQuotaForOrigin', { origin: new URL(baseURL).origin, quotaSize });
+  await setQuota(1);
+  await page.reload();
+  await expect(shown(page, '翡翠の指輪')).toBeVisible();
+
+  await tap(page, 'Add jewelry');
+  await fill(page, { Name: 'Typed here' });
+  await tap(page, 'Save');
+  await expect(page.getByText(/no room left on this device/)).toBeVisible();
+});

@@ -23,6 +23,22 @@ const openStorage = async (install, options, triesLeft) => {
   }
 };
 
+const PROBE = '.opfs-sahpool-sync-check-';
+
+/** SQLite tests the browser by making a file, which a full disk refuses. Here it reuses one. */
+const reuseProbeFile = () => {
+  const { prototype } = FileSystemDirectoryHandle;
+  const { getFileHandle, removeEntry } = prototype;
+  Object.assign(prototype, {
+    getFileHandle(name, options) {
+      return getFileHandle.call(this, name.startsWith(PROBE) ? PROBE : name, options);
+    },
+    async removeEntry(name, options) {
+      if (!name.startsWith(PROBE)) await removeEntry.call(this, name, options);
+    },
+  });
+};
+
 const SIGNATURE = new TextEncoder().encode('SQLite format 3');
 const SECTOR_BYTES = 512;
 
@@ -56,6 +72,7 @@ const withFileFunctions = (sqlite, pool) => {
 
 export default async settings => {
   const sqlite = await startSqlite(settings);
+  reuseProbeFile();
   const install = sqlite.installOpfsSAHPoolVfs;
   sqlite.installOpfsSAHPoolVfs = async options =>
     withFileFunctions(sqlite, await openStorage(install, options, TRIES));

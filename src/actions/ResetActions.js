@@ -22,6 +22,7 @@ const wipe =
     // Again, as the wipe itself may have been the write that found the file damaged.
     await device.damagedDatabase.remove();
     await device.files.clearTemporary();
+    await device.photos.clearOriginals([]);
     await dispatch(removeReleasedFiles(batch.local.releasedFiles));
   };
 
