@@ -10,6 +10,7 @@ import { configureEntitlement } from '../../test/support/subscribe';
 import {
   APPRAISAL_FIELDS,
   currencySetting,
+  foreignKeyOf,
   GEMSTONE_FIELDS,
   isWellFormed,
   JEWELRY_FIELDS,
@@ -17,12 +18,17 @@ import {
   withStatus,
 } from '../records';
 import { selectCurrency, selectLabels, selectPieces } from '../selectors';
-import { MAX_HUNDREDTHS, tidyLine, tidyLines, totalOf } from '../utilities';
+import { foldText, MAX_HUNDREDTHS, tidyLine, tidyLines, totalOf } from '../utilities';
 import { CsvActions } from './CsvActions';
 import { EntitlementActions } from './EntitlementActions';
 import { RecordActions } from './RecordActions';
 
 const EXAMPLE = readFileSync(join(__dirname, '../../examples/collection.csv'));
+const FIRST_HEADINGS =
+  'Name,Designer,Category,Location,Collection,Material,Size,Length,Length unit,Weight (g),' +
+  'Serial or certificate number,Gemstones,Color,Cut,Clarity,Price,Purchase date,Store,Gift from,' +
+  'Gift date,Gift occasion,Appraised value,Appraisal date,Appraiser,Details,Notes,Status,Sold date,' +
+  'Buyer,Sold amount,Given to,Given date,Lost date,Report reference,Currency,ID';
 const GERMAN = { tag: 'de-DE', currency: 'EUR', decimalMark: ',', dateOrder: 'DMY' };
 
 const piece = (name, fields) => aPiece(randomUUID(), { name, ...fields });
@@ -172,12 +178,19 @@ describe('export', () => {
       },
       { 'Report reference': 'AB-1', 'Serial or certificate number': 'X9', 'Weight (g)': '3.2' },
     ]);
-    expect(Object.keys(rowsOf(text)[0])).toEqual(
-      expect.arrayContaining(
-        'Designer,Location,Purchase date,Store,Gift from,Gift date,Appraised value,Notes,ID'.split(
-          ','
-        )
-      )
+  });
+
+  test('new columns follow the first ones, which keep their names and order', async () => {
+    await app.put(piece('Ring'));
+    expect(Object.keys(rowsOf(await app.exportText())[0]).join()).toBe(
+      `${FIRST_HEADINGS},Gift or inherited,Other givers,Meant for,Story,Fees,Given occasion,Given note,${[
+        'Price',
+        'Appraised value',
+        'Sold amount',
+        'Fees',
+      ]
+        .map(heading => `${heading} in another currency`)
+        .join()}`
     );
   });
 
@@ -197,7 +210,9 @@ describe('export', () => {
 
 describe('export, then import into an empty app', () => {
   const unit = fc.constantFrom(
-    ...'a É 💍 , ; " \' = - @ \\ × 2 .5 \n n/a Total <b> </b> ct \ufffd'.split(' '),
+    ...'a É 💍 , ; " \' = - @ \\ × 2 .5 0 / E No &amp; #REF! \n n/a Total <b> </b> ct \ufffd'.split(
+      ' '
+    ),
     ' '
   );
   const textBy = tidy => fc.string({ unit, minLength: 1, maxLength: 5 }).map(tidy).filter(Boolean);
@@ -209,11 +224,17 @@ describe('export, then import into an empty app', () => {
     measure: fc.integer({ min: 1, max: 999999 }).map(thousandths => thousandths / 1000),
     count: fc.integer({ min: 1, max: 999 }),
     date: days,
+    textList: fc.uniqueArray(textBy(tidyLine), { minLength: 1, maxLength: 3, selector: foldText }),
     roughDate: fc.oneof(days, fc.constantFrom('1987', '1999-03')),
   };
   const recordsOf = fields => {
     const simple = fields.filter(({ kind, isBookkeeping }) => BY_KIND[kind] && !isBookkeeping);
-    return fc.record(Object.fromEntries(simple.map(({ key, kind }) => [key, BY_KIND[kind]])), {
+    const foreign = fc.record({ currency: fc.constantFrom('EUR', 'CAD'), amount: BY_KIND.money });
+    const values = simple.flatMap(({ key, kind }) => [
+      [key, BY_KIND[kind]],
+      ...(kind === 'money' ? [[foreignKeyOf(key), foreign]] : []),
+    ]);
+    return fc.record(Object.fromEntries(values), {
       requiredKeys: simple.filter(({ isRequired }) => isRequired).map(({ key }) => key),
     });
   };
@@ -222,12 +243,14 @@ describe('export, then import into an empty app', () => {
       recordsOf(JEWELRY_FIELDS),
       fc.constantFrom(...STATUSES),
       fc.constantFrom('cm', 'in'),
+      fc.constantFrom(undefined, 'gift', 'inherited'),
       fc.array(recordsOf(GEMSTONE_FIELDS), { maxLength: 3 }),
       recordsOf(APPRAISAL_FIELDS).filter(appraisal => Object.keys(appraisal).length > 0)
     )
-    .map(([fields, status, lengthUnit, stones, appraisal]) => ({
+    .map(([fields, status, lengthUnit, giftKind, stones, appraisal]) => ({
       ...withStatus(piece('', fields), status),
       lengthUnit,
+      giftKind,
       gemstones: stones[0] && stones.map((stone, at) => ({ ...stone, id: `stone-${at + 1}` })),
       appraisals: [{ ...appraisal, id: 'appraisal-1' }],
     }));
@@ -243,6 +266,24 @@ describe('export, then import into an empty app', () => {
     expect(plan.pieces.map(one => ({ ...one, createdAt: undefined }))).toEqual(originals);
     expect((await other.importSheet(text)).placesOf('known')).toHaveLength(count);
     expect(await other.exportText()).toBe(text);
+  });
+
+  test('an export with only the first columns is taken at its word too', async () => {
+    const row = {
+      Name: 'Total',
+      Size: "'98",
+      'Gift from': 'No',
+      Status: 'Sold',
+      Buyer: "'=x",
+      Currency: 'USD',
+      ID: randomUUID(),
+    };
+    const { pieces: read } = await app.preview(
+      Papa.unparse([row], { columns: FIRST_HEADINGS.split(',') })
+    );
+    expect(read).toMatchObject([
+      { id: row.ID, name: 'Total', size: "'98", giftFrom: 'No', soldTo: '=x' },
+    ]);
   });
 
   test('keeps labels as they were named', async () => {

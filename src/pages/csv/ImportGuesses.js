@@ -7,7 +7,7 @@ import { formatDate, formatNumber } from '../../localization';
 import { selectToday } from '../../selectors';
 import { readDate, readDigits } from '../../utilities';
 import { AppText, ChipChoice, SectionCard, Segments } from '../../widgets';
-import { glimpseOf } from './glimpse';
+import { excerptOf } from './excerpts';
 
 /** Columns whose values fit two readings. Each option shows what it makes of one of them. */
 export const ImportGuesses = ({ plan, flips = {}, onFlip }) => {
@@ -36,8 +36,8 @@ export const ImportGuesses = ({ plan, flips = {}, onFlip }) => {
     <SectionCard isPadded title={t('guesses.title')}>
       {guesses.map(guess => {
         const question = t('guesses.question', {
-          heading: glimpseOf(guess.heading),
-          example: glimpseOf(guess.example),
+          heading: excerptOf(guess.heading),
+          example: excerptOf(guess.example),
         });
         const Choice = guess.name === 'meaning' ? ChipChoice : Segments;
         return (

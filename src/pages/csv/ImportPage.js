@@ -9,11 +9,11 @@ import { useEditGuard, useHeldPage, useTask } from '../../hooks';
 import { joinParts } from '../../utilities';
 import { ActionButton, Progress, ScrollBody, Segments } from '../../widgets';
 import { ROUTES } from '../routes';
-import { Page, TaskProgress } from '../shared';
+import { Page, TaskProgress, useLeaveGuard } from '../shared';
 import { AllRows } from './AllRows';
 import { ChangedPieces } from './ChangedPieces';
 import { FirstPieces } from './FirstPieces';
-import { listPlaces } from './glimpse';
+import { listPlaces } from './excerpts';
 import { ImportGuesses } from './ImportGuesses';
 import { ImportOutcome } from './ImportOutcome';
 import { ImportProblems } from './ImportProblems';
@@ -57,6 +57,7 @@ export const ImportPage = () => {
   const [fates, setFates] = useState({});
   const { plan, isCurrent } = usePlan(file, answers, fates);
   useHeldPage();
+  const leave = useLeaveGuard(Object.keys({ ...answers, ...fates }).length > 0);
 
   const answer = kind => given =>
     setAnswers(earlier => ({ ...earlier, [kind]: { ...earlier[kind], ...given } }));
@@ -71,7 +72,9 @@ export const ImportPage = () => {
     const { isDone } = await task.runWithProgress(options => CsvActions.importPlan(plan, options), {
       notice: result => noticeOf(result, t),
     });
-    if (isDone && navigation.isFocused()) navigation.popTo(ROUTES.home, { screen: ROUTES.jewelry });
+    if (isDone && navigation.isFocused()) {
+      leave(() => navigation.popTo(ROUTES.home, { screen: ROUTES.jewelry }));
+    }
   };
 
   const footer = task.isBusy ? (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton, AppText, SectionCard } from '../../widgets';
-import { glimpseOf } from './glimpse';
+import { excerptOf } from './excerpts';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_TAP = 50;
@@ -24,7 +24,7 @@ export const ImportProblems = ({ problems }) => {
       {problems.slice(0, shown).map(({ row, column, heading, cell, problem, params }) => (
         <View key={`${row} ${column} ${problem}`} accessible>
           <AppText>
-            {t('problemPlace', { row, heading: glimpseOf(heading), cell: glimpseOf(cell) })}
+            {t('problemPlace', { row, heading: excerptOf(heading), cell: excerptOf(cell) })}
           </AppText>
           <AppText variant="small" tone="bad">
             {t([`problems.${problem}`, `fields:problems.${problem}`], params)}

@@ -9,7 +9,7 @@ import { isForeignOnly } from '../../records';
 import { selectCurrency } from '../../selectors';
 import { groupInto } from '../../utilities';
 import { AppText, Glyph } from '../../widgets';
-import { listPlaces } from './glimpse';
+import { listPlaces } from './excerpts';
 
 /** The sentence for rows of each kind that are left out. Changed rows have a card of their own. */
 const REMARK_BY_KIND = {

@@ -6,7 +6,7 @@ import { SPACE } from '../../globalStyles';
 import { useAreAmountsHidden } from '../../hooks';
 import { joinParts } from '../../utilities';
 import { PickField, SectionCard, SwitchRow, useDialogs } from '../../widgets';
-import { glimpseOf, maskDigits } from './glimpse';
+import { excerptOf, maskDigits } from './excerpts';
 
 /** Each column with a value from it and what it becomes. A tap picks something else. */
 export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
@@ -28,7 +28,7 @@ export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
 
   const onPick = async column => {
     const target = await dialogs.choose({
-      title: t('columns.pick', { heading: glimpseOf(column.heading) }),
+      title: t('columns.pick', { heading: excerptOf(column.heading) }),
       options: options.map(option => ({ ...option, isSelected: option.value === column.target })),
     });
     if (!target) return;
@@ -44,7 +44,7 @@ export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
       : labelOf(target);
   const sampleOf = ({ sample, target }) => {
     const isAmount = fields.find(({ key }) => key === target)?.isAmount;
-    return isAmount && areAmountsHidden ? maskDigits(glimpseOf(sample)) : glimpseOf(sample);
+    return isAmount && areAmountsHidden ? maskDigits(excerptOf(sample)) : excerptOf(sample);
   };
   const name = joinParts(
     table.sheetName,
@@ -68,7 +68,7 @@ export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
         {columns.map(column => (
           <PickField
             key={column.id}
-            label={glimpseOf(column.heading)}
+            label={excerptOf(column.heading)}
             text={textOf(column)}
             hint={t('columns.sample', { sample: sampleOf(column) })}
             onPress={() => onPick(column)}

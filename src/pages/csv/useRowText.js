@@ -7,7 +7,7 @@ import { labelOf } from '../../localization';
 import { finderOf, JEWELRY_FIELDS, showValue } from '../../records';
 import { selectTables } from '../../selectors';
 import { clipText, joinParts } from '../../utilities';
-import { glimpseOf, maskDigits } from './glimpse';
+import { excerptOf, maskDigits } from './excerpts';
 
 const LONGEST_SHOWN = 1000;
 
@@ -42,7 +42,7 @@ export const useRowText = ({ currency, newLabels }) => {
     ];
     const titleOf = ({ piece, cells }) => {
       if (piece) return piece.name;
-      const text = glimpseOf(joinParts(...cells));
+      const text = excerptOf(joinParts(...cells));
       return areAmountsHidden ? maskDigits(text) : text;
     };
     const priceField = JEWELRY_FIELDS.find(({ key }) => key === 'purchasePrice');

@@ -1,12 +1,12 @@
 import { translate } from '../../localization';
-import { FIELD_KINDS, LABEL_FIELDS } from '../../records';
+import { FIELD_KINDS, LABEL_FIELDS, STATUSES } from '../../records';
 import { currenciesOfMark, memoizeByValue } from '../../utilities';
 import { FIELD_BY_KEY, isDateField } from './columns';
 import { readDateCell } from './dateCells';
 import { isFigure } from './findHeadings';
 import { readGemstones, readStoneField } from './gemstoneText';
 import { headingKeyOf } from './headings';
-import { withoutEntities, withoutHtml } from './htmlText';
+import { withoutHtml } from './htmlText';
 import { itemsOf, unescapeItem } from './listText';
 import { isUnit, MEASURES, readMeasureCell } from './measureCells';
 import { readMoneyCell, withDecimals } from './numberCells';
@@ -28,7 +28,7 @@ const [isUnknown, isSelf, isStillOwned, isNotGift] = [
   'stillOwned',
   'notGift',
 ].map(isOneOf);
-const PLAN_TO_GIVE = patternOf('future');
+const PLAN = patternOf('plan');
 const SHORTENED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const KARAT = /^(8|9|10|12|14|15|18|21|22|24) ?(k|kt|ct|c|[ck]arats?)?\.?$/i;
 
@@ -75,7 +75,7 @@ const readAnswer = (cell, { topic }) => {
 const readPerson = (cell, field) => {
   if (field.topic && isSelf(cell)) return { isNoted: true };
   if (isFigure(cell)) return { problem: 'notPerson' };
-  if (field.key === 'givenTo' && PLAN_TO_GIVE.test(cell)) return { problem: 'notYetGiven' };
+  if (STATUSES.includes(field.topic) && PLAN.test(cell)) return { problem: 'onlyPlanned' };
   return FIELD_KINDS.text.read(cell, field);
 };
 
@@ -144,14 +144,14 @@ const readStrayAnswer = (cell, field) => {
 const readLooseCell = (cell, field, context) => {
   if (field.key !== 'name' && meansNothing(cell)) return {};
   if (isFormulaError(cell)) return { problem: 'formulaError' };
-  if (field.key === 'name') return readByKind(withoutEntities(cell), field, context);
+  if (field.key === 'name') return readByKind(withoutHtml(cell), field, context);
   if (field.kind === 'longText') return readByKind(withoutHtml(cell), field, context);
   const stray = field.kind !== 'answer' && readStrayAnswer(cell, field);
   if (stray) return stray;
   if (field.suggests === 'person' && field.kind === 'text') {
-    return cell === '0' ? {} : readPerson(withoutEntities(cell), field);
+    return cell === '0' ? {} : readPerson(withoutHtml(cell), field);
   }
-  if (isTextField(field)) return readByKind(withoutEntities(cell), field, context);
+  if (isTextField(field)) return readByKind(withoutHtml(cell), field, context);
   const result = readByKind(cell, field, context);
   return result.problem && isUnknown(cell) ? {} : result;
 };

@@ -2,14 +2,13 @@ import { createCellReader } from './cellReaders';
 import { isDateField } from './columns';
 import { isFigure } from './findHeadings';
 import { isPieceId } from './rowIds';
-import { answerIn } from './words';
 
 const ANY_CONTEXT = { decimalMark: '.', labelIdOf: String };
 
 /** A cell with one of these problems is still the right sort of thing for its field. */
 const MINOR_PROBLEMS = [
   ...['notWholeDate', 'tooPrecise', 'tooLarge', 'tooLong', 'negative'],
-  ...['shortened', 'notYetGiven', 'formulaError'],
+  ...['shortened', 'onlyPlanned', 'formulaError'],
 ];
 
 /** Text that is made of words. A size or a serial number may well be figures. */
@@ -17,8 +16,8 @@ const isWordy = field =>
   ['name', 'categoryId', 'gemstones'].includes(field.key) ||
   ['person', 'store', 'designer', 'appraiser', 'occasion'].includes(field.suggests);
 
-const isRightSort = (cell, { problem, isAside }, field) => {
-  if (isAside || (isWordy(field) && isFigure(cell))) return false;
+const isRightSort = (cell, { problem }, field) => {
+  if (isWordy(field) && isFigure(cell)) return false;
   // A mistyped date is still a date, whereas 2400 is no year.
   if (isDateField(field) && /^(?:\d{1,4}[./-]){2}\d{2,4}$/.test(cell)) return true;
   return !problem || MINOR_PROBLEMS.includes(problem);
@@ -32,15 +31,17 @@ const holdsQuantities = ({ key, samples }) =>
 
 const shareByOrder = (column, field, context) => {
   const read = createCellReader(field, { ...ANY_CONTEXT, ...context });
-  const saysNothing = cell => isBlank(read(cell)) && !['unit', 'currency'].includes(field.kind);
-  const saysNo = cell => read(cell).answer === false || (read(cell).isAside && !answerIn(cell));
-  // "No" is how people leave a cell empty, so it tells only where there is nothing else.
-  const telling = column.samples.filter(
-    cell =>
-      !saysNothing(cell) && (read(cell).answer === true || read(cell).problem || !saysNo(cell))
+  const storesNothing = ['unit', 'currency'].includes(field.kind);
+  const results = column.samples
+    .map(cell => [cell, read(cell)])
+    .filter(([, result]) => storesNothing || !isBlank(result));
+  // "No" is how people leave a cell empty, and "Yes" under "Sold on" is an answer that counts.
+  const telling = results.filter(([, { answer, isAside }]) => !isAside && answer !== false);
+  if (telling.length === 0)
+    return field.topic || results.every(([, { isAside }]) => !isAside) ? 1 : 0;
+  return (
+    telling.filter(([cell, result]) => isRightSort(cell, result, field)).length / telling.length
   );
-  if (telling.length === 0) return field.topic || !column.samples.some(saysNo) ? 1 : 0;
-  return telling.filter(cell => isRightSort(cell, read(cell), field)).length / telling.length;
 };
 
 /** How many of a column's sample cells, from 0 to 1, are the sort of value that this field holds. */

@@ -60,6 +60,14 @@ describe('the cells must agree with the heading', () => {
     expect(await read('Item,Size,Amount', 'Ring,N,2')).toEqual([{ size: 'N', notes: 'Amount: 2' }]);
   });
 
+  test('the later of two years’ values is taken, and plain thousands need no question', async () => {
+    const plan = await app.preview('Item,Value 2019,Value 2024\nCuff,"1,000","1,500"');
+    expect(fieldsOf(plan)).toEqual([
+      { appraisals: [{ appraisedValue: 150000 }], notes: 'Value 2019: 1,000' },
+    ]);
+    expect(plan.columns.flatMap(({ guesses }) => guesses)).toEqual([]);
+  });
+
   test('a column that does not fit is one problem', async () => {
     const plan = await app.preview('Item,Value\nCuff,sentimental\nPin,priceless');
     expect(plan.problems).toMatchObject([{ row: 2, problem: 'otherColumn' }]);
@@ -104,6 +112,11 @@ describe('no guess takes a piece out of the collection', () => {
       { notes: 'Given to: Niece (in my will)' },
       { status: 'given', givenTo: 'Will' },
     ]);
+  });
+
+  test('a doubt is no sale and no gift', async () => {
+    const plan = await app.preview('Item,Given to,Sold to\nA,TBD,\nB,Sara?,\nC,,pending');
+    expect(plan.pieces.map(({ status }) => status).join()).toBe('owned,owned,owned');
   });
 
   test('a buyer may be whoever bought it for her', async () => {

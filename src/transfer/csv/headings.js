@@ -5,7 +5,8 @@ import { WORDS } from './words';
 
 const LONGEST_HEADING = 100;
 // HomeBox starts each of its headings with HB.
-const FILLER = /^(?:of|the|hb|html|optional|required|d{1,2}|m{1,2}|y{2}|y{4}|y|n|yes)$/;
+const FILLER =
+  /^(?:of|the|hb|html|optional|required|d{1,2}|m{1,2}|y{2}|y{4}|y|n|yes|(?:19|20)\d\d)$/;
 
 export const wordsOfHeading = heading =>
   foldText(heading.slice(0, LONGEST_HEADING).replace(/([a-z])([A-Z])/g, '$1 $2'))

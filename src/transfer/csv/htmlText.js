@@ -4,7 +4,7 @@ const HAS_MARKUP = /<\/(?:p|div|span|li|ul|ol|b|i|em|strong|a|h\d|td)>|<br ?\/?>
 const LINE_BREAK = /<(?:br|\/p|\/div|\/li|\/h\d|\/tr)\b[^<>]*>/gi;
 
 /** Text that came through a web page says `Tiffany &amp; Co.` An `&` by itself stays. */
-export const withoutEntities = text => (text.includes('&') ? decodeHTMLStrict(text) : text);
+const withoutEntities = text => (text.includes('&') ? decodeHTMLStrict(text) : text);
 
 const withoutTags = html =>
   html
@@ -14,7 +14,7 @@ const withoutTags = html =>
 
 /** Shops export descriptions as HTML. Text without closing tags, such as "<3", keeps its brackets. */
 export const withoutHtml = text =>
-  HAS_MARKUP.test(text)
+  text.includes('<') && HAS_MARKUP.test(text)
     ? withoutEntities(withoutTags(text))
         .split(/[\n\u2028]/)
         .map(line => line.trim())

@@ -26,6 +26,10 @@ const samplesOf = (rows, index) => {
 const fieldsProposedBy = ({ key }) =>
   SHEET_FIELDS.filter(field => HEADING_KEYS.get(field).includes(key));
 
+/** Of "Value 2019" and "Value 2024", the later is the value. */
+const yearOf = ({ heading }) => /\b\d{4}\b/.exec(heading)?.[0] ?? 0;
+const latestFirst = (a, b) => yearOf(b) - yearOf(a);
+
 const isAmountOrDate = field => field.kind === 'money' || isDateField(field);
 
 /** Nobody pays 1987 and 2019 as often as they buy in those years. 2000 could be either. */
@@ -65,7 +69,11 @@ const createMatcher = (columns, context) => {
     FIELDS_IN_TURN.forEach(field => {
       if (!isFree(field) || (field.part === 'stones' && isFree(FIELD_BY_KEY.gemstones))) return;
       const fitting = HEADING_KEYS.get(field)
-        .flatMap(key => undecided().filter(column => column.key === key))
+        .flatMap(key =>
+          undecided()
+            .filter(column => column.key === key)
+            .sort(latestFirst)
+        )
         .filter(column => isEnough(fit(column, field), field, column));
       const column = fitting.find(candidate => !rivalOf(candidate, field)) ?? fitting[0];
       if (column) column.target = field.key;

@@ -11,7 +11,7 @@ const IN_FIGURES = /^(\d\d?)([ ./-]) ?(\d\d?)[ ./-] ?(\d\d|\d{4})$/;
 const ANY_TODAY = '2099';
 
 const isNumeric = ({ field }) =>
-  ['money', 'measure'].includes(field?.kind) && field.part !== 'stones';
+  ['money', 'foreign', 'measure'].includes(field?.kind) && field.part !== 'stones';
 const isDated = ({ field }) => isDateField(field);
 
 const markProvedBy = cell => {
@@ -49,7 +49,7 @@ const provedIn = (rows, columns, provedBy) => {
 const findCell = (rows, { index }, isSought) =>
   rows.find(cells => cells[index] && isSought(cells[index], cells))?.[index];
 
-const settleDecimalMark = (rows, column, columns, numberTexts) => {
+const settleDecimalMark = (rows, column, columns, { locale, numberTexts }) => {
   // Any number but one like 1,234 reads the same by either mark.
   const example = findCell(rows, column, cell => EITHER_MARK.test(cell) && !numberTexts?.has(cell));
   if (!example) return { value: '.' };
@@ -60,7 +60,14 @@ const settleDecimalMark = (rows, column, columns, numberTexts) => {
   // No price has three decimals, and no jewel is a thousand centimetres long.
   const isDot = (EITHER_MARK.exec(example)[1] === '.') === (column.field.kind === 'measure');
   const value = proved[0] ?? provedIn(rows, columns.filter(isNumeric), provedBy)[0];
-  return { value: value ?? (isDot ? '.' : ','), example, options: ['.', ','] };
+  const likeliest = value ?? (isDot ? '.' : ',');
+  // Thousands written as her region writes them are not worth a question.
+  const isPlain =
+    proved.length === 0 &&
+    column.field.kind !== 'measure' &&
+    likeliest === locale.decimalMark &&
+    likeliest !== EITHER_MARK.exec(example)[1];
+  return isPlain ? { value: likeliest } : { value: likeliest, example, options: ['.', ','] };
 };
 
 const orderInHeading = heading =>
@@ -129,7 +136,7 @@ export const settleNotation = (rows, column, columns, { locale, numberTexts }) =
   if (isDated(column)) return { dateOrder: settleDateOrder(rows, column, columns, locale) };
   if (column.field.key === 'status') return { meaning: settleGifted(rows, column) };
   if (!isNumeric(column)) return {};
-  const decimalMark = settleDecimalMark(rows, column, columns, numberTexts);
+  const decimalMark = settleDecimalMark(rows, column, columns, { locale, numberTexts });
   return MEASURES[column.field.key]
     ? { decimalMark, unit: settleUnit(rows, column, columns, locale) }
     : { decimalMark };

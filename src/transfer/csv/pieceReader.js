@@ -2,7 +2,7 @@ import { NAME_FIELD, STATUSES } from '../../records';
 import { clipText, memoizeByValue, tidyLine, tidyLines } from '../../utilities';
 import { createColumnReader } from './columnReaders';
 import { FIELD_BY_KEY, isDateField, LEFT_OUT } from './columns';
-import { withoutEntities } from './htmlText';
+import { withoutHtml } from './htmlText';
 import { allows, putValue, startDraft, supports } from './pieceDraft';
 import { meansNothing, patternOf } from './words';
 
@@ -109,7 +109,7 @@ export const createPieceReader = (columns, context, findings) => {
     const settle = (step, { problem, params }) => {
       const cell = cells[step.index];
       if (step.field === FIELD_BY_KEY.name && problem === 'tooLong') {
-        longName = tidyLine(withoutEntities(context.unguard(cell)));
+        longName = tidyLine(withoutHtml(context.unguard(cell)));
         piece.name = clipText(longName, NAME_FIELD.maxLength);
         problems.push({ column: step.index, cell, problem: 'longName', params });
         return;

@@ -66,6 +66,7 @@ export const createSummaryTest = ({ rows, columns }, nameIndex) => {
   const sections = findSections(rows, nameOf);
   let [ofSection, ofTable] = [NO_SUMS, NO_SUMS];
   let rowsInSection = 0;
+  let lastName;
 
   const isTotal = (row, amounts) => {
     if (row.sumColumns?.some(isOfAmounts) || TOTAL.test(row.cells[0] || row.cells.find(Boolean)))
@@ -84,7 +85,13 @@ export const createSummaryTest = ({ rows, columns }, nameIndex) => {
       if (TOTAL.test(name) || (sumsAbove && !/^all\b/i.test(name))) return true;
       return (endsWithIt || namesGroup(wordsOf(others))) && (sumsAbove || hasOnlyFigures());
     }
-    return sumsAbove && rowsInSection > 1 && namesSection(wordsOf(name)) && hasOnlyFigures();
+    return (
+      sumsAbove &&
+      rowsInSection > 1 &&
+      !namesGroup(wordsOf(lastName ?? '')) &&
+      namesSection(wordsOf(name)) &&
+      hasOnlyFigures()
+    );
   };
 
   return (row, piece) => {
@@ -96,6 +103,7 @@ export const createSummaryTest = ({ rows, columns }, nameIndex) => {
     }
     [ofSection, ofTable] = [plus(ofSection, amounts), plus(ofTable, amounts)];
     rowsInSection += 1;
+    lastName = nameOf(row);
     return undefined;
   };
 };
