@@ -66,6 +66,35 @@ test('the preview is corrected by keyboard', async ({ page }) => {
   await expect(page.getByText('Apr 3, 2020')).toHaveCount(1);
 });
 
+test('a workbook’s sheets come in with the picture over a row', async ({ page }) => {
+  const { writeXlsx } = await import('hucre/xlsx');
+  const data = readFileSync(join(__dirname, '../docs/screens.png'));
+  const images = [{ data, type: 'png', anchor: { from: { row: 1, col: 2 } } }];
+  const sheets = [
+    {
+      name: 'Rings',
+      rows: [
+        ['Name', 'Price'],
+        ['Signet', 95.5],
+      ],
+      images,
+    },
+    {
+      name: 'Pins',
+      rows: [
+        ['Item', 'Cost'],
+        ['Bar pin', 4],
+      ],
+    },
+  ];
+  await openApp(page);
+  await importFile(page, { ...fileOf(await writeXlsx({ sheets })), name: 'box.xlsx' });
+  await tap(page, 'Pins');
+  await expect(shown(page, '$99.50')).toBeVisible();
+  await tap(page, 'Import 2 pieces');
+  await expect(control(page, /^Signet/).locator('img')).toHaveJSProperty('complete', true);
+});
+
 test('a file past the row limit is refused with what to do', async ({ page }) => {
   await openApp(page);
   await importFile(page, fileOf(`Name\n${'Ring\n'.repeat(50001)}`));

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { aPiece } from '../../test/support/headlessApp';
 import { startSheetApp } from '../../test/support/spreadsheets';
 import { selectKeptUndo, selectPieces } from '../selectors';
@@ -36,6 +38,13 @@ test('a serial number finds a renamed piece, and tells namesakes apart; a hallma
   await app.importSheet('Name,Serial\nWatch,AB-12345\nCuff,925\nRing,700100');
   const plan = await app.preview('Name,Serial\nDress watch,ab 12345\nPin,925\nRing,700200');
   expect(kindsOf(plan)).toBe('changed new new');
+});
+
+test('a piece renamed in its sheet is changed, but one bought with it in another sheet is new', async () => {
+  const sheet = 'Name,Price,Bought\nBand,95,2020-01-02\nPin,5,\nCuff,7,';
+  await app.importSheet(sheet);
+  expect(kindsOf(await app.preview(sheet.replace('Band', 'Signet')))).toBe('changed known known');
+  expect(kindsOf(await app.preview('Name,Price,Bought\nSignet,95,2020-01-02'))).toBe('new');
 });
 
 test('a column added to the sheet duplicates no namesakes', async () => {
@@ -118,4 +127,31 @@ test('the last import is undone after a restart, sparing a piece edited since', 
     reverted: 1,
   });
   expect(app.select(selectPieces)).toMatchObject([{ purchasePrice: 9500 }, { name: 'Pin' }]);
+});
+
+test('an import that was undone at once is no longer offered for undoing', async () => {
+  const { changes } = await app.importSheet('Name\nBand');
+  await app.dispatch(RecordActions.undo(changes));
+  expect(app.select(selectKeptUndo)).toBeUndefined();
+});
+
+test('whatever two sheets say, updating stores sound pieces that then agree with the second', async () => {
+  const cells = {
+    Price: ['5', '€5', '7'],
+    Stones: ['Ruby', 'Opal; Ruby×2', 'Ruby 0.5ct'],
+    Value: ['10', '20', '£20'],
+    'Appraised on': ['2019', '2024'],
+    Status: ['Owned', 'Sold', 'Gift'],
+    'Given to': ['Ann'],
+    Era: ['Deco', 'Retro'],
+    Notes: ['Loose', 'Tight'],
+  };
+  const row = fc.tuple(...Object.values(cells).map(values => fc.constantFrom('', ...values)));
+  await app.put(aPiece('first', { purchasePrice: 1 }));
+  for (const values of fc.sample(row, { seed: 3, numRuns: 60 })) {
+    const sheet = `Name,${Object.keys(cells)}\nBand,${values}`;
+    await app.importSheet(sheet, { updatesAll: true });
+    expect([sheet, kindsOf(await app.preview(sheet))]).toEqual([sheet, 'known']);
+  }
+  expect(app.select(selectPieces)).toHaveLength(2);
 });

@@ -57,18 +57,14 @@ describe('import', () => {
     expect(screen.queryByText('Undo last import')).toBeNull();
   });
 
-  test('asks for a name column, and takes the correction', async () => {
+  test('is refused with the fix, then corrected, and outlasts a failed write', async () => {
     await openApp();
-    await importFile('cut,price\nIdeal,326');
+    await importFile(Buffer.from('504b030414000600e9ff', 'hex'));
+    await text(/save it as .xlsx or “CSV UTF-8”/);
+    phone.nextDocument('saved.csv', 'cut,Bought on,Price,Era\nIdeal,03/04/2020,lots,Deco');
+    await tap('Choose another file');
     await text(/Every piece needs a name/);
-    await tap('cut: Add to Notes', 'Name', 'Import 1 piece');
-    await text('Imported 1 piece');
-    expect(rows().getByText('Ideal')).toBeOnTheScreen();
-  });
-
-  test('flips a guess, names a problem, and shows the piece as it will be saved', async () => {
-    await openApp();
-    await importFile('Name,Bought on,Price,Era\nRing,03/04/2020,lots,Deco');
+    await tap('cut: Add to Notes', 'Name');
     await text('Row 2, Price: “lots”');
     expect(await isChosen('Mar 4, 2020')).toBe(true);
 
@@ -76,26 +72,13 @@ describe('import', () => {
     fireEvent.press(await screen.findByRole('button', { expanded: false }));
     await text('Price: lots');
     expect(screen.getAllByText('Apr 3, 2020')).toHaveLength(2);
-  });
 
-  test('refuses a damaged workbook with the fix, and offers another try', async () => {
-    await openApp();
-    await importFile(Buffer.from('504b030414000600e9ff', 'hex'));
-    await text(/save it as .xlsx or “CSV UTF-8”/);
-    phone.nextDocument('saved.csv', 'Name\nRing');
-    await tap('Choose another file');
-    expect(await control('Import 1 piece')).toBeEnabled();
-  });
-
-  test('keeps the preview when the write fails', async () => {
-    await openApp();
-    await importFile('Name\nRing');
-    await control('Import 1 piece');
     phone.failNextWrite('database');
     await tap('Import 1 piece');
     await text(/no room left/);
     await tap('Import 1 piece');
-    expect(await text('Imported 1 piece')).toBeOnTheScreen();
+    await text('Imported 1 piece');
+    expect(rows().getByText('Ideal')).toBeOnTheScreen();
   });
 });
 

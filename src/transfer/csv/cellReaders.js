@@ -69,7 +69,10 @@ const readStatus = (cell, { meaning } = {}) => {
 const readAnswer = (cell, { topic }) => {
   const named = readStatus(cell);
   const answer = named.topic === topic ? named.answer : answerIn(cell, true);
-  return answer === undefined ? { problem: 'notAnswer' } : { topic, answer };
+  if (answer !== undefined) return { topic, answer };
+  // "Listed" under "Sold?" is no yes, whereas a date or an amount there contradicts nothing.
+  const isUnclear = STATUSES.includes(topic) && !/\d/.test(cell);
+  return { problem: 'notAnswer', ...(isUnclear && { topic: 'unclear', answer: true }) };
 };
 
 const readPerson = (cell, field) => {

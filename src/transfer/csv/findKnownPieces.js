@@ -22,6 +22,14 @@ const serialOf = piece => {
   return serial.length >= SHORTEST_SERIAL && /\d/.test(serial) ? serial : undefined;
 };
 
+const FACT_KEYS = ['purchasePrice', 'purchaseDate', 'purchaseStore', 'giftFrom', 'giftDate'];
+
+/** How a piece came to her, where that is told fully enough to know it by. */
+const factsOf = piece => {
+  const facts = FACT_KEYS.map(key => piece[key]);
+  return facts.filter(Boolean).length > 1 ? facts.join() : undefined;
+};
+
 /**
  * Resolves to a map from rows to the stored pieces that they stand for. A row is a piece if its id
  * says so, or else its serial number, its values, or a name that is unique on both sides. No piece
@@ -82,5 +90,12 @@ export const findKnownPieces = async (rows, context) => {
   // A column added to the sheet changes every row, but contradicts none of the pieces.
   await pairByValues(nameOf, onlyAdds);
   pairUnique(nameOf, mayShareSerial);
+  // In a sheet that is otherwise here, a row that differs only in its name was renamed.
+  if (known.size > rowsLeft().length) {
+    pairUnique(
+      factsOf,
+      (row, piece) => Object.keys(changesFor(piece, row, context)).join() === 'name'
+    );
+  }
   return known;
 };

@@ -32,7 +32,7 @@ const latestFirst = (a, b) => yearOf(b) - yearOf(a);
 
 const isAmountOrDate = field => field.kind === 'money' || isDateField(field);
 
-/** Nobody pays 1987 and 2019 as often as they buy in those years. 2000 could be either. */
+/** 1987 and 2019 are far likelier years than prices, whereas 2000 could be either. */
 const holdsYears = ({ samples }) =>
   samples.every(cell => !/^\d{5}/.test(cell)) &&
   samples.some(cell => /^\d{4}$/.test(cell) && cell % 50 > 0);
@@ -48,94 +48,109 @@ export const isExportedTable = ({ headings, rows }) => {
 
 /* eslint-disable no-param-reassign -- Each step below fills in the columns that it can decide. */
 
-const createMatcher = (columns, context) => {
-  const fit = (column, field) => shareThatFits(column, field, context);
-  const isFree = field => !columns.some(column => column.target === field.key);
-  const undecided = () => columns.filter(column => !column.target && !column.readings);
+/** What the steps share: how well a column fits a field, and what is still to be matched. */
+const startMatching = (columns, tableKeys, context) => ({
+  tableKeys,
+  fit: (column, field) => shareThatFits(column, field, context),
+  isFree: field => !columns.some(column => column.target === field.key),
+  undecided: () => columns.filter(column => !column.target && !column.readings),
+});
 
-  /** The other field that both the heading and the cells allow: "Bought" over 1995. */
-  const rivalOf = (column, field) =>
-    isAmountOrDate(field) &&
-    column.samples.some(cell => /^[1-9]\d{3,4}$/.test(cell)) &&
-    fieldsProposedBy(column).find(
-      other =>
-        other !== field &&
-        isAmountOrDate(other) &&
-        isFree(other) &&
-        fit(column, other) >= fit(column, field)
-    );
-
-  const matchByHeading = isEnough =>
-    FIELDS_IN_TURN.forEach(field => {
-      if (!isFree(field) || (field.part === 'stones' && isFree(FIELD_BY_KEY.gemstones))) return;
-      const fitting = HEADING_KEYS.get(field)
-        .flatMap(key =>
-          undecided()
-            .filter(column => column.key === key)
-            .sort(latestFirst)
-        )
-        .filter(column => isEnough(fit(column, field), field, column));
-      const column = fitting.find(candidate => !rivalOf(candidate, field)) ?? fitting[0];
-      if (column) column.target = field.key;
-    });
-
-  const askAmountOrDate = column => {
-    const field = FIELD_BY_KEY[column.target];
-    const rival = field && !column.isChosen && rivalOf(column, field);
-    if (!rival) return;
-    const [date, amount] = isDateField(field) ? [field, rival] : [rival, field];
-    // A year changes no total, unless it is that of a sale.
-    const harmless = holdsYears(column) && !date.topic ? date.key : TO_NOTES;
-    column.options = [date.key, amount.key, TO_NOTES];
-    column.target = column.options.includes(column.answer) ? column.answer : harmless;
-  };
-
-  const matchLoosely = (column, tableKeys) => {
-    const hasOwnHeading = field => HEADING_KEYS.get(field).some(key => tableKeys.includes(key));
-    const isRepeated = tableKeys.indexOf(column.key) !== tableKeys.lastIndexOf(column.key);
-    const fields = looseFieldsOf(column.key);
-    const readings = (
-      isRepeated && fields.some(isDateField) ? SHEET_FIELDS.filter(isDateField) : fields
-    )
-      .filter(
-        field => isFree(field) && !(hasOwnHeading(field) && !field.topic && isDateField(field))
-      )
-      .filter(field => fit(column, field) > 0);
-    if (readings.length === 0) return;
-    // Under two headings of "Date", no row can say which is which.
-    if (isRepeated) {
-      column.options = [...readings.map(({ key }) => key), TO_NOTES];
-      column.target = column.options.includes(column.answer) ? column.answer : TO_NOTES;
-      return;
-    }
-    const answers = readings.filter(({ kind }) => kind === 'answer');
-    if (answers.length > 0 && answers.every(field => fit(column, field) >= MOST)) {
-      column.options = [...answers.map(({ key }) => key), TO_NOTES];
-      column.target = column.options.includes(column.answer) ? column.answer : TO_NOTES;
-      return;
-    }
-    column.readings = readings.filter(({ kind }) => kind !== 'answer');
-    const { purchaseDate, fineness } = FIELD_BY_KEY;
-    if (isArrivalKey(column.key) && readings.includes(purchaseDate)) column.usual = purchaseDate;
-    const isAllKarats = readings.includes(fineness) && fit(column, fineness) === 1;
-    if (isAllKarats && !isFree(FIELD_BY_KEY.material)) column.likeliest = fineness;
-  };
-
-  /** Names the field that the heading proposed in vain, so that the preview can say why. */
-  const explainNotes = column => {
-    const isAnswers = column.samples.every(
-      cell => meansNothing(cell) || answerIn(cell, true) !== undefined
-    );
-    column.target = TO_NOTES;
-    column.misfit =
-      !isAnswers &&
-      fieldsProposedBy(column).find(
-        field => isFree(field) && field.key !== 'id' && fit(column, field) < MOST
-      );
-  };
-
-  return { isFree, undecided, matchByHeading, askAmountOrDate, matchLoosely, explainNotes };
+/** Leaves the choice among these fields to the owner. Until she answers, it is `harmless`. */
+const ask = (column, fields, harmless = TO_NOTES) => {
+  column.options = [...fields.map(({ key }) => key), TO_NOTES];
+  column.target = column.options.includes(column.answer) ? column.answer : harmless;
 };
+
+const matchExported = (column, { isFree }) => {
+  const field = SHEET_FIELDS.find(other => headingOf(other) === column.heading);
+  if (field && isFree(field)) Object.assign(column, { target: field.key, isCertain: true });
+};
+
+/** The other field that both the heading and the cells allow: "Bought" over 1995. */
+const rivalOf = (column, field, { fit, isFree }) =>
+  isAmountOrDate(field) &&
+  column.samples.some(cell => /^[1-9]\d{3,4}$/.test(cell)) &&
+  fieldsProposedBy(column).find(
+    other =>
+      other !== field &&
+      isAmountOrDate(other) &&
+      isFree(other) &&
+      fit(column, other) >= fit(column, field)
+  );
+
+const matchByHeading = (isEnough, matching) => {
+  const { fit, isFree, undecided } = matching;
+  FIELDS_IN_TURN.forEach(field => {
+    if (!isFree(field) || (field.part === 'stones' && isFree(FIELD_BY_KEY.gemstones))) return;
+    const fitting = HEADING_KEYS.get(field)
+      .flatMap(key =>
+        undecided()
+          .filter(column => column.key === key)
+          .sort(latestFirst)
+      )
+      .filter(column => isEnough(fit(column, field), field, column));
+    const column = fitting.find(candidate => !rivalOf(candidate, field, matching)) ?? fitting[0];
+    if (column) column.target = field.key;
+  });
+};
+
+const mostFit = share => share >= MOST;
+
+/** A few sound values under a heading with one meaning are worth having. The rest are problems. */
+const someFit = (share, field, column) =>
+  share > 0 && field.key !== 'name' && fieldsProposedBy(column).length === 1;
+
+const askAmountOrDate = (column, matching) => {
+  const field = FIELD_BY_KEY[column.target];
+  const rival = field && !column.isCertain && rivalOf(column, field, matching);
+  if (!rival) return;
+  const [date, amount] = isDateField(field) ? [field, rival] : [rival, field];
+  // A year changes no total, unless it is that of a sale.
+  ask(column, [date, amount], holdsYears(column) && !date.topic ? date.key : TO_NOTES);
+};
+
+/**
+ * Gives a column its `readings`. Where a row does not choose among them, the `usual` one is taken
+ * unasked, or else the `likeliest` until she answers.
+ */
+const matchLoosely = (column, { tableKeys, fit, isFree }) => {
+  const { purchaseDate, fineness, material } = FIELD_BY_KEY;
+  const isRepeated = tableKeys.indexOf(column.key) !== tableKeys.lastIndexOf(column.key);
+  const proposed = looseFieldsOf(column.key);
+  // Under two headings of "Date", no row can say which is which.
+  const fields =
+    isRepeated && proposed.some(isDateField) ? SHEET_FIELDS.filter(isDateField) : proposed;
+  const readings = fields.filter(field => isFree(field) && fit(column, field) > 0);
+  const answers = readings.filter(field => field.kind === 'answer' && fit(column, field) >= MOST);
+  const values = readings.filter(({ kind }) => kind !== 'answer');
+
+  if (answers.length > 0) ask(column, answers);
+  else if (values.length > 0 && isRepeated) ask(column, values);
+  else if (values.length > 0) {
+    column.readings = values;
+    // An empty "Purchase date" beside it shows that this column is some other date.
+    const hasPurchaseDate = HEADING_KEYS.get(purchaseDate).some(key => tableKeys.includes(key));
+    if (isArrivalKey(column.key) && !hasPurchaseDate) column.usual = purchaseDate;
+    const isAllKarats = values.includes(fineness) && fit(column, fineness) === 1;
+    if (isAllKarats && !isFree(material)) column.likeliest = fineness;
+  }
+};
+
+/** Names as `misfit` the field that the heading proposed in vain, so that the preview can say so. */
+const sendToNotes = (column, { fit, isFree }) => {
+  const isAnswers = column.samples.every(
+    cell => meansNothing(cell) || answerIn(cell, true) !== undefined
+  );
+  column.target = TO_NOTES;
+  column.misfit =
+    !isAnswers &&
+    fieldsProposedBy(column).find(
+      field => isFree(field) && field.key !== 'id' && fit(column, field) < MOST
+    );
+};
+
+/* eslint-enable no-param-reassign */
 
 /**
  * A heading proposes, and the cells must agree. Gives the table's columns that hold anything, with:
@@ -158,29 +173,19 @@ export const matchColumns = (table, answers, context) => {
         key: tableKeys[index],
         samples,
         target,
-        isChosen: !!target,
+        isCertain: !!target,
         answer,
       };
     })
     .filter(({ samples }) => samples.length > 0);
-  const matcher = createMatcher(columns, context);
+  const matching = startMatching(columns, tableKeys, context);
 
-  if (context.isOwnExport) {
-    matcher.undecided().forEach(column => {
-      const field = SHEET_FIELDS.find(other => headingOf(other) === column.heading);
-      if (field && matcher.isFree(field))
-        Object.assign(column, { target: field.key, isChosen: true });
-    });
-  }
-  matcher.matchByHeading(share => share >= MOST);
-  // A few sound values under a heading with one meaning are worth having. The rest are problems.
-  matcher.matchByHeading(
-    (share, field, column) =>
-      share > 0 && field.key !== 'name' && fieldsProposedBy(column).length === 1
-  );
-  columns.forEach(matcher.askAmountOrDate);
-  matcher.undecided().forEach(column => matcher.matchLoosely(column, tableKeys));
-  matcher.undecided().forEach(matcher.explainNotes);
+  if (context.isOwnExport) matching.undecided().forEach(column => matchExported(column, matching));
+  matchByHeading(mostFit, matching);
+  matchByHeading(someFit, matching);
+  columns.forEach(column => askAmountOrDate(column, matching));
+  matching.undecided().forEach(column => matchLoosely(column, matching));
+  matching.undecided().forEach(column => sendToNotes(column, matching));
 
   return columns.map(column => ({
     ...column,

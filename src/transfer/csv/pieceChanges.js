@@ -1,5 +1,6 @@
 import {
   foreignKeyOf,
+  isGift,
   JEWELRY_FIELDS,
   latestAppraisalOf,
   withAppraisal,
@@ -19,13 +20,13 @@ const COMPARED_APART = ['type', 'id', 'createdAt', 'status', 'notes', 'gemstones
 const hasAllOf = (stored, read) =>
   !!stored && Object.keys(read).every(key => key === 'id' || isSameValue(stored[key], read[key]));
 
-const gemstonesAfter = ({ gemstones: stored = [] }, read) => {
+const gemstonesAfter = ({ gemstones: stored = [] }, read, newId) => {
   const isSame =
     stored.length === read.length && read.every((one, at) => hasAllOf(stored[at], one));
   if (isSame) return stored;
   return read.map((stone, at) => {
     const isSameStone = stored[at] && foldText(stored[at].type) === foldText(stone.type);
-    const id = stored[at]?.id ?? `${stone.id}-of-${read.length}`;
+    const id = stored[at]?.id ?? newId();
     return { ...(isSameStone && stored[at]), ...stone, id };
   });
 };
@@ -52,7 +53,8 @@ const headingOfLine = line => line.slice(0, line.indexOf(': ') + 1);
 
 /** The row's Notes cell replaces her notes, and a line such as "Era: Deco" the line of that heading. */
 const notesAfter = ({ notes = '' }, { ownNotes, extraNotes, table }) => {
-  const has = text => comparable(notes).includes(comparable(text));
+  const stored = comparable(notes);
+  const has = text => stored.includes(comparable(text));
   const fresh = extraNotes
     .filter(({ column, text }) => !table.counterColumns.includes(column) && !has(text))
     .map(({ text }) => text);
@@ -70,7 +72,7 @@ const notesAfter = ({ notes = '' }, { ownNotes, extraNotes, table }) => {
  * What a row would change in a stored piece, by key. A blank cell clears nothing: only a new status
  * takes away the old one's details, and a new foreign amount the old one's equivalent.
  */
-export const changesFor = (stored, row, { labels, today }) => {
+export const changesFor = (stored, row, { labels, today, newId }) => {
   const { piece: read } = row;
   const changes = {};
   const offer = (key, value) => {
@@ -84,10 +86,13 @@ export const changesFor = (stored, row, { labels, today }) => {
     const field = FIELD_BY_STORED_KEY.get(key);
     const isSameLabel =
       field?.labelType && labels[field.labelType].byId.get(stored[key])?.id === read[key];
-    if (!COMPARED_APART.includes(key) && !isSameLabel) offer(key, read[key]);
+    // "Gift? Yes" is also true of an inherited piece, and of one that only names its giver.
+    const isSameGift =
+      read[key] === 'gift' && key === 'giftKind' && !row.table.isOwnExport && isGift(stored);
+    if (!COMPARED_APART.includes(key) && !isSameLabel && !isSameGift) offer(key, read[key]);
     if (changes[key] && field && key !== field.key) offer(field.key, read[field.key]);
   }
-  if (read.gemstones) offer('gemstones', gemstonesAfter(stored, read.gemstones));
+  if (read.gemstones) offer('gemstones', gemstonesAfter(stored, read.gemstones, newId));
   if (read.appraisals) offer('appraisals', appraisalsAfter(stored, read.appraisals, today));
   if (read.notes) offer('notes', notesAfter(stored, row));
   return changes;
