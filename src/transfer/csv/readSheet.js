@@ -8,6 +8,7 @@ import { isWorkbook, readWorkbook } from './workbook';
 const MEGABYTE = 1024 * 1024;
 const MAX_TEXT_MEGABYTES = 50;
 const MAX_WORKBOOK_MEGABYTES = 200;
+const MAX_TABLES = 100;
 // A phone reads through base64, which takes several times the room of the bytes.
 const READ_STEP = 4 * MEGABYTE;
 
@@ -52,5 +53,8 @@ export const readSheet = async file => {
     throw new UserError(`csv:refusals.${hasPictures ? 'onlyPictures' : 'empty'}`);
   }
   if (sheets.reduce((sum, { rowCount }) => sum + rowCount, 0) > MAX_ROWS) throw tooManyRows();
+  if (sheets.flatMap(({ tables }) => tables).length > MAX_TABLES) {
+    throw new UserError('csv:refusals.tooManyTables', { count: MAX_TABLES });
+  }
   return { fileName: file.name, sheets };
 };

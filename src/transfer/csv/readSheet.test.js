@@ -84,6 +84,7 @@ describe('refusals', () => {
     ['an empty file', ' \n', 'empty'],
     ['headings alone', 'Name,Price\n', 'empty'],
     ['50,001 rows', `Name\n${'a\n'.repeat(50001)}`, 'tooManyRows'],
+    ['102 tables', 'Name,Price\nA,1\nItem,Cost\nB,2\n'.repeat(51), 'tooManyTables'],
     ['201 columns', `Name,Price\n${'a,'.repeat(201)}`, 'tooManyColumns'],
     ['an endless line of commas', `Name,Price\n${','.repeat(3e6)}`, 'tooManyColumns'],
     ['an endless line of quotes', `Name,Price\n${'"a'.repeat(3e6)}`, 'strayQuote'],

@@ -108,7 +108,7 @@ export const splitRows = async fileText => {
       empty.count > 0 ? { ...empty, data: [], errors: [] } : firstRows(rest, separator);
     passed += empty.count;
     // After a stray quote there is no telling where cells and rows end.
-    if (errors.length > 0 && isMended) {
+    if (errors.length > 0 && (isMended || withQuotationsQuoted(rest, separator) === rest)) {
       throw new UserError('csv:refusals.strayQuote', { row: passed + errors[0].row + 1 });
     }
     if (errors.length > 0) {
