@@ -14,7 +14,7 @@ import { printer } from './printer';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 
-/** The one object through which the app reaches its host. docs/device.md describes each call. */
+/** The one object through which the app reaches its host. See docs/device.md. */
 export const createDevice = () => ({
   now: () => Date.now(),
   randomId,

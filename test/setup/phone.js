@@ -1,4 +1,4 @@
-// A test's hands on the phone. docs/device.md lists the controls.
+// A test's hands on the phone.
 const fs = require('node:fs');
 const { join } = require('node:path');
 
