@@ -93,9 +93,7 @@ test('a check keeps its ticks over a restart, and ends with the pieces not seen'
 
 test('the reports say what their totals leave out, and keep her choices', async () => {
   await openApp({ records, today: TODAY });
-  expect(
-    await text(/^7 pieces · \$1,600 paid \(3 without a price, 1 in another currency\)/)
-  ).toBeOnTheScreen();
+  expect(await text(/^7 pieces · \$1,600 paid \(3 unpriced, 1 foreign\)/)).toBeOnTheScreen();
   await tap('Reports');
   expect(await text('Leaves out 1 in another currency.')).toBeOnTheScreen();
   await tap('All years', '2020', 'Month', 'Sold');

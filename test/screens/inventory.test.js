@@ -21,7 +21,7 @@ const listed = () =>
 test('filters combine and clear, a bulk delete has one Undo, and the view is remembered', async () => {
   const relaunch = await openApp({ records });
   await tap('Location', 'Box');
-  expect(await text('2 pieces · $900 paid (1 without a price)')).toBeOnTheScreen();
+  expect(await text('2 pieces · $900 paid (1 unpriced)')).toBeOnTheScreen();
   await tap('More filters', 'Gifts');
   expect(listed()).toEqual(['Pin']);
   await fill({ Search: 'cuff' });

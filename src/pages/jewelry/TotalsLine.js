@@ -16,7 +16,7 @@ export const TotalsLine = memo(({ entries, status }) => {
   const { count, valued, ...totals } = totalsOfEntries(entries, status);
   const part = (key, amount, counts) => {
     const total = t(`totals.${key}`, { amount: money(amount, { isBrief: true }) });
-    const gaps = describeGaps(counts);
+    const gaps = describeGaps(counts, 'jewelry:totals.gaps');
     return gaps ? t('totals.withGaps', { total, gaps }) : total;
   };
 
