@@ -1,6 +1,6 @@
 const { chooseFile } = require('.');
 const { control, tap } = require('./app');
-const { drawRing } = require('./backupFile');
+const { drawPiece } = require('./showcase/drawings');
 
 /** Each stop is a name and the taps that lead to it from the stop before. */
 const STOPS = [
@@ -78,7 +78,7 @@ exports.tour = async (page, backup, visit) => {
   await tap(page, 'Rows');
   await visit('import rows');
   await tap(page, 'Back', 'Jewelry');
-  const buffer = Buffer.from(await drawRing(page, 20));
+  const buffer = Buffer.from(await drawPiece(page, ['ring', '#a32d48', '#f0e8e6']));
   const photo = { name: 'IMG_0001.jpg', mimeType: 'image/jpeg', buffer };
   await chooseFile(page, () => tap(page, 'Add from photos'), photo);
   await control(page, 'Save and next').waitFor();
