@@ -170,6 +170,22 @@ describe('wearing again', () => {
     expect(changes.map(({ after }) => after.jewelryIds)).toEqual([['lent', 'ring'], ['ring']]);
   });
 
+  test('a forgotten week follows each piece: sold since, or at repair for part of it', async () => {
+    const repair = { id: 'a', reason: 'repair', sentDate: '2027-01-01', backDate: '2027-01-03' };
+    await start(
+      aPiece('sold', { status: 'sold', soldDate: '2027-01-04' }),
+      aPiece('mended', { stays: [repair] }),
+      wedding(['sold', 'mended'])
+    );
+    const days = ['2027-01-02', '2027-01-03', '2027-01-05'];
+    const changes = await app.dispatch(LookActions.wearAgain('Wedding', days));
+    expect(changes.map(({ after }) => after.jewelryIds)).toEqual([
+      ['sold'],
+      ['sold', 'mended'],
+      ['mended'],
+    ]);
+  });
+
   test.each([
     ['a future day', ['ring'], '2027-01-07', 'fields:problems.futureDate'],
     ['a look with nothing left to wear', ['purged'], '2027-01-04', 'looks:nothingOwned'],

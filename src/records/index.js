@@ -14,6 +14,7 @@ export * from './history';
 export * from './jewelry';
 export * from './label';
 export * from './look';
+export * from './lookDay';
 export * from './mend';
 export * from './merge';
 export * from './money';

@@ -1,10 +1,8 @@
-import { currentLocale, translate } from '../localization';
-import { weekdayOf } from '../utilities';
-import { readField } from './forms';
+import { translate } from '../localization';
+import { isSurelyBefore, weekdayOf } from '../utilities';
 import { NAME_FIELD } from './jewelry';
 import { PHOTOS_FIELD } from './photos';
-import { isOwned } from './status';
-import { openStayOf } from './stays';
+import { departureDateOf, isOwned } from './status';
 
 /** A look has one of its two days: it was worn, or it is a plan. */
 export const LOOK_FIELDS = [
@@ -17,12 +15,6 @@ export const LOOK_FIELDS = [
   { key: 'jewelryIds', kind: 'references' },
   { key: 'details', kind: 'longText' },
 ];
-
-/** The day that a form's `dateWorn` or `plannedFor` input stands for, once it can be read. */
-export const readLookDay = (values, key, today) => {
-  const field = LOOK_FIELDS.find(other => other.key === key);
-  return readField(field, values[key], { ...currentLocale(), today }).value;
-};
 
 export const pieceIdsOf = look => look.jewelryIds ?? [];
 
@@ -40,14 +32,16 @@ export const readyMadeName = day => translate(`looks:readyMadeNames.${weekdayOf(
 export const nameAfterMove = (name, from, to) =>
   from && name === readyMadeName(from) ? readyMadeName(to) : name;
 
-/** Whether she still owns a piece, and it had not been sent away by that day. */
-export const isWearableOn = (piece, day) => {
-  const stay = openStayOf(piece);
-  return isOwned(piece) && (!stay || stay.sentDate > day);
-};
+const isAwayOn = ({ sentDate, backDate }, day) =>
+  backDate
+    ? isSurelyBefore(sentDate, day) && isSurelyBefore(day, backDate)
+    : !isSurelyBefore(day, sentDate);
+
+/** Whether she had a piece at home on that day, though it may have gone out or left since. */
+export const isWearableOn = (piece, day) =>
+  !piece.deleted &&
+  (isOwned(piece) || isSurelyBefore(day, departureDateOf(piece))) &&
+  !piece.stays?.some(stay => isAwayOn(stay, day));
 
 /** Whether a piece was surely sold, given away or lost before that day. */
-export const hadLeftBy = (piece, day) => {
-  const left = piece.soldDate ?? piece.givenDate ?? piece.lostDate;
-  return left < day && !day.startsWith(left);
-};
+export const hadLeftBy = (piece, day) => isSurelyBefore(departureDateOf(piece), day);

@@ -4,7 +4,7 @@ import { useStore } from 'react-redux';
 import { LookActions } from '../../actions';
 import { useEditGuard, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
-import { isOwned, pieceIdsOf } from '../../records';
+import { isWearableOn, pieceIdsOf } from '../../records';
 import { piecesOfLook, selectTable } from '../../selectors';
 import { useConfirmAcquired } from './useConfirmAcquired';
 
@@ -29,7 +29,9 @@ export const useWearAgain = () => {
 
   return guard(async (look, days) => {
     const pieces = piecesOfLook(look, selectTable('jewelry')(store.getState()));
-    if (days && !(await confirmAcquired(pieces.filter(isOwned), [...days].sort()[0]))) return false;
+    const firstDay = days && [...days].sort()[0];
+    const worn = days ? pieces.filter(piece => isWearableOn(piece, firstDay)) : [];
+    if (!(await confirmAcquired(worn, firstDay))) return false;
     const { value: changes } = await run(LookActions.wearAgain(look.id, days), {
       notice: added =>
         describe(
