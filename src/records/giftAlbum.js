@@ -1,7 +1,7 @@
 import { formatDate, translate } from '../localization';
 import { foldText, joinParts } from '../utilities';
 import { isInherited } from './gifts';
-import { describeOrigin, joinWithAnd } from './giftWords';
+import { bareNameOf, describeOrigin, joinWithAnd } from './giftWords';
 import { coverOf } from './photos';
 
 // Words for a gift as the Gifts report lists it: `{ side, piece, people, date, occasion, yearKey }`.
@@ -29,7 +29,7 @@ export const yearSpanOf = gifts => {
 export const describePeople = gift => {
   if (isInheritance(gift)) return describeOrigin(gift.piece);
   if (gift.people.length === 0) return say(`unknown.${gift.side}`);
-  return say(`person.${gift.side}`, { name: joinWithAnd(gift.people) });
+  return say(`person.${gift.side}`, { name: joinWithAnd(gift.people.map(bareNameOf)) });
 };
 
 /** Who, why and when, less what a heading by `grouping`, or of `personKey`, already says. */
@@ -41,7 +41,7 @@ export const describeGift = (gift, { grouping, personKey } = {}) => {
       : describePeople(gift),
     grouping !== 'occasion' && gift.occasion,
     gift.date && formatDate(gift.date),
-    others.length > 0 && say('withOthers', { names: joinWithAnd(others) })
+    others.length > 0 && say('withOthers', { names: joinWithAnd(others.map(bareNameOf)) })
   );
 };
 

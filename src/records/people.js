@@ -1,5 +1,6 @@
 import { foldText, groupInto, memoizeByValue } from '../utilities';
 import { giversOf } from './gifts';
+import { bareNameOf } from './giftWords';
 import { FIELDS_BY_TYPE } from './recordTypes';
 
 // Whoever has a piece on loan is suggested from a pool of its own, but is a person all the same.
@@ -58,4 +59,6 @@ export const withPersonReplaced = (record, isPerson, names) => {
 
 /** The names that one name may stand for: "Aunt and Uncle" gives both. */
 export const splitName = name =>
-  name.split(/\s*(?:[,;&+/]|\sand\s)(?:\s*and\s)?\s*/i).filter(Boolean);
+  bareNameOf(name)
+    .split(/\s*(?:[,;&+/]|\sand\s)(?:\s*and\s)?\s*/i)
+    .filter(Boolean);

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { translate } from '../localization';
+import { bareNameOf } from '../records';
 import { joinParts, tidyLine } from '../utilities';
 import {
   findGifts,
@@ -31,11 +32,13 @@ const selectSides = createSelector(Object.values(GIFT_SIDES), (received, given, 
   meant,
 }));
 
+const nameOf = (people, personKey) => bareNameOf(people.get(personKey)?.name ?? '');
+
 const personSections = (sides, people, personKey) =>
   Object.entries(sides)
     .map(([side, all]) => ({
       key: side,
-      heading: say(`person.${side}`, { name: people.get(personKey)?.name }),
+      heading: say(`person.${side}`, { name: nameOf(people, personKey) }),
       personKey,
       gifts: oldestFirst(giftsOfPerson(all, personKey)),
     }))
@@ -49,7 +52,7 @@ export const selectPersonSections = createSelector(
 
 const personAlbum = ({ received, given }, people, { personKey }) => {
   const sections = personSections({ received, given }, people, personKey);
-  const { name } = people.get(personKey) ?? {};
+  const name = nameOf(people, personKey);
   const title = sections.length === 1 ? sections[0].heading : say('albumTitle.both', { name });
   return { title, grouping: 'person', sections };
 };

@@ -1,11 +1,14 @@
 import { aPiece } from '../../test/support/headlessApp';
 import { appraisedAt, stateWith } from '../../test/support/records';
+import { albumPageOf } from '../records';
 import {
   findGifts,
   GIFT_SIDES,
   groupGifts,
+  selectAlbum,
   selectAnniversaries,
   selectPeople,
+  selectPool,
   summarizeGifts,
   UNDATED_GIFTS,
 } from '.';
@@ -99,4 +102,29 @@ test('a gift from several people is under each and counts once, and a kind alone
 
 test('anniversaries are this month in earlier years, by day', () => {
   expect(piecesOf(selectAnniversaries(state))).toEqual(['cuff', 'pearls']);
+});
+
+test.each([
+  ['Gift of Horace Mayer', 'Horace Mayer'],
+  ['a present from the Cobbs', 'the Cobbs'],
+  ['From Mom', 'Mom'],
+  ['Anonymous gift', 'Anonymous'],
+  ['Gift Moyo', 'Gift Moyo'],
+  ['Fromm', 'Fromm'],
+])('the giver "%s" reads as "%s" in a sentence', (giftFrom, name) => {
+  const { title, gifts } = selectAlbum(stateWith([aPiece('pin', { giftFrom })]), {
+    personKey: giftFrom.toLowerCase(),
+  });
+  expect([title, ...albumPageOf(gifts[0]).captionParts]).toEqual([
+    `From ${name}`,
+    `A gift from ${name}`,
+  ]);
+});
+
+test('a piece can be lent to any person, after those who have had one before', () => {
+  const box = stateWith([
+    aPiece('a', { giftFrom: 'Aunt', stays: [{ id: 'a', reason: 'lent', withWhom: 'Sister' }] }),
+    aPiece('b', { giftFrom: 'Aunt', meantFor: 'sister' }),
+  ]);
+  expect(selectPool('keeper')(box).map(({ name }) => name)).toEqual(['Sister', 'Aunt']);
 });

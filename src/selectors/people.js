@@ -7,10 +7,9 @@ import { selectPool } from './suggestions';
 const ROLE_BY_FIELD = { otherGivers: 'giftFrom' };
 
 /** A person as `{ key, name }`, even one known only as a buyer, a borrower or from a look. */
-export const selectPerson = (state, personKey) => {
-  const findIn = pool => selectPool(pool)(state).find(({ key }) => key === personKey);
-  return selectPeople(state).get(personKey) ?? findIn('person') ?? findIn('keeper');
-};
+export const selectPerson = (state, personKey) =>
+  selectPeople(state).get(personKey) ??
+  selectPool('keeper')(state).find(({ key }) => key === personKey);
 
 /**
  * How many records name a person, by the key of the field that does. Those in Recently deleted

@@ -20,8 +20,7 @@ const countField = (field, pool, records, uses) => {
     );
 };
 
-/** A selector of the values already used in the fields that share a pool, the commonest first. */
-export const selectPool = memoizeByValue(pool =>
+const selectOwnValues = memoizeByValue(pool =>
   createSelector([state => state.records], tables => {
     const uses = new Map();
     Object.entries(FIELDS_BY_TYPE).forEach(([type, fields]) => {
@@ -31,6 +30,21 @@ export const selectPool = memoizeByValue(pool =>
     return [...mergeSpellings(uses).values()].sort((a, b) => b.uses - a.uses);
   })
 );
+
+// A piece is lent to family as often as it is left with a jeweler.
+const selectKeepers = createSelector(
+  [selectOwnValues('keeper'), selectOwnValues('person')],
+  (keepers, people) => {
+    const keys = new Set(keepers.map(({ key }) => key));
+    return keepers.concat(people.filter(({ key }) => !keys.has(key)));
+  }
+);
+
+/**
+ * A selector of the values already used in the fields that share a pool, the commonest first. The
+ * `keeper` pool goes on with every other person.
+ */
+export const selectPool = pool => (pool === 'keeper' ? selectKeepers : selectOwnValues(pool));
 
 const searchTextOfName = memoizeByObject(({ name }) => toSearchText(name));
 

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
+import { bareNameOf } from '../../records';
 import { IconAction, MenuRow, SectionCard } from '../../widgets';
 import { LookPieceRow } from './LookPieceRow';
 import { useGiversGifts } from './useGiversGifts';
@@ -14,7 +15,7 @@ export const GiftOffers = ({ people, chosenIds, onAdd, onSeeAll }) => {
     const offered = pieces.filter(piece => !chosenIds.includes(piece.id));
     return (
       offered.length > 0 && (
-        <SectionCard key={name} title={t('plan.giftsFrom', { name })}>
+        <SectionCard key={name} title={t('plan.giftsFrom', { name: bareNameOf(name) })}>
           {offered.slice(0, MOST_OFFERED).map((piece, index) => (
             <LookPieceRow
               key={piece.id}

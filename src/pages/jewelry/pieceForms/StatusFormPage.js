@@ -8,6 +8,7 @@ import { JewelryActions } from '../../../actions';
 import { useFormDraft } from '../../../hooks';
 import { STATUS_FIELDS, wouldLoseDetails } from '../../../records';
 import { selectToday } from '../../../selectors';
+import { foldText } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { FormFields, FormPage, GonePage } from '../../shared';
 import { FormSubject } from './FormSubject';
@@ -16,7 +17,9 @@ import { usePieces } from './usePieces';
 
 /** Who all of these pieces are meant for, if that is one person. */
 const sharedMeantFor = ([first, ...others]) =>
-  others.every(piece => piece.meantFor === first.meantFor) ? first.meantFor : undefined;
+  others.every(piece => foldText(piece.meantFor ?? '') === foldText(first.meantFor ?? ''))
+    ? first.meantFor
+    : undefined;
 
 const StatusForm = ({ pieces, status }) => {
   const { t } = useTranslation('piece');

@@ -76,7 +76,7 @@ export const usePersonEditing = person => {
   };
 
   const merge = async () => {
-    const others = selectPool('person')(store.getState())
+    const others = selectPool('keeper')(store.getState())
       .filter(other => other.key !== person.key)
       .map(other => ({ ...other, score: likeness(other, person) }))
       .sort((a, b) => b.score - a.score);
