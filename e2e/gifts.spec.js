@@ -6,7 +6,7 @@ const { backupFileOf, drawRing, restoreBackup } = require('./support/backupFile'
 
 const GIFTS = Array.from({ length: 7 }, (_, at) => ({
   ...{ type: 'jewelry', id: `ring-${at}`, name: `Ring ${at}`, status: 'owned' },
-  giftFrom: at < 4 ? 'Grandmother' : 'Sister',
+  giftFrom: ['Sister', 'Aunt Margaret', 'Godfather'][at - 4] ?? 'Grandmother',
   giftDate: `${1990 + at}`,
   // From none to as much as shares a page with its photo.
   story: 'She wore it to every wedding in the family. '.repeat(at * 9) || undefined,

@@ -1,3 +1,4 @@
+export * from './textScale';
 export * from './useEditGuard';
 export * from './useFeedback';
 export * from './useFormDraft';

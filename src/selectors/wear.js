@@ -57,7 +57,7 @@ const selectOwnedWear = createSelector([selectEntriesByLastWorn, selectWear], (e
       const worn = wear.get(id);
       const perWear = costPerWear(piece, worn);
       const worth = value ?? costOf(piece);
-      return { id, piece, days: worn?.days, lastWorn: worn?.lastWorn, perWear, value, worth };
+      return { id, piece, days: worn?.days, lastWorn: worn?.lastWorn, perWear, worth };
     })
 );
 
@@ -69,8 +69,8 @@ const selectRanking = (isRanked, key) =>
 const selectWorstValue = selectRanking(row => row.perWear, 'perWear');
 
 /**
- * Selectors of owned pieces, as `{ id, piece, days, lastWorn, perWear, value, worth }`, for each
- * question. `worth` is the appraised `value`, or else the price.
+ * Selectors of owned pieces, as `{ id, piece, days, lastWorn, perWear, worth }`, for each
+ * question. `worth` is the appraised value, or else the price.
  */
 export const WEAR_RANKINGS = {
   mostWorn: selectRanking(row => row.days, 'days'),

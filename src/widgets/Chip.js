@@ -51,7 +51,7 @@ export const Chip = memoWithHandlers(
         textStyle={[
           styles.title,
           isActive && styles.activeTitle,
-          (hasMenu || onClear) && styles.beforeIcon,
+          onClear ? styles.beforeCross : hasMenu && styles.withCaret,
         ]}
       >
         {title}
@@ -99,6 +99,7 @@ const useStyles = themedStyles(colors => ({
     color: colors.text,
   },
   activeTitle: { color: colors.accent },
-  beforeIcon: { marginLeft: 7, marginRight: 0 },
+  beforeCross: { marginLeft: 7, marginRight: 0 },
+  withCaret: { marginLeft: 7, marginRight: 4 },
   cross: { width: 34, height: 44, marginRight: -8, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -14,7 +14,7 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
     today: TODAY,
     records: [aLabel('location', 'Safe'), aPiece('Ring', { ...bought, stays: [overdue] })],
   });
-  await tap(/^Ring.*Lent, overdue/);
+  await tap(/^Ring.*Overdue · Lent/);
   expect(await text('Overdue since Jan 5, 2027 · home is Safe')).toBeOnTheScreen();
   await tap('It’s back');
   expect(await text('Back in Safe')).toBeOnTheScreen();

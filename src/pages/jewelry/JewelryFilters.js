@@ -59,14 +59,22 @@ export const JewelryFilters = memo(({ filters, onChange }) => {
   const statusName = value => t(`fields:choices.status.${value}`);
 
   const category = useLabelFilter(...bind('category'));
-  const location = useLabelFilter(...bind('location'));
+  // A location holds only owned pieces, so it and any other status replace each other.
+  const statusAtLocation = filters.status === 'owned' ? 'owned' : undefined;
+  const location = useLabelFilter(
+    'location',
+    filters.location,
+    value => onChange({ location: value, ...(value && { status: statusAtLocation }) }),
+    () => entriesWith({ location: undefined, status: statusAtLocation })
+  );
   const status = useFilter({
     title: t('fields:labels.status'),
     anyLabel: t('anyStatus'),
     value: filters.status,
     chosenLabel: filters.status && statusName(filters.status),
     optionsOf: () => STATUSES.map(value => ({ value, label: statusName(value) })),
-    onChange: value => onChange({ status: value }),
+    onChange: value =>
+      onChange({ status: value, ...(value && value !== 'owned' && { location: undefined }) }),
   });
   const rarer = [
     useTextFilter(...bind('designer')),

@@ -1,17 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { TravelActions } from '../../actions';
-import { useEditGuard, useTask } from '../../hooks';
-import { selectLabels, selectTravelList } from '../../selectors';
+import { useEditGuard, useTask, useTextScale } from '../../hooks';
+import { selectTravelList } from '../../selectors';
 import { ActionButton, AddButton, AppText, EmptyState, IconAction, RowList } from '../../widgets';
 import { ROUTES } from '../routes';
-import { PieceRow } from '../shared';
+import { PieceRow, usePlaceOf } from '../shared';
 
 // At this width, a row's two buttons stack to leave its name room.
 const NARROW_WIDTH = 350;
+
+const TravelRow = ({ piece, ...props }) => (
+  <PieceRow piece={piece} subtitle={usePlaceOf(piece)} {...props} />
+);
+
+TravelRow.propTypes = { piece: PropTypes.object.isRequired };
 
 export const TravelList = () => {
   const { t } = useTranslation('lists');
@@ -19,20 +26,18 @@ export const TravelList = () => {
   const { run } = useTask();
   const guard = useEditGuard();
   const edit = guard((action, notice) => run(action, { notice, mayOverlap: true }));
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width <= NARROW_WIDTH * useTextScale();
   const items = useSelector(selectTravelList);
-  const locations = useSelector(selectLabels).location.byId;
   const packedCount = items.filter(item => item.packed).length;
 
   const renderRow = ({ item: { id, piece, packed }, index }) => (
-    <PieceRow
+    <TravelRow
       piece={piece}
       index={index}
-      subtitle={locations.get(piece.locationId)?.name ?? t('piece:noLocation')}
       isChecked={packed}
       onPress={() => edit(TravelActions.setPacked(id, !packed))}
       accessory={
-        <View style={width / fontScale > NARROW_WIDTH && styles.sideBySide}>
+        <View style={!isNarrow && styles.sideBySide}>
           <IconAction
             icon="information-outline"
             tone="quiet"

@@ -6,7 +6,7 @@ import { TravelActions } from '../../actions';
 import { useTask } from '../../hooks';
 import { selectTravelList } from '../../selectors';
 import { ActionButton } from '../../widgets';
-import { Page, PiecePicker, usePickedIds } from '../shared';
+import { PiecePicker, usePickedIds } from '../shared';
 
 export const TravelPickerPage = () => {
   const { t } = useTranslation('lists');
@@ -22,7 +22,7 @@ export const TravelPickerPage = () => {
   };
 
   return (
-    <Page
+    <PiecePicker
       title={t('travel.add')}
       footer={
         <ActionButton
@@ -32,8 +32,9 @@ export const TravelPickerPage = () => {
           onPress={onAdd}
         />
       }
-    >
-      <PiecePicker selected={selected} hiddenIds={listedIds} onToggle={toggle} />
-    </Page>
+      selected={selected}
+      hiddenIds={listedIds}
+      onToggle={toggle}
+    />
   );
 };

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { selectToday } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { ActionButton } from '../../widgets';
-import { Page, PiecePicker } from '../shared';
+import { PiecePicker } from '../shared';
 import { describePlannedDay, describeWhereabouts } from './lookText';
 import { useGiversGifts } from './useGiversGifts';
 import { usePiecesOf } from './usePiecesOf';
@@ -27,22 +27,20 @@ export const LookPicker = ({ look: { name, plannedFor, people }, selected, onTog
   );
 
   return (
-    <Page
+    <PiecePicker
       title={name.trim() || t('choosePieces')}
       footer={<ActionButton variant="filled" title={t('common:done')} onPress={onDone} />}
-    >
-      <PiecePicker
-        isSuggesting
-        selected={selected}
-        firstIds={[...giverById.keys()]}
-        noteOf={id => (giverById.has(id) ? t('plan.from', { name: giverById.get(id) }) : undefined)}
-        caption={
-          plannedFor &&
-          joinParts(describePlannedDay(plannedFor, today), describeWhereabouts(whereabouts))
-        }
-        onToggle={onToggle}
-      />
-    </Page>
+
+      isSuggesting
+      selected={selected}
+      firstIds={[...giverById.keys()]}
+      noteOf={id => (giverById.has(id) ? t('plan.from', { name: giverById.get(id) }) : undefined)}
+      caption={
+        plannedFor &&
+        joinParts(describePlannedDay(plannedFor, today), describeWhereabouts(whereabouts))
+      }
+      onToggle={onToggle}
+    />
   );
 };
 

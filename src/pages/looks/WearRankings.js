@@ -3,11 +3,13 @@ import { useSelector } from 'react-redux';
 
 import { useAmount, useMoney } from '../../hooks';
 import { formatDate } from '../../localization';
-import { costOf, isForeignOnly } from '../../records';
+import { costOf, latestAppraisalOf } from '../../records';
 import { selectRankingScope, WEAR_RANKINGS } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { AppText, ChipChoice, EmptyState, RowList } from '../../widgets';
 import { PieceRow, useViewState } from '../shared';
+
+const BRIEF = { isBrief: true };
 
 export const WearRankings = () => {
   const { t } = useTranslation('looks');
@@ -25,23 +27,21 @@ export const WearRankings = () => {
       .map(([reason, count]) => t(`wear.reasons.${reason}`, { count }));
     return t('wear.scope', { shown: rows.length, count: owned, reasons: reasons.join(', ') });
   };
-  const describeWorth = ({ piece, value }) => {
-    if (value !== undefined) return { figure: money(value), caption: t('wear.appraisedCaption') };
-    const figure =
-      costOf(piece) !== undefined || isForeignOnly(piece, 'purchasePrice')
-        ? amount(piece, 'purchasePrice')
-        : undefined;
-    return { figure, caption: figure && t('wear.paidCaption') };
+  const describeWorth = piece => {
+    const appraised = amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue', BRIEF);
+    if (appraised) return { figure: appraised, caption: t('wear.appraisedCaption') };
+    const paid = amount({ ...piece, purchasePrice: costOf(piece) }, 'purchasePrice', BRIEF);
+    return { figure: paid, caption: paid && t('wear.paidCaption') };
   };
-  const describe = ({ piece, days, lastWorn, perWear, value }) => {
-    if (!days) return describeWorth({ piece, value });
+  const describe = ({ piece, days, lastWorn, perWear }) => {
+    if (!days) return describeWorth(piece);
     const daysWorn = t('wear.days', { count: days });
     const last = t('wear.last', { date: formatDate(lastWorn) });
     if (ranking === 'mostWorn' || ranking === 'resting')
       return { subtitle: last, figure: daysWorn };
     return {
-      subtitle: joinParts(t('wear.paid', { amount: money(piece.purchasePrice) }), daysWorn),
-      figure: money(perWear, { isComputed: true }),
+      subtitle: joinParts(t('wear.paid', { amount: money(piece.purchasePrice, BRIEF) }), daysWorn),
+      figure: money(perWear, { ...BRIEF, isComputed: true }),
       caption: t('wear.perWear'),
     };
   };

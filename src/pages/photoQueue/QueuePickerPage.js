@@ -6,7 +6,7 @@ import { PhotoQueueActions } from '../../actions';
 import { useTask } from '../../hooks';
 import { selectIdsWithoutPhoto } from '../../selectors';
 import { Photo } from '../../widgets';
-import { Page, PiecePicker } from '../shared';
+import { PiecePicker } from '../shared';
 
 /** Gives the queued photo `fileName` to a piece that she has. Those without a photo come first. */
 export const QueuePickerPage = () => {
@@ -21,8 +21,12 @@ export const QueuePickerPage = () => {
   };
 
   return (
-    <Page title={t('whichPiece')} actions={<Photo name={fileName} side={48} />}>
-      <PiecePicker isSingle firstIds={firstIds} onToggle={onChoose} />
-    </Page>
+    <PiecePicker
+      title={t('whichPiece')}
+      actions={<Photo name={fileName} side={48} />}
+      isSingle
+      firstIds={firstIds}
+      onToggle={onChoose}
+    />
   );
 };

@@ -7,7 +7,7 @@ import { SPACE, TOUCH_SIZE } from '../../globalStyles';
 import { useMoney } from '../../hooks';
 import { formatNumber } from '../../localization';
 import { selectStatistics } from '../../selectors';
-import { AppText, ScrollBody, SectionCard, Touchable } from '../../widgets';
+import { AppText, EqualCells, ScrollBody, SectionCard, Touchable } from '../../widgets';
 import { ROUTES } from '../routes';
 import { leftOutNote } from './reportText';
 
@@ -16,6 +16,16 @@ const FILTERS_BY_GAP = {
   noPrice: { traits: ['noPrice'] },
   noAppraisal: { traits: ['noAppraisal'], status: 'owned' },
 };
+
+/** Counts share a line. An amount has its own, for its digits and what it leaves out. */
+const LINES = [
+  ['owned', 'sold'],
+  ['spent'],
+  ['appraised'],
+  ['received'],
+  ['looks', 'travel', 'wishes'],
+];
+const LEAST_CARD_WIDTH = 100;
 
 export const Statistics = () => {
   const { t } = useTranslation('reports');
@@ -43,32 +53,32 @@ export const Statistics = () => {
     );
   };
 
+  const renderCard = key => {
+    const label = t(`statistics.${key}`);
+    const value = gaps[key] ? money(figures[key]) : formatNumber(figures[key]);
+    return (
+      <SectionCard key={key} isPadded title={label}>
+        <View>
+          <View accessible role="group" aria-label={`${label}: ${value}`}>
+            <AppText variant="title">{value}</AppText>
+          </View>
+          {Object.entries(gaps[key] ?? {}).map(renderGap)}
+        </View>
+      </SectionCard>
+    );
+  };
+
   return (
     <ScrollBody>
-      <View style={styles.cards}>
-        {Object.entries(figures).map(([key, number]) => {
-          const label = t(`statistics.${key}`);
-          const value = gaps[key] ? money(number) : formatNumber(number);
-          return (
-            <View key={key} style={styles.card}>
-              <SectionCard isPadded title={label}>
-                <View>
-                  <View accessible role="group" aria-label={`${label}: ${value}`}>
-                    <AppText variant="title">{value}</AppText>
-                  </View>
-                  {Object.entries(gaps[key] ?? {}).map(renderGap)}
-                </View>
-              </SectionCard>
-            </View>
-          );
-        })}
-      </View>
+      {LINES.map(keys => (
+        <EqualCells key={keys[0]} least={LEAST_CARD_WIDTH}>
+          {keys.map(renderCard)}
+        </EqualCells>
+      ))}
     </ScrollBody>
   );
 };
 
 const styles = StyleSheet.create({
-  cards: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.small },
-  card: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: SPACE.small },
   link: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginVertical: -SPACE.medium },
 });

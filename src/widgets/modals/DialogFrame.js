@@ -28,9 +28,11 @@ export const DialogFrame = ({ title, message, pinned, buttons, onDismiss, childr
         onKeyDownCapture={event => event.key === 'Escape' && onDismiss()}
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
-        <AppText role="heading" aria-level={2} variant="figure" lines={3} style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.title}>
+          <AppText role="heading" aria-level={2} variant="figure" lines={3}>
+            {title}
+          </AppText>
+        </View>
         {!!pinned && <View style={styles.pinned}>{pinned}</View>}
         <ScrollView
           tabIndex={children ? undefined : 0}
@@ -69,7 +71,6 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
   },
   title: {
-    flexShrink: 0,
     paddingHorizontal: SPACE.large,
     paddingVertical: SPACE.medium + SPACE.small,
     backgroundColor: colors.panel,

@@ -1,22 +1,19 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { scalable, SPACE, TOUCH_SIZE } from '../../../globalStyles';
-import { useRecord } from '../../../hooks';
+import { SPACE, TOUCH_SIZE } from '../../../globalStyles';
+import { useIsTextLarge, useRecord } from '../../../hooks';
 import { ActionButton, AppText, Glyph, Touchable } from '../../../widgets';
 import { useWearToday } from '../../looks';
 import { EVENT_ICONS } from './eventIcons';
 
-// Four fit at 320 px. With larger text they take more rows.
-const LEAST_WIDTH = 64;
-
-/** The piece's main actions, in one quiet row. */
+/** The piece's main actions, in one quiet row, or more with large text. */
 export const PieceButtons = ({ piece, actions }) => {
   const { t } = useTranslation('piece');
   const { isWornToday, wearToday } = useWearToday(piece);
   const isTravelling = useRecord('travelItem', piece.id)?.deleted === false;
-  const flexBasis = scalable(LEAST_WIDTH * useWindowDimensions().fontScale);
+  const isTextLarge = useIsTextLarge();
 
   if (piece.deleted) {
     return <ActionButton variant="filled" title={t('restore')} onPress={actions.restore} />;
@@ -39,9 +36,9 @@ export const PieceButtons = ({ piece, actions }) => {
         ];
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge && styles.wrapping]}>
       {buttons.map(([key, icon, onPress]) => (
-        <Touchable key={key} style={[styles.button, { flexBasis }]} onPress={onPress}>
+        <Touchable key={key} style={styles.button} onPress={onPress}>
           <Glyph name={icon} tone="accent" />
           <AppText variant="small" tone="accent" isCentered>
             {t(key)}
@@ -58,9 +55,12 @@ PieceButtons.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
+  row: { flexDirection: 'row', gap: SPACE.small },
+  wrapping: { flexWrap: 'wrap' },
   button: {
     flexGrow: 1,
+    flexShrink: 1,
+    minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
     paddingVertical: SPACE.small,

@@ -53,6 +53,6 @@ PieceHeading.propTypes = { piece: PropTypes.object.isRequired };
 const styles = StyleSheet.create({
   name: { marginTop: SPACE.small },
   // The links are tall enough for a thumb, and overlap the space around them.
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.small, marginVertical: -8 },
-  link: { minHeight: 44, maxWidth: '100%', justifyContent: 'center' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.small },
+  link: { maxWidth: '100%', marginVertical: -8, paddingVertical: 12 },
 });

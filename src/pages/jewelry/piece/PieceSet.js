@@ -5,39 +5,28 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { SPACE } from '../../../globalStyles';
+import { useIsTextLarge } from '../../../hooks';
 import { setOf } from '../../../records';
 import { selectTable } from '../../../selectors';
-import { GridTile, MenuRow, SectionCard } from '../../../widgets';
+import { MenuRow, SectionCard } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { pictureOf, usePieceTag } from '../../shared';
-
-const SetTile = ({ piece }) => {
-  const navigation = useNavigation();
-  return (
-    <View style={styles.tile}>
-      <GridTile
-        picture={pictureOf(piece)}
-        title={piece.name}
-        {...usePieceTag(piece)}
-        onPress={() => navigation.push(ROUTES.piece, { id: piece.id })}
-      />
-    </View>
-  );
-};
-
-SetTile.propTypes = { piece: PropTypes.object.isRequired };
+import { PieceTile } from '../../shared';
 
 /** The rest of the piece's set. One that has left stays in it, marked. */
 export const PieceSet = ({ piece, onChange }) => {
   const { t } = useTranslation('piece');
   const others = useSelector(state => setOf(piece, selectTable('jewelry')(state)), shallowEqual);
+  const navigation = useNavigation();
+  const width = useIsTextLarge() ? '50%' : '33.33%';
   if (others.length === 0) return null;
 
   return (
     <SectionCard title={t('set.title')}>
       <View style={styles.tiles}>
         {others.map(other => (
-          <SetTile key={other.id} piece={other} />
+          <View key={other.id} style={{ width }}>
+            <PieceTile piece={other} onPress={id => navigation.push(ROUTES.piece, { id })} />
+          </View>
         ))}
       </View>
       {!piece.deleted && (
@@ -51,5 +40,4 @@ PieceSet.propTypes = { piece: PropTypes.object.isRequired, onChange: PropTypes.f
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.small, paddingBottom: 0 },
-  tile: { width: '33.33%' },
 });

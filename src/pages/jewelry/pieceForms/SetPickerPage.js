@@ -9,7 +9,7 @@ import { useTask } from '../../../hooks';
 import { setOf } from '../../../records';
 import { selectTable } from '../../../selectors';
 import { ActionButton } from '../../../widgets';
-import { GonePage, Page, PiecePicker, usePickedIds } from '../../shared';
+import { GonePage, PiecePicker, usePickedIds } from '../../shared';
 import { usePieces } from './usePieces';
 
 const SetPicker = ({ piece }) => {
@@ -32,12 +32,13 @@ const SetPicker = ({ piece }) => {
   };
 
   return (
-    <Page
+    <PiecePicker
       title={t('set.pickerTitle', { name: piece.name })}
       footer={<ActionButton variant="filled" title={t('common:save')} onPress={save} />}
-    >
-      <PiecePicker selected={selected} hiddenIds={hiddenIds} onToggle={toggle} />
-    </Page>
+      selected={selected}
+      hiddenIds={hiddenIds}
+      onToggle={toggle}
+    />
   );
 };
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACE } from '../../../globalStyles';
+import { useTextScale } from '../../../hooks';
 import { GIFT_SIDES } from '../../../selectors';
 import {
   AppText,
@@ -28,8 +29,7 @@ export const GiftControls = ({ report }) => {
   const { side, grouping, year, query } = report.view;
   const { change } = report;
   const yearFilter = useGiftYearFilter(report);
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < NARROW * fontScale;
+  const isNarrow = useWindowDimensions().width < NARROW * useTextScale();
   const hasGifts = report.all.length > 0;
 
   const chooseGrouping = async () => {

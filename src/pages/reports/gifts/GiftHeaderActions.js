@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconAction, useDialogs } from '../../../widgets';
 import { ROUTES } from '../../routes';
+import { SearchAction } from '../../shared';
 import { useAlbumActions } from './useAlbumActions';
 import { useGiftYearFilter } from './useGiftYearFilter';
 
@@ -42,11 +43,7 @@ export const GiftHeaderActions = ({ report }) => {
   return (
     <>
       {isShowable && <IconAction icon="play-outline" label={t('show.title')} onPress={show} />}
-      <IconAction
-        icon={isSearching ? 'magnify-close' : 'magnify'}
-        label={t(isSearching ? 'closeSearch' : 'common:search')}
-        onPress={() => change({ isSearching: !isSearching, query: '' })}
-      />
+      <SearchAction isSearching={isSearching} onChange={change} />
       <IconAction icon="dots-vertical" label={t('common:moreActions')} onPress={openMenu} />
     </>
   );

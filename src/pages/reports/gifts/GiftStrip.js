@@ -1,28 +1,18 @@
 import PropTypes from 'prop-types';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { COLUMN_WIDTH, scalable, SPACE } from '../../../globalStyles';
+import { SPACE } from '../../../globalStyles';
 import { coverOf } from '../../../records';
 import { ActionButton } from '../../../widgets';
 import { GiftTile } from './GiftTile';
 
-const LARGE_TEXT = 1.3;
 const MOST_IN_STRIP = 8;
 
-/** How many tiles fit across the page, and the width of one. */
-export const useTileLayout = () => {
-  const { width, fontScale } = useWindowDimensions();
-  const columns = fontScale > LARGE_TEXT ? 2 : 3;
-  const room = Math.min(width, COLUMN_WIDTH) - 2 * SPACE.large - (columns - 1) * SPACE.medium;
-  return { columns, tileWidth: scalable(Math.floor(room / columns)) };
-};
-
 /** A line of pieces to swipe along. A long one ends in a button that leads to them all. */
-export const GiftStrip = ({ gifts, heading, onShowAll, ...tileProps }) => {
+export const GiftStrip = ({ gifts, heading, columns, tileWidth, onShowAll, ...tileProps }) => {
   const { t } = useTranslation('gifts');
-  const { columns, tileWidth } = useTileLayout();
   // The tiles that are out of sight wait until the page has been drawn.
   const drawn = useDeferredValue(MOST_IN_STRIP, columns);
   const shown = gifts.slice(0, MOST_IN_STRIP);
@@ -54,6 +44,8 @@ export const GiftStrip = ({ gifts, heading, onShowAll, ...tileProps }) => {
 GiftStrip.propTypes = {
   gifts: PropTypes.array.isRequired,
   heading: PropTypes.string.isRequired,
+  columns: PropTypes.number.isRequired,
+  tileWidth: PropTypes.number.isRequired,
   onShowAll: PropTypes.func.isRequired,
 };
 

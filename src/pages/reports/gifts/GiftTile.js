@@ -9,7 +9,7 @@ import { formatDate } from '../../../localization';
 import { describePeople, latestAppraisalOf } from '../../../records';
 import { AppText, Photo, Tag, Touchable } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { pictureOf, tagOf } from '../../shared';
+import { pictureOf, usePieceTag } from '../../shared';
 
 /** A piece in a strip. Where the whole strip has no photo, it `isTextOnly`. */
 export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue }) => {
@@ -17,7 +17,7 @@ export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue
   const styles = useStyles();
   const amount = useAmount();
   const { piece, date } = gift;
-  const tag = gift.side !== 'given' && tagOf(piece);
+  const { tag, isTagUrgent } = usePieceTag(piece);
   const value =
     showsValue &&
     gift.isOwned &&
@@ -38,9 +38,11 @@ export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue
           {detail}
         </AppText>
       ))}
-      {!!tag && (
+      {!!tag && gift.side !== 'given' && (
         <View style={isTextOnly ? styles.tagBelow : styles.tagOnPhoto}>
-          <Tag lines={1}>{tag}</Tag>
+          <Tag lines={2} isUrgent={isTagUrgent}>
+            {tag}
+          </Tag>
         </View>
       )}
     </Touchable>
@@ -49,7 +51,7 @@ export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue
 
 GiftTile.propTypes = {
   gift: PropTypes.object.isRequired,
-  width: PropTypes.oneOfType([PropTypes.number, PropTypes.string]).isRequired,
+  width: PropTypes.number.isRequired,
   isTextOnly: PropTypes.bool,
   showsPeople: PropTypes.bool,
   showsValue: PropTypes.bool,

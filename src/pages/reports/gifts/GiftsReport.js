@@ -2,25 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { inChunks } from '../../../utilities';
 import { EmptyState, RowList } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { NoMatches, ViewActions } from '../../shared';
 import { GiftControls } from './GiftControls';
 import { GiftHeaderActions } from './GiftHeaderActions';
+import { giftRowsOf } from './giftRows';
 import { GiftSectionHeading } from './GiftSectionHeading';
-import { GiftStrip, useTileLayout } from './GiftStrip';
+import { GiftStrip } from './GiftStrip';
+import { SharedLine } from './SharedLine';
 import { StoryCard } from './StoryCard';
 import { useGiftsReport } from './useGiftsReport';
-
-/** Each section's heading and its strip. One that `isUnfolded` wraps into lines of `columns`. */
-const rowsOf = (sections, isUnfolded, columns) =>
-  sections.flatMap(section => [
-    { kind: 'heading', id: `heading:${section.key}`, section },
-    ...(isUnfolded(section) ? inChunks(section.gifts, columns) : [section.gifts]).map(
-      (gifts, line) => ({ kind: 'strip', id: `${line}:${section.key}`, section, gifts })
-    ),
-  ]);
+import { useTileLayout } from './useTileLayout';
 
 export const GiftsReport = () => {
   const { t } = useTranslation('gifts');
@@ -28,19 +21,28 @@ export const GiftsReport = () => {
   const report = useGiftsReport();
   const { view, sections } = report;
   const { side, grouping } = view;
-  const { columns } = useTileLayout();
+  const layout = useTileLayout();
   const [unfolded, setUnfolded] = useState([]);
   const hasGifts = report.all.length > 0;
 
   const rows = useMemo(() => {
     const isUnfolded = ({ key }) =>
       sections.length === 1 || unfolded.includes(`${side}:${grouping}:${key}`);
-    return rowsOf(sections, isUnfolded, columns);
-  }, [sections, unfolded, side, grouping, columns]);
+    return giftRowsOf(sections, layout, isUnfolded);
+  }, [sections, unfolded, side, grouping, layout]);
 
-  const renderRow = ({ item: { kind, section, gifts } }) => {
+  const openerOf = ({ personKey }) =>
+    personKey && (() => navigation.navigate(ROUTES.person, { personKey }));
+  const tileProps = {
+    tileWidth: layout.tileWidth,
+    showsPeople: grouping !== 'person',
+    showsValue: report.showsValues,
+  };
+
+  const renderRow = ({ item: { kind, section, gifts, cells } }) => {
+    if (kind === 'shared') return <SharedLine {...{ cells, openerOf }} {...tileProps} />;
     const { key, heading, personKey } = section;
-    const openPerson = personKey && (() => navigation.navigate(ROUTES.person, { personKey }));
+    const openPerson = openerOf(section);
     if (kind === 'heading') {
       return <GiftSectionHeading {...{ section, grouping }} onPress={openPerson} />;
     }
@@ -51,8 +53,8 @@ export const GiftsReport = () => {
     return (
       <GiftStrip
         {...{ gifts, heading }}
-        showsPeople={grouping !== 'person'}
-        showsValue={report.showsValues}
+        {...tileProps}
+        columns={layout.columns}
         onShowAll={openPerson ?? (() => setUnfolded([...unfolded, `${side}:${grouping}:${key}`]))}
       />
     );

@@ -1,21 +1,52 @@
 import PropTypes from 'prop-types';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 
 import { CORNER_RADIUS, SPACE, themedStyles } from '../../../globalStyles';
 import { piecesWithIds, selectTable } from '../../../selectors';
 import { AppText, Photo, Tag, Touchable } from '../../../widgets';
-import { markedNameOf, pictureOf, tagOf } from '../pieceDisplay';
+import { markedNameOf, pictureOf, usePieceTag } from '../pieceDisplay';
 
 const SIDE = 72;
+// On a short screen the grid needs the room more.
+const SMALL_SIDE = 48;
+const SHORT_SCREEN = 700;
+
+const ChosenPiece = ({ piece, side, onRemove }) => {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { tag, isTagUrgent } = usePieceTag(piece);
+  return (
+    <Touchable
+      label={t('removeNamed', { name: markedNameOf(piece) })}
+      onPress={() => onRemove(piece.id)}
+    >
+      <Photo {...pictureOf(piece)} side={side} style={styles.photo} />
+      {!!tag && (
+        <View style={styles.tag}>
+          <Tag lines={1} isUrgent={isTagUrgent}>
+            {tag}
+          </Tag>
+        </View>
+      )}
+    </Touchable>
+  );
+};
+
+ChosenPiece.propTypes = {
+  piece: PropTypes.object.isRequired,
+  side: PropTypes.number.isRequired,
+  onRemove: PropTypes.func.isRequired,
+};
 
 /** The chosen pieces side by side; a tap takes one out. Its height is fixed, so the grid stays put. */
 export const ChosenStrip = ({ ids, caption, onRemove }) => {
   const { t } = useTranslation('looks');
   const styles = useStyles();
   const scroll = useRef();
+  const side = useWindowDimensions().height < SHORT_SCREEN ? SMALL_SIDE : SIDE;
   const pieces = useSelector(
     state => piecesWithIds([...ids], selectTable('jewelry')(state)),
     shallowEqual
@@ -24,7 +55,7 @@ export const ChosenStrip = ({ ids, caption, onRemove }) => {
   return (
     <View style={styles.strip}>
       {pieces.length === 0 ? (
-        <View style={styles.placeholder}>
+        <View style={[styles.placeholder, { height: side }]}>
           <AppText variant="small" tone="quiet" lines={2} maxFontSizeMultiplier={1.5} isCentered>
             {t('picker.hint')}
           </AppText>
@@ -39,18 +70,7 @@ export const ChosenStrip = ({ ids, caption, onRemove }) => {
           contentContainerStyle={styles.photos}
         >
           {pieces.map(piece => (
-            <Touchable
-              key={piece.id}
-              label={t('common:removeNamed', { name: markedNameOf(piece) })}
-              onPress={() => onRemove(piece.id)}
-            >
-              <Photo {...pictureOf(piece)} side={SIDE} style={styles.photo} />
-              {!!tagOf(piece) && (
-                <View style={styles.tag}>
-                  <Tag lines={1}>{tagOf(piece)}</Tag>
-                </View>
-              )}
-            </Touchable>
+            <ChosenPiece key={piece.id} {...{ piece, side, onRemove }} />
           ))}
         </ScrollView>
       )}
@@ -72,7 +92,6 @@ const useStyles = themedStyles(colors => ({
   photos: { gap: SPACE.small, paddingHorizontal: SPACE.large },
   photo: { backgroundColor: colors.card },
   placeholder: {
-    height: SIDE,
     justifyContent: 'center',
     marginHorizontal: SPACE.large,
     borderWidth: 1,
@@ -80,6 +99,6 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.outline,
     borderRadius: CORNER_RADIUS,
   },
-  tag: { position: 'absolute', left: 2, bottom: 2, maxWidth: SIDE - 4 },
+  tag: { position: 'absolute', left: 0, bottom: 0, maxWidth: '100%' },
   caption: { paddingHorizontal: SPACE.large },
 }));

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow, SearchField } from '../../../widgets';
+import { Chip, ChipRow } from '../../../widgets';
 import { FilterChip } from '../FilterChip';
 import { useLabelFilter } from '../useFilter';
 
@@ -12,23 +12,16 @@ export const PickerFilters = memo(({ filters, onChange }) => {
   const location = useLabelFilter('location', filters.location, id => onChange({ location: id }));
   const isNotWornLately = !!filters.isNotWornLately;
   return (
-    <>
-      <SearchField
-        placeholder={t('jewelry:searchHint')}
-        value={filters.query}
-        onChange={query => onChange({ query })}
+    <ChipRow>
+      <FilterChip filter={category} />
+      <FilterChip filter={location} />
+      <Chip
+        role="checkbox"
+        isActive={isNotWornLately}
+        title={t('picker.notLately')}
+        onPress={() => onChange({ isNotWornLately: !isNotWornLately })}
       />
-      <ChipRow>
-        <FilterChip filter={category} />
-        <FilterChip filter={location} />
-        <Chip
-          role="checkbox"
-          isActive={isNotWornLately}
-          title={t('picker.notLately')}
-          onPress={() => onChange({ isNotWornLately: !isNotWornLately })}
-        />
-      </ChipRow>
-    </>
+    </ChipRow>
   );
 });
 

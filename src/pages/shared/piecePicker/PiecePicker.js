@@ -5,10 +5,12 @@ import { useSelector } from 'react-redux';
 import { useGridColumns } from '../../../hooks';
 import { formatDate } from '../../../localization';
 import { selectWear } from '../../../selectors';
-import { EmptyState, RowList } from '../../../widgets';
+import { EmptyState, RowList, SearchField } from '../../../widgets';
 import { NoMatches } from '../NoMatches';
+import { Page } from '../Page';
 import { markedNameOf } from '../pieceDisplay';
 import { PieceTile } from '../PieceTile';
+import { SearchAction } from '../SearchAction';
 import { ChosenStrip } from './ChosenStrip';
 import { PickerFilters } from './PickerFilters';
 import { useLeadingPieces } from './useLeadingPieces';
@@ -17,9 +19,9 @@ import { usePickerRows } from './usePickerRows';
 const NOTHING = new Set();
 
 /**
- * A grid of owned pieces to tick, under those that are `selected` and a `caption`. With `isSingle`
- * a tap chooses one piece. `firstIds` lead the grid, `noteOf(id)` may say why, and `isSuggesting`
- * brings forward what goes with the chosen pieces.
+ * A page with a grid of owned pieces to tick, under those that are `selected` and a `caption`. With
+ * `isSingle` a tap chooses one piece. `firstIds` lead the grid, `noteOf(id)` may say why, and
+ * `isSuggesting` brings forward what goes with the chosen pieces. Other props go to `Page`.
  */
 export const PiecePicker = ({
   selected = NOTHING,
@@ -30,6 +32,8 @@ export const PiecePicker = ({
   isSingle,
   isSuggesting,
   onToggle,
+  actions,
+  ...pageProps
 }) => {
   const { t } = useTranslation('looks');
   const columns = useGridColumns();
@@ -61,11 +65,29 @@ export const PiecePicker = ({
   const hasPieces = isFiltered || rows.length > 0;
 
   return (
-    <>
+    <Page
+      {...pageProps}
+      actions={
+        <>
+          {hasPieces && <SearchAction isSearching={filters.isSearching} onChange={changeFilters} />}
+          {actions}
+        </>
+      }
+    >
       {hasPieces && !isSingle && (
         <ChosenStrip ids={selected} caption={caption} onRemove={onToggle} />
       )}
       <RowList
+        pinned={
+          filters.isSearching && (
+            <SearchField
+              autoFocus
+              placeholder={t('jewelry:searchHint')}
+              value={filters.query}
+              onChange={query => changeFilters({ query })}
+            />
+          )
+        }
         controls={hasPieces && <PickerFilters filters={filters} onChange={changeFilters} />}
         rows={rows}
         columns={columns}
@@ -83,7 +105,7 @@ export const PiecePicker = ({
           )
         }
       />
-    </>
+    </Page>
   );
 };
 
@@ -96,4 +118,5 @@ PiecePicker.propTypes = {
   isSingle: PropTypes.bool,
   isSuggesting: PropTypes.bool,
   onToggle: PropTypes.func.isRequired,
+  actions: PropTypes.node,
 };

@@ -28,7 +28,7 @@ export const usePickerRows = ({ selected, leadingIds, hiddenIds }) => {
   const [openedWith] = useState(selected);
   const [filters, setFilters] = useState(NO_FILTERS);
   const changeFilters = useCallback(changes => setFilters(now => ({ ...now, ...changes })), []);
-  const isFiltered = Object.values(filters).some(Boolean);
+  const isFiltered = Object.values({ ...filters, isSearching: false }).some(Boolean);
 
   const found = useMemo(() => {
     const { query, category, location, isNotWornLately } = filters;
