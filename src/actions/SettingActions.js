@@ -1,5 +1,5 @@
-import { CURRENCY_FIELD, relabelled, withCorrectedCurrency } from '../records';
-import { selectAllRecords, selectCurrencySetting } from '../selectors';
+import { CURRENCY_FIELD, inNewCurrency, withCorrectedCurrency } from '../records';
+import { selectAllRecords, selectCurrency, selectCurrencySetting } from '../selectors';
 import { commitForm } from './commitEdits';
 import { storeLocal } from './storeBatch';
 
@@ -7,13 +7,16 @@ const REQUIRED_FIELDS = [{ ...CURRENCY_FIELD, isRequired: true }];
 
 /** Relabels every amount, and converts none. Foreign ones in that currency become her own. */
 const setCurrency = code =>
-  commitForm(REQUIRED_FIELDS, { values: { currency: code } }, (state, { currency }) => [
-    withCorrectedCurrency(selectCurrencySetting(state), currency),
-    ...selectAllRecords(state).flatMap(record => {
-      const next = relabelled(record, currency);
-      return next === record ? [] : next;
-    }),
-  ]);
+  commitForm(REQUIRED_FIELDS, { values: { currency: code } }, (state, { currency }) => {
+    const change = { from: selectCurrency(state), to: currency, isMislabelled: true };
+    return [
+      withCorrectedCurrency(selectCurrencySetting(state), currency),
+      ...selectAllRecords(state).flatMap(record => {
+        const next = inNewCurrency(record, change);
+        return next === record ? [] : next;
+      }),
+    ];
+  });
 
 const hideAmounts = areAmountsHidden => storeLocal({ areAmountsHidden });
 

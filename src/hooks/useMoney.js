@@ -34,11 +34,12 @@ export const useAmount = () => {
   const isHidden = useAreAmountsHidden();
   return useCallback(
     (record, key, options) => {
-      const { amount, currency } = record[foreignKeyOf(key)] ?? {};
-      const own = money(record[key], options);
-      const foreign = money(amount, { ...options, currency });
-      return own && foreign && options?.isFull && !isHidden
-        ? translate('piece:money.both', { foreign, own })
+      const typed = record[foreignKeyOf(key)];
+      const show = each => money(each?.amount, { ...options, currency: each?.currency });
+      const [own, foreign] = [money(record[key], options), show(typed)];
+      const equivalent = own ?? show(typed?.equivalent);
+      return equivalent && foreign && options?.isFull && !isHidden
+        ? translate('piece:money.both', { foreign, own: equivalent })
         : (own ?? foreign);
     },
     [money, isHidden]

@@ -1,5 +1,5 @@
 import { isSameValue, memoizeByValue } from '../utilities';
-import { FIELD_KINDS, keysOfField } from './fieldKinds';
+import { cellNameOf, FIELD_KINDS, keysOfField } from './fieldKinds';
 import { FIELDS_BY_TYPE } from './recordTypes';
 import { baseOf, contentKeysOf, DEFAULT_STAMP, isWeak } from './stamps';
 
@@ -19,8 +19,6 @@ const FORMAT_1_KEYS = new Set(
   giftOccasion appraisals details notes status dateWorn occasion jewelryIds jewelryId packed addedAt
   store price priority linkText currency`.split(/\s+/)
 );
-
-export const cellNameOf = field => field.cell ?? field.key;
 
 const layoutOf = memoizeByValue(type => {
   const byName = new Map();

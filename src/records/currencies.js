@@ -1,3 +1,4 @@
+import { isSameValue } from '../utilities';
 import { stampOfCell } from './cells';
 import { stampRecord } from './edits';
 import { mergeByCell } from './merge';
@@ -14,19 +15,22 @@ const settingIn = ({ records }) =>
 const countAmounts = ({ records }) => records.filter(hasAmount).length;
 
 /**
- * Her own amount becomes a foreign one in `from`, if that is given, and a foreign amount in `to`
- * becomes her own. One that was typed in a third currency stays, and its equivalent in `from` goes.
+ * Of the amounts that a field holds, the one in `to` becomes her own. The others stay in their
+ * currencies: the first as the foreign amount, and a second as its `equivalent`.
  */
-const convertAmount = (record, key, { from, to }) => {
+const convertAmount = (record, key, { from, to, isMislabelled }) => {
   const [own, foreign] = [record[key], record[foreignKeyOf(key)]];
-  const isInNewCurrency = foreign?.currency === to;
-  if (own === undefined ? !isInNewCurrency : !from) return record;
-  const asForeign = own === undefined ? undefined : { currency: from, amount: own };
-  return {
-    ...record,
-    [key]: isInNewCurrency ? foreign.amount : undefined,
-    [foreignKeyOf(key)]: foreign && !isInNewCurrency ? foreign : asForeign,
-  };
+  // What she worked out for an amount typed in `to` was in the old currency, whatever the rest was.
+  const ownCurrency = isMislabelled && foreign?.currency !== to ? to : from;
+  const amounts = [foreign, foreign?.equivalent, { currency: ownCurrency, amount: own }]
+    .filter(each => each?.amount !== undefined)
+    .map(({ currency, amount }) => ({ currency, amount }));
+  const [other, equivalent] = amounts.filter(({ currency }) => currency !== to);
+  const newOwn = amounts.find(({ currency }) => currency === to)?.amount;
+  const newForeign = equivalent ? { ...other, equivalent } : other;
+  return newOwn === own && isSameValue(newForeign, foreign)
+    ? record
+    : { ...record, [key]: newOwn, [foreignKeyOf(key)]: newForeign };
 };
 
 const convertAmounts = (fields, original, currencies) =>
@@ -37,18 +41,16 @@ const convertAmounts = (fields, original, currencies) =>
     return rows.some((row, at) => row !== record[key][at]) ? { ...record, [key]: rows } : record;
   }, original);
 
-/** The record in a collection whose currency has been corrected to this one. */
-export const relabelled = (record, currency) =>
-  convertAmounts(FIELDS_BY_TYPE[record.type], record, { to: currency });
+/** The record once the collection's currency has changed as `{ from, to, isMislabelled }` says. */
+export const inNewCurrency = (record, change) =>
+  convertAmounts(FIELDS_BY_TYPE[record.type], record, change);
 
 /** Nothing is stamped: every device makes the same change, and it must not outrank a real edit. */
 const inCurrencyOf = ({ currency: to, foreignCurrencies = [] }, side) => {
   const from = settingIn(side).currency;
   if (from === to) return side;
-  const convert = record =>
-    foreignCurrencies.includes(from)
-      ? convertAmounts(FIELDS_BY_TYPE[record.type], record, { from, to })
-      : relabelled(record, to);
+  const isMislabelled = !foreignCurrencies.includes(from);
+  const convert = record => inNewCurrency(record, { from, to, isMislabelled });
   return {
     ...side,
     records: side.records.map(convert),

@@ -90,6 +90,8 @@ const readMeasure = (text, field, { decimalMark }) => {
   };
 };
 
+export const cellNameOf = field => field.cell ?? field.key;
+
 /** The keys of a record that a field takes up. */
 export const keysOfField = ({ key, kind }) => (kind === 'money' ? [key, foreignKeyOf(key)] : [key]);
 
@@ -128,8 +130,11 @@ export const showValue = (field, record, context) => {
   const own = value === undefined ? '' : FIELD_KINDS[field.kind].show(value, field, context);
   const foreign = field.kind === 'money' && record[foreignKeyOf(field.key)];
   if (!foreign) return own ?? '';
-  const typed = FIELD_KINDS.money.show(foreign.amount, field, { ...context, ...foreign });
-  return own ? translate('sync:values.withEquivalent', { typed, own }) : typed;
+  const [typed, earlier] = [foreign, foreign.equivalent].map(
+    each => each && FIELD_KINDS.money.show(each.amount, field, { ...context, ...each })
+  );
+  if (!own && !earlier) return typed;
+  return translate('sync:values.withEquivalent', { typed, own: own || earlier });
 };
 
 /** One row of a list of rows, as its labelled values. */

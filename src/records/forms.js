@@ -1,6 +1,5 @@
 import { isSameValue } from '../utilities';
-import { cellNameOf } from './cells';
-import { FIELD_KINDS } from './fieldKinds';
+import { cellNameOf, FIELD_KINDS } from './fieldKinds';
 import { foreignKeyOf, writeMoneyInput } from './money';
 
 const isBlank = input => (typeof input === 'string' ? !input.trim() : !input || input.length === 0);

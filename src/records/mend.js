@@ -1,6 +1,6 @@
 import { translate } from '../localization';
-import { cellNameOf, cellsOf, DELETED_CELL, stampOfCell } from './cells';
-import { hasShapeOf, keysOfField } from './fieldKinds';
+import { cellsOf, DELETED_CELL, stampOfCell } from './cells';
+import { cellNameOf, hasShapeOf, keysOfField } from './fieldKinds';
 import { PAPERS_FIELD } from './papers';
 import { PHOTOS_FIELD } from './photos';
 import { FIELDS_BY_TYPE, isWellFormed } from './recordTypes';

@@ -8,8 +8,12 @@ export const isHundredths = value =>
 
 export const isCurrencyCode = value => typeof value === 'string' && /^[A-Z]{3}$/.test(value);
 
+const isAmountInCurrency = value => isCurrencyCode(value?.currency) && isHundredths(value.amount);
+
+/** Its `equivalent` is what she said it came to, in a currency that is no longer the collection's. */
 export const isForeignAmount = value =>
-  isCurrencyCode(value?.currency) && isHundredths(value.amount);
+  isAmountInCurrency(value) &&
+  (value.equivalent === undefined || isAmountInCurrency(value.equivalent));
 
 /** Whether an amount is known only in another currency, so that totals leave it out. */
 export const isForeignOnly = (record, key) =>

@@ -3,6 +3,7 @@ import { hasShapeOf, isId } from './fieldKinds';
 import { JEWELRY_FIELDS } from './jewelry';
 import { LABEL_FIELDS, LOCATION_FIELDS, piecesClearedOf } from './label';
 import { dayOfLook, LOOK_FIELDS } from './look';
+import { foreignKeyOf } from './money';
 import { PAPERS_FIELD } from './papers';
 import { PHOTOS_FIELD } from './photos';
 import { SETTING_FIELDS } from './setting';
@@ -118,8 +119,8 @@ const holdsMoney = (fields, record) =>
   fields.some(({ key, kind, fields: rowFields }) =>
     kind === 'rows'
       ? record[key]?.some(row => holdsMoney(rowFields, row))
-      : kind === 'money' && record[key] !== undefined
+      : kind === 'money' && (record[key] ?? record[foreignKeyOf(key)]) !== undefined
   );
 
-/** Whether it holds an amount in her own currency. */
+/** Whether it holds an amount, in any currency. */
 export const hasAmount = record => holdsMoney(FIELDS_BY_TYPE[record.type], record);

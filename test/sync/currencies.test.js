@@ -1,11 +1,13 @@
 import { RecordActions, SettingActions, SyncActions } from '../../src/actions';
-import { selectCurrency } from '../../src/selectors';
+import { JEWELRY_FIELDS, showValue } from '../../src/records';
+import { selectCurrency, selectShowContext } from '../../src/selectors';
 import { aPiece } from '../support/headlessApp';
 import { createMemoryCloud } from './memoryCloud';
 import { startSyncedApp, syncInTurn } from './syncedApp';
 
 const yen = amount => ({ currency: 'JPY', amount });
 const dollars = amount => ({ currency: 'USD', amount });
+const euros = amount => ({ currency: 'EUR', amount });
 const aWish = (id, price) => ({ type: 'wishItem', id, name: id, priority: 2, price });
 
 let inDollars;
@@ -72,6 +74,25 @@ describe('a phone in yen that saved a wish before its first sync', () => {
     ]);
   });
 
+  test('keeps what an amount in a third currency came to, and gives it back with its currency', async () => {
+    await inDollars.put(aPiece('ring', { purchasePriceForeign: euros(23000) }));
+    await inYen.dispatch(SyncActions.answerCurrency({ currency: 'JPY', isMislabelled: false }));
+    await meet();
+    expectOnBoth({
+      currency: 'JPY',
+      ring: { ...euros(23000), equivalent: dollars(25000) },
+      wish: 5000000,
+    });
+    const price = JEWELRY_FIELDS.find(({ key }) => key === 'purchasePrice');
+    const shown = showValue(price, inYen.find('jewelry', 'ring'), inYen.select(selectShowContext));
+    expect(shown).toMatch(/€230.*\$250/);
+
+    await inYen.dispatch(SettingActions.setCurrency('USD'));
+    await meet();
+    const { purchasePrice, purchasePriceForeign } = inDollars.find('jewelry', 'ring');
+    expect([purchasePrice, purchasePriceForeign]).toEqual([25000, euros(23000)]);
+  });
+
   test('is relabelled only if she says that it was mislabelled', async () => {
     await inDollars.dispatch(SyncActions.answerCurrency({ currency: 'USD', isMislabelled: true }));
     await meet();
@@ -106,4 +127,23 @@ test('a correction relabels on every device without a question, and adopts forei
   await inYen.dispatch(RecordActions.undo(changes));
   await meet();
   expectOnBoth({ currency: 'USD', ring: 25000, wish: { currency: 'CAD', amount: 8000 } });
+});
+
+test('a correction to the currency that an amount was typed in takes that amount', async () => {
+  await inDollars.put(aPiece('ring', { purchasePriceForeign: euros(23000) }));
+  await inDollars.dispatch(SettingActions.setCurrency('EUR'));
+  await meet();
+  expect(inYen.find('jewelry', 'ring')).toMatchObject({
+    purchasePrice: 23000,
+    purchasePriceForeign: dollars(25000),
+  });
+});
+
+test('a foreign amount is not relabelled by a phone whose region has its currency', async () => {
+  const account = new Map();
+  inDollars = await startSyncedApp(createMemoryCloud(account));
+  inYen = await startSyncedApp(createMemoryCloud(account), { locale: inYen.device.locale });
+  await inDollars.put({ ...aWish('tiara'), priceForeign: yen(5000000) });
+  await meet();
+  expectOnBoth({ currency: 'USD', wish: yen(5000000) });
 });
