@@ -82,6 +82,17 @@ test('the trial is given once, whatever becomes of the clock or the collection',
   await expect(app.dispatch(startTrial())).rejects.toMatchObject({ key: 'entitlement:trialUsed' });
 });
 
+test('a clock a year ahead for one launch does not end the trial for good', async () => {
+  let app = await startOnTrial();
+  app.device.time += 365 * DAY_MS;
+  app = await app.relaunch();
+  expect(app.select(selectEntitlement).state).toBe('expired');
+
+  app.device.time -= 365 * DAY_MS;
+  app = await app.relaunch();
+  expect([app.select(selectEntitlement).state, app.dispatch(askToEdit())]).toEqual(['trial', true]);
+});
+
 test.each([365, -365])(
   'a clock wrong by %i days for one launch ends no subscription',
   async days => {

@@ -1,7 +1,7 @@
 import moment from 'moment';
 
 import { formatMoney, translate } from '../localization';
-import { createQueue, DAY_MS, UserError, wait } from '../utilities';
+import { createQueue, DAY_MS, LONGEST_TRUSTED_STEP_MS, UserError, wait } from '../utilities';
 
 const FLAG = 'localEntitlementService';
 const NEW_CUSTOMER = { state: 'none', expiresAt: null, delayMs: 0, failure: null };
@@ -38,7 +38,7 @@ export const createLocalEntitlementService = ({ flags, now }) => {
   const answer = async changesFor => {
     await connect();
     const { state, expiresAt } = await update(changesFor);
-    const hasEnded = state === 'active' && isPast(expiresAt);
+    const hasEnded = ['trial', 'active'].includes(state) && isPast(expiresAt);
     return { state: hasEnded ? 'expired' : state, expiresAt, checkedAt: now() };
   };
 
@@ -49,11 +49,12 @@ export const createLocalEntitlementService = ({ flags, now }) => {
     });
 
   // A trial's end is written down, so that setting the clock back does not renew it. A plan's is
-  // not, so that one launch with a wrong clock does not take away what she paid for.
+  // not, nor an end that lies far back, so that one launch with a wrong clock takes nothing away.
   const getEntitlement = () =>
-    answer(({ state, expiresAt }) =>
-      state === 'trial' && isPast(expiresAt) ? { state: 'expired' } : null
-    );
+    answer(({ state, expiresAt }) => {
+      const hasJustEnded = isPast(expiresAt) && now() - expiresAt < LONGEST_TRUSTED_STEP_MS;
+      return state === 'trial' && hasJustEnded ? { state: 'expired' } : null;
+    });
 
   return {
     chargesNothing: true,

@@ -1,8 +1,5 @@
-import { DAY_MS } from '../utilities';
+import { LONGEST_TRUSTED_STEP_MS } from '../utilities';
 import { TOMBSTONE_MS } from './stamps';
-
-// A longer step between two checks is more likely a clock being set than time passing.
-const LONGEST_STEP_MS = 100 * DAY_MS;
 
 // With the stamp, so that a record that is brought back and deleted again waits anew.
 const keyOf = ({ type, id, updatedAt }) => `${type}/${id}/${updatedAt}`;
@@ -14,7 +11,7 @@ const keyOf = ({ type, id, updatedAt }) => `${type}/${id}/${updatedAt}`;
  */
 export const countWaiting = (clock, tombstones, now) => {
   const step = now - (clock?.checkedAt ?? now);
-  const passed = Math.abs(step) > LONGEST_STEP_MS ? 0 : step;
+  const passed = Math.abs(step) > LONGEST_TRUSTED_STEP_MS ? 0 : step;
   const waited = {};
   const expired = [];
   tombstones.forEach(tombstone => {

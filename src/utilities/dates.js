@@ -2,6 +2,9 @@ import moment from 'moment';
 
 export const DAY_MS = 24 * 60 * 60 * 1000;
 
+/** A longer step between two looks at the clock is more likely its being set than time passing. */
+export const LONGEST_TRUSTED_STEP_MS = 100 * DAY_MS;
+
 const DAY_FORMAT = 'YYYY-MM-DD';
 const CALENDAR_TEXT = /^([1-9]\d{3})(?:-(0[1-9]|1[0-2])(?:-(0[1-9]|[12]\d|3[01]))?)?$/;
 
