@@ -1,19 +1,28 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import { isErasedCopy, isPurged, isWellFormed, recordKeyOf } from '../records';
-import { selectConflicts, selectDraft, selectKeptUndo, selectRecord } from '../selectors';
+import {
+  selectConflicts,
+  selectDraft,
+  selectKeptUndo,
+  selectPhotoQueue,
+  selectRecord,
+} from '../selectors';
 import { UserError } from '../utilities';
 import { withReleasedFiles } from './releasedFiles';
 
 export const batchStored = createAction('Records/stored');
 
-/** The draft and the kept Undo, without what they hold of records that lose their content now. */
+/** The draft, the kept Undo and the photo queue, without what they hold of these erased records. */
 const localWithout = (state, purged) => {
   const keys = new Set(purged.map(recordKeyOf));
   const [draft, undo] = [selectDraft(state), selectKeptUndo(state)];
   const isDrafted = ({ id }) => id === draft?.id || id === draft?.route?.params?.id;
   const steps = undo?.steps.filter(step => !keys.has(recordKeyOf(step)));
+  const queue = selectPhotoQueue(state);
+  const photos = queue.photos.filter(({ pieceId }) => !keys.has(`jewelry/${pieceId}`));
   return {
+    ...(photos.length < queue.photos.length && { photoQueue: { ...queue, photos } }),
     ...(purged.some(record => record.type !== 'travelItem' && isDrafted(record)) && {
       draft: null,
     }),

@@ -3,7 +3,14 @@ import { aPiece, startHeadlessApp } from '../../../test/support/headlessApp';
 import { createDevice } from '../../device';
 import { photoNamesOf } from '../../records';
 import { selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../../selectors';
-import { LabelActions, PhotoQueueActions as Queue, ResetActions, StartupActions } from '..';
+import {
+  DeletedActions,
+  LabelActions,
+  PhotoQueueActions as Queue,
+  RecordActions,
+  ResetActions,
+  StartupActions,
+} from '..';
 import { preparePhotos } from './preparePhotos';
 
 let app;
@@ -48,6 +55,15 @@ test('photos become pieces with the labels carried over, and nothing else stays'
   expect(phone.files()).toEqual(
     [first, second, fourth].map(name => `documents/photos/${name}`).sort()
   );
+});
+
+test('erasing a piece takes its photo and name from a queue that is still open', async () => {
+  const [first, second] = await pick({}, {});
+  await app.dispatch(Queue.saveAsPiece(first, 'Cameo'));
+  const [{ after }] = await app.dispatch(RecordActions.remove('jewelry', pieces()[0].id));
+  await app.dispatch(DeletedActions.eraseNow([after]));
+  expect(app.select(selectPhotoQueue).photos).toMatchObject([{ fileName: second }]);
+  expect(await app.device.photos.list()).toEqual([second]);
 });
 
 test('a queue goes on after a restart, with pictures that were not yet read', async () => {
