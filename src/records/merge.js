@@ -47,7 +47,7 @@ const compareCells = (a, b) =>
   (isWeak(a.stamp) && isWeak(b.stamp) && (a.value !== undefined) - (b.value !== undefined)) ||
   compareStamps(a.stamp, b.stamp);
 
-/** Settles two values under one stamp, alike on every device. Her own currency sorts first. */
+/** Settles two values under one stamp, alike on every device. A blank wins, then her own currency. */
 const compareValues = (a, b) => compareAscending(JSON.stringify(b ?? ''), JSON.stringify(a ?? ''));
 
 /** Each side may have added rows at the end, under one stamp. */
@@ -59,18 +59,21 @@ const mergeOrders = (mine, theirs, rowExists) => {
   return order >= 0 ? { ...mine, value: ifMine } : { ...theirs, value: ifTheirs };
 };
 
-const isLostUnseen = (winner, loser) => {
+const isLostUnseen = (name, winner, loser) => {
   if (isWeak(loser.stamp) && (!isWeak(winner.stamp) || loser.value === undefined)) return false;
+  // What she adds to an imported piece displaces nothing where the real one was always blank.
+  const wasNeverWritten = loser.value === undefined && isSameValue(loser.stamp, loser.base);
+  if (wasNeverWritten && isWeak(winner.base) && name !== DELETED_CELL) return false;
   return !coversStamp(winner.seen, loser.stamp);
 };
 
 const cellReader = record => {
-  const cells = cellsOf(record);
+  const [cells, base] = [cellsOf(record), baseOf(record)];
   return {
     names: [...cells.keys(), ...Object.keys(record.stamps ?? {})],
     read: name => {
       const value = cells.get(name);
-      return { value, stamp: stampOfCell(record, name, value), seen: record.seen };
+      return { value, stamp: stampOfCell(record, name, value), seen: record.seen, base };
     },
   };
 };
@@ -92,7 +95,7 @@ const mergeCells = (local, incoming, find) => {
       compareCells(mine, theirs) || (isAgreed ? 0 : compareValues(mine.value, theirs.value));
     const [winner, loser] = order >= 0 ? [mine, theirs] : [theirs, mine];
     winners.set(name, winner);
-    if (!isLostUnseen(winner, loser)) return;
+    if (!isLostUnseen(name, winner, loser)) return;
     if (differsInSubstance(type, name, winner.value, loser.value, find)) {
       conflicts.push(conflictCopyOf(local, name, loser.stamp, loser.value));
     }

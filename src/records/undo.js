@@ -1,5 +1,5 @@
 import { groupInto, isSameValue, memoizeByValue } from '../utilities';
-import { cellsOf, changedCells, describeCell, withCells } from './cells';
+import { cellsOf, changedCells, describeCell, stampOfCell, withCells } from './cells';
 import { isCreation } from './edits';
 import { LABEL_TYPES } from './label';
 import { hasAmount, idsInUse, RECORD_RULES } from './recordTypes';
@@ -17,7 +17,7 @@ const stepOf = ({ before, after }) => {
   });
   return {
     ...step,
-    cells: names.map(name => ({ name, value: was.get(name) })),
+    cells: names.map(name => ({ name, value: was.get(name), stamp: after.stamps?.[name] })),
     // So that a removed row returns to its place.
     orders: [...new Set(lists)].map(name => ({ name, value: was.get(name) })),
   };
@@ -30,8 +30,10 @@ export const undoOf = changes => ({
 });
 
 /** Writes back the cells that nobody has written since. */
-const revertEdit = (current, { at, cells, orders }, deviceId) => {
-  const untouched = cells.filter(({ name }) => isSameValue(current.stamps?.[name], [at, deviceId]));
+const revertEdit = (current, { at, cells, orders }) => {
+  const untouched = cells.filter(({ name, stamp }) =>
+    isSameValue(stampOfCell(current, name), stamp)
+  );
   if (untouched.length === 0) return current;
   const notReordered = orders.filter(({ name }) => !(current.stamps?.[name]?.[0] > at));
   const written = [...untouched, ...notReordered].map(({ name, value }) => [name, value]);
@@ -48,7 +50,7 @@ const undoSteps = (tables, type, steps, deviceId) => {
     const current = findInTable(tables[type], step.id);
     if (!current || isPurged(current)) return;
     if (step.cells) {
-      const reverted = revertEdit(current, step, deviceId);
+      const reverted = revertEdit(current, step);
       const removesLabel = reverted.deleted && LABEL_TYPES.includes(type);
       if (!removesLabel || !usedIds().has(step.id)) plan.edits.push(reverted);
     } else if (RECORD_RULES[type].isUndoneByDeleting) {

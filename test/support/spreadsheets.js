@@ -5,13 +5,9 @@ import { CsvActions, decideRows } from '../../src/actions';
 import { startHeadlessApp } from './headlessApp';
 import { createNodeDevice } from './nodeDevice';
 
-/** The app without screens on 15 June 2026, with shortcuts for spreadsheets given as text or bytes. */
-export const startSheetApp = async locale => {
-  const device = createNodeDevice();
-  device.time = new Date(2026, 5, 15, 12).getTime();
-  device.locale = { ...device.locale, ...locale };
-  const app = await startHeadlessApp({ device });
-
+/** Adds to a headless app shortcuts for spreadsheets given as text or bytes. */
+export const withSheets = app => {
+  const { device } = app;
   const pick = content => {
     device.nextPick = join(device.folder, 'sheet.csv');
     writeFileSync(device.nextPick, content);
@@ -40,4 +36,12 @@ export const startSheetApp = async locale => {
       return readFileSync(device.shared.at(-1).path, 'utf8');
     },
   };
+};
+
+/** The app without screens on 15 June 2026, with those shortcuts. */
+export const startSheetApp = async locale => {
+  const device = createNodeDevice();
+  device.time = new Date(2026, 5, 15, 12).getTime();
+  device.locale = { ...device.locale, ...locale };
+  return withSheets(await startHeadlessApp({ device }));
 };

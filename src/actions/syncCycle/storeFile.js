@@ -70,7 +70,9 @@ export const storeFile = async (file, { store, stamp }) => {
       state,
       labels.filter(label => label.deleted)
     );
-    const returning = labelsReturning(selectTables(state), batch.records, labels, stamp());
+    const tables = selectTables(state);
+    const withPieces = batch.records.concat(tables.jewelry.rows);
+    const returning = labelsReturning(tables, withPieces, labels, stamp());
     const stored = [...batch.records, ...returning];
     const keptConflicts = [...batch.keptConflicts, ...onlyNewCopies(state, conflicts, stored)];
     return unlessEmpty({ records: stored, keptConflicts });

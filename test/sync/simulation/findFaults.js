@@ -31,8 +31,7 @@ const isUnrivalled = (write, writes) => {
     const earlier = writes.find(({ name }) => name === each.over?.name);
     if (earlier) followed.add(earlier);
   }
-  // An edit of an imported piece may meet the real piece, which has written all of its cells.
-  return followed.size === writes.length && ![...followed].some(each => each.isOnImport);
+  return followed.size === writes.length;
 };
 
 const judgeCell = (writes, app, ledger) => {

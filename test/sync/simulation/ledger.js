@@ -1,4 +1,4 @@
-import { baseOf, cellsOf, coversStamp, isWeak, stampOfCell } from '../../../src/records';
+import { cellsOf, coversStamp, stampOfCell } from '../../../src/records';
 
 /** What a device shows in one cell of a piece. The stamp serves only to name that write. */
 export const cellOf = (piece, cell) => {
@@ -21,7 +21,7 @@ export const createLedger = () => {
     erasedIds: new Set(),
 
     noteWrite: (phone, before, after, cell, over = before && cellOf(before, cell)) => {
-      const write = { ...cellOf(after, cell), over, isOnImport: isWeak(baseOf(after)) };
+      const write = { ...cellOf(after, cell), over };
       if (before && write.name === cellOf(before, cell).name) return;
       ledger.writes.push(write);
       phone.unsent.push(write);
@@ -45,6 +45,12 @@ export const createLedger = () => {
         .filter(write => write.id === id && coversStamp(times, write.stamp))
         .forEach(write => Object.assign(write, { isErased: true }));
     },
+
+    /** She gave up the write that this cell shows. */
+    noteCleared: (piece, cell) =>
+      ledger.writes
+        .filter(write => write.name === cellOf(piece, cell).name)
+        .forEach(write => Object.assign(write, { isErased: true })),
 
     /** A reset gives up what the device had not sent. */
     noteReset: phone =>

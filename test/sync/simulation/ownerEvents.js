@@ -134,13 +134,17 @@ export const createOwnerEvents = ({ random, ledger, phones, newWord }) => {
       await phone.app.dispatch(DeletedActions.eraseNow([piece]));
     },
 
-    removeLocation: phone => {
+    /** It is meant to clear that location from its pieces, and to displace no other. */
+    removeLocation: async phone => {
       const label = random.pick(phone.app.select(selectLabels).location.list);
-      const places = phone.app
+      if (!label) return;
+      const pieces = phone.app
         .select(selectTable('jewelry'))
-        .rows.filter(piece => label?.ids.includes(piece.locationId))
-        .map(piece => [piece.id, 'locationId']);
-      return label && write(phone, LabelActions.remove('location', label.id), places);
+        .rows.filter(piece => label.ids.includes(piece.locationId));
+      pieces.forEach(piece => ledger.noteCleared(piece, 'locationId'));
+      const changes = await phone.app.dispatch(LabelActions.remove('location', label.id));
+      const written = pieces.map(({ id }) => cellOf(pieceOn(phone, id), 'locationId'));
+      phone.undos.push({ changes, written });
     },
 
     /** Any earlier change, however long ago. It is meant to touch only what that change left. */

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+
+import { JewelryActions, LabelActions, RecordActions } from '../../src/actions';
+import { cellsOf } from '../../src/records';
+import { selectKeptUndo, selectLabels, selectPieces } from '../../src/selectors';
+import { backUp, restore } from '../support/backups';
+import { aPiece } from '../support/headlessApp';
+import { aLabel, aLook, formOver } from '../support/records';
+import { withSheets } from '../support/spreadsheets';
+import { createMemoryCloud } from './memoryCloud';
+import { startSyncedApp, syncInTurn } from './syncedApp';
+
+const [RING, CUFF] = [randomUUID(), randomUUID()];
+
+let a;
+let fresh;
+let exported;
+
+const contentOn = app =>
+  Object.fromEntries(app.select(selectPieces).map(piece => [piece.id, cellsOf(piece)]));
+const locationsOn = app => app.select(selectLabels).location.list.map(({ name }) => name);
+
+const STEPS = {
+  sync: () => syncInTurn(fresh, a, fresh),
+  undo: () => fresh.dispatch(RecordActions.undoKept()),
+  import: () => fresh.importSheet(exported),
+  restore: async () => restore(fresh, await backUp(a)),
+};
+
+beforeEach(async () => {
+  const account = new Map();
+  a = withSheets(await startSyncedApp(createMemoryCloud(account)));
+  await a.device.photos.writeBytes('front.jpg', Uint8Array.of(1));
+  await a.put(
+    aLabel('location', 'Safe'),
+    aPiece(RING, {
+      name: 'Ring',
+      locationId: 'Safe',
+      purchasePrice: 25000,
+      photos: [{ id: 'front', fileName: 'front.jpg' }],
+      gemstones: [{ id: 'ruby', type: 'Ruby', count: 2 }],
+      appraisals: [{ id: 'first', appraisedValue: 30000, appraisalDate: '2020' }],
+    }),
+    aPiece(CUFF, { name: 'Cuff', giftFrom: 'Oma', otherGivers: ['Opa'], story: 'From Wien' })
+  );
+  exported = await a.exportText();
+  await a.put(aPiece(CUFF, { name: 'Cuff', notes: 'Written after the export', story: undefined }));
+  await a.sync();
+  const time = a.device.time + 9000;
+  fresh = withSheets(await startSyncedApp(createMemoryCloud(account), { time }));
+  await STEPS.import();
+});
+
+describe('a new phone that has imported A’s export', () => {
+  test.each([
+    'sync',
+    'undo, sync',
+    'sync, undo, sync',
+    'undo, import, sync',
+    'restore',
+    'undo, restore',
+    'restore, undo',
+  ])('has the real pieces and no copy after %s', async steps => {
+    const real = contentOn(a);
+    for (const step of steps.split(', ')) await STEPS[step]();
+    for (const app of [a, fresh]) {
+      expect([contentOn(app), locationsOn(app), app.conflicts()]).toEqual([real, ['Safe'], []]);
+      expect(await app.device.photos.list()).toEqual(['front.jpg']);
+    }
+  });
+
+  test('adds to the real piece what she added to the imported one, with no copy', async () => {
+    await fresh.dispatch(JewelryActions.save(formOver(fresh.find('jewelry', RING), { size: '6' })));
+    await fresh.dispatch(JewelryActions.addPhotos(RING, ['back.jpg']));
+    await STEPS.sync();
+    const { size, photos } = a.find('jewelry', RING);
+    expect([size, photos.map(({ id }) => id), a.conflicts()]).toEqual([
+      '6',
+      ['front', 'back.jpg'],
+      [],
+    ]);
+  });
+
+  test('clears no real piece’s location by deleting the one that the import made', async () => {
+    await fresh.dispatch(LabelActions.remove('location', fresh.find('jewelry', RING).locationId));
+    await STEPS.sync();
+    expect([fresh.find('jewelry', RING).locationId, a.conflicts()]).toEqual(['Safe', []]);
+  });
+});
+
+test('Undo after a restart spares what has been edited or worn, and its labels', async () => {
+  await fresh.importSheet('Name,Location\nPin,Tray\nClip,Box\nTiara,Bank\n');
+  const idOf = name => fresh.select(selectPieces).find(piece => piece.name === name).id;
+  await fresh.put(
+    { type: 'jewelry', id: idOf('Pin'), size: '6' },
+    aLook('gala', '2025-12-31', [idOf('Clip')])
+  );
+  const app = await fresh.relaunch();
+  expect(await app.dispatch(RecordActions.undoKept())).toEqual({
+    removed: 1,
+    spared: 2,
+    reverted: 0,
+  });
+  const names = app.select(selectPieces).map(({ name }) => name);
+  expect(names.sort()).toEqual(['Clip', 'Cuff', 'Pin', 'Ring']);
+  expect([locationsOn(app), app.select(selectKeptUndo)]).toEqual([
+    ['Box', 'Safe', 'Tray'],
+    undefined,
+  ]);
+});
