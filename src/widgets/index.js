@@ -2,6 +2,7 @@ export * from './ActionButton';
 export * from './AddButton';
 export * from './AppFrame';
 export * from './AppText';
+export * from './BelowFold';
 export * from './Chip';
 export * from './ChipChoice';
 export * from './EmptyState';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRecord } from '../../../hooks';
 import { isPurged } from '../../../records';
-import { AppText, IconAction, ScrollBody } from '../../../widgets';
+import { AppText, BelowFold, IconAction, ScrollBody } from '../../../widgets';
 import { PieceLooks } from '../../looks';
 import { GonePage, Page } from '../../shared';
 import { PieceButtons } from './PieceButtons';
@@ -49,8 +49,10 @@ const PieceDetail = ({ piece }) => {
         <PieceFigures piece={piece} />
         <PieceSet piece={piece} onChange={actions.editSet} />
         <PieceFacts piece={piece} />
-        <PiecePapers piece={piece} onAttach={actions.attachPaper} />
-        <PieceLooks pieceId={piece.id} />
+        <BelowFold>
+          <PiecePapers piece={piece} onAttach={actions.attachPaper} />
+          <PieceLooks pieceId={piece.id} />
+        </BelowFold>
       </ScrollBody>
     </Page>
   );

@@ -8,7 +8,7 @@ import { currentLocale, formatDate } from '../../../localization';
 import { NEW_APPRAISAL_FIELDS, PIECE_FORM_FIELDS, readForm } from '../../../records';
 import { selectCurrency, selectToday } from '../../../selectors';
 import { joinParts, pickKeys } from '../../../utilities';
-import { SectionCard } from '../../../widgets';
+import { BelowFold, SectionCard } from '../../../widgets';
 import {
   FormFields,
   FormPage,
@@ -99,25 +99,27 @@ export const PieceFormPage = () => {
         form={form}
         layout={LAYOUTS.story}
       />
-      <RowsField
-        form={form}
-        fieldKey="gemstones"
-        layout={LAYOUTS.gemstone}
-        nameOf={number => t('form.gemstone', { number })}
-        addLabel={t('form.addGemstone')}
-      />
-      <RowsField
-        form={form}
-        fieldKey="appraisals"
-        layout={LAYOUTS.appraisal}
-        nameOf={number => t('form.appraisal', { number })}
-        addLabel={t('addAppraisal')}
-        summaryOf={summarizeAppraisal}
-        newRow={form.values.appraisals.length > 0 ? { appraisalDate: today } : undefined}
-      />
-      <SectionCard isPadded title={t('description')}>
-        <FormFields form={form} layout={LAYOUTS.description} />
-      </SectionCard>
+      <BelowFold>
+        <RowsField
+          form={form}
+          fieldKey="gemstones"
+          layout={LAYOUTS.gemstone}
+          nameOf={number => t('form.gemstone', { number })}
+          addLabel={t('form.addGemstone')}
+        />
+        <RowsField
+          form={form}
+          fieldKey="appraisals"
+          layout={LAYOUTS.appraisal}
+          nameOf={number => t('form.appraisal', { number })}
+          addLabel={t('addAppraisal')}
+          summaryOf={summarizeAppraisal}
+          newRow={form.values.appraisals.length > 0 ? { appraisalDate: today } : undefined}
+        />
+        <SectionCard isPadded title={t('description')}>
+          <FormFields form={form} layout={LAYOUTS.description} />
+        </SectionCard>
+      </BelowFold>
     </FormPage>
   );
 };

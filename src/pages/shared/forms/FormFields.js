@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { createContext, Fragment, use } from 'react';
+import { createContext, Fragment, use, useState } from 'react';
 
 import { EqualCells } from '../../../widgets';
 import { FieldSuggestions } from './FieldSuggestions';
@@ -9,7 +9,12 @@ import { FormField } from './FormField';
  * The path of the field last typed in, and its setter. Suggestions stay until another field takes
  * over: hiding them on blur would move the page under the very tap that caused it.
  */
-export const FocusedFieldContext = createContext(null);
+const FocusedFieldContext = createContext(null);
+
+/** Keeps that path apart from the page, which need not render when the focus moves. */
+export const FocusedFieldProvider = props => (
+  <FocusedFieldContext value={useState(null)} {...props} />
+);
 
 /** Draws a form's fields from their descriptions. `layout` lists the keys on each line. */
 export const FormFields = ({ form, layout }) => {

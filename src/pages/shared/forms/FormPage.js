@@ -1,12 +1,11 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback, useTask } from '../../../hooks';
 import { ActionButton, ButtonRow, ScrollBody } from '../../../widgets';
 import { Page } from '../Page';
 import { useLeaveGuard } from '../useLeaveGuard';
-import { FocusedFieldContext } from './FormFields';
+import { FocusedFieldProvider } from './FormFields';
 
 /**
  * The page around a form from `useFormDraft`. Save dispatches `save({ id, values, opened })`, unless
@@ -25,7 +24,6 @@ export const FormPage = ({
   const { t } = useTranslation();
   const { run } = useTask();
   const { notify } = useFeedback();
-  const focusedField = useState(null);
   const leave = useLeaveGuard(form.isDirty, { onLeave: form.close });
 
   const saveThen = async next => {
@@ -63,9 +61,9 @@ export const FormPage = ({
         </ButtonRow>
       }
     >
-      <FocusedFieldContext value={focusedField}>
+      <FocusedFieldProvider>
         <ScrollBody key={form.id}>{children}</ScrollBody>
-      </FocusedFieldContext>
+      </FocusedFieldProvider>
     </Page>
   );
 };
