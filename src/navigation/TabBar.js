@@ -5,12 +5,10 @@ import { View } from 'react-native';
 import { TAB_BAR_HEIGHT, themedStyles } from '../globalStyles';
 import { AppText, Glyph, Touchable } from '../widgets';
 import { TABS } from './routeTable';
-import { usePreloadedLooks } from './usePreloadedLooks';
 
 export const TabBar = ({ state, navigation, insets }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  usePreloadedLooks(state, navigation);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ name, title, icon }, index) => {
