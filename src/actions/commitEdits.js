@@ -8,6 +8,7 @@ import {
   recordKeyOf,
   stampCells,
   stampRecord,
+  stampSideEffect,
   undoOf,
 } from '../records';
 import {
@@ -24,18 +25,18 @@ import { storeBatch } from './storeBatch';
 /** The `{ before, after }` of the records that differ, and of those that change with them. */
 const stampEdits = (state, edits, stamp) => {
   const changes = new Map();
-  const change = (record, recordStamp) => {
+  const change = (record, stampWith) => {
     const before = selectRecord(state, record.type, record.id);
-    const after = stampRecord(record, before, recordStamp);
+    const after = stampWith(record, before, stamp);
     if (after !== before) changes.set(recordKeyOf(after), { before, after });
   };
   const afters = () => [...changes.values()].map(({ after }) => after);
   const tables = selectTables(state);
 
-  edits.forEach(record => change(record, stamp));
+  edits.forEach(record => change(record, stampRecord));
   afters()
     .flatMap(after => RECORD_RULES[after.type].changesWith?.(after, tables) ?? [])
-    .forEach(record => changes.has(recordKeyOf(record)) || change(record, stamp));
+    .forEach(record => changes.has(recordKeyOf(record)) || change(record, stampSideEffect));
   labelsReturning(tables, afters(), [], stamp).forEach(after => {
     changes.set(recordKeyOf(after), { before: selectRecord(state, after.type, after.id), after });
   });

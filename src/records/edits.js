@@ -1,5 +1,5 @@
-import { cellsOf, changedCells, DELETED_CELL, describeCell } from './cells';
-import { baseOf, isPurged, latestStampOf, WEAK } from './stamps';
+import { cellsOf, changedCells, DELETED_CELL, describeCell, stampOfCell } from './cells';
+import { baseOf, DEFAULT_STAMP, isPurged, isWeak, latestStampOf, WEAK } from './stamps';
 
 /** Copying all but a few keys is slow, so it is done only for a record that has them. */
 const withoutCellStamps = ({ base, stamps, erased, ...content }) => content;
@@ -58,4 +58,22 @@ export const stampRecord = (record, previous, stamp) => {
   const names = changedCells(previous, record);
   if (names.length === 0) return previous;
   return stampCells(record, previous, names.concat(listsWithReturningRows(previous, names)), stamp);
+};
+
+/**
+ * Stamps a record that changes only because another did. A field that this clears keeps its stamp,
+ * so the blank replaces the value that she was told of, and loses to any later edit elsewhere.
+ */
+export const stampSideEffect = (record, previous, stamp) => {
+  const next = stampRecord(record, previous, stamp);
+  const kept = changedCells(previous, record)
+    .filter(name => name !== DELETED_CELL)
+    .map(name => {
+      const earlier = stampOfCell(previous, name, cellsOf(previous).get(name));
+      // Under a weak stamp a blank would lose to the imported value.
+      return [name, isWeak(earlier) ? DEFAULT_STAMP : earlier];
+    });
+  return kept.length > 0
+    ? { ...next, stamps: { ...next.stamps, ...Object.fromEntries(kept) } }
+    : next;
 };

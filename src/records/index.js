@@ -28,7 +28,6 @@ export * from './returningLabels';
 export * from './searchText';
 export * from './sets';
 export * from './setting';
-export * from './sideEffects';
 export * from './stamps';
 export * from './status';
 export * from './stays';
