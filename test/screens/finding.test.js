@@ -50,7 +50,11 @@ test('filters count their pieces, ticks add up across searches, and a new piece 
   expect(listed()).toEqual(['Ring']);
   await tap('Clear filter Diamond', 'Clear filter Cartier', 'More filters', /^Overdue 1$/);
   expect(await control(/^Cuff.*overdue/i)).toBeOnTheScreen();
-  await tap('Clear filter Overdue', 'List actions', 'Select pieces');
+  await tap('Clear filter Overdue', 'Location', /^Box 5$/, 'Status', 'Sold');
+  expect(listed()).toEqual(['Locket', 'Watch']);
+  await tap('Location', /^Box 5$/);
+  expect(listed()).toEqual(['Chain', 'Cuff', 'Earrings', 'Pin', 'Ring']);
+  await tap('Clear filter Box', 'List actions', 'Select pieces');
 
   for (const name of ['Ring', 'Pin', 'Watch']) {
     await fill({ Search: `${name}s` });

@@ -57,7 +57,10 @@ test('the report opens on people, and keeps values, years and search out of the 
   await tap('Back', 'Meant for');
   expect(await control(/^Niece 1 piece/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Show')).toBeNull();
-  await tap('More actions', 'Make a list of wishes');
+  await tap(/^Grandmother 1 piece/);
+  await heading('From Grandmother');
+  expect(screen.getAllByText(/^(Meant for|From|To) Grandmother$/)[0]).toHaveTextContent(/^Meant/);
+  await tap('Back', 'More actions', 'Make a list of wishes');
   expect(await text(/not a will/)).toBeOnTheScreen();
 });
 
@@ -130,7 +133,9 @@ test('the Gift switch alone makes a gift, which can become an inheritance from t
 });
 
 test('what is meant for someone is given to them in one form', async () => {
-  await openApp({ records: ['A', 'B', 'C'].map(id => aPiece(id, { meantFor: 'Niece' })) });
+  await openApp({
+    records: ['A', 'B', 'C'].map(id => aPiece(id, { meantFor: id === 'B' ? 'niece' : 'Niece' })),
+  });
   await tap('Reports', 'Gifts', 'Meant for', /^Niece 3 pieces/);
   expect(screen.queryByText('Make a keepsake')).toBeNull();
   await tap('More actions', 'Give the 3 pieces now');

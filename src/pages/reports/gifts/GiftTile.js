@@ -12,7 +12,7 @@ import { ROUTES } from '../../routes';
 import { pictureOf, usePieceTag } from '../../shared';
 
 /** A piece in a strip. Where the whole strip has no photo, it `isTextOnly`. */
-export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue }) => {
+export const GiftTile = memo(({ gift, width, isTextOnly, grouping, showsValue }) => {
   const navigation = useNavigation();
   const styles = useStyles();
   const amount = useAmount();
@@ -22,7 +22,12 @@ export const GiftTile = memo(({ gift, width, isTextOnly, showsPeople, showsValue
     showsValue &&
     gift.isOwned &&
     amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue', { isBrief: true });
-  const details = [showsPeople && describePeople(gift), date && formatDate(date), value];
+  const showsDate = date && !(grouping === 'year' && date === gift.yearKey);
+  const details = [
+    grouping !== 'person' && describePeople(gift),
+    showsDate && formatDate(date),
+    value,
+  ];
 
   return (
     <Touchable
@@ -53,7 +58,7 @@ GiftTile.propTypes = {
   gift: PropTypes.object.isRequired,
   width: PropTypes.number.isRequired,
   isTextOnly: PropTypes.bool,
-  showsPeople: PropTypes.bool,
+  grouping: PropTypes.string.isRequired,
   showsValue: PropTypes.bool,
 };
 

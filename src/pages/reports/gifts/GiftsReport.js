@@ -32,10 +32,10 @@ export const GiftsReport = () => {
   }, [sections, unfolded, side, grouping, layout]);
 
   const openerOf = ({ personKey }) =>
-    personKey && (() => navigation.navigate(ROUTES.person, { personKey }));
+    personKey && (() => navigation.navigate(ROUTES.person, { personKey, side }));
   const tileProps = {
     tileWidth: layout.tileWidth,
-    showsPeople: grouping !== 'person',
+    grouping,
     showsValue: report.showsValues,
   };
 

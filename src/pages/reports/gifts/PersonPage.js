@@ -27,12 +27,14 @@ import { StoryCard } from './StoryCard';
 import { useAlbumActions } from './useAlbumActions';
 import { usePersonEditing } from './usePersonEditing';
 
-const rowsOf = sections => [
-  ...sections.flatMap(section => [{ kind: 'heading', id: section.key, section }, ...section.gifts]),
+const rowsOf = (sections, firstSide) => [
+  ...[...sections]
+    .sort((a, b) => (b.key === firstSide) - (a.key === firstSide))
+    .flatMap(section => [{ kind: 'heading', id: section.key, section }, ...section.gifts]),
   { kind: 'more', id: 'more' },
 ];
 
-const PersonDetail = ({ person }) => {
+const PersonDetail = ({ person, side }) => {
   const { t } = useTranslation('gifts');
   const navigation = useNavigation();
   const { menu } = useDialogs();
@@ -41,7 +43,7 @@ const PersonDetail = ({ person }) => {
   const { rename, merge, split, likelyNames } = usePersonEditing(person);
   const { show, makeKeepsake, shareText } = useAlbumActions({ personKey });
   const sections = useSelector(state => selectPersonSections(state, personKey));
-  const rows = useMemo(() => rowsOf(sections), [sections]);
+  const rows = useMemo(() => rowsOf(sections, side), [sections, side]);
   const hasAlbum = sections.some(({ key }) => key !== 'meant');
   const isGiver = sections.some(({ key }) => key === 'received');
   const meantIds = sections.find(({ key }) => key === 'meant')?.gifts.map(gift => gift.piece.id);
@@ -118,16 +120,19 @@ const PersonDetail = ({ person }) => {
   );
 };
 
-PersonDetail.propTypes = { person: PropTypes.object.isRequired };
+PersonDetail.propTypes = { person: PropTypes.object.isRequired, side: PropTypes.string };
 
-/** One person's pieces and stories. After an undone rename, `formerKey` is them again. */
+/**
+ * One person's pieces and stories, led by the report's `side` that she came from. After an undone
+ * rename, `formerKey` is them again.
+ */
 export const PersonPage = () => {
   const { t } = useTranslation('gifts');
-  const { personKey, formerKey } = useRoute().params;
+  const { personKey, formerKey, side } = useRoute().params;
   const person = useSelector(
     state => (formerKey && selectPerson(state, formerKey)) ?? selectPerson(state, personKey)
   );
-  if (person) return <PersonDetail person={person} />;
+  if (person) return <PersonDetail person={person} side={side} />;
   return (
     <Page title={t('reports:views.gifts')}>
       <EmptyState icon="gift-outline" title={t('nobody')} />
