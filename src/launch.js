@@ -6,6 +6,7 @@ import { openStorage } from './database';
 import { createErrorLog, logFailedActions } from './errorLog';
 import { adoptLocale } from './localization';
 import { reducers } from './reducers';
+import { selectHasPassword } from './selectors';
 
 const defaultServices = device => ({
   entitlementService: createLocalEntitlementService(device),
@@ -13,11 +14,31 @@ const defaultServices = device => ({
   uptime: () => globalThis.performance.now(),
 });
 
-const loadEverything = ({ dispatch }, contents) =>
-  Promise.all([
+export const createStore = extraArgument =>
+  configureStore({
+    reducer: reducers,
+    middleware: withDefaults =>
+      withDefaults({
+        thunk: { extraArgument },
+        // Both checks walk every record on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).prepend(logFailedActions(extraArgument.errorLog)),
+    devTools: false,
+  });
+
+const fillStore = async (store, onFirstPage) => {
+  const { dispatch, getState } = store;
+  const [hasFirstPage] = await Promise.all([
+    onFirstPage && dispatch(StartupActions.loadFirstPage()),
     dispatch(EntitlementActions.load()),
-    dispatch(StartupActions.load(contents)).then(() => dispatch(LockActions.load())),
   ]);
+  if (hasFirstPage) await dispatch(LockActions.load());
+  const hadPassword = selectHasPassword(getState());
+  await dispatch(StartupActions.load({ before: () => hasFirstPage && onFirstPage(store) }));
+  const isLockLoaded = hasFirstPage && hadPassword === selectHasPassword(getState());
+  if (!isLockLoaded) await dispatch(LockActions.load());
+};
 
 const watchPresence = ({ dispatch }, device) =>
   device.presence.subscribe(place => {
@@ -26,36 +47,32 @@ const watchPresence = ({ dispatch }, device) =>
   });
 
 /**
- * Everything but the screens: opens and migrates the database, then builds and fills the store.
+ * Everything but the screens: builds the store, and resolves once the database has filled it.
  * `services` joins `{ device, database }` as the extra argument of every thunk.
  * `isGivenUp` sets aside a database that will not open.
+ * `onFirstPage(store)` is awaited before the rest is read, if the list's first page can be had alone.
  */
-export const launch = async (device, services = {}, { isGivenUp } = {}) => {
+export const launch = async (device, services = {}, { isGivenUp, onFirstPage } = {}) => {
   adoptLocale(device.locale);
   const { errorLog = createErrorLog(device) } = services;
-  const { database, contents } = await openStorage(device, { isGivenUp });
+  const database = openStorage(device, { isGivenUp });
+  const store = createStore({
+    ...defaultServices(device),
+    ...services,
+    device,
+    database,
+    errorLog,
+  });
+  const stopWatching = watchPresence(store, device);
+  const close = () => {
+    stopWatching();
+    return database.exclusively(database.close);
+  };
   try {
-    const extraArgument = { ...defaultServices(device), ...services, device, database, errorLog };
-    const store = configureStore({
-      reducer: reducers,
-      middleware: withDefaults =>
-        withDefaults({
-          thunk: { extraArgument },
-          // Both checks walk every record on every action.
-          immutableCheck: false,
-          serializableCheck: false,
-        }).prepend(logFailedActions(errorLog)),
-      devTools: false,
-    });
-    await loadEverything(store, contents);
-    const stopWatching = watchPresence(store, device);
-    const close = () => {
-      stopWatching();
-      return database.exclusively(database.close);
-    };
+    await fillStore(store, onFirstPage);
     return { store, close };
   } catch (error) {
-    await database.close().catch(() => {});
+    await close().catch(() => {});
     throw error;
   }
 };

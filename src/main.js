@@ -40,7 +40,8 @@ export const App = ({ makeDevice = createDevice, services }) => {
   );
 
   useEffect(() => {
-    const starting = start(device, { ...services, errorLog }, options);
+    const onFirstPage = early => setOutcome({ store: early });
+    const starting = start(device, { ...services, errorLog }, { ...options, onFirstPage });
     starting.then(setOutcome, failure => {
       errorLog.add('launch', failure);
       setOutcome({ error: failure });

@@ -1,5 +1,11 @@
 import { isWellFormedConflict } from '../records';
-import { selectRecord } from '../selectors';
+import {
+  firstPageNoteOf,
+  isFirstPageCurrent,
+  selectDraft,
+  selectHasPassword,
+  selectHasUnseenDamage,
+} from '../selectors';
 import { CalendarActions } from './CalendarActions';
 import { batchStored } from './storeBatch';
 import { DeletedActions } from './DeletedActions';
@@ -7,38 +13,86 @@ import { defaultRecordsFor, storeWithDeviceId } from './newDatabase';
 import { PhotoQueueActions } from './photoQueue';
 import { selectReleasedFiles } from './releasedFiles';
 import { removeReleasedFiles } from './removeUnusedPhotos';
-import { findMalformedQuickly, mendRecords, planRepair } from './repairs';
+import { findMalformedQuickly, hasKeptPassword, mendRecords, planRepair } from './repairs';
 
 /**
- * Fills the store with the database's `contents`, mended where they are damaged, and adds the
- * defaults. If the device id that phone backups cannot reach is another, this database is a copy
- * and takes a new one.
+ * What a launch adds to the database's contents: mended records and missing defaults. If the device
+ * id that phone backups cannot reach is another, this database is a copy and takes a new one.
+ */
+const planAdditions = async ({ records, local }, device) => {
+  const keptId = await device.installation.readId().catch(() => null);
+  const isEmptied = records.length === 0 && !!keptId;
+  const repair = await planRepair(findMalformedQuickly(records), { local, isEmptied }, device);
+  const isMissing = ({ type, id }) => !records.some(each => each.id === id && each.type === type);
+  return {
+    records: [...repair.records, ...defaultRecordsFor(device).filter(isMissing)],
+    local: {
+      ...(keptId !== local.deviceId && { deviceId: device.randomId() }),
+      // Format 1 kept no such list, and removed every unused file at launch.
+      ...(!local.releasedFiles && {
+        releasedFiles: records.length > 0 ? await device.photos.list() : [],
+      }),
+      ...repair.local,
+    },
+  };
+};
+
+const fillStore =
+  ({ conflicts, ...contents }) =>
+  dispatch => {
+    const keptConflicts = conflicts.filter(isWellFormedConflict);
+    dispatch(batchStored({ ...contents, keptConflicts, isWipe: true }));
+    dispatch(CalendarActions.noticeDay());
+  };
+
+/**
+ * Fills the store with the first page alone, and resolves to whether it did. It does not where the
+ * app opens on another page, or has something to mend first.
+ */
+const loadFirstPage =
+  () =>
+  async (dispatch, getState, { device, database }) => {
+    const [contents, hasHash] = await Promise.all([
+      database.readFirstPage(),
+      hasKeptPassword(device),
+    ]);
+    const isUsable =
+      !!contents &&
+      isFirstPageCurrent(contents, device.appVersion) &&
+      !selectDraft(contents) &&
+      !selectHasUnseenDamage(contents) &&
+      // Only the whole read can tell a leftover hash from a password that damage has hidden.
+      (selectHasPassword(contents) || !hasHash) &&
+      findMalformedQuickly(contents.records).length === 0;
+    if (isUsable) dispatch(fillStore(contents));
+    return isUsable;
+  };
+
+/**
+ * Fills the store with everything, in one turn of the write queue that starts with `before()`. So
+ * whatever the screens ask to write meanwhile is built on the whole collection.
  */
 const load =
-  ({ records, conflicts, local }) =>
-  async (dispatch, getState, { device }) => {
-    const keptId = await device.installation.readId().catch(() => null);
-    const isEmptied = records.length === 0 && !!keptId;
-    const repair = await planRepair(findMalformedQuickly(records), { local, isEmptied }, device);
-    const keptConflicts = conflicts.filter(isWellFormedConflict);
-    dispatch(batchStored({ isWipe: true, records, keptConflicts, local }));
-    dispatch(CalendarActions.noticeDay());
+  ({ before }) =>
+  (dispatch, getState, { device, database }) =>
+    dispatch(
+      storeWithDeviceId(async () => {
+        await before();
+        const contents = await database.load();
+        const added = await planAdditions(contents, device);
+        const records = contents.records.concat(added.records);
+        dispatch(fillStore({ ...contents, records, local: { ...contents.local, ...added.local } }));
+        return added.records.length + Object.keys(added.local).length > 0 && added;
+      })
+    );
 
-    const isMissing = ({ type, id }) => !selectRecord(getState(), type, id);
-    const batch = {
-      records: [...repair.records, ...defaultRecordsFor(device).filter(isMissing)],
-      local: {
-        ...(keptId !== local.deviceId && { deviceId: device.randomId() }),
-        // Format 1 kept no such list, and removed every unused file at launch.
-        ...(!local.releasedFiles && {
-          releasedFiles: records.length > 0 ? await device.photos.list() : [],
-        }),
-        ...repair.local,
-      },
-    };
-    if (batch.records.length + Object.keys(batch.local).length === 0) return;
-    await dispatch(storeWithDeviceId(() => batch));
-  };
+/** Notes the first page for the next launch, which without a note is merely slower. */
+const noteFirstPage =
+  () =>
+  (dispatch, getState, { device, database }) =>
+    database
+      .exclusively(() => database.noteFirstPage(firstPageNoteOf(getState(), device.appVersion)))
+      .catch(() => {});
 
 /** Clears what has expired or was let go of. A step that fails is logged, and left to the next launch. */
 const tidyUp =
@@ -56,6 +110,8 @@ const tidyUp =
   };
 
 export const StartupActions = {
+  loadFirstPage,
   load,
+  noteFirstPage,
   tidyUp,
 };

@@ -8,7 +8,7 @@ import { storeWithDeviceId } from './newDatabase';
 const RECORDS_PER_SLICE = 500;
 
 /** The database may have lost the note that it has a password. If in doubt, the lock stays. */
-const hasKeptPassword = device => readKeptPassword(device).then(Boolean, () => true);
+export const hasKeptPassword = device => readKeptPassword(device).then(Boolean, () => true);
 
 // A travel item is only a tick, and what she had deleted is no loss.
 const isNoticeable = ([found, { lostFields }]) =>

@@ -20,6 +20,7 @@ const putRecords = (transaction, records) => {
  * - `keptConflicts` are conflict copies to add, and `droppedConflictIds` those to remove;
  * - `local` holds values for this device only, where null removes one;
  * - `isWipe` empties the database first.
+ * Storing a record removes the note of the first page, so a note is never older than the records.
  */
 export const commit = (connection, batch, { onProgress } = {}) =>
   connection.transaction(async transaction => {
@@ -41,7 +42,8 @@ export const commit = (connection, batch, { onProgress } = {}) =>
     for (const id of droppedConflictIds) {
       await transaction.execute('DELETE FROM conflicts WHERE id = ?', [id]);
     }
-    for (const [key, value] of Object.entries(local)) {
+    const values = records.length > 0 ? { ...local, firstPage: null } : local;
+    for (const [key, value] of Object.entries(values)) {
       await (value === null
         ? transaction.execute('DELETE FROM local WHERE key = ?', [key])
         : transaction.execute('INSERT OR REPLACE INTO local VALUES (?, ?)', [

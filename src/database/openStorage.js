@@ -2,6 +2,7 @@ import { isPurged } from '../records';
 import { createQueue } from '../utilities';
 import { commit } from './commit';
 import { explainWriteFailure, isDamage, isDiskRefusal } from './failures';
+import { isNoted, readFirstPage } from './firstPage';
 import { migrate } from './migrations';
 import { inCurrentFormat, NO_CONTENTS, readContents, readVersion } from './readContents';
 import { salvage } from './salvage';
@@ -25,15 +26,17 @@ const salvageSetAside = async ({ damagedDatabase }) => {
     connection => salvage(connection).finally(connection.closeAsync),
     ifDamaged(() => ({ ...NO_CONTENTS, lost: null }))
   );
-  return inCurrentFormat({ ...contents, local: { ...local, damage: { lost, isNew: true } } });
+  const { firstPage, ...kept } = local;
+  return inCurrentFormat({ ...contents, local: { ...kept, damage: { lost, isNew: true } } });
 };
 
 /**
- * Opens and migrates the device's database. Resolves to the app's `database` and its `contents`.
- * A full disk does not stop it. A damaged file is set aside and what it still yields goes into a
- * new one, with `local.damage` saying so; with `isGivenUp`, any failure to read counts as damage.
+ * The device's database, opened and migrated by its first read. A full disk does not stop that.
+ * A damaged file is set aside and what it still yields goes into a new one, with `local.damage`
+ * saying so; with `isGivenUp`, any failure to read counts as damage.
  */
-export const openStorage = async (device, { isGivenUp = false } = {}) => {
+export const openStorage = (device, { isGivenUp = false } = {}) => {
+  let connecting;
   let connection;
   let isPrepared = false;
   // Batches that the store already holds, to be written before any other.
@@ -44,9 +47,13 @@ export const openStorage = async (device, { isGivenUp = false } = {}) => {
     isPrepared = true;
   };
 
+  const connectOnce = async () => {
+    connecting ??= device.openDatabase();
+    connection = await connecting;
+  };
+
   const readLive = async () => {
-    connection = await device.openDatabase();
-    isPrepared = false;
+    await connectOnce();
     try {
       await prepareOnce();
     } catch (error) {
@@ -71,6 +78,7 @@ export const openStorage = async (device, { isGivenUp = false } = {}) => {
 
   const startAfresh = async () => {
     await connection?.closeAsync().catch(() => {});
+    [connecting, isPrepared] = [undefined, false];
     await device.damagedDatabase.setAside();
     return read();
   };
@@ -91,7 +99,15 @@ export const openStorage = async (device, { isGivenUp = false } = {}) => {
       ifDamaged(() => startAfresh().then(() => writeInOrder(batch, options)))
     );
 
-  const database = {
+  return {
+    /** Resolves to null on any failure, which `load` will meet again and deal with. */
+    readFirstPage: () =>
+      connectOnce()
+        .then(prepareOnce)
+        .then(() => readFirstPage(connection))
+        .catch(() => null),
+    /** Resolves to all the contents. */
+    load: () => read().catch(isGivenUp ? startAfresh : ifDamaged(startAfresh)),
     /** Runs work that reads the store and then commits, with no other such work in between. */
     exclusively: createQueue(),
     commit: (batch, options) => write(batch, options).catch(explainWriteFailure),
@@ -106,15 +122,10 @@ export const openStorage = async (device, { isGivenUp = false } = {}) => {
         return false;
       }
     },
+    noteFirstPage: async firstPage => {
+      if (!(await isNoted(connection, firstPage))) await write({ local: { firstPage } });
+    },
     readAll: () => readContents(connection),
-    close: () => connection.closeAsync(),
+    close: async () => connection?.closeAsync(),
   };
-
-  try {
-    const contents = await read().catch(isGivenUp ? startAfresh : ifDamaged(startAfresh));
-    return { database, contents };
-  } catch (error) {
-    await connection?.closeAsync().catch(() => {});
-    throw error;
-  }
 };

@@ -1,4 +1,5 @@
 import { isId, RECORD_TYPES, upgradeFormat1 } from '../records';
+import { letScreenDraw } from '../utilities';
 
 export const NO_CONTENTS = { local: {}, conflicts: [], records: [] };
 
@@ -15,25 +16,48 @@ export const inCurrentFormat = ({ records, conflicts, local }) => {
   return { records: upgraded.records, conflicts: copies, local };
 };
 
-/** One string and one parse cross to JavaScript several times faster than 10,000 row objects. */
-const readJsonColumn = async (connection, table, column) => {
-  const { rows } = await connection.execute(
-    `SELECT '[' || ifnull(group_concat(${column}), '') || ']' AS list FROM ${table}`
-  );
-  return JSON.parse(rows[0].list);
+// JSON holds no bare line break, so a list can be cut wherever this stands.
+const SEPARATOR = ',\n';
+const CHARACTERS_PER_SLICE = 750000;
+
+const parseInSlices = async list => {
+  const slices = [];
+  for (let start = 0; start < list.length;) {
+    if (list.length > CHARACTERS_PER_SLICE) await letScreenDraw();
+    const cut = list.indexOf(SEPARATOR, start + CHARACTERS_PER_SLICE);
+    const end = cut < 0 ? list.length : cut;
+    slices.push(JSON.parse(`[${list.slice(start, end)}]`));
+    start = end + SEPARATOR.length;
+  }
+  return [].concat(...slices);
 };
 
-/** Everything in the database. One row that cannot be read rejects the whole. */
-export const readContents = async connection => {
+/** One string crosses to JavaScript several times faster than 10,000 row objects. */
+const readJsonColumn = async (connection, source, column, params) => {
+  const { rows } = await connection.execute(
+    `SELECT group_concat(${column}, '${SEPARATOR}') AS list FROM ${source}`,
+    params
+  );
+  return parseInSlices(rows[0].list ?? '');
+};
+
+export const readLocal = async connection => {
   const { rows } = await connection.execute('SELECT key, value FROM local');
-  const contents = {
-    local: Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)])),
-    conflicts: await readJsonColumn(connection, 'conflicts', 'conflict'),
-    records: await readJsonColumn(connection, 'records', 'record'),
-  };
+  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+};
+
+/** The conflict copies, and the records in `source`. One row that cannot be read rejects the whole. */
+export const readRecords = async (connection, source = 'records', params = []) => {
+  const conflicts = await readJsonColumn(connection, 'conflicts', 'conflict');
+  const records = await readJsonColumn(connection, source, 'record', params);
   const isSound =
-    contents.records.every(hasIdentity) &&
-    contents.conflicts.every(conflict => hasIdentity(conflict?.record));
+    records.every(hasIdentity) && conflicts.every(conflict => hasIdentity(conflict?.record));
   if (!isSound) throw new SyntaxError('A row is not a record');
-  return contents;
+  return { conflicts, records };
+};
+
+/** Everything in the database, but for the note of the first page. */
+export const readContents = async connection => {
+  const { firstPage, ...local } = await readLocal(connection);
+  return { local, ...(await readRecords(connection)) };
 };

@@ -7,7 +7,7 @@ export * from './useHeldPage';
 export * from './useHousekeeping';
 export * from './useMoney';
 export * from './usePhotoSource';
-export * from './usePreparedSearch';
+export * from './usePreparedLists';
 export * from './useRecord';
 export * from './useShare';
 export * from './useStoredDraft';

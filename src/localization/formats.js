@@ -15,7 +15,7 @@ const DATE_PARTS = {
 };
 const STYLE_BY_LENGTH = { 4: 'year', 7: 'month', 10: 'day' };
 
-/** Sets the device's `locale` for every format below. Formatters are slow to build, so they are kept. */
+/** Sets the device's `locale` for every format below. Formatters are slow to build, so each is built on first use. */
 export const adoptLocale = deviceLocale => {
   locale = deviceLocale;
   // Stored dates are Gregorian, whatever the region prefers. Hermes reads the calendar from the tag
@@ -26,19 +26,16 @@ export const adoptLocale = deviceLocale => {
     memoizeByValue(
       currency => new Intl.NumberFormat(tag, { style: 'currency', currency, ...digits })
     );
-  const sampleDate = dateFormat().format(0);
   formatters = {
-    dateSeparator: /[./-]/.exec(sampleDate)?.[0] ?? '/',
+    dateSeparator: memoizeByValue(() => /[./-]/.exec(dateFormat().format(0))?.[0] ?? '/'),
     usualMoney: money({}),
     exactMoney: money({ minimumFractionDigits: 2, maximumFractionDigits: 2 }),
     wholeMoney: money({ minimumFractionDigits: 0, maximumFractionDigits: 0 }),
-    number: new Intl.NumberFormat(tag, { maximumFractionDigits: 3 }),
+    number: memoizeByValue(() => new Intl.NumberFormat(tag, { maximumFractionDigits: 3 })),
     date: memoizeByValue(style => dateFormat({ ...DATE_PARTS[style], timeZone: 'UTC' })),
-    instant: dateFormat({
-      ...DATE_PARTS.day,
-      hour: 'numeric',
-      minute: '2-digit',
-    }),
+    instant: memoizeByValue(() =>
+      dateFormat({ ...DATE_PARTS.day, hour: 'numeric', minute: '2-digit' })
+    ),
   };
 };
 
@@ -54,7 +51,7 @@ export const formatMoney = (hundredths, currency, { isBrief, isComputed } = {}) 
   return (hundredths % 100 ? fractional : whole)(currency).format(hundredths / 100);
 };
 
-export const formatNumber = number => formatters.number.format(number);
+export const formatNumber = number => formatters.number().format(number);
 
 /** Shows calendar text as precisely as it is known, the same in every time zone. */
 export const formatDate = (date, style = STYLE_BY_LENGTH[date.length]) => {
@@ -70,10 +67,10 @@ export const formatDateInput = date => {
   return [...locale.dateOrder]
     .map(letter => parts[letter])
     .filter(Boolean)
-    .join(formatters.dateSeparator);
+    .join(formatters.dateSeparator());
 };
 
-export const formatInstant = instant => formatters.instant.format(instant);
+export const formatInstant = instant => formatters.instant().format(instant);
 
 adoptLocale({
   tag: 'en-US',

@@ -1,27 +1,35 @@
 import { StackActions, useNavigationContainerRef } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import {
   HeldRoutesContext,
   useHousekeeping,
   usePhotoSource,
-  usePreparedSearch,
+  usePreparedLists,
   useSyncSchedule,
 } from '../hooks';
+import { selectIsOpening } from '../selectors';
 import { DialogHost, Notices, PhotoSourceContext } from '../widgets';
 import { AccessGates } from './AccessGates';
 import { AppNavigator } from './AppNavigator';
 import { BrowserBack } from './BrowserBack';
+import { HeldWhileOpening } from './HeldWhileOpening';
 
-/** The app once its store is filled: gates over dialogs, over pages and their notices. */
+const BackgroundWork = () => {
+  useHousekeeping();
+  usePreparedLists();
+  useSyncSchedule();
+  return null;
+};
+
+/** The app once its store holds a first page, or everything: gates over dialogs, over pages and their notices. */
 export const Root = () => {
   const [heldRoutes] = useState(() => new Set());
   const navigator = useNavigationContainerRef();
   const dialogs = useRef();
   const photoSource = usePhotoSource();
-  useHousekeeping();
-  usePreparedSearch();
-  useSyncSchedule();
+  const isOpening = useSelector(selectIsOpening);
 
   const goHomeUnlessHeld = () => {
     if (!navigator.isReady() || heldRoutes.size > 0 || dialogs.current.isPrompting()) return;
@@ -36,11 +44,14 @@ export const Root = () => {
           <Notices>
             <BrowserBack navigation={navigator} />
             <HeldRoutesContext value={heldRoutes}>
-              <AppNavigator ref={navigator} />
+              <HeldWhileOpening navigation={navigator}>
+                <AppNavigator ref={navigator} />
+              </HeldWhileOpening>
             </HeldRoutesContext>
           </Notices>
         </DialogHost>
       </AccessGates>
+      {!isOpening && <BackgroundWork />}
     </PhotoSourceContext>
   );
 };

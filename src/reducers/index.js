@@ -1,5 +1,6 @@
 import { ConflictsReducer } from './ConflictsReducer';
 import { EntitlementReducer } from './EntitlementReducer';
+import { FirstPageReducer } from './FirstPageReducer';
 import { LocalReducer } from './LocalReducer';
 import { LockReducer } from './LockReducer';
 import { RecordsReducer } from './RecordsReducer';
@@ -10,6 +11,7 @@ export const reducers = {
   records: RecordsReducer,
   conflicts: ConflictsReducer,
   local: LocalReducer,
+  firstPage: FirstPageReducer,
   today: TodayReducer,
   entitlement: EntitlementReducer,
   lock: LockReducer,

@@ -3,6 +3,7 @@ export * from './damage';
 export * from './deleted';
 export * from './entitlement';
 export * from './findEntries';
+export * from './firstPage';
 export * from './gifts';
 export * from './inventory';
 export * from './labels';

@@ -16,6 +16,7 @@ export const Touchable = ({
   isDisabled,
   isRepeatable,
   onPress,
+  onLongPress,
   style,
   ...props
 }) => {
@@ -24,7 +25,7 @@ export const Touchable = ({
   const onKeyDown = event => {
     if (event.key !== ' ' || role === 'button' || isDisabled) return;
     event.preventDefault();
-    onPress();
+    press(onPress, true)();
   };
   return (
     <Pressable
@@ -32,6 +33,7 @@ export const Touchable = ({
       aria-label={label}
       disabled={isDisabled}
       onPress={press(onPress, isRepeatable)}
+      onLongPress={press(onLongPress, true)}
       onKeyDown={onKeyDown}
       style={({ pressed }) => [style, pressed && styles.pressed, isDisabled && styles.disabled]}
       {...props}
@@ -45,6 +47,7 @@ Touchable.propTypes = {
   isDisabled: PropTypes.bool,
   isRepeatable: PropTypes.bool,
   onPress: PropTypes.func.isRequired,
+  onLongPress: PropTypes.func,
   style: PropTypes.any,
 };
 

@@ -24,6 +24,7 @@ export * from './SwitchRow';
 export * from './TimelineRow';
 export * from './Touchable';
 export * from './useKeyboardFocus';
+export { WhenReadyContext } from './usePress';
 export * from './back';
 export * from './forms';
 export * from './lists';

@@ -1,9 +1,14 @@
-import { use } from 'react';
+import { createContext, use } from 'react';
 
 import { IsInertContext } from './Inert';
 
 const DOUBLE_TAP_MS = 350;
 const DOUBLE_TAP_DISTANCE = 24;
+
+export const AT_ONCE = action => action();
+
+/** Runs a press at once or, while the app is still opening, as soon as it can be acted on. */
+export const WhenReadyContext = createContext(AT_ONCE);
 
 let lastTap = {};
 
@@ -25,10 +30,11 @@ const isSecondTap = ({ detail, pageX, pageY, timestamp } = {}) => {
  */
 export const usePress = () => {
   const getIsInert = use(IsInertContext);
+  const whenReady = use(WhenReadyContext);
   return (onPress, isRepeatable) =>
     onPress &&
     (event => {
       const isAccident = isSecondTap(event?.nativeEvent) && !isRepeatable;
-      if (!isAccident && !getIsInert()) onPress();
+      if (!isAccident) whenReady(() => getIsInert() || onPress());
     });
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SettingActions } from '../../actions';
@@ -13,17 +14,23 @@ export const JewelryHeaderActions = ({ list, onSelect }) => {
   const { menu } = useDialogs();
   const { run } = useTask();
   const isHidden = useAreAmountsHidden();
+  // A press on the first page runs later, and must see the whole list.
+  const shown = useRef();
+  useLayoutEffect(() => {
+    shown.current = list.entries;
+  });
 
-  const openMenu = () =>
+  const openMenu = () => {
+    const entries = shown.current;
     menu(t('title'), [
       { label: t('selection.start'), icon: 'checkbox-multiple-marked-outline', onPress: onSelect },
-      list.entries.length > 0 && {
+      entries.length > 0 && {
         label: t('insuranceReport'),
-        detail: t('insuranceReportHint', { count: list.entries.length }),
+        detail: t('insuranceReportHint', { count: entries.length }),
         icon: 'file-document-outline',
         onPress: () =>
           navigation.navigate(ROUTES.insuranceReport, {
-            pieceIds: list.entries.map(({ id }) => id),
+            pieceIds: entries.map(({ id }) => id),
           }),
       },
       {
@@ -32,6 +39,7 @@ export const JewelryHeaderActions = ({ list, onSelect }) => {
         onPress: () => run(SettingActions.hideAmounts(!isHidden), { mayOverlap: true }),
       },
     ]);
+  };
 
   return (
     <>

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 
 import { useAreAmountsHidden, useMoney } from '../../hooks';
-import { totalsOfEntries } from '../../selectors';
+import { selectFirstPageTotals, totalsOfEntries } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { LiveText } from '../../widgets';
 import { describeGaps } from '../shared';
@@ -13,7 +14,8 @@ export const TotalsLine = memo(({ entries, status }) => {
   const { t } = useTranslation('jewelry');
   const money = useMoney();
   const isHidden = useAreAmountsHidden();
-  const { count, valued, ...totals } = totalsOfEntries(entries, status);
+  const { count, valued, ...totals } =
+    useSelector(selectFirstPageTotals) ?? totalsOfEntries(entries, status);
   const part = (key, amount, counts) => {
     const total = t(`totals.${key}`, { amount: money(amount, { isBrief: true }) });
     const gaps = describeGaps(counts, 'jewelry:totals.gaps');

@@ -9,6 +9,7 @@ import {
   PIECE_ORDERS,
   searchThatShows,
   selectDeviceId,
+  selectIsOpening,
   selectJewelryView,
   selectLabels,
   selectTable,
@@ -21,9 +22,10 @@ const NO_FILTERS = { traits: [] };
 const useAddedPieces = onAdded => {
   const { rows } = useSelector(selectTable('jewelry'));
   const deviceId = useSelector(selectDeviceId);
-  const [knownCount, setKnownCount] = useState(rows.length);
-  if (rows.length === knownCount) return;
-  setKnownCount(rows.length);
+  const count = useSelector(selectIsOpening) ? Infinity : rows.length;
+  const [knownCount, setKnownCount] = useState(count);
+  if (count === knownCount) return;
+  setKnownCount(count);
   const added = rows.slice(knownCount).filter(piece => piece.updatedBy === deviceId);
   if (added.length > 0) onAdded(new Set(added.map(piece => piece.id)));
 };
@@ -42,6 +44,7 @@ export const useJewelryList = firstFilters => {
   const all = useSelector(PIECE_ORDERS[view.order]);
   const labels = useSelector(selectLabels);
   const today = useSelector(selectToday);
+  const isOpening = useSelector(selectIsOpening);
 
   useAddedPieces(ids => {
     const added = all.filter(({ id }) => ids.has(id));
@@ -54,9 +57,10 @@ export const useJewelryList = firstFilters => {
     change => setSearch(now => ({ ...now, filters: { ...now.filters, ...change } })),
     []
   );
+  // What she types over the first page is searched for once every piece has been read.
   const entries = useMemo(
-    () => findEntries(all, { ...search, labels, today }),
-    [all, search, labels, today]
+    () => (isOpening ? all : findEntries(all, { ...search, labels, today })),
+    [isOpening, all, search, labels, today]
   );
 
   return useMemo(

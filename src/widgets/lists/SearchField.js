@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { InputBox } from '../forms/InputBox';
 import { Glyph } from '../Glyph';
 import { IconAction } from '../IconAction';
+import { AT_ONCE, WhenReadyContext } from '../usePress';
 
 /** Not Paper's Searchbar, whose magnifier and idle cross are dead buttons to a screen reader. */
 export const SearchField = ({ label, value, onChange, ...props }) => {
@@ -17,7 +18,12 @@ export const SearchField = ({ label, value, onChange, ...props }) => {
       enterKeyHint="search"
       leading={<Glyph name="magnify" tone="accent" />}
       accessory={
-        !!value && <IconAction icon="close" label={t('clearSearch')} onPress={() => onChange('')} />
+        !!value && (
+          // Clearing is typing: if it waited, it would take what she has typed since.
+          <WhenReadyContext value={AT_ONCE}>
+            <IconAction icon="close" label={t('clearSearch')} onPress={() => onChange('')} />
+          </WhenReadyContext>
+        )
       }
       {...{ value, onChange }}
       {...props}

@@ -1,12 +1,16 @@
 import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 
+import { StartupActions } from '../actions';
 import { prepareSearch, selectJewelryView } from '../selectors';
 
 const AFTER_FIRST_PAINT_MS = 500;
 
-/** Fills the caches behind search and sorting in idle slices, ahead of the first keystroke. */
-export const usePreparedSearch = () => {
+/**
+ * Shortly after each change, notes the first page for the next launch, and fills the caches behind
+ * search and sorting in idle slices, ahead of the first keystroke.
+ */
+export const usePreparedLists = () => {
   const store = useStore();
   useEffect(() => {
     let timer;
@@ -20,7 +24,10 @@ export const usePreparedSearch = () => {
       if (state.records === prepared?.records && order === prepared.order) return;
       prepared = { records: state.records, order };
       clearTimeout(timer);
-      timer = setTimeout(runSlice, AFTER_FIRST_PAINT_MS, prepareSearch(state));
+      timer = setTimeout(() => {
+        store.dispatch(StartupActions.noteFirstPage());
+        runSlice(prepareSearch(state));
+      }, AFTER_FIRST_PAINT_MS);
     };
     prepare();
     const unsubscribe = store.subscribe(prepare);

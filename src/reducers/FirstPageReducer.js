@@ -1,0 +1,5 @@
+import { batchStored } from '../actions';
+
+/** The note of the first page while the store holds no more than that, and otherwise null. */
+export const FirstPageReducer = (state = null, action = {}) =>
+  batchStored.match(action) && action.payload.isWipe ? (action.payload.firstPage ?? null) : state;
