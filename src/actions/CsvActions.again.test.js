@@ -20,6 +20,21 @@ test('a sheet that was only saved again is already here', async () => {
   expect(kindsOf(plan)).toBe('known known');
 });
 
+test('a serial number that lost its leading zero is the same', async () => {
+  await app.importSheet('Name,Serial,Size\nWatch,0456789,6.50');
+  expect(kindsOf(await app.preview('Name,Serial,Size\nWatch,456789,6.5'))).toBe('known');
+});
+
+test('namesakes with one cell edited in each are changed, but another purchase is new', async () => {
+  const sheet = 'Name,Price,Bought,Box\nBand,95,2020-01-02,Tin\nBand,80,2021-03-04,Tin';
+  await app.importSheet(sheet);
+  expect(kindsOf(await app.preview(sheet.replace(/Tin/g, 'Safe')))).toBe('changed changed');
+  expect(kindsOf(await app.preview(sheet.replace('95', '96').replace('80', '81')))).toBe(
+    'changed changed'
+  );
+  expect(kindsOf(await app.preview('Name,Price,Box\nBand,60,Tin'))).toBe('new');
+});
+
 test('a row inserted in a numbered sheet is the only new one', async () => {
   await app.importSheet('No.,Name,Price\n1,Band,95\n2,Band,80\n3,Pin,5');
   const plan = await app.preview('No.,Name,Price\n1,Band,95\n2,Band,60\n3,Band,80\n4,Pin,5');

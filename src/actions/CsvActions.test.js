@@ -272,6 +272,7 @@ describe('export, then import into an empty app', () => {
     const row = {
       Name: 'Total',
       Size: "'98",
+      'Serial or certificate number': '1.23457E+11',
       'Gift from': 'No',
       Status: 'Sold',
       Buyer: "'=x",
@@ -282,7 +283,14 @@ describe('export, then import into an empty app', () => {
       Papa.unparse([row], { columns: FIRST_HEADINGS.split(',') })
     );
     expect(read).toMatchObject([
-      { id: row.ID, name: 'Total', size: "'98", giftFrom: 'No', soldTo: '=x' },
+      {
+        id: row.ID,
+        name: 'Total',
+        size: "'98",
+        serialNumber: '1.23457E+11',
+        giftFrom: 'No',
+        soldTo: '=x',
+      },
     ]);
   });
 

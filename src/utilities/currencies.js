@@ -35,7 +35,16 @@ const codesByMark = table =>
 const CODES_BY_MARK = codesByMark({
   ...{ '$ dollar dollars': DOLLARS, '£ pound pounds': POUNDS, '€ euro euros': 'EUR' },
   ...{ 'rs rupee rupees': RUPEES, '₹': 'INR', '¥': 'JPY CNY', '円 yen': 'JPY', 元: 'CNY TWD' },
-  ...{ c$: 'CAD NIO', a$: 'AUD', s$: 'SGD', nt$: 'TWD', r$: 'BRL', rd$: 'DOP', j$: 'JMD' },
+  ...{
+    c$: 'CAD NIO',
+    'cdn cdn$': 'CAD',
+    a$: 'AUD',
+    s$: 'SGD',
+    nt$: 'TWD',
+    r$: 'BRL',
+    rd$: 'DOP',
+    j$: 'JMD',
+  },
   ...{ n$: 'NAD', t$: 'TOP', ec$: 'XCD', 'e£ جم': 'EGP', 'l£ لل': 'LBP', 'rmb yuan': 'CNY' },
   ...{ '₩ 원': 'KRW', '₽ руб': 'RUB', '₺ tl': 'TRY', '₪ nis': 'ILS', '฿ baht': 'THB' },
   ...{ '₫ đ': 'VND', '₴ грн': 'UAH', '₦': 'NGN', '₱': 'PHP', kr: 'SEK NOK DKK ISK', zł: 'PLN' },

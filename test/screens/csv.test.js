@@ -35,7 +35,7 @@ describe('import', () => {
 
   test('tells known rows from changed, updates and leaves out as asked, and undoes it later', async () => {
     await openApp();
-    await importFile('Name,Price\nRing,5\nCuff,7');
+    await importFile('Name,Price,Stones\nRing,5,Garnet\nCuff,7,');
     await tap('Import 2 pieces');
     await text('Imported 2 pieces');
     await importFile('Name,Price\nRing,5.00\nCuff,7');
@@ -43,10 +43,14 @@ describe('import', () => {
     expect(await control('Nothing to import')).toBeDisabled();
     await tap('Back');
 
-    await importFile('Name,Price,Recipient\nRing,6,\nCuff,7,\nPin,8,Niece\nClip,9,');
+    await importFile(
+      'Name,Price,Recipient,Stones\nRing,6,,9 Garnet\nCuff,7,,\nPin,8,Niece,\nSold items,,,\nClip,9,,'
+    );
     await text('Price: $5.00 → $6.00');
-    await tap('Update it from the sheet', 'Given to', 'Rows', 'Import row 5, Clip');
-    await text('Row 5 · Left out');
+    await text('Gemstones: Garnet × 1 → Garnet × 9');
+    await tap('Update it from the sheet', 'Given to', 'They are sold', 'Back', 'Keep editing');
+    await tap('Rows', 'Import row 6, Clip');
+    await text('Row 6 · Left out');
     await text('Given away');
     await tap('Import 1 and update 1');
     await text('Imported 1 piece · Updated 1 piece');

@@ -8,38 +8,43 @@ import { selectToday } from '../../selectors';
 import { readDate, readDigits } from '../../utilities';
 import { AppText, ChipChoice, SectionCard, Segments } from '../../widgets';
 import { excerptOf } from './excerpts';
+import { useCellText } from './useCellText';
 
-/** Columns whose values fit two readings. Each option shows what it makes of one of them. */
+/** Columns and titles that fit two readings. Each option shows what it makes of one of them. */
 export const ImportGuesses = ({ plan, flips = {}, onFlip }) => {
   const { t } = useTranslation('csv');
   const today = useSelector(selectToday);
+  const cellText = useCellText();
   const guesses = plan.tables
     .flatMap(({ columns }) => columns)
-    .flatMap(({ heading, guesses: own }) => own.map(guess => ({ ...guess, heading })));
+    .flatMap(({ heading, guesses: own }) => own.map(guess => ({ ...guess, heading })))
+    .concat(plan.titleGuesses);
   if (guesses.length === 0) return null;
 
   const describeOption = ({ name, example }, option) => {
     if (name === 'meaning') {
       return plan.targets.fields.find(({ key }) => key === option)?.label ?? t('guesses.notes');
     }
+    if (name === 'topic') return t([`guesses.topics.${option}`, 'guesses.notes']);
     if (name === 'unit') return t('guesses.measure', { number: example, unit: option });
     if (name === 'dateOrder') {
       const date = readDate(example, option, today);
       return date ? formatDate(date) : t(`guesses.${option}`);
     }
     const { whole, fraction } = readDigits(/\d[\d.,]*\d/.exec(example)[0], option);
-    const number = formatNumber(Number(`${whole}.${fraction}`));
+    const number = cellText(formatNumber(Number(`${whole}.${fraction}`)));
     return t(fraction ? 'guesses.decimals' : 'guesses.thousands', { number });
   };
 
   return (
     <SectionCard isPadded title={t('guesses.title')}>
       {guesses.map(guess => {
-        const question = t('guesses.question', {
-          heading: excerptOf(guess.heading),
-          example: excerptOf(guess.example),
+        const mayBeAmount = ['meaning', 'decimalMark'].includes(guess.name);
+        const question = t(guess.heading ? 'guesses.question' : 'guesses.ofTitle', {
+          heading: excerptOf(guess.heading ?? ''),
+          example: (mayBeAmount ? cellText : excerptOf)(guess.example),
         });
-        const Choice = guess.name === 'meaning' ? ChipChoice : Segments;
+        const Choice = ['meaning', 'topic'].includes(guess.name) ? ChipChoice : Segments;
         return (
           <Fragment key={guess.id}>
             <AppText>{question}</AppText>

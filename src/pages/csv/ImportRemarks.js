@@ -13,7 +13,7 @@ import { listPlaces } from './excerpts';
 
 /** The sentence for rows of each kind that are left out. Changed rows have a card of their own. */
 const REMARK_BY_KIND = {
-  ...{ known: 'known', copy: 'known', nameless: 'nameless', new: 'unticked' },
+  ...{ known: 'known', copy: 'known', nameless: 'nameless', wish: 'wish', new: 'unticked' },
   ...{ title: 'summary', total: 'summary', section: 'summary' },
 };
 
@@ -43,7 +43,7 @@ const remarksOn = (plan, ownCurrency, t) => {
   return [
     tables.length === 0 && t('remarks.noSheet'),
     isAllKnown && pieces.length === 0 ? t('remarks.allKnown') : onRows('known'),
-    ...['nameless', 'summary', 'unticked'].map(onRows),
+    ...['nameless', 'summary', 'wish', 'unticked'].map(onRows),
     ...tables
       .filter(({ headingRow, hasKnownHeading }) => headingRow && !hasKnownHeading)
       .slice(0, 1)

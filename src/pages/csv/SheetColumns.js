@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
-import { useAreAmountsHidden } from '../../hooks';
 import { joinParts } from '../../utilities';
 import { PickField, SectionCard, SwitchRow, useDialogs } from '../../widgets';
-import { excerptOf, maskDigits } from './excerpts';
+import { excerptOf } from './excerpts';
+import { useCellText } from './useCellText';
 
 /** Each column with a value from it and what it becomes. A tap picks something else. */
 export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
   const { t } = useTranslation('csv');
   const dialogs = useDialogs();
-  const areAmountsHidden = useAreAmountsHidden();
+  const cellText = useCellText();
   const { toNotes, leftOut, fields } = plan.targets;
   const options = [
     { value: toNotes, label: t('columns.toNotes') },
@@ -42,10 +42,6 @@ export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
     otherTargets.length > 0
       ? t('columns.byRow', { fields: [target, ...otherTargets].map(labelOf).join(t('columns.or')) })
       : labelOf(target);
-  const sampleOf = ({ sample, target }) => {
-    const isAmount = fields.find(({ key }) => key === target)?.isAmount;
-    return isAmount && areAmountsHidden ? maskDigits(excerptOf(sample)) : excerptOf(sample);
-  };
   const name = joinParts(
     table.sheetName,
     table.headingRow > 1 && t('columns.fromRow', { row: table.headingRow })
@@ -70,7 +66,7 @@ export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
             key={column.id}
             label={excerptOf(column.heading)}
             text={textOf(column)}
-            hint={t('columns.sample', { sample: sampleOf(column) })}
+            hint={t('columns.sample', { sample: cellText(column.sample) })}
             onPress={() => onPick(column)}
           />
         ))}

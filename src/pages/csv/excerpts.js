@@ -12,6 +12,3 @@ export const listPlaces = places => ({
   count: places.length,
   rows: places.slice(0, ROWS_NAMED).join(', ') + (places.length > ROWS_NAMED ? '…' : ''),
 });
-
-/** For a raw cell that may be an amount, while amounts are hidden. */
-export const maskDigits = text => text.replace(/\d/g, '•');

@@ -7,6 +7,11 @@ import { useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
 
 const BYTES_READ_AT_ONCE = 200000;
+// A packed workbook takes far longer to read than text of its size.
+const WORKBOOK_BYTES_READ_AT_ONCE = 20000;
+
+const takesTime = ({ name, size }) =>
+  size > (/\.(?:xlsx|ods)$/i.test(name) ? WORKBOOK_BYTES_READ_AT_ONCE : BYTES_READ_AT_ONCE);
 
 /** Returns a function that opens the file chooser, and then the preview. */
 export const useCsvImport = () => {
@@ -17,7 +22,7 @@ export const useCsvImport = () => {
   const { notify } = useFeedback();
   const { run } = useTask();
 
-  const onPicked = ({ name, size }) => size > BYTES_READ_AT_ONCE && notify(t('reading', { name }));
+  const onPicked = file => takesTime(file) && notify(t('reading', { name: file.name }));
 
   const chooseFile = async () => {
     const { value: file, error } = await run(CsvActions.pickSheet({ onPicked }), { isQuiet: true });

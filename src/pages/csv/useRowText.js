@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useAreAmountsHidden, useMoney } from '../../hooks';
-import { labelOf } from '../../localization';
+import { useMoney } from '../../hooks';
+import { formatNumber, labelOf } from '../../localization';
 import { finderOf, JEWELRY_FIELDS, showValue } from '../../records';
 import { selectTables } from '../../selectors';
 import { clipText, joinParts } from '../../utilities';
-import { excerptOf, maskDigits } from './excerpts';
+import { useCellText } from './useCellText';
 
 const LONGEST_SHOWN = 1000;
 
@@ -16,7 +16,7 @@ export const useRowText = ({ currency, newLabels }) => {
   const { t } = useTranslation('csv');
   const tables = useSelector(selectTables);
   const money = useMoney();
-  const areAmountsHidden = useAreAmountsHidden();
+  const cellText = useCellText();
 
   return useMemo(() => {
     const context = {
@@ -24,7 +24,19 @@ export const useRowText = ({ currency, newLabels }) => {
       find: finderOf(tables, newLabels),
       showMoney: (hundredths, code) => money(hundredths, { currency: code }),
     };
-    const show = (field, record) => clipText(showValue(field, record, context), LONGEST_SHOWN);
+    const showStone = ({ type, count, carat, color, cut, clarity }) =>
+      joinParts(
+        t('piece:stones', { type, number: count }),
+        carat && t('piece:units.carat', { value: formatNumber(carat) }),
+        ...[color, cut, clarity]
+      );
+    const show = (field, record) =>
+      clipText(
+        field.key === 'gemstones'
+          ? (record.gemstones ?? []).map(showStone).join('; ')
+          : showValue(field, record, context),
+        LONGEST_SHOWN
+      );
 
     const factsOf = piece =>
       JEWELRY_FIELDS.map(field => ({ label: labelOf(field), value: show(field, piece) })).filter(
@@ -40,12 +52,8 @@ export const useRowText = ({ currency, newLabels }) => {
       ),
       ...(pictures ? [t('changed.photo')] : []),
     ];
-    const titleOf = ({ piece, cells }) => {
-      if (piece) return piece.name;
-      const text = excerptOf(joinParts(...cells));
-      return areAmountsHidden ? maskDigits(text) : text;
-    };
+    const titleOf = ({ piece, cells }) => piece?.name ?? cellText(joinParts(...cells));
     const priceField = JEWELRY_FIELDS.find(({ key }) => key === 'purchasePrice');
     return { factsOf, changesOf, titleOf, priceOf: piece => show(priceField, piece) };
-  }, [t, tables, money, areAmountsHidden, currency, newLabels]);
+  }, [t, tables, money, cellText, currency, newLabels]);
 };

@@ -22,13 +22,8 @@ import {
   WORDS,
 } from './words';
 
-const [isUnknown, isSelf, isStillOwned, isNotGift] = [
-  'unknown',
-  'self',
-  'stillOwned',
-  'notGift',
-].map(isOneOf);
-const PLAN = patternOf('plan');
+const [isUnknown, isStillOwned, isNotGift] = ['unknown', 'stillOwned', 'notGift'].map(isOneOf);
+const [PLAN, SELF] = ['plan', 'self'].map(patternOf);
 const SHORTENED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
 const KARAT = /^(8|9|10|12|14|15|18|21|22|24) ?(k|kt|ct|c|[ck]arats?)?\.?$/i;
 
@@ -49,18 +44,19 @@ const choicesByWord = memoizeByValue(key => {
 
 const readGiftKind = cell => {
   const kind = choicesByWord('giftKind').get(headingKeyOf(cell));
-  if (kind) return { topic: kind, answer: true };
+  if (kind) return { topic: kind, answer: true, isNoted: /\d/.test(cell) };
   return isNotGift(cell) ? { topic: 'gift', answer: false } : { problem: 'notChoice' };
 };
 
 /** A status that cannot be read is still not "sold", so that nothing else may imply it. */
-const readStatus = (cell, { meaning } = {}) => {
+export const readStatus = (cell, { meaning } = {}) => {
   if (isEitherGift(cell)) {
     const topic = FIELD_BY_KEY[meaning]?.topic;
     return topic ? { topic, answer: true } : { topic: 'unclear', answer: true, isNoted: true };
   }
-  const status = choicesByWord('status').get(headingKeyOf(cell));
-  if (status) return { topic: status, answer: true };
+  // "Lost?" is a doubt, and the year of "Sold 2019" must not vanish.
+  const status = !cell.includes('?') && choicesByWord('status').get(headingKeyOf(cell));
+  if (status) return { topic: status, answer: true, isNoted: /\d/.test(cell) };
   if (isStillOwned(cell)) return { topic: 'owned', answer: true, isNoted: true };
   const asGift = readGiftKind(cell);
   return asGift.problem ? { ...asGift, topic: 'unclear', answer: true } : asGift;
@@ -69,14 +65,15 @@ const readStatus = (cell, { meaning } = {}) => {
 const readAnswer = (cell, { topic }) => {
   const named = readStatus(cell);
   const answer = named.topic === topic ? named.answer : answerIn(cell, true);
-  if (answer !== undefined) return { topic, answer };
+  if (answer !== undefined)
+    return { topic, answer, isNoted: named.topic === topic && named.isNoted };
   // "Listed" under "Sold?" is no yes, whereas a date or an amount there contradicts nothing.
   const isUnclear = STATUSES.includes(topic) && !/\d/.test(cell);
   return { problem: 'notAnswer', ...(isUnclear && { topic: 'unclear', answer: true }) };
 };
 
 const readPerson = (cell, field) => {
-  if (field.topic && isSelf(cell)) return { isNoted: true };
+  if (field.topic && SELF.test(cell)) return { isNoted: true };
   if (isFigure(cell)) return { problem: 'notPerson' };
   if (STATUSES.includes(field.topic) && PLAN.test(cell)) return { problem: 'onlyPlanned' };
   return FIELD_KINDS.text.read(cell, field);
@@ -171,8 +168,10 @@ const readLooseCell = (cell, field, context) => {
 export const createCellReader = (field, context) => {
   const { isOwnExport, unguard = unguardText } = context;
   const read = isOwnExport && isTextField(field) ? readByKind : readLooseCell;
+  // An export that leaves numbers unguarded may have written 1.23457E+11 itself.
+  const mayBeShortened = field.isVerbatim && unguard === unguardText;
   return memoizeByValue(cell =>
-    field.isVerbatim && SHORTENED_NUMBER.test(cell)
+    mayBeShortened && SHORTENED_NUMBER.test(cell)
       ? { problem: 'shortened' }
       : read(unguard(cell), field, context)
   );

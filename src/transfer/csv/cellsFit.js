@@ -8,7 +8,7 @@ const ANY_CONTEXT = { decimalMark: '.', labelIdOf: String };
 /** A cell with one of these problems is still the right sort of thing for its field. */
 const MINOR_PROBLEMS = [
   ...['notWholeDate', 'tooPrecise', 'tooLarge', 'tooLong', 'negative'],
-  ...['shortened', 'onlyPlanned', 'formulaError'],
+  ...['shortened', 'onlyPlanned', 'mayBeKarat', 'formulaError'],
 ];
 
 /** Text that is made of words. A size or a serial number may well be figures. */

@@ -1,6 +1,8 @@
 import { currenciesOfMark, groupInto, splitAmount } from '../../utilities';
+import { patternOf } from './words';
 
 const ROWS_THAT_VOTE = 200;
+const PRICES_IN = patternOf('pricesIn');
 
 /** The currencies that "Price (€)" or "cost_eur" allows. */
 export const currenciesOfHeading = (heading, ownCurrency) =>
@@ -9,10 +11,17 @@ export const currenciesOfHeading = (heading, ownCurrency) =>
     .map(word => word && currenciesOfMark(word, ownCurrency))
     .find(Boolean);
 
+/** The currencies that a line such as "All prices in euros" allows. */
+export const currenciesOfTitles = (rows, ownCurrency) =>
+  rows
+    .flatMap(({ cells }) => cells.flatMap(cell => PRICES_IN.exec(cell)?.[1] ?? []))
+    .map(mark => currenciesOfMark(mark, ownCurrency))
+    .find(Boolean);
+
 /** The currency of most of the first rows with amounts. Amounts with no sign count for `usual`. */
 export const currencyOfTables = (tables, usual) => {
   const votes = [];
-  tables.forEach(({ rows, columns }) => {
+  tables.forEach(({ rows, columns, titleCurrencies }) => {
     const currencyIndex = columns.find(({ field }) => field?.key === 'currency')?.index;
     const moneyColumns = columns.filter(({ field }) => field?.kind === 'money');
     for (let at = 0; at < rows.length && votes.length < ROWS_THAT_VOTE; at += 1) {
@@ -23,7 +32,9 @@ export const currencyOfTables = (tables, usual) => {
         filled
           .map(
             ({ index, heading }) =>
-              splitAmount(cells[index], usual).currencies ?? currenciesOfHeading(heading, usual)
+              splitAmount(cells[index], usual).currencies ??
+              currenciesOfHeading(heading, usual) ??
+              titleCurrencies
           )
           .find(Boolean);
       if (currencies && !currencies.includes(usual)) votes.push(currencies[0]);

@@ -1,6 +1,6 @@
 import { foldText, groupInto, inChunks, letScreenDraw, memoizeByValue } from '../../utilities';
 import { ROWS_PER_SLICE } from './columns';
-import { changesFor } from './pieceChanges';
+import { changesFor, fieldsChangedBy } from './pieceChanges';
 
 // Anything shorter is a hallmark such as 925, which many pieces share.
 const SHORTEST_SERIAL = 5;
@@ -17,8 +17,9 @@ const firstIn = (candidates, isSought) => {
   return undefined;
 };
 
+// A spreadsheet drops leading zeros.
 const serialOf = piece => {
-  const serial = foldText(piece.serialNumber ?? '').replace(/[\s.-]/g, '');
+  const serial = foldText(piece.serialNumber ?? '').replace(/^0+|[\s.-]/g, '');
   return serial.length >= SHORTEST_SERIAL && /\d/.test(serial) ? serial : undefined;
 };
 
@@ -61,7 +62,9 @@ export const findKnownPieces = async (rows, context) => {
     for (const slice of inChunks(left, ROWS_PER_SLICE)) {
       slice.forEach(row => {
         const candidates = piecesByKey.get(keyOf(row.piece));
-        const piece = firstIn(candidates, one => isAllowed(changesFor(one, row, context), one));
+        const piece = firstIn(candidates, one =>
+          isAllowed(changesFor(one, row, context), one, row)
+        );
         if (!piece) return;
         pair(row, piece);
         candidates.delete(piece);
@@ -90,6 +93,16 @@ export const findKnownPieces = async (rows, context) => {
   // A column added to the sheet changes every row, but contradicts none of the pieces.
   await pairByValues(nameOf, onlyAdds);
   pairUnique(nameOf, mayShareSerial);
+  // One edited cell makes no new piece of a row that shares its name with others.
+  const isMostlyHere = known.size > rowsLeft().length;
+  const isAlike = (row, piece) =>
+    mayShareSerial(row, piece) &&
+    FACT_KEYS.some(key => piece[key] && piece[key] === row.piece[key]);
+  await pairByValues(
+    nameOf,
+    (changes, piece, row) =>
+      fieldsChangedBy(changes).length === 1 && (isMostlyHere || isAlike(row, piece))
+  );
   // In a sheet that is otherwise here, a row that differs only in its name was renamed.
   if (known.size > rowsLeft().length) {
     pairUnique(

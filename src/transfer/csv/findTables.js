@@ -1,7 +1,13 @@
 import { translate } from '../../localization';
 import { memoizeByValue } from '../../utilities';
 import { countFilled, findHeadings, isFigure, TOP_ROWS } from './findHeadings';
-import { countKnownHeadings, isKnownHeading, isNameHeading, withUnitBelow } from './headings';
+import {
+  countKnownHeadings,
+  headingKeyOf,
+  isKnownHeading,
+  isNameHeading,
+  withUnitBelow,
+} from './headings';
 import { isFormulaError } from './words';
 
 const RULED_LINE = /^(?:`{3}|[-=_*]{3,})$/;
@@ -54,7 +60,9 @@ const joinGroups = (upper, lower) => {
     const isRepeated = lower.cells.indexOf(own) !== lower.cells.lastIndexOf(own);
     return isKnownHeading(joined) || isRepeated || !isKnownHeading(own) ? joined : own;
   });
-  const spansColumns = lower.cells.some((cell, index) => cell && !upper.cells[index]);
+  const spansColumns = lower.cells.some(
+    (cell, index) => cell && (!upper.cells[index] || upper.cells[index] === upper.cells[index - 1])
+  );
   return joinedCount > 0 && spansColumns && countKnownHeadings(lower.cells) > 1
     ? headings
     : undefined;
@@ -90,6 +98,40 @@ const createHeadingTest = () => {
   };
 };
 
+/** The columns at which the same headings begin again, as in Item, Price, Item, Price. */
+const startsOfBlocks = headings => {
+  const keys = headings.map(headingKeyOf);
+  const name = headings.findIndex(isNameHeading);
+  const repeatsBy = shift =>
+    keys[name + shift] === keys[name] &&
+    headings
+      .slice(0, shift)
+      .some(
+        (heading, at) => at !== name && keys[at + shift] === keys[at] && isKnownHeading(heading)
+      );
+  return [0, ...[...keys.keys()].filter(shift => name >= 0 && shift > name && repeatsBy(shift))];
+};
+
+/** Tables that stand side by side become one each. Their cells keep their columns. */
+const splitBlocks = table => {
+  const starts = startsOfBlocks(table.written);
+  if (starts.length === 1) return table;
+  return starts.map((start, at) => {
+    const isInside = column => column >= start && column < (starts[at + 1] ?? Infinity);
+    const inside = cells => cells.map((cell, column) => (isInside(column) ? cell : ''));
+    const rows = table.rows.map(row => {
+      const pictures = row.pictures?.filter(({ column }) => isInside(column));
+      return { ...row, cells: inside(row.cells), pictures: pictures?.[0] && pictures };
+    });
+    return {
+      ...table,
+      title: undefined,
+      written: inside(table.written),
+      rows: rows.filter(({ cells }) => cells.some(Boolean)),
+    };
+  });
+};
+
 const finishTable = ({ written, rows, ...table }) => {
   const columnCount = rows.reduce(
     (most, { cells }) => (cells.length > most ? Math.max(most, filledWidthOf(cells)) : most),
@@ -111,6 +153,7 @@ const finishTable = ({ written, rows, ...table }) => {
  * Divides a sheet's rows, none of them empty, into `tables` and `otherRows`: titles, ruled
  * lines and repeated headings. In a table:
  * - `headings` has a name for every column, and `headingRow` is absent where the sheet has none;
+ * - `title` is the lone cell above the headings, if any;
  * - a row with more than `width` filled cells runs past the headings.
  */
 export const findTables = rows => {
@@ -130,17 +173,24 @@ export const findTables = rows => {
     const isRepeat = repeatsHeadings(row.cells);
     if (!table || isRepeat || headsTable(row.cells)) {
       const above = table?.rows.at(-1);
-      if (above === rows[at - 1] && above && countFilled(above.cells) === 1) {
-        above.isAboveHeadings = true;
-      }
       const { written, last, takesUpper } = headingsAt(rows, at);
+      const titleRow = rows[at - (takesUpper ? 2 : 1)];
+      const hasTitle = !!titleRow && countFilled(titleRow.cells) === 1;
+      if (hasTitle) titleRow.isAboveHeadings = true;
+      const title = hasTitle ? titleRow.cells.find(Boolean) : undefined;
       if (takesUpper) (above === rows[at - 1] ? table.rows : otherRows).pop();
-      if (!isRepeat) tables.push({ written, headingRow: row.number, rows: [] });
+      if (!isRepeat) tables.push({ title, written, headingRow: row.number, rows: [] });
       if (isRepeat) otherRows.push(row);
       headingCells = row.cells;
       at = last;
     } else if (saysNothing(row)) otherRows.push(row);
     else table.rows.push(row);
   }
-  return { tables: tables.filter(table => table.rows.length > 0).map(finishTable), otherRows };
+  return {
+    tables: tables
+      .flatMap(splitBlocks)
+      .filter(table => table.rows.length > 0)
+      .map(finishTable),
+    otherRows,
+  };
 };

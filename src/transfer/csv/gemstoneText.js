@@ -13,12 +13,29 @@ const CARAT_WITH_UNIT = new RegExp(
   `(?<![\\d./])${NUMBER} ?${CARAT_UNIT}(?!\\.? ?(?:(?:yellow|white|rose) )?gold\\b)`,
   'i'
 );
+const UNIT_AT_END = new RegExp(` ?${CARAT_UNIT}$`, 'i');
 const CARAT_AT_END = / (\d{0,6}[.,]\d+)$/;
 const COUNT_AFTER = /(?:× ?|(?<![a-z\d])(?<!\d )x ?)(\d+)(?![\d.,]| ?mm)/i;
 const COUNT_BEFORE = /^(\d+)(?: ?[x×](?: |$)| ?×| )(?!mm\b|[x×\d])/i;
 const CARAT_OF_EACH = /\b(?:each|ea\b\.?|apiece|per stone)/i;
 const COUNT_TIMES_CARAT = new RegExp(`\\d ?[x×] ?${NUMBER} ?${CARAT_UNIT}`, 'i');
 const CARAT_OF_ALL = /\b(?:in total|total(?: weight)?|tw|in all)\b/i;
+
+const FRACTION_OF_CARAT = /(?<![\d./])(?:(\d{1,2})[ -])?([1-7])\/([2-8]|10)(?= ?(?:c|tcw|$))/i;
+const POINTS = /(?<![\d.,])(\d{1,2}) ?(?:pts?|points?|pointer)\b\.?/i;
+const ROUGHLY = /(?:\b(?:approx(?:imately)?|about)\b\.?|~) ?(?=[\d.])/i;
+// Another weight, or the start of a range of weights, is no part of a stone's name.
+const LEFTOVER_WEIGHT = /\d[.,]\d+ ?(?:-|–|to)? *$/;
+const KARAT_OF_GOLD = /^(?:9|14|15|18|22|24)$/;
+const COUNT_WORDS = wordsIn('counts');
+const LEADING_COUNT_WORD = new RegExp(
+  `^(?:${COUNT_WORDS.join('|')}|an?)(?= (?!carat|stone|tone))`,
+  'i'
+);
+const BETWEEN_PHRASES = new RegExp(
+  `,(?!\\d)|(?<!\\d),|\\n| [&+] | (?:and|with) (?=\\d|(?:${COUNT_WORDS.join('|')}|an?) )|(?<=\\d ?ct) (?:and|with) `,
+  'i'
+);
 
 const either = name => `(?:${wordsIn(name).join('|')})`;
 const CLARITY = '(?:FL|IF|VVS[12]?|VS[12]?|SI[123]?|I[123])';
@@ -48,11 +65,22 @@ export const writeStoneField = (stones, key) =>
     ? writeList(stones.map(stone => String(stone[key] ?? '')))
     : '';
 
+/** Writes "1 1/2 ct", "25 pts" and "about 2 ct" as plain carats. */
+const withPlainCarats = text =>
+  text
+    .replace(ROUGHLY, '')
+    .replace(POINTS, (_, points) => `${points / 100} ct`)
+    .replace(FRACTION_OF_CARAT, (_, whole, above, below) =>
+      String(Math.round((Number(whole ?? 0) + above / below) * 100) / 100)
+    );
+
+const figureOfCount = word => Math.max(COUNT_WORDS.indexOf(word.toLowerCase()), 0) + 1;
+
 // No stone weighs a thousand carats, so either mark is a decimal mark.
 const readStoneText = (key, text = '') =>
   readField(
     FIELD_BY_KEY[key],
-    key === 'carat' ? text.replace(new RegExp(` ?${CARAT_UNIT}$`, 'i'), '') : text,
+    key === 'carat' && text ? withPlainCarats(text).replace(UNIT_AT_END, '') : text,
     { decimalMark: text.includes(',') ? ',' : '.' }
   );
 
@@ -61,7 +89,10 @@ const pickApart = phrase => {
   const whole = Object.keys(WHOLE_PHRASES).find(key => WHOLE_PHRASES[key].test(phrase));
   if (whole) return { [whole]: phrase };
 
-  let rest = phrase.replace(/\s+/g, ' ');
+  let rest = withPlainCarats(phrase.replace(/\s+/g, ' ')).replace(
+    LEADING_COUNT_WORD,
+    figureOfCount
+  );
   const take = pattern => {
     const found = pattern.exec(rest);
     if (found) rest = rest.replace(pattern, ' ').trim();
@@ -76,7 +107,9 @@ const pickApart = phrase => {
   const color = take(GRADES.color);
   // A comma may have parted a pair of brackets.
   const type = rest.replace(/\( *\)|\( *$|^ *\)$/g, '').replace(/^[ :-]|[ :@-]{1,3}$/g, '');
-  return { type, count, carat, isEach, clarity, color };
+  const isUnclear = carat && (CARAT_WITH_UNIT.test(type) || LEFTOVER_WEIGHT.test(type));
+  const mayBeKarat = !isTotal && KARAT_OF_GOLD.test(carat);
+  return { type, count, carat, isEach, clarity, color, isUnclear, mayBeKarat };
 };
 
 /** The stone with what a later phrase says of it; undefined where that is said already. */
@@ -96,7 +129,7 @@ const phrasesOf = item => {
     return [{ type: unescapeItem(exported[1]), count: exported[2], carat: exported[3] }];
   }
   return item
-    .split(/,(?!\d)|(?<!\d),|\n| [&+] /)
+    .split(BETWEEN_PHRASES)
     .map(part => part.trim())
     .filter(Boolean)
     .map(pickApart);
@@ -116,6 +149,7 @@ const stoneTextsOf = cell => {
 };
 
 const stoneOf = (texts, at) => {
+  if (texts.isUnclear) return undefined;
   const stone = { id: `stone-${at + 1}` };
   for (const { key } of GEMSTONE_FIELDS) {
     const { value, problem } = readStoneText(key, texts[key]);
@@ -129,7 +163,11 @@ const stoneOf = (texts, at) => {
 
 /** Reads our own form, and lists as people type them, into `{ value }` or `{ problem }`. */
 export const readGemstones = cell => {
-  const stones = cell.length > LONGEST_CELL ? [] : stoneTextsOf(cell).map(stoneOf);
+  const texts = cell.length > LONGEST_CELL ? [] : stoneTextsOf(cell);
+  if (texts.some(({ type, mayBeKarat }) => mayBeKarat && /diamond/i.test(type))) {
+    return { problem: 'mayBeKarat' };
+  }
+  const stones = texts.map(stoneOf);
   return stones.length > 0 && stones.every(Boolean)
     ? { value: stones }
     : { problem: 'notGemstones' };

@@ -31,7 +31,15 @@ test.each([
   ['7 mm pearl', '7 mm pearl×1'],
   ['Opal 8 x 6 mm', 'Opal 8 x 6 mm×1'],
   ['Opal 8×6 mm', 'Opal 8\\×6 mm×1'],
-  ['Diamond 1/2 ct', 'Diamond 1/2 ct×1'],
+  ['Diamond 1/2 ct', 'Diamond×1 0.5'],
+  ['1 1/2 ct sapphire', 'sapphire×1 1.5'],
+  ['10 pt diamond', 'diamond×1 0.1'],
+  ['approx 2ct aquamarine', 'aquamarine×1 2'],
+  ['two rubies and a pearl', 'rubies×2; pearl×1'],
+  ['Ruby 1ct and diamond 0.5ct', 'Ruby×1 1; diamond×1 0.5'],
+  ['black and white diamond', 'black and white diamond×1'],
+  ['40 diamonds 9 ct total', 'diamonds×40 9'],
+  ['Diamond×1 18', 'Diamond×1 18'],
 ])('%s reads as %s', (cell, written) => {
   expect(writeGemstones(readGemstones(cell).value)).toBe(written);
 });

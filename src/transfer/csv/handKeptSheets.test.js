@@ -68,6 +68,47 @@ describe('the cells must agree with the heading', () => {
     expect(plan.columns.flatMap(({ guesses }) => guesses)).toEqual([]);
   });
 
+  test('headings may be put as she would say them', async () => {
+    expect(
+      await read(
+        "Item,Where I got it,What I paid,What it's worth,Who gets it",
+        'Cuff,Fair,20,50,Ann'
+      )
+    ).toEqual([
+      {
+        purchaseStore: 'Fair',
+        purchasePrice: 2000,
+        appraisals: [{ appraisedValue: 5000 }],
+        meantFor: 'Ann',
+      },
+    ]);
+  });
+
+  test('a stock number is a name only where there is no better one', async () => {
+    const namesIn = async text => (await app.preview(text)).pieces.map(({ name }) => name);
+    expect(await namesIn('Item,Description\nR-001,Opal ring')).toEqual(['Opal ring']);
+    expect(await namesIn('Item,Price\nR-001,5')).toEqual(['R-001']);
+  });
+
+  test('the year of an antique may be its age', async () => {
+    const lines = ['Item,Year,Price', 'Brooch,1860,120'];
+    expect(await read(...lines)).toEqual([{ purchasePrice: 12000, notes: 'Year: 1860' }]);
+    expect(await answering(lines, 'purchaseDate')).toMatchObject([{ purchaseDate: '1860' }]);
+  });
+
+  test('an earlier valuation is no problem', async () => {
+    const plan = await app.preview('Item,Valuation 2015,Valuation 2022\nCuff,120,180');
+    expect(plan.problems).toEqual([]);
+  });
+
+  test.each(['18ct diamond ring', '"Diamond, 9ct"', 'diamonds 0.10-0.15ct'])(
+    '%s gives no stone a carat',
+    async cell => {
+      const [piece] = await read('Item,Stones', `Ring,${cell}`);
+      expect(piece).toEqual({ notes: `Stones: ${cell.replace(/"/g, '')}` });
+    }
+  );
+
   test('a column that does not fit is one problem', async () => {
     const plan = await app.preview('Item,Value\nCuff,sentimental\nPin,priceless');
     expect(plan.problems).toMatchObject([{ row: 2, problem: 'otherColumn' }]);
@@ -117,6 +158,35 @@ describe('no guess takes a piece out of the collection', () => {
   test('a doubt is no sale and no gift', async () => {
     const plan = await app.preview('Item,Given to,Sold to\nA,TBD,\nB,Sara?,\nC,,pending');
     expect(plan.pieces.map(({ status }) => status).join()).toBe('owned,owned,owned');
+  });
+
+  test.each([
+    ['Given to', 'Me by Dad'],
+    ['Given to', 'Mom by her aunt'],
+    ['Given to', 'Jeweler for repair'],
+    ['Given to', 'Sara to borrow'],
+    ['Gift from', 'I bought it'],
+    ['Status', 'Lost?'],
+  ])('%s of "%s" only goes to Notes', async (heading, cell) => {
+    expect(await read(`Item,${heading}`, `Cuff,${cell}`)).toEqual([
+      { notes: `${heading}: ${cell}` },
+    ]);
+  });
+
+  test('a status keeps its year', async () => {
+    expect(await read('Item,Status', 'Cuff,Sold 2019')).toEqual([
+      { status: 'sold', notes: 'Status: Sold 2019' },
+    ]);
+  });
+
+  test('a title such as "Sold items" is asked about, and a row’s own cell outranks it', async () => {
+    const text = 'Item,Size,Status\nA,5,\nSold items,,\nB,6,\nC,7,Owned\nRings,,\nD,8,';
+    const plan = await app.preview(text);
+    expect(plan.pieces.map(({ status }) => status).join()).toBe('owned,owned,owned,owned');
+    expect(plan.pieces[1].notes).toBe('Listed under: Sold items');
+    const answered = await app.preview(text, { flips: { [plan.titleGuesses[0].id]: 'sold' } });
+    expect(answered.pieces.map(({ status }) => status).join()).toBe('owned,sold,owned,owned');
+    expect((await app.preview('SOLD\nItem,Sold for\nA,40')).titleGuesses).toEqual([]);
   });
 
   test('a buyer may be whoever bought it for her', async () => {
@@ -212,6 +282,34 @@ describe('rows that are no pieces', () => {
     );
   });
 
+  test('sums under any name, other figures and footnotes', async () => {
+    expect(
+      await kindsOf(
+        ...['Item,Price', 'Signet,70', 'Band,30', 'Summe,100', '', 'Average,50', 'Sales tax,8'],
+        ...['Total insured value,900', 'Last updated 5/1/2024,']
+      )
+    ).toBe('new new total total total total section');
+  });
+
+  test('wishes', async () => {
+    expect(await kindsOf('Item,Price', 'Band,30', '', 'Wish list', 'Item,Cost', 'Tiara,900')).toBe(
+      'new section wish'
+    );
+    expect(await kindsOf('Item,Status', 'Band,Owned', 'Tiara,Wishlist')).toBe('new wish');
+  });
+
+  test('tables side by side are each read', async () => {
+    const plan = await app.preview('Item,Price,,Item,Price\nBand,30,,Rope,200\nPin,5,,,');
+    expect(
+      plan.pieces.map(({ name, purchasePrice, notes }) => [name, purchasePrice, notes])
+    ).toEqual([
+      ['Band', 3000, undefined],
+      ['Rope', 20000, undefined],
+      ['Pin', 500, undefined],
+    ]);
+    expect(new Set(plan.rows.map(({ id }) => id)).size).toBe(3);
+  });
+
   test('pieces that only look like them', async () => {
     expect(
       await kindsOf(
@@ -219,6 +317,10 @@ describe('rows that are no pieces', () => {
         ...['Total eclipse pin,5', 'Studs 1ct total,300', 'Gold ring,']
       )
     ).toBe('new new new new new new new');
+    expect(await kindsOf('Item,Price', 'Pearls,', 'Band,30', 'Earrings,', 'Pin,5')).toBe(
+      'new new new new'
+    );
+    expect(await kindsOf('Item,Price', 'Signet,70', 'Band,30', 'Opal pin,100')).toBe('new new new');
   });
 
   test('she can take one after all, and leave out any other', async () => {
@@ -240,6 +342,7 @@ describe('rows that are no pieces', () => {
   test.each([
     [',Appraisal,,Purchase,', 'Item,Date,Value,Date,Price'],
     ['Item,Appraisal,,Purchase,', ',Date,Value,Date,Price'],
+    ['Item,Appraisal,Appraisal,Purchase,Purchase', ',Date,Value,Date,Price'],
   ])('headings may take two rows: %s', async (upper, lower) => {
     const plan = await app.preview(linesOf([upper, lower, 'Band,5/20/2024,300,3/14/2019,95']));
     expect(plan.rows).toHaveLength(1);
@@ -274,6 +377,22 @@ describe('values as people and programs write them', () => {
   ])('%s is written %s', async (currency, cell, purchasePrice) => {
     const plan = await readIn({ currency }, 'Name,Price', `Cuff,${cell}`);
     expect([plan.currency, fieldsOf(plan)]).toEqual([currency, [{ purchasePrice }]]);
+  });
+
+  test('a currency counts wherever the sheet names it, and an unknown one is not hers', async () => {
+    expect((await app.preview('All prices in euros\nName,Price\nA,10')).currency).toBe('EUR');
+    expect(await read('Name,Price (GBP),Price (USD)', 'A,10,13')).toEqual([
+      { purchasePrice: 1300, notes: 'Price (GBP): 10' },
+    ]);
+    expect(await read('Name,Price,Currency', 'A,10,USD', 'B,200,pesos')).toEqual([
+      { purchasePrice: 1000 },
+      { notes: 'Price: 200\nCurrency: pesos' },
+    ]);
+  });
+
+  test('a ditto repeats the cell above', async () => {
+    const pieces = await read('Name,Store', 'A,Fair', 'B,""""', 'C,Ditto');
+    expect(pieces.map(piece => piece.purchaseStore)).toEqual(['Fair', 'Fair', 'Fair']);
   });
 
   test('Excel’s months', async () => {

@@ -6,7 +6,7 @@ import { WORDS } from './words';
 const LONGEST_HEADING = 100;
 // HomeBox starts each of its headings with HB.
 const FILLER =
-  /^(?:of|the|hb|html|optional|required|d{1,2}|m{1,2}|y{2}|y{4}|y|n|yes|(?:19|20)\d\d)$/;
+  /^(?:of|the|i|it|its|s|my|hb|html|optional|required|d{1,2}|m{1,2}|y{2}|y{4}|y|n|yes|(?:19|20)\d\d)$/;
 
 export const wordsOfHeading = heading =>
   foldText(heading.slice(0, LONGEST_HEADING).replace(/([a-z])([A-Z])/g, '$1 $2'))
@@ -34,6 +34,9 @@ export const looseFieldsOf = key =>
 
 /** "Date" and "Acquired" say when a piece came, which is a purchase unless the row shows a gift. */
 export const isArrivalKey = key => keysIn(WORDS.arrivalHeadings).includes(key);
+
+/** "Date" and "Year" may also say how old a piece is. */
+export const isAgeKey = key => keysIn(WORDS.ageHeadings).includes(key);
 
 /** The keys of the headings that propose each field outright, the likeliest first. */
 export const HEADING_KEYS = new Map(

@@ -1,6 +1,7 @@
 import { shareThatFits } from './cellsFit';
 import { FIELD_BY_KEY, headingOf, isDateField, SHEET_FIELDS, TO_NOTES } from './columns';
-import { HEADING_KEYS, headingKeyOf, isArrivalKey, looseFieldsOf } from './headings';
+import { currenciesOfHeading } from './currencies';
+import { HEADING_KEYS, headingKeyOf, isAgeKey, isArrivalKey, looseFieldsOf } from './headings';
 import { isPieceId } from './rowIds';
 import { answerIn, meansNothing } from './words';
 
@@ -28,7 +29,21 @@ const fieldsProposedBy = ({ key }) =>
 
 /** Of "Value 2019" and "Value 2024", the later is the value. */
 const yearOf = ({ heading }) => /\b\d{4}\b/.exec(heading)?.[0] ?? 0;
-const latestFirst = (a, b) => yearOf(b) - yearOf(a);
+
+/** Of "Price (GBP)" and "Price (USD)", the one in her own currency is the price. */
+const isForeign = ({ heading }, currency) =>
+  currenciesOfHeading(heading, currency)?.includes(currency) === false;
+
+const likeliestFirst = currency => (a, b) =>
+  isForeign(a, currency) - isForeign(b, currency) || yearOf(b) - yearOf(a);
+
+/** R-001 is a name only where no column holds better ones. */
+const holdsCodes = ({ samples }) =>
+  samples.every(cell => /^[a-z]{1,4}[ ./#-]?\d+[a-z]?$/i.test(cell));
+
+/** Nobody who keeps a sheet today bought anything before 1940. */
+const holdsAges = ({ key, samples }) =>
+  isAgeKey(key) && samples.some(cell => /^1\d{3}$/.test(cell) && cell < 1940);
 
 const isAmountOrDate = field => field.kind === 'money' || isDateField(field);
 
@@ -51,6 +66,7 @@ export const isExportedTable = ({ headings, rows }) => {
 /** What the steps share: how well a column fits a field, and what is still to be matched. */
 const startMatching = (columns, tableKeys, context) => ({
   tableKeys,
+  currency: context.currency,
   fit: (column, field) => shareThatFits(column, field, context),
   isFree: field => !columns.some(column => column.target === field.key),
   undecided: () => columns.filter(column => !column.target && !column.readings),
@@ -80,17 +96,19 @@ const rivalOf = (column, field, { fit, isFree }) =>
   );
 
 const matchByHeading = (isEnough, matching) => {
-  const { fit, isFree, undecided } = matching;
+  const { currency, fit, isFree, undecided } = matching;
   FIELDS_IN_TURN.forEach(field => {
     if (!isFree(field) || (field.part === 'stones' && isFree(FIELD_BY_KEY.gemstones))) return;
     const fitting = HEADING_KEYS.get(field)
       .flatMap(key =>
         undecided()
           .filter(column => column.key === key)
-          .sort(latestFirst)
+          .sort(likeliestFirst(currency))
       )
       .filter(column => isEnough(fit(column, field), field, column));
-    const column = fitting.find(candidate => !rivalOf(candidate, field, matching)) ?? fitting[0];
+    const isDoubtful = candidate =>
+      field.key === 'name' ? holdsCodes(candidate) : rivalOf(candidate, field, matching);
+    const column = fitting.find(candidate => !isDoubtful(candidate)) ?? fitting[0];
     if (column) column.target = field.key;
   });
 };
@@ -126,7 +144,7 @@ const matchLoosely = (column, { tableKeys, fit, isFree }) => {
   const values = readings.filter(({ kind }) => kind !== 'answer');
 
   if (answers.length > 0) ask(column, answers);
-  else if (values.length > 0 && isRepeated) ask(column, values);
+  else if (values.length > 0 && (isRepeated || holdsAges(column))) ask(column, values);
   else if (values.length > 0) {
     column.readings = values;
     // An empty "Purchase date" beside it shows that this column is some other date.
@@ -143,11 +161,11 @@ const sendToNotes = (column, { fit, isFree }) => {
     cell => meansNothing(cell) || answerIn(cell, true) !== undefined
   );
   column.target = TO_NOTES;
+  const proposed = fieldsProposedBy(column);
   column.misfit =
     !isAnswers &&
-    fieldsProposedBy(column).find(
-      field => isFree(field) && field.key !== 'id' && fit(column, field) < MOST
-    );
+    proposed.every(field => fit(column, field) < MOST) &&
+    proposed.find(field => isFree(field) && field.key !== 'id');
 };
 
 /* eslint-enable no-param-reassign */

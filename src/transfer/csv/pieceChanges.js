@@ -16,6 +16,9 @@ const FIELD_BY_STORED_KEY = new Map(
 );
 const COMPARED_APART = ['type', 'id', 'createdAt', 'status', 'notes', 'gemstones', 'appraisals'];
 
+/** A spreadsheet saves 0456789 as 456789, and 6.50 as 6.5. */
+const isSavedAs = (stored, read) => /^[\d.]+$/.test(stored) && String(Number(stored)) === read;
+
 /** Whether a stored row of a list has all that the sheet says of it. */
 const hasAllOf = (stored, read) =>
   !!stored && Object.keys(read).every(key => key === 'id' || isSameValue(stored[key], read[key]));
@@ -89,7 +92,9 @@ export const changesFor = (stored, row, { labels, today, newId }) => {
     // "Gift? Yes" is also true of an inherited piece, and of one that only names its giver.
     const isSameGift =
       read[key] === 'gift' && key === 'giftKind' && !row.table.isOwnExport && isGift(stored);
-    if (!COMPARED_APART.includes(key) && !isSameLabel && !isSameGift) offer(key, read[key]);
+    const isResaved = field?.kind === 'text' && isSavedAs(stored[key], read[key]);
+    if (!COMPARED_APART.includes(key) && !isSameLabel && !isSameGift && !isResaved)
+      offer(key, read[key]);
     if (changes[key] && field && key !== field.key) offer(field.key, read[field.key]);
   }
   if (read.gemstones) offer('gemstones', gemstonesAfter(stored, read.gemstones, newId));

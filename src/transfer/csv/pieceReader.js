@@ -1,4 +1,4 @@
-import { NAME_FIELD, STATUSES } from '../../records';
+import { isGift, NAME_FIELD, STATUSES } from '../../records';
 import { clipText, memoizeByValue, tidyLine, tidyLines } from '../../utilities';
 import { createColumnReader } from './columnReaders';
 import { FIELD_BY_KEY, isDateField, LEFT_OUT } from './columns';
@@ -26,6 +26,14 @@ const remarkOnStatement = (draft, { topic, answer }) => {
   if (draft.isContradicted && answer) return { problem: 'twoStatuses' };
   return topic === 'owned' && !answer && !draft.piece.status ? { problem: 'notOwned' } : undefined;
 };
+
+/** A row's own cell outranks what the title above it says. */
+const outranks = ({ topic, answer }, { topics }) =>
+  topics.includes(topic) ||
+  (answer && STATUSES.includes(topic) && topics.some(one => STATUSES.includes(one)));
+
+const isOfTopic = (piece, topic) =>
+  topic === 'gift' ? isGift(piece) : [piece.status, piece.giftKind].includes(topic);
 
 const fillPlainly = (draft, step, result) => {
   const failure = putValue(draft, step.field, result);
@@ -61,9 +69,9 @@ const fillLoosely = (draft, step, cell, cells) => {
 };
 
 /**
- * Returns a function from a row's cells to `{ piece, problems, extraNotes }`. What cannot be stored in
- * a field joins the piece's Notes as `extraNotes`. `findings` gathers, by loose column, the fields
- * that were `used` and an `example` of a cell in doubt.
+ * Returns a function from a row's cells, and the meaning of the title above it, to `{ piece,
+ * problems, extraNotes }`. What cannot be stored in a field joins the piece's Notes as `extraNotes`.
+ * `findings` gathers, by loose column, the fields that were `used` and an `example` of a cell in doubt.
  */
 export const createPieceReader = (columns, context, findings) => {
   const indexOf = key => columns.find(({ target }) => target === key)?.index;
@@ -94,12 +102,15 @@ export const createPieceReader = (columns, context, findings) => {
     .map(stepOf);
   const statingSteps = steps.filter(({ mayState }) => mayState);
 
-  return cells => {
+  return (cells, title) => {
     const statements = [];
     for (const step of statingSteps) {
       const result = cells[step.index] && step.reads[0](cells[step.index], cells);
       if (result?.topic) statements.push({ ...result, step });
     }
+    const heedsTitle = !!title?.topics && !statements.some(one => outranks(one, title));
+    if (heedsTitle && title.topic)
+      statements.push({ topic: title.topic, answer: true, isNoted: true });
     const draft = startDraft(statements);
     const { piece } = draft;
     const problems = [];
@@ -132,6 +143,11 @@ export const createPieceReader = (columns, context, findings) => {
       const remark = !statement.isNoted && remarkOnStatement(draft, statement);
       if (remark) settle(statement.step, remark);
     });
+
+    if (heedsTitle && (title.topic || !title.topics.some(topic => isOfTopic(piece, topic)))) {
+      title.onDoubt();
+      if (!title.topic) extraNotes.push({ column: context.width, text: title.note });
+    }
 
     const { notes: ownNotes, status: statedStatus } = piece;
     piece.status ??= 'owned';

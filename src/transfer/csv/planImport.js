@@ -1,7 +1,7 @@
 import { isUndone } from '../../records';
 import { inChunks, letScreenDraw } from '../../utilities';
 import { headingOf, LEFT_OUT, ROWS_PER_SLICE, SHEET_FIELDS, TO_NOTES } from './columns';
-import { currencyOfTables } from './currencies';
+import { currenciesOfTitles, currencyOfTables } from './currencies';
 import { decideRows } from './decideRows';
 import { findKnownPieces } from './findKnownPieces';
 import { isNameHeading } from './headings';
@@ -10,15 +10,12 @@ import { changesFor, fieldsChangedBy } from './pieceChanges';
 import { readRows } from './readRows';
 import { createRowIds, nextIdAfter } from './rowIds';
 import { describeColumn, settleTable } from './settleTable';
+import { createTitles } from './titles';
 
 const TARGETS = {
   toNotes: TO_NOTES,
   leftOut: LEFT_OUT,
-  fields: SHEET_FIELDS.map(field => ({
-    key: field.key,
-    label: headingOf(field),
-    isAmount: field.kind === 'money' || field.kind === 'foreign',
-  })),
+  fields: SHEET_FIELDS.map(field => ({ key: field.key, label: headingOf(field) })),
 };
 
 // More than a table can have, so that a column keeps its id whichever sheets are chosen.
@@ -33,11 +30,18 @@ const likeliestSheetIn = sheets => {
   return scores.indexOf(Math.max(...scores));
 };
 
-const tablesOf = sheets =>
+const tablesOf = (sheets, currency) =>
   sheets
-    .flatMap(({ tables, name, numberTexts }, sheetIndex) =>
-      tables.map(table => ({ ...table, sheetIndex, sheetName: name, numberTexts }))
-    )
+    .flatMap(({ tables, otherRows, name, numberTexts }, sheetIndex) => {
+      const titleCurrencies = currenciesOfTitles(otherRows, currency);
+      return tables.map(table => ({
+        ...table,
+        sheetIndex,
+        sheetName: name,
+        numberTexts,
+        titleCurrencies,
+      }));
+    })
     .map((table, at) => ({ ...table, firstColumnId: at * COLUMN_IDS_PER_TABLE }));
 
 const hasNameColumn = ({ columns }) => columns.some(({ target }) => target === 'name');
@@ -85,8 +89,8 @@ const arrangeRows = (rows, sheets, chosen) => {
     (a, b) => a.table.sheetIndex - b.table.sheetIndex || a.number - b.number
   );
   all.forEach(row => {
-    const { sheetIndex } = row.table;
-    row.id = `${sheetIndex}.${row.number}`;
+    const { sheetIndex, firstColumnId } = row.table;
+    row.id = `${sheetIndex}.${firstColumnId}.${row.number}`;
     row.place = chosen.length > 1 ? `${row.number} (${sheets[sheetIndex].name})` : row.number;
   });
   return all;
@@ -102,7 +106,7 @@ const arrangeRows = (rows, sheets, chosen) => {
 export const planImport = async ({ fileName, sheets }, answers, context) => {
   const chosenSheets = answers.sheets ?? [likeliestSheetIn(sheets)];
   const tables = [];
-  for (const table of tablesOf(sheets).filter(({ sheetIndex }) =>
+  for (const table of tablesOf(sheets, context.currency).filter(({ sheetIndex }) =>
     chosenSheets.includes(sheetIndex)
   )) {
     tables.push(await settleTable(table, answers, context));
@@ -114,9 +118,10 @@ export const planImport = async ({ fileName, sheets }, answers, context) => {
   const { labelIdOf, created } = createLabelIds(context.labels, context.newId);
   const rowContext = { ...context, currency, labelIdOf, rowIdOf: createRowIds(context.sha256) };
   const findings = new Map();
+  const titles = createTitles(answers.flips);
   let rows = [];
   for (const table of tables.filter(hasNameColumn)) {
-    const read = await readRows(table, rowContext, findings);
+    const read = await readRows(table, rowContext, findings, titles.meaningOf);
     if (!read) return null;
     rows = rows.concat(read);
   }
@@ -140,6 +145,7 @@ export const planImport = async ({ fileName, sheets }, answers, context) => {
       hasNameColumn: hasNameColumn(table),
       columns: table.columns.map(column => describeColumn(column, findings.get(column.id))),
     })),
+    titleGuesses: titles.guesses(),
     rows: arrangeRows(rows, sheets, chosenSheets),
     newLabels: created(),
     hasUnreadPictures: !!sheets[0].hasUnreadPictures,

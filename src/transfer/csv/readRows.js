@@ -1,8 +1,19 @@
-import { letScreenDraw } from '../../utilities';
+import { letScreenDraw, memoizeByValue } from '../../utilities';
 import { FIELD_BY_KEY, headingOf, ROWS_PER_SLICE } from './columns';
 import { createPieceReader } from './pieceReader';
 import { isPieceId } from './rowIds';
 import { createSummaryTest } from './summaryRows';
+import { isWishList } from './titles';
+import { wordsIn } from './words';
+
+// Spelt out in each case, as every cell is looked up.
+const DITTOS = new Set(
+  wordsIn('ditto').flatMap(word => [
+    word,
+    word.toUpperCase(),
+    word[0].toUpperCase() + word.slice(1),
+  ])
+);
 
 /** A category merged down several rows is that of each. A name or an amount is not. */
 const withMergedCells = ({ cells, fromAbove }, columns) => {
@@ -15,14 +26,19 @@ const withMergedCells = ({ cells, fromAbove }, columns) => {
   return filled;
 };
 
+const withoutDittos = (cells, above) =>
+  above && cells.some(DITTOS.has, DITTOS)
+    ? cells.map((cell, index) => (DITTOS.has(cell) && above[index]) || cell)
+    : cells;
+
 /**
  * Reads each of a settled table's rows. One that is no piece has the `kind` of `total`, `section`,
- * `nameless` or `copy`. Resolves to undefined once `context.isStale()`.
+ * `wish`, `nameless` or `copy`. Resolves to undefined once `context.isStale()`.
  */
-export const readRows = async (table, context, findings) => {
-  const { columns, rows, width, isOwnExport, unguard, numberTexts } = table;
+export const readRows = async (table, context, findings, meaningOfTitle) => {
+  const { columns, rows, width, isOwnExport, unguard, numberTexts, titleCurrencies } = table;
   const indexOf = key => columns.find(({ target }) => target === key)?.index;
-  const [nameIndex, idIndex] = [indexOf('name'), indexOf('id')];
+  const [nameIndex, idIndex, statusIndex] = ['name', 'id', 'status'].map(indexOf);
   const labelIdOf = (type, name) => context.labelIdOf(type, name, { allowsSingular: !isOwnExport });
   const readPiece = createPieceReader(
     columns,
@@ -33,6 +49,7 @@ export const readRows = async (table, context, findings) => {
       isOwnExport,
       unguard,
       numberTexts,
+      titleCurrencies,
       labelIdOf,
     },
     findings
@@ -42,10 +59,24 @@ export const readRows = async (table, context, findings) => {
     columns.filter(({ misfit }) => misfit).map(({ index, misfit }) => [index, misfit])
   );
 
+  const tableTitle = meaningOfTitle(table.title) ?? meaningOfTitle(table.sheetName);
+  const isWishStatus = memoizeByValue(isWishList);
+  let title = tableTitle;
+  let above;
+
+  const kindOf = (row, piece) => {
+    const kind = summaryKindOf(row, piece);
+    if (kind === 'section') title = meaningOfTitle(piece.name) ?? tableTitle;
+    const isWish = title?.isWish || isWishStatus(row.cells[statusIndex] ?? '');
+    return kind ?? (isWish ? 'wish' : undefined);
+  };
+
   const readRow = row => {
     const { cells } = row;
-    const read = readPiece(withMergedCells(row, columns));
-    const summaryKind = isPieceId(cells[idIndex]) ? undefined : summaryKindOf(row, read.piece);
+    const isExported = isPieceId(cells[idIndex]);
+    above = isExported ? cells : withoutDittos(withMergedCells(row, columns), above);
+    const read = readPiece(above, title);
+    const summaryKind = isExported ? undefined : kindOf(row, read.piece);
     if (!read.piece.name) return { ...row, table, kind: summaryKind ?? 'nameless' };
 
     const { id, isCopy } = context.rowIdOf(cells, cells[idIndex]);

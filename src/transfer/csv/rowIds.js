@@ -1,7 +1,7 @@
 const UUID = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}$/i;
 
 /** Only a UUID is taken for one of ours: any two sheets may each have an item number 3. */
-export const isPieceId = cell => UUID.test(cell);
+export const isPieceId = cell => cell?.length === 36 && UUID.test(cell);
 
 const asUuid = hex =>
   `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;

@@ -9,9 +9,9 @@ const ROWS_THAT_SHOW_COUNTING = 50;
 /** A column that only numbers the rows says nothing of the pieces, and shifts when a row is added. */
 const isCounter = (rows, { index, target }) => {
   const numbers = rows
+    .slice(0, ROWS_THAT_SHOW_COUNTING)
     .map(cells => cells[index])
-    .filter(cell => /^\d+\.?$/.test(cell))
-    .slice(0, ROWS_THAT_SHOW_COUNTING);
+    .filter(cell => /^\d+\.?$/.test(cell));
   return (
     target === TO_NOTES &&
     numbers.length > 1 &&

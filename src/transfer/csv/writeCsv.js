@@ -58,7 +58,8 @@ export const writeCsv = async (pieces, { labels, currency }, append) => {
   const cellWriters = EXPORTED.map(field => {
     const valueOf = valueGetterOf(field, currency);
     const textOf = textWriterOf(field, labels);
-    const write = VALUE_KINDS.includes(field.kind) ? textOf : value => guardText(textOf(value));
+    const guard = memoizeByValue(guardText);
+    const write = VALUE_KINDS.includes(field.kind) ? textOf : value => guard(textOf(value));
     return piece => {
       const value = valueOf(piece);
       return value === undefined ? undefined : write(value);

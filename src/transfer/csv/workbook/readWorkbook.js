@@ -12,12 +12,23 @@ const MAX_UNPACKED_MEGABYTES = 50;
 const ZIP_START = [0x50, 0x4b, 0x03, 0x04];
 // An .xls file, and also any workbook that Excel has locked with a password.
 const COMPOUND_FILE_START = [0xd0, 0xcf, 0x11, 0xe0];
+// An .xls file holds its PNG and JPEG pictures as they are.
+const PICTURE_STARTS = [
+  [0x89, 0x50, 0x4e, 0x47],
+  ...[0xe0, 0xe1, 0xdb].map(marker => [0xff, 0xd8, 0xff, marker]),
+];
 const PICTURE_PATH = /^(?:xl\/media|Pictures|Thumbnails)\//;
 const PICTURES_IN_CELLS_PATH = /^xl\/(?:richData\/richValueRel|cellimages)\.xml$/i;
 
 const refusal = (reason, params) => new UserError(`csv:refusals.${reason}`, params);
 
-const startsWith = (bytes, start) => start.every((byte, at) => bytes[at] === byte);
+const startsWith = (bytes, start, from = 0) => start.every((byte, at) => bytes[from + at] === byte);
+
+const holds = (bytes, start) => {
+  let at = bytes.indexOf(start[0]);
+  while (at >= 0 && !startsWith(bytes, start, at)) at = bytes.indexOf(start[0], at + 1);
+  return at >= 0;
+};
 
 export const isWorkbook = firstBytes =>
   startsWith(firstBytes, ZIP_START) || startsWith(firstBytes, COMPOUND_FILE_START);
@@ -48,7 +59,10 @@ const hasOdsPassword = bytes => {
 };
 
 const openWorkbook = async bytes => {
-  if (startsWith(bytes, COMPOUND_FILE_START)) return readXls(bytes);
+  if (startsWith(bytes, COMPOUND_FILE_START)) {
+    const hasUnreadPictures = PICTURE_STARTS.some(start => holds(bytes, start));
+    return { ...(await readXls(bytes)), hasUnreadPictures };
+  }
   const entries = entriesOf(bytes);
   const has = pattern => entries.some(({ name }) => pattern.test(name));
   if (has(/\.iwa$|(?:^|\/)Index\.zip$/)) throw refusal('numbers');

@@ -63,6 +63,12 @@ describe.each(['xlsx', 'xls', 'ods'])('an .%s file', type => {
   });
 });
 
+test('pictures in an .xls file are remarked on', async () => {
+  const withPicture = Buffer.concat([fixture('xls'), Buffer.from('89504e47', 'hex')]);
+  expect((await app.preview(fixture('xls'))).hasUnreadPictures).toBe(false);
+  expect((await app.preview(withPicture)).hasUnreadPictures).toBe(true);
+});
+
 test('the same workbook in another format is already here', async () => {
   await app.importSheet(fixture('xls'));
   expect((await app.preview(fixture('xlsx'))).placesOf('known')).toHaveLength(5);

@@ -19,7 +19,7 @@ const rowOfPicture = ({ anchor, rowOffset, height }, rowDefs) => {
 
 /**
  * A worksheet's `rows` that are not empty, as `splitRows` gives those of a CSV file. A row may have:
- * - `pictures`, each with a `read()` that resolves to its bytes;
+ * - `pictures`, each with its `column` and a `read()` that resolves to its bytes;
  * - `fromAbove`, the text of cells merged down into it, by column;
  * - `sumColumns`, those in which its formula adds up the column.
  * `numberTexts` holds the texts that stand for numbers, which no decimal mark can put in doubt.
@@ -68,7 +68,8 @@ export const rowsOfWorksheet = (worksheet, { hasPicturesInCells }) => {
   );
   images.forEach(image => {
     const row = rowsByIndex.get(rowOfPicture(image, worksheet.rowDefs));
-    if (row) row.pictures = [...(row.pictures ?? []), { read: image.read }];
+    if (row)
+      row.pictures = [...(row.pictures ?? []), { read: image.read, column: image.anchor.from.col }];
   });
   return { rows, numberTexts, picturesInCells, pictureCount: images.length };
 };
