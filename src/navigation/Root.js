@@ -23,13 +23,14 @@ const BackgroundWork = () => {
   return null;
 };
 
+const BackgroundWorkOnceOpen = () => !useSelector(selectIsOpening) && <BackgroundWork />;
+
 /** The app once its store holds a first page, or everything: gates over dialogs, over pages and their notices. */
 export const Root = () => {
   const [heldRoutes] = useState(() => new Set());
   const navigator = useNavigationContainerRef();
   const dialogs = useRef();
   const photoSource = usePhotoSource();
-  const isOpening = useSelector(selectIsOpening);
 
   const goHomeUnlessHeld = () => {
     if (!navigator.isReady() || heldRoutes.size > 0 || dialogs.current.isPrompting()) return;
@@ -51,7 +52,7 @@ export const Root = () => {
           </Notices>
         </DialogHost>
       </AccessGates>
-      {!isOpening && <BackgroundWork />}
+      <BackgroundWorkOnceOpen />
     </PhotoSourceContext>
   );
 };
