@@ -64,15 +64,19 @@ test('typed text survives the lock, and a picker’s ticks also the paywall and 
   await control('Add jewelry');
 });
 
-test('after a lapse a wish still opens to read, with its photo, and its price can be hidden', async () => {
+test('after a lapse both lists can still be read, and a wish’s price can be hidden', async () => {
   const wish = {
     ...{ type: 'wishItem', id: 'pin', name: 'Moonstone pin', priority: 1, linkText: LINK },
     ...{ notes: NOTES, priceForeign: { currency: 'EUR', amount: 240000 } },
     photos: [{ id: 'photo', fileName: 'pin.jpg' }],
   };
-  await openApp({ records: [wish] });
+  const stays = [{ id: 'loan', reason: 'lent', withWhom: 'Sister' }];
+  const toPack = { type: 'travelItem', id: 'Ring', jewelryId: 'Ring', packed: false, addedAt: 1 };
+  await openApp({ records: [wish, aPiece('Ring', { stays }), toPack] });
   await leaveAndReturn(lapse);
-  await tap('Not now', 'Lists', 'Wish list', /^Moonstone pin/);
+  await tap('Not now', 'Lists');
+  expect(await control(/Ring Sister Lent/)).toBeOnTheScreen();
+  await tap('Wish list', /^Moonstone pin €2,400 High/);
   await text(NOTES);
   await text('€2,400.00');
   await text(`${LINK.slice(0, 79)}…`);

@@ -10,7 +10,11 @@ const RECORDS = [
   aPiece('Ring', { purchasePrice: 30000, locationId: 'Safe', goesWithIds: ['Drops'] }),
   aPiece('Cuff', { status: 'sold' }),
   aPiece('Pin', { giftFrom: 'Sister', giftDate: '2027-01-02' }),
-  aPiece('Drops', { goesWithIds: ['Ring'], stays: [{ id: 'loan', reason: 'lent' }] }),
+  aPiece('Drops', {
+    goesWithIds: ['Ring'],
+    stays: [{ id: 'loan', reason: 'lent' }],
+    appraisals: [{ id: 'paris', appraisedValueForeign: { currency: 'EUR', amount: 70000 } }],
+  }),
   aPiece('Tiara', { purchasePrice: 900000 }),
   aPiece('Bead', { deleted: true }),
   aLook('Gala', '2026-12-20', ['Ring', 'Cuff', 'Bead'], { occasion: 'Party', people: ['Sister'] }),
@@ -52,7 +56,8 @@ test('she plans a look by eye, sees what to fetch, packs it, and answers for an 
 test('a forgotten week takes under 12 taps and one Undo, and an empty day offers recent looks', async () => {
   await open();
   await tap('Looks', 'Calendar', 'Previous month', 'Wear', 'Never worn');
-  expect(await control(/^Tiara.*\$9,000/)).toBeOnTheScreen();
+  expect(await control(/^Tiara.*\$9,000 paid/)).toBeOnTheScreen();
+  expect(await control(/^Drops.*€700 appraised/)).toBeOnTheScreen();
   await tap('Worst cost per wear');
   await seeAll('1 of the 4 pieces that you own. Left out: 3 never worn.');
   await tap('Calendar');
@@ -123,4 +128,9 @@ test('"Wear today" tells today’s looks apart by their pieces, and ticks outlas
   await tap('Not worn lately', 'Location', /^Safe/);
   expect(await control(/^Ring/)).not.toBeChecked();
   expect(screen.queryByText('Drops')).toBeNull();
+  await tap('Search');
+  await fill({ Search: 'tiara' });
+  expect(screen.queryByText('Ring')).toBeNull();
+  await tap('Close search');
+  expect(await control(/^Ring/)).toBeOnTheScreen();
 });

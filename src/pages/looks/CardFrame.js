@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../../globalStyles';
+import { SPACE, themedStyles } from '../../globalStyles';
 import { isPlan } from '../../records';
 import { AppText, Touchable } from '../../widgets';
+import { listCardStyle } from '../shared';
 import { LookPicture } from './LookPicture';
 import { useOpenLook } from './useOpenLook';
 
@@ -43,17 +44,7 @@ CardFrame.propTypes = {
 };
 
 const useStyles = themedStyles(colors => ({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: SPACE.large,
-    marginBottom: SPACE.medium,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.card,
-    overflow: 'hidden',
-  },
+  card: listCardStyle(colors),
   plan: { borderStyle: 'dashed', borderColor: colors.accent },
   picture: { width: '34%', minHeight: 122, maxHeight: 180 },
   side: { width: '66%' },

@@ -3,6 +3,7 @@ export * from './FilterChip';
 export * from './forms';
 export * from './GiftFormSection';
 export * from './GonePage';
+export * from './listCardStyle';
 export * from './NoMatches';
 export * from './Page';
 export * from './PhotoBanner';

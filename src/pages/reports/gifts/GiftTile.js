@@ -45,7 +45,7 @@ export const GiftTile = memo(({ gift, width, isTextOnly, grouping, showsValue })
       ))}
       {!!tag && gift.side !== 'given' && (
         <View style={isTextOnly ? styles.tagBelow : styles.tagOnPhoto}>
-          <Tag lines={2} isUrgent={isTagUrgent}>
+          <Tag lines={1} isUrgent={isTagUrgent}>
             {tag}
           </Tag>
         </View>

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { CORNER_RADIUS, scalable, SPACE, themedStyles } from '../../../globalStyles';
+import { scalable, SPACE, themedStyles } from '../../../globalStyles';
 import { formatDate } from '../../../localization';
 import { coverOf, describeGift, describeOrigin } from '../../../records';
 import { selectWear } from '../../../selectors';
 import { AppText, Photo, Touchable } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { tagOf } from '../../shared';
+import { listCardStyle, tagOf } from '../../shared';
 
 // With larger text the words go below the photo.
 const NARROWEST_WORDS = 140;
@@ -73,17 +73,7 @@ export const StoryCard = memo(({ gift, personKey }) => {
 StoryCard.propTypes = { gift: PropTypes.object.isRequired, personKey: PropTypes.string.isRequired };
 
 const useStyles = themedStyles(colors => ({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: SPACE.large,
-    marginBottom: SPACE.medium,
-    borderWidth: 1,
-    borderColor: colors.line,
-    borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.card,
-    overflow: 'hidden',
-  },
+  card: listCardStyle(colors),
   photo: { flexGrow: 1, flexBasis: '40%', minHeight: 140, borderRadius: 0 },
   words: { flexGrow: 1000, flexShrink: 1, gap: 2, padding: SPACE.medium },
   story: { marginVertical: 3 },

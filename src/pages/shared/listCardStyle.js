@@ -1,0 +1,14 @@
+import { CORNER_RADIUS, SPACE } from '../../globalStyles';
+
+/** A card in a list, whose picture and words stand side by side where they fit. */
+export const listCardStyle = colors => ({
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  marginHorizontal: SPACE.large,
+  marginBottom: SPACE.medium,
+  borderWidth: 1,
+  borderColor: colors.line,
+  borderRadius: CORNER_RADIUS,
+  backgroundColor: colors.card,
+  overflow: 'hidden',
+});
