@@ -1,5 +1,11 @@
 import { asPurged, countWaiting, fileNamesOf, isPurged } from '../records';
-import { selectAllRecords, selectCanEdit, selectLocal, selectRecord } from '../selectors';
+import {
+  selectAllRecords,
+  selectCanEdit,
+  selectLocal,
+  selectRecord,
+  selectTable,
+} from '../selectors';
 import { isSameValue, UserError } from '../utilities';
 import { commitEdits } from './commitEdits';
 import { storeBatch } from './storeBatch';
@@ -29,13 +35,24 @@ const purgeExpired =
       })
     );
 
+/** With the wishes that these pieces fulfilled, which hold the same photo and notes out of sight. */
+const withTheirWishes = (state, records) => {
+  const ids = new Set(records.map(({ id }) => id));
+  const wishes = selectTable('wishItem')(state).rows.filter(wish => ids.has(wish.boughtAsId));
+  return records.concat(wishes.filter(isWaiting));
+};
+
 /** Erases these deleted records for good, with their files. One that came back meanwhile is spared. */
 const eraseNow =
   records =>
   async (dispatch, getState, { device }) => {
     if (!selectCanEdit(getState(), device.now())) throw new UserError('common:readOnly');
     const releasedBefore = new Set(selectReleasedFiles(getState()));
-    await dispatch(storeBatch(state => ({ records: stillWaiting(state, records).map(asPurged) })));
+    await dispatch(
+      storeBatch(state => ({
+        records: withTheirWishes(state, stillWaiting(state, records)).map(asPurged),
+      }))
+    );
     // Files that other edits let go of stay until the next launch, for their Undo.
     const own = new Set(records.flatMap(fileNamesOf));
     const isOwn = name => own.has(name) || !releasedBefore.has(name);

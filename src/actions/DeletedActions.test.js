@@ -111,3 +111,15 @@ test('looks and wishes wait too, but not a wish that she bought; "Erase now" tak
   // The photo removed in an edit waits for its Undo.
   expect(await storedPhotos()).toEqual(['edited', 'wish']);
 });
+
+test('erasing a piece erases the wish that it fulfilled, and their photo', async () => {
+  await storePhotos('shared');
+  const wish = { type: 'wishItem', id: 'wish', name: 'Tiara', priority: 1, deleted: true };
+  await app.put(aPiece('A', { deleted: true, ...withPhotos('shared') }), {
+    ...wish,
+    ...withPhotos('shared'),
+    boughtAsId: 'A',
+  });
+  await app.dispatch(DeletedActions.eraseNow(app.select(selectRecentlyDeleted)));
+  expect([isPurged(app.find('wishItem', 'wish')), await storedPhotos()]).toEqual([true, []]);
+});
