@@ -73,15 +73,18 @@ test('a damaged database opens, and what was salvaged is written ahead of the ne
 });
 
 test('a database of format 1 opens whole, though it cannot be migrated yet', async () => {
-  const device = createNodeDevice({ hasLog: true });
+  const device = await aPhoneWithPieces();
   const fixture = join(__dirname, '../fixtures/format-1/jewelry.sqlite');
   fs.copyFileSync(fixture, join(device.folder, 'jewelry.db'));
   fillDisk();
   const app = await startWatchedApp({ device });
   const { records, conflicts } = app.store.getState();
   expect(pieceIds(app)).toEqual(['ring', 'cuff']);
+  await expect(app.put(aPiece('pin')).catch(describeError)).resolves.toMatch(/space/);
+
   freeSpace();
+  const [{ after: clip }] = await app.put(aPiece('clip'));
   const migrated = (await app.relaunch()).store.getState();
-  expect(records.jewelry.rows).toEqual(migrated.records.jewelry.rows);
+  expect(migrated.records.jewelry.rows).toEqual([...records.jewelry.rows, clip]);
   expect(conflicts).toEqual(migrated.conflicts);
 });
