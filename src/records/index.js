@@ -24,7 +24,7 @@ export * from './photoQueue';
 export * from './photos';
 export * from './purgeClock';
 export * from './recordTypes';
-export * from './returningLabels';
+export * from './returningRecords';
 export * from './searchText';
 export * from './sets';
 export * from './setting';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { JewelryActions, LabelActions, RecordActions } from '../../src/actions';
+import { JewelryActions, LabelActions, LookActions, RecordActions } from '../../src/actions';
 import { cellsOf } from '../../src/records';
 import { selectKeptUndo, selectLabels, selectPieces } from '../../src/selectors';
 import { backUp, restore } from '../support/backups';
@@ -107,4 +107,18 @@ test('Undo after a restart spares what has been edited or worn, and its labels',
     ['Box', 'Safe', 'Tray'],
     undefined,
   ]);
+});
+
+test('Undo spares a piece that was worn on another device meanwhile, with its location', async () => {
+  await fresh.importSheet('Name,Location\nPin,Tray\nClip,Box\n');
+  await STEPS.sync();
+  const clip = a.select(selectPieces).find(({ name }) => name === 'Clip');
+  await a.dispatch(LookActions.wearToday(clip.id));
+  await STEPS.undo();
+  await STEPS.sync();
+  [a, fresh].forEach(app => {
+    const names = app.select(selectPieces).map(({ name }) => name);
+    expect(names.sort()).toEqual(['Clip', 'Cuff', 'Ring']);
+    expect([locationsOn(app), app.conflicts()]).toEqual([['Box', 'Safe'], []]);
+  });
 });

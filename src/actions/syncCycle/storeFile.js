@@ -2,10 +2,12 @@ import {
   alignCurrencies,
   finderOf,
   isSettled,
+  isUndonePiece,
   LABEL_TYPES,
   labelsReturning,
   newConflicts,
   reconcile,
+  sparingPiecesInUse,
 } from '../../records';
 import { selectCollection, selectConflicts, selectSettledIds, selectTables } from '../../selectors';
 import { inChunks, letScreenDraw } from '../../utilities';
@@ -26,9 +28,11 @@ const onlyNewCopies = (state, copies, records) =>
         find: finderOf(selectTables(state), records),
       });
 
-const mergeBatch = (state, incoming) => {
-  const { records, keptConflicts } = reconcile(incoming, finderOf(selectTables(state)));
-  return { records, keptConflicts: onlyNewCopies(state, keptConflicts, records) };
+const mergeBatch = (state, incoming, stamp) => {
+  const tables = selectTables(state);
+  const merged = reconcile(incoming, finderOf(tables));
+  const records = sparingPiecesInUse(tables, merged.records, stamp);
+  return { records, keptConflicts: onlyNewCopies(state, merged.keptConflicts, records) };
 };
 
 const settledBatch = (state, incomingIds) => {
@@ -53,23 +57,23 @@ export const storeFile = async (file, { store, stamp }) => {
 
   const { records, conflicts, settledIds } = aligned.incoming;
   const labels = records.filter(({ type }) => LABEL_TYPES.includes(type));
+  const others = records.filter(({ type }) => type !== 'setting' && !LABEL_TYPES.includes(type));
   const inMergeOrder = [
     ...records.filter(({ type }) => type === 'setting'),
     ...labels.filter(label => !label.deleted),
-    ...records.filter(({ type }) => type !== 'setting' && !LABEL_TYPES.includes(type)),
+    ...others.filter(record => !isUndonePiece(record)),
   ];
   await store(state => settledBatch(state, settledIds));
   const size = Math.max(USUAL_RECORDS_PER_COMMIT, Math.ceil(records.length / MOST_COMMITS));
-  for (const slice of inChunks(inMergeOrder, size)) {
-    await store(state => unlessEmpty(mergeBatch(state, slice)));
+  // Undone pieces, and then deleted labels, go once it is known whether anything still names them.
+  const slices = [inMergeOrder, others.filter(isUndonePiece)].flatMap(list => inChunks(list, size));
+  for (const slice of slices) {
+    await store(state => unlessEmpty(mergeBatch(state, slice, stamp())));
     if (slice.length === size) await letScreenDraw();
   }
-  // Labels are deleted last, when it is known whether a piece still names them.
+  const deletedLabels = labels.filter(label => label.deleted);
   await store(state => {
-    const batch = mergeBatch(
-      state,
-      labels.filter(label => label.deleted)
-    );
+    const batch = mergeBatch(state, deletedLabels, stamp());
     const tables = selectTables(state);
     const withPieces = batch.records.concat(tables.jewelry.rows);
     const returning = labelsReturning(tables, withPieces, labels, stamp());

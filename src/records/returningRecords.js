@@ -1,7 +1,8 @@
 import { LABEL_TYPES, labelKeyOf } from './label';
 import { broughtBack } from './merge';
-import { isPurged } from './stamps';
-import { finderOf } from './table';
+import { idsInUse } from './recordTypes';
+import { isPurged, isUndone } from './stamps';
+import { finderOf, findInTable } from './table';
 
 /** Format 1 left a deleted label's id on its pieces, so there a piece that names it proves nothing. */
 const isDeletedByFormat1 = label => label.deleted && !label.stamps?.deleted && !label.erased;
@@ -30,4 +31,17 @@ export const labelsReturning = (tables, records, incoming, stamp) => {
     }
   );
   return [...returning.values()];
+};
+
+export const isUndonePiece = record => record.type === 'jewelry' && isUndone(record);
+
+/** Undo spares a piece that is worn or packed, also where only this device knows that it is. */
+export const sparingPiecesInUse = (tables, records, stamp) => {
+  if (!records.some(isUndonePiece)) return records;
+  const usedIds = idsInUse(tables, 'jewelry');
+  return records.map(record => {
+    const isInUse = isUndonePiece(record) && usedIds.has(record.id);
+    const stored = isInUse && findInTable(tables.jewelry, record.id);
+    return stored && !stored.deleted ? broughtBack(stored, record, stamp) : record;
+  });
 };
