@@ -27,16 +27,17 @@ export const currencyOfTables = (tables, usual) => {
     for (let at = 0; at < rows.length && votes.length < ROWS_THAT_VOTE; at += 1) {
       const { cells } = rows[at];
       const filled = moneyColumns.filter(({ index }) => /\d/.test(cells[index]));
+      const named = filled.map(
+        ({ index, heading }) =>
+          splitAmount(cells[index], usual).currencies ??
+          currenciesOfHeading(heading, usual) ??
+          titleCurrencies
+      );
+      // A piece bought abroad and valued at home speaks for her own currency.
       const currencies =
         currenciesOfMark(cells[currencyIndex] ?? '', usual) ??
-        filled
-          .map(
-            ({ index, heading }) =>
-              splitAmount(cells[index], usual).currencies ??
-              currenciesOfHeading(heading, usual) ??
-              titleCurrencies
-          )
-          .find(Boolean);
+        named.find(codes => codes?.includes(usual)) ??
+        named.find(Boolean);
       if (currencies && !currencies.includes(usual)) votes.push(currencies[0]);
       else if (currencies || filled.length > 0) votes.push(usual);
     }

@@ -12,6 +12,10 @@ export const wordsOfHeading = heading =>
   foldText(heading.slice(0, LONGEST_HEADING).replace(/([a-z])([A-Z])/g, '$1 $2'))
     .replace(/#/g, ' number ')
     .replace(/yes ?(?:\/|or) ?no/, '')
+    .replace(/\b[a-z]{1,3}\$/, '')
+    .replace(/\btroy (?:oz|ounces?)/, 'ozt')
+    // Without its "of", this would pass for "Made" and "Made in".
+    .replace('made of', 'made from')
     .split(/[^a-z\d\u00c0-\u1fff\u3040-\uffff]+/)
     .filter(Boolean);
 

@@ -92,10 +92,14 @@ export const createSummaryTest = ({ rows, columns }, nameIndex) => {
   const isTotal = (row, name, amounts) => {
     if (row.sumColumns?.some(isOfAmounts) || TOTAL.test(row.cells[0] || row.cells.find(Boolean)))
       return true;
-    if (!name) return false;
-    const sumsAbove = amounts.some(
+    const sumCount = amounts.filter(
       (amount, at) => amount > 0 && (amount === ofSection[at] || amount === ofTable[at])
-    );
+    ).length;
+    const sumsAbove = sumCount > 0;
+    // One price may well be the sum of two others.
+    const isNoChance =
+      sumsAbove && (sumCount > 1 ? rowsInSection !== 1 : ![1, 2].includes(rowsInSection));
+    if (!name) return isNoChance;
     const hasOnlyFigures = () =>
       row.cells.every(
         (cell, index) => !cell || index === nameIndex || isFigure(cell) || isOfAmounts(index)
@@ -111,7 +115,7 @@ export const createSummaryTest = ({ rows, columns }, nameIndex) => {
     if (!sumsAbove || rowsInSection === 1 || !hasOnlyFigures()) return false;
     return namesSection(wordsOf(name))
       ? !namesGroup(wordsOf(lastName))
-      : !JEWEL.test(name) && endsBlock(row);
+      : isNoChance && !JEWEL.test(name) && endsBlock(row);
   };
 
   return (row, piece) => {

@@ -69,6 +69,29 @@ test('pictures in an .xls file are remarked on', async () => {
   expect((await app.preview(withPicture)).hasUnreadPictures).toBe(true);
 });
 
+test('a row whose formula adds up the cells above it is a total', async () => {
+  const rows = [
+    ['Name', 'Price'],
+    ['Band', 70],
+    ['Pin', 30],
+    ['My lot', 100],
+  ];
+  const bytes = repacked(
+    await workbookOf(rows),
+    replacing('xl/worksheets/sheet1.xml', '<v>100</v>', '<f>B2+B3</f><v>100</v>')
+  );
+  expect((await app.preview(bytes)).placesOf('total')).toEqual([4]);
+});
+
+test('of tables side by side, a picture goes to the one that it is over', async () => {
+  const rows = [
+    ['Name', 'Price', 'Name', 'Price'],
+    ['Band', 70, 'Rope', 30],
+  ];
+  const { added } = await app.preview(await workbookOf(rows, { images: [pictureAt(1)] }));
+  expect(added.map(({ pictures }) => pictures?.length)).toEqual([1, undefined]);
+});
+
 test('the same workbook in another format is already here', async () => {
   await app.importSheet(fixture('xls'));
   expect((await app.preview(fixture('xlsx'))).placesOf('known')).toHaveLength(5);

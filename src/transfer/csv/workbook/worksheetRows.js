@@ -5,7 +5,8 @@ const EMU_PER_POINT = 12700;
 const EMU_PER_PIXEL = 9525;
 const USUAL_ROW_POINTS = 15;
 const PICTURE_FORMULA = /^(?:_xlfn\.)?(?:DISPIMG|IMAGE)\(/i;
-const SUM_DOWN_A_COLUMN = /^(?:SUM\(|SUBTOTAL\(\d+[,;])\$?([A-Z]+)\$?\d+:\$?\1\$?\d+\)$/i;
+// SUM(D2:D9), SUBTOTAL(9,D2:D9) and D2+D3.
+const SUM_DOWN_A_COLUMN = /^(?:SUM\(|SUBTOTAL\(\d+[,;])?\$?([A-Z]+)\$?\d+(?:[:+]\$?\1\$?\d+)+\)?$/i;
 
 /** A picture that was dropped a little high still belongs to the row that it mostly covers. */
 const rowOfPicture = ({ anchor, rowOffset, height }, rowDefs) => {
