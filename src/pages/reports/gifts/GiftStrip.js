@@ -19,8 +19,6 @@ export const GiftStrip = ({ gifts, heading, columns, tileWidth, onShowAll, ...ti
   const isTextOnly = !shown.some(gift => coverOf(gift.piece));
   return (
     <ScrollView
-      // A recycled row must not keep how far its last strip was swiped.
-      key={gifts[0].id}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

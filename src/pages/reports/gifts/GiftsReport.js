@@ -52,6 +52,8 @@ export const GiftsReport = () => {
     }
     return (
       <GiftStrip
+        // A recycled row starts afresh: at its first tile, and with only those in sight.
+        key={gifts[0].id}
         {...{ gifts, heading }}
         {...tileProps}
         columns={layout.columns}
