@@ -1,6 +1,6 @@
 import { isSurelyBefore } from '../utilities';
 
-export const STAY_REASONS = ['lent', 'repair', 'consignment'];
+const STAY_REASONS = ['lent', 'repair', 'consignment'];
 
 /** A time that an owned piece spends away from home. It is open until it has a `backDate`. */
 export const STAY_FIELDS = [
