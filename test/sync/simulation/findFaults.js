@@ -1,4 +1,4 @@
-import { cellsOf, coversAll, isPurged, recordKeyOf } from '../../../src/records';
+import { baseOf, cellsOf, coversAll, isPurged, recordKeyOf } from '../../../src/records';
 import { selectAllRecords } from '../../../src/selectors';
 import { readStateFile, writerOf } from '../../../src/sync';
 import { groupInto, isSameValue } from '../../../src/utilities';
@@ -34,6 +34,10 @@ const isUnrivalled = (write, writes) => {
   return followed.size === writes.length;
 };
 
+/** An edit of an imported piece loses to the real one's creation if a wrong clock dated that later. */
+const isBeforeCreation = (write, piece) =>
+  write.isOnImport && !!piece && write.stamp[0] <= baseOf(piece)[0];
+
 const judgeCell = (writes, app, ledger) => {
   const [{ id, cell }] = writes;
   const piece = app.find('jewelry', id);
@@ -51,7 +55,8 @@ const judgeCell = (writes, app, ledger) => {
       return `rolled back: ${write.name}`;
     }
     if (isItsValue(ending.value) || givenUp.some(({ name }) => name === write.name)) return [];
-    if (!isRewritten && isUnrivalled(write, writes)) return `not on the piece: ${write.name}`;
+    const mayBeCopy = isRewritten || isBeforeCreation(write, piece);
+    if (!mayBeCopy && isUnrivalled(write, writes)) return `not on the piece: ${write.name}`;
     // A deletion that loses leaves the piece, and one that wins leaves it in Recently deleted.
     const isSafe = cell === 'deleted' || kept.some(isItsValue);
     return isSafe || givenUp.some(({ value }) => isItsValue(value)) ? [] : `lost: ${write.name}`;

@@ -1,4 +1,4 @@
-import { cellsOf, coversStamp, stampOfCell } from '../../../src/records';
+import { baseOf, cellsOf, coversStamp, isWeak, stampOfCell } from '../../../src/records';
 
 /** What a device shows in one cell of a piece. The stamp serves only to name that write. */
 export const cellOf = (piece, cell) => {
@@ -21,7 +21,7 @@ export const createLedger = () => {
     erasedIds: new Set(),
 
     noteWrite: (phone, before, after, cell, over = before && cellOf(before, cell)) => {
-      const write = { ...cellOf(after, cell), over };
+      const write = { ...cellOf(after, cell), over, isOnImport: isWeak(baseOf(after)) };
       if (before && write.name === cellOf(before, cell).name) return;
       ledger.writes.push(write);
       phone.unsent.push(write);
