@@ -88,7 +88,11 @@ const commitImport = (plan, photosByRow, device, onProgress) =>
       if (!canChangeCurrency(state, device.locale)) throw new UserError('csv:currencyChanged');
       return plan.labels.concat(pieces, currencySetting(plan.currency));
     },
-    { isImport: true, keepUndo: { fileName: plan.fileName, madeAt: device.now() }, onProgress }
+    {
+      isImport: true,
+      keepUndo: { fileName: plan.fileName, madeAt: device.now(), currency: plan.currency },
+      onProgress,
+    }
   );
 
 /**

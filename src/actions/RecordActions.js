@@ -1,5 +1,5 @@
-import { asDeleted, copyOfCell, isPurged, planUndo, undoOf } from '../records';
-import { selectKeptUndo, selectRecord, selectTables } from '../selectors';
+import { asDeleted, copyOfCell, isPurged, planUndo, undoInCurrencyOf, undoOf } from '../records';
+import { selectCurrencySetting, selectKeptUndo, selectRecord, selectTables } from '../selectors';
 import { commitEdits, commitPlan } from './commitEdits';
 import { storeLocal } from './storeBatch';
 
@@ -40,7 +40,9 @@ const undo = changes =>
 const undoKept = () => async (dispatch, getState) => {
   const kept = selectKeptUndo(getState()) ?? { steps: [] };
   const changes = await dispatch(
-    commitPlan(state => undoPlan(state, kept), { local: { keptUndo: null } })
+    commitPlan(state => undoPlan(state, undoInCurrencyOf(selectCurrencySetting(state), kept)), {
+      local: { keptUndo: null },
+    })
   );
   const made = kept.steps.filter(({ type, cells }) => type === 'jewelry' && !cells);
   const removed = made.filter(({ type, id }) => isPurged(selectRecord(getState(), type, id)));

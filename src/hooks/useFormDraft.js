@@ -1,18 +1,27 @@
 import { useCallback, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { RecordActions } from '../actions';
 import { currentLocale } from '../localization';
-import { toFormValues } from '../records';
+import { currencyChangeFrom, toFormValues, withCurrencyNamed } from '../records';
+import { selectCurrencySetting } from '../selectors';
 import { isSameValue } from '../utilities';
 import { useResumedDraft, useStoredDraft } from './useStoredDraft';
 
 /** A draft over a fresh form, which supplies any field that an update has added since. */
 const resume = (fresh, draft) => ({
   id: draft?.id ?? fresh.id,
+  currency: draft?.currency ?? fresh.currency,
   values: { ...fresh.values, ...draft?.values },
   opened: { ...fresh.opened, ...draft?.opened },
 });
+
+/** A merge may change the collection's currency under a form, and must not relabel what it holds. */
+const inCurrencyOf = (setting, fields, form) => {
+  const { from, to, isMislabelled } = currencyChangeFrom(form.currency, setting);
+  const keep = values => (isMislabelled ? values : withCurrencyNamed(fields, values, from));
+  return { ...form, currency: to, values: keep(form.values), opened: keep(form.opened) };
+};
 
 const withoutProblemsAt = (problems, path) => {
   const others = Object.entries(problems).filter(([at]) => !`${at}.`.startsWith(`${path}.`));
@@ -23,12 +32,15 @@ const withoutProblemsAt = (problems, path) => {
 export const useFormDraft = (fields, record) => {
   const dispatch = useDispatch();
   const resumed = useResumedDraft();
+  const setting = useSelector(selectCurrencySetting);
 
   const start = from => {
     const values = toFormValues(fields, from, currentLocale());
-    return { id: from.id ?? dispatch(RecordActions.newId()), values, opened: values };
+    const id = from.id ?? dispatch(RecordActions.newId());
+    return { id, currency: setting.currency, values, opened: values };
   };
   const [form, setForm] = useState(() => resume(start(record), resumed));
+  if (form.currency !== setting.currency) setForm(inCurrencyOf(setting, fields, form));
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
   const [problems, setProblems] = useState({});
   const isDirty = !isSameValue(form.values, form.opened);

@@ -1,10 +1,10 @@
 import { isSameValue } from '../utilities';
-import { stampOfCell } from './cells';
+import { cellsOf, contentOfCells, stampOfCell } from './cells';
 import { stampRecord } from './edits';
 import { mergeByCell } from './merge';
 import { foreignKeyOf } from './money';
 import { FIELDS_BY_TYPE, hasAmount } from './recordTypes';
-import { CURRENCY_SETTING_ID } from './setting';
+import { CURRENCY_SETTING_ID, currencyChangeFrom } from './setting';
 import { coversStamp } from './stamps';
 
 const NOTHING = { records: [], keptConflicts: [] };
@@ -45,12 +45,24 @@ const convertAmounts = (fields, original, currencies) =>
 export const inNewCurrency = (record, change) =>
   convertAmounts(FIELDS_BY_TYPE[record.type], record, change);
 
+/** An Undo that was kept in its `currency`, with the amounts that it would write back in today's. */
+export const undoInCurrencyOf = (setting, undo) => {
+  const change = currencyChangeFrom(undo.currency ?? setting.currency, setting);
+  if (change.from === change.to) return undo;
+  const convert = type => cell => {
+    const record = { type, ...contentOfCells(type, new Map([[cell.name, cell.value]])) };
+    const converted = inNewCurrency(record, change);
+    return converted === record ? cell : { ...cell, value: cellsOf(converted).get(cell.name) };
+  };
+  const steps = undo.steps.map(step => ({ ...step, cells: step.cells?.map(convert(step.type)) }));
+  return { ...undo, steps };
+};
+
 /** Nothing is stamped: every device makes the same change, and it must not outrank a real edit. */
-const inCurrencyOf = ({ currency: to, foreignCurrencies = [] }, side) => {
-  const from = settingIn(side).currency;
-  if (from === to) return side;
-  const isMislabelled = !foreignCurrencies.includes(from);
-  const convert = record => inNewCurrency(record, { from, to, isMislabelled });
+const inCurrencyOf = (setting, side) => {
+  const change = currencyChangeFrom(settingIn(side).currency, setting);
+  if (change.from === change.to) return side;
+  const convert = record => inNewCurrency(record, change);
   return {
     ...side,
     records: side.records.map(convert),

@@ -1,6 +1,6 @@
-import { isSameValue } from '../utilities';
+import { foreignCurrencyOf, isSameValue, withoutCurrencyMarks } from '../utilities';
 import { cellNameOf, FIELD_KINDS } from './fieldKinds';
-import { foreignKeyOf, writeMoneyInput } from './money';
+import { foreignKeyOf, textsOfMoneyInput, writeMoneyInput } from './money';
 
 const isBlank = input => (typeof input === 'string' ? !input.trim() : !input || input.length === 0);
 
@@ -20,6 +20,20 @@ export const toFormValues = (fields, record, context = {}) =>
       return [field.key, rows];
     })
   );
+
+/** A form's values with `currency` named in each amount that is in it, so that they stay so. */
+export const withCurrencyNamed = (fields, values, currency) => {
+  const name = ({ kind, fields: rowFields }, input) => {
+    if (kind === 'rows') return input.map(row => withCurrencyNamed(rowFields, row, currency));
+    if (kind !== 'money') return input;
+    // An equivalent in that currency would be read as one in the collection's.
+    const { text } = textsOfMoneyInput(input);
+    if (isBlank(text) || foreignCurrencyOf(text, currency)) return text;
+    return `${currency} ${withoutCurrencyMarks(text)}`;
+  };
+  const named = fields.map(field => [field.key, name(field, values[field.key])]);
+  return { ...values, ...Object.fromEntries(named) };
+};
 
 export const isFormBlank = (fields, values) => fields.every(({ key }) => isBlank(values[key]));
 

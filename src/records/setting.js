@@ -10,6 +10,13 @@ export const CURRENCY_SETTING_ID = 'currency';
 
 export const currencySetting = currency => ({ type: 'setting', id: CURRENCY_SETTING_ID, currency });
 
+/** What became of the amounts that were in `from`: relabelled, unless a merge made them foreign. */
+export const currencyChangeFrom = (from, { currency: to, foreignCurrencies = [] }) => ({
+  from,
+  to,
+  isMislabelled: !foreignCurrencies.includes(from),
+});
+
 /** A correction relabels the amounts on every device, so neither currency counts as foreign. */
 export const withCorrectedCurrency = (setting, currency) => {
   const others = setting.foreignCurrencies?.filter(

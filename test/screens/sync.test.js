@@ -4,11 +4,12 @@ import { google, iCloud, setUpNativeClouds } from '../sync/nativeClouds';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { SyncActions } from '../../src/actions';
 import { createCloud } from '../../src/device/cloud';
 import { currencySetting } from '../../src/records';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
-import { control, openApp, tap, text } from '../support/screenApp';
+import { control, fill, openApp, tap, text } from '../support/screenApp';
 import { startSyncedApp } from '../sync/syncedApp';
 
 const IS_IOS = Platform.OS === 'ios';
@@ -115,6 +116,20 @@ test('with another phone in yen, nothing is added until she has chosen a currenc
   await text(DONE);
   await tap('Back', /Pearl pin/);
   expect((await screen.findAllByText(/¥50,000/)).length).toBeGreaterThan(0);
+});
+
+test('an amount in an open form stays in dollars when her other phone makes the collection yen', async () => {
+  await openApp({ records: [aPiece('ring', { ...RING, purchasePrice: 25000 })] });
+  await control(/^Sync status/);
+  await tap(/Ruby ring/, 'Edit');
+  await fill({ Price: '260' });
+  const other = await syncOtherPhone(currencySetting('JPY'), aPiece('pin', { purchasePrice: 100 }));
+  await other.dispatch(SyncActions.answerCurrency({ currency: 'JPY', isMislabelled: false }));
+  act(phone.leave);
+  act(phone.comeBack);
+  await screen.findByDisplayValue('USD 260');
+  await tap('Save');
+  expect((await screen.findAllByText(/\$260/)).length).toBeGreaterThan(0);
 });
 
 test('a changed account gets nothing until she agrees', async () => {

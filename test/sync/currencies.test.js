@@ -2,6 +2,7 @@ import { RecordActions, SettingActions, SyncActions } from '../../src/actions';
 import { JEWELRY_FIELDS, showValue } from '../../src/records';
 import { selectCurrency, selectShowContext } from '../../src/selectors';
 import { aPiece } from '../support/headlessApp';
+import { withSheets } from '../support/spreadsheets';
 import { createMemoryCloud } from './memoryCloud';
 import { startSyncedApp, syncInTurn } from './syncedApp';
 
@@ -91,6 +92,16 @@ describe('a phone in yen that saved a wish before its first sync', () => {
     await meet();
     const { purchasePrice, purchasePriceForeign } = inDollars.find('jewelry', 'ring');
     expect([purchasePrice, purchasePriceForeign]).toEqual([25000, euros(23000)]);
+  });
+
+  test('gives back dollars when an import that changed a price is undone', async () => {
+    await withSheets(inDollars).importSheet('Name,Price\nring,300\n', { updatesAll: true });
+    await inYen.dispatch(SyncActions.answerCurrency({ currency: 'JPY', isMislabelled: false }));
+    await meet();
+    expectOnBoth({ currency: 'JPY', ring: dollars(30000), wish: 5000000 });
+    await inDollars.dispatch(RecordActions.undoKept());
+    await meet();
+    expectOnBoth({ currency: 'JPY', ring: dollars(25000), wish: 5000000 });
   });
 
   test('is relabelled only if she says that it was mislabelled', async () => {
