@@ -45,7 +45,10 @@ const judgeCell = (writes, app, ledger) => {
   const isHere = each => placeOf(each) === placeOf({ id, cell });
   const copies = app.conflicts().filter(copy => isHere({ id: copy.record.id, cell: copy.cell }));
   const kept = [ending.value, ...copies.map(copy => cellsOf(copy.record).get(cell))];
-  const givenUp = [...writes.flatMap(write => write.over ?? []), ...ledger.settled.filter(isHere)];
+  const givenUp = [
+    ...writes.flatMap(write => write.over ?? []),
+    ...ledger.settled.concat(ledger.cleared).filter(isHere),
+  ];
   const isRewritten = ledger.rewrittenIds.has(id);
 
   return writes.flatMap(write => {

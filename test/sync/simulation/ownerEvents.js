@@ -141,7 +141,7 @@ export const createOwnerEvents = ({ random, ledger, phones, newWord }) => {
       const pieces = phone.app
         .select(selectTable('jewelry'))
         .rows.filter(piece => label.ids.includes(piece.locationId));
-      pieces.forEach(piece => ledger.noteCleared(piece, 'locationId'));
+      ledger.cleared.push(...pieces.map(piece => cellOf(piece, 'locationId')));
       const changes = await phone.app.dispatch(LabelActions.remove('location', label.id));
       const written = pieces.map(({ id }) => cellOf(pieceOn(phone, id), 'locationId'));
       phone.undos.push({ changes, written });
