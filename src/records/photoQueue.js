@@ -1,4 +1,4 @@
-import { foldText, groupInto, withoutExtension } from '../utilities';
+import { foldText, withoutExtension } from '../utilities';
 
 /**
  * The photo queue belongs to this device. Each of its `photos` is `{ fileName, originalName }` and,
@@ -19,7 +19,7 @@ const VIEW_ENDING = / (\d{1,2}|front|back|side|top|detail|hallmark|copy)$/;
 const NAMED_BY_A_CAMERA = /\d{3}|^(img|image|photo|picture|scan|screenshot|untitled)\b/i;
 
 const wordsOf = text => foldText(text).replace(/'/g, '').replace(PUNCTUATION, ' ').trim();
-const signsOf = text => wordsOf(text).replace(/ /g, '');
+const signsOf = text => foldText(text).replace(PUNCTUATION, '');
 const withoutPictureExtension = name =>
   name.replace(/\.(jpe?g|png|hei[cf]|webp|gif|tiff?|avif)$/i, '');
 
@@ -29,31 +29,36 @@ const fileNamesIn = cell =>
     withoutPictureExtension(entry.trim().split('?')[0].split(/[/\\]/).pop().replace(/%20/g, ' '))
   );
 
-const indexBy = (pieces, keysOf) =>
-  groupInto(
-    pieces.flatMap(piece =>
-      [...new Set(keysOf(piece))].filter(Boolean).map(key => [key, piece.id])
-    ),
-    ([key]) => key
-  );
+/** The id of the piece that has each key of its `field`, or null where several share a key. */
+const indexBy = (pieces, field, keysOf) => {
+  const ids = new Map();
+  pieces.forEach(({ id, [field]: text }) => {
+    if (!text) return;
+    keysOf(text).forEach(
+      key => key && ids.set(key, ids.has(key) && ids.get(key) !== id ? null : id)
+    );
+  });
+  return ids;
+};
 
 /**
  * Returns a function that gives the id of the piece that a file name stands for: by the sheet's Photo
  * column, the serial number or the name. A name that several pieces share stands for none.
  */
 export const createPhotoMatcher = pieces => {
-  const bySheet = indexBy(pieces, piece => fileNamesIn(piece.sheetPhotoName ?? '').map(wordsOf));
-  const bySerial = indexBy(pieces, piece => [signsOf(piece.serialNumber ?? '')]);
-  const byName = indexBy(pieces, piece => [signsOf(piece.name)]);
+  const bySheet = indexBy(pieces, 'sheetPhotoName', cell => fileNamesIn(cell).map(wordsOf));
+  const bySerial = indexBy(pieces, 'serialNumber', text => [signsOf(text)]);
+  const byName = indexBy(pieces, 'name', text => [signsOf(text)]);
 
   return originalName => {
     const words = wordsOf(withoutPictureExtension(originalName));
-    const found =
-      bySheet.get(words) ??
-      bySerial.get(signsOf(words)) ??
-      byName.get(signsOf(words)) ??
-      byName.get(signsOf(words.replace(VIEW_ENDING, '')));
-    return found?.length === 1 ? found[0][1] : undefined;
+    const found = [
+      bySheet.get(words),
+      bySerial.get(signsOf(words)),
+      byName.get(signsOf(words)),
+      byName.get(signsOf(words.replace(VIEW_ENDING, ''))),
+    ];
+    return found.find(id => id !== undefined) ?? undefined;
   };
 };
 

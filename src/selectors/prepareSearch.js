@@ -5,6 +5,7 @@ import { PIECE_ORDERS, selectJewelryView } from './inventory';
 import { foldedNameOf, searchTextOfLook, selectLooks } from './looks';
 import { nameKeyOf, searchTextOf, selectEntries } from './pieceEntries';
 import { LOOK_PREPARATIONS } from './prepareLooks';
+import { selectPurchases, selectSales } from './reports';
 import { selectWear } from './wear';
 
 const RECORDS_PER_SLICE = 250;
@@ -26,7 +27,7 @@ export function* prepareSearch(state) {
     looks.forEach(searchTextOfLook);
     yield;
   }
-  const lists = Object.values({ ...PIECE_ORDERS, ...GIFT_SIDES });
+  const lists = Object.values({ ...PIECE_ORDERS, ...GIFT_SIDES, selectPurchases, selectSales });
   for (const select of [selectWear, ...lists, ...LOOK_PREPARATIONS]) {
     select(state);
     yield;
