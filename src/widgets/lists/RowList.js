@@ -92,7 +92,7 @@ export const RowList = ({
         testID="rows"
         {...gradualRows}
         initialScrollIndex={firstIndex}
-        maxItemsInRecyclePool={SPARE_ROWS}
+        maxItemsInRecyclePool={SPARE_ROWS * columns}
         overrideProps={firstDraw}
         numColumns={columns}
         CellRendererComponent={ListCell}
