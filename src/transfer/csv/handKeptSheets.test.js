@@ -453,3 +453,18 @@ describe('values as people and programs write them', () => {
     expect(pieces[0]).toEqual({ sheetPhotoName: 'IMG_1.jpg' });
   });
 });
+
+test('a sheet whose headings run down its side reads as one that has them on top', async () => {
+  const plan = await app.preview(linesOf(['Name,Cuff,Pin', 'Price,120,45', 'Material,Silver,']));
+  expect(plan.pieces.map(piece => [piece.name, piece.purchasePrice, piece.material])).toEqual([
+    ['Cuff', 12000, 'Silver'],
+    ['Pin', 4500, undefined],
+  ]);
+});
+
+test('a template’s example row is left out and listed', async () => {
+  const rows = ['Example: gold ring,500', 'e.g. Pearls,90', 'Sample sale cuff,20'];
+  const plan = await app.preview(linesOf(['Name,Price', ...rows]));
+  expect(plan.pieces.map(piece => piece.name)).toEqual(['Sample sale cuff']);
+  expect(plan.placesOf('section')).toHaveLength(2);
+});

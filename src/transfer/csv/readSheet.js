@@ -2,6 +2,7 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
 import { UserError } from '../../utilities';
 import { findTables } from './findTables';
+import { withHeadingsOnTop } from './sidewaysSheets';
 import { MAX_ROWS, splitRows, tooManyRows } from './splitRows';
 import { isWorkbook, readWorkbook } from './workbook';
 
@@ -43,7 +44,7 @@ export const readSheet = async file => {
   const allSheets = await sheetsOf(file);
   const sheets = allSheets
     .map(({ rows, ...sheet }) => {
-      const { tables, otherRows } = findTables(rows);
+      const { tables, otherRows } = findTables(withHeadingsOnTop(rows));
       const rowCount = tables.reduce((sum, table) => sum + table.rows.length, 0);
       return { ...sheet, tables, otherRows, rowCount };
     })

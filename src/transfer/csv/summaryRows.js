@@ -6,6 +6,7 @@ import { patternOf, wordsIn } from './words';
 const [TOTAL, TOTAL_WORD, JEWEL, FOOTNOTE] = ['totals', 'totalWord', 'jewel', 'footnote'].map(
   patternOf
 );
+const EXAMPLE = patternOf('example');
 const [SECTIONS, SECTIONS_OR_PIECES, SECTION_ENDINGS] = [
   'sections',
   'sectionsOrPieces',
@@ -120,7 +121,8 @@ export const createSummaryTest = ({ rows, columns }, nameIndex) => {
 
   return (row, piece) => {
     const amounts = amountsOf(piece);
-    const kind = (isTotal(row, piece.name, amounts) && 'total') || (sections.has(row) && 'section');
+    const isRemark = sections.has(row) || EXAMPLE.test(nameOf(row));
+    const kind = (isTotal(row, piece.name, amounts) && 'total') || (isRemark && 'section');
     if (kind) {
       [ofSection, rowsInSection] = [NO_SUMS, 0];
       return kind;
