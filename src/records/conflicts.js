@@ -64,14 +64,17 @@ export const isErasedCopy = (conflict, record) =>
 export const isSettled = (conflict, settledIds) =>
   settledIds.has(conflict.id) || settledIds.has(versionIdOf(conflict.record, conflict.stamp));
 
+const holdsValue = ({ record, cell }) => cellsOf(record).has(cell);
+
 /** Of these copies, those that she has neither been shown nor settled, and whose record is here. */
 export const newConflicts = (copies, { conflicts, settledIds, find }) => {
   if (copies.length === 0) return copies;
-  const [shown, settled] = [new Set(conflicts.map(({ id }) => id)), new Set(settledIds)];
+  const [shown, settled] = [new Map(conflicts.map(copy => [copy.id, copy])), new Set(settledIds)];
+  // A cleared label has the stamp of its value, so two devices' copies may share an id.
+  const isShown = copy =>
+    shown.has(copy.id) && (holdsValue(shown.get(copy.id)) || !holdsValue(copy));
   return copies.filter(copy => {
     const record = find(copy.record.type, copy.record.id);
-    return (
-      record && !shown.has(copy.id) && !isSettled(copy, settled) && !isErasedCopy(copy, record)
-    );
+    return record && !isShown(copy) && !isSettled(copy, settled) && !isErasedCopy(copy, record);
   });
 };

@@ -8,11 +8,13 @@ import {
 import { storeBatch } from '../../src/actions/storeBatch';
 import { isPurged, isWellFormed, withStatus } from '../../src/records';
 import { selectAllRecords, selectLabels, selectPhotoNamesInUse } from '../../src/selectors';
+import { writerOf } from '../../src/sync';
 import { backUp, restore } from '../support/backups';
 import { aPiece } from '../support/headlessApp';
 import { aLabel, aLook, formOver } from '../support/records';
 import { createFormat1Device, format1File } from './format1Device';
-import { startPair, syncInTurn } from './syncedApp';
+import { createMemoryCloud } from './memoryCloud';
+import { startPair, startSyncedApp, syncInTurn } from './syncedApp';
 
 let account;
 let a;
@@ -98,6 +100,19 @@ describe('edits made apart', () => {
     await meet();
     expect([ringOn(a).locationId, a.find('location', 'Safe').deleted]).toEqual(['Bank', true]);
     expect(a.conflicts()).toEqual([]);
+  });
+
+  test('a filing that loses to a move is the same copy on a device that had cleared it', async () => {
+    const c = await startSyncedApp(createMemoryCloud(account), { time: a.device.time + 9000 });
+    await c.sync();
+    await editRing(a, { locationId: 'Safe' });
+    await syncInTurn(a, b);
+    await b.dispatch(LabelActions.remove('location', 'Safe'));
+    await c.put(aLabel('location', 'Bank'), { type: 'jewelry', id: 'ring', locationId: 'Bank' });
+    // C's file reaches the others before it has read A's.
+    [...account.keys()].filter(writerOf).forEach(name => account.delete(name));
+    await syncInTurn(c, b, a, b, c);
+    expect([a, b, c].map(copiesOn)).toEqual(Array(3).fill([['locationId', 'Safe']]));
   });
 
   test('a location stays deleted when she was told of all its pieces', async () => {
