@@ -16,9 +16,12 @@ const withMatches = (queue, state) => {
   // A piece just named from one photo must not claim the next.
   const madeHere = new Set(queue.photos.map(photo => photo.isNewPiece && photo.pieceId));
   const matchOf = createPhotoMatcher(selectPieces(state).filter(({ id }) => !madeHere.has(id)));
-  const match = photo =>
-    isOpen(photo) ? { ...photo, matchId: matchOf(photo.originalName) } : photo;
-  return { ...queue, photos: queue.photos.map(match) };
+  const photos = queue.photos.map(photo => {
+    const matchId = isOpen(photo) ? matchOf(photo.originalName) : photo.matchId;
+    return matchId === photo.matchId ? photo : { ...photo, matchId };
+  });
+  // The same queue is not stored again, so the page need not wait for the disk.
+  return photos.every((photo, at) => photo === queue.photos[at]) ? queue : { ...queue, photos };
 };
 
 const enqueue = pictures =>

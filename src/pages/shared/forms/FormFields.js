@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { createContext, Fragment, use, useState } from 'react';
+import { createContext, Fragment, use, useMemo, useState } from 'react';
 
 import { EqualCells } from '../../../widgets';
 import { FieldSuggestions } from './FieldSuggestions';
@@ -12,9 +12,10 @@ import { FormField } from './FormField';
 const FocusedFieldContext = createContext(null);
 
 /** Keeps that path apart from the page, which need not render when the focus moves. */
-export const FocusedFieldProvider = props => (
-  <FocusedFieldContext value={useState(null)} {...props} />
-);
+export const FocusedFieldProvider = props => {
+  const [path, setPath] = useState(null);
+  return <FocusedFieldContext value={useMemo(() => [path, setPath], [path])} {...props} />;
+};
 
 /** Draws a form's fields from their descriptions. `layout` lists the keys on each line. */
 export const FormFields = ({ form, layout }) => {
