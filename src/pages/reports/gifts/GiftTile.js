@@ -3,13 +3,16 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { CORNER_RADIUS, SPACE, themedStyles } from '../../../globalStyles';
+import { CORNER_RADIUS, scalable, SPACE, themedStyles } from '../../../globalStyles';
 import { useAmount } from '../../../hooks';
 import { formatDate } from '../../../localization';
 import { describePeople, latestAppraisalOf } from '../../../records';
 import { AppText, Photo, Tag, Touchable } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { pictureOf, usePieceTag } from '../../shared';
+
+// Below this, a word such as "Grandmother’s" would break in two.
+const NARROW_TILE = 105;
 
 /** A piece in a strip. Where the whole strip has no photo, it `isTextOnly`. */
 export const GiftTile = memo(({ gift, width, isTextOnly, grouping, showsValue }) => {
@@ -35,7 +38,11 @@ export const GiftTile = memo(({ gift, width, isTextOnly, grouping, showsValue })
       onPress={() => navigation.navigate(ROUTES.piece, { id: piece.id })}
     >
       {!isTextOnly && <Photo {...pictureOf(piece)} style={styles.photo} />}
-      <AppText variant="control" lines={isTextOnly ? 4 : 2} style={isTextOnly && styles.labelName}>
+      <AppText
+        variant="control"
+        lines={isTextOnly ? 4 : 2}
+        style={[isTextOnly && styles.labelName, width < NARROW_TILE && styles.narrowName]}
+      >
         {piece.name}
       </AppText>
       {details.filter(Boolean).map(detail => (
@@ -71,6 +78,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.panel,
   },
   labelName: { flexGrow: 1, marginBottom: SPACE.small },
+  narrowName: { fontSize: scalable(13), lineHeight: scalable(17) },
   tagOnPhoto: {
     position: 'absolute',
     justifyContent: 'flex-end',

@@ -74,7 +74,14 @@ StoryCard.propTypes = { gift: PropTypes.object.isRequired, personKey: PropTypes.
 
 const useStyles = themedStyles(colors => ({
   card: listCardStyle(colors),
-  photo: { flexGrow: 1, flexBasis: '40%', minHeight: 140, borderRadius: 0 },
-  words: { flexGrow: 1000, flexShrink: 1, gap: 2, padding: SPACE.medium },
+  // Square however long the story, so that the piece is never cut to a sliver.
+  photo: {
+    flexGrow: 1,
+    flexBasis: '38%',
+    aspectRatio: 1,
+    alignSelf: 'flex-start',
+    margin: SPACE.small,
+  },
+  words: { flexGrow: 1000, flexShrink: 1, gap: 2, padding: SPACE.medium, paddingLeft: SPACE.small },
   story: { marginVertical: 3 },
 }));
