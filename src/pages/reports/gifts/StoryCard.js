@@ -77,11 +77,11 @@ const useStyles = themedStyles(colors => ({
   // Square however long the story, so that the piece is never cut to a sliver.
   photo: {
     flexGrow: 1,
-    flexBasis: '38%',
+    flexBasis: '37%',
     aspectRatio: 1,
     alignSelf: 'flex-start',
     margin: SPACE.small,
   },
-  words: { flexGrow: 1000, flexShrink: 1, gap: 2, padding: SPACE.medium, paddingLeft: SPACE.small },
+  words: { flexGrow: 1000, flexShrink: 1, gap: 2, padding: SPACE.medium },
   story: { marginVertical: 3 },
 }));
