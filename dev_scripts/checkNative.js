@@ -61,7 +61,7 @@ const compile = async platform => {
 
 const check = async () => {
   await checkAutolinking();
-  for (const platform of PLATFORMS) await compile(platform);
+  await Promise.all(PLATFORMS.map(compile));
 };
 
 check().catch(error => {
