@@ -1,5 +1,5 @@
 import { groupInto } from '../utilities';
-import { recordKeyOf } from './stamps';
+import { recordKeyOf } from './merge/stamps';
 
 /**
  * The records of one type, tombstones included. None is ever removed, so each keeps its position,

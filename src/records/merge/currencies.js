@@ -1,0 +1,117 @@
+import { isSameValue } from '../../utilities';
+import { cellsOf, contentOfCells, stampOfCell } from './cells';
+import { stampRecord } from './edits';
+import { mergeByCell } from './merge';
+import { foreignKeyOf } from '../fields/money';
+import { FIELDS_BY_TYPE, hasAmount } from '../types/recordTypes';
+import { CURRENCY_SETTING_ID, currencyChangeFrom } from '../types/setting';
+import { coversStamp } from './stamps';
+
+const NOTHING = { records: [], keptConflicts: [] };
+
+const settingIn = ({ records }) =>
+  records.find(({ type, id }) => type === 'setting' && id === CURRENCY_SETTING_ID);
+
+const countAmounts = ({ records }) => records.filter(hasAmount).length;
+
+/**
+ * Of the amounts that a field holds, the one in `to` becomes her own. The others stay in their
+ * currencies: the first as the foreign amount, and a second as its `equivalent`.
+ */
+const convertAmount = (record, key, { from, to, isMislabelled }) => {
+  const [own, foreign] = [record[key], record[foreignKeyOf(key)]];
+  // What she worked out for an amount typed in `to` was in the old currency, whatever the rest was.
+  const ownCurrency = isMislabelled && foreign?.currency !== to ? to : from;
+  const amounts = [foreign, foreign?.equivalent, { currency: ownCurrency, amount: own }]
+    .filter(each => each?.amount !== undefined)
+    .map(({ currency, amount }) => ({ currency, amount }));
+  const [other, equivalent] = amounts.filter(({ currency }) => currency !== to);
+  const newOwn = amounts.find(({ currency }) => currency === to)?.amount;
+  const newForeign = equivalent ? { ...other, equivalent } : other;
+  return newOwn === own && isSameValue(newForeign, foreign)
+    ? record
+    : { ...record, [key]: newOwn, [foreignKeyOf(key)]: newForeign };
+};
+
+const convertAmounts = (fields, original, currencies) =>
+  fields.reduce((record, { key, kind, fields: rowFields }) => {
+    if (kind === 'money') return convertAmount(record, key, currencies);
+    if (!rowFields || !record[key]) return record;
+    const rows = record[key].map(row => convertAmounts(rowFields, row, currencies));
+    return rows.some((row, at) => row !== record[key][at]) ? { ...record, [key]: rows } : record;
+  }, original);
+
+/** The record once the collection's currency has changed as `{ from, to, isMislabelled }` says. */
+export const inNewCurrency = (record, change) =>
+  convertAmounts(FIELDS_BY_TYPE[record.type], record, change);
+
+/** An Undo that was kept in its `currency`, with the amounts that it would write back in today's. */
+export const undoInCurrencyOf = (setting, undo) => {
+  const change = currencyChangeFrom(undo.currency ?? setting.currency, setting);
+  if (change.from === change.to) return undo;
+  const convert = type => cell => {
+    const record = { type, ...contentOfCells(type, new Map([[cell.name, cell.value]])) };
+    const converted = inNewCurrency(record, change);
+    return converted === record ? cell : { ...cell, value: cellsOf(converted).get(cell.name) };
+  };
+  const steps = undo.steps.map(step => ({ ...step, cells: step.cells?.map(convert(step.type)) }));
+  return { ...undo, steps };
+};
+
+/** Nothing is stamped: every device makes the same change, and it must not outrank a real edit. */
+const inCurrencyOf = (setting, side) => {
+  const change = currencyChangeFrom(settingIn(side).currency, setting);
+  if (change.from === change.to) return side;
+  const convert = record => inNewCurrency(record, change);
+  return {
+    ...side,
+    records: side.records.map(convert),
+    conflicts: side.conflicts.map(copy => {
+      const record = convert(copy.record);
+      return record === copy.record ? copy : { ...copy, record };
+    }),
+  };
+};
+
+const withAnswer = (setting, sides, { currency, isMislabelled }) => {
+  const earlier = (setting.foreignCurrencies ?? []).filter(code => !sides.includes(code));
+  const other = isMislabelled ? [] : sides.filter(code => code !== currency);
+  const codes = [...earlier, ...other];
+  return { ...setting, currency, foreignCurrencies: codes.length > 0 ? codes : undefined };
+};
+
+/**
+ * Brings two collections, each `{ records, conflicts }`, into one currency before they merge, so
+ * that no amount is relabelled. The setting remembers her answer for every device and later file.
+ *
+ * Gives `{ clash }` if she must be asked, to be called again with her `answer`,
+ * `{ currency, isMislabelled }`. Otherwise gives `incoming` as it is to be merged, and the `batch`
+ * to store first.
+ */
+export const alignCurrencies = (here, incoming, { stamp, answer }) => {
+  const [mine, theirs] = [settingIn(here), settingIn(incoming)];
+  if (!theirs?.currency || mine.currency === theirs.currency) return { incoming, batch: NOTHING };
+
+  let setting = mergeByCell(mine, theirs).record;
+  const [winner, loser] = setting.currency === mine.currency ? [here, incoming] : [incoming, here];
+  const lostStamp = stampOfCell(settingIn(loser), 'currency');
+  if (!coversStamp(settingIn(winner).seen, lostStamp)) {
+    if (!answer && countAmounts(loser) > 0) {
+      const counts = { hereCount: countAmounts(here), thereCount: countAmounts(incoming) };
+      return { clash: { here: mine.currency, there: theirs.currency, ...counts, setting: theirs } };
+    }
+    const sides = [mine.currency, theirs.currency];
+    const decided = withAnswer(setting, sides, answer ?? { currency: setting.currency });
+    setting = stampRecord(decided, setting, stamp);
+  }
+
+  const converted = inCurrencyOf(setting, here);
+  const changedIn = key => converted[key].filter((item, at) => item !== here[key][at]);
+  return {
+    incoming: inCurrencyOf(setting, incoming),
+    batch: {
+      records: [...(setting === mine ? [] : [setting]), ...changedIn('records')],
+      keptConflicts: changedIn('conflicts'),
+    },
+  };
+};

@@ -1,0 +1,95 @@
+import { pickKeys } from '../../utilities';
+import { NEW_APPRAISAL_FIELDS, STORED_APPRAISAL_FIELDS } from './appraisals';
+import { GIFT_FIELDS, isGift, MEANT_FOR_FIELD } from './gifts';
+import { foreignKeyOf, isForeignOnly } from '../fields/money';
+import { PAPERS_FIELD } from './papers';
+import { PHOTOS_FIELD } from './photos';
+import { STATUS_FIELDS, STATUSES } from './status';
+import { STAYS_FIELD } from './stays';
+
+export const NAME_FIELD = { key: 'name', kind: 'text', isRequired: true, maxLength: 80 };
+
+export const GEMSTONE_FIELDS = [
+  { key: 'type', label: 'stone', kind: 'text', isRequired: true, suggests: 'stone' },
+  { key: 'count', kind: 'count', isRequired: true, whenBlank: 1 },
+  { key: 'carat', kind: 'measure' },
+  { key: 'color', kind: 'text' },
+  { key: 'cut', kind: 'text' },
+  { key: 'clarity', kind: 'text' },
+];
+
+const PURCHASE_FIELDS = [
+  { key: 'purchasePrice', kind: 'money' },
+  { key: 'purchaseDate', kind: 'roughDate' },
+  { key: 'purchaseStore', kind: 'text', suggests: 'store' },
+];
+
+/** `suggests` names the pool of earlier values that a field draws on and adds to. */
+const pieceFields = appraisalFields => [
+  PHOTOS_FIELD,
+  NAME_FIELD,
+  { key: 'designer', kind: 'text', suggests: 'designer' },
+  { key: 'categoryId', kind: 'reference', labelType: 'category' },
+  { key: 'locationId', kind: 'reference', labelType: 'location' },
+  { key: 'collectionId', kind: 'reference', labelType: 'collection' },
+  { key: 'material', kind: 'text', suggests: 'material' },
+  { key: 'size', kind: 'text' },
+  { key: 'lengthValue', kind: 'measure', cell: 'length' },
+  { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'], cell: 'length' },
+  { key: 'weightGrams', kind: 'measure' },
+  { key: 'serialNumber', kind: 'text', isVerbatim: true },
+  { key: 'gemstones', kind: 'rows', fields: GEMSTONE_FIELDS },
+  ...PURCHASE_FIELDS,
+  ...GIFT_FIELDS,
+  { key: 'appraisals', kind: 'rows', fields: appraisalFields },
+  MEANT_FOR_FIELD,
+  { key: 'story', kind: 'longText' },
+  { key: 'details', kind: 'longText' },
+  { key: 'notes', kind: 'longText' },
+];
+
+export const PIECE_FORM_FIELDS = pieceFields(NEW_APPRAISAL_FIELDS);
+
+/** Every stored field of a piece. It asks less than the forms: an imported sale may lack its date. */
+export const JEWELRY_FIELDS = [
+  ...pieceFields(STORED_APPRAISAL_FIELDS),
+  { key: 'status', kind: 'choice', choices: STATUSES, isRequired: true, cell: 'status' },
+  ...Object.values(STATUS_FIELDS).flatMap(fields =>
+    fields.map(field => ({ ...field, isRequired: false, cell: 'status' }))
+  ),
+  STAYS_FIELD,
+  PAPERS_FIELD,
+  { key: 'goesWithIds', kind: 'references' },
+  { key: 'lastSeenDate', kind: 'date', isBookkeeping: true },
+  { key: 'sheetPhotoName', kind: 'text', isBookkeeping: true },
+];
+
+/** What the piece cost her, or undefined. A gift entered at 0 did not cost 0; its cost is unknown. */
+export const costOf = piece =>
+  piece.purchasePrice === 0 && isGift(piece) ? undefined : piece.purchasePrice;
+
+export const isPurchase = piece =>
+  (costOf(piece) ??
+    piece[foreignKeyOf('purchasePrice')] ??
+    piece.purchaseDate ??
+    piece.purchaseStore) !== undefined;
+
+/** The gain on a sale after fees, negative for a loss; undefined unless every amount is known. */
+export const gainOf = piece =>
+  piece.soldAmount === undefined || costOf(piece) === undefined || isForeignOnly(piece, 'soldFees')
+    ? undefined
+    : piece.soldAmount - (piece.soldFees ?? 0) - costOf(piece);
+
+/** A start for a similar piece: without what proves or dates this very one. */
+export const duplicateOf = piece => ({
+  ...pickKeys(
+    piece,
+    PIECE_FORM_FIELDS.map(field => field.key)
+  ),
+  photos: piece.photos?.slice(0, 1),
+  gemstones: piece.gemstones?.map(gemstone => ({ ...gemstone, id: undefined })),
+  purchasePriceForeign: piece.purchasePriceForeign,
+  story: undefined,
+  serialNumber: undefined,
+  appraisals: undefined,
+});

@@ -1,0 +1,126 @@
+import { translate } from '../../localization';
+import { hasShapeOf, isId } from '../fields/fieldKinds';
+import { JEWELRY_FIELDS } from './jewelry';
+import { LABEL_FIELDS, LOCATION_FIELDS, piecesClearedOf } from './label';
+import { dayOfLook, LOOK_FIELDS } from './look';
+import { foreignKeyOf } from '../fields/money';
+import { PAPERS_FIELD } from './papers';
+import { PHOTOS_FIELD } from './photos';
+import { SETTING_FIELDS } from './setting';
+import { isPurged, WEAK } from '../merge/stamps';
+import { TRAVEL_ITEM_FIELDS, travelItemsLeavingWith } from './travelItem';
+import { STORED_WISH_ITEM_FIELDS } from './wishItem';
+
+const KEPT_WHEN_DELETED = { canBringBack: true, isKeptWhenDeleted: true };
+
+const labelRules = fields => ({ fields, canBringBack: true, changesWith: piecesClearedOf });
+
+/**
+ * What each type of record says about itself, besides its `fields`:
+ * - `changesWith(record, tables)` gives the other records that change when it becomes `record`;
+ * - `canBringBack`: a restore offers it after it was deleted;
+ * - `isKeptWhenDeleted`: Recently deleted lists it;
+ * - `isUndoneByDeleting`: undoing its creation removes it even if it has been edited since;
+ * - `isComplete(record)` checks what no single field can;
+ * - `titleOf(record, find)` names one that has no name of its own.
+ */
+export const RECORD_RULES = {
+  jewelry: { fields: JEWELRY_FIELDS, ...KEPT_WHEN_DELETED, changesWith: travelItemsLeavingWith },
+  look: { fields: LOOK_FIELDS, ...KEPT_WHEN_DELETED, isComplete: look => !!dayOfLook(look) },
+  travelItem: {
+    fields: TRAVEL_ITEM_FIELDS,
+    isUndoneByDeleting: true,
+    titleOf: (item, find) => find('jewelry', item.id)?.name,
+  },
+  wishItem: { fields: STORED_WISH_ITEM_FIELDS, ...KEPT_WHEN_DELETED },
+  setting: { fields: SETTING_FIELDS },
+  category: labelRules(LABEL_FIELDS),
+  location: labelRules(LOCATION_FIELDS),
+  collection: labelRules(LABEL_FIELDS),
+};
+
+export const RECORD_TYPES = Object.keys(RECORD_RULES);
+
+export const FIELDS_BY_TYPE = Object.fromEntries(
+  RECORD_TYPES.map(type => [type, RECORD_RULES[type].fields])
+);
+
+export const canBringBack = type => !!RECORD_RULES[type].canBringBack;
+
+export const isKeptWhenDeleted = type => !!RECORD_RULES[type].isKeptWhenDeleted;
+
+export const typeNameOf = type => translate(`sync:types.${type}`);
+
+export const titleOf = (record, find) =>
+  RECORD_RULES[record.type].titleOf?.(record, find) ?? record.name ?? typeNameOf(record.type);
+
+/** The ids of the records of `type` that a record of another type names, and she can still see. */
+export const idsInUse = (tables, type) => {
+  const ids = new Set();
+  RECORD_TYPES.filter(other => other !== type).forEach(other => {
+    const fields = FIELDS_BY_TYPE[other].filter(
+      ({ kind, labelType = 'jewelry' }) => kind.startsWith('reference') && labelType === type
+    );
+    fields.forEach(({ key }) =>
+      tables[other].rows.forEach(record => {
+        if (record[key] === undefined || (record.deleted && !isKeptWhenDeleted(other))) return;
+        [].concat(record[key]).forEach(id => ids.add(id));
+      })
+    );
+  });
+  return ids;
+};
+
+const LAST_INSTANT = 8e15;
+const isInstant = value => Number.isInteger(value) && value >= 0 && value < LAST_INSTANT;
+const isWriter = value => value === '' || isId(value);
+const isMapOf = (value, holds) =>
+  !!value && typeof value === 'object' && Object.values(value).every(holds);
+
+export const isStamp = value =>
+  Array.isArray(value) &&
+  isInstant(value[0]) &&
+  isWriter(value[1]) &&
+  (value.length === 2 || (value.length === 3 && value[2] === WEAK));
+
+const hasSoundStamps = record => {
+  // A stamp later than the record's latest would outlast the next edit.
+  const isPast = stamp => isStamp(stamp) && stamp[0] <= record.updatedAt;
+  return (
+    isInstant(record.createdAt) &&
+    isInstant(record.updatedAt) &&
+    isWriter(record.updatedBy) &&
+    isMapOf(record.seen, isInstant) &&
+    (record.base === undefined || isPast(record.base)) &&
+    (record.stamps === undefined || isMapOf(record.stamps, isPast)) &&
+    (record.erased === undefined || isMapOf(record.erased, isInstant))
+  );
+};
+
+const FILE_FIELDS = [PHOTOS_FIELD, PAPERS_FIELD];
+
+/** Files are looked for on every type of record, even one whose fields do not list them. */
+export const hasSoundFiles = record => hasShapeOf(FILE_FIELDS, record);
+
+const hasSoundContent = record => {
+  const { fields, isComplete } = RECORD_RULES[record.type];
+  return hasShapeOf(fields, record) && (isComplete?.(record) ?? true) && hasSoundFiles(record);
+};
+
+/** Whether a record is safe to store and show. Fields that we do not know pass through. */
+export const isWellFormed = record =>
+  RECORD_TYPES.includes(record?.type) &&
+  isId(record.id) &&
+  typeof record.deleted === 'boolean' &&
+  hasSoundStamps(record) &&
+  (isPurged(record) || hasSoundContent(record));
+
+const holdsMoney = (fields, record) =>
+  fields.some(({ key, kind, fields: rowFields }) =>
+    kind === 'rows'
+      ? record[key]?.some(row => holdsMoney(rowFields, row))
+      : kind === 'money' && (record[key] ?? record[foreignKeyOf(key)]) !== undefined
+  );
+
+/** Whether it holds an amount, in any currency. */
+export const hasAmount = record => holdsMoney(FIELDS_BY_TYPE[record.type], record);
