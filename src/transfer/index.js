@@ -1,5 +1,5 @@
 export * from './backup';
-export * from './csv';
+export * from './sheets';
 export * from './insurance';
 export * from './keepsake';
 export * from './printing';

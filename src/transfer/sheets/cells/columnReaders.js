@@ -1,0 +1,37 @@
+import { currenciesOfMark, memoizeByValue } from '../../../utilities';
+import { createCellReader } from './cellReaders';
+import { currenciesOfHeading } from '../columns/currencies';
+import { MEASURES } from './measureCells';
+import { meansNothing } from '../words';
+
+const withUnitColumn = (read, unitIndex) => (cell, cells) =>
+  read(cells[unitIndex] && /\d$/.test(cell) ? `${cell} ${cells[unitIndex]}` : cell);
+
+const moneyReader = (field, { index, heading }, currencyIndex, context) => {
+  const { currency, titleCurrencies, width } = context;
+  const readerFor = memoizeByValue(currencyCell => {
+    const stated =
+      currenciesOfHeading(heading, currency) ?? currenciesOfMark(currencyCell, currency);
+    const read = createCellReader(field, { ...context, stated: stated ?? titleCurrencies });
+    if (stated || !currencyCell || meansNothing(currencyCell)) return read;
+    // An amount in a currency that we cannot name must not pass for one in her own.
+    return cell => (read(cell).value ? { problem: 'unknownCurrency' } : read(cell));
+  });
+  return (cell, cells) =>
+    // 1,250 without quotes falls into two cells, and pushes the row past its headings.
+    cells[width] && /\d$/.test(cell) && /^\d{2,3}\b/.test(cells[index + 1])
+      ? { problem: 'splitAmount' }
+      : readerFor(cells[currencyIndex] ?? '')(cell);
+};
+
+/**
+ * Returns `read(cell, cells)`: a cell reader for this column as `field`, which also heeds the row's
+ * unit or currency. `indexOf(key)` finds the column of another field.
+ */
+export const createColumnReader = (field, column, indexOf, tableContext) => {
+  const context = { ...tableContext, ...column.notations[field.key] };
+  if (field.kind === 'money') return moneyReader(field, column, indexOf('currency'), context);
+  const read = createCellReader(field, context);
+  const unitIndex = MEASURES[field.key] && indexOf(MEASURES[field.key].unitKey);
+  return unitIndex === undefined ? read : withUnitColumn(read, unitIndex);
+};

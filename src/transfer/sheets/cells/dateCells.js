@@ -1,0 +1,50 @@
+import { DAY_MS, isCalendarText, isWholeDate, readDate } from '../../../utilities';
+
+const LONGEST_TIMESTAMP = 80;
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
+const TIME =
+  /(?:T|,?\s(?:at )?)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?\s?(?:[ap]m)?\s?(?:Z|UTC|GMT)?(?:[+-]\d\d:?(?:\d\d)?)?$/i;
+const WITHOUT_SEPARATORS = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
+// Spreadsheets count days from the end of 1899. Five digits begin in 1927; four are a year.
+const DAY_NUMBER = /^(\d{5})(?:[.,]\d+)?$/;
+const DAY_ZERO = Date.UTC(1899, 11, 30);
+// Excel shows a month as Mar-21, and a day without a year as 21-Mar.
+const MONTH_AND_YEAR = /^([a-z]{3,9})\.?(?:-| ?['’]| (?=[4-9]))(\d\d)$/i;
+// What programs write for a date that was never entered.
+const PLACEHOLDERS = [
+  /^[0_\s./:-]+$/,
+  /^[dmy]{2,4}\W[dmy]{2}\W[dmy]{2,4}$/i,
+  /^0?[01]\W(?:0?[01]|jan)\W(?:1900|0001)$/i,
+  /^(?:0?1\W0?0|0?0\W(?:0?1|jan))\W00$/i,
+  /^(?:12\W3[01]|3[01]\W12)\W1899$/,
+  /^(?:1899-12-3[01]|1900-01-0[01]|1904-01-01|0001-01-01)$/,
+];
+const PLACEHOLDER = new RegExp(PLACEHOLDERS.map(({ source }) => source).join('|'), 'i');
+const EARLIEST_YEAR = '1700';
+
+/** A cell without the weekday and time of day that some programs put around a date. */
+export const dateTextOf = cell =>
+  cell.length > LONGEST_TIMESTAMP ? cell : cell.replace(WEEKDAY, '').replace(TIME, '');
+
+export const isEmptyDate = cell => PLACEHOLDER.test(dateTextOf(cell));
+
+const calendarTextOf = (cell, order, today) => {
+  if (isCalendarText(cell)) return cell;
+  const text = dateTextOf(cell);
+  const days = DAY_NUMBER.exec(text)?.[1];
+  if (days) return new Date(DAY_ZERO + days * DAY_MS).toISOString().slice(0, 10);
+  const [, month, year] = MONTH_AND_YEAR.exec(text) ?? [];
+  if (month) return readDate(`1 ${month} ${year}`, order, today)?.slice(0, 7);
+  const spelt = text.replace(WITHOUT_SEPARATORS, '$1-$2-$3').replace(/^(\d{4})\.0+$/, '$1');
+  return readDate(spelt, order, today);
+};
+
+/** Unlike a form, this never tries the other order: the whole column has settled it. */
+export const readDateCell = (cell, { kind }, { dateOrder, today, isOwnExport }) => {
+  if (!isOwnExport && isEmptyDate(cell)) return {};
+  const value = calendarTextOf(cell, dateOrder, today);
+  if (!value) return { problem: 'notDate' };
+  if (value < EARLIEST_YEAR && !isOwnExport) return { problem: 'tooEarly' };
+  if (value > today) return { problem: 'futureDate' };
+  return kind === 'date' && !isWholeDate(value) ? { problem: 'notWholeDate' } : { value };
+};

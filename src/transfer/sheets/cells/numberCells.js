@@ -1,0 +1,30 @@
+import { currenciesOfMark, parseAmount } from '../../../utilities';
+
+const WITH_EXPONENT = /^\d(?:[.,]\d{1,20})?e[+-]?\d{1,2}$/i;
+const WITH_ROUNDING_NOISE = /^\d{1,9}[.,]\d{2,3}(?:0{6}|9{6})\d{0,12}$/;
+const PLAIN_AMOUNT = /^\d{1,9}(?:\.\d\d)?$/;
+// How an accountant's format shows an empty cell.
+const SIGN_AND_DASH = /^(?:[-–—] *(\D{1,4})|(\D{1,4}?) *[-–—])$/;
+
+/** Spells out a number as programs save it, such as 2.4E+02 or 36.980000000000004; else undefined. */
+export const spellOutNumber = cell =>
+  WITH_EXPONENT.test(cell) || WITH_ROUNDING_NOISE.test(cell)
+    ? String(Number(Number(cell.replace(',', '.')).toPrecision(12)))
+    : undefined;
+
+/** A workbook's formula may give any number of decimals, where its cell shows two or three. */
+export const withDecimals = (text, count) =>
+  text.replace(/\d+\.\d+/, digits =>
+    String(Math.round(Number(`${digits}e${count}`)) / 10 ** count)
+  );
+
+/** Gives `{ value }` in the collection's currency, `{ foreign }`, `{ problem }` or, for `$ -`, `{}`. */
+export const readMoneyCell = (cell, { decimalMark, currency, stated }) => {
+  if (PLAIN_AMOUNT.test(cell) && (!stated || stated.includes(currency))) {
+    return { value: Math.round(cell * 100) };
+  }
+  const [, after, before] = SIGN_AND_DASH.exec(cell) ?? [];
+  if ((after ?? before) && currenciesOfMark(after ?? before, currency)) return {};
+  const spelt = spellOutNumber(cell);
+  return parseAmount(spelt ?? cell, { decimalMark: spelt ? '.' : decimalMark, currency, stated });
+};

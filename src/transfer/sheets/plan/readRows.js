@@ -1,0 +1,105 @@
+import { letScreenDraw, memoizeByValue } from '../../../utilities';
+import { FIELD_BY_KEY, headingOf, ROWS_PER_SLICE } from '../columns/columns';
+import { createPieceReader } from './pieceReader';
+import { isPieceId } from './rowIds';
+import { createSummaryTest } from '../tables/summaryRows';
+import { isWishList } from '../tables/titles';
+import { wordsIn } from '../words';
+
+// Spelt out in each case, as every cell is looked up.
+const DITTOS = new Set(
+  wordsIn('ditto').flatMap(word => [
+    word,
+    word.toUpperCase(),
+    word[0].toUpperCase() + word.slice(1),
+  ])
+);
+
+/** A category merged down several rows is that of each. A name or an amount is not. */
+const withMergedCells = ({ cells, fromAbove }, columns) => {
+  if (!fromAbove) return cells;
+  const isShared = ({ field }) => field !== FIELD_BY_KEY.name && field?.kind !== 'money';
+  const filled = [...cells];
+  columns.filter(isShared).forEach(({ index }) => {
+    filled[index] ||= fromAbove[index] ?? '';
+  });
+  return filled;
+};
+
+const withoutDittos = (cells, above) =>
+  above && cells.some(DITTOS.has, DITTOS)
+    ? cells.map((cell, index) => (DITTOS.has(cell) && above[index]) || cell)
+    : cells;
+
+/**
+ * Reads each of a settled table's rows. One that is no piece has the `kind` of `total`, `section`,
+ * `wish`, `nameless` or `copy`. Resolves to undefined once `context.isStale()`.
+ */
+export const readRows = async (table, context, findings, meaningOfTitle) => {
+  const { columns, rows, width, isOwnExport, unguard, numberTexts, titleCurrencies } = table;
+  const indexOf = key => columns.find(({ target }) => target === key)?.index;
+  const [nameIndex, idIndex, statusIndex] = ['name', 'id', 'status'].map(indexOf);
+  const labelIdOf = (type, name) => context.labelIdOf(type, name, { allowsSingular: !isOwnExport });
+  const readPiece = createPieceReader(
+    columns,
+    {
+      today: context.today,
+      currency: context.currency,
+      width,
+      isOwnExport,
+      unguard,
+      numberTexts,
+      titleCurrencies,
+      labelIdOf,
+    },
+    findings
+  );
+  const summaryKindOf = createSummaryTest(table, nameIndex);
+  const misfits = new Map(
+    columns.filter(({ misfit }) => misfit).map(({ index, misfit }) => [index, misfit])
+  );
+
+  const tableTitle = meaningOfTitle(table.title) ?? meaningOfTitle(table.sheetName);
+  const isWishStatus = memoizeByValue(isWishList);
+  let title = tableTitle;
+  let above;
+
+  const kindOf = (row, piece) => {
+    const kind = summaryKindOf(row, piece);
+    if (kind === 'section') title = meaningOfTitle(piece.name) ?? tableTitle;
+    const isWish = title?.isWish || isWishStatus(row.cells[statusIndex] ?? '');
+    return kind ?? (isWish ? 'wish' : undefined);
+  };
+
+  const readRow = row => {
+    const { cells } = row;
+    const isExported = isPieceId(cells[idIndex]);
+    above = isExported ? cells : withoutDittos(withMergedCells(row, columns), above);
+    const read = readPiece(above, title);
+    const summaryKind = isExported ? undefined : kindOf(row, read.piece);
+    if (!read.piece.name) return { ...row, table, kind: summaryKind ?? 'nameless' };
+
+    const { id, isCopy } = context.rowIdOf(cells, cells[idIndex]);
+    read.piece.id = id;
+    if (cells[width])
+      read.problems.unshift({ column: width, cell: cells[width], problem: 'extraCell' });
+    // A column that did not fit is one problem, named at its first cell.
+    misfits.forEach((field, column) => {
+      if (!cells[column]) return;
+      const params = { field: headingOf(field) };
+      read.problems.push({ column, cell: cells[column], problem: 'otherColumn', params });
+      misfits.delete(column);
+    });
+    return Object.assign(read, row, { table, kind: summaryKind ?? (isCopy ? 'copy' : undefined) });
+  };
+
+  const result = [];
+  for (let at = 0; at < rows.length; at += 1) {
+    if (at > 0 && at % ROWS_PER_SLICE === 0) {
+      await letScreenDraw();
+      if (context.isStale?.()) return undefined;
+    }
+    result.push(readRow(rows[at]));
+  }
+  return result;
+};
