@@ -2,8 +2,8 @@ import { groupInto } from '../utilities';
 import { recordKeyOf } from './merge/stamps';
 
 /**
- * The records of one type, tombstones included. None is ever removed, so each keeps its position,
- * and a table shares its index with the one that it grew from: adding rows does not copy it.
+ * A table is the records of one type, tombstones included. No row is ever removed or moved, so a new
+ * version of a table can share `positions` with the old one, and a save need not copy that map.
  */
 export const EMPTY_TABLE = { rows: [], positions: new Map() };
 

@@ -33,7 +33,10 @@ const layoutOf = memoizeByValue(type => {
   return { byName, byKey };
 });
 
-/** What a cell holds: its `fields` (none, if a newer version wrote it), `isRow` and `isOrder`. */
+/**
+ * Gives the `fields` that a cell stores, which are none for a cell that only a newer app knows, and
+ * says whether it is a row of a list (`isRow`) or a list's order (`isOrder`).
+ */
 export const describeCell = (type, name) => {
   const [partName] = name.split('/', 1);
   const { fields = [], isList = false } = layoutOf(type).byName.get(partName) ?? {};
@@ -70,7 +73,10 @@ export const cellsOf = (record, keys = contentKeysOf(record)) => {
   return cells;
 };
 
-/** The fields that these cells make up, and `deleted`. Rows that an order leaves out follow it. */
+/**
+ * Turns cells back into a record's fields, with `deleted`. A row that its list's order does not name
+ * is put at the end of the list.
+ */
 export const contentOfCells = (type, cells) => {
   const entries = [];
   const rowNamesByList = new Map();
@@ -98,7 +104,10 @@ export const withCells = (record, written) => ({
   ...contentOfCells(record.type, new Map([...cellsOf(record), ...written])),
 });
 
-/** Removing rows and adding some at the end leaves the order alone, for another device to change. */
+/**
+ * Whether rows were moved. Removing rows or adding some at the end does not count, so that it does
+ * not overwrite a reordering made on another device.
+ */
 export const isReordered = (idsBefore = [], ids = []) => {
   const remaining = new Set(ids);
   return idsBefore.filter(id => remaining.has(id)).some((id, index) => id !== ids[index]);
@@ -118,8 +127,9 @@ export const changedCells = (before, after) => {
 };
 
 /**
- * The stamp of a cell that has none of its own. A device that still writes format 1 renews a
- * record's base with each edit, so a base does not cover a blank field that format 1 lacks.
+ * The stamp of a cell that has none of its own, which is usually the record's base. Format 1 renewed
+ * the base with each edit, so a blank field that format 1 did not have counts as never written.
+ * Otherwise a late format 1 edit would clear it.
  */
 export const impliedStamp = (type, base, name, value) => {
   if (value !== undefined || isWeak(base)) return base;
@@ -127,6 +137,6 @@ export const impliedStamp = (type, base, name, value) => {
   return isOrder || FORMAT_1_KEYS.has(fields[0]?.key ?? name) ? base : DEFAULT_STAMP;
 };
 
-/** `value` is what the record holds in that cell. */
+/** The stamp of one cell of a record. `value` is the record's value in that cell. */
 export const stampOfCell = (record, name, value) =>
   record.stamps?.[name] ?? impliedStamp(record.type, baseOf(record), name, value);

@@ -14,8 +14,8 @@ import { coversStamp, isPurged, recordKeyOf } from './stamps';
 const versionIdOf = (record, [time, deviceId]) => `${recordKeyOf(record)}/${time}/${deviceId}`;
 
 /**
- * The value that one cell lost, as a `record` that holds that cell alone. Every device gives the
- * same loss the same id, so a replay adds nothing.
+ * A conflict copy: the value that lost a merge, as a `record` with that one cell. Its id is made from
+ * the losing stamp, so every device gives it the same id, and merging a file twice adds no copy.
  */
 export const conflictCopyOf = ({ type, id }, cell, stamp, value) => ({
   id: `${versionIdOf({ type, id }, stamp)}/${cell}`,
@@ -30,11 +30,11 @@ export const copyOfCell = (record, cell) => {
   return conflictCopyOf(record, cell, stampOfCell(record, cell, value), value);
 };
 
-/** The record as it should become if she chooses the copy. */
+/** The record as it should become if the user chooses the copy. */
 export const withConflictCopy = (record, { cell, record: copy }) =>
   withCells(record, [[cell, cellsOf(copy).get(cell)]]);
 
-/** Whether two values of a cell differ in a way that she would want to hear of. */
+/** Whether two values of a cell differ in a way that is worth showing to the user. */
 export const differsInSubstance = (type, cell, a, b, find = () => undefined) => {
   const { fields, isRow, isOrder } = describeCell(type, cell);
   if (isOrder || fields[0]?.isBookkeeping || isSameValue(a, b)) return false;
@@ -56,25 +56,29 @@ export const isWellFormedConflict = conflict =>
   hasShapeOf(optionalFieldsOf(conflict.record.type), conflict.record) &&
   (conflict.cell === DELETED_CELL || !conflict.record.deleted);
 
-/** A copy goes when the version that it came from is erased. */
+/** Whether the version that a copy came from has been erased, so that the copy must go too. */
 export const isErasedCopy = (conflict, record) =>
   isPurged(record) || (!!record.erased && coversStamp(record.erased, conflict.stamp));
 
-/** Format 1 settled whole versions, and so each of their cells. */
+/**
+ * A copy is settled once the user has chosen or dismissed it. Format 1 noted that for a whole version
+ * of a record, which settles the copy of each of its cells.
+ */
 export const isSettled = (conflict, settledIds) =>
   settledIds.has(conflict.id) || settledIds.has(versionIdOf(conflict.record, conflict.stamp));
 
-const holdsValue = ({ record, cell }) => cellsOf(record).has(cell);
+const hasValue = ({ record, cell }) => cellsOf(record).has(cell);
 
-/** Of these copies, those that she has neither been shown nor settled, and whose record is here. */
+/** The copies worth storing: not stored, settled or erased yet, and of a record that is stored. */
 export const newConflicts = (copies, { conflicts, settledIds, find }) => {
   if (copies.length === 0) return copies;
-  const [shown, settled] = [new Map(conflicts.map(copy => [copy.id, copy])), new Set(settledIds)];
-  // A cleared label has the stamp of its value, so two devices' copies may share an id.
-  const isShown = copy =>
-    shown.has(copy.id) && (holdsValue(shown.get(copy.id)) || !holdsValue(copy));
+  const [stored, settled] = [new Map(conflicts.map(copy => [copy.id, copy])), new Set(settledIds)];
+  // Deleting a label blanks a piece's field without a new stamp, so a copy of the blank and a copy of
+  // the label can have one id. The one with the label is kept.
+  const isStored = copy =>
+    stored.has(copy.id) && (hasValue(stored.get(copy.id)) || !hasValue(copy));
   return copies.filter(copy => {
     const record = find(copy.record.type, copy.record.id);
-    return record && !isShown(copy) && !isSettled(copy, settled) && !isErasedCopy(copy, record);
+    return record && !isStored(copy) && !isSettled(copy, settled) && !isErasedCopy(copy, record);
   });
 };

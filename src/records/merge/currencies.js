@@ -15,12 +15,13 @@ const settingIn = ({ records }) =>
 const countAmounts = ({ records }) => records.filter(hasAmount).length;
 
 /**
- * Of the amounts that a field holds, the one in `to` becomes her own. The others stay in their
- * currencies: the first as the foreign amount, and a second as its `equivalent`.
+ * Rearranges one money field for a collection whose currency is now `to`. An amount in `to` becomes
+ * the field's value. An amount in another currency becomes the foreign amount, and a second such
+ * amount becomes its `equivalent`.
  */
 const convertAmount = (record, key, { from, to, isMislabelled }) => {
   const [own, foreign] = [record[key], record[foreignKeyOf(key)]];
-  // What she worked out for an amount typed in `to` was in the old currency, whatever the rest was.
+  // Beside an amount typed in `to`, the user's equivalent was really in `from`, so it is not relabelled.
   const ownCurrency = isMislabelled && foreign?.currency !== to ? to : from;
   const amounts = [foreign, foreign?.equivalent, { currency: ownCurrency, amount: own }]
     .filter(each => each?.amount !== undefined)
@@ -45,7 +46,7 @@ const convertAmounts = (fields, original, currencies) =>
 export const inNewCurrency = (record, change) =>
   convertAmounts(FIELDS_BY_TYPE[record.type], record, change);
 
-/** An Undo that was kept in its `currency`, with the amounts that it would write back in today's. */
+/** Brings the amounts that a stored Undo would write back into the collection's present currency. */
 export const undoInCurrencyOf = (setting, undo) => {
   const change = currencyChangeFrom(undo.currency ?? setting.currency, setting);
   if (change.from === change.to) return undo;
@@ -58,7 +59,10 @@ export const undoInCurrencyOf = (setting, undo) => {
   return { ...undo, steps };
 };
 
-/** Nothing is stamped: every device makes the same change, and it must not outrank a real edit. */
+/**
+ * Brings one side's records and copies into the setting's currency. Nothing is stamped, because every
+ * device makes the same change, and it must not outrank a real edit.
+ */
 const inCurrencyOf = (setting, side) => {
   const change = currencyChangeFrom(settingIn(side).currency, setting);
   if (change.from === change.to) return side;
@@ -82,9 +86,9 @@ const withAnswer = (setting, sides, { currency, isMislabelled }) => {
 
 /**
  * Brings two collections, each `{ records, conflicts }`, into one currency before they merge, so
- * that no amount is relabelled. The setting remembers her answer for every device and later file.
+ * that no amount is relabelled. The setting remembers the answer for every device and later file.
  *
- * Gives `{ clash }` if she must be asked, to be called again with her `answer`,
+ * Gives `{ clash }` if the user must be asked, to be called again with the `answer`,
  * `{ currency, isMislabelled }`. Otherwise gives `incoming` as it is to be merged, and the `batch`
  * to store first.
  */

@@ -4,7 +4,7 @@ import { baseOf, DEFAULT_STAMP, isPurged, isWeak, latestStampOf, WEAK } from './
 /** Copying all but a few keys is slow, so it is done only for a record that has them. */
 const withoutCellStamps = ({ base, stamps, erased, ...content }) => content;
 
-/** The stamp always moves forward, whatever the clock does. */
+/** Stamps a record later than its previous version, even if the clock has been set back. */
 const withLatestStamp = (record, previous, { now, deviceId }) => {
   const updatedAt = previous ? Math.max(now, previous.updatedAt + 1) : now;
   const content =
@@ -32,12 +32,15 @@ const stampCreation = (record, previous, stamp) => {
   const next = withLatestStamp(record, previous, stamp);
   if (!stamp.isImport) return next;
   const latest = latestStampOf(next);
-  // A weak base would lose to the deletion that it follows.
+  // An import's weak stamp loses to any deletion, so importing over one needs an ordinary stamp.
   const revival = previous?.stamps && { stamps: { [DELETED_CELL]: latest } };
   return { ...next, base: [...latest, WEAK], ...revival };
 };
 
-/** A removed row that returns at the end of its list stood elsewhere before, so the order changes. */
+/**
+ * The lists to which a removed row has been added again. Their order is stamped too, or another
+ * device's order would put the row back in its old place.
+ */
 const listsWithReturningRows = (previous, names) =>
   names.flatMap(name => {
     const { fields, isRow } = describeCell(previous.type, name);
@@ -49,7 +52,8 @@ export const isCreation = previous => !previous || isPurged(previous);
 
 /**
  * Marks a change made on this device, from the record as it should become and as it is stored.
- * Gives `previous` itself if nothing differs. With `stamp.isImport`, a new record is weak.
+ * Gives `previous` itself if nothing differs. With `stamp.isImport`, a new record gets a weak
+ * stamp, which loses to every ordinary edit.
  */
 export const stampRecord = (record, previous, stamp) => {
   if (isCreation(previous)) {
@@ -61,8 +65,9 @@ export const stampRecord = (record, previous, stamp) => {
 };
 
 /**
- * Stamps a record that changes only because another did. A field that this clears keeps its stamp,
- * so the blank replaces the value that she was told of, and loses to any later edit elsewhere.
+ * Stamps a record that changes only because another did, such as a piece whose location is deleted.
+ * A field that this clears keeps its old stamp, so the blank replaces that one value on every device,
+ * and loses to any newer value.
  */
 export const stampSideEffect = (record, previous, stamp) => {
   const next = stampRecord(record, previous, stamp);

@@ -3,7 +3,7 @@ import { cellsOf, changedCells, isReordered, withCells } from './cells';
 import { copyOfCell, differsInSubstance } from './conflicts';
 import { FIELD_KINDS, isSameInFields } from '../fields/fieldKinds';
 
-/** The rows of one list that she added, edited or removed, and its order if she changed that. */
+/** The rows of one list that the user added, edited or removed, and its order if that changed. */
 const cellsWrittenInList = (current, { key, fields }, { values, opened }, changes) => {
   const [stored, before, typed, read] = [current, opened, values, changes].map(source =>
     cellsOf({ type: current.type, [key]: source[key] })
@@ -11,7 +11,7 @@ const cellsWrittenInList = (current, { key, fields }, { values, opened }, change
   const addedMeanwhile = [...stored].filter(([name]) => name !== key && !before.has(name));
   const isWritten = name => {
     if (name === key) return isReordered(before.get(key), read.get(key));
-    // The same save, tapped twice, gives its new rows other ids.
+    // A second tap on Save gives the same new rows other ids, so they are compared by content.
     const isRepeat = ([, row]) => fields && isSameInFields(fields, row, read.get(name));
     if (!before.has(name)) return !addedMeanwhile.some(isRepeat);
     return !read.has(name) || !isSameValue(typed.get(name), before.get(name));
@@ -22,7 +22,7 @@ const cellsWrittenInList = (current, { key, fields }, { values, opened }, change
 };
 
 /**
- * The stored record with only what she changed in a form, however long ago that opened. `form` is
+ * The stored record with only what the user changed in a form, however long ago that opened. `form` is
  * `{ values, opened }`, and `changes` is what `readForm` made of it.
  */
 export const withFormChanges = (current, fields, form, changes) => {
@@ -33,7 +33,7 @@ export const withFormChanges = (current, fields, form, changes) => {
 };
 
 /**
- * Conflict copies of the values that saving a form replaces though she never saw them. `shownNow`
+ * Conflict copies of the values that saving a form replaces though the form never showed them. `shownNow`
  * is what the form would open with now.
  */
 export const copiesOfDisplaced = (current, saved, { opened, shownNow }, find) => {

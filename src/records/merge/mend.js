@@ -6,10 +6,10 @@ import { PHOTOS_FIELD } from '../types/photos';
 import { FIELDS_BY_TYPE, isWellFormed } from '../types/recordTypes';
 import { asDefault, contentKeysOf, WEAK } from './stamps';
 
-// Of two weak stamps of one time the earlier device id wins, and this sorts after every real one.
+// The device id in a mended cell's stamp. It sorts after every real id, so it loses every tie.
 const MENDER = 'zz';
 
-/** What stands in for a required value that is gone. */
+/** The placeholder for a required value that damage has destroyed. */
 const standInFor = field => {
   if (!field.isRequired) return undefined;
   if (field.kind === 'text') return translate('problems:unnamed');
@@ -52,7 +52,8 @@ const asBareTombstone = record => {
 
 /**
  * Makes a damaged record safe to show and store. Gives the `record`, and the `lostFields` whose
- * values had to go. One that cannot stand without them becomes a tombstone that deletes nothing.
+ * values had to go. A record that is not valid without them becomes a tombstone with the lowest
+ * stamp, which any other device's version replaces.
  */
 export const mendRecord = damaged => {
   const { base, stamps, erased, ...content } = damaged;

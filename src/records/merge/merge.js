@@ -42,15 +42,18 @@ const joinHistories = (a, b) => {
   };
 };
 
-/** Of two weak cells, a value beats no value. */
+/** Positive if `a` wins. Between two imported cells a value beats a blank, whatever their times. */
 const compareCells = (a, b) =>
   (isWeak(a.stamp) && isWeak(b.stamp) && (a.value !== undefined) - (b.value !== undefined)) ||
   compareStamps(a.stamp, b.stamp);
 
-/** Settles two values under one stamp, alike on every device. A blank wins, then her own currency. */
+/**
+ * Breaks the tie between different values that have one stamp, in the same way on every device. Their
+ * JSON is compared, which puts a blank first, and then an amount in the collection's own currency.
+ */
 const compareValues = (a, b) => compareAscending(JSON.stringify(b ?? ''), JSON.stringify(a ?? ''));
 
-/** Each side may have added rows at the end, under one stamp. */
+/** The later order wins, and rows that only the other side lists follow it. */
 const mergeOrders = (mine, theirs, rowExists) => {
   const join = (first, second) =>
     [...new Set([...(first.value ?? []), ...(second.value ?? [])])].filter(rowExists);
@@ -59,9 +62,10 @@ const mergeOrders = (mine, theirs, rowExists) => {
   return order >= 0 ? { ...mine, value: ifMine } : { ...theirs, value: ifTheirs };
 };
 
+/** Whether a cell's losing value needs a conflict copy, as the winning side had not seen it. */
 const isLostUnseen = (name, winner, loser) => {
   if (isWeak(loser.stamp) && (!isWeak(winner.stamp) || loser.value === undefined)) return false;
-  // What she adds to an imported piece displaces nothing where the real one was always blank.
+  // Filling a field of an imported piece overwrites nothing if the real piece never had a value there.
   const wasNeverWritten = loser.value === undefined && isSameValue(loser.stamp, loser.base);
   if (wasNeverWritten && isWeak(winner.base) && name !== DELETED_CELL) return false;
   return !coversStamp(winner.seen, loser.stamp);
@@ -125,14 +129,14 @@ const recordOfCells = (history, base, cells) => {
   };
 };
 
-/** Of an erased version only its deletion counts. */
-const mergeWithErased = (history, standing, deletionStamp) => {
-  const { names, read } = cellReader(standing);
+/** Merges a version that has content with an erased one, which can add only its deletion. */
+const mergeWithErased = (history, withContent, deletionStamp) => {
+  const { names, read } = cellReader(withContent);
   const cells = new Map(names.map(name => [name, read(name)]));
   if (deletionStamp && compareStamps(deletionStamp, read(DELETED_CELL).stamp) > 0) {
     cells.set(DELETED_CELL, { value: true, stamp: deletionStamp });
   }
-  return recordOfCells(history, baseOf(standing), cells);
+  return recordOfCells(history, baseOf(withContent), cells);
 };
 
 const mergeVersions = (local, incoming, find) => {
@@ -170,7 +174,8 @@ const addsNothingTo = (version, other) =>
 
 /**
  * Merges two versions of a record, cell by cell, into `{ record, conflicts }`. The record is
- * `local` itself if nothing is new. `find(type, id)` tells labels of the same name.
+ * `local` itself if nothing is new. `find(type, id)` looks up labels, as two with one name do
+ * not conflict.
  */
 export const mergeByCell = (local, incoming, find) => {
   if (isSameValue(local, incoming) || addsNothingTo(incoming, local)) {
@@ -186,8 +191,8 @@ export const mergeByCell = (local, incoming, find) => {
 };
 
 /**
- * Decides what to store of well-formed records from another device or a backup, as a batch for
- * `storeBatch`. `findLocal(type, id)` gives the stored record, even a deleted one.
+ * Decides what to store of well-formed records from another device or a backup, as a batch to
+ * write. `findLocal(type, id)` gives the stored record, even a deleted one.
  */
 export const reconcile = (incomingRecords, findLocal) => {
   const changed = new Map();
@@ -217,10 +222,10 @@ export const withoutDeletion = (saved, local) => {
 };
 
 /**
- * Undoes a deletion as an ordinary edit. If the record was erased here, `saved` gives the content,
- * under its own stamps, so that work which another device still holds is not overwritten.
+ * Undoes a deletion as an ordinary edit. If the record was erased here, its content comes from
+ * `saved` and keeps those older stamps, so that newer work on another device is not overwritten.
  */
-export const broughtBack = (saved, local, stamp) => {
+export const undeletedFrom = (saved, local, stamp) => {
   if (!isPurged(local)) {
     const { record } = mergeByCell(local, withoutDeletion(saved, local));
     return stampRecord({ ...record, deleted: false }, record, stamp);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { stampRecord } from './edits';
-import { broughtBack, mergeByCell, reconcile, withoutDeletion } from './merge';
+import { undeletedFrom, mergeByCell, reconcile, withoutDeletion } from './merge';
 import { isWellFormed } from '../types/recordTypes';
 import { asDefault, asPurged, erasedUpTo, isPurged } from './stamps';
 
@@ -122,7 +122,7 @@ test('a restore deletes nothing, and brings an erased piece back for good', () =
     deleted: false,
     size: '6',
   });
-  const back = broughtBack(first, asPurged(binned), { now: 5, deviceId: 'c' });
+  const back = undeletedFrom(first, asPurged(binned), { now: 5, deviceId: 'c' });
   expect(meet(back, asPurged(binned)).record).toMatchObject({ deleted: false, name: 'Ring' });
 });
 

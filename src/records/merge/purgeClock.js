@@ -1,13 +1,13 @@
 import { LONGEST_TRUSTED_STEP_MS } from '../../utilities';
 import { TOMBSTONE_MS } from './stamps';
 
-// With the stamp, so that a record that is brought back and deleted again waits anew.
+// The key includes the stamp, so a record that is deleted a second time waits its full time again.
 const keyOf = ({ type, id, updatedAt }) => `${type}/${id}/${updatedAt}`;
 
 /**
- * Moves the purge's clock, `{ checkedAt, waited }`, on to `now`. Each tombstone's wait is added up
- * on this device from check to check, so no stamp or wrong date can shorten it. A tombstone has
- * `expired` only once two checks in a row agree, so a clock that is put right undoes its own step.
+ * Adds the time since the last check to each deleted record's wait. `clock` is `{ checkedAt, waited }`.
+ * The wait is counted on this device, as another device's stamp may come from a wrong clock. A record
+ * has `expired` only when two checks in a row find its wait over, in case this clock was wrong for one.
  */
 export const countWaiting = (clock, tombstones, now) => {
   const step = now - (clock?.checkedAt ?? now);

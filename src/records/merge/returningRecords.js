@@ -1,19 +1,19 @@
 import { LABEL_TYPES, labelKeyOf } from '../types/label';
-import { broughtBack } from './merge';
+import { undeletedFrom } from './merge';
 import { idsInUse } from '../types/recordTypes';
 import { isPurged, isUndone } from './stamps';
 import { finderOf, findInTable } from '../table';
 
-/** Format 1 left a deleted label's id on its pieces, so there a piece that names it proves nothing. */
+/** Format 1 left a deleted label's id on its pieces, so such a piece must not undelete the label. */
 const isDeletedByFormat1 = label => label.deleted && !label.stamps?.deleted && !label.erased;
 
 const mayReturn = (version, current) =>
   current.deleted && !isPurged(version) && ![version, current].some(isDeletedByFormat1);
 
 /**
- * The deleted labels that a piece among `records` names once those are stored, stamped as live
- * again: she was not told of that piece when she deleted them. `incoming` may still hold an erased
- * label's name.
+ * Undeletes the labels that a piece among `records` still names. Such a piece was filed there on
+ * another device, so the user did not know of it when deleting the label. If the label has been erased
+ * here, its name is taken from the `incoming` records.
  */
 export const labelsReturning = (tables, records, incoming, stamp) => {
   const isLabel = ({ type }) => LABEL_TYPES.includes(type);
@@ -27,7 +27,7 @@ export const labelsReturning = (tables, records, incoming, stamp) => {
     label => {
       const current = findLabel(label.type, label.id) ?? label;
       if (!mayReturn(label, current) || !isNamed(label)) return;
-      returning.set(label.id, broughtBack(label, current, stamp));
+      returning.set(label.id, undeletedFrom(label, current, stamp));
     }
   );
   return [...returning.values()];
@@ -35,13 +35,16 @@ export const labelsReturning = (tables, records, incoming, stamp) => {
 
 export const isUndonePiece = record => record.type === 'jewelry' && isUndone(record);
 
-/** Undo spares a piece that is worn or packed, also where only this device knows that it is. */
+/**
+ * Keeps a piece whose creation another device has undone, if a look or the travel list on this device
+ * uses it.
+ */
 export const sparingPiecesInUse = (tables, records, stamp) => {
   if (!records.some(isUndonePiece)) return records;
   const usedIds = idsInUse(tables, 'jewelry');
   return records.map(record => {
     const isInUse = isUndonePiece(record) && usedIds.has(record.id);
     const stored = isInUse && findInTable(tables.jewelry, record.id);
-    return stored && !stored.deleted ? broughtBack(stored, record, stamp) : record;
+    return stored && !stored.deleted ? undeletedFrom(stored, record, stamp) : record;
   });
 };

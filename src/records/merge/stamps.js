@@ -15,7 +15,7 @@ export const recordKeyOf = ({ type, id }) => `${type}/${id}`;
 export const contentKeysOf = record =>
   Object.keys(record).filter(key => !IS_STAMP_KEY.has(key) && record[key] !== undefined);
 
-/** A stamp is `[time, deviceId]`. An import's has this mark as a third item. */
+/** A stamp is `[time, deviceId]`. An import's is weak, and has this mark as a third item. */
 export const WEAK = 'weak';
 
 export const DEFAULT_STAMP = [0, ''];
@@ -34,7 +34,7 @@ export const latestStampOf = record => [record.updatedAt, record.updatedBy];
 /** The stamp of the cells that have none of their own. It is left out until the first edit. */
 export const baseOf = record => record.base ?? latestStampOf(record);
 
-/** `seen` and `erased` each hold a time for each device, and cover its stamps up to that time. */
+/** `seen` and `erased` map each device to a time, and cover that device's stamps up to it. */
 export const coversStamp = (times, [time, deviceId]) => time <= (times[deviceId] ?? 0);
 
 export const coversAll = (times, others) =>
@@ -60,7 +60,7 @@ export const asDeleted = record => ({ ...record, deleted: true });
 
 export const isPurged = record => record.deleted && contentKeysOf(record).length === 0;
 
-/** What is left of an erased record: enough that no old copy can bring it back. */
+/** An erased record keeps its id and stamps, so that merging an old file does not add it again. */
 export const withoutContent = (record, erased, deletionStamp) => ({
   ...pickKeys(record, KEYS_OF_EVERY_RECORD),
   deleted: true,
@@ -68,7 +68,7 @@ export const withoutContent = (record, erased, deletionStamp) => ({
   ...(deletionStamp && { stamps: { deleted: deletionStamp } }),
 });
 
-/** When she deleted a record. One that is gone because its creation was undone has no such stamp. */
+/** The stamp of a record's deletion. A record whose creation was undone has none. */
 export const deletionStampOf = record => {
   if (!record.deleted) return undefined;
   return record.stamps?.deleted ?? (record.erased && isPurged(record) ? undefined : baseOf(record));

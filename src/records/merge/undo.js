@@ -40,7 +40,10 @@ const revertEdit = (current, { at, cells, orders }) => {
   return withCells(current, written);
 };
 
-/** Each type can name records of those after it, which are judged once it is undone. */
+/**
+ * A record that another still names is spared, so types are undone before the types that they name:
+ * looks before pieces, and pieces before labels.
+ */
 const UNDO_ORDER = ['look', 'travelItem', 'wishItem', 'jewelry', ...LABEL_TYPES, 'setting'];
 
 const undoSteps = (tables, type, steps, deviceId) => {
@@ -62,7 +65,7 @@ const undoSteps = (tables, type, steps, deviceId) => {
   return plan;
 };
 
-const holdsAmounts = tables => Object.values(tables).some(({ rows }) => rows.some(hasAmount));
+const hasAnyAmount = tables => Object.values(tables).some(({ rows }) => rows.some(hasAmount));
 
 /**
  * What taking back one commit stores: `edits` to stamp, and `erasures` to store as they are.
@@ -72,8 +75,8 @@ export const planUndo = (storedTables, { deviceId, steps }) => {
   const stepsByType = groupInto(steps, step => step.type);
   let tables = storedTables;
   const plans = UNDO_ORDER.filter(type => stepsByType.has(type)).flatMap(type => {
-    // The currency that an import set stays while it would relabel any amount to change it.
-    if (type === 'setting' && steps.some(step => !step.cells) && holdsAmounts(tables)) return [];
+    // The currency that an import set is kept if any amount remains, as undoing it would relabel that.
+    if (type === 'setting' && steps.some(step => !step.cells) && hasAnyAmount(tables)) return [];
     const plan = undoSteps(tables, type, stepsByType.get(type), deviceId);
     tables = putInTables(tables, plan.edits.concat(plan.erasures));
     return plan;

@@ -1,5 +1,5 @@
 import {
-  broughtBack,
+  undeletedFrom,
   canBringBack,
   isPurged,
   LABEL_TYPES,
@@ -83,7 +83,7 @@ export const acceptOffers = (offers, savedRecords, { find, stamp }) => {
     change(offer.saved, current =>
       offer.row
         ? stampRecord(withRow(current, offer), current, stamp)
-        : broughtBack(offer.saved, current, stamp)
+        : undeletedFrom(offer.saved, current, stamp)
     )
   );
   offers
