@@ -1,6 +1,7 @@
 export * from './access';
 export * from './backup';
 export * from './csv';
+export * from './gifts';
 export * from './insurance';
 export * from './jewelry';
 export * from './lists';

@@ -12,7 +12,7 @@ import { AppText, Chip, ChipRow, HEADER_CHARACTERS, IconAction, ScrollBody } fro
 import { ROUTES } from '../routes';
 import { Page, PhotoBanner, useDeleteRecord } from '../shared';
 import { LookPicture } from './LookPicture';
-import { PlanDetails } from './PlanDetails';
+import { PlanDetails } from './plans/PlanDetails';
 import { usePiecesOf } from './usePiecesOf';
 import { withLook } from './withLook';
 import { WornDetails } from './WornDetails';

@@ -5,9 +5,9 @@ import { useEditGuard } from '../../hooks';
 import { AddButton } from '../../widgets';
 import { ROUTES } from '../routes';
 import { ViewsPage } from '../shared';
-import { LookCalendar } from './LookCalendar';
-import { LookLog } from './LookLog';
-import { WearRankings } from './WearRankings';
+import { LookCalendar } from './log/LookCalendar';
+import { LookLog } from './log/LookLog';
+import { WearRankings } from './wear/WearRankings';
 
 const VIEWS = { list: LookLog, calendar: LookCalendar, wear: WearRankings };
 

@@ -8,9 +8,9 @@ import { isOwned } from '../../records';
 import { selectToday } from '../../selectors';
 import { ActionButton, ButtonRow } from '../../widgets';
 import { ROUTES } from '../routes';
-import { PackButton } from './PackButton';
+import { PackButton } from './plans/PackButton';
 import { PiecesCard } from './PiecesCard';
-import { useWearAgain } from './useWearAgain';
+import { useWearAgain } from './wear/useWearAgain';
 
 /** The body of a worn look's page. */
 export const WornDetails = ({ look, pieces, onChoosePieces }) => {

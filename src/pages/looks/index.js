@@ -1,17 +1,17 @@
 import { ROUTES } from '../routes';
-import { DayPage } from './DayPage';
-import { FormPiecesPage } from './FormPiecesPage';
-import { LookFormPage } from './LookFormPage';
+import { DayPage } from './log/DayPage';
+import { FormPiecesPage } from './form/FormPiecesPage';
+import { LookFormPage } from './form/LookFormPage';
 import { LookPage } from './LookPage';
-import { LookPiecesPage } from './LookPiecesPage';
-import { PackPlansPage } from './PackPlansPage';
-import { SomeLooksPage } from './SomeLooksPage';
-import { WearAgainPage } from './WearAgainPage';
+import { LookPiecesPage } from './form/LookPiecesPage';
+import { PackPlansPage } from './plans/PackPlansPage';
+import { SomeLooksPage } from './log/SomeLooksPage';
+import { WearAgainPage } from './wear/WearAgainPage';
 
 export * from './LastWornWith';
 export * from './LooksPage';
 export * from './PieceLooks';
-export * from './useWearToday';
+export * from './wear/useWearToday';
 
 export const LOOK_PAGES = {
   [ROUTES.look]: LookPage,

@@ -1,5 +1,5 @@
 import { ViewsPage } from '../shared';
-import { GiftsReport } from './gifts';
+import { GiftsReport } from '../gifts';
 import { PurchaseReport } from './PurchaseReport';
 import { SoldReport } from './SoldReport';
 import { Statistics } from './Statistics';

@@ -1,7 +1,6 @@
 import { ROUTES } from '../routes';
 import { PurchaseGroupPage } from './PurchaseGroupPage';
 
-export * from './gifts';
 export * from './ReportsPage';
 
 export const REPORT_PAGES = {

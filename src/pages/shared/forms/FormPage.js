@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback, useTask } from '../../../hooks';
 import { ActionButton, ButtonRow, ScrollBody } from '../../../widgets';
-import { Page } from '../Page';
-import { useLeaveGuard } from '../useLeaveGuard';
+import { Page } from '../frames/Page';
+import { useLeaveGuard } from '../unsavedInput/useLeaveGuard';
 import { FocusedFieldProvider } from './FormFields';
 
 /**

@@ -2,6 +2,7 @@ export * from './DateField';
 export * from './FieldSuggestions';
 export * from './FormFields';
 export * from './FormPage';
+export * from './GiftFormSection';
 export * from './OptionalSection';
 export * from './PhotosField';
 export * from './RowsField';

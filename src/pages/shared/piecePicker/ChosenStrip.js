@@ -7,7 +7,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { CORNER_RADIUS, SPACE, themedStyles } from '../../../globalStyles';
 import { piecesWithIds, selectTable } from '../../../selectors';
 import { AppText, Photo, Tag, Touchable } from '../../../widgets';
-import { markedNameOf, pictureOf, usePieceTag } from '../pieceDisplay';
+import { markedNameOf, pictureOf, usePieceTag } from '../pieces/pieceDisplay';
 
 const SIDE = 72;
 // On a short screen the grid needs the room more.

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip, ChipRow } from '../../../widgets';
-import { FilterChip } from '../FilterChip';
-import { useLabelFilter } from '../useFilter';
+import { FilterChip } from '../filters/FilterChip';
+import { useLabelFilter } from '../filters/useFilter';
 
 export const PickerFilters = memo(({ filters, onChange }) => {
   const { t } = useTranslation('looks');

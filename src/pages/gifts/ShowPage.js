@@ -1,0 +1,82 @@
+import { useRoute } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { COLUMN_WIDTH, VIEWER_COLORS } from '../../globalStyles';
+import { selectAlbum } from '../../selectors';
+import { LiveText } from '../../widgets';
+import { ViewerAction, ViewerFrame } from '../shared';
+import { ShowSlide } from './ShowSlide';
+
+/** An album as full-screen pages to swipe through. The buttons and arrow keys turn them too. */
+export const ShowPage = () => {
+  const { t } = useTranslation('gifts');
+  const { source } = useRoute().params;
+  const { gifts } = useSelector(state => selectAlbum(state, source));
+  const screen = useWindowDimensions();
+  const [layout, setLayout] = useState();
+  const [reached, setReached] = useState(0);
+  const list = useRef();
+
+  const width = layout?.width || Math.min(screen.width, COLUMN_WIDTH);
+  const height = layout?.height || screen.height;
+  const total = gifts.length;
+  // A sync can take pieces away while they are shown.
+  const index = Math.min(reached, total - 1);
+
+  const turnBy = step => {
+    if (!gifts[index + step]) return;
+    setReached(index + step);
+    list.current.scrollToIndex({ index: index + step, animated: false });
+  };
+  const onScroll = ({ nativeEvent }) =>
+    setReached(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)));
+  const turnButton = (step, icon, label) => (
+    <ViewerAction
+      {...{ icon, label }}
+      isDisabled={!gifts[index + step]}
+      onPress={() => turnBy(step)}
+    />
+  );
+
+  const header = (
+    <>
+      <View style={styles.rest} />
+      {turnButton(-1, 'chevron-left', t('show.previous'))}
+      <LiveText isCentered style={styles.position}>
+        {total > 0 ? t('show.position', { number: index + 1, total }) : t('show.empty')}
+      </LiveText>
+      {turnButton(1, 'chevron-right', t('show.next'))}
+    </>
+  );
+
+  return (
+    <ViewerFrame header={header} onStep={turnBy}>
+      <FlatList
+        ref={list}
+        horizontal
+        pagingEnabled
+        showsHorizontalScrollIndicator={false}
+        data={gifts}
+        renderItem={({ item, index: at }) => (
+          <ShowSlide gift={item} {...{ width, height }} isCurrent={at === index} />
+        )}
+        getItemLayout={(data, at) => ({ index: at, length: width, offset: width * at })}
+        // Each page holds a whole photo, so only its neighbours are kept drawn.
+        initialNumToRender={2}
+        windowSize={3}
+        scrollEventThrottle={32}
+        onScroll={onScroll}
+        onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+        style={styles.rest}
+      />
+    </ViewerFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  rest: { flex: 1 },
+  position: { color: VIEWER_COLORS.text },
+});

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'react-redux';
+
+import { useShare } from '../../hooks';
+import { albumAsText } from '../../records';
+import { selectAlbum } from '../../selectors';
+import { ROUTES } from '../routes';
+
+/** The three ways to hand an album to the family. `source` is as `selectAlbum` takes it. */
+export const useAlbumActions = source => {
+  const navigation = useNavigation();
+  const store = useStore();
+  const share = useShare();
+  return {
+    show: () => navigation.navigate(ROUTES.show, { source }),
+    makeKeepsake: () => navigation.navigate(ROUTES.keepsake, { source }),
+    shareText: () => share({ message: albumAsText(selectAlbum(store.getState(), source)) }),
+  };
+};

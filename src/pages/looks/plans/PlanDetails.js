@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { LookActions } from '../../../actions';
+import { CORNER_RADIUS } from '../../../globalStyles';
+import { useEditGuard, useTask } from '../../../hooks';
+import { isOwned, isPlanDue, pieceIdsOf } from '../../../records';
+import { selectToday } from '../../../selectors';
+import { ActionButton, ButtonRow } from '../../../widgets';
+import { GiftOffers } from './GiftOffers';
+import { PackButton } from './PackButton';
+import { PiecesCard } from '../PiecesCard';
+import { PlanQuestion } from './PlanQuestion';
+import { usePlanActions } from './usePlanActions';
+import { useWhereabouts } from './useWhereabouts';
+
+/** The body of a plan's page: what stands in its way, what to fetch from where, and what to add. */
+export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
+  const { t } = useTranslation('looks');
+  const navigation = useNavigation();
+  const guard = useEditGuard();
+  const { run } = useTask();
+  const isDue = isPlanDue(plan, useSelector(selectToday));
+  const { move } = usePlanActions(plan);
+  const { places, out, gone } = useWhereabouts(pieces);
+  const addGift = guard(id =>
+    run(LookActions.changePieces(plan.id, { added: [id] }), {
+      notice: t('joined', { name: plan.name }),
+    })
+  );
+
+  return (
+    <>
+      {isDue && <PlanQuestion plan={plan} onDropped={navigation.goBack} style={styles.question} />}
+      <ButtonRow>
+        <ActionButton
+          variant={pieces.length > 0 || isDue ? 'outlined' : 'filled'}
+          title={t('choosePieces')}
+          onPress={onChoosePieces}
+        />
+        {pieces.some(isOwned) && <PackButton pieces={pieces} />}
+      </ButtonRow>
+      <PiecesCard title={t('plan.goneTitle')} pieces={gone} />
+      <PiecesCard title={t('plan.outTitle')} pieces={out} />
+      {places.map(({ location, pieces: kept }) => (
+        <PiecesCard
+          key={location?.id ?? ''}
+          title={
+            location ? t('plan.fetchFrom', { location: location.name }) : t('piece:noLocation')
+          }
+          pieces={kept}
+          isLocationShown={false}
+        />
+      ))}
+      <GiftOffers
+        people={plan.people}
+        chosenIds={pieceIdsOf(plan)}
+        onAdd={addGift}
+        onSeeAll={onChoosePieces}
+      />
+      {!isDue && (
+        <ActionButton icon="calendar-arrow-right" title={t('plan.moveToOther')} onPress={move} />
+      )}
+    </>
+  );
+};
+
+PlanDetails.propTypes = {
+  plan: PropTypes.object.isRequired,
+  pieces: PropTypes.array.isRequired,
+  onChoosePieces: PropTypes.func.isRequired,
+};
+
+const styles = StyleSheet.create({ question: { borderRadius: CORNER_RADIUS } });

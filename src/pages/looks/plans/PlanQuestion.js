@@ -1,0 +1,45 @@
+import PropTypes from 'prop-types';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SPACE, themedStyles } from '../../../globalStyles';
+import { ActionButton, AppText } from '../../../widgets';
+import { usePlanActions } from './usePlanActions';
+
+/** What a plan asks from its day on. Until she answers, it counts nowhere as worn. */
+export const PlanQuestion = ({ plan, onDropped, style }) => {
+  const { t } = useTranslation('looks');
+  const styles = useStyles();
+  const { confirm, move, drop } = usePlanActions(plan, onDropped);
+  const button = (key, onPress, props) => (
+    <ActionButton
+      title={t(`plan.${key}`)}
+      accessibilityHint={plan.name}
+      onPress={onPress}
+      style={styles.button}
+      {...props}
+    />
+  );
+  return (
+    <View style={[styles.question, style]}>
+      <AppText variant="heading">{t('plan.question')}</AppText>
+      <View style={styles.buttons}>
+        {button('yes', confirm, { variant: 'filled' })}
+        {button('move', move)}
+        {button('drop', drop)}
+      </View>
+    </View>
+  );
+};
+
+PlanQuestion.propTypes = {
+  plan: PropTypes.object.isRequired,
+  onDropped: PropTypes.func,
+  style: PropTypes.any,
+};
+
+const useStyles = themedStyles(colors => ({
+  question: { gap: SPACE.small, padding: SPACE.medium, backgroundColor: colors.accentWash },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
+  button: { flexGrow: 1 },
+}));

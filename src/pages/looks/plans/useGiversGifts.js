@@ -1,0 +1,10 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { GIFT_SIDES, giftsFromPeople } from '../../../selectors';
+
+/** `{ name, pieces }` for each of `people` who gave her something that she still owns. */
+export const useGiversGifts = people => {
+  const received = useSelector(GIFT_SIDES.received);
+  return useMemo(() => giftsFromPeople(people ?? [], received), [people, received]);
+};

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector, useStore } from 'react-redux';
+
+import { LookActions } from '../../../actions';
+import { useEditGuard, useTask } from '../../../hooks';
+import { pieceIdsOf } from '../../../records';
+import {
+  piecesOfLook,
+  selectLooksByDay,
+  selectPlansByDay,
+  selectTable,
+  selectToday,
+} from '../../../selectors';
+import { useDialogs } from '../../../widgets';
+import { namesOfPieces } from '../lookText';
+import { useOpenLook } from '../useOpenLook';
+
+/**
+ * Logs a piece for today: if she agrees, in one of today's looks or through today's plan for it.
+ * Once worn, it opens that look instead.
+ */
+export const useWearToday = piece => {
+  const { t } = useTranslation('looks');
+  const store = useStore();
+  const openLook = useOpenLook();
+  const { menu } = useDialogs();
+  const { run } = useTask();
+  const guard = useEditGuard();
+  const today = useSelector(selectToday);
+  const holdsPiece = look => pieceIdsOf(look).includes(piece.id);
+  const looks = useSelector(selectLooksByDay).get(today) ?? [];
+  const plans = useSelector(selectPlansByDay).get(today)?.filter(holdsPiece) ?? [];
+  const wornIn = looks.find(holdsPiece);
+
+  const startLook = () => run(LookActions.wearToday(piece.id), { notice: t('logged') });
+  const detailOf = look =>
+    namesOfPieces(piecesOfLook(look, selectTable('jewelry')(store.getState())));
+  const offerChoices = () =>
+    menu(t('wearToday'), [
+      ...plans.map(plan => ({
+        label: t('plan.woreNamed', { name: plan.name }),
+        detail: detailOf(plan),
+        icon: 'calendar-check-outline',
+        onPress: () => run(LookActions.confirmPlan(plan.id), { notice: t('logged') }),
+      })),
+      ...looks.map(look => ({
+        label: t('join', { name: look.name }),
+        detail: detailOf(look),
+        icon: 'hanger',
+        onPress: () =>
+          run(LookActions.changePieces(look.id, { added: [piece.id] }), {
+            notice: t('joined', { name: look.name }),
+          }),
+      })),
+      { label: t('startAnother'), icon: 'plus', onPress: startLook },
+    ]);
+
+  return {
+    isWornToday: !!wornIn,
+    wearToday: wornIn
+      ? () => openLook(wornIn)
+      : guard(looks.length + plans.length > 0 ? offerChoices : startLook),
+  };
+};
