@@ -25,11 +25,11 @@ const withLabelsMade = (state, fields, changes, newId) => {
  * copy. If the record has been erased meanwhile, the form is saved whole.
  *
  * `finish(record, state)` gives the records to store, if more is to change. `check` and `local`
- * are as for `commitForm`.
+ * are as for `commitForm`. Resolves to `{ problems }`, or to `{ id, isNew, changes }`.
  */
 export const saveForm =
   (type, fields, { id, values, opened }, finish = record => [record], { check, local } = {}) =>
-  (dispatch, getState, { device }) => {
+  async (dispatch, getState, { device }) => {
     const isNew = !opened || isCreation(selectRecord(getState(), type, id));
     const form = { values, opened: isNew ? undefined : opened };
 
@@ -47,5 +47,6 @@ export const saveForm =
     };
     const options = { local: { ...DROP_DRAFT.local, ...local } };
     const commit = read => commitPlan(state => plan(state, read), options);
-    return dispatch(submitForm(fields, form, commit, check));
+    const result = await dispatch(submitForm(fields, form, commit, check));
+    return result.problems ? result : { ...result, id, isNew };
   };
