@@ -33,5 +33,6 @@ export * from './types/sets';
 export * from './types/setting';
 export * from './types/status';
 export * from './types/stays';
+export * from './types/storedFiles';
 export * from './types/travelItem';
 export * from './types/wishItem';

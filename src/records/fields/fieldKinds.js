@@ -34,16 +34,15 @@ export const isId = value => typeof value === 'string' && /^[\w.:-]{1,100}$/.tes
 
 const isText = value => typeof value === 'string';
 const isObject = value => !!value && typeof value === 'object' && !Array.isArray(value);
-const isListOf = (value, holds) => Array.isArray(value) && value.every(holds);
+const isListOf = (value, isValid) => Array.isArray(value) && value.every(isValid);
 const asIs = value => value;
 const accept = value => ({ value });
-const showNothing = () => '';
 const showDate = date => formatDate(date);
 const joinItems = items => items.filter(Boolean).join(', ');
 
 const nameOfReferred = (id, { labelType = 'jewelry' }, { find }) => find(labelType, id)?.name;
 
-/** Two devices can each create a label of one name, and those act as one. */
+/** Two devices can each create a label with the same name, so labels are compared by name. */
 const isSameReference = (a, b, field, context) => {
   const names = [a, b].map(id => field.labelType && nameOfReferred(id, field, context));
   return a === b || (names.every(Boolean) && foldText(names[0]) === foldText(names[1]));
@@ -57,7 +56,7 @@ const textKind = (tidy, usualLimit) => ({
   },
   write: asIs,
   show: asIs,
-  holds: isText,
+  isValid: isText,
 });
 
 const readRoughDate = (text, field, { dateOrder, today }) =>
@@ -70,7 +69,15 @@ const wholeDateKind = mayBeFuture => ({
   },
   write: asIs,
   show: showDate,
-  holds: value => isCalendarText(value) && isWholeDate(value),
+  isValid: value => isCalendarText(value) && isWholeDate(value),
+});
+
+const fileKind = isValid => ({
+  read: accept,
+  write: asIs,
+  show: () => '',
+  isValid,
+  fileNamesIn: name => [name],
 });
 
 const readTextList = (texts, field) => {
@@ -80,7 +87,10 @@ const readTextList = (texts, field) => {
   return results.find(({ problem }) => problem) ?? { value: distinct[0] && distinct };
 };
 
-/** Certificates print 1.250 ct in every country, so a lone group mark may well be a decimal mark. */
+/**
+ * Refuses "1.250" where the region groups thousands with that mark. Certificates print "1.250 ct"
+ * in every country, so the user could mean either 1.25 or 1250.
+ */
 const readMeasure = (text, field, { decimalMark }) => {
   const [, whole, mark, rest] = /^([1-9]\d{0,2})([.,])(\d{3})$/.exec(text.trim()) ?? [];
   if (!mark || mark === decimalMark) return parseMeasure(text, decimalMark);
@@ -90,29 +100,46 @@ const readMeasure = (text, field, { decimalMark }) => {
   };
 };
 
+/** Fields that share a `cell` name are merged as one, such as a length and its unit. */
 export const cellNameOf = field => field.cell ?? field.key;
 
-/** The keys of a record that a field takes up. */
+/** The keys under which a record stores a field. An amount has a second one for its foreign part. */
 export const keysOfField = ({ key, kind }) => (kind === 'money' ? [key, foreignKeyOf(key)] : [key]);
 
 const shapeOf = memoizeByObject(fields => {
   const checks = new Map();
   fields.forEach(field => {
-    const { holds } = FIELD_KINDS[field.kind];
-    checks.set(field.key, value => holds(value, field));
+    const { isValid } = FIELD_KINDS[field.kind];
+    checks.set(field.key, value => isValid(value, field));
     if (field.kind === 'money') checks.set(foreignKeyOf(field.key), isForeignAmount);
   });
   return { checks, required: fields.filter(field => field.isRequired).map(({ key }) => key) };
 });
 
-/** Visits the keys that a record has, which are far fewer than a piece's fields. */
+/**
+ * Whether a record or row has its required fields, and a valid value in each field that it has.
+ * For speed this loops over the record's keys, which are far fewer than a piece's fields.
+ */
 export const hasShapeOf = (fields, record) => {
   const { checks, required } = shapeOf(fields);
-  const holds = key => record[key] === undefined || (checks.get(key)?.(record[key]) ?? true);
-  return Object.keys(record).every(holds) && required.every(key => record[key] !== undefined);
+  const isValid = key => record[key] === undefined || (checks.get(key)?.(record[key]) ?? true);
+  return Object.keys(record).every(isValid) && required.every(key => record[key] !== undefined);
 };
 
-/** Whether two records or rows say the same in these fields. Bookkeeping does not count. */
+/** Those of `fields` that can name a stored file, by themselves or in their rows. */
+const fileFieldsOf = memoizeByObject(fields =>
+  fields.filter(field =>
+    field.fields ? fileFieldsOf(field.fields).length > 0 : FIELD_KINDS[field.kind].fileNamesIn
+  )
+);
+
+/** The stored files that a record or row names in these fields. */
+export const fileNamesInFields = (fields, record) =>
+  fileFieldsOf(fields).flatMap(field =>
+    record[field.key] ? FIELD_KINDS[field.kind].fileNamesIn(record[field.key], field) : []
+  );
+
+/** Whether two records or rows are equal in these fields, apart from those marked `isBookkeeping`. */
 export const isSameInFields = (fields, a, b, context) =>
   fields.every(field => {
     const { isSame = isSameValue } = FIELD_KINDS[field.kind];
@@ -123,7 +150,7 @@ export const isSameInFields = (fields, a, b, context) =>
 
 /**
  * A field of a record or row as text, which is empty if the field is blank. `context` is
- * `{ currency, find(type, id) }`, with `showMoney(hundredths, currency)` in place of the usual.
+ * `{ currency, find(type, id) }`, and may have a `showMoney(hundredths, currency)` of its own.
  */
 export const showValue = (field, record, context) => {
   const value = record[field.key];
@@ -152,39 +179,41 @@ export const showRow = (field, row, context) =>
  *   where `context` is `{ decimalMark, dateOrder, today, currency }`;
  * - `write(value, context)` turns a stored value back into what a form shows;
  * - `show(value, field, context)` gives the text that `showValue` shows;
- * - `holds(value, field)` says whether a value from a file has the right shape;
+ * - `isValid(value, field)` says whether a value from a file has the right shape;
  * - `isSame(a, b, field, context)` compares two values, where equality is too strict;
+ * - `fileNamesIn(value, field)` lists the stored files that a value names;
  * - `isList` makes each of its items merge by itself.
+ * `CELL_KINDS` in transfer/sheets says how each kind is read from and written to a spreadsheet.
  */
 export const FIELD_KINDS = {
   text: textKind(tidyLine, 500),
   longText: textKind(tidyLines, 50000),
-  // With a foreign amount beside it, which forms.js reads and writes as part of the same input.
+  // An amount may have a foreign amount beside it. forms.js reads and writes both as one input.
   money: {
     read: (input, field, context) => readMoneyInput(input, context),
     show: (value, field, { currency, showMoney = formatMoney }) => showMoney(value, currency),
-    holds: isHundredths,
+    isValid: isHundredths,
   },
   measure: {
     read: readMeasure,
     write: (value, { decimalMark }) => String(value).replace('.', decimalMark),
     show: formatNumber,
-    holds: value => Number.isFinite(value) && value > 0,
+    isValid: value => Number.isFinite(value) && value > 0,
   },
   count: {
     read: parseCount,
     write: String,
     show: formatNumber,
-    holds: value => Number.isInteger(value) && value > 0,
+    isValid: value => Number.isInteger(value) && value > 0,
   },
-  roughDate: { read: readRoughDate, write: asIs, show: showDate, holds: isCalendarText },
+  roughDate: { read: readRoughDate, write: asIs, show: showDate, isValid: isCalendarText },
   date: wholeDateKind(false),
   anyDate: wholeDateKind(true),
   choice: {
     read: (value, { choices }) => (choices.includes(value) ? { value } : { problem: 'notChoice' }),
     write: asIs,
     show: (value, { key }) => translate(`fields:choices.${key}.${value}`),
-    holds: (value, { choices }) => choices.includes(value),
+    isValid: (value, { choices }) => choices.includes(value),
   },
   currency: {
     read: text =>
@@ -193,13 +222,13 @@ export const FIELD_KINDS = {
         : { problem: 'notCurrency' },
     write: asIs,
     show: asIs,
-    holds: isCurrencyCode,
+    isValid: isCurrencyCode,
   },
   reference: {
     read: accept,
     write: asIs,
     show: nameOfReferred,
-    holds: isId,
+    isValid: isId,
     isSame: isSameReference,
   },
   references: {
@@ -207,24 +236,24 @@ export const FIELD_KINDS = {
     read: accept,
     write: asIs,
     show: (ids, field, context) => joinItems(ids.map(id => nameOfReferred(id, field, context))),
-    holds: value => isListOf(value, isId),
+    isValid: value => isListOf(value, isId),
   },
-  photoName: { read: accept, write: asIs, show: showNothing, holds: isPhotoName },
-  fileName: { read: accept, write: asIs, show: showNothing, holds: isStoredFileName },
+  photoName: fileKind(isPhotoName),
+  fileName: fileKind(isStoredFileName),
   textList: {
     isList: true,
     read: readTextList,
     write: asIs,
     show: joinItems,
-    holds: value => isListOf(value, isText),
+    isValid: value => isListOf(value, isText),
   },
   flag: {
     read: accept,
     write: asIs,
     show: value => translate(`sync:values.${value ? 'yes' : 'no'}`),
-    holds: value => typeof value === 'boolean',
+    isValid: value => typeof value === 'boolean',
   },
-  instant: { read: accept, write: asIs, show: formatInstant, holds: Number.isSafeInteger },
+  instant: { read: accept, write: asIs, show: formatInstant, isValid: Number.isSafeInteger },
   // A repeatable group of `field.fields`; forms.js reads and writes it row by row.
   rows: {
     isList: true,
@@ -233,6 +262,8 @@ export const FIELD_KINDS = {
         .map(row => showRow(field, row, context))
         .filter(Boolean)
         .join('\n'),
-    holds: (value, field) => isListOf(value, row => isObject(row) && hasShapeOf(field.fields, row)),
+    isValid: (value, field) =>
+      isListOf(value, row => isObject(row) && hasShapeOf(field.fields, row)),
+    fileNamesIn: (rows, field) => rows.flatMap(row => fileNamesInFields(field.fields, row)),
   },
 };

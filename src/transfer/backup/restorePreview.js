@@ -1,6 +1,7 @@
 import {
   canBringBack,
   changedCells,
+  fileNamesInFields,
   finderOf,
   isKeptWhenDeleted,
   photoNamesOfAll,
@@ -65,7 +66,9 @@ export const previewRestore = (backup, here, storedFiles) => {
     },
     updated: changed.filter(isUpdated).length,
     conflicts: addedCopies.length,
-    offers: offers.filter(({ row }) => !row?.fileName || !isMissing(row.fileName)),
+    offers: offers.filter(
+      ({ field, row }) => !row || !fileNamesInFields(field.fields, row).some(isMissing)
+    ),
     missingFiles: photoNamesOfAll(backup.records, backup.conflicts).filter(isMissing).length,
     clash,
     changesAnything: changed.length + addedCopies.length + files.length > 0,

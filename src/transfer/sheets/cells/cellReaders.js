@@ -1,76 +1,21 @@
-import { translate } from '../../../localization';
-import { FIELD_KINDS, LABEL_FIELDS, STATUSES } from '../../../records';
-import { currenciesOfMark, memoizeByValue } from '../../../utilities';
-import { FIELD_BY_KEY, isDateField } from '../columns/columns';
-import { readDateCell } from './dateCells';
+import { FIELD_KINDS, STATUSES } from '../../../records';
+import { memoizeByValue } from '../../../utilities';
 import { isFigure } from '../tables/findHeadings';
-import { readGemstones, readStoneField } from './gemstoneText';
-import { headingKeyOf } from '../columns/headings';
+import { answerIn, isFormulaError, isOneOf, meansNothing, patternOf } from '../words';
+import { cellKindOf } from './cellKinds';
 import { withoutHtml } from './htmlText';
-import { itemsOf, unescapeItem } from './listText';
-import { isUnit, MEASURES, readMeasureCell } from './measureCells';
-import { readMoneyCell, withDecimals } from './numberCells';
-import { isPieceId } from '../plan/rowIds';
 import { unguardText } from './textGuard';
-import {
-  answerIn,
-  isEitherGift,
-  isFormulaError,
-  isOneOf,
-  meansNothing,
-  patternOf,
-  WORDS,
-} from '../words';
 
-const [isUnknown, isStillOwned, isNotGift] = ['unknown', 'stillOwned', 'notGift'].map(isOneOf);
+const isUnknown = isOneOf('unknown');
 const [PLAN, SELF] = ['plan', 'self'].map(patternOf);
 const SHORTENED_NUMBER = /^\d(?:[.,]\d+)?E\+\d+$/i;
-const KARAT = /^(8|9|10|12|14|15|18|21|22|24) ?(k|kt|ct|c|[ck]arats?)?\.?$/i;
 
-const TEXT_KINDS = ['text', 'longText', 'textList', 'reference', 'gemstones'];
-/** N and Y are ring sizes and colour grades. */
+/** In these fields "N" and "Y" are values, such as ring sizes and colour grades, not no and yes. */
 const FIELDS_WITH_LETTERS = ['size', 'color', 'locationId'];
 
-const isTextField = field => TEXT_KINDS.includes(field.kind);
+const isTextField = field => !!cellKindOf(field).isText;
 
-const choicesByWord = memoizeByValue(key => {
-  const labels = translate(`fields:choices.${key}`, { returnObjects: true });
-  return new Map(
-    Object.entries(labels).flatMap(([choice, label]) =>
-      [choice, label, ...WORDS[key][choice].split(', ')].map(word => [headingKeyOf(word), choice])
-    )
-  );
-});
-
-const readGiftKind = cell => {
-  const kind = choicesByWord('giftKind').get(headingKeyOf(cell));
-  if (kind) return { topic: kind, answer: true, isNoted: /\d/.test(cell) };
-  return isNotGift(cell) ? { topic: 'gift', answer: false } : { problem: 'notChoice' };
-};
-
-/** A status that cannot be read is still not "sold", so that nothing else may imply it. */
-export const readStatus = (cell, { meaning } = {}) => {
-  if (isEitherGift(cell)) {
-    const topic = FIELD_BY_KEY[meaning]?.topic;
-    return topic ? { topic, answer: true } : { topic: 'unclear', answer: true, isNoted: true };
-  }
-  // "Lost?" is a doubt, and the year of "Sold 2019" must not vanish.
-  const status = !cell.includes('?') && choicesByWord('status').get(headingKeyOf(cell));
-  if (status) return { topic: status, answer: true, isNoted: /\d/.test(cell) };
-  if (isStillOwned(cell)) return { topic: 'owned', answer: true, isNoted: true };
-  const asGift = readGiftKind(cell);
-  return asGift.problem ? { ...asGift, topic: 'unclear', answer: true } : asGift;
-};
-
-const readAnswer = (cell, { topic }) => {
-  const named = readStatus(cell);
-  const answer = named.topic === topic ? named.answer : answerIn(cell, true);
-  if (answer !== undefined)
-    return { topic, answer, isNoted: named.topic === topic && named.isNoted };
-  // "Listed" under "Sold?" is no yes, whereas a date or an amount there contradicts nothing.
-  const isUnclear = STATUSES.includes(topic) && !/\d/.test(cell);
-  return { problem: 'notAnswer', ...(isUnclear && { topic: 'unclear', answer: true }) };
-};
+const readByKind = (cell, field, context) => cellKindOf(field).read(cell, field, context);
 
 const readPerson = (cell, field) => {
   if (field.topic && SELF.test(cell)) return { isNoted: true };
@@ -79,57 +24,10 @@ const readPerson = (cell, field) => {
   return FIELD_KINDS.text.read(cell, field);
 };
 
-const readFineness = cell => {
-  const [, number, unit = 'k'] = KARAT.exec(cell) ?? [];
-  if (!number) return { problem: 'notKarat' };
-  return { value: number + (/^k/i.test(unit) ? 'k' : 'ct') };
-};
-
-const readUnit = cell => (isUnit(cell.toLowerCase()) ? {} : { problem: 'notUnit' });
-
-const readLabel = (cell, field, { labelIdOf }) => {
-  const name = FIELD_KINDS.text.read(cell, LABEL_FIELDS[0]);
-  return name.value ? { value: labelIdOf(field.labelType, name.value) } : name;
-};
-
-const readByKind = (cell, field, context) => {
-  if (field.part === 'stones') return readStoneField(cell, field.key);
-  if (field.labelType) return readLabel(cell, field, context);
-  if (isDateField(field)) return readDateCell(cell, field, context);
-  if (field.key === 'status') return readStatus(cell, context);
-  if (field.key === 'giftKind') return readGiftKind(cell);
-  if (field.key === 'lengthUnit') {
-    const value = MEASURES.lengthValue.units.get(cell.toLowerCase())?.storedUnit;
-    return { ...readUnit(cell), value };
-  }
-  const isNumber = context.numberTexts?.has(cell);
-  const notation = isNumber ? { ...context, decimalMark: '.' } : context;
-  switch (field.kind) {
-    case 'money':
-    case 'foreign':
-      return readMoneyCell(isNumber ? withDecimals(cell, 2) : cell, notation);
-    case 'measure':
-      return readMeasureCell(isNumber ? withDecimals(cell, 3) : cell, field.key, notation);
-    case 'answer':
-      return readAnswer(cell, field);
-    case 'fineness':
-      return readFineness(cell);
-    case 'gemstones':
-      return readGemstones(cell);
-    case 'textList':
-      return FIELD_KINDS.textList.read(itemsOf(cell).map(unescapeItem), field);
-    case 'unit':
-      return readUnit(cell);
-    case 'currency':
-      return currenciesOfMark(cell, context.currency) ? {} : { problem: 'notCurrency' };
-    case 'id':
-      return isPieceId(cell) ? {} : { problem: 'notId' };
-    default:
-      return FIELD_KINDS[field.kind].read(cell, field, context);
-  }
-};
-
-/** "No" under "Sold to" is no buyer but says something of the sale. Elsewhere it is no value. */
+/**
+ * Reads a yes or no under a heading that asks for a value. "No" under "Sold to" names no buyer, but
+ * says that the piece was not sold. Gives undefined for any other cell.
+ */
 const readStrayAnswer = (cell, field) => {
   const takesLetters = FIELDS_WITH_LETTERS.includes(field.key);
   const answer = answerIn(cell, !takesLetters && !/\d/.test(cell));
@@ -141,7 +39,9 @@ const readStrayAnswer = (cell, field) => {
 };
 
 /** Reads a cell that a person, or another program, wrote. */
-const readLooseCell = (cell, field, context) => {
+const readHandWrittenCell = (cell, field, context) => {
+  const knownWord = cellKindOf(field).hasFixedWords && readByKind(cell, field, context);
+  if (knownWord && !knownWord.problem) return knownWord;
   if (field.key !== 'name' && meansNothing(cell)) return {};
   if (isFormulaError(cell)) return { problem: 'formulaError' };
   if (field.key === 'name') return readByKind(withoutHtml(cell), field, context);
@@ -163,12 +63,13 @@ const readLooseCell = (cell, field, context) => {
  *   `isAside` marks a yes or no under a heading that asks for something else;
  * - `{ isNoted }`, for words that belong in Notes and are no problem;
  * - `{}`, where it only says "n/a".
- * Text in our own export is taken at its word.
+ * Text in the app's own export is stored exactly as it stands.
  */
 export const createCellReader = (field, context) => {
   const { isOwnExport, unguard = unguardText } = context;
-  const read = isOwnExport && isTextField(field) ? readByKind : readLooseCell;
-  // An export that leaves numbers unguarded may have written 1.23457E+11 itself.
+  const read = isOwnExport && isTextField(field) ? readByKind : readHandWrittenCell;
+  // Spreadsheets shorten a long number to 1.23457E+11. Only in an export of format 1, which put no
+  // apostrophe before such text, may that be what the user typed.
   const mayBeShortened = field.isVerbatim && unguard === unguardText;
   return memoizeByValue(cell =>
     mayBeShortened && SHORTENED_NUMBER.test(cell)

@@ -39,12 +39,12 @@ const calendarTextOf = (cell, order, today) => {
   return readDate(spelt, order, today);
 };
 
-/** Unlike a form, this never tries the other order: the whole column has settled it. */
+/** Reads by `dateOrder` alone. A form would also try the other order, but a column has only one. */
 export const readDateCell = (cell, { kind }, { dateOrder, today, isOwnExport }) => {
   if (!isOwnExport && isEmptyDate(cell)) return {};
   const value = calendarTextOf(cell, dateOrder, today);
   if (!value) return { problem: 'notDate' };
   if (value < EARLIEST_YEAR && !isOwnExport) return { problem: 'tooEarly' };
-  if (value > today) return { problem: 'futureDate' };
-  return kind === 'date' && !isWholeDate(value) ? { problem: 'notWholeDate' } : { value };
+  if (value > today && kind !== 'anyDate') return { problem: 'futureDate' };
+  return kind !== 'roughDate' && !isWholeDate(value) ? { problem: 'notWholeDate' } : { value };
 };

@@ -31,7 +31,7 @@ const holdsQuantities = ({ key, samples }) =>
 
 const shareByOrder = (column, field, context) => {
   const read = createCellReader(field, { ...ANY_CONTEXT, ...context });
-  const storesNothing = ['unit', 'currency'].includes(field.kind);
+  const storesNothing = ['unit', 'rowCurrency'].includes(field.kind);
   const results = column.samples
     .map(cell => [cell, read(cell)])
     .filter(([, result]) => storesNothing || !isBlank(result));

@@ -7,18 +7,12 @@ import {
   JEWELRY_FIELDS,
   STATUS_FIELDS,
 } from '../../../records';
+import { cellKindOf } from '../cells/cellKinds';
+import { ANSWER_TOPICS } from '../cells/statusCells';
+import { RELEASED_HEADINGS } from './releasedColumns';
 
 /** What the Gemstones cell itself holds. Any other field of a stone has a column of its own. */
 const IN_GEMSTONES_CELL = ['type', 'count', 'carat'];
-
-/** People's formulas point at these columns, so they keep their places. Other fields follow them. */
-const FIRST_COLUMNS = `
-  name designer categoryId locationId collectionId material size lengthValue lengthUnit weightGrams
-  serialNumber gemstones color cut clarity purchasePrice purchaseDate purchaseStore giftFrom
-  giftDate giftOccasion appraisedValue appraisalDate appraiser details notes status soldDate soldTo
-  soldAmount givenTo givenDate lostDate lostReference currency id`
-  .trim()
-  .split(/\s+/);
 
 /** `part` says where in a piece the value lives, when that is not the piece itself. */
 const columnsOf = field => {
@@ -36,7 +30,7 @@ const columnsOf = field => {
     return [{ key: field.key, kind: 'gemstones' }, ...ofStones];
   }
   if (field.key === 'sheetPhotoName') return [{ ...field, isImportOnly: true }];
-  return field.isBookkeeping || ['rows', 'references'].includes(field.kind) ? [] : [field];
+  return field.isBookkeeping || cellKindOf(field).hasNoColumn ? [] : [field];
 };
 
 const FIELDS_BY_TOPIC = Object.entries({ ...STATUS_FIELDS, gift: GIFT_FIELDS });
@@ -57,20 +51,23 @@ const foreignColumnOf = field => ({
   moneyField: field,
 });
 
-/** Columns of yes and no, each about one `topic`. */
-const ANSWER_COLUMNS = Object.entries({
-  ...{ isGift: 'gift', isInherited: 'inherited', isOwned: 'owned' },
-  ...{ isSold: 'sold', isGiven: 'given', isLost: 'lost' },
-}).map(([key, topic]) => ({ key, topic, kind: 'answer', isImportOnly: true }));
+const ANSWER_COLUMNS = Object.entries(ANSWER_TOPICS).map(([key, topic]) => ({
+  key,
+  topic,
+  kind: 'answer',
+  isImportOnly: true,
+}));
+
+const RELEASED_KEYS = Object.keys(RELEASED_HEADINGS);
 
 const placeOf = ({ key }) =>
-  FIRST_COLUMNS.includes(key) ? FIRST_COLUMNS.indexOf(key) : FIRST_COLUMNS.length;
+  RELEASED_KEYS.includes(key) ? RELEASED_KEYS.indexOf(key) : RELEASED_KEYS.length;
 
 /** Everything that a spreadsheet's column can be, in the order of an export. */
 export const SHEET_FIELDS = [
   ...PIECE_COLUMNS,
   ...PIECE_COLUMNS.filter(({ kind }) => kind === 'money').map(foreignColumnOf),
-  { key: 'currency', kind: 'currency', part: 'row' },
+  { key: 'currency', kind: 'rowCurrency', part: 'row' },
   { key: 'id', kind: 'id', part: 'row' },
   { key: 'weightUnit', kind: 'unit', part: 'row', isImportOnly: true },
   { key: 'fineness', kind: 'fineness', isImportOnly: true },
@@ -79,15 +76,16 @@ export const SHEET_FIELDS = [
 
 export const FIELD_BY_KEY = Object.fromEntries(SHEET_FIELDS.map(field => [field.key, field]));
 
-/** A column's heading is the form's label, or a string of our own where no form has the field. */
+/** A column that no release has exported takes its form's label, or else a string of its own. */
 export const headingOf = field =>
-  field.moneyField
-    ? translate('csv:headings.foreign', { heading: labelOf(field.moneyField) })
-    : translate(`csv:headings.${field.key}`, { defaultValue: labelOf(field) });
+  RELEASED_HEADINGS[field.key] ??
+  (field.moneyField
+    ? translate('csv:headings.foreign', { heading: headingOf(field.moneyField) })
+    : translate(`csv:headings.${field.key}`, { defaultValue: labelOf(field) }));
 
-export const isDateField = field => field?.kind === 'date' || field?.kind === 'roughDate';
+export const isDateField = field => !!field && !!cellKindOf(field).isDate;
 
-/** The two fates of a column that is no field. */
+/** A column that matches no field is either added to Notes or left out. */
 export const TO_NOTES = 'toNotes';
 export const LEFT_OUT = 'leftOut';
 

@@ -1,7 +1,8 @@
 import { shareThatFits } from './cellsFit';
 import { FIELD_BY_KEY, headingOf, isDateField, SHEET_FIELDS, TO_NOTES } from './columns';
 import { currenciesOfHeading } from './currencies';
-import { HEADING_KEYS, headingKeyOf, isAgeKey, isArrivalKey, looseFieldsOf } from './headings';
+import { headingKeyOf } from './headingKeys';
+import { HEADING_KEYS, isAgeKey, isArrivalKey, looseFieldsOf } from './headings';
 import { isPieceId } from '../plan/rowIds';
 import { answerIn, meansNothing } from '../words';
 

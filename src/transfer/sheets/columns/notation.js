@@ -1,7 +1,8 @@
 import { readDate, readDigits } from '../../../utilities';
 import { isDateField, TO_NOTES } from './columns';
+import { cellKindOf } from '../cells/cellKinds';
 import { dateTextOf, isEmptyDate } from '../cells/dateCells';
-import { wordsOfHeading } from './headings';
+import { wordsOfHeading } from './headingKeys';
 import { MEASURES, unitOfHeading } from '../cells/measureCells';
 import { isEitherGift } from '../words';
 
@@ -10,8 +11,7 @@ const DIGITS = /\d(?:[\d.,'’ ]{0,40}\d)?/;
 const IN_FIGURES = /^(\d\d?)([ ./-]) ?(\d\d?)[ ./-] ?(\d\d|\d{4})$/;
 const ANY_TODAY = '2099';
 
-const isNumeric = ({ field }) =>
-  ['money', 'foreign', 'measure'].includes(field?.kind) && field.part !== 'stones';
+const isNumeric = ({ field }) => !!field && !!cellKindOf(field).hasDecimals;
 const isDated = ({ field }) => isDateField(field);
 
 const markProvedBy = cell => {

@@ -1,9 +1,9 @@
 import { translate } from '../../../localization';
 import { memoizeByValue } from '../../../utilities';
 import { countFilled, findHeadings, isFigure, TOP_ROWS } from './findHeadings';
+import { headingKeyOf } from '../columns/headingKeys';
 import {
   countKnownHeadings,
-  headingKeyOf,
   isKnownHeading,
   isNameHeading,
   withUnitBelow,

@@ -1,8 +1,8 @@
 import { translate } from '../../../localization';
 import { tidyLine } from '../../../utilities';
-import { readStatus } from '../cells/cellReaders';
+import { readStatus } from '../cells/statusCells';
 import { TO_NOTES } from '../columns/columns';
-import { wordsOfHeading } from '../columns/headings';
+import { wordsOfHeading } from '../columns/headingKeys';
 import { isEitherGift, isOneOf } from '../words';
 
 const [isFiller, isWishWord] = ['titleFillers', 'wishes'].map(isOneOf);

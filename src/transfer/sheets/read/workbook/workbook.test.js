@@ -11,7 +11,7 @@ import { textOfCell } from './cellText';
 
 /** One workbook, as LibreOffice Calc saved it in each format. */
 const fixture = type =>
-  readFileSync(join(__dirname, `../../../../test/fixtures/workbooks/box.${type}`));
+  readFileSync(join(__dirname, `../../../../../test/fixtures/workbooks/box.${type}`));
 
 const workbookOf = (rows, sheet) => writeXlsx({ sheets: [{ name: 'Box', rows, ...sheet }] });
 const pictureAt = (row, data = createPicture({ width: row, height: 10 })) => ({
