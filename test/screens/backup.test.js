@@ -1,3 +1,4 @@
+/** @alsoOnAndroid */
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 

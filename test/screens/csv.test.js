@@ -1,3 +1,4 @@
+/** @alsoOnAndroid */
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { phone } from '../setup/phone';

@@ -1,3 +1,4 @@
+/** @alsoOnAndroid */
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { phone } from '../setup/phone';
@@ -49,7 +50,7 @@ test('shows progress, and Cancel shares nothing', async () => {
   await openReport(RECORDS);
   await tap('Share or print PDF');
   expect(await screen.findByRole('progressbar', { name: 'Laying out the pages…' })).toBeTruthy();
-  await waitFor(async () => expect(await control('Cancel')).toBeEnabled(), { timeout: 10000 });
+  await waitFor(async () => expect(await control('Cancel')).toBeEnabled());
   await tap('Cancel');
   finish();
   await control('Share or print PDF');

@@ -1,3 +1,4 @@
+/** @alsoOnAndroid */
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 

@@ -1,3 +1,4 @@
+/** @alsoOnAndroid */
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { control, fill, openApp, settle, tap, text } from '../support/screenApp';

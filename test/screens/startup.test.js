@@ -1,3 +1,4 @@
+/** @alsoOnAndroid */
 import fs from 'node:fs';
 import { join } from 'node:path';
 

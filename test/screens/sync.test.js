@@ -1,3 +1,4 @@
+/** @alsoOnAndroid */
 /* eslint-disable import-x/order -- The native stand-ins must be in place before the libraries load. */
 import { google, iCloud, setUpNativeClouds } from '../sync/nativeClouds';
 
