@@ -1,3 +1,4 @@
+import { waitUntilUnlocked } from '../authentication';
 import {
   selectCollection,
   selectDeviceId,
@@ -5,6 +6,7 @@ import {
   selectSettledIds,
   selectTables,
 } from '../selectors';
+import { LOCAL_KEYS, mendRecords, releasedFilesWith, storeBatch } from '../store';
 import { photosArrived } from '../sync';
 import {
   copyFilesThen,
@@ -15,14 +17,8 @@ import {
   planRestore,
   previewRestore,
 } from '../transfer';
-import { releasing } from './releasedFiles';
-import { mendRecords } from './repairs';
-import { storeBatch } from './storeBatch';
-import { storeWhenPossible } from './storeWhenPossible';
-import { waitUntilUnlocked } from './waitUntilUnlocked';
 
-/** The `local` value that says when this device last made a backup. */
-export const LAST_BACKUP_KEY = 'lastBackupAt';
+export const LAST_BACKUP_KEY = LOCAL_KEYS.lastBackupAt;
 
 const restoreTargetOf = (state, device) => ({
   ...selectCollection(state),
@@ -44,7 +40,7 @@ const backUp =
     const maySave = () => waitUntilUnlocked(getState, task.signal);
     const made = await deliverBackup(selectCollection(getState()), device, { ...task, maySave });
     if (made)
-      await dispatch(storeWhenPossible(() => ({ local: { [LAST_BACKUP_KEY]: made.madeAt } })));
+      await dispatch(storeBatch({ local: { lastBackupAt: made.madeAt } }, { mayDefer: true }));
     return made;
   };
 
@@ -76,8 +72,10 @@ const restore =
     const planned = planRestore(backup, here, choices);
     if (planned.clash) return planned;
     const names = filesToRestore(backup, here, planned.batch, storedFiles);
-    // Noted first, so that the next launch removes the copies if the app is ended among them.
-    if (names.length > 0) await dispatch(storeBatch(state => ({ local: releasing(state, names) })));
+    // The files are released before they are copied, so that the next launch removes them if the
+    // app is ended before the records are stored.
+    if (names.length > 0)
+      await dispatch(storeBatch(state => ({ local: releasedFilesWith(state, names) })));
 
     let plan = planned;
     const merge = storeBatch(state => {

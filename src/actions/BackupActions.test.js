@@ -20,15 +20,14 @@ import {
   selectCanEdit,
   selectConflicts,
   selectDeviceId,
-  selectLocal,
+  selectLastBackupAt,
   selectPieces,
 } from '../selectors';
+import { commitEdits, storeBatch } from '../store';
 import { BACKUP_LIMITS } from '../transfer/backup/backupFormat';
 import { wait } from '../utilities';
-import { BackupActions, LAST_BACKUP_KEY } from './BackupActions';
-import { commitEdits } from './commitEdits';
+import { BackupActions } from './BackupActions';
 import { DeletedActions, RecordActions, StartupActions, SyncActions } from '.';
-import { storeBatch, storeLocal } from './storeBatch';
 
 const NOON = Date.UTC(2026, 2, 14, 12);
 
@@ -56,7 +55,7 @@ describe('backing up', () => {
       { name: 'jewelry-backup-2026-03-14.zip', mimeType: 'application/zip' },
     ]);
     expect(onProgress.mock.calls.map(([done]) => Math.round(done * 6))).toEqual([1, 2, 3, 4, 5, 6]);
-    expect((await app.relaunch()).select(selectLocal, LAST_BACKUP_KEY)).toBe(NOON);
+    expect((await app.relaunch()).select(selectLastBackupAt)).toBe(NOON);
   });
 
   test('leaves out what belongs to this device, and the photos of an unsaved form', async () => {
@@ -65,7 +64,9 @@ describe('backing up', () => {
     await app.device.flags.write('entitlement', 'SECRET plan');
     await app.device.photos.writeBytes('draft.jpg', Buffer.from('SECRET photo'));
     await app.dispatch(
-      storeLocal({ draft: { values: { name: 'SECRET', photos: [{ fileName: 'draft.jpg' }] } } })
+      storeBatch({
+        local: { draft: { values: { name: 'SECRET', photos: [{ fileName: 'draft.jpg' }] } } },
+      })
     );
     const text = strFromU8(await backUp(app), true);
     expect(text).toContain('Bedroom safe');
@@ -92,7 +93,7 @@ describe('backing up', () => {
     app.device.files.create = createWith({ save: async () => false });
     expect(await app.dispatch(BackupActions.backUp())).toBeNull();
     expect(temporaryFiles(app)).toEqual([]);
-    expect(app.select(selectLocal, LAST_BACKUP_KEY)).toBeUndefined();
+    expect(app.select(selectLastBackupAt)).toBeUndefined();
   });
 
   test.each([{ entries: 13 }, { fileBytes: 13000 }])(

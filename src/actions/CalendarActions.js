@@ -1,7 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import { selectToday } from '../selectors';
-import { localDayOf } from '../utilities';
+import { todayOn } from '../store';
 
 export const dayChanged = createAction('Calendar/dayChanged');
 
@@ -9,7 +9,7 @@ export const dayChanged = createAction('Calendar/dayChanged');
 const noticeDay =
   () =>
   (dispatch, getState, { device }) => {
-    const today = localDayOf(device.now());
+    const today = todayOn(device);
     const hasChanged = today !== selectToday(getState());
     if (hasChanged) dispatch(dayChanged(today));
     return hasChanged;

@@ -1,3 +1,4 @@
+import { waitUntilUnlocked } from '../authentication';
 import { currencySetting, hasAmount, isUndone } from '../records';
 import {
   selectAllRecords,
@@ -7,11 +8,9 @@ import {
   selectPieces,
   selectRecord,
 } from '../selectors';
+import { commitEdits, removeUnusedPhotos, todayOn } from '../store';
 import { planImport, readSheet, storePictures, writeCsv } from '../transfer';
-import { isSameValue, localDayOf, UserError } from '../utilities';
-import { commitEdits } from './commitEdits';
-import { removeUnusedPhotos } from './removeUnusedPhotos';
-import { waitUntilUnlocked } from './waitUntilUnlocked';
+import { isSameValue, UserError } from '../utilities';
 
 export { decideRows } from '../transfer';
 
@@ -42,7 +41,7 @@ const previewSheet =
     return planImport(file, answers, {
       isStale,
       now: device.now(),
-      today: localDayOf(device.now()),
+      today: todayOn(device),
       locale: device.locale,
       newId: device.randomId,
       sha256: device.hashing.sha256,
@@ -129,7 +128,7 @@ const exportPieces =
     const state = getState();
     const pieces = [...selectPieces(state)].sort((a, b) => b.createdAt - a.createdAt);
     if (pieces.length === 0) return 0;
-    const file = await device.files.create(`jewelry-${localDayOf(device.now())}.csv`);
+    const file = await device.files.create(`jewelry-${todayOn(device)}.csv`);
     try {
       const names = { labels: selectLabels(state), currency: selectCurrency(state) };
       await writeCsv(pieces, names, bytes => file.append(bytes));

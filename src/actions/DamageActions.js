@@ -1,9 +1,6 @@
+import { waitUntilUnlocked } from '../authentication';
 import { selectDamage, selectPhotoNamesInUse } from '../selectors';
-import { localDayOf } from '../utilities';
-import { storeLocal } from './storeBatch';
-import { removeUnusedPhotos } from './removeUnusedPhotos';
-import { storeWhenPossible } from './storeWhenPossible';
-import { waitUntilUnlocked } from './waitUntilUnlocked';
+import { removeUnusedPhotos, storeBatch, todayOn } from '../store';
 
 /** What is still kept: `{ hasFile, photoCount }`, counting the photos that no record names. */
 const findKept =
@@ -19,16 +16,19 @@ const findKept =
 
 /** The report no longer opens by itself. */
 const markSeen = () =>
-  storeWhenPossible(state => {
-    const damage = selectDamage(state);
-    return damage && !damage.isSeen && { local: { damage: { ...damage, isSeen: true } } };
-  });
+  storeBatch(
+    state => {
+      const damage = selectDamage(state);
+      return damage && !damage.isSeen && { local: { damage: { ...damage, isSeen: true } } };
+    },
+    { mayDefer: true }
+  );
 
 /** Hands over a copy of the damaged database, for an expert. Resolves to whether it was saved. */
 const saveFile =
   () =>
   async (dispatch, getState, { device }) => {
-    const file = await device.files.create(`jewelry-damaged-${localDayOf(device.now())}.sqlite`);
+    const file = await device.files.create(`jewelry-damaged-${todayOn(device)}.sqlite`);
     try {
       await file.append(await device.damagedDatabase.readBytes());
       await waitUntilUnlocked(getState);
@@ -42,11 +42,11 @@ const saveFile =
 const eraseKept =
   () =>
   async (dispatch, getState, { device }) => {
-    // First, as the file must stay until all that was salvaged from it has been written.
-    await dispatch(storeLocal({}));
+    // An empty batch writes any deferred ones, so what was salvaged is safe before its file goes.
+    await dispatch(storeBatch({}));
     await device.damagedDatabase.remove();
     await dispatch(removeUnusedPhotos(await device.photos.list()));
-    return dispatch(storeLocal({ damage: null }));
+    return dispatch(storeBatch({ local: { damage: null } }));
   };
 
 export const DamageActions = { findKept, markSeen, saveFile, eraseKept };

@@ -1,7 +1,5 @@
 import { selectDraft } from '../selectors';
-import { removeUnusedPhotos } from './removeUnusedPhotos';
-import { DROP_DRAFT } from './saveForm';
-import { storeBatch } from './storeBatch';
+import { DROP_DRAFT, removeUnusedPhotos, storeBatch } from '../store';
 
 const routeNameOfDraft = state => selectDraft(state)?.route?.name;
 

@@ -1,7 +1,8 @@
 import { isOwned } from '../records';
 import { selectCurrency, selectLabels, selectPieces, selectRecord } from '../selectors';
+import { todayOn } from '../store';
 import { reportDocument, summarizeReport } from '../transfer';
-import { compareAscending, localDayOf, sortKeyOf, UserError } from '../utilities';
+import { compareAscending, sortKeyOf, UserError } from '../utilities';
 import { PrintActions } from './PrintActions';
 
 const byName = pieces =>
@@ -35,7 +36,7 @@ const make =
 
     const document = reportDocument(pieceIds ? chosen : byName(chosen), {
       includes,
-      today: localDayOf(device.now()),
+      today: todayOn(device),
       currency: selectCurrency(state),
       labels: selectLabels(state),
     });

@@ -2,7 +2,7 @@ import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { appraisedAt, formOver } from '../../test/support/records';
 import { appraisedValueOf, moneyInputOf, MOST_IN_SET, setOf } from '../records';
 import {
-  selectDeletedPieces,
+  selectRecentlyDeleted,
   selectPieces,
   selectStatistics,
   selectTable,
@@ -137,7 +137,7 @@ test('a deleted piece is restored with its gemstones and photos', async () => {
   await app.put(aPiece('A', parts));
   await app.dispatch(RecordActions.remove('jewelry', ['A']));
   app = await app.relaunch();
-  expect([statistics().owned, app.select(selectDeletedPieces).length]).toEqual([0, 1]);
+  expect([statistics().owned, app.select(selectRecentlyDeleted).length]).toEqual([0, 1]);
   await app.dispatch(RecordActions.bringBack('jewelry', ['A']));
   expect(app.select(selectPieces)).toMatchObject([parts]);
 });

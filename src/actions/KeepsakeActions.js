@@ -1,6 +1,7 @@
 import { selectAlbum } from '../selectors';
+import { todayOn } from '../store';
 import { keepsakeDocument, keepsakeRefusalOf } from '../transfer';
-import { localDayOf, tidyLine, tidyLines, UserError } from '../utilities';
+import { tidyLine, tidyLines, UserError } from '../utilities';
 import { PrintActions } from './PrintActions';
 
 /** Why no keepsake can be made of the album that `source` names, or undefined. */
@@ -18,7 +19,7 @@ const make =
     const document = keepsakeDocument(album, {
       title: tidyLine(title) || album.title,
       dedication: tidyLines(dedication),
-      today: localDayOf(device.now()),
+      today: todayOn(device),
     });
     return dispatch(PrintActions.deliver(document, output, task));
   };

@@ -1,6 +1,6 @@
 import { asDeleted, LABEL_FIELDS, readForm } from '../records';
 import { selectLabelNamed, selectLabels, selectRecord } from '../selectors';
-import { commitEdits, commitForm } from './commitEdits';
+import { commitEdits, commitForm } from '../store';
 
 const twinsOf = (state, type, id) =>
   (selectLabels(state)[type].byId.get(id)?.ids ?? []).map(twin => selectRecord(state, type, twin));

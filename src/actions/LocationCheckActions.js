@@ -1,19 +1,14 @@
-import {
-  checkKeyOf,
-  selectExpectedAt,
-  selectLocationCheck,
-  selectRecord,
-  selectToday,
-} from '../selectors';
-import { commitEdits } from './commitEdits';
-import { storeBatch, storeLocal } from './storeBatch';
+import { selectExpectedAt, selectLocationCheck, selectRecord, selectToday } from '../selectors';
+import { commitEdits, locationCheckKeyOf, storeBatch } from '../store';
 
 const withSeenDate = (piece, day) =>
   piece.lastSeenDate > day ? piece : { ...piece, lastSeenDate: day };
 
 const changeCheck = (locationId, change) =>
   storeBatch(state => ({
-    local: { [checkKeyOf(locationId)]: change(selectLocationCheck(state, locationId), state) },
+    local: {
+      [locationCheckKeyOf(locationId)]: change(selectLocationCheck(state, locationId), state),
+    },
   }));
 
 /** Ticks stay on this device until the check is finished, each with the day that it was made. */
@@ -40,7 +35,9 @@ const finish = locationId => async dispatch => {
       ];
     })
   );
-  await dispatch(storeLocal({ [checkKeyOf(locationId)]: { ticks, notSeenIds } }));
+  await dispatch(
+    storeBatch({ local: { [locationCheckKeyOf(locationId)]: { ticks, notSeenIds } } })
+  );
   return changes;
 };
 

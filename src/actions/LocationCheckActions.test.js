@@ -1,8 +1,8 @@
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { aLabel } from '../../test/support/records';
-import { checkKeyOf, selectLastChecked, selectLocationCheck, selectToday } from '../selectors';
+import { selectLastChecked, selectLocationCheck, selectToday } from '../selectors';
+import { locationCheckKeyOf, storeBatch } from '../store';
 import { LocationCheckActions } from '.';
-import { storeLocal } from './storeBatch';
 
 const { finish, markFound, reopen, toggle } = LocationCheckActions;
 
@@ -19,7 +19,7 @@ test('a check dates what was ticked, and expects neither what is out nor what ha
     kept('sold', { status: 'sold' })
   );
   const ticks = { early: '2020-01-01', seenSince: '2020-01-01' };
-  await app.dispatch(storeLocal({ [checkKeyOf('Box')]: { ticks } }));
+  await app.dispatch(storeBatch({ local: { [locationCheckKeyOf('Box')]: { ticks } } }));
   await Promise.all(['seen', 'unticked', 'unticked'].map(id => app.dispatch(toggle('Box', id))));
   await app.dispatch(finish('Box'));
 

@@ -17,22 +17,23 @@ import {
   selectUsesBiometrics,
   selectWaitSeconds,
 } from '../selectors';
+import { storeBatch } from '../store';
 import { foldText, UserError } from '../utilities';
-import { countWaitDown, fetchKeptPassword, forgetTries, provePassword } from './passwordProof';
+import { PasswordActions } from './PasswordActions';
 import { ResetActions } from './ResetActions';
-import { securitySettings } from './securitySettings';
-import { storeWhenPossible } from './storeWhenPossible';
+import { SecurityActions } from './SecurityActions';
 
 /**
  * The database alone says whether there is a password, so the records and their lock come and go
- * in one transaction. A hash that it does not claim is left from an uninstall or a Reset.
+ * in one transaction. A hash in the keychain without `hasPassword` is left over from an uninstall
+ * or a Reset.
  */
 const load =
   () =>
   async (dispatch, getState, { device }) => {
     if (selectHasPassword(getState())) {
-      await dispatch(countWaitDown());
-      if (await dispatch(fetchKeptPassword())) dispatch(lockMoved('password'));
+      await dispatch(PasswordActions.countWaitDown());
+      if (await dispatch(PasswordActions.fetchKept())) dispatch(lockMoved('password'));
       return;
     }
     await discardKeptPassword(device).catch(() => {});
@@ -61,7 +62,7 @@ const unlock =
   ({ current }) =>
   async (dispatch, getState) => {
     const round = selectLockRound(getState());
-    const problems = await dispatch(provePassword(current));
+    const problems = await dispatch(PasswordActions.prove(current));
     if (!problems) dispatch(moveIfSameRound(round, 'open'));
     return problems;
   };
@@ -75,7 +76,7 @@ const unlockByBiometrics =
     if (!isOffered || selectWaitSeconds(state) > 0) return;
     if ((await device.biometrics.prompt(translate('lock:biometrics.prompt'))) !== 'passed') return;
     // A failed write must not keep the owner out; the count merely stays.
-    await dispatch(forgetTries()).catch(() => {});
+    await dispatch(PasswordActions.forgetTries()).catch(() => {});
     dispatch(moveIfSameRound(selectLockRound(state), 'open'));
   };
 
@@ -105,7 +106,7 @@ const replaceLostPassword =
     const problems = findPasswordProblems(form);
     if (problems) return problems;
     await dispatch(
-      storeWhenPossible(() => ({ local: { usesBiometrics: null, passwordTries: null } }))
+      storeBatch({ local: { usesBiometrics: null, passwordTries: null } }, { mayDefer: true })
     );
     await keepPassword(device, form.password);
     dispatch(
@@ -132,10 +133,10 @@ const reset =
   };
 
 export const LockActions = {
-  ...securitySettings,
+  ...SecurityActions,
   load,
   noticePresence,
-  countWaitDown,
+  countWaitDown: PasswordActions.countWaitDown,
   unlock,
   unlockByBiometrics,
   confirmOwner,

@@ -11,6 +11,7 @@ import {
   selectUsesBiometrics,
   selectWaitSeconds,
 } from '../selectors';
+import { LOCAL_KEYS } from '../store';
 import { LockActions } from '.';
 
 const PASSWORD = 'abcd12';
@@ -272,7 +273,7 @@ describe('Reset', () => {
 
     app = await app.relaunch();
     expect(app.select(selectAllRecords).filter(record => record.updatedAt !== 0)).toEqual([]);
-    expect(app.select(state => selectLocal(state, 'isSyncPaused'))).toBe(true);
+    expect(app.select(state => selectLocal(state, LOCAL_KEYS.isSyncPaused))).toBe(true);
     expect([stageOf(app), app.select(selectHasPassword)]).toEqual(['open', false]);
   });
 

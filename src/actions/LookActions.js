@@ -10,15 +10,8 @@ import {
   readyMadeName,
 } from '../records';
 import { piecesOfLook, selectLooksByDay, selectRecord, selectTable } from '../selectors';
-import { localDayOf, UserError } from '../utilities';
-import { commitEdits } from './commitEdits';
-import { saveForm } from './saveForm';
-
-/** Commits `build(state, today, newId)`. The day comes from the clock, as the store's may lag midnight. */
-const commitToday =
-  build =>
-  (dispatch, getState, { device }) =>
-    dispatch(commitEdits(state => build(state, localDayOf(device.now()), device.randomId)));
+import { commitEdits, saveForm, todayOn } from '../store';
+import { UserError } from '../utilities';
 
 const lookOf = (state, id) => selectRecord(state, 'look', id);
 const piecesOf = (state, look) => piecesOfLook(look, selectTable('jewelry')(state));
@@ -34,7 +27,7 @@ const problemsWithDay = ({ values, opened }, today) => {
 const save =
   form =>
   async (dispatch, getState, { device }) => {
-    const problems = problemsWithDay(form, localDayOf(device.now()));
+    const problems = problemsWithDay(form, todayOn(device));
     if (problems) return { problems };
     const isWorn = !!form.values.dateWorn.trim();
     // The plan may have been confirmed on another device while the form was open.
@@ -53,14 +46,14 @@ const wearing = (state, id, dateWorn, jewelryIds) => {
 };
 
 const wearToday = pieceId =>
-  commitToday((state, today, newId) => wearing(state, newId(), today, [pieceId]));
+  commitEdits((state, { today, newId }) => wearing(state, newId(), today, [pieceId]));
 
 /**
  * Logs a look's pieces, and nothing of its event, on each of `days` or else today. Pieces that are
  * out or gone are left out.
  */
 const wearAgain = (lookId, days) =>
-  commitToday((state, today, newId) => {
+  commitEdits((state, { today, newId }) => {
     const pieces = piecesOf(state, lookOf(state, lookId));
     return (days ?? [today]).flatMap(day => {
       if (day > today) throw new UserError('fields:problems.futureDate');
@@ -78,9 +71,9 @@ const changePieces = (lookId, { added = [], removed = [] }) =>
     return [{ ...look, jewelryIds: [...new Set([...kept, ...added])] }];
   });
 
-/** Makes a plan a look of its day, without any piece that she no longer had by then. */
+/** Makes a plan a look of its day, without any piece that had left the collection by then. */
 const confirmPlan = id =>
-  commitToday((state, today) => {
+  commitEdits((state, { today }) => {
     const plan = lookOf(state, id);
     if (!isPlan(plan)) return [];
     if (!isPlanDue(plan, today)) throw new UserError('looks:plan.notDue');

@@ -1,10 +1,9 @@
 import { PAPER_TITLE_FIELD } from '../records';
+import { changeByIds, commitEdits, commitForm } from '../store';
 import { clipText } from '../utilities';
-import { changePieces } from './changePieces';
-import { commitEdits, commitForm } from './commitEdits';
 
 const changePapers = (state, pieceId, change) =>
-  changePieces(state, [pieceId], piece => {
+  changeByIds(state, 'jewelry', [pieceId], piece => {
     const papers = change(piece.papers ?? []);
     return { ...piece, papers: papers.length > 0 ? papers : undefined };
   });

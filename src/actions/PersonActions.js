@@ -5,8 +5,8 @@ import {
   personMatcher,
   withPersonReplaced,
 } from '../records';
-import { selectAllRecords, selectRecord } from '../selectors';
-import { commitForm } from './commitEdits';
+import { selectAllRecords } from '../selectors';
+import { changeByIds, commitForm } from '../store';
 
 const NAMES_FIELDS = [{ key: 'name', kind: 'textList', isRequired: true }];
 
@@ -24,13 +24,10 @@ const replace = (personKey, names) =>
 
 const rename = (personKey, name) => replace(personKey, [name]);
 
-/** Says who should have these pieces, of those that she owns. A blank name means nobody. */
+/** Says who should have these pieces, of those that are owned. A blank name means nobody. */
 const setMeantFor = (ids, name) =>
   commitForm([MEANT_FOR_FIELD], { values: { meantFor: name } }, (state, { meantFor }) =>
-    ids
-      .map(id => selectRecord(state, 'jewelry', id))
-      .filter(piece => piece && isOwned(piece))
-      .map(piece => ({ ...piece, meantFor }))
+    changeByIds(state, 'jewelry', ids, piece => (isOwned(piece) ? { ...piece, meantFor } : piece))
   );
 
 export const PersonActions = { rename, split: replace, setMeantFor };

@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
+import { waitUntilUnlocked } from '../authentication';
 import { finishPage } from '../transfer';
-import { waitUntilUnlocked } from './waitUntilUnlocked';
 
 const download = async (files, { name, html }, mayHandOver) => {
   const file = await files.create(`${name}.html`);

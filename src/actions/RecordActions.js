@@ -1,37 +1,32 @@
 import { asDeleted, copyOfCell, isPurged, planUndo, undoInCurrencyOf, undoOf } from '../records';
 import { selectCurrencySetting, selectKeptUndo, selectRecord, selectTables } from '../selectors';
-import { commitEdits, commitPlan } from './commitEdits';
-import { storeLocal } from './storeBatch';
+import { changeByIds, commitEdits, storeBatch } from '../store';
+import { DeletedActions } from './DeletedActions';
 
 const newId =
   () =>
   (dispatch, getState, { device }) =>
     device.randomId();
 
-const changeEach = (type, ids, change) =>
-  commitEdits(state =>
-    ids
-      .map(id => selectRecord(state, type, id))
-      .filter(record => record && !isPurged(record))
-      .map(change)
-  );
+const remove = (type, idOrIds) =>
+  commitEdits(state => changeByIds(state, type, [].concat(idOrIds), asDeleted));
 
-const remove = (type, idOrIds) => changeEach(type, [].concat(idOrIds), asDeleted);
-
-/** Takes records out of Recently deleted. */
-const bringBack = (type, ids) => changeEach(type, ids, record => ({ ...record, deleted: false }));
+const bringBack = (type, ids) => DeletedActions.bringBack(ids.map(id => ({ type, id })));
 
 const undoPlan = (state, undoData) => {
   const { edits, erasures } = planUndo(selectTables(state), undoData);
   return { edits, records: erasures };
 };
 
-/** A value that she took from a conflict copy becomes a copy again. */
+/** Undoing the restore of a conflict copy makes its value a copy again. */
 const copiesFor = changes =>
   changes.flatMap(({ after, copiedCell }) => (copiedCell ? copyOfCell(after, copiedCell) : []));
 
 const undo = changes =>
-  commitPlan(state => ({ ...undoPlan(state, undoOf(changes)), keptConflicts: copiesFor(changes) }));
+  commitEdits(state => ({
+    ...undoPlan(state, undoOf(changes)),
+    keptConflicts: copiesFor(changes),
+  }));
 
 /**
  * Takes back the commit that was made with `keepUndo`, however long ago. Resolves to how many of
@@ -40,7 +35,7 @@ const undo = changes =>
 const undoKept = () => async (dispatch, getState) => {
   const kept = selectKeptUndo(getState()) ?? { steps: [] };
   const changes = await dispatch(
-    commitPlan(state => undoPlan(state, undoInCurrencyOf(selectCurrencySetting(state), kept)), {
+    commitEdits(state => undoPlan(state, undoInCurrencyOf(selectCurrencySetting(state), kept)), {
       local: { keptUndo: null },
     })
   );
@@ -53,6 +48,4 @@ const undoKept = () => async (dispatch, getState) => {
   };
 };
 
-const forgetKeptUndo = () => storeLocal({ keptUndo: null });
-
-export const RecordActions = { newId, remove, bringBack, undo, undoKept, forgetKeptUndo };
+export const RecordActions = { newId, remove, bringBack, undo, undoKept };

@@ -1,6 +1,4 @@
-import { storeBatch } from './storeBatch';
-import { defaultRecordsFor, keepDeviceId } from './newDatabase';
-import { removeReleasedFiles } from './removeUnusedPhotos';
+import { defaultRecordsFor, removeReleasedFiles, storeBatch } from '../store';
 
 /** Leaves this device as new, but for the `local` values given. No tombstone is written. */
 const wipe =
@@ -12,13 +10,12 @@ const wipe =
         await device.damagedDatabase.remove();
         const releasedFiles = await device.photos.list();
         return {
-          isWipe: true,
+          replacesEverything: true,
           records: defaultRecordsFor(device),
           local: { ...local, deviceId, releasedFiles },
         };
       })
     );
-    await keepDeviceId(device, deviceId);
     // Again, as the wipe itself may have been the write that found the file damaged.
     await device.damagedDatabase.remove();
     await device.files.clearTemporary();

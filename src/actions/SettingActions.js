@@ -1,7 +1,6 @@
 import { CURRENCY_FIELD, inNewCurrency, withCorrectedCurrency } from '../records';
 import { selectAllRecords, selectCurrency, selectCurrencySetting } from '../selectors';
-import { commitForm } from './commitEdits';
-import { storeLocal } from './storeBatch';
+import { commitForm, storeBatch } from '../store';
 
 const REQUIRED_FIELDS = [{ ...CURRENCY_FIELD, isRequired: true }];
 
@@ -18,8 +17,8 @@ const setCurrency = code =>
     ];
   });
 
-const hideAmounts = areAmountsHidden => storeLocal({ areAmountsHidden });
+const hideAmounts = areAmountsHidden => storeBatch({ local: { areAmountsHidden } });
 
-const rememberJewelryView = jewelryView => storeLocal({ jewelryView });
+const rememberJewelryView = jewelryView => storeBatch({ local: { jewelryView } });
 
 export const SettingActions = { setCurrency, hideAmounts, rememberJewelryView };

@@ -14,9 +14,8 @@ import {
   selectWear,
   totalsOfEntries,
 } from '../selectors';
+import { commitEdits, storeBatch } from '../store';
 import { DraftActions, LockActions, ResetActions, SettingActions, StartupActions } from '.';
-import { commitEdits } from './commitEdits';
-import { storeBatch } from './storeBatch';
 
 const shownBy = state => {
   const { order } = selectJewelryView(state);

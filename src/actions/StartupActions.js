@@ -6,14 +6,20 @@ import {
   selectHasPassword,
   selectHasUnseenDamage,
 } from '../selectors';
+import {
+  batchStored,
+  defaultRecordsFor,
+  findMalformedQuickly,
+  hasKeptPassword,
+  mendRecords,
+  planRepair,
+  removeReleasedFiles,
+  selectReleasedFiles,
+  storeBatch,
+} from '../store';
 import { CalendarActions } from './CalendarActions';
-import { batchStored } from './storeBatch';
 import { DeletedActions } from './DeletedActions';
-import { defaultRecordsFor, storeWithDeviceId } from './newDatabase';
-import { PhotoQueueActions } from './photoQueue';
-import { selectReleasedFiles } from './releasedFiles';
-import { removeReleasedFiles } from './removeUnusedPhotos';
-import { findMalformedQuickly, hasKeptPassword, mendRecords, planRepair } from './repairs';
+import { PhotoQueueActions } from './PhotoQueueActions';
 
 /**
  * What a launch adds to the database's contents: mended records and missing defaults. If the device
@@ -37,11 +43,12 @@ const planAdditions = async ({ records, local }, device) => {
   };
 };
 
+/** Puts what was read from the database into the store. It writes nothing. */
 const fillStore =
   ({ conflicts, ...contents }) =>
   dispatch => {
     const keptConflicts = conflicts.filter(isWellFormedConflict);
-    dispatch(batchStored({ ...contents, keptConflicts, isWipe: true }));
+    dispatch(batchStored({ ...contents, keptConflicts, replacesEverything: true }));
     dispatch(CalendarActions.noticeDay());
   };
 
@@ -76,25 +83,36 @@ const load =
   ({ before }) =>
   (dispatch, getState, { device, database }) =>
     dispatch(
-      storeWithDeviceId(async () => {
-        await before();
-        const contents = await database.load();
-        const added = await planAdditions(contents, device);
-        const records = contents.records.concat(added.records);
-        dispatch(fillStore({ ...contents, records, local: { ...contents.local, ...added.local } }));
-        return added.records.length + Object.keys(added.local).length > 0 && added;
-      })
+      storeBatch(
+        async () => {
+          await before();
+          const contents = await database.load();
+          const added = await planAdditions(contents, device);
+          const records = contents.records.concat(added.records);
+          dispatch(
+            fillStore({ ...contents, records, local: { ...contents.local, ...added.local } })
+          );
+          return added.records.length + Object.keys(added.local).length > 0 && added;
+        },
+        { isRepair: true, mayDefer: true }
+      )
     );
 
 /** Notes the first page for the next launch, which without a note is merely slower. */
 const noteFirstPage =
   () =>
   (dispatch, getState, { device, database }) =>
-    database
-      .exclusively(() => database.noteFirstPage(firstPageNoteOf(getState(), device.appVersion)))
-      .catch(() => {});
+    dispatch(
+      storeBatch(
+        async state => {
+          const firstPageNote = firstPageNoteOf(state, device.appVersion);
+          return !(await database.hasFirstPageNote(firstPageNote)) && { firstPageNote };
+        },
+        { mayDefer: true }
+      )
+    ).catch(() => {});
 
-/** Clears what has expired or was let go of. A step that fails is logged, and left to the next launch. */
+/** Clears expired records and released files. A step that fails is logged, and left to the next launch. */
 const tidyUp =
   () =>
   async (dispatch, getState, { device }) => {

@@ -12,21 +12,23 @@ import {
   withStay,
   withStaysEnded,
 } from '../records';
-import { changePieces } from './changePieces';
-import { commitEdits, commitForm, readingContext } from './commitEdits';
-import { DROP_DRAFT, saveForm } from './saveForm';
-import { withToday } from './withToday';
+import {
+  changeByIds,
+  commitEdits,
+  commitForm,
+  DROP_DRAFT,
+  readingContext,
+  saveForm,
+} from '../store';
 
 /** The form's id is the stay's, so a second save of one form adds nothing. */
 const commitStay = (fields, pieceIds, { id, values }, change) =>
-  withToday(today =>
-    commitForm(
-      fields,
-      { values },
-      (state, stay) =>
-        changePieces(state, pieceIds, piece => change(piece, { ...stay, id }, today)),
-      { ...DROP_DRAFT, check: problemsOfStay }
-    )
+  commitForm(
+    fields,
+    { values },
+    (state, stay, { today }) =>
+      changeByIds(state, 'jewelry', pieceIds, piece => change(piece, { ...stay, id }, today)),
+    { ...DROP_DRAFT, check: problemsOfStay }
   );
 
 /** Lends pieces, or sends them for repair or on consignment. They stay owned, and keep their home. */
@@ -53,11 +55,13 @@ const edit =
   };
 
 const bringBack = pieceId =>
-  withToday(today =>
-    commitEdits(state => changePieces(state, [pieceId], piece => withStaysEnded(piece, today)))
+  commitEdits((state, { today }) =>
+    changeByIds(state, 'jewelry', [pieceId], piece => withStaysEnded(piece, today))
   );
 
 const remove = (pieceId, stayId) =>
-  commitEdits(state => changePieces(state, [pieceId], piece => withoutStay(piece, stayId)));
+  commitEdits(state =>
+    changeByIds(state, 'jewelry', [pieceId], piece => withoutStay(piece, stayId))
+  );
 
 export const StayActions = { sendOut, addPastRepair, edit, bringBack, remove };

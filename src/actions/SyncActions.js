@@ -9,11 +9,9 @@ import {
   selectSettledIds,
   selectSyncReport,
 } from '../selectors';
-import { ACCOUNT_CHANGED, cycleEnded } from '../sync';
+import { commitEdits, storeBatch } from '../store';
+import { ACCOUNT_CHANGED, cycleEnded, runCycle } from '../sync';
 import { createQueue, memoizeByObject } from '../utilities';
-import { commitPlan } from './commitEdits';
-import { storeBatch, storeLocal } from './storeBatch';
-import { runCycle } from './syncCycle';
 
 const OUTCOME_BY_ERROR = { [ACCOUNT_CHANGED]: 'accountChanged', 'sync:problems.signedOut': 'off' };
 
@@ -35,10 +33,10 @@ const run =
       const report = selectIsSyncPaused(getState())
         ? {}
         : await dispatch(runCycle()).catch(reportOf);
-      const isWiped = selectDeviceId(getState()) !== deviceId;
-      dispatch(cycleEnded({ ...(isWiped ? {} : report), provider: device.cloud.provider }));
+      const wasReset = selectDeviceId(getState()) !== deviceId;
+      dispatch(cycleEnded({ ...(wasReset ? {} : report), provider: device.cloud.provider }));
     };
-    // Asked for before the wait, as a phone freezes an app that has left the screen.
+    // Background time is asked for before waiting, as a phone freezes an app that is off screen.
     turns.waiting ??= device.presence.keepRunning(() => turns.inTurn(cycle));
     return turns.waiting;
   };
@@ -60,7 +58,7 @@ const connect =
   };
 
 const runAfterStoring = local => async dispatch => {
-  await dispatch(storeLocal(local));
+  await dispatch(storeBatch({ local }));
   await dispatch(run());
 };
 
@@ -76,7 +74,7 @@ const acceptAccount = () =>
     lastSyncedAt: null,
   });
 
-/** Stores her `{ currency, isMislabelled }`, which lets the other device's file be merged. */
+/** Stores the user's `{ currency, isMislabelled }`, which lets the other device's file be merged. */
 const answerCurrency =
   answer =>
   async (dispatch, getState, { device }) => {
@@ -91,22 +89,22 @@ const answerCurrency =
     await dispatch(run());
   };
 
-/** The id is remembered and synced, so that the copy leaves every device and stays away. */
-const settle = (state, { id }) => ({
+/** Settles a conflict copy. Its id is stored and synced, so that it leaves every device for good. */
+const settlingBatch = (state, { id }) => ({
   droppedConflictIds: [id],
   local: { settledIds: [...new Set([...selectSettledIds(state), id])] },
 });
 
-const dismissConflict = conflict => storeBatch(state => settle(state, conflict));
+const dismissConflict = conflict => storeBatch(state => settlingBatch(state, conflict));
 
 /** Writes the copy's value as an ordinary edit. Resolves to the changes for Undo. */
 const restoreConflict = conflict => async dispatch => {
   const { type, id } = conflict.record;
   const changes = await dispatch(
-    commitPlan(state => {
+    commitEdits(state => {
       const current = selectRecord(state, type, id);
       const edits = current && !isPurged(current) ? [withConflictCopy(current, conflict)] : [];
-      return { edits, ...settle(state, conflict) };
+      return { edits, ...settlingBatch(state, conflict) };
     })
   );
   return changes.map((change, at) =>

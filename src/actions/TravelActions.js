@@ -1,20 +1,16 @@
 import { asDeleted, isOwned, newTravelItem } from '../records';
 import { selectRecord, selectTravelList } from '../selectors';
-import { commitEdits } from './commitEdits';
+import { commitEdits } from '../store';
 
 const itemOf = (state, id) => selectRecord(state, 'travelItem', id);
 
-const add =
-  pieceIds =>
-  (dispatch, getState, { device }) =>
-    dispatch(
-      commitEdits(state =>
-        pieceIds
-          .filter(id => isOwned(selectRecord(state, 'jewelry', id)))
-          .filter(id => itemOf(state, id)?.deleted !== false)
-          .map(id => newTravelItem(id, device.now()))
-      )
-    );
+const add = pieceIds =>
+  commitEdits((state, { now }) =>
+    pieceIds
+      .filter(id => isOwned(selectRecord(state, 'jewelry', id)))
+      .filter(id => itemOf(state, id)?.deleted !== false)
+      .map(id => newTravelItem(id, now))
+  );
 
 const remove = id => commitEdits(state => [asDeleted(itemOf(state, id))]);
 

@@ -1,5 +1,5 @@
 import { WISH_ITEM_FIELDS } from '../records';
-import { saveForm } from './saveForm';
+import { saveForm } from '../store';
 
 const save = form => saveForm('wishItem', WISH_ITEM_FIELDS, form);
 

@@ -1,3 +1,4 @@
 export * from './lockout';
 export * from './password';
 export * from './lockSlice';
+export * from './waitUntilUnlocked';

@@ -1,3 +1,4 @@
+import { LOCAL_KEYS } from '../store/localKeys';
 import { readLocal, readRecords } from './readContents';
 
 const NAMED_RECORDS = `json_each(?) AS named
@@ -15,6 +16,8 @@ export const readFirstPage = async connection => {
 };
 
 export const isNoted = async (connection, firstPage) => {
-  const { rows } = await connection.execute(`SELECT value FROM local WHERE key = 'firstPage'`);
+  const { rows } = await connection.execute('SELECT value FROM local WHERE key = ?', [
+    LOCAL_KEYS.firstPage,
+  ]);
   return (rows[0]?.value ?? 'null') === JSON.stringify(firstPage);
 };

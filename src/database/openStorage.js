@@ -72,7 +72,10 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
     if (contents.records.length > 0 || !(await device.damagedDatabase.exists())) return contents;
     const salvaged = await salvageSetAside(device);
     const { records, conflicts, local } = salvaged;
-    deferred = [{ isWipe: true, records, keptConflicts: conflicts, local }, ...deferred];
+    deferred = [
+      { replacesEverything: true, records, keptConflicts: conflicts, local },
+      ...deferred,
+    ];
     return salvaged;
   };
 
@@ -90,7 +93,7 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
       deferred.shift();
     }
     await commit(connection, batch, options);
-    if (batch.isWipe || batch.records?.some(isPurged)) await emptyLog(connection);
+    if (batch.replacesEverything || batch.records?.some(isPurged)) await emptyLog(connection);
   };
 
   // Reading every row does not touch every page, so a write may be the first to meet damage.
@@ -110,21 +113,21 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
     load: () => read().catch(isGivenUp ? startAfresh : ifDamaged(startAfresh)),
     /** Runs work that reads the store and then commits, with no other such work in between. */
     exclusively: createQueue(),
-    commit: (batch, options) => write(batch, options).catch(explainWriteFailure),
-    /** Resolves to false if the disk refused the batch, which then goes with the next commit. */
-    commitOrDefer: async batch => {
+    /**
+     * Resolves to whether the batch was written. With `mayDefer`, a batch that the disk refuses is
+     * kept in memory and written before the next one.
+     */
+    commit: async (batch, { mayDefer, onProgress } = {}) => {
       try {
-        await write(batch);
+        await write(batch, { onProgress });
         return true;
       } catch (error) {
-        if (!isDiskRefusal(error)) explainWriteFailure(error);
+        if (!mayDefer || !isDiskRefusal(error)) explainWriteFailure(error);
         deferred.push(batch);
         return false;
       }
     },
-    noteFirstPage: async firstPage => {
-      if (!(await isNoted(connection, firstPage))) await write({ local: { firstPage } });
-    },
+    hasFirstPageNote: note => isNoted(connection, note),
     readAll: () => readContents(connection),
     close: async () => connection?.closeAsync(),
   };

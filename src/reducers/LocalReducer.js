@@ -1,9 +1,9 @@
-import { batchStored } from '../actions';
+import { batchStored } from '../store';
 
 /** Mirrors the values that belong to this device and never sync. */
 export const LocalReducer = (state = {}, action = {}) => {
   if (!batchStored.match(action)) return state;
-  const { local, isWipe } = action.payload;
-  const base = isWipe ? {} : state;
+  const { local, replacesEverything } = action.payload;
+  const base = replacesEverything ? {} : state;
   return local ? { ...base, ...local } : base;
 };

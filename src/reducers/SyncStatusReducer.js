@@ -1,4 +1,4 @@
-import { batchStored } from '../actions';
+import { batchStored } from '../store';
 import { syncSlice } from '../sync';
 
 const isChange = ({ records, keptConflicts, droppedConflictIds }) =>
@@ -8,6 +8,7 @@ const isChange = ({ records, keptConflicts, droppedConflictIds }) =>
 export const SyncStatusReducer = (previous, action) => {
   const state = syncSlice.reducer(previous, action);
   if (!batchStored.match(action)) return state;
-  if (action.payload.isWipe) return { ...state, report: { provider: state.report.provider } };
+  if (action.payload.replacesEverything)
+    return { ...state, report: { provider: state.report.provider } };
   return isChange(action.payload) ? { ...state, changeCount: state.changeCount + 1 } : state;
 };

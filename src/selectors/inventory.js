@@ -1,10 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { isPurged, LABEL_TYPES, labelKeyOf } from '../records';
+import { LABEL_TYPES, labelKeyOf } from '../records';
+import { LOCAL_KEYS } from '../store/localKeys';
 import { compareAscending, compareDescending } from '../utilities';
 import { selectLabels } from './labels';
 import { nameKeyOf, selectEntries, selectEntriesBy } from './pieceEntries';
-import { selectLocal, selectTable } from './records';
+import { selectLocal } from './records';
 import { indexBy } from './sortedLists';
 import { selectEntriesByLastWorn } from './wear';
 
@@ -21,7 +22,7 @@ export const PIECE_ORDERS = {
 const FIRST_VIEW = { order: 'added', isGrid: false };
 
 /** How she last left the jewelry list on this device. */
-export const selectJewelryView = state => selectLocal(state, 'jewelryView') ?? FIRST_VIEW;
+export const selectJewelryView = state => selectLocal(state, LOCAL_KEYS.jewelryView) ?? FIRST_VIEW;
 
 /**
  * What was paid for all these entries, and the appraised value of those with `valuedStatus`. Both
@@ -65,9 +66,3 @@ export const countLabels = (entries, labels) => {
 };
 
 export const selectLabelCounts = createSelector([selectEntries, selectLabels], countLabels);
-
-export const selectDeletedPieces = createSelector([selectTable('jewelry')], table =>
-  table.rows
-    .filter(piece => piece.deleted && !isPurged(piece))
-    .sort((a, b) => b.updatedAt - a.updatedAt)
-);

@@ -1,18 +1,16 @@
 import { openStayOf } from '../records';
+import { locationCheckKeyOf } from '../store/localKeys';
 import { findEntries } from './findEntries';
 import { PIECE_ORDERS } from './inventory';
 import { selectLabels } from './labels';
 import { selectLocal, selectRecord } from './records';
-
-/** The key on this device of a location's unfinished check. */
-export const checkKeyOf = locationId => `locationCheck:${locationId}`;
 
 /**
  * `{ ticks, notSeenIds }`, or undefined. `ticks` holds the day of each tick by piece id, and
  * `notSeenIds` is there once she has finished.
  */
 export const selectLocationCheck = (state, locationId) =>
-  selectLocal(state, checkKeyOf(locationId));
+  selectLocal(state, locationCheckKeyOf(locationId));
 
 export const selectLastChecked = (state, locationId) =>
   selectLabels(state)

@@ -1,3 +1,4 @@
+import { LOCAL_KEYS } from '../store/localKeys';
 import { selectLocal } from './records';
 
 /**
@@ -17,13 +18,13 @@ export const selectHasOpened = state => state.lock.hasOpened;
 /** `{ now, uptime }` as the app was left, or null while it is in front. */
 export const selectLeftAt = state => state.lock.leftAt;
 
-export const selectHasPassword = state => !!selectLocal(state, 'hasPassword');
+export const selectHasPassword = state => !!selectLocal(state, LOCAL_KEYS.hasPassword);
 
 export const selectMayLockOnReturn = state => selectHasPassword(state) && !!selectLeftAt(state);
 
-export const selectUsesBiometrics = state => !!selectLocal(state, 'usesBiometrics');
+export const selectUsesBiometrics = state => !!selectLocal(state, LOCAL_KEYS.usesBiometrics);
 
-export const selectPasswordTries = state => selectLocal(state, 'passwordTries');
+export const selectPasswordTries = state => selectLocal(state, LOCAL_KEYS.passwordTries);
 
 export const selectWaitSeconds = state =>
   Math.ceil((selectPasswordTries(state)?.waitMs ?? 0) / 1000);

@@ -1,9 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { EMPTY_PHOTO_QUEUE, isWaitingPhoto } from '../records';
+import { LOCAL_KEYS } from '../store/localKeys';
 import { selectLocal, selectPieces } from './records';
 
-export const selectPhotoQueue = state => selectLocal(state, 'photoQueue') ?? EMPTY_PHOTO_QUEUE;
+export const selectPhotoQueue = state =>
+  selectLocal(state, LOCAL_KEYS.photoQueue) ?? EMPTY_PHOTO_QUEUE;
 
 export const selectWaitingPhotos = createSelector([selectPhotoQueue], queue =>
   queue.photos.filter(isWaitingPhoto)

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { CURRENCY_SETTING_ID, finderOf, findInTable, photoNamesOfAll } from '../records';
+import { LOCAL_KEYS } from '../store/localKeys';
 
 export const selectTables = state => state.records;
 
@@ -30,12 +31,17 @@ export const selectCollection = state => ({
 
 export const selectLocal = (state, key) => state.local[key] ?? undefined;
 
-export const selectDeviceId = state => selectLocal(state, 'deviceId');
+export const selectDeviceId = state => selectLocal(state, LOCAL_KEYS.deviceId);
 
-export const selectDraft = state => selectLocal(state, 'draft');
+export const selectDraft = state => selectLocal(state, LOCAL_KEYS.draft);
 
 /** The Undo that `commitEdits` was asked to keep, with the details that it was given. */
-export const selectKeptUndo = state => selectLocal(state, 'keptUndo');
+export const selectKeptUndo = state => selectLocal(state, LOCAL_KEYS.keptUndo);
+
+export const selectAreAmountsHidden = state =>
+  selectLocal(state, LOCAL_KEYS.areAmountsHidden) === true;
+
+export const selectLastBackupAt = state => selectLocal(state, LOCAL_KEYS.lastBackupAt);
 
 export const selectToday = state => state.today;
 
@@ -51,7 +57,12 @@ export const selectShowContext = createSelector(
 
 /** The files that a record, a tombstone, a conflict copy, a draft or the photo queue still names. */
 export const selectPhotoNamesInUse = createSelector(
-  [selectAllRecords, selectConflicts, selectDraft, state => selectLocal(state, 'photoQueue')],
+  [
+    selectAllRecords,
+    selectConflicts,
+    selectDraft,
+    state => selectLocal(state, LOCAL_KEYS.photoQueue),
+  ],
   (records, conflicts, draft, queue) =>
     new Set(photoNamesOfAll(records.concat(draft?.values ?? [], queue ?? []), conflicts))
 );

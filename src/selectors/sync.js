@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { photoNamesOfAll } from '../records';
+import { LOCAL_KEYS } from '../store/localKeys';
 import { selectAllRecords, selectConflicts, selectLocal } from './records';
 
 const AFTER_SAVE_MS = 3000;
@@ -15,12 +16,12 @@ export const selectChangeCount = state => state.sync.changeCount;
 
 export const selectHasUnsentChanges = state => state.sync.changeCount !== state.sync.sentCount;
 
-export const selectIsSyncPaused = state => selectLocal(state, 'isSyncPaused') === true;
+export const selectIsSyncPaused = state => selectLocal(state, LOCAL_KEYS.isSyncPaused) === true;
 
-export const selectLastSyncedAt = state => selectLocal(state, 'lastSyncedAt');
+export const selectLastSyncedAt = state => selectLocal(state, LOCAL_KEYS.lastSyncedAt);
 
 /** The ids of the conflict copies that she has restored or dismissed, on any device. */
-export const selectSettledIds = state => selectLocal(state, 'settledIds') ?? NO_IDS;
+export const selectSettledIds = state => selectLocal(state, LOCAL_KEYS.settledIds) ?? NO_IDS;
 
 /** The photos that travel. Those of an unsaved form stay on the phone. */
 export const selectSyncedPhotoNames = createSelector(

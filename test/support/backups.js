@@ -4,9 +4,9 @@ import { readFileSync } from 'node:fs';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { BackupActions } from '../../src/actions';
-import { storeBatch } from '../../src/actions/storeBatch';
 import { asPurged, conflictCopyOf, recordKeyOf } from '../../src/records';
 import { selectAllRecords, selectConflicts } from '../../src/selectors';
+import { storeBatch } from '../../src/store';
 import { aPiece } from './headlessApp';
 
 export const sha256 = bytes => createHash('sha256').update(bytes).digest('hex');

@@ -1,6 +1,6 @@
-import { commitEdits } from '../../src/actions/commitEdits';
 import { launch } from '../../src/launch';
 import { selectRecord } from '../../src/selectors';
+import { commitEdits } from '../../src/store';
 import { createNodeDevice } from './nodeDevice';
 import { subscribe } from './subscribe';
 

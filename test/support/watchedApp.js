@@ -1,5 +1,5 @@
-import { commitEdits } from '../../src/actions/commitEdits';
 import { launch } from '../../src/launch';
+import { commitEdits } from '../../src/store';
 import { createNodeDevice } from './nodeDevice';
 
 const settle = () =>

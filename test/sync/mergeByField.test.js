@@ -5,9 +5,9 @@ import {
   RecordActions,
   TravelActions,
 } from '../../src/actions';
-import { storeBatch } from '../../src/actions/storeBatch';
 import { isPurged, isWellFormed, withStatus } from '../../src/records';
 import { selectAllRecords, selectLabels, selectPhotoNamesInUse } from '../../src/selectors';
+import { storeBatch } from '../../src/store';
 import { writerOf } from '../../src/sync';
 import { backUp, restore } from '../support/backups';
 import { aPiece } from '../support/headlessApp';

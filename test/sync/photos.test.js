@@ -1,6 +1,6 @@
 import { RecordActions, StartupActions, SyncActions } from '../../src/actions';
-import { storeLocal } from '../../src/actions/storeBatch';
 import { selectNextCycle, selectPhotoArrivals } from '../../src/selectors';
+import { storeBatch } from '../../src/store';
 import { DAY_MS, UserError } from '../../src/utilities';
 import { aPiece } from '../support/headlessApp';
 import { interruptNext, startPair, syncInTurn } from './syncedApp';
@@ -101,7 +101,9 @@ test('many photos go in rounds that follow each other at once', async () => {
 test('the photo of a conflict copy travels, and that of an unsaved form does not', async () => {
   await addPieceWithPhoto(a, 'ring');
   await a.device.photos.writeBytes('draft.jpg', BYTES);
-  await a.dispatch(storeLocal({ draft: { values: { photos: [{ fileName: 'draft.jpg' }] } } }));
+  await a.dispatch(
+    storeBatch({ local: { draft: { values: { photos: [{ fileName: 'draft.jpg' }] } } } })
+  );
   b.device.time += 1;
   await b.put(aPiece('ring'));
   await syncInTurn(b, a, b);

@@ -5,7 +5,6 @@ import {
   ResetActions,
   SyncActions,
 } from '../../src/actions';
-import { storeLocal } from '../../src/actions/storeBatch';
 import { isPurged, newTravelItem, RECORD_TYPES } from '../../src/records';
 import {
   selectAllRecords,
@@ -15,6 +14,7 @@ import {
   selectLastSyncedAt,
   selectPieces,
 } from '../../src/selectors';
+import { storeBatch } from '../../src/store';
 import { DAY_MS } from '../../src/utilities';
 import { aPiece } from '../support/headlessApp';
 import { configureEntitlement } from '../support/subscribe';
@@ -217,7 +217,7 @@ describe('two edits made apart', () => {
   });
 
   test('erasing the piece takes the copy, the draft and the words from every device', async () => {
-    await b.dispatch(storeLocal({ draft: { id: 'ring', values: { notes: 'Draft' } } }));
+    await b.dispatch(storeBatch({ local: { draft: { id: 'ring', values: { notes: 'Draft' } } } }));
     await a.dispatch(RecordActions.remove('jewelry', 'ring'));
     await erase(a);
     await syncInTurn(a, b, a);

@@ -1,8 +1,7 @@
 import { DeletedActions, LabelActions, RecordActions, SyncActions } from '../../../src/actions';
-import { commitEdits } from '../../../src/actions/commitEdits';
-import { saveForm } from '../../../src/actions/saveForm';
 import { isPurged, isUndone, PIECE_FORM_FIELDS, withStatus } from '../../../src/records';
 import { selectKeptUndo, selectLabels, selectPieces, selectTable } from '../../../src/selectors';
+import { commitEdits, saveForm } from '../../../src/store';
 import { pickKeys } from '../../../src/utilities';
 import { aPiece } from '../../support/headlessApp';
 import { formOver } from '../../support/records';

@@ -1,6 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
-
-import { isErasedCopy, isPurged, isWellFormed, recordKeyOf } from '../records';
+import { isErasedCopy, isPurged, recordKeyOf } from '../records';
 import {
   selectConflicts,
   selectDraft,
@@ -8,12 +6,8 @@ import {
   selectPhotoQueue,
   selectRecord,
 } from '../selectors';
-import { UserError } from '../utilities';
-import { withReleasedFiles } from './releasedFiles';
 
-export const batchStored = createAction('Records/stored');
-
-/** The draft, the kept Undo and the photo queue, without what they hold of these erased records. */
+/** The changes that clear these erased records from the draft, the kept Undo and the photo queue. */
 const localWithout = (state, purged) => {
   const keys = new Set(purged.map(recordKeyOf));
   const [draft, undo] = [selectDraft(state), selectKeptUndo(state)];
@@ -32,10 +26,10 @@ const localWithout = (state, purged) => {
   };
 };
 
-/** An erased record takes its conflict copies, its draft and its Undo data with it. */
-const withErasures = (state, batch) => {
+/** Makes a batch that erases a record also remove that record's conflict copies, draft and Undo. */
+export const withErasures = (state, batch) => {
   const erased = batch.records?.filter(record => record.erased || isPurged(record)) ?? [];
-  if (erased.length === 0 || batch.isWipe) return batch;
+  if (erased.length === 0) return batch;
   const byKey = new Map(erased.map(record => [recordKeyOf(record), record]));
   const droppedIds = [...selectConflicts(state), ...(batch.keptConflicts ?? [])]
     .filter(copy => {
@@ -53,22 +47,3 @@ const withErasures = (state, batch) => {
     local: { ...localWithout(state, erased.filter(isPurged).filter(hadContent)), ...batch.local },
   };
 };
-
-/**
- * Stores the batch that `build(state)` returns, without stamping it, then updates the store. Every
- * write goes through here, and no other runs between `build` and the update.
- */
-export const storeBatch =
-  (build, { onProgress } = {}) =>
-  (dispatch, getState, { database }) =>
-    database.exclusively(async () => {
-      const built = await build(getState());
-      if (!built) return built;
-      if (built.records?.every(isWellFormed) === false) throw new UserError('sync:malformed');
-      const batch = withReleasedFiles(getState(), withErasures(getState(), built));
-      await database.commit(batch, { onProgress });
-      dispatch(batchStored(batch));
-      return batch;
-    });
-
-export const storeLocal = local => storeBatch(() => ({ local }));

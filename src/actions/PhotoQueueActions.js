@@ -1,9 +1,16 @@
-import { createPhotoMatcher, isWaitingPhoto } from '../../records';
-import { selectDraft, selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../../selectors';
-import { removeUnusedPhotos } from '../removeUnusedPhotos';
-import { changeQueue, withPhotoChanged } from './changeQueue';
-import { addToPiece, confirmMatches, saveAsPiece, takeBack } from './filePhotos';
-import { preparePhoto, preparePhotos } from './preparePhotos';
+import {
+  addToPiece,
+  changeQueue,
+  confirmMatches,
+  preparePhoto,
+  preparePhotos,
+  saveAsPiece,
+  takeBack,
+  withPhotoChanged,
+} from '../photoQueue';
+import { createPhotoMatcher, isWaitingPhoto } from '../records';
+import { selectDraft, selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../selectors';
+import { removeUnusedPhotos } from '../store';
 
 /** Not awaited. A photo that fails here fails again when she reaches it, and says why. */
 const prepareAhead = () => dispatch => {

@@ -3,14 +3,17 @@ import { labelOf, translate } from '../localization';
 import { isWellFormed, mendRecord, recordKeyOf } from '../records';
 import { selectAllRecords, selectRecord } from '../selectors';
 import { inChunks, letScreenDraw } from '../utilities';
-import { storeWithDeviceId } from './newDatabase';
+import { storeBatch } from './storeBatch';
 
 const RECORDS_PER_SLICE = 500;
 
-/** The database may have lost the note that it has a password. If in doubt, the lock stays. */
+/**
+ * Whether the keychain has a password, for a damaged database that may have lost `hasPassword`. A
+ * keychain that cannot be read counts as having one, so that the app stays locked.
+ */
 export const hasKeptPassword = device => readKeptPassword(device).then(Boolean, () => true);
 
-// A travel item is only a tick, and what she had deleted is no loss.
+// The report leaves out travel items and deleted records, whose values the user will not miss.
 const isNoticeable = ([found, { lostFields }]) =>
   found.type !== 'travelItem' && found.deleted !== true && lostFields.length > 0;
 
@@ -21,9 +24,9 @@ const describeMended = ([found, { lostFields }]) => ({
 });
 
 /**
- * The batch that mends these records. If she must be told, its `local.damage` is the report:
+ * The batch that mends these records. If data was lost, its `local.damage` is the report to show:
  * - `isEmptied`: this device had a collection, and the database holds none;
- * - `lost`: of a file that was set aside, the unread records by type, or null if even that is unknown;
+ * - `lost`: how many records of each type could not be salvaged, or null if that is unknown;
  * - `mended`: the records that lost values, each as `{ key, title, fields }`.
  */
 export const planRepair = async (malformed, { local, isEmptied = false }, device) => {
@@ -33,7 +36,7 @@ export const planRepair = async (malformed, { local, isEmptied = false }, device
   const noticeable = mended.filter(isNoticeable).map(describeMended);
   if (!isSalvaged && !isEmptied && noticeable.length === 0) return { records, local: {} };
 
-  // A report that she has not yet seen is added to, not replaced.
+  // A report that the user has not yet seen is added to, not replaced.
   const { isNew, ...earlier } = local.damage && !local.damage.isSeen ? local.damage : {};
   return {
     records,
@@ -45,16 +48,20 @@ export const planRepair = async (malformed, { local, isEmptied = false }, device
         mended: [...(earlier.mended ?? []), ...noticeable],
       },
       hasPassword: local.hasPassword || (await hasKeptPassword(device)) || null,
-      // Sync then reads every cloud file again, this device's old one too, for what went missing.
+      // With a new id and no cursor, sync reads every cloud file again, including the one that this
+      // device wrote, and so recovers what went missing.
       deviceId: device.randomId(),
       syncCursor: null,
-      // A record that let go of a file is no proof, while another that names it may be missing.
+      // A released file may still belong to a record that the damage has hidden, so none is removed.
       releasedFiles: [],
     },
   };
 };
 
-/** Checking every value would double the time to open 10,000 pieces, so a launch looks at less. */
+/**
+ * The launch's check, which trusts any record that has a name unless another is malformed. Checking
+ * every value would double the time to open 10,000 pieces, so `mendRecords` does that later.
+ */
 export const findMalformedQuickly = records => {
   const isPlausible = record => typeof record.name === 'string' || isWellFormed(record);
   return records.every(isPlausible) ? [] : records.filter(record => !isWellFormed(record));
@@ -71,9 +78,12 @@ export const mendRecords =
     }
     if (suspects.length === 0) return;
     await dispatch(
-      storeWithDeviceId(state => {
-        const isStored = record => selectRecord(state, record.type, record.id) === record;
-        return planRepair(suspects.filter(isStored), { local: state.local }, device);
-      })
+      storeBatch(
+        state => {
+          const isStored = record => selectRecord(state, record.type, record.id) === record;
+          return planRepair(suspects.filter(isStored), { local: state.local }, device);
+        },
+        { isRepair: true, mayDefer: true }
+      )
     );
   };

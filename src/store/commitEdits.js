@@ -19,10 +19,11 @@ import {
   selectRecord,
   selectTables,
 } from '../selectors';
-import { localDayOf, UserError } from '../utilities';
+import { UserError } from '../utilities';
 import { storeBatch } from './storeBatch';
+import { todayOn } from './today';
 
-/** The `{ before, after }` of the records that differ, and of those that change with them. */
+/** Stamps the edits, and the records that change with them. Gives each as `{ before, after }`. */
 const stampEdits = (state, edits, stamp) => {
   const changes = new Map();
   const change = (record, stampWith) => {
@@ -43,7 +44,10 @@ const stampEdits = (state, edits, stamp) => {
   return [...changes.values()];
 };
 
-/** From the first amount on, the currency is data, and must outrank another phone's default. */
+/**
+ * Stamps the default currency when the first amount is saved. That amount depends on it, so from
+ * then on it must win over another device's default.
+ */
 const currencyFixedBy = (state, records, stamp) => {
   const setting = selectCurrencySetting(state);
   const isDefault = setting.updatedAt === 0 && !records.some(({ type }) => type === 'setting');
@@ -53,25 +57,32 @@ const currencyFixedBy = (state, records, stamp) => {
 };
 
 /**
- * Stores what she did, in one transaction, if she may edit. `plan(state)` returns a batch whose
- * `edits` are records as they should become, to be stamped, and whose `records` are stored as
- * they are. Resolves to the list of `{ before, after }` that `RecordActions.undo` takes.
+ * Stamps and stores the user's edits in one transaction, if the entitlement allows editing.
+ * Resolves to the list of `{ before, after }` that `RecordActions.undo` takes.
  *
- * With `isImport`, new records are weak. With `keepUndo`, that object and the Undo are kept for
- * `RecordActions.undoKept`.
+ * `build(state, { now, today, newId })` returns whole records as they should become. To store more
+ * in the same transaction, it returns a batch for `storeBatch` with those records as its `edits`.
+ *
+ * `local` holds local values to store as well. With `isImport`, new records get weak stamps. With
+ * `keepUndo`, that object and the Undo are stored for `RecordActions.undoKept`.
  */
-export const commitPlan =
-  (plan, { local, isImport, keepUndo, onProgress } = {}) =>
+export const commitEdits =
+  (build, { local, isImport, keepUndo, onProgress } = {}) =>
   async (dispatch, getState, { device }) => {
     let changes;
-    const build = state => {
+    const buildBatch = state => {
       const now = device.now();
       if (!selectCanEdit(state, now)) {
         dispatch(entitlementSlice.actions.editRefused());
         throw new UserError('common:readOnly');
       }
       const stamp = { now, deviceId: selectDeviceId(state), isImport };
-      const { edits, records: unstamped = [], ...rest } = plan(state);
+      const built = build(state, { now, today: todayOn(device), newId: device.randomId });
+      const {
+        edits,
+        records: unstamped = [],
+        ...rest
+      } = Array.isArray(built) ? { edits: built } : built;
       changes = stampEdits(state, edits, stamp);
       const stamped = changes.map(({ after }) => after);
       const records = [...stamped, ...currencyFixedBy(state, stamped, stamp), ...unstamped];
@@ -80,34 +91,29 @@ export const commitPlan =
       if (records.length + Object.keys(values).length === 0) return null;
       return { ...rest, records, local: values };
     };
-    await dispatch(storeBatch(build, { onProgress }));
+    await dispatch(storeBatch(buildBatch, { onProgress }));
     return changes;
   };
 
-/** `build(state)` returns whole records as they should become. The rest is as for `commitPlan`. */
-export const commitEdits = (build, options) =>
-  commitPlan(state => ({ edits: build(state) }), options);
-
-/** What reading typed text depends on. */
+/** The locale, currency and day by which `readForm` reads typed text. */
 export const readingContext = (device, state) => ({
   ...currentLocale(),
   currency: selectCurrency(state),
-  today: localDayOf(device.now()),
+  today: todayOn(device),
   newId: device.randomId,
 });
 
-/** Reads a form, and gives its `{ problems }` or dispatches `commit(changes)`. */
-export const submitForm =
-  (fields, form, commit, check) =>
+/**
+ * Reads a form, and gives `commitEdits` what `build(state, changes, context)` makes of it. Resolves
+ * to `{ problems }` for the form to show, or to `{ changes }` for Undo. `check(changes)` may give
+ * more problems.
+ */
+export const commitForm =
+  (fields, form, build, { check, ...options } = {}) =>
   async (dispatch, getState, { device }) => {
     const read = readForm(fields, form, readingContext(device, getState()));
     const problems = read.problems ?? check?.(read.changes);
-    return problems ? { problems } : { changes: await dispatch(commit(read.changes)) };
+    if (problems) return { problems };
+    const buildEdits = (state, context) => build(state, read.changes, context);
+    return { changes: await dispatch(commitEdits(buildEdits, options)) };
   };
-
-/**
- * Reads a form and commits what `build(state, changes)` makes of it. Resolves to `{ problems }`
- * for the form to show, or to `{ changes }` for Undo. `check(changes)` may give more problems.
- */
-export const commitForm = (fields, form, build, { check, ...options } = {}) =>
-  submitForm(fields, form, changes => commitEdits(state => build(state, changes), options), check);

@@ -47,7 +47,7 @@ const settledBatch = (state, incomingIds) => {
  * Merges another device's file in short commits with pauses between them, so that a save never
  * waits long. Resolves to `{ clash }`, having stored nothing, if she must first choose a currency.
  */
-export const storeFile = async (file, { store, stamp }) => {
+export const mergeStateFile = async (file, { store, stamp }) => {
   let aligned;
   await store(state => {
     aligned = alignCurrencies(selectCollection(state), file, { stamp: stamp() });

@@ -1,6 +1,6 @@
-import { selectPhotoQueue, selectWaitingPhotos } from '../../selectors';
-import { memoizeByObject } from '../../utilities';
-import { removeUnusedPhotos } from '../removeUnusedPhotos';
+import { selectPhotoQueue, selectWaitingPhotos } from '../selectors';
+import { removeUnusedPhotos } from '../store';
+import { memoizeByObject } from '../utilities';
 import { changeQueue, findPhoto, withPhotoChanged } from './changeQueue';
 
 // A decoded photo of 12 megapixels takes 48 MB.

@@ -1,9 +1,9 @@
 import { discardKeptPassword, findPasswordProblems, keepPassword } from '../authentication';
 import { translate } from '../localization';
 import { selectHasPassword } from '../selectors';
+import { storeBatch } from '../store';
 import { UserError } from '../utilities';
-import { storeLocal } from './storeBatch';
-import { provePassword } from './passwordProof';
+import { PasswordActions } from './PasswordActions';
 
 // The thunks that take a form resolve to its problems by field, or to null when they are done.
 
@@ -13,20 +13,20 @@ const savePassword =
   async (dispatch, getState, { device }) => {
     const problems =
       findPasswordProblems(form) ??
-      (selectHasPassword(getState()) ? await dispatch(provePassword(form.current)) : null);
+      (selectHasPassword(getState()) ? await dispatch(PasswordActions.prove(form.current)) : null);
     if (problems) return problems;
     await keepPassword(device, form.password);
-    await dispatch(storeLocal({ hasPassword: true }));
+    await dispatch(storeBatch({ local: { hasPassword: true } }));
     return null;
   };
 
 const removePassword =
   ({ current }) =>
   async (dispatch, getState, { device }) => {
-    const problems = await dispatch(provePassword(current));
+    const problems = await dispatch(PasswordActions.prove(current));
     if (problems) return problems;
-    await dispatch(storeLocal({ hasPassword: null, usesBiometrics: null }));
-    // What a failure leaves here, the next launch clears.
+    await dispatch(storeBatch({ local: { hasPassword: null, usesBiometrics: null } }));
+    // If this fails, the next launch removes the leftover hash.
     await discardKeptPassword(device).catch(() => {});
     return null;
   };
@@ -41,18 +41,18 @@ const enableBiometrics =
   ({ current }) =>
   async (dispatch, getState, { device }) => {
     if (!selectHasPassword(getState())) throw new UserError('lock:biometrics.needPassword');
-    const problems = await dispatch(provePassword(current));
+    const problems = await dispatch(PasswordActions.prove(current));
     if (problems) return problems;
     if ((await device.biometrics.prompt(translate('lock:biometrics.enablePrompt'))) !== 'passed') {
       throw new UserError('lock:biometrics.notEnabled');
     }
-    await dispatch(storeLocal({ usesBiometrics: true }));
+    await dispatch(storeBatch({ local: { usesBiometrics: true } }));
     return null;
   };
 
-const disableBiometrics = () => storeLocal({ usesBiometrics: null });
+const disableBiometrics = () => storeBatch({ local: { usesBiometrics: null } });
 
-export const securitySettings = {
+export const SecurityActions = {
   savePassword,
   removePassword,
   hasBiometrics,

@@ -1,6 +1,6 @@
-import { asDeleted, isWaitingPhoto, NAME_FIELD, readField } from '../../records';
-import { selectLabels, selectPhotoQueue, selectRecord, selectWaitingPhotos } from '../../selectors';
-import { groupInto, UserError } from '../../utilities';
+import { asDeleted, isWaitingPhoto, NAME_FIELD, readField } from '../records';
+import { selectLabels, selectPhotoQueue, selectRecord, selectWaitingPhotos } from '../selectors';
+import { groupInto, UserError } from '../utilities';
 import { changeQueue, findPhoto, withPhotoChanged } from './changeQueue';
 import { preparePhoto, preparePhotos } from './preparePhotos';
 
@@ -17,16 +17,19 @@ const withPhotos = (piece, fileNames, device) => ({
   ],
 });
 
-/** Gives a waiting photo to the piece that `pieceIn(state)` returns. A second call does nothing. */
+/**
+ * Gives a waiting photo to the piece that `pieceIn(state)` returns, and resolves to the changes. A
+ * second call does nothing.
+ */
 const filePhoto =
   (fileName, outcome, pieceIn) =>
   async (dispatch, getState, { device }) => {
-    if (!(await dispatch(preparePhoto(fileName)))) return;
+    if (!(await dispatch(preparePhoto(fileName)))) return [];
     const markFiled = queue =>
       queue.photos.some(photo => photo.fileName === fileName && isWaitingPhoto(photo))
         ? { ...withPhotoChanged(queue, fileName, outcome), lastPieceId: outcome.pieceId }
         : queue;
-    await dispatch(
+    return dispatch(
       changeQueue(markFiled, state => [withPhotos(pieceIn(state), [fileName], device)])
     );
   };
@@ -75,7 +78,7 @@ export const confirmMatches =
       photo => isWanted(photo) && livePiece(getState(), photo.matchId)
     );
     const givenNames = new Set(given.map(photo => photo.fileName));
-    const settle = ({ matchId, ...photo }) => ({
+    const withMatchDecided = ({ matchId, ...photo }) => ({
       ...photo,
       ...(givenNames.has(photo.fileName) && { pieceId: matchId }),
       ...(matchId && { isMatchSettled: true }),
@@ -93,7 +96,7 @@ export const confirmMatches =
         )
       );
     await dispatch(
-      changeQueue(queue => ({ ...queue, photos: queue.photos.map(settle) }), editPieces)
+      changeQueue(queue => ({ ...queue, photos: queue.photos.map(withMatchDecided) }), editPieces)
     );
     return given.length;
   };

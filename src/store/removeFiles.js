@@ -1,8 +1,8 @@
 import { selectPhotoNamesInUse } from '../selectors';
-import { storeBatch } from './storeBatch';
 import { selectReleasedFiles } from './releasedFiles';
+import { storeBatch } from './storeBatch';
 
-/** Removes those of these files that nothing names. It looks anew for each, as a save may intervene. */
+/** Removes each of these files that is unused. It checks one at a time, as a save may come between. */
 export const removeUnusedPhotos =
   names =>
   async (dispatch, getState, { device }) => {
@@ -11,7 +11,10 @@ export const removeUnusedPhotos =
     }
   };
 
-/** Removes these released files, and trims the list. A file's last user will release it again. */
+/**
+ * Removes these released files if they are unused, and takes off the list every file that is gone
+ * or in use. One that is in use is released again when the last record stops naming it.
+ */
 export const removeReleasedFiles =
   names =>
   async (dispatch, getState, { device }) => {

@@ -1,15 +1,15 @@
 import { selectDeviceId, selectLocal } from '../../selectors';
+import { storeBatch } from '../../store';
 import { isSameValue } from '../../utilities';
-import { storeBatch } from '../storeBatch';
 
 /** The cloud, files and database for one cycle. Each refuses once a reset has changed the device id. */
 export const guardedServices = (dispatch, getState, device) => {
   const deviceId = selectDeviceId(getState());
-  const isWiped = () => selectDeviceId(getState()) !== deviceId;
+  const wasReset = () => selectDeviceId(getState()) !== deviceId;
   const guard =
     call =>
     async (...args) => {
-      if (isWiped()) throw new Error('The device was reset');
+      if (wasReset()) throw new Error('The device was reset');
       return call(...args);
     };
   const store = build => dispatch(storeBatch(guard(build)));
@@ -23,7 +23,7 @@ export const guardedServices = (dispatch, getState, device) => {
       ...device.photos,
       writeBytes: guard(async (name, bytes) => {
         await device.photos.writeBytes(name, bytes);
-        if (isWiped()) await device.photos.remove(name);
+        if (wasReset()) await device.photos.remove(name);
       }),
     },
     store,

@@ -1,6 +1,5 @@
-import { selectPhotoQueue } from '../../selectors';
-import { commitPlan } from '../commitEdits';
-import { storeBatch } from '../storeBatch';
+import { selectPhotoQueue } from '../selectors';
+import { commitEdits, storeBatch } from '../store';
 
 /** Stores `change(queue, state)`, in one transaction with the pieces that `editPieces` gives. */
 export const changeQueue = (change, editPieces) => {
@@ -10,7 +9,7 @@ export const changeQueue = (change, editPieces) => {
     return photoQueue === queue ? null : { local: { photoQueue } };
   };
   if (!editPieces) return storeBatch(batchFor);
-  return commitPlan(state => {
+  return commitEdits(state => {
     const batch = batchFor(state);
     return { ...batch, edits: batch ? editPieces(state) : [] };
   });

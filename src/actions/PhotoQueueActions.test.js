@@ -1,8 +1,9 @@
-import { phone } from '../../../test/setup/phone';
-import { aPiece, startHeadlessApp } from '../../../test/support/headlessApp';
-import { createDevice } from '../../device';
-import { photoNamesOf } from '../../records';
-import { selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../../selectors';
+import { phone } from '../../test/setup/phone';
+import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
+import { createDevice } from '../device';
+import { preparePhotos } from '../photoQueue';
+import { photoNamesOf } from '../records';
+import { selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../selectors';
 import {
   DeletedActions,
   LabelActions,
@@ -10,8 +11,7 @@ import {
   RecordActions,
   ResetActions,
   StartupActions,
-} from '..';
-import { preparePhotos } from './preparePhotos';
+} from '.';
 
 let app;
 

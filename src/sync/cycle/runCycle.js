@@ -8,28 +8,28 @@ import {
   selectSyncedPhotoNames,
   selectToday,
 } from '../../selectors';
-import {
-  ACCOUNT_CHANGED,
-  createPhotoExchange,
-  createStateWriter,
-  createSyncService,
-  cycleStarted,
-  isSweepDue,
-  noteUnchangedFiles,
-  photosArrived,
-  stateSent,
-  sweepCloudPhotos,
-} from '../../sync';
+import { LOCAL_KEYS } from '../../store';
 import { memoizeByObject } from '../../utilities';
+import { noteUnchangedFiles } from '../abandonedFiles';
+import { ACCOUNT_CHANGED } from '../cloudAccount';
+import { createPhotoExchange } from '../photoExchange';
+import { isSweepDue, sweepCloudPhotos } from '../photoSweep';
+import { createStateWriter } from '../stateFile';
+import { createSyncService } from '../SyncService';
+import { cycleStarted, photosArrived, stateSent } from '../syncSlice';
 import { guardedServices } from './guardedServices';
-import { storeFile } from './storeFile';
+import { mergeStateFile } from './mergeStateFile';
 
 const cachesOf = memoizeByObject(() => ({}));
 
 /** What saves work from one cycle to the next. It lasts a day, for one device id and account. */
 const cachesFor = (state, { database, device }) => {
   const caches = cachesOf(database);
-  const key = [selectDeviceId(state), selectLocal(state, 'syncMarker'), selectToday(state)].join();
+  const key = [
+    selectDeviceId(state),
+    selectLocal(state, LOCAL_KEYS.syncMarker),
+    selectToday(state),
+  ].join();
   if (caches.key !== key) {
     caches.key = key;
     caches.writeState = createStateWriter(selectDeviceId(state), device.hashing.sha256);
@@ -40,25 +40,25 @@ const cachesFor = (state, { database, device }) => {
 
 /** The names of the files that are stored. Another version of the app may read more in them. */
 const cursorIn = (state, appVersion) => {
-  const cursor = selectLocal(state, 'syncCursor');
+  const cursor = selectLocal(state, LOCAL_KEYS.syncCursor);
   return cursor?.appVersion === appVersion ? cursor : { appVersion, whole: [], partial: [] };
 };
 
 const receive = async (service, guarded, cursor) => {
   const { marker, known, files, unread } = await service.pull([...cursor.whole, ...cursor.partial]);
-  await guarded.keep('syncMarker', marker);
+  await guarded.keep(LOCAL_KEYS.syncMarker, marker);
 
   const whole = cursor.whole.filter(name => known.includes(name));
   const partial = cursor.partial.filter(name => known.includes(name));
   let currencyClash;
   for (const file of files) {
-    const { clash } = await storeFile(file, guarded);
+    const { clash } = await mergeStateFile(file, guarded);
     // A file in another currency waits, and is read again once she has answered.
     if (clash) currencyClash ??= clash;
     else (file.isPartial ? partial : whole).push(file.name);
   }
   const next = { ...cursor, whole, partial };
-  await guarded.keep('syncCursor', next);
+  await guarded.keep(LOCAL_KEYS.syncCursor, next);
   return { cursor: next, unread, currencyClash, hasNewRecords: files.length > 0 };
 };
 
@@ -69,16 +69,19 @@ const send = (service, guarded, cursor) => async (dispatch, getState) => {
     conflicts: selectConflicts(state),
     settledIds: selectSettledIds(state),
   });
-  await guarded.keep('syncCursor', { ...cursor, whole: [...new Set([...cursor.whole, name])] });
+  await guarded.keep(LOCAL_KEYS.syncCursor, {
+    ...cursor,
+    whole: [...new Set([...cursor.whole, name])],
+  });
   dispatch(stateSent(selectChangeCount(state)));
 
   // Our file now holds all that these do, so an abandoned one can go, with what she erased since.
   const { since, abandoned } = noteUnchangedFiles(
     cursor.whole,
-    selectLocal(state, 'syncUnchangedSince'),
+    selectLocal(state, LOCAL_KEYS.syncUnchangedSince),
     guarded.stamp()
   );
-  await guarded.keep('syncUnchangedSince', since);
+  await guarded.keep(LOCAL_KEYS.syncUnchangedSince, since);
   await service.removeMerged(abandoned, name);
 };
 
@@ -92,7 +95,7 @@ export const runCycle = () => async (dispatch, getState, extra) => {
   const service = createSyncService({
     cloud,
     deviceId,
-    marker: local('syncMarker'),
+    marker: local(LOCAL_KEYS.syncMarker),
     writeState: content => cachesFor(getState(), extra).writeState(content),
     sha256: device.hashing.sha256,
     randomId: device.randomId,
@@ -112,23 +115,23 @@ export const runCycle = () => async (dispatch, getState, extra) => {
     cloud,
     photos: guarded.photos,
     hasNewRecords,
-    lastComplete: local('syncCompletePhotos'),
-    keepComplete: checksum => guarded.keep('syncCompletePhotos', checksum),
-    unfinished: local('syncUnfinishedPhotos') ?? [],
-    keepUnfinished: names => guarded.keep('syncUnfinishedPhotos', names),
+    lastComplete: local(LOCAL_KEYS.syncCompletePhotos),
+    keepComplete: checksum => guarded.keep(LOCAL_KEYS.syncCompletePhotos, checksum),
+    unfinished: local(LOCAL_KEYS.syncUnfinishedPhotos) ?? [],
+    keepUnfinished: names => guarded.keep(LOCAL_KEYS.syncUnfinishedPhotos, names),
     onArrival: () => dispatch(photosArrived()),
   });
   if (failure) throw failure;
 
   const now = device.now();
-  const lastSweep = local('syncSweep');
+  const lastSweep = local(LOCAL_KEYS.syncSweep);
   if (isSweepDue(lastSweep, now)) {
     const sweep = { cloud, service, photoNames: photoNames(), lastSweep, now };
-    await guarded.keep('syncSweep', await sweepCloudPhotos(sweep));
+    await guarded.keep(LOCAL_KEYS.syncSweep, await sweepCloudPhotos(sweep));
     // So the next launch looks whether the cloud still has every photo.
-    if (lastSweep) await guarded.keep('syncCompletePhotos', null);
+    if (lastSweep) await guarded.keep(LOCAL_KEYS.syncCompletePhotos, null);
   }
-  if (!currencyClash) await guarded.keep('lastSyncedAt', now);
+  if (!currencyClash) await guarded.keep(LOCAL_KEYS.lastSyncedAt, now);
   return {
     outcome: currencyClash ? 'currencyClash' : 'done',
     currencyClash,

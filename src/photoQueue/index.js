@@ -1,0 +1,3 @@
+export * from './changeQueue';
+export * from './filePhotos';
+export * from './preparePhotos';
