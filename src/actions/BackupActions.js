@@ -6,7 +6,7 @@ import {
   selectSettledIds,
   selectTables,
 } from '../selectors';
-import { LOCAL_KEYS, mendRecords, releasedFilesWith, storeBatch } from '../store';
+import { mendRecords, releasedFilesWith, storeBatch } from '../store';
 import { photosArrived } from '../sync';
 import {
   copyFilesThen,
@@ -17,8 +17,6 @@ import {
   planRestore,
   previewRestore,
 } from '../transfer';
-
-export const LAST_BACKUP_KEY = LOCAL_KEYS.lastBackupAt;
 
 const restoreTargetOf = (state, device) => ({
   ...selectCollection(state),

@@ -1,5 +1,3 @@
-import { choosePaper } from './choosePaper';
-
 const withDevice =
   use =>
   (...args) =>
@@ -16,7 +14,6 @@ export const DeviceActions = {
   releaseOriginals: withDevice((device, names) =>
     Promise.allSettled(names.map(device.photos.releaseOriginal))
   ),
-  choosePaper: withDevice(choosePaper),
   openPaper: withDevice((device, { fileName, title }) => device.sharing.view(fileName, title)),
   locatePhoto: withDevice((device, name, size) => device.photos.locate(name, size)),
   openSettings: withDevice(device => device.sharing.openSettings()),

@@ -5,7 +5,7 @@ import { startWatchedApp } from '../../test/support/watchedApp';
 import { createLocalEntitlementService } from '../billing';
 import { selectEntitlement, selectIsPaywallUp, selectPieces } from '../selectors';
 import { DAY_MS } from '../utilities';
-import { EntitlementActions, LockActions } from '.';
+import { EntitlementActions, LockActions, SecurityActions } from '.';
 
 const { askToEdit, check, dismissPaywall, listPlans, purchase, restore, startTrial } =
   EntitlementActions;
@@ -209,5 +209,5 @@ test('Restore finds a running subscription, and says so when there is none', asy
 test('the password can be set without a subscription', async () => {
   const app = await startWatchedApp();
   const form = { password: 'abcd12', repeat: 'abcd12' };
-  expect(await app.dispatch(LockActions.savePassword(form))).toBeNull();
+  expect(await app.dispatch(SecurityActions.savePassword(form))).toBeNull();
 });

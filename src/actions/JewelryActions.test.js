@@ -2,13 +2,13 @@ import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { appraisedAt, formOver } from '../../test/support/records';
 import { appraisedValueOf, moneyInputOf, MOST_IN_SET, setOf } from '../records';
 import {
-  selectRecentlyDeleted,
   selectPieces,
+  selectRecentlyDeleted,
   selectStatistics,
   selectTable,
   selectTravelList,
 } from '../selectors';
-import { JewelryActions, RecordActions, TravelActions } from '.';
+import { DeletedActions, JewelryActions, RecordActions, TravelActions } from '.';
 
 let app;
 beforeEach(async () => {
@@ -138,7 +138,7 @@ test('a deleted piece is restored with its gemstones and photos', async () => {
   await app.dispatch(RecordActions.remove('jewelry', ['A']));
   app = await app.relaunch();
   expect([statistics().owned, app.select(selectRecentlyDeleted).length]).toEqual([0, 1]);
-  await app.dispatch(RecordActions.bringBack('jewelry', ['A']));
+  await app.dispatch(DeletedActions.bringBack([{ type: 'jewelry', id: 'A' }]));
   expect(app.select(selectPieces)).toMatchObject([parts]);
 });
 
@@ -197,7 +197,7 @@ describe('a set', () => {
     expect(sets()).toEqual(['BC', 'AC', 'AB', '']);
     await app.dispatch(RecordActions.remove('jewelry', ['C']));
     expect(sets().slice(0, 2)).toEqual(['B', 'A']);
-    await app.dispatch(RecordActions.bringBack('jewelry', ['C']));
+    await app.dispatch(DeletedActions.bringBack([{ type: 'jewelry', id: 'C' }]));
     await change('A', [], ['B', 'C']);
     expect(sets()).toEqual(['', 'C', 'B', '']);
   });

@@ -21,7 +21,6 @@ import { storeBatch } from '../store';
 import { foldText, UserError } from '../utilities';
 import { PasswordActions } from './PasswordActions';
 import { ResetActions } from './ResetActions';
-import { SecurityActions } from './SecurityActions';
 
 /**
  * The database alone says whether there is a password, so the records and their lock come and go
@@ -133,10 +132,8 @@ const reset =
   };
 
 export const LockActions = {
-  ...SecurityActions,
   load,
   noticePresence,
-  countWaitDown: PasswordActions.countWaitDown,
   unlock,
   unlockByBiometrics,
   confirmOwner,

@@ -12,7 +12,7 @@ import {
   selectWaitSeconds,
 } from '../selectors';
 import { LOCAL_KEYS } from '../store';
-import { LockActions } from '.';
+import { LockActions, PasswordActions, SecurityActions } from '.';
 
 const PASSWORD = 'abcd12';
 const HOUR_MS = 3600000;
@@ -34,7 +34,7 @@ const startWithPassword = async (password = PASSWORD) => {
   const app = await startWatchedApp();
   await subscribe(app.store);
   await app.put(aPiece('ring'));
-  expect(await app.dispatch(LockActions.savePassword(twice(password)))).toBeNull();
+  expect(await app.dispatch(SecurityActions.savePassword(twice(password)))).toBeNull();
   return app;
 };
 const startLocked = async password => (await startWithPassword(password)).relaunch();
@@ -45,7 +45,7 @@ const guessWrong = async (app, times) => {
   }
 };
 const secondsLeft = async app => {
-  await app.dispatch(LockActions.countWaitDown());
+  await app.dispatch(PasswordActions.countWaitDown());
   return app.select(selectWaitSeconds);
 };
 
@@ -74,12 +74,12 @@ describe('the password', () => {
     answerPrompts(app, 'passed');
     const form = { current: 'nope', ...twice('new one') };
     for (const name of ['savePassword', 'removePassword', 'enableBiometrics']) {
-      expect(await app.dispatch(LockActions[name](form))).toEqual({ current: 'wrong' });
+      expect(await app.dispatch(SecurityActions[name](form))).toEqual({ current: 'wrong' });
     }
     expect(app.select(selectPasswordTries).count).toBe(3);
     expect(app.select(selectUsesBiometrics)).toBe(false);
 
-    await app.dispatch(LockActions.savePassword({ ...form, current: PASSWORD }));
+    await app.dispatch(SecurityActions.savePassword({ ...form, current: PASSWORD }));
     app = await app.relaunch();
     expect(await unlock(app)).toEqual({ current: 'wrong' });
     expect(await unlock(app, 'new one')).toBeNull();
@@ -88,13 +88,13 @@ describe('the password', () => {
   test('takes biometrics with it when it is removed', async () => {
     let app = await startWithPassword();
     answerPrompts(app, 'passed');
-    await app.dispatch(LockActions.enableBiometrics({ current: PASSWORD }));
-    await app.dispatch(LockActions.removePassword({ current: PASSWORD }));
+    await app.dispatch(SecurityActions.enableBiometrics({ current: PASSWORD }));
+    await app.dispatch(SecurityActions.removePassword({ current: PASSWORD }));
     expect(await app.device.secrets.read('password')).toBeNull();
 
     app = await app.relaunch();
     expect([stageOf(app), app.select(selectUsesBiometrics)]).toEqual(['open', false]);
-    await expect(app.dispatch(LockActions.enableBiometrics({}))).rejects.toMatchObject({
+    await expect(app.dispatch(SecurityActions.enableBiometrics({}))).rejects.toMatchObject({
       key: 'lock:biometrics.needPassword',
     });
   });
@@ -102,7 +102,7 @@ describe('the password', () => {
   test('is not set when the keychain cannot store it', async () => {
     const app = await startWatchedApp();
     app.device.secrets.write = fail;
-    await expect(app.dispatch(LockActions.savePassword(twice(PASSWORD)))).rejects.toThrow();
+    await expect(app.dispatch(SecurityActions.savePassword(twice(PASSWORD)))).rejects.toThrow();
     expect(stageOf(await app.relaunch())).toBe('open');
   });
 });
@@ -217,7 +217,7 @@ test.each([
 ])('biometrics that are %s lead to "%s", and count no try', async (outcome, stage) => {
   let app = await startWithPassword();
   answerPrompts(app, 'passed');
-  await app.dispatch(LockActions.enableBiometrics({ current: PASSWORD }));
+  await app.dispatch(SecurityActions.enableBiometrics({ current: PASSWORD }));
   app = await app.relaunch();
   answerPrompts(app, outcome);
   await app.dispatch(LockActions.unlockByBiometrics());

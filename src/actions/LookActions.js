@@ -63,8 +63,8 @@ const wearAgain = (lookId, days) =>
     });
   });
 
-/** Adds and removes pieces, and leaves alone any that another device has added meanwhile. */
-const changePieces = (lookId, { added = [], removed = [] }) =>
+/** Takes only the difference, so that a piece which another device has added meanwhile stays. */
+const addAndRemovePieces = (lookId, { added = [], removed = [] }) =>
   commitEdits(state => {
     const look = lookOf(state, lookId);
     const kept = pieceIdsOf(look).filter(id => !removed.includes(id));
@@ -89,4 +89,11 @@ const movePlan = (id, day) =>
     return [{ ...plan, plannedFor: day, name: nameAfterMove(plan.name, plan.plannedFor, day) }];
   });
 
-export const LookActions = { save, wearToday, wearAgain, changePieces, confirmPlan, movePlan };
+export const LookActions = {
+  save,
+  wearToday,
+  wearAgain,
+  addAndRemovePieces,
+  confirmPlan,
+  movePlan,
+};

@@ -1,6 +1,46 @@
+import { translate } from '../localization';
 import { PAPER_TITLE_FIELD } from '../records';
 import { changeByIds, commitEdits, commitForm } from '../store';
-import { clipText } from '../utilities';
+import { clipText, MAX_PAPER_BYTES, UserError, withoutExtension } from '../utilities';
+
+// A PDF's signature may stand anywhere in its first kilobyte.
+const isPdf = bytes => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
+
+const titleOf = name =>
+  Array.from(withoutExtension(name).trim()).slice(0, PAPER_TITLE_FIELD.maxLength).join('') ||
+  translate('device:untitledPaper');
+
+const storeFile = async (device, file) => {
+  if (file.size > MAX_PAPER_BYTES) throw new UserError('device:paperTooLarge');
+  const bytes = await file.read(0, file.size);
+  if (isPdf(bytes)) {
+    const fileName = `${device.randomId()}.pdf`;
+    await device.photos.writeBytes(fileName, bytes);
+    return fileName;
+  }
+  return device.photos.addPicture(bytes, { isPaper: true }).catch(error => {
+    throw error.key === 'device:notAPicture' ? new UserError('device:notAPaper') : error;
+  });
+};
+
+/**
+ * Lets the user pick a file, and stores it: a PDF as it is, a picture without its GPS position.
+ * Resolves to `{ fileName, title }`, or to null on cancel.
+ */
+const choose =
+  (source = 'files') =>
+  async (dispatch, getState, { device }) => {
+    if (source !== 'files') {
+      const [fileName] = (await device.photos.capture(source, { isPaper: true })).fileNames;
+      if (!fileName) return null;
+      await device.photos.releaseOriginal(fileName);
+      return { fileName, title: titleOf('') };
+    }
+    const file = await device.files.pick('paper');
+    if (!file) return null;
+    const fileName = await storeFile(device, file).finally(file.close);
+    return { fileName, title: titleOf(file.name) };
+  };
 
 const changePapers = (state, pieceId, change) =>
   changeByIds(state, 'jewelry', [pieceId], piece => {
@@ -8,7 +48,7 @@ const changePapers = (state, pieceId, change) =>
     return { ...piece, papers: papers.length > 0 ? papers : undefined };
   });
 
-/** Attaches a file that `DeviceActions.choosePaper` has stored. */
+/** Attaches a file that `choose` has stored. */
 const attach = (pieceId, { fileName, title }) =>
   commitEdits(state =>
     changePapers(state, pieceId, papers => [
@@ -29,4 +69,4 @@ const remove = (pieceId, paperId) =>
     changePapers(state, pieceId, papers => papers.filter(({ id }) => id !== paperId))
   );
 
-export const PaperActions = { attach, rename, remove };
+export const PaperActions = { choose, attach, rename, remove };

@@ -1,7 +1,6 @@
 import { asDeleted, copyOfCell, isPurged, planUndo, undoInCurrencyOf, undoOf } from '../records';
 import { selectCurrencySetting, selectKeptUndo, selectRecord, selectTables } from '../selectors';
-import { changeByIds, commitEdits, storeBatch } from '../store';
-import { DeletedActions } from './DeletedActions';
+import { changeByIds, commitEdits } from '../store';
 
 const newId =
   () =>
@@ -10,8 +9,6 @@ const newId =
 
 const remove = (type, idOrIds) =>
   commitEdits(state => changeByIds(state, type, [].concat(idOrIds), asDeleted));
-
-const bringBack = (type, ids) => DeletedActions.bringBack(ids.map(id => ({ type, id })));
 
 const undoPlan = (state, undoData) => {
   const { edits, erasures } = planUndo(selectTables(state), undoData);
@@ -48,4 +45,4 @@ const undoKept = () => async (dispatch, getState) => {
   };
 };
 
-export const RecordActions = { newId, remove, bringBack, undo, undoKept };
+export const RecordActions = { newId, remove, undo, undoKept };

@@ -15,7 +15,7 @@ import {
   totalsOfEntries,
 } from '../selectors';
 import { commitEdits, storeBatch } from '../store';
-import { DraftActions, LockActions, ResetActions, SettingActions, StartupActions } from '.';
+import { DraftActions, ResetActions, SecurityActions, SettingActions, StartupActions } from '.';
 
 const shownBy = state => {
   const { order } = selectJewelryView(state);
@@ -108,7 +108,7 @@ test('an edit made at the first page is built on the whole collection', async ()
 
 test('the first page is locked, even where damage has hidden that there is a password', async () => {
   const { device, close } = await startNoted(70, ({ dispatch }) =>
-    dispatch(LockActions.savePassword({ password: 'opal', repeat: 'opal' }))
+    dispatch(SecurityActions.savePassword({ password: 'opal', repeat: 'opal' }))
   );
   await close();
   expect(selectIsLocked((await reopen(device)).first)).toBe(true);

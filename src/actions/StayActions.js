@@ -54,7 +54,7 @@ const edit =
     return dispatch(saveForm('jewelry', [STAYS_FIELD], form));
   };
 
-const bringBack = pieceId =>
+const markReturned = pieceId =>
   commitEdits((state, { today }) =>
     changeByIds(state, 'jewelry', [pieceId], piece => withStaysEnded(piece, today))
   );
@@ -64,4 +64,4 @@ const remove = (pieceId, stayId) =>
     changeByIds(state, 'jewelry', [pieceId], piece => withoutStay(piece, stayId))
   );
 
-export const StayActions = { sendOut, addPastRepair, edit, bringBack, remove };
+export const StayActions = { sendOut, addPastRepair, edit, markReturned, remove };

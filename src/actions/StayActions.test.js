@@ -43,7 +43,7 @@ test('a stay cannot be due, or end, before it began', async () => {
 test('coming back takes one action, which Undo reverses; a repair is not money spent', async () => {
   await app.put(aPiece('A', { purchasePrice: 10000 }));
   await sendOut(['A'], { reason: 'repair', sentDate: '2026-12-01' });
-  await app.dispatch(RecordActions.undo(await app.dispatch(StayActions.bringBack('A'))));
+  await app.dispatch(RecordActions.undo(await app.dispatch(StayActions.markReturned('A'))));
   const opened = toFormValues(STAY_FIELDS, openStayOf(piece('A')), { decimalMark: '.' });
   const values = { ...opened, backDate: TODAY, cost: '45', note: 'Clasp' };
   await app.dispatch(StayActions.edit('A', openStayOf(piece('A')), { values }));

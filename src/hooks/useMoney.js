@@ -3,10 +3,9 @@ import { useSelector } from 'react-redux';
 
 import { formatMoney, translate } from '../localization';
 import { foreignKeyOf } from '../records';
-import { selectCurrency, selectLocal } from '../selectors';
+import { selectAreAmountsHidden, selectCurrency } from '../selectors';
 
-export const useAreAmountsHidden = () =>
-  useSelector(state => selectLocal(state, 'areAmountsHidden') === true);
+export const useAreAmountsHidden = () => useSelector(selectAreAmountsHidden);
 
 /**
  * `formatMoney` for screens, in the collection's currency unless `options.currency` names another.

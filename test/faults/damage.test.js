@@ -7,6 +7,7 @@ import {
   DamageActions,
   LockActions,
   ResetActions,
+  SecurityActions,
   StartupActions,
   SyncActions,
 } from '../../src/actions';
@@ -41,7 +42,7 @@ beforeAll(async () => {
     if (photos) await app.device.photos.writeBytes(photos[0].fileName, new Uint8Array(9));
   }
   await app.put(...pieces);
-  await app.dispatch(LockActions.savePassword({ password: 'opal', repeat: 'opal' }));
+  await app.dispatch(SecurityActions.savePassword({ password: 'opal', repeat: 'opal' }));
   original = {
     folder: app.device.folder,
     deviceId: app.select(selectDeviceId),

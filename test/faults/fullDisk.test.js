@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 
-import { LockActions } from '../../src/actions';
+import { LockActions, SecurityActions } from '../../src/actions';
 import { describeError } from '../../src/localization';
 import { selectIsLocked, selectPieces, selectWaitSeconds } from '../../src/selectors';
 import { aPiece, startHeadlessApp } from '../support/headlessApp';
@@ -22,7 +22,7 @@ const aPhoneWithPieces = async () => {
     device: createNodeDevice({ hasLog: true, time: Date.now() }),
   });
   await app.put(aPiece('ring'), aPiece('cuff'));
-  await app.dispatch(LockActions.savePassword({ password: 'opal', repeat: 'opal' }));
+  await app.dispatch(SecurityActions.savePassword({ password: 'opal', repeat: 'opal' }));
   await app.close();
   return app.device;
 };
@@ -45,7 +45,7 @@ test('wrong tries still count, the right password opens, and a failed save names
 
   expect(await app.put(aPiece('pin')).catch(describeError)).toMatch(/no room left/);
   const change = { current: 'opal', password: 'jade', repeat: 'jade' };
-  expect(await app.dispatch(LockActions.savePassword(change)).catch(describeError)).toMatch(
+  expect(await app.dispatch(SecurityActions.savePassword(change)).catch(describeError)).toMatch(
     /no room left/
   );
   freeSpace();

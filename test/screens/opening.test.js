@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { LockActions, SettingActions, StartupActions } from '../../src/actions';
+import { LockActions, SecurityActions, SettingActions, StartupActions } from '../../src/actions';
 import { createDevice } from '../../src/device';
 import { startHeadlessApp } from '../support/headlessApp';
 import { largeCollection } from '../support/largeCollection';
@@ -84,7 +84,7 @@ test('the first page is what the whole list shows, and taps and typing wait for 
 test('the lock covers the first page, and damage in the rest is reported in place of a tap', async () => {
   await fillPhone(async app => {
     await byName(app);
-    await app.dispatch(LockActions.savePassword({ password: 'opal', repeat: 'opal' }));
+    await app.dispatch(SecurityActions.savePassword({ password: 'opal', repeat: 'opal' }));
   });
   let readRest = launchSlowly();
   await fill({ Password: 'opal' });
@@ -96,7 +96,7 @@ test('the lock covers the first page, and damage in the rest is reported in plac
 
   const app = await startHeadlessApp({ device: createDevice() });
   await app.dispatch(LockActions.unlock({ current: 'opal' }));
-  await app.dispatch(LockActions.removePassword({ current: 'opal' }));
+  await app.dispatch(SecurityActions.removePassword({ current: 'opal' }));
   await app.close();
   const connection = await createDevice().openDatabase();
   await connection.execute("UPDATE records SET record = '{' WHERE id = 'piece-69'");

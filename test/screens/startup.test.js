@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { screen } from '@testing-library/react-native';
 
-import { DraftActions, LockActions } from '../../src/actions';
+import { DraftActions, SecurityActions } from '../../src/actions';
 import { createDevice } from '../../src/device';
 import { ROUTES } from '../../src/pages/routes';
 import { phone } from '../setup/phone';
@@ -100,7 +100,7 @@ test('a value that breaks the list is mended, and the app goes on', async () => 
 test('a draft that crashes its page leads, past the lock, to a backup, the log and Home', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await fillPhone(async ({ dispatch }) => {
-    await dispatch(LockActions.savePassword({ password: 'opal', repeat: 'opal' }));
+    await dispatch(SecurityActions.savePassword({ password: 'opal', repeat: 'opal' }));
     const values = { name: 'Secret locket', gemstones: 'Secret stones' };
     await dispatch(DraftActions.keep({ values, route: { name: ROUTES.pieceForm, params: {} } }));
   });

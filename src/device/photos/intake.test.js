@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { Platform } from 'react-native';
 
 import { phone } from '../../../test/setup/phone';
-import { DeviceActions } from '../../actions';
+import { PaperActions } from '../../actions';
 import { MAX_PAPER_BYTES, wait } from '../../utilities';
 import { createDevice } from '..';
 
@@ -162,7 +162,7 @@ if (IS_IOS) {
 }
 
 describe('a paper', () => {
-  const choose = source => DeviceActions.choosePaper(source)(null, null, { device });
+  const choose = source => PaperActions.choose(source)(null, null, { device });
 
   test('that is a PDF is kept as it is, whatever it is called', async () => {
     phone.nextDocument('Tiffany receipt.dat', '%PDF-1.7 receipt');

@@ -1,17 +1,17 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { LockActions } from '../../actions';
+import { SecurityActions } from '../../actions';
 import { useFeedback } from '../../hooks';
 import { AppText, ScrollBody } from '../../widgets';
 import { Page } from '../shared';
 import { SecretForm } from './SecretForm';
 
 const TASKS = {
-  set: { fields: ['password', 'repeat'], action: LockActions.savePassword },
-  change: { fields: ['current', 'password', 'repeat'], action: LockActions.savePassword },
-  remove: { fields: ['current'], action: LockActions.removePassword },
-  biometrics: { fields: ['current'], action: LockActions.enableBiometrics },
+  set: { fields: ['password', 'repeat'], action: SecurityActions.savePassword },
+  change: { fields: ['current', 'password', 'repeat'], action: SecurityActions.savePassword },
+  remove: { fields: ['current'], action: SecurityActions.removePassword },
+  biometrics: { fields: ['current'], action: SecurityActions.enableBiometrics },
 };
 
 /** The route's `task` is a key of `TASKS`. */

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { LockActions } from '../../actions';
+import { SecurityActions } from '../../actions';
 import { useTask } from '../../hooks';
 import { selectHasPassword, selectUsesBiometrics } from '../../selectors';
 import { AppText, MenuRow, ScrollBody, SectionCard, SwitchRow } from '../../widgets';
@@ -20,7 +20,7 @@ export const SecurityPage = () => {
   const [hasBiometrics, setHasBiometrics] = useState(true);
 
   useEffect(() => {
-    dispatch(LockActions.hasBiometrics()).then(setHasBiometrics);
+    dispatch(SecurityActions.hasBiometrics()).then(setHasBiometrics);
   }, [dispatch]);
 
   const begin = task => navigation.navigate(ROUTES.password, { task });
@@ -48,7 +48,9 @@ export const SecurityPage = () => {
             title={t('biometrics.title')}
             isOn={usesBiometrics}
             isDisabled={!!obstacle && !usesBiometrics}
-            onChange={isOn => (isOn ? begin('biometrics') : run(LockActions.disableBiometrics()))}
+            onChange={isOn =>
+              isOn ? begin('biometrics') : run(SecurityActions.disableBiometrics())
+            }
           />
         </SectionCard>
         <AppText variant="small" tone="quiet">

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { LockActions } from '../../actions';
+import { PasswordActions } from '../../actions';
 import { selectWaitSeconds } from '../../selectors';
 
 /** The seconds until the next try of the password, counting down. */
@@ -12,7 +12,7 @@ export const useWaitSeconds = () => {
 
   useEffect(() => {
     if (!isWaiting) return undefined;
-    const tick = () => dispatch(LockActions.countWaitDown());
+    const tick = () => dispatch(PasswordActions.countWaitDown());
     const timer = setInterval(tick, 1000);
     tick();
     return () => clearInterval(timer);

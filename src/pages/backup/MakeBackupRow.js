@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { BackupActions, LAST_BACKUP_KEY } from '../../actions';
+import { BackupActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
 import { useFeedback, useTask } from '../../hooks';
 import { formatInstant } from '../../localization';
-import { selectLocal } from '../../selectors';
+import { selectLastBackupAt } from '../../selectors';
 import { UserError } from '../../utilities';
 import { AppText, MenuRow } from '../../widgets';
 import { TaskProgress } from '../shared';
@@ -21,7 +21,7 @@ export const MakeBackupRow = () => {
   const { t } = useTranslation('backup');
   const { notify, warn } = useFeedback();
   const task = useTask();
-  const lastAt = useSelector(state => selectLocal(state, LAST_BACKUP_KEY));
+  const lastAt = useSelector(selectLastBackupAt);
 
   const backUp = async () => {
     const { isDone, value: made } = await task.runWithProgress(BackupActions.backUp);

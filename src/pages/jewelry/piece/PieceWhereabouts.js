@@ -43,7 +43,7 @@ const StayLine = ({ stay, location, actions }) => {
       isUrgent={isLate}
       onPress={openMenu}
       action={t('stay.back')}
-      onAction={actions.bringBack}
+      onAction={actions.markReturned}
     />
   );
 };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DeviceActions, PaperActions } from '../../../actions';
+import { PaperActions } from '../../../actions';
 import { useTask } from '../../../hooks';
 import { usePhotoSources } from '../../shared';
 
@@ -13,7 +13,7 @@ export const useAttachPaper = pieceId => {
   return async () => {
     const source = await chooseSource(t('papers.attach'));
     if (!source) return;
-    const { value: paper, cause } = await run(DeviceActions.choosePaper(source), { isQuiet: true });
+    const { value: paper, cause } = await run(PaperActions.choose(source), { isQuiet: true });
     if (cause) explain(cause);
     if (!paper) return;
     run(PaperActions.attach(pieceId, paper), {

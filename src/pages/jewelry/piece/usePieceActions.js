@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { JewelryActions, RecordActions, StayActions, TravelActions } from '../../../actions';
+import {
+  DeletedActions,
+  JewelryActions,
+  RecordActions,
+  StayActions,
+  TravelActions,
+} from '../../../actions';
 import { useEditGuard, useTask } from '../../../hooks';
 import { duplicateOf, wouldLoseDetails } from '../../../records';
 import { foldText } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { useDeleteRecord, useSetLabel, useLocationName, useMeantFor } from '../../shared';
+import { useDeleteRecord, useLocationName, useMeantFor, useSetLabel } from '../../shared';
 import { useAttachPaper } from './useAttachPaper';
 
 /** Everything that can be done to one piece from its page, each behind the edit guard. */
@@ -44,8 +50,8 @@ export const usePieceActions = piece => {
     addPastRepair: opens(ROUTES.stayForm, { ids: [id], isPastRepair: true }),
     editStay: opens(ROUTES.stayForm, { ids: [id] }),
     removeStay: guard(stay => run(StayActions.remove(id, stay.id), { notice: t('stay.removed') })),
-    bringBack: guard(() =>
-      run(StayActions.bringBack(id), {
+    markReturned: guard(() =>
+      run(StayActions.markReturned(id), {
         notice: t(location ? 'stay.isBackIn' : 'stay.isBack', { location }),
       })
     ),
@@ -62,7 +68,7 @@ export const usePieceActions = piece => {
       run(TravelActions.remove(id), { notice: t('lists:travel.removed', { name }) })
     ),
     restore: guard(() =>
-      run(RecordActions.bringBack('jewelry', [id]), { notice: t('restored', { name }) })
+      run(DeletedActions.bringBack([{ type: 'jewelry', id }]), { notice: t('restored', { name }) })
     ),
     remove: () =>
       deleteRecord({

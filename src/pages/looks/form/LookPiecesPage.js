@@ -6,8 +6,8 @@ import { LookActions } from '../../../actions';
 import { useTask } from '../../../hooks';
 import { pieceIdsOf } from '../../../records';
 import { usePickedIds } from '../../shared';
-import { LookPicker } from './LookPicker';
 import { withLook } from '../withLook';
+import { LookPicker } from './LookPicker';
 
 /** Picks the pieces of a stored look, without its form. Done saves them. */
 const StoredLookPicker = ({ look }) => {
@@ -17,7 +17,7 @@ const StoredLookPicker = ({ look }) => {
   const { selected, toggle, isDirty, leave } = usePickedIds(openedIds);
 
   const onDone = async () => {
-    const change = LookActions.changePieces(look.id, {
+    const change = LookActions.addAndRemovePieces(look.id, {
       added: [...selected].filter(id => !openedIds.includes(id)),
       removed: openedIds.filter(id => !selected.has(id)),
     });

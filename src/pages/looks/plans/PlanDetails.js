@@ -10,9 +10,9 @@ import { useEditGuard, useTask } from '../../../hooks';
 import { isOwned, isPlanDue, pieceIdsOf } from '../../../records';
 import { selectToday } from '../../../selectors';
 import { ActionButton, ButtonRow } from '../../../widgets';
+import { PiecesCard } from '../PiecesCard';
 import { GiftOffers } from './GiftOffers';
 import { PackButton } from './PackButton';
-import { PiecesCard } from '../PiecesCard';
 import { PlanQuestion } from './PlanQuestion';
 import { usePlanActions } from './usePlanActions';
 import { useWhereabouts } from './useWhereabouts';
@@ -27,7 +27,7 @@ export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
   const { move } = usePlanActions(plan);
   const { places, out, gone } = useWhereabouts(pieces);
   const addGift = guard(id =>
-    run(LookActions.changePieces(plan.id, { added: [id] }), {
+    run(LookActions.addAndRemovePieces(plan.id, { added: [id] }), {
       notice: t('joined', { name: plan.name }),
     })
   );

@@ -48,7 +48,7 @@ export const useWearToday = piece => {
         detail: detailOf(look),
         icon: 'hanger',
         onPress: () =>
-          run(LookActions.changePieces(look.id, { added: [piece.id] }), {
+          run(LookActions.addAndRemovePieces(look.id, { added: [piece.id] }), {
             notice: t('joined', { name: look.name }),
           }),
       })),
