@@ -1,4 +1,4 @@
-/** A failure that the owner can act on. `key` names its sentence in localization/. */
+/** A failure that the user can act on. `key` names its sentence in localization/. */
 export class UserError extends Error {
   constructor(key, params = {}) {
     super(key);

@@ -18,7 +18,7 @@ export const isCalendarText = text => {
 
 export const isWholeDate = date => date.length === DAY_FORMAT.length;
 
-/** The day on the owner's wall calendar at that instant. */
+/** The day on the user's wall calendar at that instant. */
 export const localDayOf = instant => moment(instant).format(DAY_FORMAT);
 
 /** Sunday is 0. */
@@ -30,7 +30,7 @@ export const yearsBefore = (day, years) =>
 export const addMonths = (month, count) =>
   moment.utc(month, 'YYYY-MM').add(count, 'months').format('YYYY-MM');
 
-/** A month as rows of seven days, with null in the cells outside it. */
+/** A month as rows of seven days, with null for the days outside it. */
 export const weeksOf = (month, firstWeekday) => {
   const start = moment.utc(month, 'YYYY-MM');
   const lead = (start.day() - firstWeekday + 7) % 7;

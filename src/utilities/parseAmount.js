@@ -49,14 +49,14 @@ const currencyAmong = (currencies, stated, ownCurrency) => {
   return !candidates || candidates.includes(ownCurrency) ? ownCurrency : candidates[0];
 };
 
-/** The currency that typed text names, where that is not her own. `$80 CAD` is in CAD. */
+/** The currency that typed text names, where that is not the collection's. `$80 CAD` is in CAD. */
 export const foreignCurrencyOf = (text, ownCurrency) => {
   const code = currencyAmong(splitAmount(text, ownCurrency).currencies, undefined, ownCurrency);
   return code === ownCurrency ? undefined : code;
 };
 
 /**
- * Gives `{ value }` in her own currency, `{ foreign: { currency, amount } }`, or a problem.
+ * Gives `{ value }` in the collection's currency, `{ foreign: { currency, amount } }`, or a problem.
  * `stated` lists the currencies that a spreadsheet's heading or row allows.
  */
 export const parseAmount = (text, { decimalMark, currency: ownCurrency, stated }) => {

@@ -8,13 +8,13 @@ import { selectToday } from '../../selectors';
 import { readDate, readDigits } from '../../utilities';
 import { AppText, ChipChoice, SectionCard, Segments } from '../../widgets';
 import { excerptOf } from './excerpts';
-import { useCellText } from './useCellText';
+import { useSheetCellText } from './useSheetCellText';
 
 /** Columns and titles that fit two readings. Each option shows what it makes of one of them. */
 export const ImportGuesses = ({ plan, flips = {}, onFlip }) => {
   const { t } = useTranslation('csv');
   const today = useSelector(selectToday);
-  const cellText = useCellText();
+  const sheetCellText = useSheetCellText();
   const guesses = plan.tables
     .flatMap(({ columns }) => columns)
     .flatMap(({ heading, guesses: own }) => own.map(guess => ({ ...guess, heading })))
@@ -32,7 +32,7 @@ export const ImportGuesses = ({ plan, flips = {}, onFlip }) => {
       return date ? formatDate(date) : t(`guesses.${option}`);
     }
     const { whole, fraction } = readDigits(/\d[\d.,]*\d/.exec(example)[0], option);
-    const number = cellText(formatNumber(Number(`${whole}.${fraction}`)));
+    const number = sheetCellText(formatNumber(Number(`${whole}.${fraction}`)));
     return t(fraction ? 'guesses.decimals' : 'guesses.thousands', { number });
   };
 
@@ -42,7 +42,7 @@ export const ImportGuesses = ({ plan, flips = {}, onFlip }) => {
         const mayBeAmount = ['meaning', 'decimalMark'].includes(guess.name);
         const question = t(guess.heading ? 'guesses.question' : 'guesses.ofTitle', {
           heading: excerptOf(guess.heading ?? ''),
-          example: (mayBeAmount ? cellText : excerptOf)(guess.example),
+          example: (mayBeAmount ? sheetCellText : excerptOf)(guess.example),
         });
         const Choice = ['meaning', 'topic'].includes(guess.name) ? ChipChoice : Segments;
         return (

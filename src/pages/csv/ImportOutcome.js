@@ -18,7 +18,7 @@ const outcomeOf = ({ pieces, added, updated }) => ({
   gifts: pieces.filter(isGift).length,
   photos: added.concat(updated).reduce((sum, row) => sum + (row.pictures?.length ?? 0), 0),
   paid: knownTotalOf(pieces, costOf),
-  // As everywhere in the app, only what she owns counts towards its worth.
+  // As everywhere in the app, only owned pieces count towards the totals.
   appraised: knownTotalOf(pieces.filter(isOwned), appraisedValueOf),
 });
 

@@ -44,7 +44,7 @@ const noticeOf = ({ changes, unreadablePictures }, t) => {
   );
 };
 
-/** Shows what a sheet would add or change, lets the owner correct it, and imports it. */
+/** Shows what a sheet would add or change, lets the user correct it, and imports it. */
 export const ImportPage = () => {
   const { t } = useTranslation('csv');
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { ActionButton, AppText, SectionCard } from '../../widgets';
 import { excerptOf } from './excerpts';
-import { useCellText } from './useCellText';
+import { useSheetCellText } from './useSheetCellText';
 
 const SHOWN_AT_FIRST = 5;
 const SHOWN_PER_TAP = 50;
@@ -13,7 +13,7 @@ const SHOWN_PER_TAP = 50;
 /** Each value that could not be read, by row and column. */
 export const ImportProblems = ({ problems }) => {
   const { t } = useTranslation('csv');
-  const cellText = useCellText();
+  const sheetCellText = useSheetCellText();
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   if (problems.length === 0) return null;
   const more = Math.min(SHOWN_PER_TAP, problems.length - shown);
@@ -26,7 +26,7 @@ export const ImportProblems = ({ problems }) => {
       {problems.slice(0, shown).map(({ row, column, heading, cell, problem, params }) => (
         <View key={`${row} ${column} ${problem}`} accessible>
           <AppText>
-            {t('problemPlace', { row, heading: excerptOf(heading), cell: cellText(cell) })}
+            {t('problemPlace', { row, heading: excerptOf(heading), cell: sheetCellText(cell) })}
           </AppText>
           <AppText variant="small" tone="bad">
             {t([`problems.${problem}`, `fields:problems.${problem}`], params)}

@@ -6,13 +6,13 @@ import { SPACE } from '../../globalStyles';
 import { joinParts } from '../../utilities';
 import { PickField, SectionCard, SwitchRow, useDialogs } from '../../widgets';
 import { excerptOf } from './excerpts';
-import { useCellText } from './useCellText';
+import { useSheetCellText } from './useSheetCellText';
 
 /** Each column with a value from it and what it becomes. A tap picks something else. */
 export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
   const { t } = useTranslation('csv');
   const dialogs = useDialogs();
-  const cellText = useCellText();
+  const sheetCellText = useSheetCellText();
   const { toNotes, leftOut, fields } = plan.targets;
   const options = [
     { value: toNotes, label: t('columns.toNotes') },
@@ -66,7 +66,7 @@ export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
             key={column.id}
             label={excerptOf(column.heading)}
             text={textOf(column)}
-            hint={t('columns.sample', { sample: cellText(column.sample) })}
+            hint={t('columns.sample', { sample: sheetCellText(column.sample) })}
             onPress={() => onPick(column)}
           />
         ))}

@@ -5,8 +5,8 @@ import { CsvActions, decideRows } from '../../actions';
 import { useFeedback } from '../../hooks';
 
 /**
- * The plan for her `answers` about the sheet and the `fates` that she gave its rows. While a new one is worked
- * out, the last stays and is not `isCurrent`.
+ * The plan for the user's `answers` about the sheet and `fates` for its rows. While a new plan is
+ * worked out, the last one stays and is not `isCurrent`.
  */
 export const usePlan = (file, answers, fates) => {
   const dispatch = useDispatch();

@@ -7,7 +7,7 @@ import { formatNumber, labelOf } from '../../localization';
 import { finderOf, JEWELRY_FIELDS, showValue } from '../../records';
 import { selectTables } from '../../selectors';
 import { clipText, joinParts } from '../../utilities';
-import { useCellText } from './useCellText';
+import { useSheetCellText } from './useSheetCellText';
 
 const LONGEST_SHOWN = 1000;
 
@@ -16,7 +16,7 @@ export const useRowText = ({ currency, newLabels }) => {
   const { t } = useTranslation('csv');
   const tables = useSelector(selectTables);
   const money = useMoney();
-  const cellText = useCellText();
+  const sheetCellText = useSheetCellText();
 
   return useMemo(() => {
     const context = {
@@ -52,8 +52,8 @@ export const useRowText = ({ currency, newLabels }) => {
       ),
       ...(pictures ? [t('changed.photo')] : []),
     ];
-    const titleOf = ({ piece, cells }) => piece?.name ?? cellText(joinParts(...cells));
+    const titleOf = ({ piece, cells }) => piece?.name ?? sheetCellText(joinParts(...cells));
     const priceField = JEWELRY_FIELDS.find(({ key }) => key === 'purchasePrice');
     return { factsOf, changesOf, titleOf, priceOf: piece => show(priceField, piece) };
-  }, [t, tables, money, cellText, currency, newLabels]);
+  }, [t, tables, money, sheetCellText, currency, newLabels]);
 };

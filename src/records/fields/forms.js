@@ -21,12 +21,15 @@ export const toFormValues = (fields, record, context = {}) =>
     })
   );
 
-/** A form's values with `currency` named in each amount that is in it, so that they stay so. */
+/**
+ * Writes `currency` in front of each of a form's amounts that names none, so that the amounts keep
+ * their meaning when the collection's currency changes while the form is open.
+ */
 export const withCurrencyNamed = (fields, values, currency) => {
   const name = ({ kind, fields: rowFields }, input) => {
     if (kind === 'rows') return input.map(row => withCurrencyNamed(rowFields, row, currency));
     if (kind !== 'money') return input;
-    // An equivalent in that currency would be read as one in the collection's.
+    // The conversion of a foreign amount is dropped, or it would be read in the new currency.
     const { text } = textsOfMoneyInput(input);
     if (isBlank(text) || foreignCurrencyOf(text, currency)) return text;
     return `${currency} ${withoutCurrencyMarks(text)}`;
@@ -67,7 +70,7 @@ const readFields = (fields, values, context, problems, path = '') =>
 
 /**
  * Reads the fields that differ from `opened`, the values that the form began with (none for a new
- * record), and those that share a cell with them. Gives `{ changes }`, or `{ problems }` by field
+ * record), and those that merge together with them. Gives `{ changes }`, or `{ problems }` by field
  * key; a row's is keyed like `gemstones.0.count`.
  */
 export const readForm = (fields, { values, opened }, context) => {

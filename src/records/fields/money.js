@@ -1,6 +1,6 @@
 import { hundredthsToText, MAX_HUNDREDTHS, memoizeByValue, parseAmount } from '../../utilities';
 
-/** A money field holds her own currency. An amount in another stands beside it, under this key. */
+/** A money field is in the collection's currency. An amount in any other is stored under this key. */
 export const foreignKeyOf = memoizeByValue(key => `${key}Foreign`);
 
 export const isHundredths = value =>
@@ -10,7 +10,10 @@ export const isCurrencyCode = value => typeof value === 'string' && /^[A-Z]{3}$/
 
 const isAmountInCurrency = value => isCurrencyCode(value?.currency) && isHundredths(value.amount);
 
-/** Its `equivalent` is what she said it came to, in a currency that is no longer the collection's. */
+/**
+ * A foreign amount is `{ currency, amount }`. If the collection's currency has changed since the
+ * user converted it, `equivalent` keeps that conversion in the earlier currency.
+ */
 export const isForeignAmount = value =>
   isAmountInCurrency(value) &&
   (value.equivalent === undefined || isAmountInCurrency(value.equivalent));
@@ -19,7 +22,7 @@ export const isForeignAmount = value =>
 export const isForeignOnly = (record, key) =>
   record[key] === undefined && record[foreignKeyOf(key)] !== undefined;
 
-/** A form holds an amount as text, or as both texts once a foreign one has its equivalent. */
+/** A form's input for an amount: its text, or `{ text, ownText }` for a foreign one with its conversion. */
 export const moneyInputOf = (text, ownText) => (ownText ? { text, ownText } : text);
 
 export const textsOfMoneyInput = input =>

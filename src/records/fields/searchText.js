@@ -2,7 +2,7 @@ import { toSearchText } from '../../utilities';
 
 const asIs = text => text;
 
-/** Returns a function that joins a record's texts. It visits what the record has, not every field. */
+/** Returns a function that joins a record's texts. For speed it loops over the record's own keys. */
 const joinerFor = fields => {
   const readers = new Map();
   fields.forEach(({ key, kind, fields: rowFields, isBookkeeping }) => {

@@ -19,9 +19,10 @@ export const NEW_APPRAISAL_FIELDS = APPRAISAL_FIELDS.map(field =>
 const laterOf = (a, b) => (a > b ? a : b);
 
 /**
- * The day by which each appraisal ranks: its date, or else the day it was entered. Imported ones,
- * and those of format 1, do not say when that was. An undated one then ranks just above those
- * listed before it and, if none outranks it, no earlier than the day its piece was added.
+ * The day by which each appraisal is sorted: its date, or else the day it was entered. An imported
+ * appraisal, or one from format 1, may have neither. It then takes the latest day among those
+ * without an `enteredDate` that are listed before it. If that makes it the latest of them, its day
+ * is at least the day on which its piece was added.
  */
 const rankDaysOf = ({ appraisals, createdAt }) => {
   let topAt;
@@ -51,7 +52,7 @@ export const latestAppraisalOf = piece =>
 
 export const appraisedValueOf = piece => latestAppraisalOf(piece)?.appraisedValue;
 
-/** Adds to the appraisals and never replaces one. A second save of one form adds nothing. */
+/** Adds an appraisal, unless the piece has one with its id, as it does when a form is saved twice. */
 export const withAppraisal = (piece, appraisal, today) => {
   const earlier = piece.appraisals ?? [];
   if (earlier.some(({ id }) => id === appraisal.id)) return piece;

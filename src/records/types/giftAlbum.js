@@ -4,7 +4,7 @@ import { isInherited } from './gifts';
 import { bareNameOf, describeOrigin, joinWithAnd } from './giftWords';
 import { coverOf } from './photos';
 
-// Words for a gift as the Gifts report lists it: `{ side, piece, people, date, occasion, yearKey }`.
+// The Gifts report's wording. A gift here is `{ side, piece, people, date, occasion, yearKey }`.
 
 const say = (key, params) => translate(`gifts:${key}`, params);
 
@@ -32,7 +32,7 @@ export const describePeople = gift => {
   return say(`person.${gift.side}`, { name: joinWithAnd(gift.people.map(bareNameOf)) });
 };
 
-/** Who, why and when, less what a heading by `grouping`, or of `personKey`, already says. */
+/** A gift's people, occasion and date, without what its section's heading already says. */
 export const describeGift = (gift, { grouping, personKey } = {}) => {
   const others = personKey ? gift.people.filter(name => foldText(name) !== personKey) : [];
   return joinParts(
@@ -49,7 +49,7 @@ const describeGiving = ({ people: [name] }) =>
   name ? say('givenTo', { name }) : say('sides.given');
 
 /**
- * All that Show and a keepsake say of a gift. Fields are named one by one here, so that money, a
+ * All that a slideshow and a keepsake say of a gift. Fields are named one by one here, so that money, a
  * location, a note or who it is meant for is never disclosed by accident.
  */
 export const albumPageOf = gift => ({

@@ -9,7 +9,7 @@ export const joinWithAnd = items =>
 
 const LEADING_WORDS = /^((a )?(gift|present|bequest) (of|from)|from) /i;
 
-/** A name as a sentence can hold it. Sheets often give a giver as "Gift of Ann" or "From Ann". */
+/** A name without the "Gift of" or "From" that spreadsheets often put before it. */
 export const bareNameOf = name =>
   name.replace(LEADING_WORDS, '').replace(/^(anonymous) gift$/i, '$1');
 

@@ -8,7 +8,7 @@ export const GIFT_FIELDS = [
 
 export const MEANT_FOR_FIELD = { key: 'meantFor', kind: 'text', suggests: 'person' };
 
-/** Whether it was given to her or inherited. */
+/** Whether the user received the piece as a gift, or inherited it. */
 export const isGift = piece =>
   (piece.giftKind ??
     piece.giftFrom ??

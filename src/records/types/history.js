@@ -4,7 +4,7 @@ import { isGift } from './gifts';
 import { costOf, isPurchase } from './jewelry';
 import { departureDateOf } from './status';
 
-// These sort against calendar text.
+// These sort before and after any date such as 2021-03-14.
 const BEFORE_ALL = '0';
 const AFTER_ALL = '9';
 
@@ -19,16 +19,24 @@ const arrivalsOf = piece =>
     isGift(piece) && { kind: 'received', date: piece.giftDate, note: piece.giftOccasion },
   ]
     .filter(Boolean)
-    .map(event => ({ ...event, source: piece, place: event.date ?? BEFORE_ALL }));
+    .map(event => ({ ...event, source: piece, sortKey: event.date ?? BEFORE_ALL }));
 
-/** In the order that decides the value. An undated one falls within the time that she had the piece. */
-const appraisalsOf = (piece, firstPlace, lastDay) => {
-  let place = BEFORE_ALL;
+/** Keeps the order of `rankedAppraisalsOf`. An undated one goes between the arrival and the departure. */
+const appraisalsOf = (piece, firstSortKey, lastDay) => {
+  let sortKey = BEFORE_ALL;
   return rankedAppraisalsOf(piece).map(({ appraisal, day }) => {
     const { appraisalDate: date, appraiser: who } = appraisal;
-    const own = endOfPeriod(date ?? [firstPlace, day, lastDay].sort()[1]);
-    place = own > place ? own : place;
-    return { kind: 'appraised', date, who, source: appraisal, amountKey: 'appraisedValue', place };
+    // The middle of the three is `day`, kept between the other two.
+    const own = endOfPeriod(date ?? [firstSortKey, day, lastDay].sort()[1]);
+    sortKey = own > sortKey ? own : sortKey;
+    return {
+      kind: 'appraised',
+      date,
+      who,
+      source: appraisal,
+      amountKey: 'appraisedValue',
+      sortKey,
+    };
   });
 };
 
@@ -41,7 +49,7 @@ const staysOf = (piece, lastDay) =>
     stay,
     source: stay,
     amountKey: 'cost',
-    place: endOfPeriod(stay.sentDate ?? stay.backDate ?? lastDay),
+    sortKey: endOfPeriod(stay.sentDate ?? stay.backDate ?? lastDay),
   }));
 
 const departuresOf = (piece, lastDay) => {
@@ -50,9 +58,9 @@ const departuresOf = (piece, lastDay) => {
     given: { who: piece.givenTo, occasion: piece.givenOccasion, note: piece.givenNote },
     lost: { note: piece.lostReference },
   }[piece.status];
-  const place = endOfPeriod(lastDay);
+  const sortKey = endOfPeriod(lastDay);
   const date = departureDateOf(piece);
-  return details ? [{ ...details, kind: piece.status, date, source: piece, place }] : [];
+  return details ? [{ ...details, kind: piece.status, date, source: piece, sortKey }] : [];
 };
 
 /**
@@ -62,16 +70,16 @@ const departuresOf = (piece, lastDay) => {
  */
 export const historyOf = piece => {
   const arrivals = arrivalsOf(piece);
-  const firstPlace = arrivals.map(({ place }) => place).sort()[0] ?? BEFORE_ALL;
+  const firstSortKey = arrivals.map(({ sortKey }) => sortKey).sort()[0] ?? BEFORE_ALL;
   const lastDay = departureDateOf(piece) ?? AFTER_ALL;
   return [
     ...arrivals,
-    ...appraisalsOf(piece, firstPlace, lastDay),
+    ...appraisalsOf(piece, firstSortKey, lastDay),
     ...staysOf(piece, lastDay),
     ...departuresOf(piece, lastDay),
   ]
     .map((event, id) => ({ ...event, id }))
-    .sort((a, b) => compareAscending(a.place, b.place) || a.id - b.id);
+    .sort((a, b) => compareAscending(a.sortKey, b.sortKey) || a.id - b.id);
 };
 
 /** The purchase or gift date that is surely later than `date`, if there is one. */

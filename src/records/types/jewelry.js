@@ -24,7 +24,7 @@ const PURCHASE_FIELDS = [
   { key: 'purchaseStore', kind: 'text', suggests: 'store' },
 ];
 
-/** `suggests` names the pool of earlier values that a field draws on and adds to. */
+/** Fields with the same `suggests` offer each other's earlier values as suggestions. */
 const pieceFields = appraisalFields => [
   PHOTOS_FIELD,
   NAME_FIELD,
@@ -50,7 +50,7 @@ const pieceFields = appraisalFields => [
 
 export const PIECE_FORM_FIELDS = pieceFields(NEW_APPRAISAL_FIELDS);
 
-/** Every stored field of a piece. It asks less than the forms: an imported sale may lack its date. */
+/** Every stored field of a piece. Fewer are required than in forms: an imported sale may lack its date. */
 export const JEWELRY_FIELDS = [
   ...pieceFields(STORED_APPRAISAL_FIELDS),
   { key: 'status', kind: 'choice', choices: STATUSES, isRequired: true, cell: 'status' },
@@ -64,7 +64,7 @@ export const JEWELRY_FIELDS = [
   { key: 'sheetPhotoName', kind: 'text', isBookkeeping: true },
 ];
 
-/** What the piece cost her, or undefined. A gift entered at 0 did not cost 0; its cost is unknown. */
+/** What the user paid, or undefined. A gift with a price of 0 counts as having no price. */
 export const costOf = piece =>
   piece.purchasePrice === 0 && isGift(piece) ? undefined : piece.purchasePrice;
 
@@ -80,7 +80,7 @@ export const gainOf = piece =>
     ? undefined
     : piece.soldAmount - (piece.soldFees ?? 0) - costOf(piece);
 
-/** A start for a similar piece: without what proves or dates this very one. */
+/** Prefills the form for a similar piece. The story, serial number and appraisals are not copied. */
 export const duplicateOf = piece => ({
   ...pickKeys(
     piece,

@@ -13,7 +13,7 @@ export const LOCATION_FIELDS = [
 /** The field by which a piece points to a label of this type. */
 export const labelKeyOf = type => `${type}Id`;
 
-/** The pieces that name any of these labels, with those that are gone or in Recently deleted. */
+/** The pieces that name any of these labels, including those no longer owned or deleted. */
 export const piecesNaming = (tables, type, ids) =>
   tables.jewelry.rows.filter(piece => ids.includes(piece[labelKeyOf(type)]));
 

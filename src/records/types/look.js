@@ -4,7 +4,7 @@ import { NAME_FIELD } from './jewelry';
 import { PHOTOS_FIELD } from './photos';
 import { departureDateOf, isOwned } from './status';
 
-/** A look has one of its two days: it was worn, or it is a plan. */
+/** A look has either `dateWorn` or, if it is a plan, `plannedFor`. */
 export const LOOK_FIELDS = [
   PHOTOS_FIELD,
   NAME_FIELD,
@@ -22,13 +22,13 @@ export const isPlan = look => !look.dateWorn && !!look.plannedFor;
 
 export const dayOfLook = look => look.dateWorn ?? look.plannedFor;
 
-/** From its day on, a plan waits for her to say whether she wore it. */
+/** From a plan's day on, the app asks whether the user wore it. */
 export const isPlanDue = (look, today) => isPlan(look) && look.plannedFor <= today;
 
 /** The name that a look is offered, so that logging one takes no typing. */
 export const readyMadeName = day => translate(`looks:readyMadeNames.${weekdayOf(day)}`);
 
-/** A ready-made name follows its look to another day; one that she wrote stays. */
+/** A ready-made name changes with the look's day. A name that the user typed is kept. */
 export const nameAfterMove = (name, from, to) =>
   from && name === readyMadeName(from) ? readyMadeName(to) : name;
 
@@ -37,7 +37,7 @@ const isAwayOn = ({ sentDate, backDate }, day) =>
     ? isSurelyBefore(sentDate, day) && isSurelyBefore(day, backDate)
     : !isSurelyBefore(day, sentDate);
 
-/** Whether she had a piece at home on that day, though it may have gone out or left since. */
+/** Whether the user had the piece at home on that day, even if it has been lent or sold since. */
 export const isWearableOn = (piece, day) =>
   !piece.deleted &&
   (isOwned(piece) || isSurelyBefore(day, departureDateOf(piece))) &&

@@ -3,7 +3,7 @@ import { giversOf } from './gifts';
 import { bareNameOf } from './giftWords';
 import { FIELDS_BY_TYPE } from './recordTypes';
 
-// Whoever has a piece on loan is suggested from a pool of its own, but is a person all the same.
+// A `keeper` has a piece on loan or for repair. Keepers are suggested apart, but are people too.
 const PERSON_POOLS = ['person', 'keeper'];
 
 const personFieldsIn = fields =>
@@ -17,7 +17,7 @@ const personFieldsOf = memoizeByValue(type => personFieldsIn(FIELDS_BY_TYPE[type
 
 const distinct = names => [...groupInto(names, foldText).values()].map(([first]) => first);
 
-/** A test for any spelling of the person with this folded name. */
+/** Returns a test of whether a name is this person's, whatever its case and accents. */
 export const personMatcher = personKey => memoizeByValue(name => foldText(name) === personKey);
 
 const namesPerson = (field, value, isPerson) =>

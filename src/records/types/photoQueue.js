@@ -1,9 +1,11 @@
 import { foldText, withoutExtension } from '../../utilities';
 
 /**
- * The photo queue belongs to this device. Each of its `photos` is `{ fileName, originalName }` and,
- * as it gets on, `isReady` (stored), `matchId`, `typedName`, `isSkipped`, and at last `isDropped` or
- * `pieceId`. `unreadable` holds `{ originalName, problem }`. The rest carries over to the next piece.
+ * The photos that are waiting to become pieces. The queue stays on this device.
+ * - Each of `photos` starts as `{ fileName, originalName }`. It may gain `isReady` (its file is
+ *   stored), `matchId`, `typedName` and `isSkipped`, and it ends with `isDropped` or a `pieceId`.
+ * - Each of `unreadable` is `{ originalName, problem }`.
+ * - Any other key is a choice that carries over from one piece to the next.
  */
 export const EMPTY_PHOTO_QUEUE = {
   photos: [],
@@ -19,17 +21,17 @@ const VIEW_ENDING = / (\d{1,2}|front|back|side|top|detail|hallmark|copy)$/;
 const NAMED_BY_A_CAMERA = /\d{3}|^(img|image|photo|picture|scan|screenshot|untitled)\b/i;
 
 const wordsOf = text => foldText(text).replace(/'/g, '').replace(PUNCTUATION, ' ').trim();
-const signsOf = text => foldText(text).replace(PUNCTUATION, '');
+const lettersAndDigitsOf = text => foldText(text).replace(PUNCTUATION, '');
 const withoutPictureExtension = name =>
   name.replace(/\.(jpe?g|png|hei[cf]|webp|gif|tiff?|avif)$/i, '');
 
-/** A sheet's Photo cell may hold paths or links, and several of them. */
-const fileNamesIn = cell =>
-  [cell, ...cell.split(/[,;|\n]/)].map(entry =>
+/** A sheet's Photo column may hold paths or links, and several of them. */
+const pictureNamesIn = sheetCell =>
+  [sheetCell, ...sheetCell.split(/[,;|\n]/)].map(entry =>
     withoutPictureExtension(entry.trim().split('?')[0].split(/[/\\]/).pop().replace(/%20/g, ' '))
   );
 
-/** The id of the piece that has each key of its `field`, or null where several share a key. */
+/** Maps each key that `keysOf` finds in a piece's `field` to its id, or to null if several have it. */
 const indexBy = (pieces, field, keysOf) => {
   const ids = new Map();
   pieces.forEach(({ id, [field]: text }) => {
@@ -46,23 +48,25 @@ const indexBy = (pieces, field, keysOf) => {
  * column, the serial number or the name. A name that several pieces share stands for none.
  */
 export const createPhotoMatcher = pieces => {
-  const bySheet = indexBy(pieces, 'sheetPhotoName', cell => fileNamesIn(cell).map(wordsOf));
-  const bySerial = indexBy(pieces, 'serialNumber', text => [signsOf(text)]);
-  const byName = indexBy(pieces, 'name', text => [signsOf(text)]);
+  const bySheet = indexBy(pieces, 'sheetPhotoName', sheetCell =>
+    pictureNamesIn(sheetCell).map(wordsOf)
+  );
+  const bySerial = indexBy(pieces, 'serialNumber', text => [lettersAndDigitsOf(text)]);
+  const byName = indexBy(pieces, 'name', text => [lettersAndDigitsOf(text)]);
 
   return originalName => {
     const words = wordsOf(withoutPictureExtension(originalName));
     const found = [
       bySheet.get(words),
-      bySerial.get(signsOf(words)),
-      byName.get(signsOf(words)),
-      byName.get(signsOf(words.replace(VIEW_ENDING, ''))),
+      bySerial.get(lettersAndDigitsOf(words)),
+      byName.get(lettersAndDigitsOf(words)),
+      byName.get(lettersAndDigitsOf(words.replace(VIEW_ENDING, ''))),
     ];
     return found.find(id => id !== undefined) ?? undefined;
   };
 };
 
-/** A piece's name from a file that she named herself, or nothing. */
+/** A piece's name made from a file's name. It is empty if a camera named the file. */
 export const nameFromFile = originalName => {
   const name = withoutExtension(originalName).replace(/[_-]+/g, ' ').trim();
   return NAMED_BY_A_CAMERA.test(name) || name.length < 3

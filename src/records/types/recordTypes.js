@@ -18,7 +18,7 @@ const labelRules = fields => ({ fields, canBringBack: true, changesWith: piecesC
 /**
  * What each type of record says about itself, besides its `fields`:
  * - `changesWith(record, tables)` gives the other records that change when it becomes `record`;
- * - `canBringBack`: a restore offers it after it was deleted;
+ * - `canBringBack`: restoring a backup offers to bring it back, if it has been deleted since;
  * - `isKeptWhenDeleted`: Recently deleted lists it;
  * - `isUndoneByDeleting`: undoing its creation removes it even if it has been edited since;
  * - `isComplete(record)` checks what no single field can;
@@ -54,7 +54,7 @@ export const typeNameOf = type => translate(`sync:types.${type}`);
 export const titleOf = (record, find) =>
   RECORD_RULES[record.type].titleOf?.(record, find) ?? record.name ?? typeNameOf(record.type);
 
-/** The ids of the records of `type` that a record of another type names, and she can still see. */
+/** The ids of this `type` that records of other types refer to, counting those in Recently deleted. */
 export const idsInUse = (tables, type) => {
   const ids = new Set();
   RECORD_TYPES.filter(other => other !== type).forEach(other => {
@@ -74,8 +74,8 @@ export const idsInUse = (tables, type) => {
 const LAST_INSTANT = 8e15;
 const isInstant = value => Number.isInteger(value) && value >= 0 && value < LAST_INSTANT;
 const isWriter = value => value === '' || isId(value);
-const isMapOf = (value, holds) =>
-  !!value && typeof value === 'object' && Object.values(value).every(holds);
+const isMapOf = (value, isValid) =>
+  !!value && typeof value === 'object' && Object.values(value).every(isValid);
 
 export const isStamp = value =>
   Array.isArray(value) &&
@@ -84,7 +84,7 @@ export const isStamp = value =>
   (value.length === 2 || (value.length === 3 && value[2] === WEAK));
 
 const hasSoundStamps = record => {
-  // A stamp later than the record's latest would outlast the next edit.
+  // A stamp later than `updatedAt` would win over the next edit, so it is not accepted.
   const isPast = stamp => isStamp(stamp) && stamp[0] <= record.updatedAt;
   return (
     isInstant(record.createdAt) &&
@@ -97,17 +97,17 @@ const hasSoundStamps = record => {
   );
 };
 
-const FILE_FIELDS = [PHOTOS_FIELD, PAPERS_FIELD];
+const PHOTO_AND_PAPER_FIELDS = [PHOTOS_FIELD, PAPERS_FIELD];
 
-/** Files are looked for on every type of record, even one whose fields do not list them. */
-export const hasSoundFiles = record => hasShapeOf(FILE_FIELDS, record);
+/** Photos and papers are checked on every type of record, even one whose fields do not list them. */
+export const hasSoundFiles = record => hasShapeOf(PHOTO_AND_PAPER_FIELDS, record);
 
 const hasSoundContent = record => {
   const { fields, isComplete } = RECORD_RULES[record.type];
   return hasShapeOf(fields, record) && (isComplete?.(record) ?? true) && hasSoundFiles(record);
 };
 
-/** Whether a record is safe to store and show. Fields that we do not know pass through. */
+/** Whether a record is safe to store and show. Fields that this version does not know pass. */
 export const isWellFormed = record =>
   RECORD_TYPES.includes(record?.type) &&
   isId(record.id) &&
@@ -122,5 +122,5 @@ const holdsMoney = (fields, record) =>
       : kind === 'money' && (record[key] ?? record[foreignKeyOf(key)]) !== undefined
   );
 
-/** Whether it holds an amount, in any currency. */
+/** Whether a record holds an amount of money, in any currency. */
 export const hasAmount = record => holdsMoney(FIELDS_BY_TYPE[record.type], record);

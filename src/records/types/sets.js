@@ -1,10 +1,10 @@
 import { isPurged } from '../merge/stamps';
 import { findInTable } from '../table';
 
-/** Every piece lists the others, so that a set outlives any one of them. */
+/** Each piece of a set lists all the others, so that deleting one keeps the set. Hence a limit. */
 export const MOST_IN_SET = 50;
 
-/** Links are followed onwards, as two devices may each have added a piece to the set. */
+/** Follows the links of linked pieces too, as two devices may each have added a piece to the set. */
 const linkedIdsOf = (pieceId, table) => {
   const ids = new Set([pieceId]);
   ids.forEach(id => findInTable(table, id)?.goesWithIds?.forEach(other => ids.add(other)));

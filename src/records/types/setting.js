@@ -10,7 +10,10 @@ export const CURRENCY_SETTING_ID = 'currency';
 
 export const currencySetting = currency => ({ type: 'setting', id: CURRENCY_SETTING_ID, currency });
 
-/** What became of the amounts that were in `from`: relabelled, unless a merge made them foreign. */
+/**
+ * How the collection's currency changed from `from`. With `isMislabelled` the user corrected it, and
+ * amounts keep their numbers. Otherwise two collections were merged, and they became foreign amounts.
+ */
 export const currencyChangeFrom = (from, { currency: to, foreignCurrencies = [] }) => ({
   from,
   to,

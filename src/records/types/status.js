@@ -25,7 +25,7 @@ export const STATUSES = Object.keys(STATUS_FIELDS);
 
 export const isOwned = piece => piece.status === 'owned' && !piece.deleted;
 
-/** When a piece that is sold, given away or lost left, if she knows. */
+/** The date on which a piece was sold, given away or lost, if it is known. */
 export const departureDateOf = piece => piece[`${piece.status}Date`];
 
 const keysOfOtherStatuses = status =>

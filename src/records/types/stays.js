@@ -37,7 +37,7 @@ export const problemsOfStay = stay => {
   return early && { [early]: { problem: 'beforeSent' } };
 };
 
-/** Ends the piece's time away on that day. Two devices may each have opened a stay. */
+/** Ends the piece's time away on that day. Several stays are open if two devices each began one. */
 export const withStaysEnded = (piece, day) => {
   if (!piece.stays?.some(isOpen)) return piece;
   const end = stay => ({
@@ -52,7 +52,7 @@ export const withoutStay = (piece, stayId) => {
   return { ...piece, stays: stays?.length > 0 ? stays : undefined };
 };
 
-/** A piece is in one place, so a stay that is open ends any other. One form's stay is added once. */
+/** Adds a stay, or replaces the one with its id. An open stay ends any other that is open. */
 export const withStay = (piece, stay, today) => {
   const others = withoutStay(piece, stay.id);
   const { stays = [] } = isOpen(stay) ? withStaysEnded(others, stay.sentDate ?? today) : others;

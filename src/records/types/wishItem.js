@@ -12,7 +12,7 @@ export const WISH_ITEM_FIELDS = [
   { key: 'notes', kind: 'longText' },
 ];
 
-/** A wish that she bought is deleted, and names the piece that it became. */
+/** A wish that the user bought is deleted, and `boughtAsId` names the piece that it became. */
 export const STORED_WISH_ITEM_FIELDS = [
   ...WISH_ITEM_FIELDS,
   { key: 'boughtAsId', kind: 'reference', isBookkeeping: true },

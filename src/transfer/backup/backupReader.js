@@ -89,7 +89,7 @@ const listedEntries = (manifest, entries) => {
       return [path, { ...checkEntry(entries.get(path)), folder, sha256 }];
     })
   );
-  // The manifest has no checksum of its own, and must not lose a list of records unnoticed.
+  // The manifest has no checksum, so a list of records that it leaves out is taken as damage.
   const isUnlisted = path => LIST_FOLDERS.includes(folderOf(path)) && !listed.has(path);
   if ([...entries.keys()].some(isUnlisted)) throw refusal('damaged');
   const all = [...listed.values()];
@@ -103,7 +103,8 @@ const listedEntries = (manifest, entries) => {
 
 /**
  * Checks a picked file from end to end, and gives its records and conflict copies. Photos and
- * papers stay in it, so `readFile` works until that is closed. Any fault rejects with the reason.
+ * papers stay in the file, so `readFile` works only while it is open. Any fault rejects
+ * with the reason.
  */
 export const openBackup = async (file, hashing, { signal, onProgress } = {}) => {
   const entries = await listEntries(file);

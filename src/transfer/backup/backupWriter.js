@@ -41,7 +41,7 @@ const checkRecordBytes = (count, limits) => {
   }
 };
 
-/** A character takes a byte at least, so this refuses before anything is written. */
+/** Refuses too much text before anything is written. A character takes at least one byte. */
 const checkTextSize = async ({ records, conflicts }, limits) => {
   let characters = 0;
   for (const chunk of inChunks(records.concat(conflicts), RECORDS_PER_CHECK)) {
@@ -67,9 +67,9 @@ const writeSlices = async (add, stem, items) => {
 };
 
 /** Writes every record, then files off the end of `waiting` for as long as they fit. */
-const writePart = async (file, { records, conflicts, waiting, heading }, context) => {
+const writePart = async (file, { records, conflicts, waiting, manifestStart }, context) => {
   const { device, limits, signal, onFile } = context;
-  const zip = createZipWriter(file, heading.madeAt);
+  const zip = createZipWriter(file, manifestStart.madeAt);
   const files = {};
   const add = async (path, bytes) => {
     stopIfCancelled(signal);
@@ -98,14 +98,14 @@ const writePart = async (file, { records, conflicts, waiting, heading }, context
     onFile(isUsable);
   }
 
-  const manifest = { ...heading, isLastPart: waiting.length === 0, files };
+  const manifest = { ...manifestStart, isLastPart: waiting.length === 0, files };
   await zip.add(MANIFEST_PATH, utf8fromStringLoose(JSON.stringify(manifest, null, 2)));
   await zip.finish();
 };
 
 /**
- * Writes `{ records, conflicts }` and their files, and has the owner save the zip. Files that do
- * not fit go in further parts, each a backup in its own right. Resolves to null if she declines one.
+ * Writes `{ records, conflicts }` and their files, and asks the user to save the zip. Files that do
+ * not fit go in further parts, each with all the records. Resolves to null if a part is not saved.
  */
 export const deliverBackup = async (contents, device, task) => {
   const { signal, onProgress, maySave, limits = BACKUP_LIMITS } = task;
@@ -124,10 +124,20 @@ export const deliverBackup = async (contents, device, task) => {
     part += 1;
     const name = `jewelry-backup-${localDayOf(madeAt)}${part > 1 ? `-part-${part}` : ''}.zip`;
     const { appVersion } = device;
-    const heading = { format: FORMAT_NAME, version: FORMAT_VERSION, madeAt, appVersion, part };
+    const manifestStart = {
+      format: FORMAT_NAME,
+      version: FORMAT_VERSION,
+      madeAt,
+      appVersion,
+      part,
+    };
     const file = await device.files.create(name);
     try {
-      await writePart(file, { ...contents, waiting, heading }, { device, limits, signal, onFile });
+      await writePart(
+        file,
+        { ...contents, waiting, manifestStart },
+        { device, limits, signal, onFile }
+      );
       if (!(await maySave()) || !(await file.save('application/zip'))) return null;
     } finally {
       await file.discard();

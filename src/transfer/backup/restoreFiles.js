@@ -2,7 +2,8 @@ import { stopIfCancelled } from '../stopIfCancelled';
 
 /**
  * Copies files out of the backup one at a time, then runs `commit`, which stores the records that
- * name them. If either fails or is cancelled, the copies are removed, but for any that `isNamed`.
+ * name them. If either fails or is cancelled, the copies are removed, except those that
+ * `isNamed` says a stored record uses.
  */
 export const copyFilesThen = async ({ backup, names, photos, isNamed }, commit, task) => {
   let copied = 0;
@@ -17,7 +18,7 @@ export const copyFilesThen = async ({ backup, names, photos, isNamed }, commit, 
     return await commit();
   } catch (error) {
     for (const name of names.slice(0, copied)) {
-      // The first failure is the one to tell; the next launch sweeps what cannot go now.
+      // Only the first error is reported. The next launch removes any file that is left.
       if (!isNamed(name)) await photos.remove(name).catch(() => {});
     }
     throw error;

@@ -11,27 +11,33 @@ import {
 } from '../../records';
 import { foldText, memoizeByObject } from '../../utilities';
 
-/** What a piece takes over from the wish that it fulfils. */
-const marksOf = record => [foldText(record.name), ...photoNamesOf(record)];
+/** A piece that was bought from the wish list has its wish's name and photos. */
+const nameAndPhotosOf = record => [foldText(record.name), ...photoNamesOf(record)];
 
 /** When the latest piece with each name or photo was added. */
-const latestPieceByMark = memoizeByObject(records => {
+const latestPieceByNameOrPhoto = memoizeByObject(records => {
   const latest = new Map();
   records
     .filter(record => record.type === 'jewelry' && !isPurged(record))
     .sort((a, b) => a.createdAt - b.createdAt)
-    .forEach(piece => marksOf(piece).forEach(mark => latest.set(mark, piece.createdAt)));
+    .forEach(piece =>
+      nameAndPhotosOf(piece).forEach(nameOrPhoto => latest.set(nameOrPhoto, piece.createdAt))
+    );
   return latest;
 });
 
-/** An erased wish has lost its `boughtAsId`, and format 1 set none, so there a later piece tells. */
+/**
+ * Whether a deleted wish was bought. An erased wish has lost its `boughtAsId`, and format 1 never
+ * set one. Such a wish counts as bought if a piece with its name or photo was added after it.
+ */
 const wasBought = (wish, tombstone, { records }) => {
   if (tombstone.stamps && !isPurged(tombstone)) return !!tombstone.boughtAsId;
-  const isTakenOver = mark => latestPieceByMark(records).get(mark) >= wish.createdAt;
-  return !!tombstone.boughtAsId || marksOf(wish).some(isTakenOver);
+  const isTakenOver = nameOrPhoto =>
+    latestPieceByNameOrPhoto(records).get(nameOrPhoto) >= wish.createdAt;
+  return !!tombstone.boughtAsId || nameAndPhotosOf(wish).some(isTakenOver);
 };
 
-const hasNamesake = (label, { records }) =>
+const hasLabelOfSameName = (label, { records }) =>
   records.some(
     ({ type, deleted, name }) =>
       type === label.type && !deleted && foldText(name) === foldText(label.name)
@@ -41,7 +47,7 @@ const recordOffers = (saved, tombstone, collection) => {
   const { type } = saved;
   if (!canBringBack(type)) return [];
   if (type === 'wishItem' && wasBought(saved, tombstone, collection)) return [];
-  if (LABEL_TYPES.includes(type) && hasNamesake(saved, collection)) return [];
+  if (LABEL_TYPES.includes(type) && hasLabelOfSameName(saved, collection)) return [];
   return [{ key: recordKeyOf(saved), group: type, title: tombstone.name ?? saved.name, saved }];
 };
 
@@ -90,11 +96,13 @@ export const acceptOffers = (offers, savedRecords, { find, stamp }) => {
     .filter(({ group }) => LABEL_TYPES.includes(group))
     .forEach(({ saved: label }) => {
       const key = labelKeyOf(label.type);
-      const refile = piece =>
+      const withLabel = piece =>
         isPurged(piece) || piece[key]
           ? piece
           : stampRecord({ ...piece, [key]: label.id }, piece, stamp);
-      savedRecords.filter(saved => saved[key] === label.id).forEach(saved => change(saved, refile));
+      savedRecords
+        .filter(saved => saved[key] === label.id)
+        .forEach(saved => change(saved, withLabel));
     });
   return [...changed.values()].filter(record => record !== find(record.type, record.id));
 };

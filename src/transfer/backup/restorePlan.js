@@ -13,7 +13,7 @@ import { acceptOffers, findOffers } from './restoreOffers';
 
 const lastOfEach = (items, keyOf) => [...new Map(items.map(item => [keyOf(item), item])).values()];
 
-/** A new profile's built-in categories and currency are not her work, so the backup's replace them. */
+/** In an app without pieces, the backup replaces the untouched built-in categories and currency. */
 const defaultsReplaced = (backup, { tables }) => {
   if (tables.jewelry.rows.length > 0) return [];
   const find = finderOf(tables, []);
@@ -23,7 +23,7 @@ const defaultsReplaced = (backup, { tables }) => {
   });
 };
 
-/** The backup's records as they may be merged: none deletes or erases a record that is here. */
+/** The backup's records, changed so that merging them deletes or erases nothing on this device. */
 const withoutDeletions = (records, find) =>
   records.flatMap(saved => {
     const local = find(saved.type, saved.id);
@@ -33,11 +33,12 @@ const withoutDeletions = (records, find) =>
   });
 
 /**
- * Plans a restore, which merges field by field as sync does. `here` is
+ * Plans a restore, which merges field by field as sync does. `here` is this device's
  * `{ tables, records, conflicts, settledIds, stamp }`.
  *
  * Gives the `batch` to store and the `offers` of what was deleted since, of which `bringBack` lists
- * the keys that she accepts. Gives only `{ clash }` while two currencies need her `currencyAnswer`.
+ * the keys that the user accepts. If the backup is in another currency and the user has to say what
+ * that means, it gives only `{ clash }` until it is called with a `currencyAnswer`.
  */
 export const planRestore = (backup, here, { bringBack = [], currencyAnswer } = {}) => {
   const { tables, stamp } = here;

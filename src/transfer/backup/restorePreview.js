@@ -30,11 +30,11 @@ export const filesToRestore = (backup, here, batch, storedFiles) =>
     batch.keptConflicts.concat(here.conflicts)
   ).filter(name => backup.folderOfFile(name) && !storedFiles.has(name));
 
-/** What the backup holds and what restoring it would do, for her to see first. */
+/** What the backup holds and what restoring it would do, for the user to see first. */
 export const previewRestore = (backup, here, storedFiles) => {
   const firstPlan = planRestore(backup, here);
   const { clash } = firstPlan;
-  // Either answer brings in the same records.
+  // The same records come in whichever currency the user chooses, so either serves for counting.
   const { batch, addedCopies, offers } = clash
     ? planRestore(backup, here, { currencyAnswer: { currency: clash.here } })
     : firstPlan;

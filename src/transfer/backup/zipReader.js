@@ -21,7 +21,7 @@ const findEndRecord = async file => {
   const tail = await readExactly(file, file.size - length, length);
   const view = viewOf(tail);
   for (let at = length - END_RECORD.length; at >= 0; at -= 1) {
-    // A photo can hold the signature by chance, but hardly with lengths that fit the file.
+    // A photo's bytes can match the signature by chance, so the lengths must fit the file too.
     const isEnd =
       view.getUint32(at, true) === END_RECORD.signature &&
       at + END_RECORD.length + view.getUint16(at + END_RECORD.commentLength, true) <= length &&
@@ -57,7 +57,7 @@ export const readZipDirectory = async file => {
     const long = field => row.getUint32(DIRECTORY_ROW[field], true);
     const nameAt = at + DIRECTORY_ROW.length;
     entries.push({
-      // Our own names are ASCII. Some Windows tools write backslashes.
+      // A backup's names are ASCII. Some Windows tools write backslashes.
       path: strFromU8(directory.subarray(nameAt, nameAt + short('nameLength')), true).replace(
         /\\/g,
         '/'

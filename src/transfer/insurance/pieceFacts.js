@@ -31,7 +31,7 @@ export const showPrice = (piece, context) =>
 export const showAppraisedValue = (piece, context) =>
   fieldTextsOf(appraisalOf(piece), context)('appraisedValue');
 
-/** How the piece left the collection. Who has it now is no business of an insurer. */
+/** How the piece left the collection. The buyer or recipient is left out, for their privacy. */
 export const departureOf = (piece, context) => {
   if (piece.status === 'owned') return [];
   const show = fieldTextsOf(piece, context);
@@ -47,7 +47,7 @@ const describeGemstone = (gemstone, context) => {
   ];
 };
 
-/** Who has a piece that is out tells where it is, so that goes with the storage locations. */
+/** Who has the piece reveals where it is, so it is printed only if locations are included. */
 const describeStay = (stay, context) => {
   const show = fieldTextsOf(stay, context);
   return [

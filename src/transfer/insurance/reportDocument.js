@@ -4,7 +4,7 @@ import { departureOf, factsOf, showAppraisedValue, showPrice } from './pieceFact
 import { REPORT_STYLE } from './reportStyle';
 import { summarizeReport } from './reportSummary';
 
-// A cover is printed larger than the other photos, so it gets more shares of the budget.
+// A cover is printed larger than the other photos, so it gets a larger share of the page's bytes.
 const COVER = { shares: 3, largestSide: 1000 };
 const OTHER = { shares: 1, largestSide: 800 };
 
@@ -12,31 +12,31 @@ const say = (key, params) => translate(`insurance:document.${key}`, params);
 
 const statusName = status => translate(`fields:choices.status.${status}`);
 
-const amountCell = text => markup`<td class="amount">${text || '–'}</td>`;
+const amountColumn = text => markup`<td class="amount">${text || '–'}</td>`;
 
-const totalCell = ({ total }, currency) => amountCell(formatMoney(total, currency));
+const totalColumn = ({ total }, currency) => amountColumn(formatMoney(total, currency));
 
 const leftOutNote = ({ foreign }) => foreign > 0 && say('leavesOutForeign', { count: foreign });
 
-const figureCell = (label, figure, ...notes) => markup`<td>
+const figureTile = (label, figure, ...notes) => markup`<td>
 <p class="quiet">${label}</p><p class="figure">${figure}</p>
 ${notes.map(note => markup`<p class="quiet">${note}</p>`)}</td>`;
 
 const figures = ({ count, appraised, paid, byStatus }, currency) => markup`
 <table class="figures" role="presentation"><tr>${[
-  figureCell(
+  figureTile(
     say('pieces'),
     formatNumber(count),
     byStatus.length === 1 && statusName(byStatus[0].status)
   ),
-  figureCell(say('totalAppraised'), formatMoney(appraised.total, currency), leftOutNote(appraised)),
-  figureCell(
+  figureTile(say('totalAppraised'), formatMoney(appraised.total, currency), leftOutNote(appraised)),
+  figureTile(
     say('totalPaid'),
     formatMoney(paid.total, currency),
     paid.unknown > 0 && say('withoutPrice', { count: paid.unknown }),
     leftOutNote(paid)
   ),
-  figureCell(say('withoutAppraisal'), formatNumber(appraised.unknown)),
+  figureTile(say('withoutAppraisal'), formatNumber(appraised.unknown)),
 ]}</tr></table>
 <p class="basis quiet">${say('basis', { currency })}</p>`;
 
@@ -45,7 +45,7 @@ const statusTable = ({ byStatus }, currency) => markup`<h2>${say('byStatus')}</h
 <table class="list"><thead><tr><th>${say('status')}</th><th class="amount">${say('pieces')}</th>
 <th class="amount">${say('appraised')}</th></tr></thead>${byStatus.map(
   ({ status, count, appraised }) => markup`<tr><td>${statusName(status)}</td>
-<td class="amount">${formatNumber(count)}</td>${totalCell(appraised, currency)}</tr>`
+<td class="amount">${formatNumber(count)}</td>${totalColumn(appraised, currency)}</tr>`
 )}</table>`;
 
 const schedule = (pieces, { paid, appraised }, context) => markup`<h2>${say('schedule')}</h2>
@@ -57,10 +57,10 @@ const schedule = (pieces, { paid, appraised }, context) => markup`<h2>${say('sch
     at
   ) => markup`<tr><td class="brief quiet">${at + 1}</td><td>${isolatedParts([piece.name])}</td>
 <td class="brief">${statusName(piece.status)}</td>
-${amountCell(showPrice(piece, context))}
-${amountCell(showAppraisedValue(piece, context))}</tr>`
+${amountColumn(showPrice(piece, context))}
+${amountColumn(showAppraisedValue(piece, context))}</tr>`
 )}<tr class="total"><td colspan="3">${say('total')}</td>
-${totalCell(paid, context.currency)}${totalCell(appraised, context.currency)}</tr></table>`;
+${totalColumn(paid, context.currency)}${totalColumn(appraised, context.currency)}</tr></table>`;
 
 const photoFigure = ({ jpeg, caption }) => markup`<figure>
 ${jpegImage(jpeg, caption ?? say('photo'))}
@@ -69,7 +69,7 @@ ${caption && markup`<figcaption>${isolatedParts([caption])}</figcaption>`}</figu
 const factRow = ({ label, lines }) =>
   markup`<tr><th>${label}</th><td>${lines.map(parts => markup`<p>${isolatedParts(parts)}</p>`)}</td></tr>`;
 
-const valueCell = text =>
+const valueColumn = text =>
   markup`<td class="amount value ${!text && 'quiet'}">${text || say('notAppraised')}</td>`;
 
 const pieceEntry = (piece, number, photos, context) => {
@@ -80,7 +80,7 @@ const pieceEntry = (piece, number, photos, context) => {
   return markup`<article>
 <table role="presentation"><tr><td class="number">${number}</td><td><h3>${isolatedParts([piece.name])}</h3>
 ${departure.length > 0 && markup`<p class="departure">${isolatedParts(departure)}</p>`}</td>
-${valueCell(showAppraisedValue(piece, context))}</tr></table>
+${valueColumn(showAppraisedValue(piece, context))}</tr></table>
 <table class="body" role="presentation"><tr>
 <td class="cover">${cover && photoFigure(cover)}<p class="quiet">${noPhoto}</p></td>
 <td><table class="facts">${factsOf(piece, context).map(factRow)}</table>

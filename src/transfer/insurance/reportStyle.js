@@ -6,8 +6,8 @@ const SERIF = "Rockwell, 'Roboto Slab', Georgia, 'Noto Serif', serif";
 const SANS = "-apple-system, Roboto, 'Segoe UI', 'Noto Sans', Arial, sans-serif";
 
 /**
- * Paper is always light. Tables and blocks are what WebKit breaks across pages reliably, and rules
- * stand in for tints, which printers leave out.
+ * The report has no dark theme. It uses tables and blocks, which WebKit breaks across pages
+ * reliably, and lines in place of background colours, which printers leave out.
  */
 export const REPORT_STYLE = `
 @page {

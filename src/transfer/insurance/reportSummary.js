@@ -22,7 +22,7 @@ const refusalOf = (count, photoCount) => {
 export const appraisalOf = piece => latestAppraisalOf(piece) ?? {};
 export const purchaseOf = piece => ({ ...piece, purchasePrice: costOf(piece) });
 
-/** A total in her own currency, and how many `foreign` and `unknown` amounts it leaves out. */
+/** A total in the collection's currency, and how many `foreign` and `unknown` amounts it leaves out. */
 const totalIn = (records, key) => {
   const { total, unknown } = totalOf(records, record => record[key]);
   const foreign = records.filter(record => isForeignOnly(record, key)).length;
@@ -33,7 +33,7 @@ const totalAppraised = pieces => totalIn(pieces.map(appraisalOf), 'appraisedValu
 
 /**
  * The figures that open a report, and the `refusal` if none can be made. Unlike Statistics, the
- * totals take in every piece given, as a claim is about pieces that she no longer has.
+ * totals take in every piece given, as a claim is about pieces that the user no longer has.
  */
 export const summarizeReport = pieces => ({
   count: pieces.length,

@@ -11,7 +11,7 @@ const SMALL_PHOTO = { shares: 1, largestSide: 600 };
 const MOST_ON_COVER = 4;
 const CHARACTERS_PER_LINE = 68;
 const LONG_TITLE = 60;
-const MOST_BARE_PAGES = 3;
+const MOST_PAGES_WITHOUT_PHOTO_OR_STORY = 3;
 
 const ORNAMENT = markup`<div class="ornament" role="presentation"><i></i><b></b><i></i></div>`;
 
@@ -52,9 +52,10 @@ ${dedication && markup`<div class="dedication">${paragraphs(dedication)}</div>`}
 
 /** Many pieces with neither photo nor story would make empty pages, so they end the book as a list. */
 const albumBody = (album, words, { photoOf, coverJpegs }) => {
-  const isBare = gift => !photoOf(gift) && !gift.piece.story;
-  const listsBare = album.gifts.filter(isBare).length > MOST_BARE_PAGES;
-  const hasPage = gift => !(listsBare && isBare(gift));
+  const hasNoPhotoOrStory = gift => !photoOf(gift) && !gift.piece.story;
+  const endsWithList =
+    album.gifts.filter(hasNoPhotoOrStory).length > MOST_PAGES_WITHOUT_PHOTO_OR_STORY;
+  const hasPage = gift => !(endsWithList && hasNoPhotoOrStory(gift));
   const lists = album.sections
     .map(section => [section, section.gifts.filter(gift => !hasPage(gift))])
     .filter(([, gifts]) => gifts.length > 0)
@@ -64,21 +65,21 @@ ${album.gifts.filter(hasPage).map(gift => piecePage(gift, photoOf(gift)))}
 ${lists.length > 0 && markup`<section class="page">${lists}</section>`}`;
 };
 
-const wishRow = (gift, jpeg) => {
+const meantForRow = (gift, jpeg) => {
   const { name, captionParts, story } = albumPageOf(gift);
   return markup`<tr><td class="thumbnail">${jpeg && jpegImage(jpeg, name)}</td>
 <td><h3 dir="auto">${name}</h3><p class="caption">${isolatedParts(captionParts)}</p>
 ${story && paragraphs(story)}</td></tr>`;
 };
 
-const wishListBody = ({ sections }, { title, dedication, today }, { photoOf }) =>
+const meantForBody = ({ sections }, { title, dedication, today }, { photoOf }) =>
   markup`<header><h1 dir="auto">${title}</h1>
 <p class="notice">${say('notAWill', { date: formatDate(today) })}</p>
 ${dedication && markup`<div class="dedication">${paragraphs(dedication)}</div>`}${ORNAMENT}</header>
 ${sections.map(
   ({ heading, gifts }) => markup`<table class="wishes"><thead><tr><th colspan="2">
 <h2 dir="auto">${say('forPerson', { name: heading })}</h2></th></tr></thead>
-${gifts.map(gift => wishRow(gift, photoOf(gift)))}</table>`
+${gifts.map(gift => meantForRow(gift, photoOf(gift)))}</table>`
 )}`;
 
 /** Why no keepsake can be made of an album, as `{ key, params }`, or undefined. */
@@ -108,7 +109,7 @@ export const keepsakeDocument = (album, words) => {
       photoOf: gift => (photoByGift.has(gift) ? jpegOf(photoByGift.get(gift)) : undefined),
       coverJpegs: onCover.map(jpegOf).filter(Boolean),
     };
-    const body = (isWishList ? wishListBody : albumBody)(album, words, pictures);
+    const body = (isWishList ? meantForBody : albumBody)(album, words, pictures);
     return htmlPage({ title: words.title, style: KEEPSAKE_STYLE, body });
   };
   return {

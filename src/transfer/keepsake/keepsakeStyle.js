@@ -5,8 +5,8 @@ const RULE = '#cdb9a6';
 const SERIF = "'Iowan Old Style', Palatino, Georgia, 'Noto Serif', serif";
 
 /**
- * Heights are fixed, to fit both US Letter and A4: iOS prints without a page-sized viewport. Rules
- * stand in for tints, which printers leave out.
+ * Heights are fixed, to fit both US Letter and A4: iOS prints without a page-sized viewport. Lines
+ * are used in place of background colours, which printers leave out.
  */
 export const KEEPSAKE_STYLE = `
 @page {

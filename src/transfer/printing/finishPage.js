@@ -20,7 +20,7 @@ const bytesOf = text => strToU8(text).length;
  * Resolves to `{ html, missingPhotos }`, and refuses a page that a phone could not print.
  */
 export const finishPage = async ({ pieceCount, photos, toHtml, tooLongKey }, photoStore, task) => {
-  // One character for each photo, so that its tags and caption are counted.
+  // Each photo is replaced by one character, so that its tags and caption are measured too.
   const room = MOST_PAGE_BYTES - bytesOf(toHtml(() => 'A'));
   if (room < photos.length * SMALLEST_PHOTO_BYTES) throw new UserError(tooLongKey);
 

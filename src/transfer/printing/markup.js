@@ -13,7 +13,7 @@ const toHtml = value => {
   return value[TRUSTED] ?? String(value).replace(/[&<>"']/g, character => ESCAPES[character]);
 };
 
-/** A template tag that escapes every value but other markup, so that typed text stays text. */
+/** A template tag that escapes every value except other markup, so that typed text stays text. */
 export const markup = (strings, ...values) =>
   trusted(strings.map((string, at) => string + toHtml(values[at])).join(''));
 

@@ -1,7 +1,7 @@
 import { stopIfCancelled } from '../stopIfCancelled';
 
 const QUALITY = 0.7;
-// What a detailed photo takes in base64 at that quality, per square of its longest side.
+// What a detailed photo takes in base64 at that quality, per pixel of a square on its longest side.
 const CHARACTERS_PER_PIXEL = 0.14;
 const SMALLEST_SIDE = 96;
 
@@ -15,7 +15,7 @@ const scaleWithin = async (photoStore, name, allowance, wantedSide) => {
   return scaleWithin(photoStore, name, allowance, 0.9 * side * Math.sqrt(allowance / jpeg.length));
 };
 
-/** One damaged photo must not cost her the document. It counts as missing. */
+/** A damaged photo counts as missing, so that the rest of the document can still be made. */
 const skipUnreadable = error => {
   if (error.key !== 'device:notAPicture') throw error;
   return null;
@@ -23,7 +23,8 @@ const skipUnreadable = error => {
 
 /**
  * A map from each of `photos`, `{ fileName, shares, largestSide }`, to a JPEG in base64, or to null
- * where the file is missing. What one leaves of its shares of `budget` goes to those after it.
+ * where the file is missing. The photos divide `budget`, in base64 characters, by their `shares`.
+ * What one does not use goes to those after it.
  */
 export const scalePhotos = async (photos, budget, photoStore, { signal, onProgress }) => {
   const allShares = photos.reduce((sum, photo) => sum + photo.shares, 0);

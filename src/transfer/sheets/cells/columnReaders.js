@@ -14,18 +14,18 @@ const moneyReader = (field, { index, heading }, currencyIndex, context) => {
       currenciesOfHeading(heading, currency) ?? currenciesOfMark(currencyCell, currency);
     const read = createCellReader(field, { ...context, stated: stated ?? titleCurrencies });
     if (stated || !currencyCell || meansNothing(currencyCell)) return read;
-    // An amount in a currency that we cannot name must not pass for one in her own.
+    // An amount in an unknown currency must not be taken for one in the collection's.
     return cell => (read(cell).value ? { problem: 'unknownCurrency' } : read(cell));
   });
   return (cell, cells) =>
-    // 1,250 without quotes falls into two cells, and pushes the row past its headings.
+    // An unquoted 1,250 is split into two cells, which makes the row longer than its headings.
     cells[width] && /\d$/.test(cell) && /^\d{2,3}\b/.test(cells[index + 1])
       ? { problem: 'splitAmount' }
       : readerFor(cells[currencyIndex] ?? '')(cell);
 };
 
 /**
- * Returns `read(cell, cells)`: a cell reader for this column as `field`, which also heeds the row's
+ * Returns `read(cell, cells)`: a cell reader for this column as `field`, which also uses the row's
  * unit or currency. `indexOf(key)` finds the column of another field.
  */
 export const createColumnReader = (field, column, indexOf, tableContext) => {

@@ -5,7 +5,8 @@ const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const TIME =
   /(?:T|,?\s(?:at )?)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?\s?(?:[ap]m)?\s?(?:Z|UTC|GMT)?(?:[+-]\d\d:?(?:\d\d)?)?$/i;
 const WITHOUT_SEPARATORS = /^((?:19|20)\d\d)(\d\d)(\d\d)$/;
-// Spreadsheets count days from the end of 1899. Five digits begin in 1927; four are a year.
+// Spreadsheets count days from the end of 1899, which gives five digits from 1927 on. A number of
+// four digits is read as a year.
 const DAY_NUMBER = /^(\d{5})(?:[.,]\d+)?$/;
 const DAY_ZERO = Date.UTC(1899, 11, 30);
 // Excel shows a month as Mar-21, and a day without a year as 21-Mar.

@@ -105,14 +105,14 @@ const pickApart = phrase => {
   const count = take(COUNT_AFTER) ?? take(COUNT_BEFORE);
   const clarity = take(GRADES.clarity);
   const color = take(GRADES.color);
-  // A comma may have parted a pair of brackets.
+  // A comma inside brackets may have left one bracket in each phrase.
   const type = rest.replace(/\( *\)|\( *$|^ *\)$/g, '').replace(/^[ :-]|[ :@-]{1,3}$/g, '');
   const isUnclear = carat && (CARAT_WITH_UNIT.test(type) || LEFTOVER_WEIGHT.test(type));
   const mayBeKarat = !isTotal && KARAT_OF_GOLD.test(carat);
   return { type, count, carat, isEach, clarity, color, isUnclear, mayBeKarat };
 };
 
-/** The stone with what a later phrase says of it; undefined where that is said already. */
+/** Adds a later phrase's details to a stone. Gives undefined if the stone already has one of them. */
 const describedBy = (stone, { remark, type, ...details }) => {
   const given = Object.entries(details).filter(([, text]) => text);
   if (given.some(([key]) => stone[key])) return undefined;
@@ -161,7 +161,7 @@ const stoneOf = (texts, at) => {
   return stone;
 };
 
-/** Reads our own form, and lists as people type them, into `{ value }` or `{ problem }`. */
+/** Reads what `writeGemstones` writes, and lists as people type them, into `{ value }` or `{ problem }`. */
 export const readGemstones = cell => {
   const texts = cell.length > LONGEST_CELL ? [] : stoneTextsOf(cell);
   if (texts.some(({ type, mayBeKarat }) => mayBeKarat && /diamond/i.test(type))) {

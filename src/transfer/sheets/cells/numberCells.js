@@ -12,7 +12,7 @@ export const spellOutNumber = cell =>
     ? String(Number(Number(cell.replace(',', '.')).toPrecision(12)))
     : undefined;
 
-/** A workbook's formula may give any number of decimals, where its cell shows two or three. */
+/** A workbook's formula may give any number of decimals, so they are rounded to `count`. */
 export const withDecimals = (text, count) =>
   text.replace(/\d+\.\d+/, digits =>
     String(Math.round(Number(`${digits}e${count}`)) / 10 ** count)

@@ -20,7 +20,7 @@ const afterApostrophes = text => (text[0] === "'" ? text.replace(/^'+/, '') : te
 
 const needsGuard = text => WOULD_RUN.test(text) || wouldChange(text);
 
-/** Keeps a spreadsheet from running the owner's text as a formula, or making a number or date of it. */
+/** Keeps a spreadsheet from running the user's text as a formula, or making a number or date of it. */
 export const guardText = text => (needsGuard(afterApostrophes(text)) ? `'${text}` : text);
 
 /** Undoes `guardText`, and the `="007"` by which other programs protect leading zeros. */
@@ -29,6 +29,6 @@ export const unguardText = text => {
   return text[0] === '=' ? text.replace(FORMULA_FOR_TEXT, '$1') : text;
 };
 
-/** An export that ends with its ID column guarded formulas only, so its `'98` is the owner's own. */
+/** For exports of format 1, which end with the ID column. They guarded only formulas, so `'98` stays. */
 export const unguardFormula = text =>
   text[0] === "'" && WOULD_RUN.test(afterApostrophes(text)) ? text.slice(1) : text;

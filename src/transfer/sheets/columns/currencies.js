@@ -33,7 +33,7 @@ export const currencyOfTables = (tables, usual) => {
           currenciesOfHeading(heading, usual) ??
           titleCurrencies
       );
-      // A piece bought abroad and valued at home speaks for her own currency.
+      // A piece bought abroad and valued at home speaks for the collection's currency.
       const currencies =
         currenciesOfMark(cells[currencyIndex] ?? '', usual) ??
         named.find(codes => codes?.includes(usual)) ??

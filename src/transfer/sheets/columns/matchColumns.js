@@ -31,7 +31,7 @@ const fieldsProposedBy = ({ key }) =>
 /** Of "Value 2019" and "Value 2024", the later is the value. */
 const yearOf = ({ heading }) => /\b\d{4}\b/.exec(heading)?.[0] ?? 0;
 
-/** Of "Price (GBP)" and "Price (USD)", the one in her own currency is the price. */
+/** Of "Price (GBP)" and "Price (USD)", the one in the collection's currency is the price. */
 const isForeign = ({ heading }, currency) =>
   currenciesOfHeading(heading, currency)?.includes(currency) === false;
 
@@ -73,7 +73,7 @@ const startMatching = (columns, tableKeys, context) => ({
   undecided: () => columns.filter(column => !column.target && !column.readings),
 });
 
-/** Leaves the choice among these fields to the owner. Until she answers, it is `harmless`. */
+/** Leaves the choice among these fields to the user. Until there is an answer, it is `harmless`. */
 const ask = (column, fields, harmless = TO_NOTES) => {
   column.options = [...fields.map(({ key }) => key), TO_NOTES];
   column.target = column.options.includes(column.answer) ? column.answer : harmless;
@@ -131,7 +131,7 @@ const askAmountOrDate = (column, matching) => {
 
 /**
  * Gives a column its `readings`. Where a row does not choose among them, the `usual` one is taken
- * unasked, or else the `likeliest` until she answers.
+ * unasked, or else the `likeliest` until the user answers.
  */
 const matchLoosely = (column, { tableKeys, fit, isFree }) => {
   const { purchaseDate, fineness, material } = FIELD_BY_KEY;
@@ -173,9 +173,9 @@ const sendToNotes = (column, { fit, isFree }) => {
 
 /**
  * A heading proposes, and the cells must agree. Gives the table's columns that hold anything, with:
- * - `target`: a field's key, `TO_NOTES` or `LEFT_OUT`, and `options` where the owner is to be asked;
+ * - `target`: a field's key, `TO_NOTES` or `LEFT_OUT`, and `options` where the user is to be asked;
  * - or else `readings`: the fields that a loose heading may mean, which each row chooses among.
- * `answers` holds her own `targets` by column id, and her `flips` by question id.
+ * `answers` holds the user's `targets` by column id, and `flips` by question id.
  */
 export const matchColumns = (table, answers, context) => {
   const tableKeys = table.headings.map(headingKeyOf);

@@ -49,7 +49,7 @@ const provedIn = (rows, columns, provedBy) => {
 const findCell = (rows, { index }, isSought) =>
   rows.find(cells => cells[index] && isSought(cells[index], cells))?.[index];
 
-const settleDecimalMark = (rows, column, columns, { locale, numberTexts }) => {
+const inferDecimalMark = (rows, column, columns, { locale, numberTexts }) => {
   // Any number but one like 1,234 reads the same by either mark.
   const example = findCell(rows, column, cell => EITHER_MARK.test(cell) && !numberTexts?.has(cell));
   if (!example) return { value: '.' };
@@ -61,7 +61,7 @@ const settleDecimalMark = (rows, column, columns, { locale, numberTexts }) => {
   const isDot = (EITHER_MARK.exec(example)[1] === '.') === (column.field.kind === 'measure');
   const value = proved[0] ?? provedIn(rows, columns.filter(isNumeric), provedBy)[0];
   const likeliest = value ?? (isDot ? '.' : ',');
-  // Thousands written as her region writes them are not worth a question.
+  // Thousands written as the user's region writes them are not worth a question.
   const isPlain =
     proved.length === 0 &&
     column.field.kind !== 'measure' &&
@@ -85,7 +85,7 @@ const ordersThatFit = (rows, { index }) => {
   );
 };
 
-const settleDateOrder = (rows, column, columns, locale) => {
+const inferDateOrder = (rows, column, columns, locale) => {
   const inFigures = findCell(rows, column, figuresOf);
   if (!inFigures) return { value: 'DMY' };
   const [, , separator, , year] = figuresOf(inFigures);
@@ -113,7 +113,7 @@ const settleDateOrder = (rows, column, columns, locale) => {
     : { value };
 };
 
-const settleUnit = (rows, column, columns, locale) => {
+const inferUnit = (rows, column, columns, locale) => {
   const { key } = column.field;
   const named = unitOfHeading(key, wordsOfHeading(column.heading));
   if (named || key !== 'lengthValue') return { value: named };
@@ -122,22 +122,22 @@ const settleUnit = (rows, column, columns, locale) => {
   return { value: locale.lengthUnit, example, options: example && ['cm', 'in', 'mm'] };
 };
 
-const settleGifted = (rows, column) => {
+const inferMeaningOfGifted = (rows, column) => {
   const example = findCell(rows, column, isEitherGift);
   return { value: TO_NOTES, example, options: example && ['isGift', 'isGiven', TO_NOTES] };
 };
 
 /**
- * How a column writes its values, settled from all of them: `{ decimalMark, dateOrder, unit,
+ * How a column writes its values, inferred from all of them: `{ decimalMark, dateOrder, unit,
  * meaning }`, as far as they apply.
  * Each is `{ value }`, with `example` and `options` where it had to be guessed.
  */
-export const settleNotation = (rows, column, columns, { locale, numberTexts }) => {
-  if (isDated(column)) return { dateOrder: settleDateOrder(rows, column, columns, locale) };
-  if (column.field.key === 'status') return { meaning: settleGifted(rows, column) };
+export const inferNotation = (rows, column, columns, { locale, numberTexts }) => {
+  if (isDated(column)) return { dateOrder: inferDateOrder(rows, column, columns, locale) };
+  if (column.field.key === 'status') return { meaning: inferMeaningOfGifted(rows, column) };
   if (!isNumeric(column)) return {};
-  const decimalMark = settleDecimalMark(rows, column, columns, { locale, numberTexts });
+  const decimalMark = inferDecimalMark(rows, column, columns, { locale, numberTexts });
   return MEASURES[column.field.key]
-    ? { decimalMark, unit: settleUnit(rows, column, columns, locale) }
+    ? { decimalMark, unit: inferUnit(rows, column, columns, locale) }
     : { decimalMark };
 };

@@ -16,7 +16,7 @@ const labelsUsedBy = (records, newLabels) => {
 };
 
 /**
- * Applies the owner's `fates`, by row id, to a plan without reading the sheet again. Adds
+ * Applies the user's `fates`, by row id, to a plan without reading the sheet again. Adds
  * `fateOf(row)`, the `added` and `updated` rows, the `pieces` and `labels` to create, and the
  * `problems` in those rows.
  */

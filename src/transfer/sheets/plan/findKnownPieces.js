@@ -25,7 +25,7 @@ const serialOf = piece => {
 
 const FACT_KEYS = ['purchasePrice', 'purchaseDate', 'purchaseStore', 'giftFrom', 'giftDate'];
 
-/** How a piece came to her, where that is told fully enough to know it by. */
+/** How a piece came to the user, where that is told fully enough to know it by. */
 const factsOf = piece => {
   const facts = FACT_KEYS.map(key => piece[key]);
   return facts.filter(Boolean).length > 1 ? facts.join() : undefined;

@@ -54,7 +54,7 @@ const appraisalsAfter = (piece, [read], today) => {
 const comparable = text => `\n${text.replace(/(\d)[.,]0+\b/g, '$1')}\n`;
 const headingOfLine = line => line.slice(0, line.indexOf(': ') + 1);
 
-/** The row's Notes cell replaces her notes, and a line such as "Era: Deco" the line of that heading. */
+/** The row's Notes cell replaces the stored notes, and a line such as "Era: Deco" the line of that heading. */
 const notesAfter = ({ notes = '' }, { ownNotes, extraNotes, table }) => {
   const stored = comparable(notes);
   const has = text => stored.includes(comparable(text));

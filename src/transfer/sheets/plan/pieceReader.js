@@ -11,8 +11,15 @@ const ONLY_NOTED = { isNoted: true };
 
 const joinLines = (first, second) => (first && second ? `${first}\n${second}` : first || second);
 
-/** Some columns depend on the row's stones or status, a sale for 0 on those, and loose ones on all. */
-const turnOf = ({ field, readings }) => {
+/**
+ * A row's columns are read in this order, because the later ones depend on the earlier:
+ * 0. plain fields;
+ * 1. a stone's details, the karat, and the people and dates of a sale, gift away or loss;
+ * 2. a sale's amounts, since 0 is kept only if the piece is by then known to be sold;
+ * 3. columns whose heading could mean several fields, such as "From";
+ * 4. such columns that hold dates.
+ */
+const readingOrderOf = ({ field, readings }) => {
   if (readings) return isDateField(field) ? 4 : 3;
   if (STATUSES.includes(field?.topic)) return field.kind === 'money' ? 2 : 1;
   return field?.part === 'stones' || field?.kind === 'fineness' ? 1 : 0;
@@ -45,7 +52,7 @@ const fillPlainly = (draft, step, result) => {
 
 /**
  * Under a loose heading, a cell goes to the one field that its row speaks for. Where the row does
- * not tell, the owner is asked, and until she answers the cell goes to Notes.
+ * not tell, the user is asked, and the cell goes to Notes until there is an answer.
  */
 const fillLoosely = (draft, step, cell, cells) => {
   const read = step.readings.map((field, at) => ({ field, result: step.reads[at](cell, cells) }));
@@ -98,7 +105,7 @@ export const createPieceReader = (columns, context, findings) => {
   };
   const steps = columns
     .filter(({ target }) => target !== LEFT_OUT)
-    .sort((a, b) => turnOf(a) - turnOf(b) || a.index - b.index)
+    .sort((a, b) => readingOrderOf(a) - readingOrderOf(b) || a.index - b.index)
     .map(stepOf);
   const statingSteps = steps.filter(({ mayState }) => mayState);
 
@@ -117,7 +124,7 @@ export const createPieceReader = (columns, context, findings) => {
     const extraNotes = [];
     let longName;
 
-    const settle = (step, { problem, params }) => {
+    const keepInNotes = (step, { problem, params }) => {
       const cell = cells[step.index];
       if (step.field === FIELD_BY_KEY.name && problem === 'tooLong') {
         longName = tidyLine(withoutHtml(context.unguard(cell)));
@@ -137,11 +144,11 @@ export const createPieceReader = (columns, context, findings) => {
       if (cell && step.readings) failure = fillLoosely(draft, step, cell, cells);
       else if (cell && step.field) failure = fillPlainly(draft, step, step.reads[0](cell, cells));
       else if (cell) failure = ONLY_NOTED;
-      if (failure) settle(step, failure);
+      if (failure) keepInNotes(step, failure);
     }
     statements.forEach(statement => {
       const remark = !statement.isNoted && remarkOnStatement(draft, statement);
-      if (remark) settle(statement.step, remark);
+      if (remark) keepInNotes(statement.step, remark);
     });
 
     if (heedsTitle && (title.topic || !title.topics.some(topic => isOfTopic(piece, topic)))) {

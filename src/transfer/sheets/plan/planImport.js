@@ -9,7 +9,7 @@ import { createLabelIds } from './labelIds';
 import { changesFor, fieldsChangedBy } from './pieceChanges';
 import { readRows } from './readRows';
 import { createRowIds, nextIdAfter } from './rowIds';
-import { describeColumn, settleTable } from '../columns/settleTable';
+import { describeColumn, interpretTable } from '../columns/interpretTable';
 import { createTitles } from '../tables/titles';
 
 const TARGETS = {
@@ -46,7 +46,7 @@ const tablesOf = (sheets, currency) =>
 
 const hasNameColumn = ({ columns }) => columns.some(({ target }) => target === 'name');
 
-/** A row whose piece she deleted becomes a new piece. An id whose import was undone is free again. */
+/** A row whose piece was deleted becomes a new piece. An id whose import was undone is free again. */
 const livingIdFor = (id, context) => {
   const stored = context.findPiece(id);
   return stored?.deleted && !isUndone(stored)
@@ -99,7 +99,7 @@ const arrangeRows = (rows, sheets, chosen) => {
 /* eslint-enable no-param-reassign */
 
 /**
- * Works out what importing a file would store, and stores nothing. `answers` holds the owner's
+ * Works out what importing a file would store, and stores nothing. `answers` holds the user's
  * corrections: the `sheets` to read, `targets` by column id and `flips` by a guess's id. Resolves to
  * null once `context.isStale()` says that nobody is waiting any more.
  */
@@ -109,7 +109,7 @@ export const planImport = async ({ fileName, sheets }, answers, context) => {
   for (const table of tablesOf(sheets, context.currency).filter(({ sheetIndex }) =>
     chosenSheets.includes(sheetIndex)
   )) {
-    tables.push(await settleTable(table, answers, context));
+    tables.push(await interpretTable(table, answers, context));
   }
   const currency = context.canChangeCurrency
     ? currencyOfTables(tables, context.currency)

@@ -60,7 +60,7 @@ describe('matching columns', () => {
 });
 
 describe('dates', () => {
-  test('one date settles the order of its column, and an impossible one is named', async () => {
+  test('one date decides the order of its column, and an impossible one is named', async () => {
     const plan = await previewColumn('Purchase date', ['25/12/2021', '03/04/2020', '31/02/2020']);
     expect(valuesOf(plan, 'purchaseDate')).toEqual(['2021-12-25', '2020-04-03', undefined]);
     expect(plan.problems).toEqual([
@@ -76,7 +76,7 @@ describe('dates', () => {
     expect(valuesOf(plan, 'purchaseDate')).toEqual([undefined, '2020']);
   });
 
-  test('an impossible date settles nothing', async () => {
+  test('an impossible date decides nothing', async () => {
     const plan = await previewColumn('Bought', ['31/02/2020', '03/04/2020']);
     expect(guessesOf(plan)).toMatchObject([{ value: 'MDY', example: '03/04/2020' }]);
   });

@@ -32,7 +32,7 @@ const withoutDittos = (cells, above) =>
     : cells;
 
 /**
- * Reads each of a settled table's rows. One that is no piece has the `kind` of `total`, `section`,
+ * Reads each of an interpreted table's rows. One that is no piece has the `kind` of `total`, `section`,
  * `wish`, `nameless` or `copy`. Resolves to undefined once `context.isStale()`.
  */
 export const readRows = async (table, context, findings, meaningOfTitle) => {

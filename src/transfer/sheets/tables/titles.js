@@ -24,7 +24,7 @@ export const topicsOfTitle = title => {
 
 /**
  * A title never changes a piece unasked. `meaningOf(title)` gives `{ isWish }`, or else the `topic`
- * that she chose or the `note` that stands in for it, with `onDoubt()` to have her asked.
+ * that the user chose or the `note` that stands in for it, with `onDoubt()` to ask the user.
  * `guesses()` lists the questions.
  */
 export const createTitles = (flips = {}) => {

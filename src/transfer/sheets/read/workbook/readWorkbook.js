@@ -81,7 +81,7 @@ const asRefusal = error => {
   return refusal(error.name === 'EncryptedFileError' ? 'password' : 'notText');
 };
 
-/** The sheets of an .xlsx, .xls or .ods file that its owner sees, as `rowsOfWorksheet` gives them. */
+/** The visible sheets of an .xlsx, .xls or .ods file, as `rowsOfWorksheet` gives them. */
 export const readWorkbook = async bytes => {
   await letScreenDraw();
   const workbook = await openWorkbook(bytes).catch(error => {

@@ -1,7 +1,7 @@
 import { letScreenDraw } from '../../../utilities';
 import { headingOf, FIELD_BY_KEY, ROWS_PER_SLICE, TO_NOTES } from './columns';
 import { isExportedTable, matchColumns } from './matchColumns';
-import { settleNotation } from './notation';
+import { inferNotation } from './notation';
 import { unguardFormula, unguardText } from '../cells/textGuard';
 
 const ROWS_THAT_SHOW_COUNTING = 50;
@@ -19,14 +19,14 @@ const isCounter = (rows, { index, target }) => {
   );
 };
 
-/** Adds the `notations` of a column's fields, and as `guesses` the parts that the owner may flip. */
+/** Adds the `notations` of a column's fields, and as `guesses` the parts that the user may flip. */
 const withNotation = (rows, column, columns, answers, context) => {
   const notations = {};
   const guesses = new Map();
   (column.readings ?? (column.field ? [column.field] : [])).forEach(field => {
-    const settled = Object.entries(settleNotation(rows, { ...column, field }, columns, context));
+    const inferred = Object.entries(inferNotation(rows, { ...column, field }, columns, context));
     notations[field.key] = Object.fromEntries(
-      settled.map(([name, { value: guessed, example, options }]) => {
+      inferred.map(([name, { value: guessed, example, options }]) => {
         const id = `${column.id}.${name}`;
         const value = (options && answers.flips?.[id]) ?? guessed;
         if (options) guesses.set(id, { id, name, value, example, options });
@@ -38,7 +38,7 @@ const withNotation = (rows, column, columns, answers, context) => {
 };
 
 /** Decides what each of a table's columns is, and how it writes its values. */
-export const settleTable = async (table, answers, planContext) => {
+export const interpretTable = async (table, answers, planContext) => {
   const isOwnExport = isExportedTable(table);
   const context = { ...planContext, isOwnExport, numberTexts: table.numberTexts };
   const matched = matchColumns(table, answers, context);

@@ -4,4 +4,4 @@ import { excerptOf } from './excerpts';
 const maskedExcerptOf = cell => excerptOf(cell).replace(/\d/g, '•');
 
 /** Returns a function that quotes a raw cell. Any may hold an amount, so digits hide with amounts. */
-export const useCellText = () => (useAreAmountsHidden() ? maskedExcerptOf : excerptOf);
+export const useSheetCellText = () => (useAreAmountsHidden() ? maskedExcerptOf : excerptOf);
