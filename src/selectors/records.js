@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { CURRENCY_SETTING_ID, finderOf, findInTable, photoNamesOfAll } from '../records';
+import { CURRENCY_SETTING_ID, finderOf, findInTable, fileNamesOfAll } from '../records';
 import { LOCAL_KEYS } from '../store/localKeys';
 
 export const selectTables = state => state.records;
@@ -64,5 +64,5 @@ export const selectPhotoNamesInUse = createSelector(
     state => selectLocal(state, LOCAL_KEYS.photoQueue),
   ],
   (records, conflicts, draft, queue) =>
-    new Set(photoNamesOfAll(records.concat(draft?.values ?? [], queue ?? []), conflicts))
+    new Set(fileNamesOfAll(records.concat(draft?.values ?? [], queue ?? []), conflicts))
 );

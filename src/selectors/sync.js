@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { photoNamesOfAll } from '../records';
+import { fileNamesOfAll } from '../records';
 import { LOCAL_KEYS } from '../store/localKeys';
 import { selectAllRecords, selectConflicts, selectLocal } from './records';
 
@@ -26,7 +26,7 @@ export const selectSettledIds = state => selectLocal(state, LOCAL_KEYS.settledId
 /** The photos that travel. Those of an unsaved form stay on the phone. */
 export const selectSyncedPhotoNames = createSelector(
   [selectAllRecords, selectConflicts],
-  photoNamesOfAll
+  fileNamesOfAll
 );
 
 /** What the last cycle found, with the cloud's `provider`. */

@@ -1,4 +1,4 @@
-import { photoNamesOfAll, TOMBSTONE_MS } from '../records';
+import { fileNamesOfAll, TOMBSTONE_MS } from '../records';
 import { DAY_MS } from '../utilities';
 import { listCloudPhotos } from './photoFiles';
 
@@ -20,7 +20,7 @@ export const sweepCloudPhotos = async ({ cloud, service, photoNames, lastSweep, 
     // A file that we cannot read in full may name any photo.
     if (unread.length > 0 || files.some(file => file.isPartial)) unnamed.clear();
     files.forEach(({ records, conflicts }) =>
-      photoNamesOfAll(records, conflicts).forEach(name => unnamed.delete(name))
+      fileNamesOfAll(records, conflicts).forEach(name => unnamed.delete(name))
     );
   }
 

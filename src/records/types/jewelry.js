@@ -24,6 +24,9 @@ const PURCHASE_FIELDS = [
   { key: 'purchaseStore', kind: 'text', suggests: 'store' },
 ];
 
+/** Each of these gets a line under Description, in the piece's form and on its page. */
+export const DESCRIPTION_FIELDS = [{ key: 'serialNumber', kind: 'text', isVerbatim: true }];
+
 /** Fields with the same `suggests` offer each other's earlier values as suggestions. */
 const pieceFields = appraisalFields => [
   PHOTOS_FIELD,
@@ -37,7 +40,7 @@ const pieceFields = appraisalFields => [
   { key: 'lengthValue', kind: 'measure', cell: 'length' },
   { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'], cell: 'length' },
   { key: 'weightGrams', kind: 'measure' },
-  { key: 'serialNumber', kind: 'text', isVerbatim: true },
+  ...DESCRIPTION_FIELDS,
   { key: 'gemstones', kind: 'rows', fields: GEMSTONE_FIELDS },
   ...PURCHASE_FIELDS,
   ...GIFT_FIELDS,

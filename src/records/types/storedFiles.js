@@ -28,7 +28,7 @@ export const fileNamesOf = record => {
 const rememberedFileNamesOf = memoizeByObject(fileNamesOf);
 
 /** The stored files that these records and conflict copies name, each once. */
-export const photoNamesOfAll = (records, conflicts) => {
+export const fileNamesOfAll = (records, conflicts) => {
   const names = new Set();
   const addName = name => names.add(name);
   records.forEach(record => rememberedFileNamesOf(record).forEach(addName));

@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { translate } from '../../localization';
-import { photoNamesOfAll } from '../../records';
+import { fileNamesOfAll } from '../../records';
 import {
   groupInto,
   inChunks,
@@ -29,7 +29,7 @@ const LISTING_BYTES = 500;
 /** The entry of each stored file that the contents name, as `{ name, path }`. */
 const fileEntriesOf = ({ records, conflicts }) => {
   const papers = new Set(records.flatMap(record => record.papers ?? []).map(row => row.fileName));
-  return photoNamesOfAll(records, conflicts).map(name => ({
+  return fileNamesOfAll(records, conflicts).map(name => ({
     name,
     path: `${papers.has(name) || !isPhotoName(name) ? 'papers' : 'photos'}/${name}`,
   }));

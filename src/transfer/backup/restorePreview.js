@@ -4,7 +4,7 @@ import {
   fileNamesInFields,
   finderOf,
   isKeptWhenDeleted,
-  photoNamesOfAll,
+  fileNamesOfAll,
   RECORD_TYPES,
   recordKeyOf,
 } from '../../records';
@@ -25,7 +25,7 @@ const countFiles = (backup, names) => {
 
 /** The files to copy: those that the backup has and the device lacks, if a record will name them. */
 export const filesToRestore = (backup, here, batch, storedFiles) =>
-  photoNamesOfAll(
+  fileNamesOfAll(
     batch.records.concat(here.records),
     batch.keptConflicts.concat(here.conflicts)
   ).filter(name => backup.folderOfFile(name) && !storedFiles.has(name));
@@ -69,7 +69,7 @@ export const previewRestore = (backup, here, storedFiles) => {
     offers: offers.filter(
       ({ field, row }) => !row || !fileNamesInFields(field.fields, row).some(isMissing)
     ),
-    missingFiles: photoNamesOfAll(backup.records, backup.conflicts).filter(isMissing).length,
+    missingFiles: fileNamesOfAll(backup.records, backup.conflicts).filter(isMissing).length,
     clash,
     changesAnything: changed.length + addedCopies.length + files.length > 0,
   };

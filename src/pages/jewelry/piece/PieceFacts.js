@@ -2,8 +2,10 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useMoney } from '../../../hooks';
 import { formatNumber } from '../../../localization';
-import { selectLabels } from '../../../selectors';
+import { DESCRIPTION_FIELDS, showValue } from '../../../records';
+import { selectLabels, selectShowContext } from '../../../selectors';
 import { joinParts } from '../../../utilities';
 import { AppText, FactRow, SectionCard } from '../../../widgets';
 
@@ -11,6 +13,7 @@ import { AppText, FactRow, SectionCard } from '../../../widgets';
 export const PieceFacts = ({ piece }) => {
   const { t } = useTranslation('piece');
   const labels = useSelector(selectLabels);
+  const showContext = { ...useSelector(selectShowContext), showMoney: useMoney() };
   const measured = (value, unit) => value && t(`units.${unit}`, { value: formatNumber(value) });
 
   const facts = Object.entries({
@@ -18,7 +21,9 @@ export const PieceFacts = ({ piece }) => {
     size: piece.size,
     lengthValue: measured(piece.lengthValue, piece.lengthUnit ?? 'none'),
     weight: measured(piece.weightGrams, 'grams'),
-    serialNumber: piece.serialNumber,
+    ...Object.fromEntries(
+      DESCRIPTION_FIELDS.map(field => [field.key, showValue(field, piece, showContext)])
+    ),
   }).filter(([, value]) => value);
 
   const describeStone = ({ count, carat, color, cut, clarity }) =>

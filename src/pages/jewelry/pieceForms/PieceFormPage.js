@@ -5,7 +5,12 @@ import { useSelector } from 'react-redux';
 import { JewelryActions } from '../../../actions';
 import { useFormDraft, useAmount, useRecord } from '../../../hooks';
 import { currentLocale, formatDate } from '../../../localization';
-import { NEW_APPRAISAL_FIELDS, PIECE_FORM_FIELDS, readForm } from '../../../records';
+import {
+  DESCRIPTION_FIELDS,
+  NEW_APPRAISAL_FIELDS,
+  PIECE_FORM_FIELDS,
+  readForm,
+} from '../../../records';
 import { selectCurrency, selectToday } from '../../../selectors';
 import { joinParts, pickKeys } from '../../../utilities';
 import { BelowFold, SectionCard } from '../../../widgets';
@@ -28,7 +33,7 @@ const LAYOUTS = {
   description: [
     ['size', 'weightGrams'],
     ['lengthValue', 'lengthUnit'],
-    ['serialNumber'],
+    ...DESCRIPTION_FIELDS.map(({ key }) => [key]),
     ['collectionId'],
     ['details'],
     ['notes'],
