@@ -13,7 +13,9 @@ import { AppText, FactRow, SectionCard } from '../../../widgets';
 export const PieceFacts = ({ piece }) => {
   const { t } = useTranslation('piece');
   const labels = useSelector(selectLabels);
-  const showContext = { ...useSelector(selectShowContext), showMoney: useMoney() };
+  const money = useMoney();
+  const showMoney = (amount, currency) => money(amount, { currency });
+  const showContext = { ...useSelector(selectShowContext), showMoney };
   const measured = (value, unit) => value && t(`units.${unit}`, { value: formatNumber(value) });
 
   const facts = Object.entries({
