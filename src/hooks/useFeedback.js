@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 
 import { RecordActions } from '../actions';
 import { describeError, translate } from '../localization';
+import { announceSave } from './useOnSaved';
 
 const BRIEFLY_MS = 3000;
 const LONG_ENOUGH_TO_ACT_MS = 10000;
@@ -18,7 +19,10 @@ export const useFeedback = () => {
     const notify = (message, changes) => {
       const canUndo = Array.isArray(changes) && changes.length > 0;
       const onUndo = () =>
-        dispatch(RecordActions.undo(changes)).then(() => notify(translate('undone')), warn);
+        dispatch(RecordActions.undo(changes)).then(undoChanges => {
+          announceSave(undoChanges);
+          notify(translate('undone'));
+        }, warn);
       showMessage({
         message,
         onUndo: canUndo ? onUndo : undefined,

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { describeError, describeProblem } from '../localization';
 import { letScreenDraw } from '../utilities';
 import { useFeedback } from './useFeedback';
+import { announceSave } from './useOnSaved';
 
 const outcomeOf = value =>
   value?.problems
@@ -19,7 +20,8 @@ const outcomeOf = value =>
  *
  * A failure shows as a notice unless `options.isQuiet`. `options.notice`, a sentence or a function
  * of the value, confirms success, with Undo for an edit. `options.mayOverlap` is for quick writes
- * such as a tick, which neither wait nor count as busy.
+ * such as a tick, which neither wait nor count as busy. An edit resolves to its `changes`, or to an
+ * object that has them, and `useOnSaved` passes them on to the other pages.
  *
  * `runWithProgress(({ signal, onProgress }) => action, options)` also sets `fraction`, and is stopped
  * by `cancel` or by leaving the page. The hook gives the latest outcome's fields too.
@@ -52,8 +54,10 @@ export const useTask = () => {
         setState({ isBusy: false, ...outcome });
       }
       const { isDone, value, cause } = outcome;
+      const changes = value?.changes ?? value;
+      announceSave(changes);
       const message = isDone && (typeof notice === 'function' ? notice(value) : notice);
-      if (message) notify(message, value?.changes ?? value);
+      if (message) notify(message, changes);
       if (cause && !isQuiet) warn(cause);
       return outcome;
     },

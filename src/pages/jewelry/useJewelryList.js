@@ -2,33 +2,19 @@ import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { SettingActions } from '../../actions';
-import { useTask } from '../../hooks';
+import { useOnSaved, useTask } from '../../hooks';
 import { LABEL_TYPES, labelKeyOf } from '../../records';
 import {
   findEntries,
   PIECE_ORDERS,
   searchThatShows,
-  selectDeviceId,
   selectIsOpening,
   selectJewelryView,
   selectLabels,
-  selectTable,
   selectToday,
 } from '../../selectors';
 
 const NO_FILTERS = { traits: [] };
-
-/** Calls `onAdded(ids)`, while rendering, with the pieces that she has just added on this device. */
-const useAddedPieces = onAdded => {
-  const { rows } = useSelector(selectTable('jewelry'));
-  const deviceId = useSelector(selectDeviceId);
-  const count = useSelector(selectIsOpening) ? Infinity : rows.length;
-  const [knownCount, setKnownCount] = useState(count);
-  if (count === knownCount) return;
-  setKnownCount(count);
-  const added = rows.slice(knownCount).filter(piece => piece.updatedBy === deviceId);
-  if (added.length > 0) onAdded(new Set(added.map(piece => piece.id)));
-};
 
 /**
  * What the jewelry list shows. The order and view are remembered; search and filters are not, and
@@ -46,9 +32,11 @@ export const useJewelryList = firstFilters => {
   const today = useSelector(selectToday);
   const isOpening = useSelector(selectIsOpening);
 
-  useAddedPieces(ids => {
-    const added = all.filter(({ id }) => ids.has(id));
-    setSearch(searchThatShows(added, search, { labels, today }));
+  useOnSaved('jewelry', ({ addedIds }, state) => {
+    if (addedIds.size === 0) return;
+    const added = PIECE_ORDERS[view.order](state).filter(({ id }) => addedIds.has(id));
+    const context = { labels: selectLabels(state), today: selectToday(state) };
+    setSearch(current => searchThatShows(added, current, context));
     setAddedId(added[0]?.id);
   });
 

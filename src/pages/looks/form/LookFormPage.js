@@ -1,10 +1,11 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { LookActions } from '../../../actions';
-import { useRecord } from '../../../hooks';
+import { useRecord, useSharedForm } from '../../../hooks';
 import { selectToday } from '../../../selectors';
 import { IconAction, MenuRow, SectionCard } from '../../../widgets';
 import { ROUTES } from '../../routes';
@@ -21,30 +22,33 @@ const LAYOUTS = {
   details: [['details']],
 };
 
-/** Edits the look `id`, or starts one on `day`. The piece picker answers in the `pickedIds` param. */
+/** Keeps the fields from rendering at each tick in the picker, which would make ticking slow. */
+const RenderedWhileFocused = memo(
+  ({ children }) => children,
+  (previous, next) => !next.isFocused
+);
+
+RenderedWhileFocused.propTypes = { isFocused: PropTypes.bool.isRequired, children: PropTypes.node };
+
+/** Edits the look `id`, or starts one on `day`. */
 export const LookFormPage = () => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
-  const route = useRoute();
+  const isFocused = useIsFocused();
   const confirmAcquired = useConfirmAcquired();
   const today = useSelector(selectToday);
-  const { id, day = today, pickedIds } = route.params ?? {};
+  const { id, day = today } = useRoute().params ?? {};
   const { form, dateWorn, plannedFor } = useLookForm(useRecord('look', id), day, today);
   const { values, opened, setValue } = form;
   const { name, people, jewelryIds } = values;
   const pieces = usePiecesOf(values);
-
-  useEffect(() => {
-    if (!pickedIds) return;
-    setValue('jewelryIds', pickedIds);
-    navigation.setParams({ pickedIds: undefined });
-  }, [pickedIds, setValue, navigation]);
+  const formKey = useSharedForm(form);
 
   const takeOut = piece => setValue('jewelryIds', ids => ids.filter(other => other !== piece.id));
   const openPicker = () =>
     navigation.push(ROUTES.lookFormPieces, {
       look: { name, plannedFor, people, jewelryIds },
-      formKey: route.key,
+      formKey,
     });
 
   // She has already answered for the pieces that the look had on this same day.
@@ -58,35 +62,37 @@ export const LookFormPage = () => {
       confirmSave={() => confirmAcquired(pieces.filter(isUnasked), dateWorn)}
       savedMessage={t('common:saved')}
     >
-      <PhotosField form={form} isSingle />
-      <FormFields form={form} layout={LAYOUTS.day} />
-      <SectionCard title={t('fields:labels.jewelryIds')}>
-        {pieces.map((piece, index) => (
-          <LookPieceRow
-            key={piece.id}
-            piece={piece}
-            index={index}
-            accessory={
-              <IconAction
-                icon="close"
-                label={t('common:removeNamed', { name: markedNameOf(piece) })}
-                onPress={() => takeOut(piece)}
-              />
-            }
+      <RenderedWhileFocused isFocused={isFocused}>
+        <PhotosField form={form} isSingle />
+        <FormFields form={form} layout={LAYOUTS.day} />
+        <SectionCard title={t('fields:labels.jewelryIds')}>
+          {pieces.map((piece, index) => (
+            <LookPieceRow
+              key={piece.id}
+              piece={piece}
+              index={index}
+              accessory={
+                <IconAction
+                  icon="close"
+                  label={t('common:removeNamed', { name: markedNameOf(piece) })}
+                  onPress={() => takeOut(piece)}
+                />
+              }
+            />
+          ))}
+          <MenuRow icon="plus" tone="accent" title={t('choosePieces')} onPress={openPicker} />
+        </SectionCard>
+        <FormFields form={form} layout={LAYOUTS.event} />
+        {!!plannedFor && (
+          <GiftOffers
+            people={people}
+            chosenIds={jewelryIds}
+            onAdd={pieceId => setValue('jewelryIds', ids => [...new Set([...ids, pieceId])])}
+            onSeeAll={openPicker}
           />
-        ))}
-        <MenuRow icon="plus" tone="accent" title={t('choosePieces')} onPress={openPicker} />
-      </SectionCard>
-      <FormFields form={form} layout={LAYOUTS.event} />
-      {!!plannedFor && (
-        <GiftOffers
-          people={people}
-          chosenIds={jewelryIds}
-          onAdd={pieceId => setValue('jewelryIds', ids => [...new Set([...ids, pieceId])])}
-          onSeeAll={openPicker}
-        />
-      )}
-      <FormFields form={form} layout={LAYOUTS.details} />
+        )}
+        <FormFields form={form} layout={LAYOUTS.details} />
+      </RenderedWhileFocused>
     </FormPage>
   );
 };

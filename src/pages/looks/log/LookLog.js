@@ -3,16 +3,17 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
+import { useOnSaved } from '../../../hooks';
 import { findLooks, selectLooks, selectPlans, selectTable } from '../../../selectors';
 import { EmptyState, SearchField } from '../../../widgets';
 import { NoMatches } from '../../shared';
 import { LookList, useLookRows } from './LookList';
-import { useSavedLook } from './useSavedLook';
 
 export const LookLog = () => {
   const { t } = useTranslation('looks');
   const list = useRef();
   const [query, setQuery] = useState('');
+  const [savedId, setSavedId] = useState();
   const allPlans = useSelector(selectPlans);
   const allLooks = useSelector(selectLooks);
   const pieceTable = useSelector(selectTable('jewelry'));
@@ -25,20 +26,22 @@ export const LookLog = () => {
   const clearSearch = () => setQuery('');
   useScrollToTop(list);
 
-  // What she saves must be in sight, so a search that would hide it is cleared.
-  const saved = useSavedLook();
-  const [handled, setHandled] = useState(saved);
-  if (saved !== handled) {
-    setHandled(saved);
-    if (!rows.some(row => row.id === saved.id)) clearSearch();
-  }
+  // A look that the user saves must be visible, so a search that would hide it is cleared.
+  useOnSaved('look', ({ savedIds }, state) => {
+    const saved = selectTable('look')(state).rows.find(
+      look => savedIds.has(look.id) && !look.deleted
+    );
+    if (!saved) return;
+    setSavedId(saved.id);
+    if (findLooks([saved], selectTable('jewelry')(state), query).length === 0) clearSearch();
+  });
 
   return (
     <LookList
       ref={list}
       rows={rows}
       resetKey={query}
-      revealId={saved?.id}
+      revealId={savedId}
       pinned={
         hasLooks && <SearchField placeholder={t('searchHint')} value={query} onChange={setQuery} />
       }

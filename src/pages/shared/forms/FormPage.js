@@ -35,8 +35,7 @@ export const FormPage = ({
     if (error && form.isDirty) form.keepNow();
     if (!isDone) return;
     // Undoing a new record would erase all that was typed at one stray tap.
-    const isNew = value.changes.some(({ before, after }) => !before && after.id === id);
-    notify(savedMessage, !isNew && value.changes);
+    notify(savedMessage, !value.isNew && value.changes);
     next();
   };
 
