@@ -28,7 +28,7 @@ const RenderedWhileFocused = memo(
   (previous, next) => !next.isFocused
 );
 
-RenderedWhileFocused.propTypes = { isFocused: PropTypes.bool.isRequired, children: PropTypes.node };
+RenderedWhileFocused.propTypes = { children: PropTypes.node };
 
 /** Edits the look `id`, or starts one on `day`. */
 export const LookFormPage = () => {
