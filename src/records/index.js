@@ -2,7 +2,7 @@ export * from './fields/fieldKinds';
 export * from './fields/forms';
 export * from './fields/money';
 export * from './fields/searchText';
-export * from './formats/format1';
+export * from './formats/upgradeFormat1';
 export * from './merge/cells';
 export * from './merge/conflicts';
 export * from './merge/currencies';

@@ -54,7 +54,12 @@ export const FORMAT_2_FIELDS = {
       { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'] },
     ]),
     ...inCell('status', [
-      { key: 'status', kind: 'choice', choices: ['owned', 'sold', 'given', 'lost'], isRequired: true },
+      {
+        key: 'status',
+        kind: 'choice',
+        choices: ['owned', 'sold', 'given', 'lost'],
+        isRequired: true,
+      },
       { key: 'soldDate', kind: 'date' },
       ...ofKind('money', 'soldAmount', 'soldFees'),
       ...ofKind('text', 'soldTo', 'givenTo', 'givenOccasion', 'givenNote', 'lostReference'),
@@ -73,7 +78,12 @@ export const FORMAT_2_FIELDS = {
       { key: 'enteredDate', kind: 'date', isBookkeeping: true },
     ]),
     rows('stays', [
-      { key: 'reason', kind: 'choice', choices: ['lent', 'repair', 'consignment'], isRequired: true },
+      {
+        key: 'reason',
+        kind: 'choice',
+        choices: ['lent', 'repair', 'consignment'],
+        isRequired: true,
+      },
       { key: 'dueDate', kind: 'date' },
       { key: 'cost', kind: 'money' },
       ...ofKind('roughDate', 'sentDate', 'backDate'),

@@ -89,7 +89,12 @@ const copiesOfCells = (loser, winner, find) => {
       id: `${keyOf(loser)}/${updatedAt}/${updatedBy}/${name}`,
       cell: name,
       stamp: [updatedAt, updatedBy],
-      record: { type, id, ...lost.get(name)?.content, deleted: name === 'deleted' && loser.deleted },
+      record: {
+        type,
+        id,
+        ...lost.get(name)?.content,
+        deleted: name === 'deleted' && loser.deleted,
+      },
     }));
 };
 

@@ -22,7 +22,11 @@ const copyOf = (cell, content) => ({
   record: { type: 'jewelry', id: 'ring', deleted: false, ...content },
 });
 
-const LABELS = ['Safe', 'safe', 'Bank'].map((name, at) => ({ type: 'location', id: `L${at}`, name }));
+const LABELS = ['Safe', 'safe', 'Bank'].map((name, at) => ({
+  type: 'location',
+  id: `L${at}`,
+  name,
+}));
 const [FRONT, BACK] = ['front', 'back'].map(id => ({ id, fileName: `${id}.jpg` }));
 const RUBY = { type: 'Ruby', count: 1 };
 const SALE = { status: 'sold', soldDate: '2020-01-02', soldAmount: 900 };
@@ -31,10 +35,25 @@ test.each([
   ['a text', { notes: 'Won' }, { notes: 'Lost' }, [copyOf('notes', { notes: 'Lost' })]],
   ['a cleared text', { notes: 'Won' }, {}, [copyOf('notes', {})]],
   ['a sale, whose fields are one cell', {}, SALE, [copyOf('status', SALE)]],
-  ['an added row', { photos: [FRONT] }, { photos: [FRONT, BACK] }, [copyOf('photos/back', { photos: [BACK] })]],
-  ['a row without an id', { gemstones: [{ ...RUBY, count: 2 }] }, { gemstones: [RUBY] }, [copyOf('gemstones/#0', { gemstones: [RUBY] })]],
+  [
+    'an added row',
+    { photos: [FRONT] },
+    { photos: [FRONT, BACK] },
+    [copyOf('photos/back', { photos: [BACK] })],
+  ],
+  [
+    'a row without an id',
+    { gemstones: [{ ...RUBY, count: 2 }] },
+    { gemstones: [RUBY] },
+    [copyOf('gemstones/#0', { gemstones: [RUBY] })],
+  ],
   ['an order', { photos: [FRONT, BACK] }, { photos: [BACK, FRONT] }, []],
-  ['another label', { locationId: 'L0' }, { locationId: 'L2' }, [copyOf('locationId', { locationId: 'L2' })]],
+  [
+    'another label',
+    { locationId: 'L0' },
+    { locationId: 'L2' },
+    [copyOf('locationId', { locationId: 'L2' })],
+  ],
   ['a label of the same name', { locationId: 'L0' }, { locationId: 'L1' }, []],
   ['a delete', { notes: 'Won' }, { deleted: true }, [copyOf('deleted', { deleted: true })]],
   ['an unknown field', { hallmark: 1 }, { hallmark: 2 }, [copyOf('hallmark', { hallmark: 2 })]],

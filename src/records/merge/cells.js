@@ -1,5 +1,6 @@
 import { isSameValue, memoizeByValue } from '../../utilities';
 import { cellNameOf, FIELD_KINDS, keysOfField } from '../fields/fieldKinds';
+import { FORMAT_1_KEYS } from '../formats/releasedFields';
 import { FIELDS_BY_TYPE } from '../types/recordTypes';
 import { baseOf, contentKeysOf, DEFAULT_STAMP, isWeak } from './stamps';
 
@@ -11,14 +12,6 @@ import { baseOf, contentKeysOf, DEFAULT_STAMP, isWeak } from './stamps';
 // A blank field, a removed row and a live record's `deleted` are cells with no value.
 
 export const DELETED_CELL = 'deleted';
-
-/** The fields that format 1 had. This list never grows. */
-const FORMAT_1_KEYS = new Set(
-  `deleted name photos designer categoryId locationId collectionId material size lengthValue
-  weightGrams serialNumber gemstones purchasePrice purchaseDate purchaseStore giftFrom giftDate
-  giftOccasion appraisals details notes status dateWorn occasion jewelryIds jewelryId packed addedAt
-  store price priority linkText currency`.split(/\s+/)
-);
 
 const layoutOf = memoizeByValue(type => {
   const byName = new Map();
