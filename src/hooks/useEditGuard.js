@@ -4,8 +4,8 @@ import { useDispatch } from 'react-redux';
 import { EntitlementActions } from '../actions';
 
 /**
- * `onPress={guard(edit)}` runs `edit`, or raises the paywall. The right to edit is read at the
- * press, so the page does not follow it and `guard` never changes.
+ * `onPress={guard(edit)}` runs `edit`, or shows the paywall. The right to edit is checked at the
+ * press, so the page need not render when that right changes, and `guard` stays the same function.
  */
 export const useEditGuard = () => {
   const dispatch = useDispatch();

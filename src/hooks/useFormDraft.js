@@ -8,7 +8,7 @@ import { selectCurrencySetting } from '../selectors';
 import { isSameValue } from '../utilities';
 import { useResumedDraft, useStoredDraft } from './useStoredDraft';
 
-/** A draft over a fresh form, which supplies any field that an update has added since. */
+/** Fills a new form from a stored draft. A field that the draft lacks keeps its initial value. */
 const resume = (fresh, draft) => ({
   id: draft?.id ?? fresh.id,
   currency: draft?.currency ?? fresh.currency,
@@ -16,7 +16,10 @@ const resume = (fresh, draft) => ({
   opened: { ...fresh.opened, ...draft?.opened },
 });
 
-/** A merge may change the collection's currency under a form, and must not relabel what it holds. */
+/**
+ * Sync or a restore may change the collection's currency while a form is open. The amounts in the
+ * form keep their old currency, unless the change only corrects a mislabelled one.
+ */
 const inCurrencyOf = (setting, fields, form) => {
   const { from, to, isMislabelled } = currencyChangeFrom(form.currency, setting);
   const keep = values => (isMislabelled ? values : withCurrencyNamed(fields, values, from));

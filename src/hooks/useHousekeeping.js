@@ -12,7 +12,8 @@ export const useHousekeeping = () => {
   useEffect(() => {
     const noticeDay = () => {
       if (!dispatch(CalendarActions.noticeDay())) return;
-      dispatch(DeletedActions.purgeExpired()).catch(() => {}); // Tried again tomorrow.
+      // A failed purge is tried again tomorrow.
+      dispatch(DeletedActions.purgeExpired()).catch(() => {});
     };
     const clock = setInterval(noticeDay, MINUTE_MS);
     const stopWatching = dispatch(

@@ -25,8 +25,8 @@ export const useMoney = () => {
 };
 
 /**
- * Shows a record's money field, whichever currency it is in. Where both amounts are known, it is
- * her own, or with `options.isFull` both.
+ * Shows a record's money field, whichever currency it is in. Where it is known in both a foreign
+ * currency and the collection's, it shows the collection's, or both with `options.isFull`.
  */
 export const useAmount = () => {
   const money = useMoney();

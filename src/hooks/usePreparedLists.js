@@ -7,8 +7,8 @@ import { prepareSearch, selectJewelryView } from '../selectors';
 const AFTER_FIRST_PAINT_MS = 500;
 
 /**
- * Shortly after each change, notes the first page for the next launch, and fills the caches behind
- * search and sorting in idle slices, ahead of the first keystroke.
+ * Shortly after each change, stores the first page of the list for the next launch. It also fills
+ * the search and sorting caches in idle time, so that the first keystroke is fast.
  */
 export const usePreparedLists = () => {
   const store = useStore();

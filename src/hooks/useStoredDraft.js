@@ -16,22 +16,23 @@ export const useStoredDraft = (draft, isDirty) => {
   const timer = useRef();
   const takenPhotoNames = useRef([]);
 
-  // Losing a draft matters only if the app is ended too, and a failing save will say why.
-  const keepNow = () =>
+  // A failure is ignored: the draft matters only if the app is ended, and Save reports its own
+  // error.
+  const storeDraftNow = () =>
     dispatch(DraftActions.keep({ ...draft, route: { name, params } })).catch(() => {});
-  /** Stops a pending write, which could otherwise bring the draft back after a save. */
-  const holdDraft = () => {
+  /** Cancels a pending write, which could otherwise store the draft again after a save. */
+  const cancelDraftWrite = () => {
     clearTimeout(timer.current);
     timer.current = undefined;
   };
   const close = () => {
-    holdDraft();
+    cancelDraftWrite();
     return dispatch(DraftActions.close(name, takenPhotoNames.current.splice(0))).catch(() => {});
   };
 
   const onTimer = useEffectEvent(() => {
     timer.current = undefined;
-    return isDirty ? keepNow() : close();
+    return isDirty ? storeDraftNow() : close();
   });
   useEffect(() => {
     timer.current ??= setTimeout(() => onTimer(), KEEP_EVERY_MS);
@@ -39,8 +40,8 @@ export const useStoredDraft = (draft, isDirty) => {
   useEffect(() => () => clearTimeout(timer.current), []);
 
   return {
-    keepNow,
-    holdDraft,
+    storeDraftNow,
+    cancelDraftWrite,
     close,
     noteTakenPhoto: fileName => takenPhotoNames.current.push(fileName),
   };

@@ -10,7 +10,7 @@ const TROUBLES = ['failed', 'accountChanged', 'currencyClash'];
 
 const conflictIdsIn = state => new Set(selectConflicts(state).map(({ id }) => id));
 
-/** Says when a cycle ends with new conflict copies or in trouble. Retries that fail stay quiet. */
+/** Shows a notice when a sync ends with new conflict copies or fails. A failed retry shows none. */
 export const useSyncNotices = () => {
   const store = useStore();
   const { notify, warn } = useFeedback();

@@ -15,8 +15,9 @@ import {
 import { Inert } from '../widgets';
 
 /**
- * Lays the lock or the paywall over the app, whose open form survives beneath. `onUnlock` follows
- * unlocking on return and success at the paywall. A Reset mounts the app afresh.
+ * Draws the lock or the paywall over the app, which stays mounted so that an open form is kept.
+ * `onUnlock` is called when the user unlocks after returning to the app, or passes the paywall. A
+ * Reset mounts the app again.
  */
 export const AccessGates = ({ onUnlock, children }) => {
   const styles = useStyles();
@@ -26,7 +27,7 @@ export const AccessGates = ({ onUnlock, children }) => {
   const mayLockOnReturn = useSelector(selectMayLockOnReturn);
   const isCovered = useSelector(selectIsPaywallUp) || isLocked;
 
-  // Before the lock's own field takes the focus.
+  // A layout effect, so that it runs before the lock's own field takes the focus.
   useLayoutEffect(() => {
     if (isCovered) Keyboard.dismiss();
   }, [isCovered]);

@@ -76,7 +76,7 @@ export const AppNavigator = ({ ref }) => {
             key={name}
             name={name}
             component={page}
-            // Swiping back would fight the viewer's own drags.
+            // The swipe-back gesture would conflict with dragging the photo.
             options={name === ROUTES.photoViewer ? { gestureEnabled: false } : undefined}
           />
         ))}

@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import {
-  HeldRoutesContext,
+  KeptOpenRoutesContext,
   useHousekeeping,
   usePhotoSource,
   usePreparedLists,
@@ -14,7 +14,7 @@ import { DialogHost, Notices, PhotoSourceContext } from '../widgets';
 import { AccessGates } from './AccessGates';
 import { AppNavigator } from './AppNavigator';
 import { BrowserBack } from './BrowserBack';
-import { HeldWhileOpening } from './HeldWhileOpening';
+import { DelayPressesWhileOpening } from './DelayPressesWhileOpening';
 
 const BackgroundWork = () => {
   useHousekeeping();
@@ -25,30 +25,33 @@ const BackgroundWork = () => {
 
 const BackgroundWorkOnceOpen = () => !useSelector(selectIsOpening) && <BackgroundWork />;
 
-/** The app once its store holds a first page, or everything: gates over dialogs, over pages and their notices. */
+/**
+ * The app, once the store has at least its first page of records. The lock and the paywall cover
+ * dialogs, and dialogs cover pages and their notices.
+ */
 export const Root = () => {
-  const [heldRoutes] = useState(() => new Set());
+  const [keptOpenRoutes] = useState(() => new Set());
   const navigator = useNavigationContainerRef();
   const dialogs = useRef();
   const photoSource = usePhotoSource();
 
-  const goHomeUnlessHeld = () => {
-    if (!navigator.isReady() || heldRoutes.size > 0 || dialogs.current.isPrompting()) return;
+  const goHomeUnlessKeptOpen = () => {
+    if (!navigator.isReady() || keptOpenRoutes.size > 0 || dialogs.current.isPrompting()) return;
     dialogs.current.dismiss();
     if (navigator.getRootState().index > 0) navigator.dispatch(StackActions.popToTop());
   };
 
   return (
     <PhotoSourceContext value={photoSource}>
-      <AccessGates onUnlock={goHomeUnlessHeld}>
+      <AccessGates onUnlock={goHomeUnlessKeptOpen}>
         <DialogHost ref={dialogs}>
           <Notices>
             <BrowserBack navigation={navigator} />
-            <HeldRoutesContext value={heldRoutes}>
-              <HeldWhileOpening navigation={navigator}>
+            <KeptOpenRoutesContext value={keptOpenRoutes}>
+              <DelayPressesWhileOpening navigation={navigator}>
                 <AppNavigator ref={navigator} />
-              </HeldWhileOpening>
-            </HeldRoutesContext>
+              </DelayPressesWhileOpening>
+            </KeptOpenRoutesContext>
           </Notices>
         </DialogHost>
       </AccessGates>

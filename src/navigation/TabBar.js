@@ -15,7 +15,7 @@ export const TabBar = ({ state, navigation, insets }) => {
         const isSelected = index === state.index;
         const tone = isSelected ? 'accent' : 'quiet';
         const onPress = () => {
-          // A list scrolls to its top on hearing this.
+          // A list listens for this event to scroll to its top.
           navigation.emit({
             type: 'tabPress',
             target: state.routes[index].key,

@@ -1,3 +1,4 @@
+/** A stored draft names its route, so a released name must not change. */
 export const ROUTES = {
   home: 'Home',
   jewelry: 'Jewelry',
@@ -31,7 +32,7 @@ export const ROUTES = {
   purchaseGroup: 'PurchaseGroup',
   person: 'Person',
   anniversaries: 'Anniversaries',
-  show: 'Show',
+  slideshow: 'Show',
   keepsake: 'Keepsake',
   labels: 'Labels',
   recentlyDeleted: 'RecentlyDeleted',

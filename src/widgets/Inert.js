@@ -3,8 +3,9 @@ import { createContext, use, useCallback, useLayoutEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native';
 
 /**
- * A function that says whether any view above is inert. Phones have no `inert`, so a keyboard can
- * still reach a control there, which must ask. It never changes, so asking costs no render.
+ * Provides a function that says whether any view above is inert. Phones have no `inert`, so a
+ * keyboard can still reach a control there, and the control must check. The function never changes,
+ * so checking causes no render.
  */
 export const IsInertContext = createContext(() => false);
 

@@ -34,7 +34,11 @@ export const MonthChooser = ({ month, lastMonth, onPickMonth, onPickYear }) => {
             key={period}
             isDisabled={period > lastMonth}
             onPress={() => (year ? onPickMonth : setYear)(period)}
-            style={[styles.cell, year && styles.month, month.startsWith(period) && styles.current]}
+            style={[
+              styles.choice,
+              year && styles.month,
+              month.startsWith(period) && styles.current,
+            ]}
           >
             <AppText variant="control" maxFontSizeMultiplier={1.5}>
               {formatDate(period, 'monthName')}
@@ -69,7 +73,7 @@ MonthChooser.propTypes = {
 
 const useStyles = themedStyles(colors => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: {
+  choice: {
     minWidth: '20%',
     flexBasis: scalable(50),
     flexGrow: 1,

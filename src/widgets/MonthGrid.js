@@ -59,7 +59,7 @@ export const MonthGrid = ({
     />
   );
 
-  const dayCell = day => {
+  const renderDay = day => {
     const mark = markOf?.(day);
     const isFilled = (!!mark && !mark.isTentative) || day === selectedDay;
     return (
@@ -70,7 +70,7 @@ export const MonthGrid = ({
         isDisabled={day > today && !mayBeFuture}
         onPress={() => onPickDay(day)}
         style={[
-          styles.cell,
+          styles.dayColumn,
           styles.day,
           day === today && styles.today,
           mark?.isTentative && styles.tentative,
@@ -108,7 +108,14 @@ export const MonthGrid = ({
       </View>
       <View aria-hidden style={styles.week}>
         {weeks[1].map(day => (
-          <AppText key={day} variant="small" tone="quiet" lines={1} isCentered style={styles.cell}>
+          <AppText
+            key={day}
+            variant="small"
+            tone="quiet"
+            lines={1}
+            isCentered
+            style={styles.dayColumn}
+          >
             {formatDate(day, 'weekday')}
           </AppText>
         ))}
@@ -116,7 +123,7 @@ export const MonthGrid = ({
       {weeks.map(week => (
         <View key={week.find(Boolean)} style={styles.week}>
           {COLUMNS.map(column =>
-            week[column] ? dayCell(week[column]) : <View key={column} style={styles.blank} />
+            week[column] ? renderDay(week[column]) : <View key={column} style={styles.blank} />
           )}
         </View>
       ))}
@@ -155,7 +162,7 @@ const useStyles = themedStyles(colors => ({
   },
   month: { flexShrink: 1 },
   week: { flexDirection: 'row', gap: 2 },
-  cell: { flex: 1 },
+  dayColumn: { flex: 1 },
   blank: { flex: 1, borderWidth: 1, borderColor: 'transparent' },
   day: {
     height: 52,

@@ -6,7 +6,7 @@ export * from './BelowFold';
 export * from './Chip';
 export * from './ChipChoice';
 export * from './EmptyState';
-export * from './EqualCells';
+export * from './EqualColumns';
 export * from './FactRow';
 export * from './FigureStrip';
 export * from './Glyph';

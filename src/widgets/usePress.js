@@ -25,7 +25,7 @@ const isSecondTap = ({ detail, pageX, pageY, timestamp } = {}) => {
 
 /**
  * Returns `press(onPress, isRepeatable)`, which makes a control's press handler. It ignores the
- * second half of a double tap, as the first has often put another control under the finger, such as
+ * second tap of a double tap, as the first has often put another control under the finger, such as
  * Undo or the next row's cross.
  */
 export const usePress = () => {

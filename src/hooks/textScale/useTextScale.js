@@ -1,4 +1,4 @@
 import { useWindowDimensions } from 'react-native';
 
-/** How many times larger than usual she has set her text. */
+/** How many times larger than usual the user has set the text. */
 export const useTextScale = () => useWindowDimensions().fontScale;

@@ -39,7 +39,7 @@ export const LockPage = () => {
 
   useBackButton(() => (isResetting ? setIsResetting(false) : backButton.leaveApp()));
 
-  // Once per closing of the lock: the prompt itself makes the app leave and return.
+  // Biometrics are asked for once per locking, as their prompt makes the app leave and return.
   useEffect(() => {
     if (stage === 'password') dispatch(LockActions.unlockByBiometrics());
   }, [dispatch, stage]);

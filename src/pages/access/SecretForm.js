@@ -27,7 +27,7 @@ export const SecretForm = ({
   const [problems, setProblems] = useState({});
   const inputs = useRef({});
   const waitSeconds = useWaitSeconds();
-  // A fifth try starts the wait before it is checked, and ends it again if it is right.
+  // The fifth try starts the wait before it is checked, so the wait is not shown during the check.
   const mustWait = waitSeconds > 0 && fields.includes('current') && !isBusy;
 
   const [first] = fields;

@@ -27,7 +27,7 @@ const situationOf = ({ isEmptied, lost, mended }) => {
   return mended.length > 0 ? 'mended' : 'rebuilt';
 };
 
-/** Says what damage cost, leads to a restore, and lets her erase what was kept of it. */
+/** Says what was lost to damage, offers a restore, and lets the user erase the damaged copy. */
 export const DamagePage = () => {
   const { t } = useTranslation('problems');
   const navigation = useNavigation();
@@ -35,7 +35,7 @@ export const DamagePage = () => {
   const dialogs = useDialogs();
   const task = useTask();
   const chooseBackup = useBackupChooser();
-  // Held, so that the page does not change as it slides away after erasing.
+  // Read once, so that the page does not change as it slides away after erasing.
   const [damage] = useState(useSelector(selectDamage));
   const pieceCount = useSelector(selectPieces).length;
   const [kept, setKept] = useState({});

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupActions } from '../../actions';
-import { useHeldPage, useTask } from '../../hooks';
+import { useKeepOpenAfterUnlock, useTask } from '../../hooks';
 import { ActionButton, AppText, EmptyState, ScrollBody } from '../../widgets';
 import { Page, TaskProgress, useCurrencyQuestion } from '../shared';
 import { RestorePreview } from './RestorePreview';
@@ -18,12 +18,12 @@ const RestoreSteps = () => {
   const task = useTask();
   const [file] = useState(chosenFile);
   const [accepted, setAccepted] = useState(new Set());
-  useHeldPage();
+  useKeepOpenAfterUnlock();
 
   const { runWithProgress: runCheck } = check;
   useEffect(() => {
     runCheck(controls => BackupActions.inspect(file, controls), { isQuiet: true });
-    // The phone's copy of the file goes now, or else at the next launch.
+    // Deletes the temporary copy of the file. If that fails, the next launch deletes it.
     return () => {
       file.close().catch(() => {});
     };

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CsvActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
-import { useEditGuard, useHeldPage, useTask } from '../../hooks';
+import { useEditGuard, useKeepOpenAfterUnlock, useTask } from '../../hooks';
 import { joinParts } from '../../utilities';
 import { ActionButton, Progress, ScrollBody, Segments } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -56,7 +56,7 @@ export const ImportPage = () => {
   const [answers, setAnswers] = useState({});
   const [fates, setFates] = useState({});
   const { plan, isCurrent } = usePlan(file, answers, fates);
-  useHeldPage();
+  useKeepOpenAfterUnlock();
   const leave = useLeaveGuard(Object.keys({ ...answers, ...fates }).length > 0);
 
   const answer = kind => given =>

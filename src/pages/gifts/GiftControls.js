@@ -22,7 +22,7 @@ const GROUPINGS = ['person', 'year', 'occasion'];
 // Below this width the grouping's name does not fit beside the sides.
 const NARROW = 380;
 
-/** The head of the Gifts report: one line, and below it only what she has asked for. */
+/** The controls of the Gifts report: one line, and below it only those that the user has opened. */
 export const GiftControls = ({ report }) => {
   const { t } = useTranslation('gifts');
   const { choose } = useDialogs();

@@ -8,7 +8,7 @@ import { SearchAction } from '../shared';
 import { useAlbumActions } from './useAlbumActions';
 import { useGiftYearFilter } from './useGiftYearFilter';
 
-/** Search, Show and the menu. The Meant for side can be neither shown nor shared as text. */
+/** Search, the slideshow and the menu. The "Meant for" side has no slideshow or text to share. */
 export const GiftHeaderActions = ({ report }) => {
   const { t } = useTranslation('gifts');
   const navigation = useNavigation();

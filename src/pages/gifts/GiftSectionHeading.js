@@ -10,7 +10,8 @@ import { joinParts } from '../../utilities';
 import { AppText, Glyph, Touchable } from '../../widgets';
 
 const LONG_HEADING = 28;
-// More than a few come of dates entered by the year, and are no news.
+// More anniversaries than this in a month usually come from dates of which only the year was known,
+// so they are not shown.
 const MOST_ANNIVERSARIES = 3;
 
 /** A person, year or occasion, over its count and years, or over this month's anniversaries. */

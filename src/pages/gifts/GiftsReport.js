@@ -39,8 +39,8 @@ export const GiftsReport = () => {
     showsValue: report.showsValues,
   };
 
-  const renderRow = ({ item: { kind, section, gifts, cells } }) => {
-    if (kind === 'shared') return <SharedLine {...{ cells, openerOf }} {...tileProps} />;
+  const renderRow = ({ item: { kind, section, gifts, placements } }) => {
+    if (kind === 'shared') return <SharedLine {...{ placements, openerOf }} {...tileProps} />;
     const { key, heading, personKey } = section;
     const openPerson = openerOf(section);
     if (kind === 'heading') {
@@ -52,7 +52,8 @@ export const GiftsReport = () => {
     }
     return (
       <GiftStrip
-        // A recycled row starts afresh: at its first tile, and with only those in sight.
+        // The key resets a recycled row, so that it starts at its first tile and draws only visible
+        // ones.
         key={gifts[0].id}
         {...{ gifts, heading }}
         {...tileProps}

@@ -13,11 +13,11 @@ import { AppText, EmptyState, Photo, ScrollBody, TextField } from '../../widgets
 import { Page, useLeaveGuard, usePrinting } from '../shared';
 
 const MOST_PREVIEWED = 3;
-// What the cover has room for.
+// The longest texts that fit on the cover.
 const MOST_IN_TITLE = 200;
 const MOST_IN_DEDICATION = 300;
 
-/** The cover of a keepsake, or the head of a list of wishes, to word before it is made. */
+/** Lets the user word the cover of a keepsake, or the heading of a list of wishes, and print it. */
 export const KeepsakePage = () => {
   const { t } = useTranslation('keepsake');
   const styles = useStyles();

@@ -123,8 +123,8 @@ const PersonDetail = ({ person, side }) => {
 PersonDetail.propTypes = { person: PropTypes.object.isRequired, side: PropTypes.string };
 
 /**
- * One person's pieces and stories, led by the report's `side` that she came from. After an undone
- * rename, `formerKey` is them again.
+ * One person's pieces and stories, starting with the `side` of the report that the user came from.
+ * `formerKey` is the person's key before a rename, which finds them again if the rename is undone.
  */
 export const PersonPage = () => {
   const { t } = useTranslation('gifts');

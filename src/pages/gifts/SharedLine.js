@@ -8,9 +8,11 @@ import { AppText, Touchable } from '../../widgets';
 import { GiftTile } from './GiftTile';
 
 /** Small sections side by side, each a heading over all of its tiles. */
-export const SharedLine = ({ cells, tileWidth, openerOf, ...tileProps }) => {
+export const SharedLine = ({ placements, tileWidth, openerOf, ...tileProps }) => {
   const headingStyle = [styles.heading, { height: TOUCH_SIZE * Math.max(1, useTextScale()) }];
-  const isTextOnly = !cells.some(({ section }) => section.gifts.some(gift => coverOf(gift.piece)));
+  const isTextOnly = !placements.some(({ section }) =>
+    section.gifts.some(gift => coverOf(gift.piece))
+  );
 
   const renderHeading = section => {
     const onPress = openerOf(section);
@@ -32,7 +34,7 @@ export const SharedLine = ({ cells, tileWidth, openerOf, ...tileProps }) => {
 
   return (
     <View style={styles.line}>
-      {cells.map(({ section, span }) => (
+      {placements.map(({ section, span }) => (
         <View key={section.key} style={{ width: span * (tileWidth + SPACE.medium) - SPACE.medium }}>
           {renderHeading(section)}
           <View style={styles.tiles}>
@@ -47,7 +49,7 @@ export const SharedLine = ({ cells, tileWidth, openerOf, ...tileProps }) => {
 };
 
 SharedLine.propTypes = {
-  cells: PropTypes.array.isRequired,
+  placements: PropTypes.array.isRequired,
   tileWidth: PropTypes.number.isRequired,
   openerOf: PropTypes.func.isRequired,
 };

@@ -1,6 +1,6 @@
 import { inChunks } from '../../utilities';
 
-// A heading on a shared line has two lines of its own, which words do not fill.
+// A heading in a shared row may wrap to two lines, which words never fill completely.
 const USABLE_LINES = 1.6;
 
 /** How many tiles wide a section is, so that its heading is whole. */
@@ -31,9 +31,9 @@ const linesOf = (sections, { columns, lettersPerTile }) => {
  * `strip`. One that `isUnfolded` wraps into several strips.
  */
 export const giftRowsOf = (sections, layout, isUnfolded) =>
-  linesOf(sections, layout).flatMap(cells => {
-    const { section } = cells[0];
-    if (cells.length > 1) return { kind: 'shared', id: `shared:${section.key}`, cells };
+  linesOf(sections, layout).flatMap(placements => {
+    const { section } = placements[0];
+    if (placements.length > 1) return { kind: 'shared', id: `shared:${section.key}`, placements };
     const strips = isUnfolded(section) ? inChunks(section.gifts, layout.columns) : [section.gifts];
     return [
       { kind: 'heading', id: `heading:${section.key}`, section },

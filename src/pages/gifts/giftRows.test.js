@@ -13,7 +13,9 @@ const linesOf = countByHeading =>
     () => false
   )
     .filter(({ kind }) => kind !== 'heading')
-    .map(({ section, cells = [{ section }] }) => cells.map(cell => cell.section.heading));
+    .map(({ section, placements = [{ section }] }) =>
+      placements.map(placement => placement.section.heading)
+    );
 
 test('people with few gifts share lines of three tiles, in their order', () => {
   expect(

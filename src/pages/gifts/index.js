@@ -2,13 +2,13 @@ import { ROUTES } from '../routes';
 import { AnniversariesPage } from './AnniversariesPage';
 import { KeepsakePage } from './KeepsakePage';
 import { PersonPage } from './PersonPage';
-import { ShowPage } from './ShowPage';
+import { SlideshowPage } from './SlideshowPage';
 
 export * from './GiftsReport';
 
 export const GIFT_PAGES = {
   [ROUTES.person]: PersonPage,
   [ROUTES.anniversaries]: AnniversariesPage,
-  [ROUTES.show]: ShowPage,
+  [ROUTES.slideshow]: SlideshowPage,
   [ROUTES.keepsake]: KeepsakePage,
 };

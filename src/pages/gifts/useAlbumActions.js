@@ -6,13 +6,13 @@ import { albumAsText } from '../../records';
 import { selectAlbum } from '../../selectors';
 import { ROUTES } from '../routes';
 
-/** The three ways to hand an album to the family. `source` is as `selectAlbum` takes it. */
+/** The three ways to show or share an album. `source` is as `selectAlbum` takes it. */
 export const useAlbumActions = source => {
   const navigation = useNavigation();
   const store = useStore();
   const share = useShare();
   return {
-    show: () => navigation.navigate(ROUTES.show, { source }),
+    show: () => navigation.navigate(ROUTES.slideshow, { source }),
     makeKeepsake: () => navigation.navigate(ROUTES.keepsake, { source }),
     shareText: () => share({ message: albumAsText(selectAlbum(store.getState(), source)) }),
   };

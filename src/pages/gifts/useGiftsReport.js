@@ -17,7 +17,7 @@ export const useGiftsReport = () => {
     ...UNFILTERED,
   });
   const { side, year, query, isSearching, showsValues } = state;
-  // What is meant for someone has no date or occasion yet.
+  // A piece that is only meant for someone has no gift date or occasion to group by.
   const isDated = side !== 'meant';
   const grouping = isDated ? state.grouping : 'person';
   const view = useMemo(() => ({ side, grouping, year, query }), [side, grouping, year, query]);

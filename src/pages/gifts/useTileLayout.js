@@ -6,7 +6,7 @@ import { useIsTextLarge, useTextScale } from '../../hooks';
 
 const HEADING_LETTER_WIDTH = 9;
 
-/** How many tiles fit across the report, the width of one, and the letters of a heading over it. */
+/** How many tiles fit across the report, the width of one, and how many letters fit above one. */
 export const useTileLayout = () => {
   const { width } = useWindowDimensions();
   const textScale = useTextScale();

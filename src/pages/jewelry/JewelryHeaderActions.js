@@ -14,7 +14,7 @@ export const JewelryHeaderActions = ({ list, onSelect }) => {
   const { menu } = useDialogs();
   const { run } = useTask();
   const isHidden = useAreAmountsHidden();
-  // A press on the first page runs later, and must see the whole list.
+  // A press made while the app is opening runs later, and must see the list as it is by then.
   const shown = useRef();
   useLayoutEffect(() => {
     shown.current = list.entries;

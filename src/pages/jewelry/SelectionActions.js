@@ -42,7 +42,7 @@ export const SelectionActions = ({ pieces, onDone }) => {
     if (isDone) onDone();
   });
 
-  // The selection outlives a form that she backs out of, and ends once that form is saved.
+  // The selection stays if the user backs out of the form, and ends if the form is saved.
   const openForm = guard((route, some, params) => {
     const stopListening = navigation.addListener('focus', () => {
       stopListening();
@@ -52,7 +52,10 @@ export const SelectionActions = ({ pieces, onDone }) => {
     navigation.navigate(route, { ids: idsOf(some), ...params });
   });
 
-  /** A menu row that applies to only some of the pieces says so, and is left out if to none. */
+  /**
+   * A menu row says so if it applies to only some of the pieces, and is left out if it applies to
+   * none.
+   */
   const rowFor = (some, row) =>
     some.length > 0 && {
       ...row,

@@ -17,8 +17,8 @@ import {
 const NO_FILTERS = { traits: [] };
 
 /**
- * What the jewelry list shows. The order and view are remembered; search and filters are not, and
- * give way where they would hide a new piece.
+ * What the jewelry list shows. The order and view are remembered across launches. The search and
+ * filters are not, and any of them that would hide a newly added piece is cleared.
  */
 export const useJewelryList = firstFilters => {
   const { run } = useTask();
@@ -45,7 +45,7 @@ export const useJewelryList = firstFilters => {
     change => setSearch(now => ({ ...now, filters: { ...now.filters, ...change } })),
     []
   );
-  // What she types over the first page is searched for once every piece has been read.
+  // A search typed while the app is opening is applied once every piece has been read.
   const entries = useMemo(
     () => (isOpening ? all : findEntries(all, { ...search, labels, today })),
     [isOpening, all, search, labels, today]

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, AppText, IconAction } from '../../widgets';
 import { SelectionActions } from './SelectionActions';
 
-/** The page's header and footer while pieces are being selected, or null. Ticks outlast a search. */
+/**
+ * The page's header and footer while pieces are being selected, or null. A search keeps the ticks.
+ */
 export const useSelectionHeader = ({ selected, setSelected }, { all, entries }) => {
   const { t } = useTranslation('jewelry');
   const stop = () => setSelected(null);

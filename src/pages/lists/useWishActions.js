@@ -21,7 +21,7 @@ export const useWishActions = (wish, { open, onDeleted }) => {
   const { id, name, designer, store, linkText } = wish;
 
   return {
-    // Her notes are private, and stay out.
+    // The notes are private, so they are not shared.
     onShare: () => {
       const price = !areAmountsHidden && amount(wish, 'price', { isFull: true });
       const lines = [t('wish.shareTitle', { name }), joinParts(designer, store, price), linkText];

@@ -9,7 +9,7 @@ import { selectLastChecked, selectLocationCheck } from '../../selectors';
 import { MenuRow } from '../../widgets';
 import { ROUTES } from '../routes';
 
-/** The way into a location's check, which says when the last one was. */
+/** The link that starts a location's check. It says when the last one was. */
 export const LocationCheckLink = ({ locationId }) => {
   const { t } = useTranslation('locationCheck');
   const navigation = useNavigation();

@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { useHeldPage } from '../../hooks';
+import { useKeepOpenAfterUnlock } from '../../hooks';
 import { translate } from '../../localization';
 import { expectedAt, PIECE_ORDERS, selectLabels, selectLocationCheck } from '../../selectors';
 import { GonePage } from '../shared';
@@ -21,7 +21,7 @@ export const LocationCheckPage = () => {
     () => expectedAt(entries, labels, locationId),
     [entries, labels, locationId]
   );
-  useHeldPage();
+  useKeepOpenAfterUnlock();
   if (!location) return <GonePage title={translate('locationCheck:start')} />;
 
   const props = { locationId, name: location.name, expected };

@@ -27,15 +27,15 @@ export const NotSeenPage = ({ locationId, name, expected, notSeenIds }) => {
     const ids = new Set(notSeenIds);
     return expected.filter(({ id }) => ids.has(id)).map(({ piece }) => piece);
   }, [expected, notSeenIds]);
-  const isSettled = pieces.length === 0;
+  const isAllAccountedFor = pieces.length === 0;
 
-  // The list waits for her while pieces are missing. Once none is, the next check starts afresh.
+  // The check is kept while pieces are missing. Once none is, leaving the page ends it.
   useEffect(() => {
-    if (!isSettled) return undefined;
+    if (!isAllAccountedFor) return undefined;
     return navigation.addListener('beforeRemove', () => {
       run(LocationCheckActions.forget(locationId), { mayOverlap: true });
     });
-  }, [isSettled, navigation, run, locationId]);
+  }, [isAllAccountedFor, navigation, run, locationId]);
 
   const done = async () => {
     navigation.goBack();
@@ -82,7 +82,7 @@ export const NotSeenPage = ({ locationId, name, expected, notSeenIds }) => {
       title={t('title', { name })}
       footer={
         <ButtonRow>
-          {!isSettled && (
+          {!isAllAccountedFor && (
             <ActionButton
               title={t('keepChecking')}
               onPress={() => run(LocationCheckActions.reopen(locationId))}
@@ -94,7 +94,7 @@ export const NotSeenPage = ({ locationId, name, expected, notSeenIds }) => {
     >
       <RowList
         controls={
-          !isSettled && (
+          !isAllAccountedFor && (
             <>
               <View>
                 <AppText role="heading" aria-level={2} variant="heading">

@@ -8,7 +8,7 @@ import { foldText } from '../../utilities';
 import { SectionCard } from '../../widgets';
 import { LatestLooks } from './LatestLooks';
 
-/** For a person's page: what she last wore in their company. */
+/** For a person's page: what the user last wore in their company. */
 export const LastWornWith = ({ personKey }) => {
   const { t } = useTranslation('looks');
   const all = useSelector(selectLooks);

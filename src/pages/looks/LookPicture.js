@@ -18,7 +18,7 @@ export const LookPicture = ({ look, pieces, most = 4, isWide, iconSize = 26 }) =
   const line = (start, end) => (
     <View style={styles.line}>
       {shown.slice(start, end).map(piece => (
-        <Photo key={piece.id} {...pictureOf(piece)} iconSize={iconSize} style={styles.cell} />
+        <Photo key={piece.id} {...pictureOf(piece)} iconSize={iconSize} style={styles.tile} />
       ))}
     </View>
   );
@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
   whole: { position: 'absolute', inset: 0, borderRadius: 0 },
   mosaic: { gap: 2 },
   line: { flex: 1, flexDirection: 'row', gap: 2 },
-  cell: { flex: 1, borderRadius: 0 },
+  tile: { flex: 1, borderRadius: 0 },
 });

@@ -9,7 +9,7 @@ import { LatestLooks } from './LatestLooks';
 
 const MOST_SHOWN = 3;
 
-/** For a piece's page: the plans that count on it, and its latest looks. */
+/** For a piece's page: the plans that include it, and its latest looks. */
 export const PieceLooks = ({ pieceId }) => {
   const { t } = useTranslation('looks');
   const plans = looksWithPiece(useSelector(selectPlans), pieceId);

@@ -13,7 +13,9 @@ export const describePlannedDay = (day, today, style = 'dayOfMonth') => {
   return translate('looks:plan.for', { date: formatDate(day, isOtherYear ? 'day' : style) });
 };
 
-/** `whereaboutsOf` in a line, with what stands in the way first. Several facts are each told briefly. */
+/**
+ * The result of `whereaboutsOf` as one line, unavailable pieces first. Several facts are shortened.
+ */
 export const describeWhereabouts = ({ places = [], out = [], gone = [] }) => {
   const facts = [
     { key: 'gone', pieces: gone },

@@ -23,7 +23,7 @@ const MatchRow = ({ photo, ...props }) => {
 
 MatchRow.propTypes = { photo: PropTypes.object.isRequired };
 
-/** The photos whose file names stand for a piece, to be confirmed together. */
+/** The photos whose file names match a piece, to be confirmed together. */
 export const MatchesStep = ({ matches, otherCount }) => {
   const { t } = useTranslation('photoQueue');
   const task = useTask();

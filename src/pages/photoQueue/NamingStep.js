@@ -21,7 +21,7 @@ import { useTypedName } from './useTypedName';
 // Above an open keyboard there is room for the photo and its name, and not for the strip.
 const HEIGHT_FOR_STRIP = 330;
 
-/** One photo: name it, give it to a piece or put it off. One that is done with can be taken back. */
+/** One photo, to name as a new piece, add to a piece or skip. A finished one can be undone. */
 export const NamingStep = ({ queue, photo, onChoose, onAddMore }) => {
   const { t } = useTranslation('photoQueue');
   const navigation = useNavigation();

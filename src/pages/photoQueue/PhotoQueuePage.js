@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useHeldPage } from '../../hooks';
+import { useKeepOpenAfterUnlock } from '../../hooks';
 import { isWaitingPhoto } from '../../records';
 import { selectPhotoQueue } from '../../selectors';
 import { ActionButton, Progress, ScrollBody } from '../../widgets';
@@ -19,9 +19,9 @@ export const PhotoQueuePage = () => {
   const queue = useSelector(selectPhotoQueue);
   const intake = useQueueIntake();
   const isFocused = useIsFocused();
-  // The file name of a photo that she tapped in the strip.
+  // The file name of the photo that the user tapped in the strip.
   const [chosen, setChosen] = useState(null);
-  useHeldPage();
+  useKeepOpenAfterUnlock();
 
   const waiting = queue.photos.filter(isWaitingPhoto);
   const matches = waiting.filter(photo => photo.matchId);

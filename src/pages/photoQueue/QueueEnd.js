@@ -9,7 +9,7 @@ import { ActionButton, EmptyState, ScrollBody } from '../../widgets';
 import { QueueFrame } from './QueueFrame';
 import { QueueStrip } from './QueueStrip';
 
-/** What she has done, once no photo is next. */
+/** The summary that is shown when no photo is left to name. */
 export const QueueEnd = ({ queue: { photos }, onChoose, onAddMore }) => {
   const { t } = useTranslation('photoQueue');
   const navigation = useNavigation();

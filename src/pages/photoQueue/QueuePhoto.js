@@ -8,7 +8,7 @@ import { CORNER_RADIUS, SPACE, themedStyles } from '../../globalStyles';
 import { useTask } from '../../hooks';
 import { AppText, Glyph, Photo, Touchable } from '../../widgets';
 
-/** The photo in hand, in all the height that the page can spare. It need not wait its turn to be stored. */
+/** The current photo, as tall as the page allows. It is stored ahead of the others in the queue. */
 export const QueuePhoto = ({ photo: { fileName, isReady }, onCrop }) => {
   const { t } = useTranslation('device');
   const styles = useStyles();

@@ -8,7 +8,7 @@ import { selectIdsWithoutPhoto } from '../../selectors';
 import { Photo } from '../../widgets';
 import { PiecePicker } from '../shared';
 
-/** Gives the queued photo `fileName` to a piece that she has. Those without a photo come first. */
+/** Adds the queued photo `fileName` to an existing piece. Those without a photo come first. */
 export const QueuePickerPage = () => {
   const { t } = useTranslation('photoQueue');
   const navigation = useNavigation();

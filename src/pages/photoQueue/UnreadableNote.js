@@ -9,7 +9,7 @@ import { selectPhotoQueue } from '../../selectors';
 import { groupInto } from '../../utilities';
 import { AppText, Glyph, IconAction } from '../../widgets';
 
-/** Names the pictures that were skipped, and why, until she puts it away. */
+/** Names the pictures that were skipped, and why, until the user dismisses it. */
 export const UnreadableNote = () => {
   const { t } = useTranslation('photoQueue');
   const styles = useStyles();

@@ -7,7 +7,7 @@ import { selectWaitingPhotos } from '../../selectors';
 import { MenuRow } from '../../widgets';
 import { useAddFromPhotos } from './useAddFromPhotos';
 
-/** The way back into the photo queue, shown only while photos wait in it. */
+/** The link to the photo queue, shown only while photos wait in it. */
 export const WaitingPhotosLine = () => {
   const { t } = useTranslation('photoQueue');
   const styles = useStyles();

@@ -8,8 +8,8 @@ import { useTask } from '../../hooks';
 import { usePhotoSources } from '../shared';
 
 /**
- * Fills the queue from the route's `source`, and clears it of finished photos when she leaves.
- * After the camera, `takeNext` opens it again, until she cancels it.
+ * Fills the queue from the route's `source`, and removes finished photos when the page closes. If
+ * the source is the camera, `takeNext` opens it again, until the user cancels it.
  */
 export const useQueueIntake = () => {
   const { t } = useTranslation('photoQueue');

@@ -5,7 +5,7 @@ import { useTask } from '../../hooks';
 
 const KEEP_AFTER_MS = 400;
 
-/** The name being typed for `photo`. It stays with that photo if she skips it or closes the page. */
+/** The name being typed for `photo`. It is kept if the user skips the photo or closes the page. */
 export const useTypedName = ({ fileName, typedName = '' }) => {
   const { run } = useTask();
   const [typed, setTyped] = useState({});

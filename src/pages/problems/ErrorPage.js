@@ -51,7 +51,9 @@ const WaysOn = ({ onRetry }) => {
 
 WaysOn.propTypes = { onRetry: PropTypes.func.isRequired };
 
-/** Stands in for the whole app after a page failed to render. It can back up, so the lock applies. */
+/**
+ * Replaces the whole app after a page failed to render. It offers a backup, so the lock applies.
+ */
 export const ErrorPage = ({ onRetry }) => {
   const isLocked = useSelector(selectIsLocked);
   if (isLocked) return <LockPage />;

@@ -7,17 +7,17 @@ import { SPACE, TOUCH_SIZE } from '../../globalStyles';
 import { useMoney } from '../../hooks';
 import { formatNumber } from '../../localization';
 import { selectStatistics } from '../../selectors';
-import { AppText, EqualCells, ScrollBody, SectionCard, Touchable } from '../../widgets';
+import { AppText, EqualColumns, ScrollBody, SectionCard, Touchable } from '../../widgets';
 import { ROUTES } from '../routes';
 import { leftOutNote } from './reportText';
 
-/** The gaps that lead to a list of the pieces to fill in. */
+/** For each kind of missing figure, the filters that list the pieces which lack it. */
 const FILTERS_BY_GAP = {
   noPrice: { traits: ['noPrice'] },
   noAppraisal: { traits: ['noAppraisal'], status: 'owned' },
 };
 
-/** Counts share a line. An amount has its own, for its digits and what it leaves out. */
+/** The cards on each line. An amount has a line of its own, for its digits and its note. */
 const LINES = [
   ['owned', 'sold'],
   ['spent'],
@@ -71,9 +71,9 @@ export const Statistics = () => {
   return (
     <ScrollBody>
       {LINES.map(keys => (
-        <EqualCells key={keys[0]} least={LEAST_CARD_WIDTH}>
+        <EqualColumns key={keys[0]} minWidth={LEAST_CARD_WIDTH}>
           {keys.map(renderCard)}
-        </EqualCells>
+        </EqualColumns>
       ))}
     </ScrollBody>
   );

@@ -7,8 +7,8 @@ import { selectLabels } from '../../selectors';
 import { useDialogs } from '../../widgets';
 
 /**
- * Asks for a label, which she may add. Resolves to `{ id }`, with no id for "none". A form's new label
- * is stored only when the form is, so with `isForForm` its id is `{ name }`.
+ * Asks the user to choose or add a label. Resolves to `{ id }`, with no id for "none". A form's new
+ * label is stored only when the form is, so with `isForForm` its id is `{ name }`.
  */
 export const useLabelChooser = ({ isForForm } = {}) => {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { ActionButton, ButtonRow, useDialogs } from '../../widgets';
 import { useCurrencyQuestion } from '../shared';
 import { useSyncStatus } from './useSyncStatus';
 
-/** What she can do next. None of it needs a subscription. */
+/** The buttons that suit the state of sync. None of them needs a subscription. */
 export const SyncButtons = () => {
   const { t } = useTranslation('sync');
   const { confirm } = useDialogs();
@@ -18,7 +18,7 @@ export const SyncButtons = () => {
   const { phase, provider } = useSyncStatus();
   if (provider === 'none') return null;
 
-  // Cycles take turns by themselves, and the page must answer while a long one runs.
+  // Sync cycles queue themselves, and the buttons must still work while a long one runs.
   const start = action => run(action, { mayOverlap: true });
   const chooseCurrency = async () => {
     const answer = await askCurrency(currencyClash);

@@ -8,7 +8,7 @@ import { selectHasUnsentChanges, selectLastSyncedAt, selectSyncReport } from '..
 import { AppText, Glyph, SectionCard } from '../../widgets';
 import { useSyncStatus } from './useSyncStatus';
 
-/** The status, what she can do about it, and when sync last finished. */
+/** The status, what the user can do about it, and when sync last finished. */
 export const SyncSummary = () => {
   const { t } = useTranslation('sync');
   const { phase, provider: context, words, icon, tone } = useSyncStatus();

@@ -14,7 +14,7 @@ const LOOK_BY_PHASE = {
   done: { icon: 'cloud-check-outline', tone: 'text' },
 };
 
-/** How sync stands, in the words that fit this device's cloud. */
+/** The status of sync, in the words that fit this device's cloud. */
 export const useSyncStatus = () => {
   const { t } = useTranslation('sync');
   const phase = useSelector(selectSyncPhase);

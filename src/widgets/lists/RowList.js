@@ -4,12 +4,12 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { ADD_BUTTON_SIZE, ROW_HEIGHT, SPACE } from '../../globalStyles';
-import { ListCell } from './ListCell';
+import { RowContainer } from './RowContainer';
 import { useGradualRows } from './useGradualRows';
 
 const idOf = item => item.id;
 const kindOf = item => item.kind ?? 'row';
-// A new first row must appear, not be held above the top edge.
+// With anchoring, a new first row would be inserted above the top edge, out of sight.
 const NO_ANCHORING = { disabled: true };
 // A browser would take our own scroll to the top for a drag, and blur the search in mid-word.
 const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
@@ -95,7 +95,7 @@ export const RowList = ({
         maxItemsInRecyclePool={SPARE_ROWS * columns}
         overrideProps={firstDraw}
         numColumns={columns}
-        CellRendererComponent={ListCell}
+        CellRendererComponent={RowContainer}
         renderItem={renderRow}
         keyExtractor={idOf}
         getItemType={kindOf}

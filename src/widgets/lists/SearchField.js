@@ -19,7 +19,7 @@ export const SearchField = ({ label, value, onChange, ...props }) => {
       leading={<Glyph name="magnify" tone="accent" />}
       accessory={
         !!value && (
-          // Clearing is typing: if it waited, it would take what she has typed since.
+          // This press is not delayed while the app opens, or it would clear text typed after it.
           <WhenReadyContext value={AT_ONCE}>
             <IconAction icon="close" label={t('clearSearch')} onPress={() => onChange('')} />
           </WhenReadyContext>

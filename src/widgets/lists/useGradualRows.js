@@ -10,9 +10,9 @@ const REST_AFTER_MS = 600;
 
 /**
  * Props for FlashList, which works out a place for every row and draws those near its window. A
- * list starts with what is in sight, and gets the rest on a scroll or a pause in typing, or at
- * once where `isWhole`. A scroll widens its reach by steps, as one leap would stall a frame. It
- * starts over when `resetKey` changes.
+ * list starts with its first rows, and gets the rest on a scroll or a pause in typing, or at once
+ * if `isWhole`. Scrolling raises the draw distance in steps, as one large step would stall a frame.
+ * It starts over when `resetKey` changes.
  */
 export const useGradualRows = (rows, { resetKey, heightPerItem, isWhole }) => {
   const [stage, setStage] = useState({ resetKey, reach: 0 });
@@ -26,13 +26,17 @@ export const useGradualRows = (rows, { resetKey, heightPerItem, isWhole }) => {
     return () => clearTimeout(timer);
   }, [isNew, resetKey]);
 
-  const heldBack = isNew ? Math.max(rows.length - FIRST_ROWS, 0) : 0;
-  const data = useMemo(() => (heldBack ? rows.slice(0, FIRST_ROWS) : rows), [heldBack, rows]);
+  const deferredCount = isNew ? Math.max(rows.length - FIRST_ROWS, 0) : 0;
+  const data = useMemo(
+    () => (deferredCount ? rows.slice(0, FIRST_ROWS) : rows),
+    [deferredCount, rows]
+  );
   const onScroll = event => {
     if (event.nativeEvent.contentOffset.y <= 0 || reach >= REACH_IN_SCROLL) return;
     setStage({ resetKey, reach: Math.max(reach + REACH_STEP, REACH_AT_REST) });
   };
   // Room for the rest, so that a jump far down is not cut short.
-  const room = heldBack > 0 ? <View style={{ height: heldBack * heightPerItem }} /> : null;
+  const room =
+    deferredCount > 0 ? <View style={{ height: deferredCount * heightPerItem }} /> : null;
   return { data, drawDistance: reach, onScroll, ListFooterComponent: room };
 };

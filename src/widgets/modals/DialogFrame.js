@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER_RADIUS, NO_OUTLINE, SPACE, themedStyles } from '../../globalStyles';
 import { AppText } from '../AppText';
 import { useBackButton } from '../back';
-import { ButtonRow } from '../EqualCells';
+import { ButtonRow } from '../EqualColumns';
 import { useKeyboardFocus } from '../useKeyboardFocus';
 
 /** A sheet at the foot of the screen. The scrim, Escape and the back button dismiss it. */

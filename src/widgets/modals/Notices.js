@@ -53,7 +53,9 @@ Notice.propTypes = {
   }).isRequired,
 };
 
-/** Holds the function by which the page in front says how much of its foot must stay uncovered. */
+/**
+ * Provides the function by which the page in front says what height at its foot must stay clear.
+ */
 export const NoticeClearanceContext = createContext(() => {});
 
 /** Draws notices over its children, as low as the page in front allows. */

@@ -17,7 +17,7 @@ const whyNoGain = piece => {
   return costOf(piece) === undefined ? 'costUnknown' : 'saleAmountUnknown';
 };
 
-/** What it cost and is worth, what a sale made, and how much it is worn. Unknown ones stay out. */
+/** The piece's cost, worth, sale result and wear. A figure that is unknown is not shown. */
 export const PieceFigures = ({ piece }) => {
   const { t } = useTranslation('piece');
   const money = useMoney();

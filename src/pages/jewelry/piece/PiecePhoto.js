@@ -32,7 +32,7 @@ const AddPhoto = ({ pieceId }) => {
 
 AddPhoto.propTypes = { pieceId: PropTypes.string.isRequired };
 
-/** The cover, or the offer of one. */
+/** The piece's cover photo, or a button to add one. */
 export const PiecePhoto = ({ piece }) =>
   piece.photos?.length > 0 || piece.deleted ? (
     <PhotoBanner record={piece} />

@@ -12,7 +12,7 @@ import { MenuRow, SectionCard } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { PieceTile } from '../../shared';
 
-/** The rest of the piece's set. One that has left stays in it, marked. */
+/** The other pieces of this piece's set. One that is no longer owned is listed with a mark. */
 export const PieceSet = ({ piece, onChange }) => {
   const { t } = useTranslation('piece');
   const others = useSelector(state => setOf(piece, selectTable('jewelry')(state)), shallowEqual);

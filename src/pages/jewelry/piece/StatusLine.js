@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../../globalStyles';
 import { ActionButton, AppText, Glyph, Touchable } from '../../../widgets';
 
-/** Something that is true of a piece now, beside the `action` that changes it. */
+/** A fact about a piece's current state, beside the `action` that changes it. */
 export const StatusLine = ({ icon, title, detail, isUrgent, onPress, action, onAction }) => {
   const styles = useStyles();
   const Facts = onPress ? Touchable : View;

@@ -1,4 +1,4 @@
-/** By the kind of event in a piece's history. */
+/** The icon for each kind of event in a piece's history. */
 export const EVENT_ICONS = {
   bought: 'shopping-outline',
   received: 'gift-outline',

@@ -4,7 +4,7 @@ import { PaperActions } from '../../../actions';
 import { useTask } from '../../../hooks';
 import { usePhotoSources } from '../../shared';
 
-/** Asks where the paper is, and attaches it. */
+/** Asks where to take a receipt or certificate from, and attaches it. */
 export const useAttachPaper = pieceId => {
   const { t } = useTranslation('piece');
   const { chooseSource, explain } = usePhotoSources();

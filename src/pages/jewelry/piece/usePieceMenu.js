@@ -4,7 +4,7 @@ import { isOwned, openStayOf, STATUSES } from '../../../records';
 import { useDialogs } from '../../../widgets';
 import { EVENT_ICONS } from './eventIcons';
 
-/** Opens the menu of what a piece's page has no button for. */
+/** Opens the menu of the actions that have no button on a piece's page. */
 export const usePieceMenu = (piece, actions) => {
   const { t } = useTranslation('piece');
   const { menu } = useDialogs();

@@ -8,8 +8,9 @@ import { parseDate } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 
 /**
- * Asks before a save that would have a piece leave before it came. `confirmEarly(pieces, typed)`
- * takes the pieces as they would be, but for the dates that are still `typed` text.
+ * Asks before a save that would date a piece's departure before its arrival. In
+ * `confirmEarly(pieces, typed)`, `pieces` are as they would be saved, and `typed` has the form's
+ * dates as text, by field key.
  */
 export const useConfirmEarlyDeparture = () => {
   const { t } = useTranslation('piece');

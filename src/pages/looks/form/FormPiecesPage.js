@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 
-import { setSharedFormValue, useHeldPage } from '../../../hooks';
+import { setSharedFormValue, useKeepOpenAfterUnlock } from '../../../hooks';
 import { isSameValue } from '../../../utilities';
 import { useIdSelection } from '../../shared';
 import { LookPicker } from './LookPicker';
@@ -11,7 +11,7 @@ export const FormPiecesPage = () => {
   const navigation = useNavigation();
   const { look, formKey } = useRoute().params;
   const { selected, toggle } = useIdSelection(look.jewelryIds);
-  useHeldPage(!isSameValue([...selected], look.jewelryIds));
+  useKeepOpenAfterUnlock(!isSameValue([...selected], look.jewelryIds));
 
   useEffect(() => {
     setSharedFormValue(formKey, 'jewelryIds', [...selected]);

@@ -51,7 +51,7 @@ export const LookFormPage = () => {
       formKey,
     });
 
-  // She has already answered for the pieces that the look had on this same day.
+  // The user has already confirmed the pieces that the look had on this same day.
   const isUnasked = piece => dateWorn !== opened.dateWorn || !opened.jewelryIds.includes(piece.id);
 
   return (

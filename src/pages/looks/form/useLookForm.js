@@ -6,8 +6,9 @@ import { LOOK_FIELDS, nameAfterMove, readLookDay, readyMadeName } from '../../..
 const OTHER_DAY_KEY = { dateWorn: 'plannedFor', plannedFor: 'dateWorn' };
 
 /**
- * The form of `look`, or of a new one on `day`, with its `dateWorn` or `plannedFor` once that can be
- * read. Filling one day clears the other, and a name that she has not touched follows the day.
+ * The form of `look`, or of a new one on `day`, with its `dateWorn` or `plannedFor` once that is a
+ * valid date. Filling one day clears the other, and a name that the user has not edited follows the
+ * day.
  */
 export const useLookForm = (look, day, today) => {
   const form = useFormDraft(

@@ -17,7 +17,7 @@ const MOST_THUMBNAILS = 4;
 export const LookCard = memo(({ look }) => {
   const pieces = usePiecesOf(look);
 
-  // Without a photo the pieces are the picture already, so the text names them instead.
+  // A look without a photo already shows its pieces as its picture, so the text names them.
   const hasPhoto = !!coverOf(look);
   const owned = pieces.filter(isOwned);
   const gone = pieces.filter(piece => !isOwned(piece));

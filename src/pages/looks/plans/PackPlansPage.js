@@ -15,7 +15,7 @@ import {
 import {
   ActionButton,
   EmptyState,
-  EqualCells,
+  EqualColumns,
   PickField,
   ScrollBody,
   SectionCard,
@@ -70,7 +70,7 @@ export const PackPlansPage = () => {
       }
     >
       <ScrollBody>
-        <EqualCells least={130}>
+        <EqualColumns minWidth={130}>
           {['from', 'to'].map(end => (
             <PickField
               key={end}
@@ -79,7 +79,7 @@ export const PackPlansPage = () => {
               onPress={() => pickEnd(end)}
             />
           ))}
-        </EqualCells>
+        </EqualColumns>
         {plans.length > 0 ? (
           <SectionCard title={t('plan.count', { count: plans.length })}>
             {plans.map((plan, index) => (

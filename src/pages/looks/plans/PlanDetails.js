@@ -17,7 +17,7 @@ import { PlanQuestion } from './PlanQuestion';
 import { usePlanActions } from './usePlanActions';
 import { useWhereabouts } from './useWhereabouts';
 
-/** The body of a plan's page: what stands in its way, what to fetch from where, and what to add. */
+/** The body of a plan's page: which pieces are unavailable, where the rest are, and what to add. */
 export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();

@@ -6,7 +6,7 @@ import { SPACE, themedStyles } from '../../../globalStyles';
 import { ActionButton, AppText } from '../../../widgets';
 import { usePlanActions } from './usePlanActions';
 
-/** What a plan asks from its day on. Until she answers, it counts nowhere as worn. */
+/** Asks, from a plan's day on, whether it was worn. Until the user says so, it is not counted. */
 export const PlanQuestion = ({ plan, onDropped, style }) => {
   const { t } = useTranslation('looks');
   const styles = useStyles();

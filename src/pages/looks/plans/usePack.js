@@ -4,7 +4,7 @@ import { TravelActions } from '../../../actions';
 import { useEditGuard, useTask } from '../../../hooks';
 import { isOwned } from '../../../records';
 
-/** The ids of those of `pieces` that she owns, each once. */
+/** The ids of those of `pieces` that are owned, without duplicates. */
 export const packableIdsOf = pieces => [...new Set(pieces.filter(isOwned).map(({ id }) => id))];
 
 /** Gives a function that puts pieces on the travel list, and resolves to whether that worked. */

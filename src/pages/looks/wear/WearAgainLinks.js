@@ -11,7 +11,9 @@ import { AppText, IconAction, Touchable } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { useWearAgain } from './useWearAgain';
 
-/** A card's ways to repeat its look. They are links, as a button costs a list several times the views. */
+/**
+ * The links that repeat a card's look. Buttons would mount several times as many views in a list.
+ */
 export const WearAgainLinks = ({ look }) => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();

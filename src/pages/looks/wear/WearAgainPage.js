@@ -11,7 +11,7 @@ import { useDayMarks } from '../log/useDayMarks';
 import { useWearAgain } from './useWearAgain';
 import { withLook } from '../withLook';
 
-/** Logs a look's pieces on every past day that she ticks. Days that have a look show it. */
+/** Logs a look's pieces on every past day that the user ticks. Days that have a look show it. */
 const WearAgainDays = ({ look }) => {
   const { t } = useTranslation('looks');
   const wearAgain = useWearAgain();

@@ -4,7 +4,9 @@ import { formatDate } from '../../../localization';
 import { arrivalAfter } from '../../../records';
 import { useDialogs } from '../../../widgets';
 
-/** Gives a function that resolves to true, after a question if a piece came to her after `day`. */
+/**
+ * Gives a function that resolves to whether to go on. It asks if a piece was acquired after `day`.
+ */
 export const useConfirmAcquired = () => {
   const { t } = useTranslation('looks');
   const { confirm } = useDialogs();

@@ -16,8 +16,8 @@ import { namesOfPieces } from '../lookText';
 import { useOpenLook } from '../useOpenLook';
 
 /**
- * Logs a piece for today: if she agrees, in one of today's looks or through today's plan for it.
- * Once worn, it opens that look instead.
+ * Logs a piece as worn today. The user may add it to one of today's looks, or confirm today's plan
+ * that has it. If the piece is already in a look of today, that look is opened instead.
  */
 export const useWearToday = piece => {
   const { t } = useTranslation('looks');

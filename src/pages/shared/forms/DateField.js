@@ -12,7 +12,9 @@ import { IconAction, TextField, useDialogs } from '../../../widgets';
 // Each is the keypad that has digits and their separators.
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' });
 
-/** A date that is typed or picked. Once she stops typing it shows as it was read, in the region's form. */
+/**
+ * A date that is typed or picked. After typing, it is shown as it was read, in the region's form.
+ */
 export const DateField = ({ label, value, isRough, mayBeFuture, onChange, ...props }) => {
   const { t } = useTranslation();
   const { pickDate } = useDialogs();

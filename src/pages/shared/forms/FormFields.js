@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { createContext, Fragment, use, useMemo, useState } from 'react';
 
-import { EqualCells } from '../../../widgets';
+import { EqualColumns } from '../../../widgets';
 import { FieldSuggestions } from './FieldSuggestions';
 import { FormField } from './FormField';
 
@@ -28,7 +28,7 @@ export const FormFields = ({ form, layout }) => {
     const suggesting = fields.find(field => field.suggests && pathOf(field) === focusedPath);
     return (
       <Fragment key={keys[0]}>
-        <EqualCells least={keys.length > 2 ? 70 : 140}>
+        <EqualColumns minWidth={keys.length > 2 ? 70 : 140}>
           {fields.map(field => (
             <FormField
               key={field.key}
@@ -42,7 +42,7 @@ export const FormFields = ({ form, layout }) => {
               onFocus={setFocusedPath}
             />
           ))}
-        </EqualCells>
+        </EqualColumns>
         {suggesting?.kind === 'text' && (
           <FieldSuggestions
             pool={suggesting.suggests}

@@ -28,13 +28,13 @@ export const FormPage = ({
 
   const saveThen = async next => {
     if (confirmSave && !(await confirmSave())) return;
-    form.holdDraft();
+    form.cancelDraftWrite();
     const { id, values, opened } = form;
     const { isDone, value, error, problems } = await run(save({ id, values, opened }));
     if (isDone || error) form.setProblems(problems ?? {});
-    if (error && form.isDirty) form.keepNow();
+    if (error && form.isDirty) form.storeDraftNow();
     if (!isDone) return;
-    // Undoing a new record would erase all that was typed at one stray tap.
+    // A new record gets no Undo, as one stray tap would erase all that was typed.
     notify(savedMessage, !value.isNew && value.changes);
     next();
   };

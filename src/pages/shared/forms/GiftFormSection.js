@@ -20,7 +20,8 @@ export const GiftFormSection = ({ form }) => {
   const giftKind = form.values.giftKind || 'gift';
   const isOn = !isFormBlank(GIFT_FIELDS, form.values);
 
-  // An older gift has no kind. It gains one when edited, and so outlasts its last detail.
+  // A gift from an older release has no kind. Editing sets one, so that the piece stays a gift when
+  // its last detail is cleared.
   const setValue = (key, value) => {
     form.setValue('giftKind', giftKind);
     form.setValue(key, value);

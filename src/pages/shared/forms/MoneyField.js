@@ -12,7 +12,7 @@ import { currencyMarksOf, foreignCurrencyOf, withoutCurrencyMarks } from '../../
 import { AppText, TextField, Touchable } from '../../../widgets';
 import { useCurrencyChooser } from '../useCurrencyChooser';
 
-/** Under "Hide amounts" it shows its text only once she taps it. */
+/** Under "Hide amounts", the input shows its text only once the user taps it. */
 const AmountInput = ({ value, onFocus, ...props }) => {
   const { t } = useTranslation('piece');
   const [isRevealed, setIsRevealed] = useState(!value);
@@ -33,8 +33,8 @@ const AmountInput = ({ value, onFocus, ...props }) => {
 AmountInput.propTypes = { value: PropTypes.string.isRequired, onFocus: PropTypes.func };
 
 /**
- * An amount and its currency, which she can type or, as a keypad has no signs, pick. A foreign
- * amount asks what it was in her own currency.
+ * An amount and its currency. The currency can be typed, or picked, as a number keypad has no
+ * signs. A foreign amount also asks for its value in the collection's currency.
  */
 export const MoneyField = ({ label, value, onChange, ...props }) => {
   const { t } = useTranslation('piece');
@@ -42,7 +42,8 @@ export const MoneyField = ({ label, value, onChange, ...props }) => {
   const ownCurrency = useSelector(selectCurrency);
   const { text, ownText } = textsOfMoneyInput(value);
   const foreign = foreignCurrencyOf(text, ownCurrency);
-  // A picked currency leads the form's text but not the input's, and outlasts an emptied input.
+  // A picked currency starts the form's text but is not shown in the input, and stays picked when
+  // the input is emptied.
   const [picked, setPicked] = useState(text.startsWith(`${foreign} `) ? foreign : undefined);
   const typed = picked ? text.replace(`${picked} `, '') : text;
   const currency = foreign ?? picked ?? ownCurrency;

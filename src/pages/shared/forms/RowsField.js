@@ -10,8 +10,8 @@ import { ActionButton, AppText, IconAction, SectionCard } from '../../../widgets
 import { FormFields } from './FormFields';
 
 /**
- * A repeatable group of fields. With `summaryOf`, a saved row is folded to that line until she asks
- * to correct it, so that a new entry is never typed over an old one.
+ * A repeatable group of fields. With `summaryOf`, a saved row is folded to that line until the user
+ * asks to correct it, so that a new entry is never typed over an old one.
  */
 export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf, newRow = {} }) => {
   const { t } = useTranslation();

@@ -33,8 +33,8 @@ export const useFormPhotos = (form, isSingle) => {
 
   // Android may end the app while the camera is in front.
   const beforeOpening = () => {
-    form.holdDraft();
-    return form.keepNow();
+    form.cancelDraftWrite();
+    return form.storeDraftNow();
   };
   const add = () =>
     whileSaveWaits(() => takePhotos({ isMultiple: !isSingle, beforeOpening }).then(append));

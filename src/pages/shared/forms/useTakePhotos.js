@@ -6,8 +6,8 @@ import { UserError } from '../../../utilities';
 import { usePhotoSources } from './usePhotoSources';
 
 /**
- * `takePhotos` asks where from, and resolves to the new photos' file names. `beforeOpening` runs once
- * she has chosen. `cancel` gives up on pictures that are slow to come.
+ * `takePhotos` asks for a source, and resolves to the new photos' file names. `beforeOpening` runs
+ * once the source is chosen. `cancel` stops waiting for pictures that are slow to load.
  */
 export const useTakePhotos = () => {
   const { t } = useTranslation();

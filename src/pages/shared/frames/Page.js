@@ -6,7 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { ADD_BUTTON_SIZE, SPACE, TAB_BAR_HEIGHT } from '../../../globalStyles';
 import { IconAction, NoticeClearanceContext, PageFrame } from '../../../widgets';
 
-/** Inside the tabs, holds what ends every header. Elsewhere it is null, and pages get a back arrow. */
+/**
+ * Inside the tabs, the element at the end of every header. Elsewhere it is null, and pages get a
+ * back arrow.
+ */
 export const TabHeaderContext = createContext(null);
 
 /** Every page's outer frame. Takes the props of `PageFrame`, and keeps notices off its buttons. */

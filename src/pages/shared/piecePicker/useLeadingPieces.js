@@ -4,11 +4,10 @@ import { useStore } from 'react-redux';
 import { selectPiecesThatGoWith } from '../../../selectors';
 
 /**
- * The pieces that stand first in the picker, as `{ ids, reasons, reorders }`: those chosen when it
- * opened, then `firstIds`. With `isSuggesting`, what goes with the chosen comes between the two.
- *
- * Tiles move as little as they can. Only a piece from further down that brings new suggestions
- * reorders them; any other tick adds behind the leading pieces, or changes nothing.
+ * The pieces that come first in the picker, as `{ ids, reasons, reorders }`: those chosen when it
+ * opened, then `firstIds`. With `isSuggesting`, pieces that go with the chosen ones come between
+ * the two. So that tiles move little, they are reordered only when a piece from outside this group
+ * is ticked and brings new suggestions. Any other tick adds its suggestions at the group's end.
  */
 export const useLeadingPieces = (selected, firstIds, isSuggesting) => {
   const store = useStore();

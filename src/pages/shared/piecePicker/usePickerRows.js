@@ -17,7 +17,8 @@ const NO_FILTERS = { query: '' };
 
 /**
  * The picker's `rows`, each `{ id, piece }`, under its `filters`: the leading pieces, then the
- * recently worn, then the rest. A piece that she no longer owns is there only if it came chosen.
+ * recently worn, then the rest. A piece that is no longer owned is listed only if it was chosen
+ * when the picker opened.
  */
 export const usePickerRows = ({ selected, leadingIds, hiddenIds }) => {
   const entries = useSelector(selectEntriesByLastWorn);

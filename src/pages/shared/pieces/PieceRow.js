@@ -12,8 +12,8 @@ export const useLocationName = piece =>
   useSelector(state => selectLabels(state).location.byId.get(piece.locationId)?.name);
 
 /**
- * A piece with its designer and, while it is hers, its location, which opens its page. Props of `ItemRow` replace any of
- * that; `onPress` and `onLongPress` get the piece's id.
+ * A row that opens a piece's page. It shows the designer and, for an owned piece, the location.
+ * Props of `ItemRow` replace any of that; `onPress` and `onLongPress` get the piece's id.
  */
 export const PieceRow = memo(({ piece, onPress, onLongPress, ...props }) => {
   const navigation = useNavigation();

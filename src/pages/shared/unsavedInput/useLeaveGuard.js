@@ -2,20 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useHeldPage } from '../../../hooks';
+import { useKeepOpenAfterUnlock } from '../../../hooks';
 import { useDialogs } from '../../../widgets';
 
 /**
- * While `isDirty`, the page is held and Back asks first; `question` replaces any of the dialog's
- * props. `onLeave` runs however the page goes. Returns `leave(go)`, which leaves without asking:
- * by `go()`, or else back.
+ * While `isDirty`, Back asks first and the page stays open after unlocking. `question` replaces any
+ * of the dialog's props. `onLeave` runs however the page is left. Returns `leave(go)`, which leaves
+ * without asking: by `go()`, or else back.
  */
 export const useLeaveGuard = (isDirty, { question, onLeave } = {}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useDialogs();
   const isLeaving = useRef(false);
-  useHeldPage(isDirty);
+  useKeepOpenAfterUnlock(isDirty);
 
   useEffect(() =>
     navigation.addListener('beforeRemove', async event => {

@@ -5,9 +5,9 @@ import { isSameValue } from '../../../utilities';
 import { useLeaveGuard } from './useLeaveGuard';
 
 /**
- * State for what she enters on a page that is not a form, such as a picker's ticks. While it differs
- * from `initial`, it survives the lock, the paywall and a restart, and Back asks. It and the route's
- * params must be JSON. `leave` and `question` are as in `useLeaveGuard`.
+ * State for what the user enters on a page that is not a form, such as a picker's ticks. While it
+ * differs from `initial`, it survives the lock, the paywall and a restart, and Back asks. It and
+ * the route's params must be JSON. `leave` and `question` are as in `useLeaveGuard`.
  */
 export const useUnsavedInput = (initial, { question } = {}) => {
   const resumed = useResumedDraft();

@@ -4,13 +4,13 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { scalable, SPACE } from '../globalStyles';
 
-/** Children side by side in equal widths. They stack where one would be narrower than `least`. */
-export const EqualCells = ({ least, children }) => {
-  const flexBasis = scalable(least * useWindowDimensions().fontScale);
+/** Children side by side in equal widths. They stack where one would be narrower than `minWidth`. */
+export const EqualColumns = ({ minWidth, children }) => {
+  const flexBasis = scalable(minWidth * useWindowDimensions().fontScale);
   return (
     <View style={styles.row}>
       {Children.toArray(children).map(child => (
-        <View key={child.key} style={[styles.cell, { flexBasis }]}>
+        <View key={child.key} style={[styles.column, { flexBasis }]}>
           {child}
         </View>
       ))}
@@ -18,13 +18,13 @@ export const EqualCells = ({ least, children }) => {
   );
 };
 
-EqualCells.propTypes = { least: PropTypes.number.isRequired, children: PropTypes.node };
+EqualColumns.propTypes = { minWidth: PropTypes.number.isRequired, children: PropTypes.node };
 
 /** Buttons of one width and one height. */
 export const ButtonRow = ({ children }) => (
-  <EqualCells least={130}>
+  <EqualColumns minWidth={130}>
     {Children.toArray(children).map(button => cloneElement(button, { style: styles.tall }))}
-  </EqualCells>
+  </EqualColumns>
 );
 
 ButtonRow.propTypes = { children: PropTypes.node };
@@ -32,5 +32,5 @@ ButtonRow.propTypes = { children: PropTypes.node };
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.medium },
   tall: { flexGrow: 1 },
-  cell: { flexGrow: 1, flexShrink: 1, gap: SPACE.small },
+  column: { flexGrow: 1, flexShrink: 1, gap: SPACE.small },
 });

@@ -27,8 +27,8 @@ const useProportion = photoName => {
   return proportion;
 };
 
-/** One page of Show. A long story scrolls, and a piece without a photo is set as a title page. */
-export const ShowSlide = memo(({ gift, width, height, isCurrent }) => {
+/** One page of the slideshow. A long story scrolls, and a piece without a photo is a title page. */
+export const Slide = memo(({ gift, width, height, isCurrent }) => {
   const { t } = useTranslation('gifts');
   const { name, photoName, captionParts, story } = albumPageOf(gift);
   const proportion = useProportion(photoName);
@@ -75,7 +75,7 @@ export const ShowSlide = memo(({ gift, width, height, isCurrent }) => {
   );
 });
 
-ShowSlide.propTypes = {
+Slide.propTypes = {
   gift: PropTypes.object.isRequired,
   width: PropTypes.number.isRequired,
   height: PropTypes.number.isRequired,

@@ -7,27 +7,31 @@ import { selectHasUnseenDamage, selectIsOpening } from '../selectors';
 import { WhenReadyContext } from '../widgets';
 
 /**
- * While the store holds only the first page, her latest press waits, so no other page or dialog
- * can open on a part of the collection. If reading the rest finds damage, its report opens instead.
+ * While the store has only the first page of records, the user's latest press is delayed, so that
+ * no other page or dialog opens on a partial collection. If reading the rest finds damage, the
+ * damage report opens instead.
  */
-export const HeldWhileOpening = ({ navigation, children }) => {
+export const DelayPressesWhileOpening = ({ navigation, children }) => {
   const store = useStore();
   const isOpening = useSelector(selectIsOpening);
-  const held = useRef(isOpening ? {} : null);
+  const delayed = useRef(isOpening ? {} : null);
 
   useEffect(() => {
-    if (isOpening || !held.current) return;
-    const { press } = held.current;
-    held.current = null;
+    if (isOpening || !delayed.current) return;
+    const { press } = delayed.current;
+    delayed.current = null;
     if (selectHasUnseenDamage(store.getState())) navigation.navigate(ROUTES.damage);
     else press?.();
   }, [isOpening, store, navigation]);
 
   const whenReady = useCallback(press => {
-    if (held.current) held.current = { press };
+    if (delayed.current) delayed.current = { press };
     else press();
   }, []);
   return <WhenReadyContext value={whenReady}>{children}</WhenReadyContext>;
 };
 
-HeldWhileOpening.propTypes = { navigation: PropTypes.object.isRequired, children: PropTypes.node };
+DelayPressesWhileOpening.propTypes = {
+  navigation: PropTypes.object.isRequired,
+  children: PropTypes.node,
+};

@@ -2,19 +2,20 @@ import PropTypes from 'prop-types';
 import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import { keepCellOrder } from './keepCellOrder';
+import { keepRowOrder } from './keepRowOrder';
 
 /**
- * FlashList's cell. A size is reported a moment after drawing, and FlashList throws "index out of
- * bounds" if the row has gone by then, so a report for a row no longer in this cell is dropped.
+ * The view around each FlashList row. A size is reported a moment after drawing, and FlashList
+ * throws "index out of bounds" if the row has gone by then. So a report for a row that this view no
+ * longer shows is dropped.
  */
-export const ListCell = ({ ref, index, onLayout, ...props }) => {
-  const cell = useRef();
-  useImperativeHandle(ref, () => cell.current, []);
+export const RowContainer = ({ ref, index, onLayout, ...props }) => {
+  const view = useRef();
+  useImperativeHandle(ref, () => view.current, []);
   const shownIndex = useRef();
   useLayoutEffect(() => {
     shownIndex.current = index;
-    keepCellOrder(cell.current, index);
+    keepRowOrder(view.current, index);
     return () => {
       shownIndex.current = undefined;
     };
@@ -22,13 +23,13 @@ export const ListCell = ({ ref, index, onLayout, ...props }) => {
   return (
     <View
       {...props}
-      ref={cell}
+      ref={view}
       onLayout={event => shownIndex.current === index && onLayout(event)}
     />
   );
 };
 
-ListCell.propTypes = {
+RowContainer.propTypes = {
   ref: PropTypes.object,
   index: PropTypes.number.isRequired,
   onLayout: PropTypes.func.isRequired,

@@ -1,2 +1,2 @@
 /** A phone's screen reader and keyboard go by position on screen, so there is nothing to do. */
-export const keepCellOrder = () => {};
+export const keepRowOrder = () => {};

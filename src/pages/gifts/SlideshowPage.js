@@ -8,10 +8,10 @@ import { COLUMN_WIDTH, VIEWER_COLORS } from '../../globalStyles';
 import { selectAlbum } from '../../selectors';
 import { LiveText } from '../../widgets';
 import { ViewerAction, ViewerFrame } from '../shared';
-import { ShowSlide } from './ShowSlide';
+import { Slide } from './Slide';
 
 /** An album as full-screen pages to swipe through. The buttons and arrow keys turn them too. */
-export const ShowPage = () => {
+export const SlideshowPage = () => {
   const { t } = useTranslation('gifts');
   const { source } = useRoute().params;
   const { gifts } = useSelector(state => selectAlbum(state, source));
@@ -61,7 +61,7 @@ export const ShowPage = () => {
         showsHorizontalScrollIndicator={false}
         data={gifts}
         renderItem={({ item, index: at }) => (
-          <ShowSlide gift={item} {...{ width, height }} isCurrent={at === index} />
+          <Slide gift={item} {...{ width, height }} isCurrent={at === index} />
         )}
         getItemLayout={(data, at) => ({ index: at, length: width, offset: width * at })}
         // Each page holds a whole photo, so only its neighbours are kept drawn.
