@@ -12,7 +12,7 @@ const show = (key, piece) =>
 
 test('every kind says how it is shown and checked', () => {
   Object.values(FIELD_KINDS).forEach(kind =>
-    expect(kind).toMatchObject({ show: expect.any(Function), holds: expect.any(Function) })
+    expect(kind).toMatchObject({ show: expect.any(Function), isValid: expect.any(Function) })
   );
 });
 
