@@ -1,9 +1,11 @@
 // Checks the phone side as far as is possible without Xcode or the Android SDK.
 const assert = require('node:assert/strict');
 const { execFile } = require('node:child_process');
-const { mkdirSync, readFileSync, statSync } = require('node:fs');
+const { mkdirSync, readFileSync, rmSync, statSync } = require('node:fs');
 const { join } = require('node:path');
 const { promisify } = require('node:util');
+
+const { SHARED_FOLDER } = require('./sharedCompile/transformer');
 
 const ROOT = join(__dirname, '..');
 const PLATFORMS = ['ios', 'android'];
@@ -21,6 +23,8 @@ const run = async (command, args) =>
 
 const reactNative = (command, options = {}) =>
   run(process.execPath, [
+    // Babel makes much short-lived garbage, which a larger young generation collects less often.
+    '--max-semi-space-size=64',
     join(ROOT, 'node_modules/react-native/cli.js'),
     command,
     ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]),
@@ -47,6 +51,7 @@ const compile = async platform => {
     platform,
     dev: false,
     minify: false,
+    config: join(__dirname, 'sharedCompile/metro.config.js'),
     'entry-file': 'index.js',
     'bundle-output': bundle,
     'assets-dest': join(folder, 'assets'),
@@ -55,13 +60,16 @@ const compile = async platform => {
     platform !== 'ios' || !readFileSync(bundle, 'utf8').includes('RNGoogleSignin'),
     'The iOS bundle holds Google sign-in, which is not linked there and throws on import.'
   );
-  await run(HERMESC, ['-w', '-O', '-emit-binary', '-out', bytecode, bundle]);
+  await run(HERMESC, ['-w', '-O0', '-emit-binary', '-out', bytecode, bundle]);
   console.log(`${platform}: ${(statSync(bytecode).size / 1e6).toFixed(1)} MB of Hermes bytecode.`);
 };
 
 const check = async () => {
   await checkAutolinking();
-  await Promise.all(PLATFORMS.map(compile));
+  rmSync(SHARED_FOLDER, { recursive: true, force: true });
+  mkdirSync(SHARED_FOLDER, { recursive: true });
+  // One after the other, so that the second can reuse what the first has compiled.
+  for (const platform of PLATFORMS) await compile(platform);
 };
 
 check().catch(error => {

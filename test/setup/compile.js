@@ -1,7 +1,7 @@
 // Jest's transformer. SWC is many times faster than Babel, which only the worklets need.
 const { createHash } = require('node:crypto');
 const { readFileSync } = require('node:fs');
-const { extname, join, relative } = require('node:path');
+const { basename, extname, join, relative } = require('node:path');
 
 const ROOT = join(__dirname, '../..');
 const HAS_WORKLETS = /'worklet'|from 'react-native-(reanimated|worklets)'/;
@@ -24,6 +24,7 @@ const parserFor = (source, path) => {
 const compileWithSwc = (source, path) =>
   require('@swc/core').transformSync(source, {
     filename: path,
+    sourceFileName: basename(path),
     swcrc: false,
     isModule: 'unknown',
     sourceMaps: !path.startsWith('node_modules'),
