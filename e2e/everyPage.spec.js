@@ -4,8 +4,6 @@ const { control, openApp, shown } = require('./support/app');
 const { openShowcase } = require('./support/showcase');
 const { tour } = require('./support/tour');
 
-test.describe.configure({ timeout: 240_000 });
-
 test('a full tour passes axe, and asks for nothing beyond its own address', async ({
   page,
   baseURL,

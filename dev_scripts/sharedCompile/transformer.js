@@ -13,7 +13,7 @@ const SHARED_FOLDER = join(__dirname, '../../build/compiled');
 
 const transform = async (config, root, path, source, options) => {
   const compile = () => metro.transform(config, root, path, source, options);
-  if (options.type === 'asset' || source.includes('Platform')) return compile();
+  if (options.type === 'asset' || /\bPlatform\b/.test(source)) return compile();
 
   const file = join(SHARED_FOLDER, createHash('sha1').update(path).digest('hex'));
   if (existsSync(file)) return JSON.parse(readFileSync(file, 'utf8'));

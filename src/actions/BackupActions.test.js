@@ -25,7 +25,6 @@ import {
 } from '../selectors';
 import { commitEdits, storeBatch } from '../store';
 import { BACKUP_LIMITS } from '../transfer/backup/backupFormat';
-import { wait } from '../utilities';
 import { BackupActions } from './BackupActions';
 import { DeletedActions, RecordActions, StartupActions, SyncActions } from '.';
 
@@ -118,11 +117,14 @@ describe('backing up', () => {
 
   test('a backup that ends behind the lock is shared only once that is open', async () => {
     const app = await filled();
+    jest.useFakeTimers();
     const backingUp = backUp(app, { onProgress: () => app.dispatch(lockMoved('password')) });
-    await wait(500);
+    await jest.advanceTimersByTimeAsync(5000);
     expect(temporaryFiles(app)).toHaveLength(1);
     expect(app.device.saved).toEqual([]);
     app.dispatch(lockMoved('open'));
+    await jest.runOnlyPendingTimersAsync();
+    jest.useRealTimers();
     await backingUp;
     expect(app.device.saved).toHaveLength(1);
   });

@@ -2,11 +2,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
-import { closeScreens, control, openApp, settle, tap, text } from '../support/screenApp';
+import { closeScreens, control, openApp, tap, text } from '../support/screenApp';
 
 const BACKUP = readFileSync(join(__dirname, '../fixtures/format-1/backup.zip'));
 
@@ -98,6 +98,5 @@ test('a foreign file is refused with the reason, and its copy is removed', async
   await text(/This file is not a Jewelry Inventory backup/);
   expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull();
   await tap('Back');
-  await settle(1000);
-  expect(phone.files()).toEqual([]);
+  await waitFor(() => expect(phone.files()).toEqual([]));
 });

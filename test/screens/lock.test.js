@@ -1,5 +1,5 @@
 /** @alsoOnAndroid */
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 
 import { phone } from '../setup/phone';
@@ -112,7 +112,7 @@ test('five wrong tries bring a wait that counts down', async () => {
   expect(await control('Unlock')).toBeDisabled();
 
   uptime += 1000;
-  await settle(1100);
+  await waitFor(async () => expect(await control('Unlock')).toBeEnabled());
   await enter(PASSWORD);
   await text(RING);
 });

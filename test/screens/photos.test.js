@@ -1,4 +1,9 @@
 /** @alsoOnAndroid */
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { control, fill, openApp, settle, tap, text } from '../support/screenApp';
@@ -51,4 +56,30 @@ test('a form takes several photos, gives up on a slow one, and gets one back aft
   await relaunch();
   await control('Photo 3');
   expect(storedPhotos()).toHaveLength(3);
+});
+
+test('acceptance check 11: a photo zooms up to 5x, and a double tap resets it', async () => {
+  const zoom = () => getAnimatedStyle(screen.getByTestId('zoomed-photo')).transform[2].scale;
+  const perform = async (gesture, ...updates) => {
+    const events = [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      ...updates,
+      { state: State.END },
+    ];
+    act(() => fireGestureHandler(getByGestureTestId(gesture), events));
+    await settle();
+  };
+  await openApp();
+  phone.nextPhoto();
+  await tap('Add jewelry', 'Add photo', 'Take a photo');
+  await control('Photo 1');
+  await fill({ Name: 'Ring' });
+  await tap('Save', /^Ring/, 'Open photo');
+  await screen.findByTestId('zoomed-photo');
+
+  await perform('pinch', { scale: 9 });
+  await waitFor(() => expect(zoom()).toBe(5));
+  await perform('double-tap');
+  await waitFor(() => expect(zoom()).toBe(1));
 });

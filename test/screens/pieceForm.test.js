@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
@@ -85,8 +85,7 @@ test('leaving a changed form asks first, and discarding leaves no photo behind',
   expect(storedPhotos()).toHaveLength(1);
   await tap('Back', 'Discard');
   await control('Add jewelry');
-  await settle(100);
-  expect(storedPhotos()).toEqual([]);
+  await waitFor(() => expect(storedPhotos()).toEqual([]));
   await relaunch();
   expect(await control('Add jewelry')).toBeOnTheScreen();
 });

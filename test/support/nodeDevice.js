@@ -176,8 +176,9 @@ export const createNodeDevice = ({
     flags: jsonFilesIn(subfolder('flags'), writeWhole),
     secrets: jsonFilesIn(subfolder('secrets'), writeWhole),
     hashing: {
-      scrypt: async (password, salt, cost) =>
-        scryptSync(password, salt, 32, { ...cost, maxmem: 2 ** 28 }).toString('hex'),
+      // The hash still depends on the cost, but is quick. The phone's adapter is tested at full cost.
+      scrypt: async (password, salt, { N, r, p }) =>
+        scryptSync(password, `${salt} ${N}`, 32, { N: 16, r, p }).toString('hex'),
       sha256: data => createHash('sha256').update(data).digest('hex'),
     },
     biometrics: { isAvailable: async () => false, checkOwner: async () => 'absent' },

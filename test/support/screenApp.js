@@ -11,10 +11,11 @@ import {
 
 import { createDevice } from '../../src/device';
 import { App } from '../../src/main';
-import { wait } from '../../src/utilities';
 import { startHeadlessApp } from './headlessApp';
+import { advanceTimers } from './screenTimers';
 
 const PRESSABLE_ROLES = /^(button|tab|radio|checkbox|switch)$/;
+const DRAW_EVERY_MS = 20;
 
 // Every `findBy` and `waitFor` gets this limit, which only a failing test reaches.
 configure({ asyncUtilTimeout: 60000 });
@@ -35,10 +36,11 @@ const countingWrites = device => ({
   },
 });
 
-/** Lets queued work finish and reach the screen, however slow the machine's database is. */
-export const settle = async (milliseconds = 20) => {
-  await act(() => wait(milliseconds));
-  if (writesUnderWay > 0) await settle();
+/** Moves the app's timers forward without waiting, and lets queued writes reach the screen. */
+export const settle = async (milliseconds = DRAW_EVERY_MS) => {
+  for (let passed = 0; passed < milliseconds || writesUnderWay > 0; passed += DRAW_EVERY_MS) {
+    await act(() => advanceTimers(DRAW_EVERY_MS));
+  }
 };
 
 const wordsIn = node => {

@@ -1,8 +1,6 @@
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-import { wait } from '../../src/utilities';
-
 // Drive's pages hold 100 files unless asked for more. These are a fiftieth of that, so lists page.
 const pageSizeFor = query => Number(query.get('pageSize') ?? 100) / 50;
 const STATUS_WORDS = { 401: 'UNAUTHENTICATED', 403: 'PERMISSION_DENIED' };
@@ -39,7 +37,7 @@ export const startDriveServer = async () => {
   const drive = {
     files: [],
     token: 'token-1',
-    delay: 0,
+    beforeAnswer: () => {},
     listRequests: 0,
     refuse: (test, status, reason) => refusals.push({ test, status, reason }),
     recover: () => {
@@ -88,7 +86,7 @@ export const startDriveServer = async () => {
 
   const server = createServer(async (request, response) => {
     const body = await buffer(request);
-    if (drive.delay) await wait(drive.delay);
+    drive.beforeAnswer();
     const [status, content] = answer(request, body);
     response.writeHead(status).end(Buffer.isBuffer(content) ? content : JSON.stringify(content));
   });

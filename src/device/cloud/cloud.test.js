@@ -202,8 +202,9 @@ const testDrive = () => {
 
   test('an answer slower than the library’s own limit of 3 seconds is waited for', async () => {
     await a.cloud.isSignedIn();
-    google.drive.delay = 3100;
-    expect(await a.cloud.list()).toEqual([]);
+    jest.useFakeTimers({ advanceTimers: true });
+    google.drive.beforeAnswer = () => jest.advanceTimersByTime(3100);
+    expect(await a.cloud.list().finally(jest.useRealTimers)).toEqual([]);
   });
 };
 
