@@ -2,7 +2,7 @@ import { waitUntilUnlocked } from '../authentication';
 import {
   selectCollection,
   selectDeviceId,
-  selectPhotoNamesInUse,
+  selectFileNamesInUse,
   selectSettledIds,
   selectTables,
 } from '../selectors';
@@ -26,8 +26,8 @@ const restoreTargetOf = (state, device) => ({
 });
 
 /**
- * Saves the records and conflict copies, and nothing that belongs to this device. Resolves to
- * `{ madeAt, parts, missingFiles }`, or to null if she did not save it. Here and below, `task` is
+ * Saves the records and conflict copies, and nothing that belongs to this device. Resolves to `{
+ * madeAt, parts, missingFiles }`, or to null if the user did not save it. Here and below, `task` is
  * `{ signal, onProgress }`.
  */
 const backUp =
@@ -42,7 +42,7 @@ const backUp =
     return made;
   };
 
-/** Resolves to the file that she chose, which the caller must close, or to null. */
+/** Resolves to the chosen file, which the caller must close, or to null. */
 const choose =
   () =>
   (dispatch, getState, { device }) =>
@@ -84,7 +84,7 @@ const restore =
       }
       return plan.clash || isEmptyBatch(plan.batch) ? null : plan.batch;
     });
-    const isNamed = name => selectPhotoNamesInUse(getState()).has(name);
+    const isNamed = name => selectFileNamesInUse(getState()).has(name);
     const copying = { backup, names, photos: device.photos, isNamed };
     const stored = await copyFilesThen(copying, () => dispatch(merge), task);
     if (names.length > 0) dispatch(photosArrived());

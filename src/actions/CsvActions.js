@@ -8,13 +8,13 @@ import {
   selectPieces,
   selectRecord,
 } from '../selectors';
-import { commitEdits, removeUnusedPhotos, todayOn } from '../store';
+import { commitEdits, removeUnusedFiles, todayOn } from '../store';
 import { planImport, readSheet, storePictures, writeCsv } from '../transfer';
 import { isSameValue, UserError } from '../utilities';
 
 export { decideRows } from '../transfer';
 
-/** A file may set the currency only where the owner has not, and no amount would be relabelled. */
+/** A file may set the currency only where the user has not, and no amount would be relabelled. */
 const canChangeCurrency = (state, locale) =>
   (selectCurrencySetting(state).updatedAt === 0 || selectCurrency(state) === locale.currency) &&
   !selectAllRecords(state).some(hasAmount);
@@ -59,12 +59,12 @@ const piecesToAdd = (state, plan, photosByRow, newId) =>
     const photos = photosByRow.get(row);
     const piece = photos ? { ...row.piece, photos } : row.piece;
     const stored = selectRecord(state, 'jewelry', piece.id);
-    // She may add a row although its piece is here, and it is then another piece.
+    // The user may add a row although its piece already exists, and it then gets a new id.
     if (row.kind === 'copy' || (stored && row.kind !== 'new')) return { ...piece, id: newId() };
     return !stored || isUndone(stored) ? piece : [];
   });
 
-/** A piece is updated only while it still is, in those fields, what she was shown. */
+/** A piece is updated only if the affected fields are still as the preview showed them. */
 const piecesToUpdate = (state, plan, photosByRow) =>
   plan.updated.flatMap(row => {
     const current = selectRecord(state, 'jewelry', row.stored.id);
@@ -117,7 +117,7 @@ const importPlan =
       );
       return { changes, unreadablePictures };
     } finally {
-      await dispatch(removeUnusedPhotos(fileNames));
+      await dispatch(removeUnusedFiles(fileNames));
     }
   };
 

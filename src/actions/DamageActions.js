@@ -1,13 +1,13 @@
 import { waitUntilUnlocked } from '../authentication';
-import { selectDamage, selectPhotoNamesInUse } from '../selectors';
-import { removeUnusedPhotos, storeBatch, todayOn } from '../store';
+import { selectDamage, selectFileNamesInUse } from '../selectors';
+import { removeUnusedFiles, storeBatch, todayOn } from '../store';
 
 /** What is still kept: `{ hasFile, photoCount }`, counting the photos that no record names. */
 const findKept =
   () =>
   async (dispatch, getState, { device }) => {
     const names = await device.photos.list();
-    const used = selectPhotoNamesInUse(getState());
+    const used = selectFileNamesInUse(getState());
     return {
       hasFile: await device.damagedDatabase.exists(),
       photoCount: names.filter(name => !used.has(name)).length,
@@ -45,7 +45,7 @@ const eraseKept =
     // An empty batch writes any deferred ones, so what was salvaged is safe before its file goes.
     await dispatch(storeBatch({}));
     await device.damagedDatabase.remove();
-    await dispatch(removeUnusedPhotos(await device.photos.list()));
+    await dispatch(removeUnusedFiles(await device.photos.list()));
     return dispatch(storeBatch({ local: { damage: null } }));
   };
 

@@ -39,14 +39,18 @@ const purgeExpired =
       })
     );
 
-/** Adds the wishes that these pieces were bought from, which keep a hidden copy of photo and notes. */
+/**
+ * Adds the wishes that these pieces were bought from, which keep a hidden copy of photo and notes.
+ */
 const withTheirWishes = (state, records) => {
   const ids = new Set(records.map(({ id }) => id));
   const wishes = selectTable('wishItem')(state).rows.filter(wish => ids.has(wish.boughtAsId));
   return records.concat(wishes.filter(isAwaitingErasure));
 };
 
-/** Erases these deleted records for good, with their files. One that came back meanwhile is spared. */
+/**
+ * Erases these deleted records for good, with their files. One that came back meanwhile is spared.
+ */
 const eraseNow =
   records =>
   async (dispatch, getState, { device }) => {

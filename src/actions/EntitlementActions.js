@@ -12,7 +12,7 @@ const canEditNow =
   (dispatch, getState, { device }) =>
     selectCanEdit(getState(), device.now());
 
-/** Takes the store's answer, and resolves to whether it allows editing. */
+/** Takes the app store's answer, and resolves to whether it allows editing. */
 const accept =
   ({ state, expiresAt, checkedAt }) =>
   async (dispatch, getState, { device }) => {
@@ -24,8 +24,8 @@ const accept =
   };
 
 /**
- * Asks the store, and resolves to whether it answered that she may edit. Never rejects: until an
- * answer comes, the cached one stands.
+ * Asks the app store, and resolves to whether it answered that editing is allowed. Never rejects:
+ * until an answer comes, the cached one stands.
  */
 const check =
   () =>

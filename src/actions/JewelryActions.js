@@ -82,7 +82,10 @@ const addPhotos = (id, fileNames) =>
     }))
   );
 
-/** `change` is `{ addedIds, removedIds }`: the pieces that now go with this one, and those that no longer do. */
+/**
+ * `change` is `{ addedIds, removedIds }`: the pieces that now go with this one, and those that no
+ * longer do.
+ */
 const editSet = (id, change) =>
   commitEdits(state => {
     const pieces = changeSet(id, change, selectTable('jewelry')(state));

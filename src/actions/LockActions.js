@@ -87,7 +87,7 @@ const isOwner = async (device, message) => {
   return outcome === 'passed' || outcome === 'absent';
 };
 
-/** On a restored phone, the device's owner stands in for the password that stayed behind. */
+/** A phone's backup leaves out the password, so on a restored phone its own unlock is asked for. */
 const confirmOwner =
   () =>
   async (dispatch, getState, { device }) => {

@@ -10,9 +10,9 @@ import {
 } from '../photoQueue';
 import { createPhotoMatcher, isWaitingPhoto } from '../records';
 import { selectDraft, selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../selectors';
-import { removeUnusedPhotos } from '../store';
+import { removeUnusedFiles } from '../store';
 
-/** Not awaited. A photo that fails here fails again when she reaches it, and says why. */
+/** Not awaited. A photo that fails here fails again when the user reaches it, and says why. */
 const prepareAhead = () => dispatch => {
   dispatch(preparePhotos()).catch(() => {});
 };
@@ -20,7 +20,7 @@ const prepareAhead = () => dispatch => {
 const withMatches = (queue, state) => {
   const isOpen = photo => isWaitingPhoto(photo) && !photo.isMatchSettled;
   if (!queue.photos.some(isOpen)) return queue;
-  // A piece just named from one photo must not claim the next.
+  // A piece just named from one photo must not be matched to the next.
   const madeHere = new Set(queue.photos.map(photo => photo.isNewPiece && photo.pieceId));
   const matchOf = createPhotoMatcher(selectPieces(state).filter(({ id }) => !madeHere.has(id)));
   const photos = queue.photos.map(photo => {
@@ -43,7 +43,7 @@ const enqueue = pictures =>
     )
   );
 
-/** Lets her pick or take pictures, and queues them. Resolves to how many she gave. */
+/** Lets the user pick or take pictures, and queues them. Resolves to their number. */
 const add =
   (source, { signal } = {}) =>
   async (dispatch, getState, { device }) => {
@@ -53,7 +53,7 @@ const add =
     return pictures.length;
   };
 
-/** She may have imported her sheet since she picked the photos. */
+/** Matches the photos to pieces again, as a sheet may have been imported since they were picked. */
 const findMatches = () => changeQueue(withMatches);
 
 const changePhoto = (fileName, changes) =>
@@ -71,7 +71,7 @@ const setLocation = locationId => changeQueue(queue => ({ ...queue, locationId }
 
 const dismissUnreadable = () => changeQueue(queue => ({ ...queue, unreadable: [] }));
 
-/** Resolves to the cropped photo's name, or to `null` if she left it as it was. */
+/** Resolves to the cropped photo's name, or to `null` if it was left as it was. */
 const crop =
   fileName =>
   async (dispatch, getState, { device }) => {
@@ -80,7 +80,7 @@ const crop =
       : null;
     if (!cropped) return null;
     await dispatch(changePhoto(fileName, { fileName: cropped }));
-    await dispatch(removeUnusedPhotos([fileName]));
+    await dispatch(removeUnusedFiles([fileName]));
     return cropped;
   };
 
@@ -99,10 +99,13 @@ const clear =
       })
     );
     for (const name of cleared) await device.photos.releaseOriginal(name);
-    await dispatch(removeUnusedPhotos(cleared));
+    await dispatch(removeUnusedFiles(cleared));
   };
 
-/** At launch: takes in a photo that no form will claim, and goes on where the last run stopped. */
+/**
+ * Continues the queue at launch. A photo that the camera took while the system ended the app joins
+ * the queue, unless a form's draft is waiting for it.
+ */
 const resume =
   () =>
   async (dispatch, getState, { device }) => {

@@ -16,7 +16,7 @@ const wipe =
         };
       })
     );
-    // Again, as the wipe itself may have been the write that found the file damaged.
+    // The write above may itself have found the database damaged, and set a new copy aside.
     await device.damagedDatabase.remove();
     await device.files.clearTemporary();
     await device.photos.clearOriginals([]);

@@ -4,7 +4,7 @@ import { commitForm, storeBatch } from '../store';
 
 const REQUIRED_FIELDS = [{ ...CURRENCY_FIELD, isRequired: true }];
 
-/** Relabels every amount, and converts none. Foreign ones in that currency become her own. */
+/** Relabels every amount, and converts none. Those already in that currency stop being foreign. */
 const setCurrency = code =>
   commitForm(REQUIRED_FIELDS, { values: { currency: code } }, (state, { currency }) => {
     const change = { from: selectCurrency(state), to: currency, isMislabelled: true };

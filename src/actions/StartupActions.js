@@ -112,7 +112,10 @@ const noteFirstPage =
       )
     ).catch(() => {});
 
-/** Clears expired records and released files. A step that fails is logged, and left to the next launch. */
+/**
+ * Clears expired records and released files. A step that fails is logged, and left to the next
+ * launch.
+ */
 const tidyUp =
   () =>
   async (dispatch, getState, { device }) => {

@@ -31,7 +31,10 @@ const commitStay = (fields, pieceIds, { id, values }, change) =>
     { ...DROP_DRAFT, check: problemsOfStay }
   );
 
-/** Lends pieces, or sends them for repair or on consignment. They stay owned, and keep their home. */
+/**
+ * Lends pieces, or sends them for repair or on consignment. They stay owned, in their usual
+ * location.
+ */
 const sendOut = (pieceIds, form) =>
   commitStay(SENDING_FIELDS, pieceIds, form, (piece, stay, today) =>
     isOwned(piece) ? withStay(piece, stay, today) : piece
@@ -42,7 +45,9 @@ const addPastRepair = (pieceId, form) =>
     withStay(piece, { ...stay, reason: 'repair' }, today)
   );
 
-/** Saves the form of a `stay` as one row of its piece's list, so that it merges as any form does. */
+/**
+ * Saves the form of a `stay` as one row of its piece's list, so that it merges as any form does.
+ */
 const edit =
   (pieceId, stay, { values }) =>
   (dispatch, getState, { device }) => {

@@ -74,7 +74,9 @@ const acceptAccount = () =>
     lastSyncedAt: null,
   });
 
-/** Stores the user's `{ currency, isMislabelled }`, which lets the other device's file be merged. */
+/**
+ * Stores the user's `{ currency, isMislabelled }`, which lets the other device's file be merged.
+ */
 const answerCurrency =
   answer =>
   async (dispatch, getState, { device }) => {
@@ -89,7 +91,9 @@ const answerCurrency =
     await dispatch(run());
   };
 
-/** Settles a conflict copy. Its id is stored and synced, so that it leaves every device for good. */
+/**
+ * Settles a conflict copy. Its id is stored and synced, so that it leaves every device for good.
+ */
 const settlingBatch = (state, { id }) => ({
   droppedConflictIds: [id],
   local: { settledIds: [...new Set([...selectSettledIds(state), id])] },

@@ -5,7 +5,7 @@ const LOOK_AGAIN_MS = 200;
 
 /**
  * Waits until the app is in front and unlocked, and says whether the work is still wanted. Long
- * work can end after she has left, and a share sheet would open on top of the lock.
+ * work can end after the user has left, and a share sheet would open on top of the lock.
  */
 export const waitUntilUnlocked = async (getState, signal) => {
   const isAway = () => selectIsLocked(getState()) || !!selectLeftAt(getState());

@@ -15,7 +15,9 @@ const putRecords = (transaction, records) => {
   );
 };
 
-/** Storing a record removes the note of the first page, so a note is never older than the records. */
+/**
+ * Storing a record removes the note of the first page, so a note is never older than the records.
+ */
 const localValuesOf = ({ records = [], local = {}, firstPageNote }) => {
   const note = records.length > 0 ? null : firstPageNote;
   return note === undefined ? local : { ...local, [LOCAL_KEYS.firstPage]: note };

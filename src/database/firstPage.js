@@ -5,8 +5,9 @@ const NAMED_RECORDS = `json_each(?) AS named
   CROSS JOIN records ON records.type = named.value ->> 0 AND records.id = named.value ->> 1`;
 
 /**
- * What the first screen needs: as `readContents`, with only the records whose `[type, id]` are among
- * the `keys` of the note `firstPage`. Null where there is no note, or it names a missing record.
+ * What the first screen needs: as `readContents`, with only the records whose `[type, id]` are
+ * among the `keys` of the note `firstPage`. Null where there is no note, or it names a missing
+ * record.
  */
 export const readFirstPage = async connection => {
   const { firstPage, ...local } = await readLocal(connection);

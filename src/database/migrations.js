@@ -25,7 +25,7 @@ export const MIGRATIONS = [
     'CREATE TABLE local (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
   ],
   [
-    // What this step rewrites must not linger in free pages after she erases it.
+    // What this step rewrites must not linger in free pages after the user erases it.
     'PRAGMA secure_delete = ON',
     ...['createdAt', 'updatedAt', 'updatedBy', 'seen', 'deleted', 'storedAt'].map(
       column => `ALTER TABLE records DROP COLUMN ${column}`

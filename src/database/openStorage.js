@@ -15,7 +15,10 @@ const prepare = async connection => {
   await connection.execute('PRAGMA secure_delete = ON');
 };
 
-/** The log holds earlier versions of what was just erased. If this fails, later saves overwrite them. */
+/**
+ * Empties the write-ahead log, which still has earlier versions of what was just erased. If this
+ * fails, later saves overwrite them.
+ */
 const emptyLog = connection =>
   connection.execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => {});
 
@@ -66,7 +69,8 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
     return readContents(connection);
   };
 
-  // The new database stays empty until all that was salvaged is in it, so a kill only repeats this.
+  // What was salvaged is written in one transaction. If the app is ended before that, the new
+  // database is still empty, and the next launch salvages again.
   const read = async () => {
     const contents = await readLive();
     if (contents.records.length > 0 || !(await device.damagedDatabase.exists())) return contents;
@@ -128,7 +132,6 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
       }
     },
     hasFirstPageNote: note => isNoted(connection, note),
-    readAll: () => readContents(connection),
     close: async () => connection?.closeAsync(),
   };
 };

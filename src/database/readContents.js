@@ -8,7 +8,10 @@ export const hasIdentity = record => RECORD_TYPES.includes(record?.type) && isId
 export const readVersion = async connection =>
   (await connection.execute('PRAGMA user_version')).rows[0].user_version;
 
-/** For what was read without migrating. A copy of format 1 is a whole record, and names no cell. */
+/**
+ * Upgrades contents that were read without migrating, from a full disk or a damaged file. A
+ * conflict copy without a `cell` is one of format 1, which kept whole records.
+ */
 export const inCurrentFormat = ({ records, conflicts, local }) => {
   const losers = conflicts.filter(({ cell }) => !cell).map(({ record }) => record);
   const upgraded = upgradeFormat1({ records, conflicts: losers });
@@ -46,7 +49,9 @@ export const readLocal = async connection => {
   return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
 };
 
-/** The conflict copies, and the records in `source`. One row that cannot be read rejects the whole. */
+/**
+ * The conflict copies, and the records in `source`. One row that cannot be read rejects the whole.
+ */
 export const readRecords = async (connection, source = 'records', params = []) => {
   const conflicts = await readJsonColumn(connection, 'conflicts', 'conflict');
   const records = await readJsonColumn(connection, source, 'record', params);

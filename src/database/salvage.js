@@ -3,7 +3,7 @@ import { groupInto } from '../utilities';
 import { hasIdentity } from './readContents';
 
 const ROWS_PER_READ = 512;
-// Through a bad page the search goes row by row, and beyond that in ever longer strides.
+// After a failed read the search tries each next row, then doubles its stride after so many misses.
 const MISSES_PER_STRIDE = 100;
 const MOST_MISSES = 1200;
 
@@ -22,7 +22,7 @@ const readReachableRows = async (connection, table, columns) => {
     if (rows?.length === 0) break;
     if (rows) {
       found.push(...rows);
-      // A bent row number must not send the search backwards.
+      // A corrupt row number must not send the search backwards.
       from = Math.max(from, ...rows.map(({ at }) => Number(at)).filter(at => at < from + 1e6)) + 1;
       count = Math.min(count * 2, ROWS_PER_READ);
       misses = 0;
@@ -57,7 +57,8 @@ const countLost = async (connection, records) => {
 
 /** Reads what it can of a damaged database, changing nothing. Gives its contents and the `lost`. */
 export const salvage = async connection => {
-  // The first needs no room on the disk for a side file; the second reads a file that is cut short.
+  // Exclusive locking needs no disk space for a side file, and a writable schema lets SQLite read
+  // a file that is cut short.
   await rowsOf(connection, 'PRAGMA locking_mode = EXCLUSIVE');
   await rowsOf(connection, 'PRAGMA writable_schema = ON');
   const read = async (table, columns, parse) =>

@@ -34,7 +34,9 @@ const filePhoto =
     );
   };
 
-/** Makes a piece of a photo, in the queue's category and location. May resolve to `{ problems }`. */
+/**
+ * Makes a piece of a photo, in the queue's category and location. May resolve to `{ problems }`.
+ */
 export const saveAsPiece =
   (fileName, typedName) =>
   (dispatch, getState, { device }) => {

@@ -1,5 +1,5 @@
 import { selectPhotoQueue, selectWaitingPhotos } from '../selectors';
-import { removeUnusedPhotos } from '../store';
+import { removeUnusedFiles } from '../store';
 import { memoizeByObject } from '../utilities';
 import { changeQueue, findPhoto, withPhotoChanged } from './changeQueue';
 
@@ -31,7 +31,7 @@ const storeOrSkip =
       await dispatch(changeQueue(queue => withoutUnreadable(queue, fileName, error.key)));
     }
     if (!findPhoto(selectPhotoQueue(getState()), fileName)) {
-      await dispatch(removeUnusedPhotos([fileName]));
+      await dispatch(removeUnusedFiles([fileName]));
     }
   };
 

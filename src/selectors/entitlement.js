@@ -3,7 +3,7 @@ import { DAY_MS } from '../utilities';
 
 const GRACE_MS = 3 * DAY_MS;
 
-/** The last answer of the store: `{ state, expiresAt, checkedAt }`. */
+/** The last answer of the app store: `{ state, expiresAt, checkedAt }`. */
 export const selectEntitlement = state => state.entitlement.cached;
 
 /** The grace runs only while the latest check has failed or is still unanswered. */
@@ -14,7 +14,7 @@ export const selectCanEdit = (state, now) => {
 };
 
 /**
- * What every page tells her, as of the latest check. It is the store's own `state`, except where
+ * The status that pages show, as of the latest check. It is the app store's `state`, except where
  * the end date has passed with no answer since: 'inGrace' and then 'unconfirmed'.
  */
 export const selectSubscriptionStatus = state => {

@@ -62,7 +62,7 @@ export const GIFT_SIDES = {
   ),
 };
 
-/** A gift from several people stands under each. */
+/** A gift from several people is listed under each of them. */
 const indexByPerson = gifts => indexBy(gifts, 'personKeys');
 
 export const giftsOfPerson = (gifts, personKey) => indexByPerson(gifts).get(personKey) ?? NO_GIFTS;
@@ -125,7 +125,7 @@ export const groupGifts = (gifts, grouping, people) => {
     .sort((a, b) => !a.key - !b.key || (isByYear ? b.key - a.key : byCount(a, b)));
 };
 
-/** The same gifts as an album tells them: the oldest first, and the undated last. */
+/** The same gifts in an album's order: the oldest first, and the undated last. */
 export const oldestFirst = gifts => [
   ...gifts.filter(gift => gift.date).reverse(),
   ...gifts.filter(gift => !gift.date),

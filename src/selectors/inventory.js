@@ -21,12 +21,12 @@ export const PIECE_ORDERS = {
 
 const FIRST_VIEW = { order: 'added', isGrid: false };
 
-/** How she last left the jewelry list on this device. */
+/** How the user last left the jewelry list on this device. */
 export const selectJewelryView = state => selectLocal(state, LOCAL_KEYS.jewelryView) ?? FIRST_VIEW;
 
 /**
  * What was paid for all these entries, and the appraised value of those with `valuedStatus`. Both
- * sums are in her own currency, and the counts beside them say what each leaves out.
+ * sums are in the collection's currency, and the counts beside them say what each leaves out.
  */
 export const totalsOfEntries = (entries, valuedStatus = 'owned') => {
   const count = entries.length;

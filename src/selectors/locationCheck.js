@@ -7,7 +7,7 @@ import { selectLocal, selectRecord } from './records';
 
 /**
  * `{ ticks, notSeenIds }`, or undefined. `ticks` holds the day of each tick by piece id, and
- * `notSeenIds` is there once she has finished.
+ * `notSeenIds` is there once the check is finished.
  */
 export const selectLocationCheck = (state, locationId) =>
   selectLocal(state, locationCheckKeyOf(locationId));

@@ -33,7 +33,7 @@ export const selectPiecesThatGoWith = (state, ids) => {
   return reasons;
 };
 
-/** `{ name, pieces }` for each of `people` with some of the `received` gifts that she still owns. */
+/** `{ name, pieces }` for each of `people` with some of the `received` gifts that are still owned. */
 export const giftsFromPeople = (people, received) =>
   people
     .filter(name => name.trim())

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { CURRENCY_SETTING_ID, finderOf, findInTable, fileNamesOfAll } from '../records';
+import { CURRENCY_SETTING_ID, fileNamesOfAll, finderOf, findInTable } from '../records';
 import { LOCAL_KEYS } from '../store/localKeys';
 
 export const selectTables = state => state.records;
@@ -56,7 +56,7 @@ export const selectShowContext = createSelector(
 );
 
 /** The files that a record, a tombstone, a conflict copy, a draft or the photo queue still names. */
-export const selectPhotoNamesInUse = createSelector(
+export const selectFileNamesInUse = createSelector(
   [
     selectAllRecords,
     selectConflicts,

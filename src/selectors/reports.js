@@ -13,7 +13,7 @@ export const selectPurchases = selectEntriesBy(() => 0, isPurchase);
 export const yearsOfPurchases = entries =>
   [...indexBy(entries, 'year').keys()].filter(Boolean).sort().reverse();
 
-/** Each is a key of an entry. */
+/** Each of these is also a key of a piece's entry. */
 export const PURCHASE_GROUPINGS = ['store', 'month', 'year'];
 
 const purchaseGroupOf = (id, name, entries) => {

@@ -31,7 +31,7 @@ const selectOwnValues = memoizeByValue(pool =>
   })
 );
 
-// A piece is lent to family as often as it is left with a jeweler.
+// A piece may be left with a jeweler or lent to anyone, so all people are suggested as keepers.
 const selectKeepers = createSelector(
   [selectOwnValues('keeper'), selectOwnValues('person')],
   (keepers, people) => {

@@ -20,11 +20,11 @@ export const selectIsSyncPaused = state => selectLocal(state, LOCAL_KEYS.isSyncP
 
 export const selectLastSyncedAt = state => selectLocal(state, LOCAL_KEYS.lastSyncedAt);
 
-/** The ids of the conflict copies that she has restored or dismissed, on any device. */
+/** The ids of the settled conflict copies: those that were restored or dismissed on any device. */
 export const selectSettledIds = state => selectLocal(state, LOCAL_KEYS.settledIds) ?? NO_IDS;
 
-/** The photos that travel. Those of an unsaved form stay on the phone. */
-export const selectSyncedPhotoNames = createSelector(
+/** The photos and papers to sync. Those of an unsaved form stay on the phone. */
+export const selectSyncedFileNames = createSelector(
   [selectAllRecords, selectConflicts],
   fileNamesOfAll
 );

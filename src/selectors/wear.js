@@ -90,7 +90,7 @@ const selectWearCounts = createSelector([selectOwnedWear], rows => {
   return { owned: rows.length, worn: worn.length, foreign, unpriced: uncosted.length - foreign };
 });
 
-/** `{ owned, leftOut }`: how many pieces she owns, and how many a ranking leaves out, by reason. */
+/** `{ owned, leftOut }`: how many pieces are owned, and how many a ranking leaves out, by reason. */
 export const selectRankingScope = createSelector(
   [
     selectWearCounts,

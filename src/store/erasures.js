@@ -7,7 +7,9 @@ import {
   selectRecord,
 } from '../selectors';
 
-/** The changes that clear these erased records from the draft, the kept Undo and the photo queue. */
+/**
+ * The changes that clear these erased records from the draft, the kept Undo and the photo queue.
+ */
 const localWithout = (state, purged) => {
   const keys = new Set(purged.map(recordKeyOf));
   const [draft, undo] = [selectDraft(state), selectKeptUndo(state)];

@@ -11,7 +11,9 @@ const NONE = [];
  */
 export const selectReleasedFiles = state => selectLocal(state, LOCAL_KEYS.releasedFiles) ?? NONE;
 
-/** Searches the value's JSON, as each local value has its own shape and a damaged one may have any. */
+/**
+ * Searches the value's JSON, as each local value has its own shape and a damaged one may have any.
+ */
 const fileNamesInLocal = value =>
   [...JSON.stringify(value ?? null).matchAll(/"fileName":"([^"]+)"/g)]
     .map(([, name]) => name)

@@ -1,13 +1,15 @@
-import { selectPhotoNamesInUse } from '../selectors';
+import { selectFileNamesInUse } from '../selectors';
 import { selectReleasedFiles } from './releasedFiles';
 import { storeBatch } from './storeBatch';
 
-/** Removes each of these files that is unused. It checks one at a time, as a save may come between. */
-export const removeUnusedPhotos =
+/**
+ * Removes each of these files that is unused. It checks one at a time, as a save may come between.
+ */
+export const removeUnusedFiles =
   names =>
   async (dispatch, getState, { device }) => {
     for (const name of names) {
-      if (!selectPhotoNamesInUse(getState()).has(name)) await device.photos.remove(name);
+      if (!selectFileNamesInUse(getState()).has(name)) await device.photos.remove(name);
     }
   };
 
@@ -19,11 +21,11 @@ export const removeReleasedFiles =
   names =>
   async (dispatch, getState, { device }) => {
     if (names.length === 0) return;
-    await dispatch(removeUnusedPhotos(names));
+    await dispatch(removeUnusedFiles(names));
     await dispatch(
       storeBatch(async state => {
         const stored = new Set(await device.photos.list());
-        const isLeft = name => stored.has(name) && !selectPhotoNamesInUse(state).has(name);
+        const isLeft = name => stored.has(name) && !selectFileNamesInUse(state).has(name);
         return { local: { releasedFiles: selectReleasedFiles(state).filter(isLeft) } };
       })
     );

@@ -42,6 +42,7 @@ export const storeBatch =
         typeof batchOrBuild === 'function' ? await batchOrBuild(getState()) : batchOrBuild;
       if (!built) return null;
       const batch = checkAndComplete(getState(), built, { isRepair });
+      // eslint-disable-next-line no-restricted-properties -- This is the one place that may write.
       const isWritten = await database.commit(batch, { mayDefer, onProgress });
       dispatch(batchStored(batch));
       if (isWritten && batch.local?.deviceId) await keepDeviceId(device, batch.local.deviceId);

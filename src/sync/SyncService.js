@@ -28,9 +28,9 @@ export const createSyncService = ({ cloud, deviceId, marker, writeState, sha256,
     status: async () => ((await cloud.isSignedIn()) ? 'on' : 'off'),
 
     /**
-     * Reads the files whose names are not in `since`. A name holds its file's checksum, so a known
-     * name is a known version. Resolves to the account's `marker`, the readable `files`, the
-     * `unread` ones with their problems, and the names in `since` that are still there.
+     * Reads the files whose names are not in `since`. A name includes its file's checksum, so a
+     * changed file has a new name. Resolves to the account's `marker`, the readable `files`, the
+     * `unread` ones with their problems, and the `known` names of `since` that are still there.
      */
     pull: async since => {
       const names = await listStateFiles();
@@ -43,7 +43,7 @@ export const createSyncService = ({ cloud, deviceId, marker, writeState, sha256,
         const file = { name, ...(await read(name)) };
         verdicts.set(name, file.problem ?? (file.isPartial ? 'partial' : 'known'));
         if (!file.problem) files.push(file);
-        // A failed upload of ours is for `push` to mend.
+        // A damaged file of this device is a failed upload, which `push` replaces.
         else if (file.problem !== 'damaged' || writerOf(name) !== deviceId) unread.push(file);
       }
       return { marker: account, known, files, unread };
@@ -66,7 +66,10 @@ export const createSyncService = ({ cloud, deviceId, marker, writeState, sha256,
       return file.name;
     },
 
-    /** Removes files that ours now covers, unless another device has just done the same to ours. */
+    /**
+     * Removes files whose content is all in this device's file. If another device has just removed
+     * that file in the same way, nothing is removed, so that the cloud never loses both.
+     */
     removeMerged: async (names, ownName) => {
       if (names.length === 0 || !(await listStateFiles()).includes(ownName)) return;
       for (const name of names) await cloud.remove(name);

@@ -4,8 +4,9 @@ import { writerOf } from './stateFile';
 const ABANDONED_AFTER_MS = 30 * DAY_MS;
 
 /**
- * Notes `since` when this device has known each of these files of other devices, and which are
- * `abandoned`. A name holds its file's checksum, so a name that stays is a file that is unchanged.
+ * Gives `since`, when each of these files of other devices was first seen, and the `abandoned`
+ * ones, which have not changed for 30 days. A name includes its file's checksum, so any change
+ * renames it.
  */
 export const noteUnchangedFiles = (names, knownSince, { now, deviceId }) => {
   const others = names.filter(name => writerOf(name) !== deviceId);

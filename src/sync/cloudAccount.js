@@ -11,8 +11,8 @@ export const writeAndCheck = async (cloud, name, text) => {
 };
 
 /**
- * The clouds do not say whose account this is, so a file with a random name stands for it. Two
- * devices that start together may each write one, and each then looks for its own.
+ * The clouds do not say whose account this is, so a marker file with a random name identifies it.
+ * Two devices that start together may each write one, and each then looks for its own.
  */
 export const findOrWriteMarker = async (cloud, randomId) => {
   const found = (await cloud.list()).find(isMarker);
@@ -22,7 +22,7 @@ export const findOrWriteMarker = async (cloud, randomId) => {
   return marker;
 };
 
-/** The cloud's top folder, provided that it is still the account that `marker` stands for. */
+/** Lists the cloud's top folder. Rejects if `marker` is not in it, as the account has changed. */
 export const listAccount = async (cloud, marker) => {
   const names = await cloud.list();
   if (!names.includes(marker)) throw new UserError(ACCOUNT_CHANGED);

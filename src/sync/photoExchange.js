@@ -1,16 +1,19 @@
 import { cloudPathOf, listCloudPhotos, PHOTO_FOLDER } from './photoFiles';
 
-/** Each way. Records get their turn between two rounds, however many photos wait. */
+/** The limit in each direction. Records sync between two rounds, however many photos wait. */
 const PHOTOS_PER_ROUND = 40;
 
 /**
  * Returns a function that copies the named photos to whichever side lacks them, one round a call.
- * It remembers the cloud's list and what is on both sides, so a round with nothing new is free.
+ * It remembers what is on both sides, so a round with nothing new does not call the cloud.
  *
- * `unfinished` names the uploads that began and may have left an empty file, and `keepUnfinished`
- * stores that list. `keepComplete` stores a checksum of the names once all are on both sides, so
- * that a launch that finds it as `lastComplete` need not list the cloud. A round resolves to how many photos are still `waiting`, and to `hasMore` when
- * another round would move some at once.
+ * Its `services` include two stored values, each with the function that stores it:
+ * - `unfinished` and `keepUnfinished`: the uploads that began and may have left an empty file;
+ * - `lastComplete` and `keepComplete`: a checksum of the names when all were last on both sides.
+ *   A launch that finds the same names need not list the cloud.
+ *
+ * A round resolves to how many photos are still `waiting`, and to `hasMore` if another round would
+ * move some at once.
  */
 export const createPhotoExchange = sha256 => {
   const onBothSides = new Set();
@@ -57,22 +60,22 @@ export const createPhotoExchange = sha256 => {
     return names.length > round.length;
   };
 
-  return async (photoNames, means) => {
-    // Another device's record may name again a photo that was cleared away here.
-    if (means.hasNewRecords) onBothSides.clear();
+  return async (photoNames, services) => {
+    // Another device's record may name again a photo that was removed here.
+    if (services.hasNewRecords) onBothSides.clear();
     const open = photoNames.filter(name => !onBothSides.has(name));
     if (open.length === 0) return { waiting: 0, hasMore: false };
 
-    const here = new Set(await means.photos.list());
-    knownInCloud ??= new Set(means.lastComplete === checksumOf(photoNames) ? photoNames : []);
+    const here = new Set(await services.photos.list());
+    knownInCloud ??= new Set(services.lastComplete === checksumOf(photoNames) ? photoNames : []);
     if (!cloudPaths && open.every(name => here.has(name) && knownInCloud.has(name))) {
       open.forEach(name => onBothSides.add(name));
       return { waiting: 0, hasMore: false };
     }
     if (!cloudPaths || open.some(name => !here.has(name) && !cloudPaths.has(name))) {
-      cloudPaths = await listCloudPhotos(means.cloud);
+      cloudPaths = await listCloudPhotos(services.cloud);
     }
-    const unfinished = new Set(means.unfinished);
+    const unfinished = new Set(services.unfinished);
     const toFetch = [];
     const toSend = [];
     open.forEach(name => {
@@ -83,14 +86,14 @@ export const createPhotoExchange = sha256 => {
     });
 
     // A full cloud must not stop downloads, nor a full phone uploads.
-    const fetched = await download(toFetch, means).then(
+    const fetched = await download(toFetch, services).then(
       hasMore => ({ hasMore }),
       error => ({ error })
     );
-    const hasMoreToSend = await upload(toSend, means);
+    const hasMoreToSend = await upload(toSend, services);
     if (fetched.error) throw fetched.error;
     const waiting = open.filter(name => !onBothSides.has(name)).length;
-    if (waiting === 0) await means.keepComplete(checksumOf(photoNames));
+    if (waiting === 0) await services.keepComplete(checksumOf(photoNames));
     return { waiting, hasMore: fetched.hasMore || hasMoreToSend };
   };
 };

@@ -1,6 +1,6 @@
 import { isStoredFileName } from '../utilities';
 
-/** Papers are kept here too, and travel as photos do. */
+/** Papers are kept here too, and sync as photos do. */
 export const PHOTO_FOLDER = 'photos';
 
 const CHECKSUM = /\.[0-9a-f]{20}(?=\.\w+$)/;

@@ -17,7 +17,7 @@ export const sweepCloudPhotos = async ({ cloud, service, photoNames, lastSweep, 
   photoNames.forEach(name => unnamed.delete(name));
   if (unnamed.size > 0) {
     const { files, unread } = await service.pull([]);
-    // A file that we cannot read in full may name any photo.
+    // A file that cannot be read in full may name any photo.
     if (unread.length > 0 || files.some(file => file.isPartial)) unnamed.clear();
     files.forEach(({ records, conflicts }) =>
       fileNamesOfAll(records, conflicts).forEach(name => unnamed.delete(name))

@@ -12,7 +12,8 @@ export const writerOf = name => STATE_FILE_NAME.exec(name)?.[1];
 
 const checksumOf = (lineHashes, sha256) => sha256(lineHashes.join('')).slice(0, 20);
 
-// The Drive client sends a count of characters as the count of bytes.
+// The Drive client declares a text's count of characters as its count of bytes, which is right only
+// for ASCII.
 const toAsciiJson = value =>
   JSON.stringify(value).replace(
     /[\u0080-\uffff]/g,
@@ -80,8 +81,8 @@ const readItems = (key, items, format) => {
 };
 
 /**
- * Resolves to `{ problem }`, 'newer' or 'damaged', or to what the file holds. Records that this
- * version cannot vouch for are left out and make it `isPartial`; they stay in their writer's file.
+ * Resolves to `{ problem }`, 'newer' or 'damaged', or to what the file holds. Records that are
+ * malformed or of an unknown type are left out and make it `isPartial`; the file still has them.
  */
 export const readStateFile = async (name, text, sha256) => {
   const [firstLine, ...lines] = text.split('\n');

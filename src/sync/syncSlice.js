@@ -12,7 +12,8 @@ export const syncSlice = createSlice({
     isRunning: false,
     // Cycles in a row that left something undone.
     retries: 0,
-    // Each stored change counts up, and the other two note the count when it was last tried or sent.
+    // `changeCount` grows with each stored change. The other two are its value when a cycle last
+    // started and when the state was last sent.
     changeCount: 0,
     triedCount: 0,
     sentCount: 0,
@@ -26,10 +27,10 @@ export const syncSlice = createSlice({
       report,
       isRunning: false,
       retries: leftWork(report) ? state.retries + 1 : 0,
-      // A cycle that found sync off or paused never started, but it was a try.
+      // A cycle that found sync off or paused counts as tried, or it would be repeated at once.
       triedCount: state.isRunning ? state.triedCount : state.changeCount,
     }),
-    // Placeholders then look for their files again.
+    // This count makes each placeholder for a missing photo look for its file again.
     photosArrived: state => ({ ...state, photoArrivals: state.photoArrivals + 1 }),
   },
 });

@@ -1,7 +1,7 @@
 import { StartupActions } from '../../src/actions';
 import { launch } from '../../src/launch';
 import { recordKeyOf } from '../../src/records';
-import { selectAllRecords, selectConflicts, selectPhotoNamesInUse } from '../../src/selectors';
+import { selectAllRecords, selectConflicts, selectFileNamesInUse } from '../../src/selectors';
 import { sha256 } from '../support/backups';
 
 const digestOf = items => sha256(JSON.stringify(items.map(item => JSON.stringify(item)).sort()));
@@ -23,7 +23,7 @@ export const inStore = store => {
 };
 
 export const inDatabase = store =>
-  store.dispatch((dispatch, getState, { database }) => database.readAll().then(summarize));
+  store.dispatch((dispatch, getState, { database }) => database.load().then(summarize));
 
 /** Launches and tidies as the app does, checks the file and the photos, and says what is there. */
 export const afterReopening = async device => {
@@ -37,7 +37,7 @@ export const afterReopening = async device => {
   expect(rows).toEqual([{ integrity_check: 'ok' }]);
 
   const names = (await device.photos.list()).sort();
-  expect(names).toEqual([...selectPhotoNamesInUse(store.getState())].sort());
+  expect(names).toEqual([...selectFileNamesInUse(store.getState())].sort());
   const photos = {};
   for (const name of names) photos[name] = sha256(await device.photos.readBytes(name));
   return { ...inStore(store), photos };

@@ -11,7 +11,7 @@ import {
   selectCurrency,
   selectDeviceId,
   selectDraft,
-  selectPhotoNamesInUse,
+  selectFileNamesInUse,
 } from '../../src/selectors';
 import { DAY_MS } from '../../src/utilities';
 import { startHeadlessApp } from '../support/headlessApp';
@@ -65,7 +65,7 @@ test('its conflict copy is there, and no photo that it names would be tidied awa
   expect(select(selectConflicts)).toMatchObject([
     { cell: 'photos/rival.jpg', record: { id: 'cuff' } },
   ]);
-  expect([...select(selectPhotoNamesInUse)].sort()).toEqual(
+  expect([...select(selectFileNamesInUse)].sort()).toEqual(
     ['binned', 'draft', 'front', 'hallmark', 'look', 'rival', 'wish'].map(name => `${name}.jpg`)
   );
 });

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { stampRecord } from '../../src/records';
-import { selectAllRecords, selectPhotoNamesInUse, selectPieces } from '../../src/selectors';
+import { selectAllRecords, selectFileNamesInUse, selectPieces } from '../../src/selectors';
 import { createStateWriter } from '../../src/sync';
 import { UserError } from '../../src/utilities';
 import { aPiece } from '../support/headlessApp';
@@ -71,7 +71,7 @@ test('records that fail the check are left out, and no photo name leaves the fol
     { type: 'location', id: 'l2', name: 'Box', photos: 5 },
   ]);
   await a.sync();
-  expect([namesOn(a), a.select(selectPhotoNamesInUse)]).toEqual([['good'], new Set()]);
+  expect([namesOn(a), a.select(selectFileNamesInUse)]).toEqual([['good'], new Set()]);
 });
 
 test('a type from a newer version stays in its file, which is read again after an update', async () => {

@@ -6,7 +6,7 @@ import {
   TravelActions,
 } from '../../src/actions';
 import { isPurged, isWellFormed, withStatus } from '../../src/records';
-import { selectAllRecords, selectLabels, selectPhotoNamesInUse } from '../../src/selectors';
+import { selectAllRecords, selectFileNamesInUse, selectLabels } from '../../src/selectors';
 import { storeBatch } from '../../src/store';
 import { writerOf } from '../../src/sync';
 import { backUp, restore } from '../support/backups';
@@ -144,7 +144,7 @@ describe('a form that was open while the piece changed', () => {
     const typed = { photos: [SHOWN_PHOTO, photo('a')], appraisals: [NEW_APPRAISAL] };
     await Promise.all([save(typed), save(typed)]);
     expect(ringOn(a).appraisals.map(row => row.appraisedValue)).toEqual([500000, 90000]);
-    expect([...a.select(selectPhotoNamesInUse)]).toEqual(['front.jpg', 'b.jpg', 'a.jpg']);
+    expect([...a.select(selectFileNamesInUse)]).toEqual(['front.jpg', 'b.jpg', 'a.jpg']);
     expect(a.conflicts()).toEqual([]);
   });
 

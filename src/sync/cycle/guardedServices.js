@@ -2,7 +2,10 @@ import { selectDeviceId, selectLocal } from '../../selectors';
 import { storeBatch } from '../../store';
 import { isSameValue } from '../../utilities';
 
-/** The cloud, files and database for one cycle. Each refuses once a reset has changed the device id. */
+/**
+ * The cloud, files and database for one cycle. Each rejects once a Reset has changed the device id,
+ * so that a cycle which is still running cannot refill the erased device.
+ */
 export const guardedServices = (dispatch, getState, device) => {
   const deviceId = selectDeviceId(getState());
   const wasReset = () => selectDeviceId(getState()) !== deviceId;
@@ -27,7 +30,7 @@ export const guardedServices = (dispatch, getState, device) => {
       }),
     },
     store,
-    keep: (key, value) =>
+    storeIfChanged: (key, value) =>
       store(state =>
         isSameValue(selectLocal(state, key), value) ? null : { local: { [key]: value } }
       ),

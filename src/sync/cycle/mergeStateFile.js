@@ -45,7 +45,7 @@ const settledBatch = (state, incomingIds) => {
 
 /**
  * Merges another device's file in short commits with pauses between them, so that a save never
- * waits long. Resolves to `{ clash }`, having stored nothing, if she must first choose a currency.
+ * waits long. Resolves to `{ clash }`, having stored nothing, if a currency must be chosen first.
  */
 export const mergeStateFile = async (file, { store, stamp }) => {
   let aligned;
@@ -65,7 +65,8 @@ export const mergeStateFile = async (file, { store, stamp }) => {
   ];
   await store(state => settledBatch(state, settledIds));
   const size = Math.max(USUAL_RECORDS_PER_COMMIT, Math.ceil(records.length / MOST_COMMITS));
-  // Undone pieces, and then deleted labels, go once it is known whether anything still names them.
+  // Pieces whose import was undone, and then deleted labels, are merged last. Either is kept if a
+  // record still names it, which is known only once the other records are stored.
   const slices = [inMergeOrder, others.filter(isUndonePiece)].flatMap(list => inChunks(list, size));
   for (const slice of slices) {
     await store(state => unlessEmpty(mergeBatch(state, slice, stamp())));

@@ -5,7 +5,7 @@ import {
   selectDeviceId,
   selectLocal,
   selectSettledIds,
-  selectSyncedPhotoNames,
+  selectSyncedFileNames,
   selectToday,
 } from '../../selectors';
 import { LOCAL_KEYS } from '../../store';
@@ -22,7 +22,9 @@ import { mergeStateFile } from './mergeStateFile';
 
 const cachesOf = memoizeByObject(() => ({}));
 
-/** What saves work from one cycle to the next. It lasts a day, for one device id and account. */
+/**
+ * The caches that cycles share. They start afresh each day, and with a new device id or account.
+ */
 const cachesFor = (state, { database, device }) => {
   const caches = cachesOf(database);
   const key = [
@@ -38,7 +40,10 @@ const cachesFor = (state, { database, device }) => {
   return caches;
 };
 
-/** The names of the files that are stored. Another version of the app may read more in them. */
+/**
+ * The names of the cloud files that are already merged, `whole` or `partial`. After an update of
+ * the app all are read again, as the new version may understand records that the old one skipped.
+ */
 const cursorIn = (state, appVersion) => {
   const cursor = selectLocal(state, LOCAL_KEYS.syncCursor);
   return cursor?.appVersion === appVersion ? cursor : { appVersion, whole: [], partial: [] };
@@ -46,19 +51,19 @@ const cursorIn = (state, appVersion) => {
 
 const receive = async (service, guarded, cursor) => {
   const { marker, known, files, unread } = await service.pull([...cursor.whole, ...cursor.partial]);
-  await guarded.keep(LOCAL_KEYS.syncMarker, marker);
+  await guarded.storeIfChanged(LOCAL_KEYS.syncMarker, marker);
 
   const whole = cursor.whole.filter(name => known.includes(name));
   const partial = cursor.partial.filter(name => known.includes(name));
   let currencyClash;
   for (const file of files) {
     const { clash } = await mergeStateFile(file, guarded);
-    // A file in another currency waits, and is read again once she has answered.
+    // A file in another currency waits, and is read again once the user has chosen one.
     if (clash) currencyClash ??= clash;
     else (file.isPartial ? partial : whole).push(file.name);
   }
   const next = { ...cursor, whole, partial };
-  await guarded.keep(LOCAL_KEYS.syncCursor, next);
+  await guarded.storeIfChanged(LOCAL_KEYS.syncCursor, next);
   return { cursor: next, unread, currencyClash, hasNewRecords: files.length > 0 };
 };
 
@@ -69,19 +74,20 @@ const send = (service, guarded, cursor) => async (dispatch, getState) => {
     conflicts: selectConflicts(state),
     settledIds: selectSettledIds(state),
   });
-  await guarded.keep(LOCAL_KEYS.syncCursor, {
+  await guarded.storeIfChanged(LOCAL_KEYS.syncCursor, {
     ...cursor,
     whole: [...new Set([...cursor.whole, name])],
   });
   dispatch(stateSent(selectChangeCount(state)));
 
-  // Our file now holds all that these do, so an abandoned one can go, with what she erased since.
+  // This device's file now has all that the merged files have. One that has long been unchanged
+  // is removed, as it would otherwise keep erased records in the cloud for ever.
   const { since, abandoned } = noteUnchangedFiles(
     cursor.whole,
     selectLocal(state, LOCAL_KEYS.syncUnchangedSince),
     guarded.stamp()
   );
-  await guarded.keep(LOCAL_KEYS.syncUnchangedSince, since);
+  await guarded.storeIfChanged(LOCAL_KEYS.syncUnchangedSince, since);
   await service.removeMerged(abandoned, name);
 };
 
@@ -91,7 +97,7 @@ export const runCycle = () => async (dispatch, getState, extra) => {
   const guarded = guardedServices(dispatch, getState, device);
   const { cloud, deviceId } = guarded;
   const local = key => selectLocal(getState(), key);
-  const photoNames = () => selectSyncedPhotoNames(getState());
+  const photoNames = () => selectSyncedFileNames(getState());
   const service = createSyncService({
     cloud,
     deviceId,
@@ -105,7 +111,7 @@ export const runCycle = () => async (dispatch, getState, extra) => {
 
   const since = cursorIn(getState(), device.appVersion);
   const { cursor, unread, currencyClash, hasNewRecords } = await receive(service, guarded, since);
-  // A failure is held back, so that photos still come from a cloud too full to take our file.
+  // A failure is thrown only after the photos, so that they still download from a full cloud.
   let failure = unread.find(file => file.error)?.error;
   await dispatch(send(service, guarded, cursor)).catch(error => {
     if (error.key === ACCOUNT_CHANGED) throw error;
@@ -116,9 +122,9 @@ export const runCycle = () => async (dispatch, getState, extra) => {
     photos: guarded.photos,
     hasNewRecords,
     lastComplete: local(LOCAL_KEYS.syncCompletePhotos),
-    keepComplete: checksum => guarded.keep(LOCAL_KEYS.syncCompletePhotos, checksum),
+    keepComplete: checksum => guarded.storeIfChanged(LOCAL_KEYS.syncCompletePhotos, checksum),
     unfinished: local(LOCAL_KEYS.syncUnfinishedPhotos) ?? [],
-    keepUnfinished: names => guarded.keep(LOCAL_KEYS.syncUnfinishedPhotos, names),
+    keepUnfinished: names => guarded.storeIfChanged(LOCAL_KEYS.syncUnfinishedPhotos, names),
     onArrival: () => dispatch(photosArrived()),
   });
   if (failure) throw failure;
@@ -127,11 +133,11 @@ export const runCycle = () => async (dispatch, getState, extra) => {
   const lastSweep = local(LOCAL_KEYS.syncSweep);
   if (isSweepDue(lastSweep, now)) {
     const sweep = { cloud, service, photoNames: photoNames(), lastSweep, now };
-    await guarded.keep(LOCAL_KEYS.syncSweep, await sweepCloudPhotos(sweep));
-    // So the next launch looks whether the cloud still has every photo.
-    if (lastSweep) await guarded.keep(LOCAL_KEYS.syncCompletePhotos, null);
+    await guarded.storeIfChanged(LOCAL_KEYS.syncSweep, await sweepCloudPhotos(sweep));
+    // Without this checksum, the next launch checks that the cloud still has every photo.
+    if (lastSweep) await guarded.storeIfChanged(LOCAL_KEYS.syncCompletePhotos, null);
   }
-  if (!currencyClash) await guarded.keep(LOCAL_KEYS.lastSyncedAt, now);
+  if (!currencyClash) await guarded.storeIfChanged(LOCAL_KEYS.lastSyncedAt, now);
   return {
     outcome: currencyClash ? 'currencyClash' : 'done',
     currencyClash,
