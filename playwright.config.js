@@ -10,6 +10,8 @@ module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
   outputDir: 'build/e2e',
+  globalSetup: './test/setup/openScratchFolder.js',
+  globalTeardown: './test/setup/removeScratchFolder.js',
   fullyParallel: true,
   workers: 2,
   forbidOnly: Boolean(process.env.CI),

@@ -3,6 +3,8 @@ const { tmpdir } = require('node:os');
 const { join } = require('node:path');
 const { expect, test: base } = require('@playwright/test');
 
+const { holdNotices } = require('./holdNotices');
+
 const OWN_ADDRESS = /^(http:\/\/127\.0\.0\.1:|blob:|data:|about:|mailto:)/;
 
 const watch = (context, problems) => {
@@ -26,6 +28,7 @@ const test = base.extend({
 
   context: async ({ context, problems }, provide) => {
     watch(context, problems);
+    await context.addInitScript(holdNotices);
     await provide(context);
   },
 
@@ -38,6 +41,7 @@ const test = base.extend({
         // Under the test runner, a new context takes its size, locale and address from the config.
         context = await playwright.chromium.launchPersistentContext(folder, launchOptions);
         watch(context, problems);
+        await context.addInitScript(holdNotices);
       }
       const page = await context.newPage();
       await page.goto(address);

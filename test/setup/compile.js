@@ -4,6 +4,7 @@ const { readFileSync } = require('node:fs');
 const { basename, extname, join, relative } = require('node:path');
 
 const ROOT = join(__dirname, '../..');
+const IS_TEST_CODE = /^test|\.test\.js$|jest/;
 const HAS_WORKLETS = /'worklet'|from 'react-native-(reanimated|worklets)'/;
 
 const hashOf = (...parts) => createHash('sha1').update(parts.join('\0')).digest('hex');
@@ -29,11 +30,8 @@ const compileWithSwc = (source, path) =>
     isModule: 'unknown',
     sourceMaps: !path.startsWith('node_modules'),
     inputSourceMap: false,
-    // As under Metro, a package is loaded when it is first used.
-    module: {
-      type: 'commonjs',
-      lazy: { patterns: ['^(@?react-native|@react-nav|@shopify|hucre)'] },
-    },
+    // As under Metro, a module is loaded when it is first used. Tests keep their order of imports.
+    module: { type: 'commonjs', lazy: !IS_TEST_CODE.test(path) && { patterns: ['.'] } },
     jsc: {
       target: 'es2022',
       parser: parserFor(source, path),
