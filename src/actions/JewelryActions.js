@@ -31,19 +31,17 @@ const save = (form, wishId) =>
   });
 
 /**
- * Marks pieces sold, given or lost, from that status's form, and ends their time away. Those that
- * already have the status keep their own details.
+ * Marks pieces sold, given or lost, from that status's form. Those that already have the status
+ * keep their own details.
  */
 const markGone = (ids, status, form) =>
   commitForm(
     STATUS_FIELDS[status],
     form,
-    (state, details, { today }) =>
-      changeByIds(state, 'jewelry', ids, piece => {
-        if (piece.status === status) return piece;
-        const gone = withStatus(piece, status, details);
-        return withStaysEnded(gone, departureDateOf(gone) ?? today);
-      }),
+    (state, details) =>
+      changeByIds(state, 'jewelry', ids, piece =>
+        piece.status === status ? piece : withStatus(piece, status, details)
+      ),
     DROP_DRAFT
   );
 
@@ -51,8 +49,15 @@ const markGone = (ids, status, form) =>
 const correctDeparture = (status, form) =>
   saveForm('jewelry', STATUS_FIELDS[status], form, piece => [withStatus(piece, status)]);
 
+/** A stay that ended with the departure gets that day as its end, or the piece would be out again. */
 const markOwned = id =>
-  commitEdits(state => changeByIds(state, 'jewelry', [id], piece => withStatus(piece, 'owned')));
+  commitEdits((state, { today }) =>
+    changeByIds(state, 'jewelry', [id], piece =>
+      piece.status === 'owned'
+        ? piece
+        : withStatus(withStaysEnded(piece, departureDateOf(piece) ?? today), 'owned')
+    )
+  );
 
 const appraise = (pieceId, { id, values }) =>
   commitForm(

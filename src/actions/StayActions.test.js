@@ -73,7 +73,7 @@ test('a consignment ends with its sale, and does not reopen when the sale is rev
   await sendOut(['A'], { reason: 'consignment', sentDate: '2026-03-01' });
   const values = { soldDate: '2026-05-01', soldAmount: '900', soldFees: '135' };
   await app.dispatch(JewelryActions.markGone(['A'], 'sold', { values }));
-  expect(piece('A').stays[0].backDate).toBe('2026-05-01');
+  expect(stayPeriodsOf(piece('A'))).toMatchObject([{ endedBy: 'departure', endDate: '2026-05-01' }]);
   expect(app.select(selectStatistics).received).toBe(90000);
 
   await app.dispatch(JewelryActions.markOwned('A'));

@@ -39,7 +39,7 @@ export const ImportOutcome = ({ plan }) => {
       value: money(total, { currency: plan.currency }),
     };
   const ofStatus = status =>
-    (status !== 'lost' || byStatus.has(status)) &&
+    (!['lost', 'remade'].includes(status) || byStatus.has(status)) &&
     counted(status, byStatus.get(status)?.length ?? 0);
 
   return (

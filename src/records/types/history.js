@@ -1,4 +1,4 @@
-import { compareAscending, endOfPeriod, isSurelyBefore } from '../../utilities';
+import { compareAscending, endOfPeriod } from '../../utilities';
 import { rankedAppraisalsOf } from './appraisals';
 import { isGift } from './gifts';
 import { costOf, isPurchase } from './jewelry';
@@ -81,7 +81,3 @@ export const historyOf = piece => {
     .map((event, id) => ({ ...event, id }))
     .sort((a, b) => compareAscending(a.sortKey, b.sortKey) || a.id - b.id);
 };
-
-/** The purchase or gift date that is surely later than `date`, if there is one. */
-export const arrivalAfter = (piece, date) =>
-  [piece.purchaseDate, piece.giftDate].find(arrival => isSurelyBefore(date, arrival));

@@ -1,5 +1,6 @@
 import { pickKeys } from '../../utilities';
 import { NEW_APPRAISAL_FIELDS, STORED_APPRAISAL_FIELDS } from './appraisals';
+import { DATED_NOTES_FIELD } from './datedNotes';
 import { GIFT_FIELDS, isGift, MEANT_FOR_FIELD } from './gifts';
 import { foreignKeyOf, isForeignOnly } from '../fields/money';
 import { PAPERS_FIELD } from './papers';
@@ -36,6 +37,7 @@ const pieceFields = appraisalFields => [
   { key: 'locationId', kind: 'reference', labelType: 'location' },
   { key: 'collectionId', kind: 'reference', labelType: 'collection' },
   { key: 'material', kind: 'text', suggests: 'material' },
+  { key: 'period', kind: 'text', suggests: 'period' },
   { key: 'size', kind: 'text' },
   { key: 'lengthValue', kind: 'measure', cell: 'length' },
   { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'], cell: 'length' },
@@ -53,7 +55,10 @@ const pieceFields = appraisalFields => [
 
 export const PIECE_FORM_FIELDS = pieceFields(NEW_APPRAISAL_FIELDS);
 
-/** Every stored field of a piece. Fewer are required than in forms: an imported sale may lack its date. */
+/**
+ * Every stored field of a piece. Fewer are required than in forms: an imported sale may lack its
+ * date. A field marked `isLink` ties the piece to another, so it has no column in a spreadsheet.
+ */
 export const JEWELRY_FIELDS = [
   ...pieceFields(STORED_APPRAISAL_FIELDS),
   { key: 'status', kind: 'choice', choices: STATUSES, isRequired: true, cell: 'status' },
@@ -61,9 +66,13 @@ export const JEWELRY_FIELDS = [
     fields.map(field => ({ ...field, isRequired: false, cell: 'status' }))
   ),
   STAYS_FIELD,
+  DATED_NOTES_FIELD,
+  { key: 'remadeFromIds', kind: 'references' },
+  { key: 'madeDate', kind: 'roughDate', isLink: true },
   PAPERS_FIELD,
   { key: 'goesWithIds', kind: 'references' },
   { key: 'lastSeenDate', kind: 'date', isBookkeeping: true },
+  { key: 'notSeenDate', kind: 'date', isBookkeeping: true },
   { key: 'sheetPhotoName', kind: 'text', isBookkeeping: true },
 ];
 

@@ -4,7 +4,7 @@ import { keysOfField } from '../fields/fieldKinds';
 export const STATUS_FIELDS = {
   owned: [],
   sold: [
-    { key: 'soldDate', kind: 'date', isRequired: true },
+    { key: 'soldDate', kind: 'roughDate', isRequired: true },
     { key: 'soldTo', kind: 'text', suggests: 'person' },
     { key: 'soldAmount', kind: 'money' },
     { key: 'soldFees', kind: 'money' },
@@ -19,13 +19,17 @@ export const STATUS_FIELDS = {
     { key: 'lostDate', kind: 'roughDate' },
     { key: 'lostReference', kind: 'text' },
   ],
+  remade: [
+    { key: 'remadeDate', kind: 'roughDate' },
+    { key: 'remadeIntoId', kind: 'reference', isLink: true },
+  ],
 };
 
 export const STATUSES = Object.keys(STATUS_FIELDS);
 
 export const isOwned = piece => piece.status === 'owned' && !piece.deleted;
 
-/** The date on which a piece was sold, given away or lost, if it is known. */
+/** The date on which a piece was sold, given away, lost or remade, if it is known. */
 export const departureDateOf = piece => piece[`${piece.status}Date`];
 
 const keysOfOtherStatuses = status =>

@@ -1,4 +1,5 @@
-import { isSurelyBefore } from '../../utilities';
+import { compareAscending, isSurelyBefore } from '../../utilities';
+import { departureDateOf } from './status';
 
 const STAY_REASONS = ['lent', 'repair', 'consignment'];
 
@@ -26,9 +27,44 @@ export const PAST_REPAIR_FIELDS = [
 
 const isOpen = stay => stay.backDate === undefined;
 
+/** The piece can only be in one place, so of several open stays the one that began last counts. */
+const latestOf = stays =>
+  [...stays].sort((a, b) => compareAscending(a.sentDate ?? '', b.sentDate ?? '')).pop();
+
 /** Where an owned piece is now, if it is not at home. */
 export const openStayOf = piece =>
-  piece.stays && piece.status === 'owned' ? piece.stays.filter(isOpen).pop() : undefined;
+  piece.stays && piece.status === 'owned' ? latestOf(piece.stays.filter(isOpen)) : undefined;
+
+const endOf = (stay, piece, lastOpen) => {
+  const departureDate = departureDateOf(piece);
+  const isReplaced = isOpen(stay) && stay !== lastOpen;
+  const endDate = isReplaced ? lastOpen.sentDate : stay.backDate;
+  if (piece.status !== 'owned' && (stay === lastOpen || isSurelyBefore(departureDate, endDate))) {
+    return { endedBy: 'departure', endDate: departureDate };
+  }
+  if (stay === lastOpen) return {};
+  return { endedBy: isReplaced ? 'laterStay' : 'return', endDate };
+};
+
+/**
+ * Each of a piece's stays as `{ stay, endedBy, endDate }`. It is ended by its `return`, by a
+ * `laterStay` or by the piece's `departure`, or is still going on. Only a return is stored, so the
+ * other ends follow a corrected date, a merge, an import or a restore by themselves.
+ */
+export const stayPeriodsOf = piece => {
+  const { stays = [] } = piece;
+  const lastOpen = latestOf(stays.filter(isOpen));
+  return stays.map(stay => ({ stay, ...endOf(stay, piece, lastOpen) }));
+};
+
+/** The loan, repair or consignment on which a piece was when it was sold, given, lost or remade. */
+export const stayAtDepartureOf = piece =>
+  latestOf(
+    stayPeriodsOf(piece)
+      .filter(({ endedBy }) => endedBy === 'departure')
+      .filter(({ stay, endDate }) => !isSurelyBefore(endDate, stay.sentDate))
+      .map(({ stay }) => stay)
+  );
 
 export const isOverdue = (stay, today) => stay?.dueDate < today;
 
@@ -37,15 +73,25 @@ export const problemsOfStay = stay => {
   return early && { [early]: { problem: 'beforeSent' } };
 };
 
-/** Ends the piece's time away on that day. Several stays are open if two devices each began one. */
+/** Brings the piece back on that day. Several stays are open if two devices each began one. */
 export const withStaysEnded = (piece, day) => {
   if (!piece.stays?.some(isOpen)) return piece;
-  const end = stay => ({
-    ...stay,
-    backDate: isSurelyBefore(day, stay.sentDate) ? stay.sentDate : day,
-  });
-  return { ...piece, stays: piece.stays.map(stay => (isOpen(stay) ? end(stay) : stay)) };
+  const end = ({ stay, endedBy, endDate }) => {
+    const backDate = (endedBy === 'laterStay' && endDate) || day;
+    return { ...stay, backDate: isSurelyBefore(backDate, stay.sentDate) ? stay.sentDate : backDate };
+  };
+  const stays = stayPeriodsOf(piece).map(period => (isOpen(period.stay) ? end(period) : period.stay));
+  return { ...piece, stays };
 };
+
+/** Ends one of the piece's stays on that day, also one that had a later day back. */
+export const withStayEndedOn = (piece, stayId, backDate) =>
+  piece.stays.some(stay => stay.id === stayId && isOpen(stay))
+    ? withStaysEnded(piece, backDate)
+    : {
+        ...piece,
+        stays: piece.stays.map(stay => (stay.id === stayId ? { ...stay, backDate } : stay)),
+      };
 
 export const withoutStay = (piece, stayId) => {
   const stays = piece.stays?.filter(({ id }) => id !== stayId);

@@ -8,5 +8,8 @@ export const EVENT_ICONS = {
   consignment: 'storefront-outline',
   sold: 'cash',
   given: 'hand-heart-outline',
+  remade: 'autorenew',
+  made: 'autorenew',
+  note: 'note-text-outline',
   lost: 'alert-outline',
 };

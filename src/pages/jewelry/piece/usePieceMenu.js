@@ -13,7 +13,7 @@ export const usePieceMenu = (piece, actions) => {
   return () => {
     const otherStatuses = isOwned(piece)
       ? ['lost']
-      : STATUSES.filter(status => status !== 'owned' && status !== piece.status);
+      : STATUSES.filter(status => !['owned', 'remade'].includes(status) && status !== piece.status);
     return menu(piece.name, [
       isOwned(piece) &&
         !openStayOf(piece) &&

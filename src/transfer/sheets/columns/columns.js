@@ -30,7 +30,7 @@ const columnsOf = field => {
     return [{ key: field.key, kind: 'gemstones' }, ...ofStones];
   }
   if (field.key === 'sheetPhotoName') return [{ ...field, isImportOnly: true }];
-  return field.isBookkeeping || cellKindOf(field).hasNoColumn ? [] : [field];
+  return field.isBookkeeping || field.isLink || cellKindOf(field).hasNoColumn ? [] : [field];
 };
 
 const FIELDS_BY_TOPIC = Object.entries({ ...STATUS_FIELDS, gift: GIFT_FIELDS });

@@ -1,0 +1,47 @@
+import { isSurelyBefore } from '../../utilities';
+import { departureDateOf } from './status';
+import { openStayOf, stayPeriodsOf } from './stays';
+
+const AT_HOME = { state: 'atHome' };
+
+/** The date of the piece's purchase, gift or making that is surely later than `date`, if any. */
+export const arrivalAfter = (piece, date) =>
+  [piece.purchaseDate, piece.giftDate, piece.madeDate].find(arrival =>
+    isSurelyBefore(date, arrival)
+  );
+
+const gone = piece => ({ state: 'gone', status: piece.status, date: departureDateOf(piece) });
+
+const out = stay => ({ state: 'out', stay, date: stay.sentDate });
+
+const stayOn = (piece, day) =>
+  stayPeriodsOf(piece).findLast(
+    ({ stay, endedBy, endDate }) =>
+      isSurelyBefore(stay.sentDate, day) && (!endedBy || isSurelyBefore(day, endDate))
+  )?.stay;
+
+/**
+ * Where a piece was on a day, which may be a rough date. The result's `state` is one of:
+ * - `notYetOwned`, with the `date` on which it came;
+ * - `atHome`;
+ * - `out`, with the `stay` and the `date` on which it was sent;
+ * - `gone`, with the `status` and the `date` on which it left.
+ *
+ * From today on, the piece is where it is now. On an earlier day it was at home unless its dates
+ * rule that out, so it was at home on the day that it was sent or sold. Of facts that cannot both
+ * hold, its departure counts first, then its arrival, then a stay. Deletion is not considered.
+ */
+export const whereaboutsOn = (piece, day, today) => {
+  if (day >= today) {
+    if (piece.status !== 'owned') return gone(piece);
+    const stay = openStayOf(piece);
+    return stay ? out(stay) : AT_HOME;
+  }
+  if (isSurelyBefore(departureDateOf(piece), day)) return gone(piece);
+  const arrival = arrivalAfter(piece, day);
+  if (arrival) return { state: 'notYetOwned', date: arrival };
+  const stay = piece.stays && stayOn(piece, day);
+  return stay ? out(stay) : AT_HOME;
+};
+
+export const isAtHomeOn = (piece, day, today) => whereaboutsOn(piece, day, today) === AT_HOME;
