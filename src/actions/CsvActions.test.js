@@ -231,8 +231,8 @@ describe('export, then import into an empty app', () => {
   };
   // Stones and appraisals are added below. A label comes back by name, and has a test of its own.
   const KINDS_WITHOUT_COLUMN = ['rows', 'references', 'photoName', 'fileName', 'instant'];
-  const isGenerated = ({ kind, isBookkeeping, labelType }) =>
-    !isBookkeeping && !labelType && !KINDS_WITHOUT_COLUMN.includes(kind);
+  const isGenerated = ({ kind, isBookkeeping, isLink, labelType }) =>
+    !isBookkeeping && !isLink && !labelType && !KINDS_WITHOUT_COLUMN.includes(kind);
   const valuesOf = field => {
     if (!BY_KIND[field.kind]) throw new Error(`The round trip has no "${field.kind}" values.`);
     return BY_KIND[field.kind](field);

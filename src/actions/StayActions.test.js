@@ -1,6 +1,13 @@
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
-import { historyOf, isOverdue, openStayOf, STAY_FIELDS, toFormValues } from '../records';
+import {
+  historyOf,
+  isOverdue,
+  openStayOf,
+  STAY_FIELDS,
+  toFormValues,
+  stayPeriodsOf,
+} from '../records';
 import { selectStatistics } from '../selectors';
 import { JewelryActions, RecordActions, StayActions } from '.';
 
@@ -73,7 +80,9 @@ test('a consignment ends with its sale, and does not reopen when the sale is rev
   await sendOut(['A'], { reason: 'consignment', sentDate: '2026-03-01' });
   const values = { soldDate: '2026-05-01', soldAmount: '900', soldFees: '135' };
   await app.dispatch(JewelryActions.markGone(['A'], 'sold', { values }));
-  expect(stayPeriodsOf(piece('A'))).toMatchObject([{ endedBy: 'departure', endDate: '2026-05-01' }]);
+  expect(stayPeriodsOf(piece('A'))).toMatchObject([
+    { endedBy: 'departure', endDate: '2026-05-01' },
+  ]);
   expect(app.select(selectStatistics).received).toBe(90000);
 
   await app.dispatch(JewelryActions.markOwned('A'));

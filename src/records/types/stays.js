@@ -78,9 +78,14 @@ export const withStaysEnded = (piece, day) => {
   if (!piece.stays?.some(isOpen)) return piece;
   const end = ({ stay, endedBy, endDate }) => {
     const backDate = (endedBy === 'laterStay' && endDate) || day;
-    return { ...stay, backDate: isSurelyBefore(backDate, stay.sentDate) ? stay.sentDate : backDate };
+    return {
+      ...stay,
+      backDate: isSurelyBefore(backDate, stay.sentDate) ? stay.sentDate : backDate,
+    };
   };
-  const stays = stayPeriodsOf(piece).map(period => (isOpen(period.stay) ? end(period) : period.stay));
+  const stays = stayPeriodsOf(piece).map(period =>
+    isOpen(period.stay) ? end(period) : period.stay
+  );
   return { ...piece, stays };
 };
 
