@@ -29,6 +29,7 @@ export * from './types/papers';
 export * from './types/people';
 export * from './types/photoQueue';
 export * from './types/photos';
+export * from './types/proposedCategory';
 export * from './types/recordTypes';
 export * from './types/remakes';
 export * from './types/sets';
