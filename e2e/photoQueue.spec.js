@@ -5,6 +5,9 @@ const { drawRing } = require('./support/backupFile');
 
 const count = length => Array.from({ length }, (_, index) => index + 1);
 const asFile = (name, bytes) => ({ name, mimeType: 'image/jpeg', buffer: Buffer.from(bytes) });
+// Bytes after a JPEG's end are ignored, and make it another picture.
+const asPicture = (name, jpeg) =>
+  asFile(name, Buffer.concat([Buffer.from(jpeg), Buffer.from(name)]));
 const addFromPhotos = (page, files) =>
   chooseFile(page, () => control(page, 'Add from photos').first().click(), files);
 
@@ -28,7 +31,7 @@ test('30 photos become 30 named pieces in at most 33 taps, a restart included', 
   const taps = await countTaps(page);
   await addFromPhotos(page, [
     asFile('notes.jpg', 'No picture'),
-    ...count(30).map(number => asFile(`IMG_${1000 + number}.jpg`, ring)),
+    ...count(30).map(number => asPicture(`IMG_${1000 + number}.jpg`, ring)),
   ]);
   await expect(page.getByText(/could not be read as a picture: notes\.jpg/)).toBeVisible();
 
@@ -70,7 +73,7 @@ test('250 photos named in an imported sheet reach their pieces in at most 5 taps
   const taps = await countTaps(page);
   await addFromPhotos(
     page,
-    count(250).map(number => asFile(`DSC${number}.jpg`, dot))
+    count(250).map(number => asPicture(`DSC${number}.jpg`, dot))
   );
   await tap(page, 'Add 250 photos to their pieces');
   await expect(shown(page, '250 photos added')).toBeVisible({ timeout: 300_000 });

@@ -8,7 +8,7 @@ import {
   selectPieces,
   selectRecord,
 } from '../selectors';
-import { commitEdits, removeUnusedFiles, todayOn } from '../store';
+import { addReleasedPicture, commitEdits, removeUnusedFiles, todayOn } from '../store';
 import { planImport, readSheet, storePictures, writeCsv } from '../transfer';
 import { isSameValue, UserError } from '../utilities';
 
@@ -104,7 +104,7 @@ const importPlan =
     const rows = plan.added.concat(plan.updated).filter(({ pictures }) => pictures);
     const fileNames = [];
     const addPicture = async bytes => {
-      fileNames.push(await device.photos.addPicture(bytes));
+      fileNames.push(await dispatch(addReleasedPicture(bytes)));
       return fileNames.at(-1);
     };
     try {

@@ -11,6 +11,7 @@ import {
   STATUS_FIELDS,
   withAppraisal,
   withEnteredDates,
+  withPhotoRows,
   withStatus,
   withStaysEnded,
 } from '../records';
@@ -83,7 +84,7 @@ const addPhotos = (id, fileNames) =>
   commitEdits(state =>
     changeByIds(state, 'jewelry', [id], piece => ({
       ...piece,
-      photos: [...(piece.photos ?? []), ...fileNames.map(fileName => ({ id: fileName, fileName }))],
+      photos: withPhotoRows(piece.photos, fileNames),
     }))
   );
 

@@ -1,7 +1,13 @@
 import { translate } from '../localization';
 import { PAPER_TITLE_FIELD } from '../records';
 import { changeByIds, commitEdits, commitForm } from '../store';
-import { clipText, MAX_PAPER_BYTES, UserError, withoutExtension } from '../utilities';
+import {
+  clipText,
+  contentNameOf,
+  MAX_PAPER_BYTES,
+  UserError,
+  withoutExtension,
+} from '../utilities';
 
 // A PDF's signature may stand anywhere in its first kilobyte.
 const isPdf = bytes => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
@@ -14,7 +20,7 @@ const storeFile = async (device, file) => {
   if (file.size > MAX_PAPER_BYTES) throw new UserError('device:paperTooLarge');
   const bytes = await file.read(0, file.size);
   if (isPdf(bytes)) {
-    const fileName = `${device.randomId()}.pdf`;
+    const fileName = contentNameOf(device.hashing.sha256(bytes), '.pdf');
     await device.photos.writeBytes(fileName, bytes);
     return fileName;
   }
@@ -48,13 +54,17 @@ const changePapers = (state, pieceId, change) =>
     return { ...piece, papers: papers.length > 0 ? papers : undefined };
   });
 
-/** Attaches a file that `choose` has stored. */
+/** Attaches a file that `choose` has stored, unless the piece has it already. */
 const attach = (pieceId, { fileName, title }) =>
   commitEdits(state =>
-    changePapers(state, pieceId, papers => [
-      ...papers,
-      { id: fileName, fileName, title: clipText(title, PAPER_TITLE_FIELD.maxLength) },
-    ])
+    changePapers(state, pieceId, papers =>
+      papers.some(paper => paper.fileName === fileName)
+        ? papers
+        : [
+            ...papers,
+            { id: fileName, fileName, title: clipText(title, PAPER_TITLE_FIELD.maxLength) },
+          ]
+    )
   );
 
 const rename = (pieceId, paperId, text) =>

@@ -36,7 +36,16 @@ const enqueue = pictures =>
     withMatches(
       {
         ...queue,
-        photos: [...queue.photos, ...pictures.filter(picture => !picture.problem)],
+        photos: [
+          ...queue.photos,
+          ...pictures.filter(
+            ({ problem, fileName }, at) =>
+              !problem &&
+              ![...queue.photos, ...pictures.slice(0, at)].some(
+                other => other.fileName === fileName
+              )
+          ),
+        ],
         unreadable: [...queue.unreadable, ...pictures.filter(picture => picture.problem)],
       },
       state

@@ -6,6 +6,7 @@ import { photoNamesOf } from '../records';
 import { selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../selectors';
 import {
   DeletedActions,
+  DeviceActions,
   LabelActions,
   PhotoQueueActions as Queue,
   RecordActions,
@@ -88,6 +89,19 @@ test('a queue goes on after a restart, with pictures that were not yet read', as
     ],
   });
   expect((await app.device.photos.list()).sort()).toEqual(waiting().sort());
+});
+
+test('giving up on a form’s photos removes those that nothing else uses', async () => {
+  const [queued] = await pick({ subject: 'ruby' });
+  phone.nextPhotos([{ subject: 'ruby' }, {}, {}, {}]);
+  const controller = new AbortController();
+  const taking = app.dispatch(
+    DeviceActions.capturePhotos('library', { isMultiple: true, signal: controller.signal })
+  );
+  while ((await app.device.photos.list()).length < 2) await null;
+  controller.abort();
+  expect((await taking).fileNames).toEqual([]);
+  expect(phone.files()).toEqual([`caches/originals/${queued}`, `documents/photos/${queued}`]);
 });
 
 test('no more than two pictures are decoded at once', async () => {

@@ -1,4 +1,4 @@
-import { asDeleted, isWaitingPhoto, NAME_FIELD, readField } from '../records';
+import { asDeleted, isWaitingPhoto, NAME_FIELD, readField, withPhotoRows } from '../records';
 import { selectLabels, selectPhotoQueue, selectRecord, selectWaitingPhotos } from '../selectors';
 import { groupInto, UserError } from '../utilities';
 import { changeQueue, findPhoto, withPhotoChanged } from './changeQueue';
@@ -9,30 +9,23 @@ const livePiece = (state, id) => {
   return piece && !piece.deleted ? piece : undefined;
 };
 
-const withPhotos = (piece, fileNames, device) => ({
+const withPhotos = (piece, fileNames) => ({
   ...piece,
-  photos: [
-    ...(piece.photos ?? []),
-    ...fileNames.map(fileName => ({ id: device.randomId(), fileName })),
-  ],
+  photos: withPhotoRows(piece.photos, fileNames),
 });
 
 /**
  * Gives a waiting photo to the piece that `pieceIn(state)` returns, and resolves to the changes. A
  * second call does nothing.
  */
-const filePhoto =
-  (fileName, outcome, pieceIn) =>
-  async (dispatch, getState, { device }) => {
-    if (!(await dispatch(preparePhoto(fileName)))) return [];
-    const markFiled = queue =>
-      queue.photos.some(photo => photo.fileName === fileName && isWaitingPhoto(photo))
-        ? { ...withPhotoChanged(queue, fileName, outcome), lastPieceId: outcome.pieceId }
-        : queue;
-    return dispatch(
-      changeQueue(markFiled, state => [withPhotos(pieceIn(state), [fileName], device)])
-    );
-  };
+const filePhoto = (fileName, outcome, pieceIn) => async dispatch => {
+  if (!(await dispatch(preparePhoto(fileName)))) return [];
+  const markFiled = queue =>
+    queue.photos.some(photo => photo.fileName === fileName && isWaitingPhoto(photo))
+      ? { ...withPhotoChanged(queue, fileName, outcome), lastPieceId: outcome.pieceId }
+      : queue;
+  return dispatch(changeQueue(markFiled, state => [withPhotos(pieceIn(state), [fileName])]));
+};
 
 /**
  * Makes a piece of a photo, in the queue's category and location. May resolve to `{ problems }`.
@@ -69,39 +62,34 @@ export const addToPiece = (fileName, pieceId) =>
  * Gives each matched photo to its piece, but for those in `refused`, which wait to be named.
  * Resolves to how many it gave.
  */
-export const confirmMatches =
-  (refused, task) =>
-  async (dispatch, getState, { device }) => {
-    const isWanted = photo => photo.matchId && !refused.has(photo.fileName);
-    await dispatch(preparePhotos({ ...task, isWanted }));
-    if (task?.signal.aborted) return 0;
+export const confirmMatches = (refused, task) => async (dispatch, getState) => {
+  const isWanted = photo => photo.matchId && !refused.has(photo.fileName);
+  await dispatch(preparePhotos({ ...task, isWanted }));
+  if (task?.signal.aborted) return 0;
 
-    const given = selectWaitingPhotos(getState()).filter(
-      photo => isWanted(photo) && livePiece(getState(), photo.matchId)
+  const given = selectWaitingPhotos(getState()).filter(
+    photo => isWanted(photo) && livePiece(getState(), photo.matchId)
+  );
+  const givenNames = new Set(given.map(photo => photo.fileName));
+  const withMatchDecided = ({ matchId, ...photo }) => ({
+    ...photo,
+    ...(givenNames.has(photo.fileName) && { pieceId: matchId }),
+    ...(matchId && { isMatchSettled: true }),
+  });
+  // "Ruby ring" is the cover, and "Ruby ring 2" follows it.
+  const shortestFirst = given.slice().sort((a, b) => a.originalName.length - b.originalName.length);
+  const editPieces = state =>
+    [...groupInto(shortestFirst, photo => photo.matchId)].map(([id, photos]) =>
+      withPhotos(
+        selectRecord(state, 'jewelry', id),
+        photos.map(photo => photo.fileName)
+      )
     );
-    const givenNames = new Set(given.map(photo => photo.fileName));
-    const withMatchDecided = ({ matchId, ...photo }) => ({
-      ...photo,
-      ...(givenNames.has(photo.fileName) && { pieceId: matchId }),
-      ...(matchId && { isMatchSettled: true }),
-    });
-    // "Ruby ring" is the cover, and "Ruby ring 2" follows it.
-    const shortestFirst = given
-      .slice()
-      .sort((a, b) => a.originalName.length - b.originalName.length);
-    const editPieces = state =>
-      [...groupInto(shortestFirst, photo => photo.matchId)].map(([id, photos]) =>
-        withPhotos(
-          selectRecord(state, 'jewelry', id),
-          photos.map(photo => photo.fileName),
-          device
-        )
-      );
-    await dispatch(
-      changeQueue(queue => ({ ...queue, photos: queue.photos.map(withMatchDecided) }), editPieces)
-    );
-    return given.length;
-  };
+  await dispatch(
+    changeQueue(queue => ({ ...queue, photos: queue.photos.map(withMatchDecided) }), editPieces)
+  );
+  return given.length;
+};
 
 /** Makes a filed or dropped photo wait again. A piece that was made of it alone is deleted. */
 export const takeBack = fileName => (dispatch, getState) => {

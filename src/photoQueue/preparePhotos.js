@@ -5,7 +5,7 @@ import { changeQueue, findPhoto, withPhotoChanged } from './changeQueue';
 
 // A decoded photo of 12 megapixels takes 48 MB.
 const AT_ONCE = 2;
-const UNREADABLE = ['device:notAPicture', 'device:originalGone'];
+const UNREADABLE = ['device:notAPicture', 'device:originalGone', 'device:pictureTooLarge'];
 
 const jobsOf = memoizeByObject(() => new Map());
 

@@ -1,5 +1,5 @@
 import { selectFileNamesInUse } from '../selectors';
-import { selectReleasedFiles } from './releasedFiles';
+import { releasedFilesWith, selectReleasedFiles } from './releasedFiles';
 import { storeBatch } from './storeBatch';
 
 /**
@@ -30,3 +30,15 @@ export const removeReleasedFiles =
       })
     );
   };
+
+/**
+ * Stores a picture for a record that is still to be written, and resolves to its file name. The
+ * file is released first, so that the next launch removes it if the app is ended before then.
+ */
+export const addReleasedPicture =
+  bytes =>
+  (dispatch, getState, { device }) =>
+    device.photos.addPicture(bytes, {
+      beforeStoring: name =>
+        dispatch(storeBatch(state => ({ local: releasedFilesWith(state, [name]) }))),
+    });

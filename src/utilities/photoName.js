@@ -5,6 +5,9 @@ export const isPhotoName = value => typeof value === 'string' && /^[\w-]{1,100}\
 export const isStoredFileName = value =>
   typeof value === 'string' && /^[\w-]{1,100}\.(jpg|png|heic|webp|pdf)$/.test(value);
 
+/** A file is named by the checksum of its source, so that every device gives it the same name. */
+export const contentNameOf = (sha256, ending) => `${sha256.slice(0, 32)}${ending}`;
+
 const MIME_TYPES = {
   jpg: 'image/jpeg',
   png: 'image/png',

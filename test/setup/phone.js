@@ -39,7 +39,7 @@ const phone = {
    */
   nextPhoto: (photo = {}) => phone.nextPhotos([photo]),
 
-  /** The same, for several that she picks at once. Each may have a `name`. */
+  /** The same, for several that she picks at once. Each may have a `name`. Pictures differ unless they have the same `subject`. */
   nextPhotos: photos => {
     state.answers.photos.push(photos.map(photo => ({ width: 4032, height: 3024, ...photo })));
     if (photos[0].crop) phone.nextCrop(photos[0].crop);
@@ -87,7 +87,7 @@ const phone = {
     state.hasMailApp = false;
   },
 
-  /** Fails one write as a full disk would: of a 'file', of the 'database', or whichever is first. */
+  /** Fails one write as a full disk would: of a 'file', a scaled 'picture', the 'database', or any. */
   failNextWrite: (kind = 'any') => {
     state.failingWrite = kind;
   },

@@ -1,14 +1,15 @@
-// The doubles decode no pixels. A picture is a JPEG header that states its size.
+// The doubles decode no pixels. A picture is a JPEG header that states its size, and then
+// any `subject`, which tells it from another picture of that size.
 
 const POSITION = 'GPS 48.86N 2.33E';
 const PNG = Buffer.from('89504e470d0a1a0a', 'hex');
 const START_OF_FRAME = [0xc0, 0xc1, 0xc2];
 
-const createPicture = ({ width, height, withPosition }) => {
+const createPicture = ({ width, height, withPosition, subject = '' }) => {
   const bytes = Buffer.from('ffd8ffc0000b080000000001011100ffd9', 'hex');
   bytes.writeUInt16BE(height, 7);
   bytes.writeUInt16BE(width, 9);
-  return withPosition ? Buffer.concat([bytes, Buffer.from(POSITION)]) : bytes;
+  return Buffer.concat([bytes, Buffer.from(`${subject}${withPosition ? POSITION : ''}`)]);
 };
 
 const hasPosition = content => Buffer.from(content).includes(POSITION);

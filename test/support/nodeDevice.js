@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 
-import { isStoredFileName, UserError } from '../../src/utilities';
+import { contentNameOf, isStoredFileName, UserError } from '../../src/utilities';
 import { sizeOfPicture } from '../setup/picture';
 
 const US_LOCALE = {
@@ -83,9 +83,10 @@ const photosIn = (folder, writeWhole) => {
     fs.existsSync(pathOf(name)) ? new Uint8Array(fs.readFileSync(pathOf(name))) : null;
   return {
     // Node decodes no pictures, so one is known by its header and stored as it is.
-    addPicture: async bytes => {
+    addPicture: async (bytes, { beforeStoring } = {}) => {
       if (!sizeOfPicture(bytes)) throw new UserError('device:notAPicture');
-      const name = `${randomUUID()}.jpg`;
+      const name = contentNameOf(createHash('sha256').update(bytes).digest('hex'), '.jpg');
+      await beforeStoring?.(name);
       writeWhole(pathOf(name), bytes);
       return name;
     },

@@ -6,12 +6,12 @@ import { scaleJpeg } from './scaleJpeg';
 
 export const CROPS_SINGLE_PHOTOS = false;
 
-/** Lets her crop `picture`, and stores that part as `name`. Gives 'cropped' or 'cancelled'. */
+/** Lets the user crop `picture`, and stores that part as `name`. Gives `{ storedAs }`, empty on cancel. */
 export const cropPicture = async (picture, name) => {
   const preview = await scaleJpeg(picture, PHOTO).catch(failAs('device:notAPicture'));
   const address = URL.createObjectURL(preview);
   const part = await askForPart(address).finally(() => URL.revokeObjectURL(address));
-  if (!part) return 'cancelled';
+  if (!part) return {};
   await photoStore.writePicture(name, picture, { ...PHOTO, part });
-  return 'cropped';
+  return { storedAs: name };
 };

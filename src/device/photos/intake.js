@@ -1,8 +1,10 @@
 import { UserError } from '../../utilities';
 import { flags } from '../flags';
+import { hashing } from '../hashing';
 import { cropPicture, CROPS_SINGLE_PHOTOS } from './cropPicture';
+import { limitTries } from './limitTries';
 import { originals } from './originals';
-import { checkStoredName, newPhotoName, PAPER_PICTURE, PHOTO } from './photoRules';
+import { checkStoredName, newPhotoName, PAPER_PICTURE, PHOTO, photoNameOf } from './photoRules';
 import { photoStore } from './photoStore';
 import { clearPickerFiles, PHOTO_SOURCES, pickPictures, recoverPicture } from './pickPictures';
 
@@ -11,14 +13,20 @@ const INTERRUPTED = 'photoInProgress';
 
 const limitsFor = ({ isPaper } = {}) => (isPaper ? PAPER_PICTURE : PHOTO);
 
+/** A stored photo is never written again, as its copy in the cloud is known by its checksum. */
 const storeOriginal = async (name, options) => {
-  const picture = await originals.find(checkStoredName(name));
-  if (picture) await photoStore.writePicture(name, picture, limitsFor(options));
-  else if (!(await photoStore.has(name))) throw new UserError('device:originalGone');
+  if (!(await photoStore.has(checkStoredName(name)))) {
+    const picture = await originals.find(name);
+    if (!picture) throw new UserError('device:originalGone');
+    await limitTries(name, () => photoStore.writePicture(name, picture, limitsFor(options)));
+  }
   originals.noteStored(name);
 };
 
 const release = name => originals.release(checkStoredName(name));
+
+/** An original that was here before this pick may belong to the queue, which still needs it. */
+const releaseIfOwn = ({ fileName, wasKept }) => fileName && !wasKept && release(fileName);
 
 const remove = async name => {
   await photoStore.remove(checkStoredName(name));
@@ -27,17 +35,19 @@ const remove = async name => {
 
 const crop = async name => {
   const original = await originals.find(checkStoredName(name));
-  const newName = newPhotoName();
-  const outcome = await cropPicture(original ?? (await photoStore.pictureOf(name)), newName);
-  if (outcome !== 'cropped') return null;
+  const { storedAs } = await cropPicture(
+    original ?? (await photoStore.pictureOf(name)),
+    newPhotoName()
+  );
+  if (!storedAs) return null;
   // So that a second crop can be wider than the first.
-  if (original) await originals.rename(name, newName);
-  return newName;
+  if (original) await originals.rename(name, storedAs);
+  return storedAs;
 };
 
 /** How pictures become photos. Every path ends in one encoding, which leaves the position behind. */
 export const createIntake = () => {
-  // The launch's clean-up may still be running when she picks. A later one, for Reset, spares nothing.
+  // The launch's clean-up may still be running when the user picks. A later one, for Reset, spares nothing.
   let pickedSinceLaunch = new Set();
   let unclaimed = flags.read(INTERRUPTED).catch(() => null);
 
@@ -46,44 +56,52 @@ export const createIntake = () => {
     return work().finally(() => flags.remove(INTERRUPTED).catch(() => {}));
   };
 
-  const pick = async (source, options) => {
-    const launch = () => pickPictures(source, options);
-    const pictures = await (source === 'camera' ? whileRecoverable({}, launch) : launch());
-    pictures.forEach(({ fileName }) => pickedSinceLaunch?.add(fileName));
-    return pictures;
-  };
+  /** The picker cannot be stopped, so what it brings after `signal` is thrown away. */
+  const pick = (source, options = {}) =>
+    new Promise((resolve, reject) => {
+      options.signal?.addEventListener('abort', () => resolve([]));
+      const launch = () => pickPictures(source, options);
+      const picking = source === 'camera' ? whileRecoverable({}, launch) : launch();
+      picking
+        .then(async pictures => {
+          pictures.forEach(({ fileName }) => pickedSinceLaunch?.add(fileName));
+          if (options.signal?.aborted) for (const picture of pictures) await releaseIfOwn(picture);
+          resolve(pictures);
+        })
+        .catch(reject);
+    });
 
-  /** Resolves to whether she kept the photo. */
-  const cropAndStore = async fileName => {
+  /** Resolves to the photo's name, unless the user turned the photo down. */
+  const cropAndStore = async ({ fileName }) => {
     const picture = await originals.find(fileName);
-    const outcome = await whileRecoverable({ fileName }, () => cropPicture(picture, fileName));
-    // The lock took the cropper away; she did not turn the photo down.
-    if (outcome === 'dismissed') await storeOriginal(fileName);
-    await release(fileName);
-    return outcome !== 'cancelled';
+    const { storedAs, isDismissed } = await whileRecoverable({ fileName }, () =>
+      cropPicture(picture, newPhotoName(), fileName)
+    );
+    return isDismissed ? storeOriginal(fileName).then(() => fileName) : storedAs;
   };
 
-  const capture = async (source, { signal, isMultiple, isPaper } = {}) => {
-    const pictures = await pick(source, { signal, isMultiple });
-    const isCropped = CROPS_SINGLE_PHOTOS && pictures.length === 1 && !isPaper;
-    const keep = isCropped
-      ? cropAndStore
-      : fileName => storeOriginal(fileName, { isPaper }).then(() => true);
+  /** After `signal`, it resolves to the photos stored so far, for the caller to remove. */
+  const capture = async (source, options = {}) => {
+    const pictures = await pick(source, options);
+    const isCropped = CROPS_SINGLE_PHOTOS && pictures.length === 1 && !options.isPaper;
+    const storeWhole = ({ fileName }) => storeOriginal(fileName, options).then(() => fileName);
+    const keep = isCropped ? cropAndStore : storeWhole;
 
-    const [fileNames, skipped] = [[], []];
-    for (const { fileName, originalName, problem } of pictures) {
+    const [fileNames, skipped] = [new Set(), []];
+    for (const picture of pictures) {
+      let name;
       try {
-        if (problem) throw new UserError(problem);
-        if (!signal?.aborted && (await keep(fileName))) fileNames.push(fileName);
+        if (picture.problem) throw new UserError(picture.problem);
+        name = !options.signal?.aborted && (await keep(picture));
+        if (name) fileNames.add(name);
       } catch (error) {
-        await release(fileName);
         if (pictures.length === 1) throw error;
-        skipped.push(originalName);
+        skipped.push(picture.originalName);
+      } finally {
+        if (!name || isCropped) await releaseIfOwn(picture);
       }
     }
-    if (!signal?.aborted) return { fileNames, skipped };
-    for (const { fileName } of pictures) await remove(fileName);
-    return { fileNames: [], skipped: [] };
+    return { fileNames: [...fileNames], skipped };
   };
 
   const recover = async () => {
@@ -92,13 +110,15 @@ export const createIntake = () => {
     const note = await claim;
     if (!note) return null;
     const fileName = note.fileName ?? (await recoverPicture());
-    const isStored = await storeOriginal(fileName).then(
-      () => true,
-      () => false
-    );
+    const failure = await storeOriginal(fileName).catch(error => error);
+    if (failure?.key === 'device:cannotWrite') {
+      // The shot exists nowhere else, so it waits for a launch with room.
+      await flags.write(INTERRUPTED, { fileName });
+      throw failure;
+    }
     await flags.remove(INTERRUPTED);
     if (fileName) await release(fileName);
-    return { fileName: isStored ? fileName : null };
+    return { fileName: failure ? null : fileName };
   };
 
   return {
@@ -120,7 +140,9 @@ export const createIntake = () => {
       pickedSinceLaunch = null;
     },
     addPicture: async (bytes, options) => {
-      const name = newPhotoName();
+      const name = photoNameOf(hashing.sha256(bytes), options);
+      if (await photoStore.has(name)) return name;
+      await options?.beforeStoring?.(name);
       await photoStore.writePictureBytes(name, bytes, limitsFor(options));
       return name;
     },

@@ -8,7 +8,6 @@ import { listFolder, pathOfUri, removeIfPresent } from '../disk';
 import { chooseDocuments, copyDocument } from '../files/chooseDocuments';
 import { removeLeftovers } from '../scratch';
 import { originals } from './originals';
-import { newPhotoName } from './photoRules';
 
 /** Only 'files' keeps the names of files on Android, whose photo picker also stops at 100. */
 export const PHOTO_SOURCES = ['camera', 'library', 'files'];
@@ -46,25 +45,24 @@ const launch = async (source, isMultiple) => {
   return assets;
 };
 
-const keepPicture = (originalName, fill, problem) => {
-  const fileName = newPhotoName();
-  return originals.keep(fileName, fill).then(
-    () => ({ fileName, originalName }),
-    () => ({ fileName, originalName, problem })
+const keepPicture = ({ originalName, fill, problem }, options) =>
+  originals.keep(fill, options).then(
+    kept => ({ ...kept, originalName }),
+    () => ({ originalName, problem })
   );
-};
 
-const pickWithPicker = async (source, isMultiple) => {
+const pickWithPicker = async (source, options) => {
   if (isPickerOpen) throw new UserError('device:pickerBusy');
   isPickerOpen = true;
   try {
     const pictures = [];
-    for (const { uri, fileName, fileSize } of await launch(source, isMultiple)) {
+    for (const { uri, fileName, fileSize } of await launch(source, options.isMultiple)) {
       // iOS answers for a photo that it could not fetch from iCloud, and writes no file.
       const problem = fileSize ? 'device:cannotWrite' : 'device:photoNotDownloaded';
       const from = pathOfUri(uri);
       const fill = path => RNFS.moveFile(from, path).finally(() => removeIfPresent(from));
-      pictures.push(await keepPicture(source === 'camera' ? '' : fileName, fill, problem));
+      const originalName = source === 'camera' ? '' : fileName;
+      pictures.push(await keepPicture({ originalName, fill, problem }, options));
     }
     if (!IS_IOS) await removeLeftovers(PICKER_FILES);
     return pictures;
@@ -73,27 +71,23 @@ const pickWithPicker = async (source, isMultiple) => {
   }
 };
 
-const pickFiles = async isMultiple => {
+const pickFiles = async options => {
   const pictures = [];
-  for (const file of await chooseDocuments('picture', { isMultiple })) {
+  for (const file of await chooseDocuments('picture', options)) {
     const fill = path => copyDocument(file, path);
-    pictures.push(await keepPicture(file.name ?? '', fill, 'device:cannotRead'));
+    pictures.push(
+      await keepPicture(
+        { originalName: file.name ?? '', fill, problem: 'device:cannotRead' },
+        options
+      )
+    );
   }
   return pictures;
 };
 
-/** The picker cannot be stopped, so after `signal` what it still brings is thrown away. */
-export const pickPictures = (source, { isMultiple = false, signal } = {}) =>
-  new Promise((resolve, reject) => {
-    signal?.addEventListener('abort', () => resolve([]));
-    (source === 'files' ? pickFiles(isMultiple) : pickWithPicker(source, isMultiple))
-      .then(pictures =>
-        signal?.aborted
-          ? Promise.all(pictures.map(({ fileName }) => originals.release(fileName)))
-          : resolve(pictures)
-      )
-      .catch(reject);
-  });
+/** Keeps each picture as an original. Gives its `originalName`, and its `fileName` or a `problem`. */
+export const pickPictures = (source, options) =>
+  source === 'files' ? pickFiles(options) : pickWithPicker(source, options);
 
 export const clearPickerFiles = async () => {
   if (!isPickerOpen) await removeLeftovers(PICKER_FILES);
@@ -105,7 +99,7 @@ export const recoverPicture = async () => {
   const [newest] = (await listFolder(PICKER_FILES.folder))
     .filter(({ name, size }) => name.startsWith(PICKER_FILES.prefix) && size > 0)
     .sort((a, b) => b.mtime - a.mtime);
-  const picture = newest && (await keepPicture('', path => RNFS.moveFile(newest.path, path)));
+  const picture = newest && (await keepPicture({ fill: path => RNFS.moveFile(newest.path, path) }));
   await clearPickerFiles();
   return picture?.fileName ?? null;
 };

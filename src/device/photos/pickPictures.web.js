@@ -1,15 +1,19 @@
 import { chooseFiles } from '../chooseFiles.web';
 import { originals } from './originals';
-import { newPhotoName } from './photoRules';
 
 export const PHOTO_SOURCES = ['files'];
 
-export const pickPictures = async (source, options) =>
-  (await chooseFiles('image/*', options)).map(file => {
-    const fileName = newPhotoName();
-    originals.keep(fileName, file);
-    return { fileName, originalName: file.name };
-  });
+export const pickPictures = async (source, options) => {
+  const pictures = [];
+  for (const file of await chooseFiles('image/*', options)) {
+    if (options?.signal?.aborted) break;
+    const kept = await originals
+      .keep(file, options)
+      .catch(() => ({ problem: 'device:cannotRead' }));
+    pictures.push({ ...kept, originalName: file.name });
+  }
+  return pictures;
+};
 
 export const clearPickerFiles = async () => {};
 

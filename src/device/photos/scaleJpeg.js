@@ -4,8 +4,16 @@ import RNFS from 'react-native-fs';
 import { toByteArray } from 'react-native-quick-base64';
 
 import { uriOfPath } from '../disk';
+import { failAs } from '../failAs';
 import { sizeWithin } from './sizeWithin';
 import { isSideways, isWebp, takeWebpOrientation, WEBP_HEAD_BYTES } from './webpOrientation';
+
+// The editor's codes for failures that are no fault of the file. Android's come from our patch.
+const FAILURES = {
+  101: 'device:cannotWrite',
+  E_CANNOT_WRITE: 'device:cannotWrite',
+  E_OUT_OF_MEMORY: 'device:pictureTooLarge',
+};
 
 const isSidewaysWebp = async path =>
   isWebp(toByteArray(await RNFS.read(path, WEBP_HEAD_BYTES, 0, 'base64'))) &&
@@ -27,6 +35,6 @@ export const scaleJpeg = async (path, limits) => {
     displaySize: sizeWithin(size, limits),
     format: 'jpeg',
     quality: limits.quality,
-  });
+  }).catch(error => failAs(FAILURES[error.code] ?? 'device:notAPicture')(error));
   return copy.path;
 };

@@ -10,3 +10,13 @@ export const PHOTOS_FIELD = {
 export const photoNamesOf = record => record.photos?.map(photo => photo.fileName) ?? [];
 
 export const coverOf = record => record.photos?.[0]?.fileName;
+
+/** A picture's row has its file's name as its id, so two devices that add it make the same row. */
+export const photoRowOf = fileName => ({ id: fileName, fileName });
+
+/** These rows, followed by a row for each of the files that they do not name yet. */
+export const withPhotoRows = (rows, fileNames) => {
+  const named = new Set(rows?.map(row => row.fileName));
+  const added = [...new Set(fileNames)].filter(fileName => !named.has(fileName));
+  return [...(rows ?? []), ...added.map(photoRowOf)];
+};

@@ -1,4 +1,4 @@
-const { randomUUID } = require('node:crypto');
+const { createHash, randomUUID } = require('node:crypto');
 const fs = require('node:fs');
 const { basename, dirname, join } = require('node:path');
 const { fileURLToPath, pathToFileURL } = require('node:url');
@@ -63,6 +63,9 @@ const RNFSManager = {
     if (!IS_IOS && length > 0 && rest.length === 0) throw nativeError('EUNSPECIFIED');
     return (IS_IOS && length === 0 ? rest : rest.subarray(0, length)).toString('base64');
   }),
+  hash: onDisk((path, algorithm) =>
+    createHash(algorithm).update(fs.readFileSync(path)).digest('hex')
+  ),
   writeFile: writeWith(fs.writeFileSync),
   appendFile: writeWith(fs.appendFileSync),
   moveFile: transferWith(fs.renameSync),

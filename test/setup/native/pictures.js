@@ -5,7 +5,7 @@ const { fileURLToPath, pathToFileURL } = require('node:url');
 const { Image, Platform } = require('react-native');
 
 const { createPicture, hasPosition, sizeOfPicture } = require('../picture');
-const { nativeError, state, stayOnScreen } = require('../state');
+const { nativeError, state, stayOnScreen, takeWriteFailure } = require('../state');
 
 const IS_IOS = Platform.OS === 'ios';
 const { folders } = state;
@@ -41,12 +41,13 @@ const PICKER_PREFIX = 'rn_image_picker_lib_temp_';
 /** Only a new encoding drops the position, and the picker makes one only to resize or compress. */
 const loadAsset = (photo, { maxWidth, maxHeight, quality }) => {
   const size = fit(photo, maxWidth, maxHeight);
-  const picture = { ...size, withPosition: quality === 1 && size.width === photo.width };
+  const withPosition = quality === 1 && size.width === photo.width;
+  const picture = { ...size, withPosition, subject: photo.subject ?? randomUUID() };
   const { uri, path } = savePicture(TEMPORARY, picture, IS_IOS ? '' : PICKER_PREFIX);
   const asset = { uri, ...size, fileName: photo.name ?? 'IMG_0001.jpg', fileSize: 17 };
   // Android copies every picture twice.
   if (!IS_IOS) savePicture(TEMPORARY, picture, PICKER_PREFIX);
-  if (photo.isBroken) fs.writeFileSync(path, 'Not a picture');
+  if (photo.isBroken) fs.writeFileSync(path, `Not a picture ${picture.subject}`);
   if (photo.isOffline) fs.rmSync(path);
   if (!photo.isBroken && !photo.isOffline) return asset;
   return { ...asset, width: 0, height: 0, fileSize: photo.isOffline ? undefined : 13 };
@@ -111,6 +112,7 @@ const editorCopiesPosition = () =>
 const RNCImageEditor = {
   cropImage: async (uri, { size, displaySize = size }) => {
     measure(uri);
+    if (takeWriteFailure('picture')) throw nativeError(IS_IOS ? '101' : 'E_CANNOT_WRITE');
     const withPosition = holdsPosition(uri) && editorCopiesPosition();
     return savePicture(
       folders.caches,

@@ -15,9 +15,10 @@ const AddPhoto = ({ pieceId }) => {
   const { takePhotos, isTaking } = useTakePhotos();
 
   const add = async () => {
-    const fileNames = await takePhotos();
-    if (fileNames.length > 0)
-      run(JewelryActions.addPhotos(pieceId, fileNames), { notice: t('saved') });
+    const { fileNames, hasWarned } = await takePhotos();
+    if (fileNames.length === 0) return;
+    // A notice would replace the warning about the pictures that were left out.
+    run(JewelryActions.addPhotos(pieceId, fileNames), { notice: !hasWarned && t('saved') });
   };
 
   return (

@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { DeviceActions } from '../../../actions';
 import { useFeedback, useResumedDraft, useTask } from '../../../hooks';
+import { photoRowOf, withPhotoRows } from '../../../records';
 import { UserError } from '../../../utilities';
 import { useTakePhotos } from './useTakePhotos';
 
@@ -22,8 +23,9 @@ export const useFormPhotos = (form, isSingle) => {
   const append = fileNames => {
     if (fileNames.length === 0) return;
     fileNames.forEach(noteTaken);
-    const added = fileNames.map(fileName => ({ fileName, caption: '' }));
-    form.setValue('photos', current => [...(isSingle ? [] : current), ...added]);
+    form.setValue('photos', current =>
+      withPhotoRows(isSingle ? [] : current, fileNames).map(row => ({ caption: '', ...row }))
+    );
   };
 
   const whileSaveWaits = async work => {
@@ -37,7 +39,11 @@ export const useFormPhotos = (form, isSingle) => {
     return form.storeDraftNow();
   };
   const add = () =>
-    whileSaveWaits(() => takePhotos({ isMultiple: !isSingle, beforeOpening }).then(append));
+    whileSaveWaits(() =>
+      takePhotos({ isMultiple: !isSingle, beforeOpening }).then(({ fileNames }) =>
+        append(fileNames)
+      )
+    );
 
   const crop = ({ fileName }) =>
     whileSaveWaits(async () => {
@@ -46,7 +52,7 @@ export const useFormPhotos = (form, isSingle) => {
       noteTaken(cropped);
       form.setValue('photos', current =>
         current.map(photo =>
-          photo.fileName === fileName ? { ...photo, fileName: cropped } : photo
+          photo.fileName === fileName ? { ...photo, ...photoRowOf(cropped) } : photo
         )
       );
     });

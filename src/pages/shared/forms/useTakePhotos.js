@@ -6,8 +6,9 @@ import { UserError } from '../../../utilities';
 import { usePhotoSources } from './usePhotoSources';
 
 /**
- * `takePhotos` asks for a source, and resolves to the new photos' file names. `beforeOpening` runs
- * once the source is chosen. `cancel` stops waiting for pictures that are slow to load.
+ * `takePhotos` asks for a source, and resolves to the photos' `fileNames`, and to `hasWarned` if it
+ * left some out. `beforeOpening` runs once the source is chosen. `cancel` stops waiting for pictures
+ * that are slow to load.
  */
 export const useTakePhotos = () => {
   const { t } = useTranslation();
@@ -17,16 +18,16 @@ export const useTakePhotos = () => {
 
   const takePhotos = async ({ isMultiple = true, beforeOpening } = {}) => {
     const source = await chooseSource(t('photos.add'));
-    if (!source) return [];
+    if (!source) return { fileNames: [] };
     await beforeOpening?.();
     const { value: { fileNames = [], skipped = [] } = {}, cause } = await runWithProgress(
       ({ signal }) => DeviceActions.capturePhotos(source, { isMultiple, signal }),
       { isQuiet: true }
     );
     if (cause) explain(cause);
-    if (skipped.length > 0)
-      warn(new UserError('device:photosSkipped', { names: skipped.join(', ') }));
-    return fileNames;
+    const hasWarned = skipped.length > 0;
+    if (hasWarned) warn(new UserError('device:photosSkipped', { names: skipped.join(', ') }));
+    return { fileNames, hasWarned };
   };
 
   return { takePhotos, isTaking: isBusy, cancel };

@@ -1,3 +1,4 @@
+import { withPhotoRows } from '../../../records';
 import { letScreenDraw } from '../../../utilities';
 import { stopIfCancelled } from '../../stopIfCancelled';
 
@@ -20,13 +21,13 @@ export const storePictures = async (rows, addPicture, { signal, onProgress }) =>
   const photosByRow = new Map();
   const unreadablePictures = [];
   for (const [at, row] of rows.entries()) {
-    const photos = [];
+    const fileNames = [];
     for (const picture of row.pictures) {
       const fileName = await storePicture(picture, addPicture);
-      if (fileName) photos.push({ id: `photo-${photos.length + 1}`, fileName });
+      if (fileName) fileNames.push(fileName);
     }
-    if (photos.length > 0) photosByRow.set(row, photos);
-    if (photos.length < row.pictures.length) unreadablePictures.push(row.place);
+    if (fileNames.length > 0) photosByRow.set(row, withPhotoRows([], fileNames));
+    if (fileNames.length < row.pictures.length) unreadablePictures.push(row.place);
     onProgress?.((at + 1) / rows.length);
     await letScreenDraw();
     stopIfCancelled(signal);
