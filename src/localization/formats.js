@@ -1,10 +1,10 @@
-import { memoizeByValue } from '../utilities';
+import { isAboutYear, isWholeDate, memoizeByValue, yearOf } from '../utilities';
+import { translate } from './i18n';
 
 let locale;
 let formatters;
 
 const DATE_PARTS = {
-  year: { year: 'numeric' },
   month: { year: 'numeric', month: 'short' },
   longMonth: { year: 'numeric', month: 'long' },
   day: { year: 'numeric', month: 'short', day: 'numeric' },
@@ -13,7 +13,7 @@ const DATE_PARTS = {
   monthName: { month: 'short' },
   weekday: { weekday: 'narrow' },
 };
-const STYLE_BY_LENGTH = { 4: 'year', 7: 'month', 10: 'day' };
+const MONTH_STYLES = ['month', 'longMonth', 'monthName'];
 
 /** Sets the device's `locale` for every format below. Formatters are slow to build, so each is built on first use. */
 export const adoptLocale = deviceLocale => {
@@ -42,26 +42,30 @@ export const adoptLocale = deviceLocale => {
 export const currentLocale = () => locale;
 
 /**
- * Whole yen show no fraction, but one that was entered always shows. A figure that `isComputed` is
- * rounded to the currency's own digits instead. `isBrief` drops ".00".
+ * A whole amount has no ".00", and a fraction that was entered always shows, even in yen. A figure
+ * that `isComputed` is rounded to the currency's own digits instead.
  */
-export const formatMoney = (hundredths, currency, { isBrief, isComputed } = {}) => {
-  const whole = isBrief ? formatters.wholeMoney : formatters.usualMoney;
+export const formatMoney = (hundredths, currency, { isComputed } = {}) => {
   const fractional = isComputed && hundredths > 100 ? formatters.usualMoney : formatters.exactMoney;
-  return (hundredths % 100 ? fractional : whole)(currency).format(hundredths / 100);
+  return (hundredths % 100 ? fractional : formatters.wholeMoney)(currency).format(hundredths / 100);
 };
 
 export const formatNumber = number => formatters.number().format(number);
 
-/** Shows calendar text as precisely as it is known, the same in every time zone. */
-export const formatDate = (date, style = STYLE_BY_LENGTH[date.length]) => {
-  if (date.length === 4) return date;
+const formatAboutYear = date => translate('fields:aboutYear', { year: yearOf(date) });
+
+/** Shows calendar text the same in every time zone, and never more precisely than it is known. */
+export const formatDate = (date, style = 'day') => {
+  if (isAboutYear(date)) return formatAboutYear(date);
+  if (date === yearOf(date)) return date;
+  const knownStyle = isWholeDate(date) || MONTH_STYLES.includes(style) ? style : 'month';
   const [year, month, day = 15] = date.split('-').map(Number);
-  return formatters.date(style).format(Date.UTC(year, month - 1, day, 12));
+  return formatters.date(knownStyle).format(Date.UTC(year, month - 1, day, 12));
 };
 
 /** Calendar text as a field shows it: in digits, in the order in which typing is read. */
 export const formatDateInput = date => {
+  if (isAboutYear(date)) return formatAboutYear(date);
   const [year, month, day] = date.split('-');
   const parts = { Y: year, M: month, D: day };
   return [...locale.dateOrder]

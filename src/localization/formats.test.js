@@ -5,13 +5,12 @@ import { translate } from './i18n';
 const usual = currentLocale();
 afterEach(() => adoptLocale(usual));
 
-test('whole yen show no fraction, and a fraction that is there is never hidden', () => {
+test('whole amounts show no fraction, and a fraction that is there is never hidden', () => {
   expect(formatMoney(150000, 'JPY')).toBe('¥1,500');
   expect(formatMoney(150050, 'JPY')).toBe('¥1,500.50');
   expect(formatMoney(333333, 'JPY', { isComputed: true })).toBe('¥3,333');
-  expect(formatMoney(25000, 'USD')).toBe('$250.00');
-  expect(formatMoney(25000, 'USD', { isBrief: true })).toBe('$250');
-  expect(formatMoney(25050, 'USD', { isBrief: true })).toBe('$250.50');
+  expect(formatMoney(25000, 'USD')).toBe('$250');
+  expect(formatMoney(25050, 'USD')).toBe('$250.50');
   expect(formatMoney(99999999999, 'USD')).toBe('$999,999,999.99');
 });
 
@@ -25,7 +24,7 @@ test.each([
   (tag, dateOrder, shown) => {
     adoptLocale({ ...usual, tag, dateOrder });
     expect(formatDateInput('2021-03-04')).toBe(shown);
-    ['1987', '1999-03', '1927-11-14', '2012-12-01', '2001-02-03'].forEach(date =>
+    ['1987', '1985*', '1999-03', '1927-11-14', '2012-12-01', '2001-02-03'].forEach(date =>
       expect(parseDate(formatDateInput(date), dateOrder, '2026-01-01').value).toBe(date)
     );
   }
@@ -42,7 +41,9 @@ test('a Thai phone shows Gregorian years, though Android drops the calendar from
 });
 
 test('a date shows as precisely as it is known', () => {
-  expect(['1987', '1999-03', '1927-11-14'].map(date => formatDate(date))).toEqual([
+  expect(formatDate('1999-03', 'longDay')).toBe('Mar 1999');
+  expect(['1985*', '1987', '1999-03', '1927-11-14'].map(date => formatDate(date))).toEqual([
+    'About 1985',
     '1987',
     'Mar 1999',
     'Nov 14, 1927',

@@ -1,5 +1,5 @@
 import { isOutOfSpace, UserError } from '../utilities';
-import { formatNumber } from './formats';
+import { formatDateInput, formatNumber } from './formats';
 import { translate } from './i18n';
 
 /** The sentence for any failure. One that we did not foresee keeps its own words as the cause. */
@@ -14,6 +14,7 @@ export const describeProblem = ({ problem, params }) =>
   translate(`fields:problems.${problem}`, {
     example: formatNumber(1250.75),
     smallExample: formatNumber(1.5),
+    dateExample: formatDateInput('2021-03-14'),
     ...params,
   });
 

@@ -3,6 +3,7 @@ import {
   compareAscending,
   foldText,
   hasTerm,
+  isSurelyBefore,
   memoizeByObject,
   memoizeByValue,
   searchTermsOf,
@@ -29,8 +30,7 @@ const TRAIT_TESTS = {
   staleAppraisal: today => {
     const limit = yearsBefore(today, STALE_APPRAISAL_YEARS);
     // "2024" is not over three years before January 2027 until all of it is.
-    return ({ appraisal }) =>
-      appraisal?.appraisalDate < limit && !limit.startsWith(appraisal.appraisalDate);
+    return ({ appraisal }) => isSurelyBefore(appraisal?.appraisalDate, limit);
   },
 };
 

@@ -6,7 +6,7 @@ import {
   latestAppraisalOf,
   searchTextFrom,
 } from '../records';
-import { compareAscending, memoizeByObject, sortKeyOf } from '../utilities';
+import { compareAscending, memoizeByObject, monthOf, sortKeyOf, yearOf } from '../utilities';
 import { selectTable } from './records';
 import { keepSorted } from './sortedLists';
 
@@ -34,8 +34,8 @@ const entryOf = memoizeByObject(piece => {
     purchaseDate: piece.purchaseDate,
     store: piece.purchaseStore ?? '',
     // A year-only date keeps its four digits as its month: "1987, month unknown".
-    month: piece.purchaseDate?.slice(0, 7) ?? '',
-    year: piece.purchaseDate?.slice(0, 4) ?? '',
+    month: monthOf(piece.purchaseDate ?? ''),
+    year: yearOf(piece.purchaseDate ?? ''),
     appraisal,
     value: appraisal?.appraisedValue,
     isValueForeign: !!appraisal && isForeignOnly(appraisal, 'appraisedValue'),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { addMonths, isCalendarText, weeksOf, yearsBefore } from './dates';
+import { addMonths, isCalendarText, isSurelyBefore, monthOf, weeksOf, yearsBefore } from './dates';
 
 test.each([
   ['1987', true],
@@ -37,4 +37,17 @@ test('every day of any month stands under its own weekday', () => {
     }),
     { seed: 2 }
   );
+});
+
+test('about a year counts as that year against any other date', () => {
+  const dates = fc.constantFrom('1984', '1984-12-31', '1985-01', '1985-06-01', '1986*', '1986-01');
+  fc.assert(
+    fc.property(dates, other => {
+      expect(isSurelyBefore('1985*', other)).toBe(isSurelyBefore('1985', other));
+      expect(isSurelyBefore(other, '1985*')).toBe(isSurelyBefore(other, '1985'));
+      expect(other < '1985*').toBe(other < '1985');
+    }),
+    { seed: 1985 }
+  );
+  expect(monthOf('1985*')).toBe('1985');
 });

@@ -1,11 +1,16 @@
 import moment from 'moment';
 
-import { isCalendarText } from './dates';
+import { aboutYear, isCalendarText } from './dates';
 import { plainDigits } from './parseNumber';
 
 const MONTH_NAMES = moment.months().map(name => name.toLowerCase());
 const LONGEST_DATE = 40;
 const YEARS_AHEAD = 20;
+const ABOUT_WORDS =
+  'about|abt|around|approx|approximately|roughly|circa|ca|c|um|etwa|vers|environ|hacia';
+const ABOUT_YEAR = new RegExp(
+  `^(?:(?:${ABOUT_WORDS})\\.?|[~≈])\\s*([1-9]\\d{3})\\??$|^([1-9]\\d{3})\\s*(?:\\?|~|-?ish|or so|年?頃)$`
+);
 
 const monthNumberOf = word =>
   word.length < 3 ? 0 : MONTH_NAMES.findIndex(name => name.startsWith(word)) + 1;
@@ -41,8 +46,10 @@ const arrange = (parts, order) => {
 export const readDate = (text, order, today) => {
   if (isCalendarText(text)) return text;
   if (text.length > LONGEST_DATE) return null;
-  const parts = plainDigits(text)
-    .toLowerCase()
+  const plain = plainDigits(text).toLowerCase();
+  const about = ABOUT_YEAR.exec(plain);
+  if (about) return aboutYear(about[1] ?? about[2]);
+  const parts = plain
     .replace(/(\d)(?:st|nd|rd|th)\b(?: of\b)?/, '$1')
     .split(/[\s,./年月日-]+/)
     .filter(Boolean);

@@ -82,3 +82,22 @@ test('any text gives a problem or a real date that is not in the future', () => 
     { ...SEEDED, numRuns: 3000 }
   );
 });
+
+test.each([
+  'about 1985',
+  'About 1985',
+  'c. 1985',
+  'c1985',
+  'ca. 1985',
+  '~1985',
+  '1985?',
+  '1985ish',
+])('“%s” is about that year', text =>
+  expect(parseDate(text, 'DMY', '2027-01-06')).toEqual({ value: '1985*' })
+);
+
+test('about a year is in the future only if that year is', () => {
+  expect(parseDate('about 2027', 'MDY', '2027-01-06')).toEqual({ value: '2027*' });
+  expect(parseDate('about 2028', 'MDY', '2027-01-06')).toEqual({ problem: 'futureDate' });
+  expect(parseDate('about 85', 'MDY', '2027-01-06')).toEqual({ problem: 'notDate' });
+});

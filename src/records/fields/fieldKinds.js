@@ -65,7 +65,8 @@ const readRoughDate = (text, field, { dateOrder, today }) =>
 const wholeDateKind = mayBeFuture => ({
   read: (text, field, { dateOrder, today }) => {
     const result = parseDate(text.trim(), dateOrder, today, { mayBeFuture });
-    return result.problem || isWholeDate(result.value) ? result : { problem: 'notWholeDate' };
+    const isRefused = result.value ? !isWholeDate(result.value) : result.problem === 'notDate';
+    return isRefused ? { problem: 'notWholeDate' } : result;
   },
   write: asIs,
   show: showDate,

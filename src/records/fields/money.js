@@ -38,8 +38,9 @@ export const writeMoneyInput = (value, foreign, { decimalMark }) => {
 /** Gives `{ value, foreign }`, or `{ problem, params }`. */
 export const readMoneyInput = (input, context) => {
   const { text, ownText } = textsOfMoneyInput(input);
-  const typed = parseAmount(text, context);
-  if (!typed.foreign || !ownText.trim()) return typed;
+  const isOnlyConverted = !text.trim();
+  const typed = isOnlyConverted ? {} : parseAmount(text, context);
+  if (!(typed.foreign || isOnlyConverted) || !ownText.trim()) return typed;
   const own = parseAmount(ownText, context);
   if (own.foreign) return { problem: 'notOwnCurrency', params: { currency: context.currency } };
   return own.problem ? own : { ...typed, ...own };

@@ -11,6 +11,8 @@ import { IconAction, TextField, useDialogs } from '../../../widgets';
 
 // Each is the keypad that has digits and their separators.
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' });
+// "About 1985" needs letters too. On Android only this keyboard has them beside a row of digits.
+const ROUGH_KEYBOARD = Platform.select({ android: 'visible-password', default: KEYBOARD });
 
 /**
  * A date that is typed or picked. After typing, it is shown as it was read, in the region's form.
@@ -38,7 +40,7 @@ export const DateField = ({ label, value, isRough, mayBeFuture, onChange, ...pro
       value={date && value !== typed ? formatDateInput(date) : value}
       onChange={onType}
       onBlur={() => setTyped()}
-      keyboardType={KEYBOARD}
+      keyboardType={isRough ? ROUGH_KEYBOARD : KEYBOARD}
       autoCorrect={false}
       placeholder={isRough ? t('calendar.roughHint') : formatDateInput(t('calendar.pattern'))}
       accessory={

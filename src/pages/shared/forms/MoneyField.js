@@ -52,7 +52,8 @@ export const MoneyField = ({ label, value, onChange, ...props }) => {
     const code = currencyMarksOf(nextTyped).length > 0 ? undefined : nextPicked;
     const nextText = code && nextTyped.trim() ? `${code} ${nextTyped}` : nextTyped;
     setPicked(code);
-    onChange(moneyInputOf(nextText, foreignCurrencyOf(nextText, ownCurrency) && nextOwnText));
+    // The conversion outlasts the retyping of the amount, unless its input is no longer shown.
+    onChange(moneyInputOf(nextText, (code || nextText.trim()) && nextOwnText));
   };
   const pickCurrency = async () => {
     const code = await chooseCurrency({ title: t('money.currency'), current: currency });
@@ -79,7 +80,7 @@ export const MoneyField = ({ label, value, onChange, ...props }) => {
           </Touchable>
         }
       />
-      {!!foreign && (
+      {currency !== ownCurrency && (
         <AmountInput
           label={t('money.inOwnCurrency', { label, currency: ownCurrency })}
           hint={t('money.ownHint')}

@@ -16,6 +16,7 @@ import { FormFields } from './FormFields';
 export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf, newRow = {} }) => {
   const { t } = useTranslation();
   const [unfoldedIds, setUnfoldedIds] = useState([]);
+  const [removalCount, setRemovalCount] = useState(0);
   const field = form.fields.find(({ key }) => key === fieldKey);
   const setRows = change => form.setValue(fieldKey, change);
 
@@ -31,8 +32,14 @@ export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf,
         rows.map((other, at) => (at === index ? { ...other, [key]: value } : other));
       form.setValue(fieldKey, change, path + key);
     };
+    const remove = () => {
+      setRemovalCount(count => count + 1);
+      setRows(rows => rows.filter((other, at) => at !== index));
+    };
     return (
-      <Fragment key={path}>
+      // A field keeps state, such as its currency, which must not pass to the row that moves up. A
+      // new row has no id yet, so it is drawn afresh after a removal.
+      <Fragment key={row.id ?? `${removalCount}/${index}`}>
         <View style={styles.head}>
           <AppText variant={isFolded ? 'body' : 'heading'} style={styles.name}>
             {isFolded ? summaryOf(row) : name}
@@ -40,11 +47,7 @@ export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf,
           {isFolded && (
             <IconAction icon="pencil-outline" label={t('editNamed', { name })} onPress={unfold} />
           )}
-          <IconAction
-            icon="close"
-            label={t('removeNamed', { name })}
-            onPress={() => setRows(rows => rows.filter((other, at) => at !== index))}
-          />
+          <IconAction icon="close" label={t('removeNamed', { name })} onPress={remove} />
         </View>
         {!isFolded && (
           <FormFields
