@@ -20,7 +20,7 @@ test('acceptance check 1: a fresh install is empty, and its statistics are all z
 }) => {
   await expect(shown(page, 'No jewelry yet — add your first piece.')).toBeVisible();
   const figures = Object.values(await statistics(page));
-  expect(figures).toEqual(['0', '0', '$0.00', '$0.00', '$0.00', '0', '0', '0']);
+  expect(figures).toEqual(['0', '0', '$0', '$0', '$0', '0', '0', '0']);
 });
 
 test('acceptance check 2: a new ring is listed, and reported under its store', async ({ page }) => {
@@ -58,7 +58,7 @@ test('acceptance check 4: a sold piece leaves the travel list and is counted', a
   await expect(shown(page, 'Nothing to pack yet')).toBeVisible();
   await tap(page, 'Reports', 'Sold');
   await expect(control(page, 'Ring Jun 15, 2027 $100 $20 loss')).toBeVisible();
-  expect(await statistics(page)).toMatchObject({ 'Items sold': '1', 'Money received': '$100.00' });
+  expect(await statistics(page)).toMatchObject({ 'Items sold': '1', 'Money received': '$100' });
 });
 
 test('acceptance check 5: a gift appears with its giver', async ({ page }) => {
@@ -74,5 +74,5 @@ test('acceptance check 6: a bought wish becomes a piece', async ({ page }) => {
   await tap(page, 'Save', 'Bought');
   await expect(page.getByRole('textbox', { name: 'Price' })).toHaveValue('80');
   await tap(page, 'Save');
-  expect(await statistics(page)).toMatchObject({ 'Wish list': '0', 'Money spent': '$80.00' });
+  expect(await statistics(page)).toMatchObject({ 'Wish list': '0', 'Money spent': '$80' });
 });

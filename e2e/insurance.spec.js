@@ -6,7 +6,7 @@ const { backupFileOf, drawRing, restoreBackup } = require('./support/backupFile'
 
 const NAMES = ['<b>Ring</b>', 'خاتم الجدة', '翡翠の指輪'];
 
-/** The first 23 are of gold, appraised at $100.50, $201.00 and so on. */
+/** The first 23 are of gold, appraised at $100.50, $201 and so on. */
 const PIECES = Array.from({ length: 30 }, (_, at) => ({
   type: 'jewelry',
   id: `piece-${at}`,
@@ -51,7 +51,7 @@ test('23 pieces marked stolen give a report of just those, whose total equals th
       .map(piece => piece.name)
       .sort()
   );
-  await expect(report.locator('.figure')).toHaveText(['23', '$27,738.00', '$0.00', '0']);
+  await expect(report.locator('.figure')).toHaveText(['23', '$27,738', '$0', '0']);
   await expect(report.getByText('Lost or stolen · Dec 2, 2025 · Reference PD-4471')).toHaveCount(
     23
   );

@@ -47,8 +47,8 @@ test('375 pieces are moved, stolen, found, sold and restored, and add up after a
   page = await profile.restart();
   expect(await statistics(page)).toMatchObject({
     'Items owned': '374',
-    'Money spent': '$3,750.00',
-    'Appraised value': '$11,220.00',
+    'Money spent': '$3,750',
+    'Appraised value': '$11,220',
     'Items sold': '1',
     'Money received': '$45.50',
   });

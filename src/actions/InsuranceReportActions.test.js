@@ -52,11 +52,11 @@ test('without a choice it covers what is owned, by name, after a summary', async
   );
   const text = await textOf();
   expect(text).toContain(
-    'Prepared on Mar 14, 2026 from the owner’s records Pieces 3 Owned Total appraised $500.00 ' +
+    'Prepared on Mar 14, 2026 from the owner’s records Pieces 3 Owned Total appraised $500 ' +
       'Total paid $36.98 1 piece has no price Without appraisal 2'
   );
   expect(text).toContain(
-    '1 Ring 2 Owned $19.99 – 2 Ring 10 Owned $16.99 $500.00 3 Tiara Owned – – Total $36.98 $500.00'
+    '1 Ring 2 Owned $19.99 – 2 Ring 10 Owned $16.99 $500 3 Tiara Owned – – Total $36.98 $500'
   );
   expect(app.device.shared[0].name).toBe('insurance-report-2026-03-14.html');
 });
@@ -86,13 +86,13 @@ test('a stolen piece shows its date, its reference and all that identifies it', 
     })
   );
   const text = await textOf({ pieceIds: ['ring', 'unknown'] });
-  expect(text).toContain('Pieces 1 Lost or stolen Total appraised $3,200.00');
+  expect(text).toContain('Pieces 1 Lost or stolen Total appraised $3,200');
   expect(text).toContain(
-    '1 Halo ring Lost or stolen · Feb 1, 2026 · Reference PD-114 $3,200.00 No photo Category Rings ' +
+    '1 Halo ring Lost or stolen · Feb 1, 2026 · Reference PD-114 $3,200 No photo Category Rings ' +
       'Designer Atelier Nord Description Milgrain edge Material 18k gold ' +
       'Gemstones Diamond × 14 · 0.35 ct total · G · VS1 Measurements Size 6 · 2.5 cm long · 4.2 g ' +
-      'Serial number GIA 123 Purchase $2,400.00 · Mar 2021 · Mall Shop ' +
-      'Latest appraisal $3,200.00 · May 4, 2025 · City Assay'
+      'Serial number GIA 123 Purchase $2,400 · Mar 2021 · Mall Shop ' +
+      'Latest appraisal $3,200 · May 4, 2025 · City Assay'
   );
   expect(text).not.toContain('kept');
 });
@@ -104,7 +104,7 @@ test('mixed statuses are totalled apart, and nobody who has a piece now is named
     aPiece('c', { status: 'given', givenTo: 'Priya' })
   );
   const text = await textOf({ pieceIds: ['a', 'b', 'c'], includes: { givers: true } });
-  expect(text).toContain('Owned 1 $500.00 Sold 1 $900.00 Given away 1 $0.00');
+  expect(text).toContain('Owned 1 $500 Sold 1 $900 Given away 1 $0');
   expect(text).not.toContain('Priya');
 });
 
@@ -216,10 +216,10 @@ test('foreign amounts show with their piece, and the totals say how many they le
   );
   const text = await textOf();
   expect(text).toContain(
-    'Total appraised $0.00 Leaves out 1 amount in another currency ' +
-      'Total paid $260.00 Leaves out 1 amount in another currency Without appraisal 1'
+    'Total appraised $0 Leaves out 1 amount in another currency ' +
+      'Total paid $260 Leaves out 1 amount in another currency Without appraisal 1'
   );
-  expect(text).toContain('1 a Owned €240.00 ($260.00) – 2 b Owned €50.00 €90.00');
+  expect(text).toContain('1 a Owned €240 ($260) – 2 b Owned €50 €90');
 });
 
 test('an heirloom that is out lists its papers, and who has it only with the locations', async () => {

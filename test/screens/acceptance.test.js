@@ -11,10 +11,10 @@ test('acceptance check 1: a fresh install is empty, and its statistics are all z
   expect(await text('No jewelry yet — add your first piece.')).toBeOnTheScreen();
   expect(await statistics()).toEqual({
     'Items owned': '0',
-    'Money spent': '$0.00',
-    'Appraised value': '$0.00',
+    'Money spent': '$0',
+    'Appraised value': '$0',
     'Items sold': '0',
-    'Money received': '$0.00',
+    'Money received': '$0',
     Looks: '0',
     'Travel list': '0',
     'Wish list': '0',
@@ -63,7 +63,7 @@ test('acceptance check 4: a sold piece leaves the travel list and is counted', a
   expect(await text('Nothing to pack yet')).toBeOnTheScreen();
   await tap('Reports', 'Sold');
   expect(await control(/Ring.*Dealer.*\$100/)).toBeOnTheScreen();
-  expect(await statistics()).toMatchObject({ 'Items sold': '1', 'Money received': '$100.00' });
+  expect(await statistics()).toMatchObject({ 'Items sold': '1', 'Money received': '$100' });
 });
 
 test('acceptance check 5: a gift appears with its giver', async () => {
@@ -86,5 +86,5 @@ test('acceptance check 6: a wish becomes a piece only when that piece is saved',
     expect(screen.getByDisplayValue(value)).toBeOnTheScreen()
   );
   await tap('Save');
-  expect(await statistics()).toMatchObject({ 'Wish list': '0', 'Money spent': '$80.00' });
+  expect(await statistics()).toMatchObject({ 'Wish list': '0', 'Money spent': '$80' });
 });

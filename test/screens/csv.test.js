@@ -47,7 +47,7 @@ describe('import', () => {
     await importFile(
       'Name,Price,Recipient,Stones\nRing,6,,9 Garnet\nCuff,7,,\nPin,8,Niece,\nSold items,,,\nClip,9,,'
     );
-    await text('Price: $5.00 → $6.00');
+    await text('Price: $5 → $6');
     await text('Gemstones: Garnet × 1 → Garnet × 9');
     await tap('Update it from the sheet', 'Given to', 'They are sold', 'Back', 'Keep editing');
     await tap('Rows', 'Import row 6, Clip');

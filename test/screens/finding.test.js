@@ -110,8 +110,8 @@ test('the reports say what their totals leave out, and keep her choices', async 
   expect(await control(/^2020, month unknown 1 piece \$650$/)).toBeOnTheScreen();
 
   expect(await statistics()).toMatchObject({
-    'Money spent': '$1,600.00',
-    'Money received': '$950.00',
+    'Money spent': '$1,600',
+    'Money received': '$950',
   });
   expect(await control('5 pieces have no appraisal')).toBeOnTheScreen();
   await tap('3 pieces have no price');

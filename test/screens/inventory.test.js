@@ -57,7 +57,7 @@ test('a sale before the purchase asks, shows its gain, and clears when owned aga
   expect(await text('$150')).toBeOnTheScreen();
 
   await tap('Mark owned', 'Mark owned', 'Back');
-  expect(await statistics()).toMatchObject({ 'Items owned': '3', 'Money received': '$0.00' });
+  expect(await statistics()).toMatchObject({ 'Items owned': '3', 'Money received': '$0' });
 });
 
 test('deleting a label says how many use it, keeps them, and leaves the active filter', async () => {
@@ -89,7 +89,7 @@ test('the currency is relabelled, not converted', async () => {
   expect(await text(/not convert/)).toBeOnTheScreen();
   await fill({ Search: 'gbp' });
   await tap(/GBP/);
-  expect(await statistics()).toMatchObject({ 'Money spent': '£1,100.00' });
+  expect(await statistics()).toMatchObject({ 'Money spent': '£1,100' });
 });
 
 test('the travel list offers each owned piece once, and "Clear packed" removes nothing', async () => {
@@ -112,7 +112,7 @@ test('a shared wish has its photo, but not her notes', async () => {
   await fill({ Name: 'Opal pin', Price: '80', Link: 'shop.example/opal', Notes: 'Private' });
   await tap('Save', 'Share');
   expect(phone.shared).toMatchObject([
-    { message: 'On my wish list: Opal pin\n$80.00\nshop.example/opal', type: 'image/jpeg' },
+    { message: 'On my wish list: Opal pin\n$80\nshop.example/opal', type: 'image/jpeg' },
   ]);
 });
 

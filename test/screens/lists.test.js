@@ -78,7 +78,7 @@ test('after a lapse both lists can still be read, and a wish’s price can be hi
   expect(await control(/Ring Sister Lent/)).toBeOnTheScreen();
   await tap('Wish list', /^Moonstone pin €2,400 High/);
   await text(NOTES);
-  await text('€2,400.00');
+  await text('€2,400');
   await text(`${LINK.slice(0, 79)}…`);
   await tap('Open photo', 'Close', 'Edit');
   await text('Subscribe to make changes');

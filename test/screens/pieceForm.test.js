@@ -45,7 +45,7 @@ test('switching off a filled section asks, and then its price no longer counts',
   await tap(/^Ring/, 'Edit', 'Purchase', 'Cancel');
   expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
   await tap('Purchase', 'Clear', 'Save', 'Back');
-  expect(await statistics()).toMatchObject({ 'Money spent': '$0.00' });
+  expect(await statistics()).toMatchObject({ 'Money spent': '$0' });
 });
 
 test('"Save and add another" keeps the location and store, and suggests what was used', async () => {
@@ -74,7 +74,7 @@ test('a duplicate keeps the description, but not the serial number or appraisals
   expect(await control('Location: Safe')).toBeOnTheScreen();
   expect(screen.queryByDisplayValue('S-1')).toBeNull();
   await tap('Save', 'Back');
-  expect(await statistics()).toMatchObject({ 'Items owned': '2', 'Appraised value': '$9.00' });
+  expect(await statistics()).toMatchObject({ 'Items owned': '2', 'Appraised value': '$9' });
 });
 
 test('leaving a changed form asks first, and discarding leaves no photo behind', async () => {

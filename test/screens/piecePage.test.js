@@ -46,8 +46,8 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
 
   await relaunch();
   expect(await statistics()).toMatchObject({
-    'Money spent': '$650.00',
-    'Money received': '$900.00',
+    'Money spent': '$650',
+    'Money received': '$900',
   });
 });
 
@@ -64,7 +64,7 @@ test('a foreign price asks for its equivalent, and "Hide amounts" masks both', a
   await tap('Save');
   expect(await text('£2,400')).toBeOnTheScreen();
   await tap('Back');
-  expect(await statistics()).toMatchObject({ 'Money spent': '$3,000.00' });
+  expect(await statistics()).toMatchObject({ 'Money spent': '$3,000' });
 
   await tap('More', 'Hide amounts', 'Jewelry', /^Cuff/);
   expect(screen.queryByText(/\d,\d{3}/)).toBeNull();
@@ -98,5 +98,5 @@ test('a draft that holds a typed appraisal date opens after the app is ended', a
   await fill({ 'Appraisal date': '3/4/2021' });
   await settle(600); // A draft is kept a moment after she types.
   await relaunch();
-  expect(await text('$9.00 · Mar 4, 2021')).toBeOnTheScreen();
+  expect(await text('$9 · Mar 4, 2021')).toBeOnTheScreen();
 });

@@ -72,7 +72,7 @@ test('signed out it says so, and after signing in it shows when it last synced',
 
 test('a conflict copy shows just its field’s two values, and Restore brings it back on both phones', async () => {
   const { other } = await openWithConflict();
-  ['Piece · Price', '$300.00', '$250.00'].forEach(words =>
+  ['Piece · Price', '$300', '$250'].forEach(words =>
     expect(screen.getByText(words)).toBeOnTheScreen()
   );
   expect(screen.queryByText('From Nana')).toBeNull();
@@ -91,10 +91,10 @@ test('a conflict copy still shows with sync off, and Dismiss asks first', async 
   signOut();
   await relaunch();
   await tap('Sync status: 1 conflict copy to review', 'Dismiss', 'Cancel');
-  expect([await text(SIGNED_OUT), await text('$250.00')]).toHaveLength(2);
+  expect([await text(SIGNED_OUT), await text('$250')]).toHaveLength(2);
 
   await tap('Dismiss', 'Dismiss');
-  await waitFor(() => expect(screen.queryByText('$250.00')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('$250')).toBeNull());
   await tap('Back');
   expect(await control(`Sync status: ${SIGNED_OUT}`)).toBeOnTheScreen();
 });

@@ -31,7 +31,7 @@ export const GiftSummary = memo(({ gifts, side }) => {
           { label: t(`summary.${side}`, { count: people }), value: formatNumber(people) },
           owned > unappraised && {
             label: t('summary.appraised'),
-            value: money(appraised, { isBrief: true }),
+            value: money(appraised),
           },
         ]}
       />

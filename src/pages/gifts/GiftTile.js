@@ -22,9 +22,7 @@ export const GiftTile = memo(({ gift, width, isTextOnly, grouping, showsValue })
   const { piece, date } = gift;
   const { tag, isTagUrgent } = usePieceTag(piece);
   const value =
-    showsValue &&
-    gift.isOwned &&
-    amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue', { isBrief: true });
+    showsValue && gift.isOwned && amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue');
   const showsDate = date && !(grouping === 'year' && date === gift.yearKey);
   const details = [
     grouping !== 'person' && describePeople(gift),

@@ -64,8 +64,8 @@ export const InsuranceReportPage = () => {
         <FigureStrip
           figures={[
             { label: t('pieces'), value: formatNumber(count) },
-            { label: t('appraised'), value: money(appraised.total, { isBrief: true }) },
-            { label: t('paid'), value: money(paid.total, { isBrief: true }) },
+            { label: t('appraised'), value: money(appraised.total) },
+            { label: t('paid'), value: money(paid.total) },
           ]}
         />
         {notes.length > 0 && (

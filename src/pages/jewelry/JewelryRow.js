@@ -9,7 +9,6 @@ import { selectWear } from '../../selectors';
 import { memoizeByValue } from '../../utilities';
 import { PieceRow } from '../shared';
 
-const BRIEF = { isBrief: true };
 const CAPTION_BY_ORDER = {
   price: 'paid',
   value: 'appraised',
@@ -36,8 +35,8 @@ export const JewelryRow = memo(({ entry, order, isChecked, ...props }) => {
   const isPriced = price !== undefined || isPriceForeign;
 
   const figures = {
-    paid: () => !isHidden && isPriced && amount(piece, 'purchasePrice', BRIEF),
-    appraised: () => !isHidden && appraisal && amount(appraisal, 'appraisedValue', BRIEF),
+    paid: () => !isHidden && isPriced && amount(piece, 'purchasePrice'),
+    appraised: () => !isHidden && appraisal && amount(appraisal, 'appraisedValue'),
     bought: () => purchaseDate && formatDate(purchaseDate),
     lastWorn: () => lastWorn && formatDate(lastWorn),
   };

@@ -17,7 +17,7 @@ export const TotalsLine = memo(({ entries, status }) => {
   const { count, valued, ...totals } =
     useSelector(selectFirstPageTotals) ?? totalsOfEntries(entries, status);
   const part = (key, amount, counts) => {
-    const total = t(`totals.${key}`, { amount: money(amount, { isBrief: true }) });
+    const total = t(`totals.${key}`, { amount: money(amount) });
     const gaps = describeGaps(counts, 'jewelry:totals.gaps');
     return gaps ? t('totals.withGaps', { total, gaps }) : total;
   };

@@ -26,7 +26,7 @@ export const WishCard = ({ wish }) => {
           picture={pictureOf(wish)}
           title={name}
           subtitle={joinParts(designer, store)}
-          figure={amount(wish, 'price', { isBrief: true })}
+          figure={amount(wish, 'price')}
           caption={t(`wish.priority.${wish.priority}`)}
           onPress={() => navigation.navigate(ROUTES.wish, { id })}
         />

@@ -46,9 +46,7 @@ export const PurchaseGroupPage = () => {
             index={index}
             subtitle={joinParts(store, purchaseDate && formatDate(purchaseDate))}
             figure={
-              price !== undefined || isPriceForeign
-                ? amount(piece, 'purchasePrice', { isBrief: true })
-                : undefined
+              price !== undefined || isPriceForeign ? amount(piece, 'purchasePrice') : undefined
             }
           />
         )}

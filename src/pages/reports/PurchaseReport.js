@@ -46,7 +46,7 @@ export const PurchaseReport = () => {
       index={index}
       title={purchaseGroupTitle(item, grouping)}
       subtitle={describePurchaseGroup(item)}
-      figure={hasKnownTotal(item) ? money(item.total, { isBrief: true }) : undefined}
+      figure={hasKnownTotal(item) ? money(item.total) : undefined}
       onPress={() =>
         navigation.navigate(ROUTES.purchaseGroup, { grouping, year, groupId: item.id })
       }

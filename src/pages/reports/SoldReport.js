@@ -14,8 +14,6 @@ import { EmptyYear } from './EmptyYear';
 import { hasKnownTotal, leftOutNote, undatedNote } from './reportText';
 import { ReportTotal } from './ReportTotal';
 
-const BRIEF = { isBrief: true };
-
 export const SoldReport = () => {
   const { t } = useTranslation('reports');
   const money = useMoney();
@@ -28,7 +26,7 @@ export const SoldReport = () => {
 
   const outcomeOf = gain => {
     if (gain === 0) return { text: t('sold.even'), tone: 'quiet' };
-    const params = { amount: money(Math.abs(gain), BRIEF) };
+    const params = { amount: money(Math.abs(gain)) };
     return gain < 0
       ? { text: t('sold.loss', params), tone: 'bad' }
       : { text: t('sold.gain', params), tone: 'good' };
@@ -42,8 +40,8 @@ export const SoldReport = () => {
   };
 
   const renderRow = ({ item: { piece }, index }) => {
-    const figure = amount(piece, 'soldAmount', BRIEF);
-    const fees = amount(piece, 'soldFees', BRIEF);
+    const figure = amount(piece, 'soldAmount');
+    const fees = amount(piece, 'soldFees');
     const caption = captionOf(piece, figure);
     return (
       <PieceRow
@@ -64,7 +62,7 @@ export const SoldReport = () => {
 
   const total = report.gain !== undefined && !isHidden && outcomeOf(report.gain);
   const gainNote = [
-    report.fees > 0 && t('sold.afterFees', { amount: money(report.fees, BRIEF) }),
+    report.fees > 0 && t('sold.afterFees', { amount: money(report.fees) }),
     report.unknownGains > 0 && t('sold.gainLeavesOut', { count: report.unknownGains }),
   ]
     .filter(Boolean)

@@ -18,7 +18,7 @@ test('every kind says how it is shown and checked', () => {
 
 test.each([
   ['giftDate', '1987-03', 'Mar 1987'],
-  ['purchasePrice', 0, '$0.00'],
+  ['purchasePrice', 0, '$0'],
   ['purchasePrice', undefined, ''],
   ['locationId', 'safe', 'Safe'],
   ['locationId', 'gone', ''],
@@ -35,8 +35,8 @@ test.each([
 
 test('a foreign amount shows in its own currency, before any equivalent', () => {
   const purchasePriceForeign = { currency: 'EUR', amount: 240000 };
-  expect(show('purchasePrice', { purchasePriceForeign })).toBe('€2,400.00');
+  expect(show('purchasePrice', { purchasePriceForeign })).toBe('€2,400');
   expect(show('purchasePrice', { purchasePriceForeign, purchasePrice: 260000 })).toBe(
-    '€2,400.00 ($2,600.00)'
+    '€2,400 ($2,600)'
   );
 });

@@ -7,7 +7,7 @@ const foreign = (currency, amount) => ({ currency, amount });
 
 test.each([
   ['€2,400', { foreign: foreign('EUR', 240000) }],
-  ['$80.00 CAD', { foreign: foreign('CAD', 8000) }],
+  ['$80 CAD', { foreign: foreign('CAD', 8000) }],
   ['$80', { value: 8000 }],
   ['USD 80', { value: 8000 }],
   [moneyInputOf('€2,400', '2,610.50'), { foreign: foreign('EUR', 240000), value: 261050 }],

@@ -9,8 +9,6 @@ import { costPerWear, selectWear } from '../../../selectors';
 import { totalOf } from '../../../utilities';
 import { FigureStrip } from '../../../widgets';
 
-const BRIEF = { isBrief: true };
-
 const whyNoGain = piece => {
   const keys = ['purchasePrice', 'soldAmount', 'soldFees'];
   if (keys.some(key => isForeignOnly(piece, key))) return 'otherCurrency';
@@ -29,20 +27,18 @@ export const PieceFigures = ({ piece }) => {
   const outcome = () => {
     const gain = gainOf(piece);
     if (gain === undefined) return figure('outcome', t(whyNoGain(piece)));
-    if (gain === 0 || isHidden) return figure('outcome', money(gain, BRIEF));
-    return gain < 0
-      ? figure('loss', money(-gain, BRIEF), 'bad')
-      : figure('gain', money(gain, BRIEF), 'good');
+    if (gain === 0 || isHidden) return figure('outcome', money(gain));
+    return gain < 0 ? figure('loss', money(-gain), 'bad') : figure('gain', money(gain), 'good');
   };
 
   const repairCosts = () => {
     const repairs = repairsOf(piece);
     const { total, unknown } = totalOf(repairs, repair => repair.cost);
     return [
-      unknown < repairs.length && money(total, BRIEF),
+      unknown < repairs.length && money(total),
       ...repairs
         .filter(repair => isForeignOnly(repair, 'cost'))
-        .map(repair => amount(repair, 'cost', BRIEF)),
+        .map(repair => amount(repair, 'cost')),
     ]
       .filter(Boolean)
       .join(' + ');
@@ -51,17 +47,17 @@ export const PieceFigures = ({ piece }) => {
   return (
     <FigureStrip
       figures={[
-        figure('paid', amount({ ...piece, purchasePrice: costOf(piece) }, 'purchasePrice', BRIEF)),
+        figure('paid', amount({ ...piece, purchasePrice: costOf(piece) }, 'purchasePrice')),
         figure('repairs', repairCosts()),
-        figure('appraised', amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue', BRIEF)),
-        figure('soldFor', amount(piece, 'soldAmount', BRIEF)),
+        figure('appraised', amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue')),
+        figure('soldFor', amount(piece, 'soldAmount')),
         piece.status === 'sold' && outcome(),
         wear && {
           label: t('figures.daysWorn', { count: wear.days }),
           value: formatNumber(wear.days),
         },
         piece.status !== 'sold' &&
-          figure('perWear', money(costPerWear(piece, wear), { ...BRIEF, isComputed: true })),
+          figure('perWear', money(costPerWear(piece, wear), { isComputed: true })),
       ]}
     />
   );

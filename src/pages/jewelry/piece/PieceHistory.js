@@ -30,12 +30,12 @@ export const PieceHistory = ({ piece, actions }) => {
   const detailOf = event => {
     const { kind, source, amountKey, note, occasion } = event;
     const isConverted = source[amountKey] !== undefined && source[foreignKeyOf(amountKey)];
-    const fees = kind === 'sold' && amount(piece, 'soldFees', { isBrief: true });
+    const fees = kind === 'sold' && amount(piece, 'soldFees');
     return joinParts(
       periodOf(event),
       occasion,
       kind === 'lost' && note ? t('history.reference', { note }) : note,
-      isConverted && amount({ ...source, [amountKey]: undefined }, amountKey, { isBrief: true }),
+      isConverted && amount({ ...source, [amountKey]: undefined }, amountKey),
       fees && t('history.fees', { amount: fees })
     );
   };
@@ -75,7 +75,7 @@ export const PieceHistory = ({ piece, actions }) => {
           icon={EVENT_ICONS[event.kind]}
           title={titleOf(event)}
           detail={detailOf(event)}
-          figure={event.amountKey && amount(event.source, event.amountKey, { isBrief: true })}
+          figure={event.amountKey && amount(event.source, event.amountKey)}
           onPress={openerOf(event)}
         />
       ))}

@@ -9,8 +9,6 @@ import { joinParts } from '../../../utilities';
 import { AppText, ChipChoice, EmptyState, RowList } from '../../../widgets';
 import { PieceRow, useViewState } from '../../shared';
 
-const BRIEF = { isBrief: true };
-
 export const WearRankings = () => {
   const { t } = useTranslation('looks');
   const money = useMoney();
@@ -28,9 +26,9 @@ export const WearRankings = () => {
     return t('wear.scope', { shown: rows.length, count: owned, reasons: reasons.join(', ') });
   };
   const describeWorth = piece => {
-    const appraised = amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue', BRIEF);
+    const appraised = amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue');
     if (appraised) return { figure: appraised, caption: t('wear.appraisedCaption') };
-    const paid = amount({ ...piece, purchasePrice: costOf(piece) }, 'purchasePrice', BRIEF);
+    const paid = amount({ ...piece, purchasePrice: costOf(piece) }, 'purchasePrice');
     return { figure: paid, caption: paid && t('wear.paidCaption') };
   };
   const describe = ({ piece, days, lastWorn, perWear }) => {
@@ -40,8 +38,8 @@ export const WearRankings = () => {
     if (ranking === 'mostWorn' || ranking === 'resting')
       return { subtitle: last, figure: daysWorn };
     return {
-      subtitle: joinParts(t('wear.paid', { amount: money(piece.purchasePrice, BRIEF) }), daysWorn),
-      figure: money(perWear, { ...BRIEF, isComputed: true }),
+      subtitle: joinParts(t('wear.paid', { amount: money(piece.purchasePrice) }), daysWorn),
+      figure: money(perWear, { isComputed: true }),
       caption: t('wear.perWear'),
     };
   };
