@@ -1,10 +1,14 @@
 import { waitUntilUnlocked } from '../authentication';
+import { preparePhotos } from '../photoQueue';
+import { asPortablePhoto } from '../records';
 import {
   selectCollection,
   selectDeviceId,
   selectFileNamesInUse,
+  selectPhotoQueue,
   selectSettledIds,
   selectTables,
+  selectWaitingPhotos,
 } from '../selectors';
 import { mendRecords, releasedFilesWith, storeBatch } from '../store';
 import { photosArrived } from '../sync';
@@ -14,6 +18,7 @@ import {
   filesToRestore,
   isEmptyBatch,
   openBackup,
+  photosToQueue,
   planRestore,
   previewRestore,
 } from '../transfer';
@@ -21,22 +26,27 @@ import {
 const restoreTargetOf = (state, device) => ({
   ...selectCollection(state),
   tables: selectTables(state),
+  photoQueue: selectPhotoQueue(state),
   settledIds: selectSettledIds(state),
   stamp: { now: device.now(), deviceId: selectDeviceId(state) },
 });
 
 /**
- * Saves the records and conflict copies, and nothing that belongs to this device. Resolves to `{
- * madeAt, parts, missingFiles }`, or to null if the user did not save it. Here and below, `task` is
- * `{ signal, onProgress }`.
+ * Saves the records, the conflict copies and the photos that wait for a name. Resolves to
+ * `{ madeAt, parts, missingFiles }`, or to null if the user did not save it. Here and below, `task`
+ * is `{ signal, onProgress }`.
  */
 const backUp =
   (task = {}) =>
   async (dispatch, getState, { device }) => {
     // One malformed record would make restore refuse the whole file.
     await dispatch(mendRecords());
+    // An original holds the position where it was taken, so only a prepared photo may leave.
+    await dispatch(preparePhotos({ signal: task.signal }));
+    const waitingPhotos = selectWaitingPhotos(getState()).map(asPortablePhoto);
+    const contents = { ...selectCollection(getState()), waitingPhotos };
     const maySave = () => waitUntilUnlocked(getState, task.signal);
-    const made = await deliverBackup(selectCollection(getState()), device, { ...task, maySave });
+    const made = await deliverBackup(contents, device, { ...task, maySave });
     if (made)
       await dispatch(storeBatch({ local: { lastBackupAt: made.madeAt } }, { mayDefer: true }));
     return made;
@@ -82,7 +92,14 @@ const restore =
       if (latest.tables !== here.tables || latest.conflicts !== here.conflicts) {
         plan = planRestore(backup, latest, choices);
       }
-      return plan.clash || isEmptyBatch(plan.batch) ? null : plan.batch;
+      if (plan.clash) return null;
+      const waiting = photosToQueue(backup, latest, plan.batch, storedFiles);
+      if (waiting.length === 0) return isEmptyBatch(plan.batch) ? null : plan.batch;
+      const photos = latest.photoQueue.photos.concat(
+        waiting.map(photo => ({ ...asPortablePhoto(photo), isReady: true }))
+      );
+      const photoQueue = { ...latest.photoQueue, photos };
+      return { ...plan.batch, local: { ...plan.batch.local, photoQueue } };
     });
     const isNamed = name => selectFileNamesInUse(getState()).has(name);
     const copying = { backup, names, photos: device.photos, isNamed };

@@ -1,11 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { EMPTY_PHOTO_QUEUE, isWaitingPhoto } from '../records';
+import { EMPTY_PHOTO_QUEUE, isWaitingPhoto, withPhotoIds } from '../records';
 import { LOCAL_KEYS } from '../store/localKeys';
 import { selectLocal, selectPieces } from './records';
 
-export const selectPhotoQueue = state =>
-  selectLocal(state, LOCAL_KEYS.photoQueue) ?? EMPTY_PHOTO_QUEUE;
+export const selectPhotoQueue = createSelector(
+  [state => selectLocal(state, LOCAL_KEYS.photoQueue)],
+  queue => withPhotoIds(queue ?? EMPTY_PHOTO_QUEUE),
+  { devModeChecks: { identityFunctionCheck: 'never' } }
+);
 
 export const selectWaitingPhotos = createSelector([selectPhotoQueue], queue =>
   queue.photos.filter(isWaitingPhoto)

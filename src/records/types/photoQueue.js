@@ -1,4 +1,4 @@
-import { foldText, withoutExtension } from '../../utilities';
+import { foldText, isPhotoName, withoutExtension } from '../../utilities';
 
 /**
  * The photos that are waiting to become pieces. The queue stays on this device.
@@ -14,6 +14,24 @@ export const EMPTY_PHOTO_QUEUE = {
 };
 
 export const isWaitingPhoto = photo => !photo.pieceId && !photo.isDropped;
+
+/** The part of a waiting photo that a backup holds. */
+export const asPortablePhoto = ({ id, fileName, originalName, typedName }) => ({
+  id,
+  fileName,
+  originalName: originalName ?? '',
+  typedName,
+});
+
+export const isPortablePhoto = photo =>
+  isPhotoName(photo?.fileName) &&
+  [photo.id, photo.originalName, photo.typedName ?? ''].every(text => typeof text === 'string');
+
+/** A queue that release 2.0.0 stored knows its photos by their file names, and gives them no ids. */
+export const withPhotoIds = queue =>
+  queue.photos.every(photo => photo.id)
+    ? queue
+    : { ...queue, photos: queue.photos.map(photo => ({ id: photo.fileName, ...photo })) };
 
 const PUNCTUATION = /[^a-z0-9\u0080-\uffff]+/g;
 // "Ruby ring 2" and "Ruby ring back" are more views of the ruby ring.

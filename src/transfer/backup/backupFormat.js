@@ -18,11 +18,11 @@ export const BACKUP_LIMITS = {
 /** The folders whose entries are the device's stored files, each under its own name. */
 export const FILE_FOLDERS = ['photos', 'papers'];
 
-/** `records`, `conflicts`, `photos` or `papers`; undefined for a path that no backup holds. */
+/** `records`, `conflicts`, `queue`, `photos` or `papers`; undefined for a path that no backup holds. */
 export const folderOf = path => {
   const folder = FILE_FOLDERS.find(name => path.startsWith(`${name}/`));
   if (folder) return isStoredFileName(path.slice(folder.length + 1)) ? folder : undefined;
-  return /^(records|conflicts)\/\w{1,40}-\d{1,6}\.json$/.exec(path)?.[1];
+  return /^(records|conflicts|queue)\/\w{1,40}-\d{1,6}\.json$/.exec(path)?.[1];
 };
 
 export const refusal = (reason, params) => new UserError(`backup:refused.${reason}`, params);

@@ -1,6 +1,12 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
-import { isWellFormed, isWellFormedConflict, recordKeyOf, upgradeFormat1 } from '../../records';
+import {
+  isPortablePhoto,
+  isWellFormed,
+  isWellFormedConflict,
+  recordKeyOf,
+  upgradeFormat1,
+} from '../../records';
 import { letScreenDraw } from '../../utilities';
 import { stopIfCancelled } from '../stopIfCancelled';
 import {
@@ -19,12 +25,13 @@ const LEAVES_ITS_FOLDER = /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i;
 // A backup that was unzipped and zipped again usually sits inside one folder.
 const MANIFEST_IN_ANY_FOLDER = /^((?:\.\/)?(?:[^/]+\/)?)backup\.json$/;
 
-const LIST_FOLDERS = ['records', 'conflicts'];
+const LIST_FOLDERS = ['records', 'conflicts', 'queue'];
 
 /** Format 1 kept the whole record that lost a conflict. */
 const checksFor = version => ({
   records: isWellFormed,
   conflicts: version === 1 ? conflict => isWellFormed(conflict?.record) : isWellFormedConflict,
+  queue: isPortablePhoto,
 });
 
 const inCurrentFormat = (version, { records, conflicts }) =>
@@ -102,7 +109,7 @@ const listedEntries = (manifest, entries) => {
 };
 
 /**
- * Checks a picked file from end to end, and gives its records and conflict copies. Photos and
+ * Checks a picked file from end to end, and gives its records, conflict copies and waiting photos. Photos and
  * papers stay in the file, so `readFile` works only while it is open. Any fault rejects
  * with the reason.
  */
@@ -116,7 +123,7 @@ export const openBackup = async (file, hashing, { signal, onProgress } = {}) => 
     return bytes;
   };
 
-  const found = { records: [], conflicts: [] };
+  const found = { records: [], conflicts: [], queue: [] };
   const storedFiles = new Map();
   const checks = checksFor(manifest.version);
   let checked = 0;
@@ -141,6 +148,7 @@ export const openBackup = async (file, hashing, { signal, onProgress } = {}) => 
     part: manifest.part > 1 || manifest.isLastPart === false ? manifest.part : undefined,
     records,
     conflicts,
+    waitingPhotos: found.queue,
     fileNames: [...storedFiles.keys()],
     folderOfFile: name => storedFiles.get(name)?.folder,
     readFile: name => readChecked(storedFiles.get(name)),

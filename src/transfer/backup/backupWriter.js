@@ -27,9 +27,13 @@ const RECORDS_PER_CHECK = 1000;
 const LISTING_BYTES = 500;
 
 /** The entry of each stored file that the contents name, as `{ name, path }`. */
-const fileEntriesOf = ({ records, conflicts }) => {
+const fileEntriesOf = ({ records, conflicts, waitingPhotos = [] }) => {
   const papers = new Set(records.flatMap(record => record.papers ?? []).map(row => row.fileName));
-  return fileNamesOfAll(records, conflicts).map(name => ({
+  const names = [
+    ...fileNamesOfAll(records, conflicts),
+    ...waitingPhotos.map(photo => photo.fileName),
+  ];
+  return [...new Set(names)].map(name => ({
     name,
     path: `${papers.has(name) || !isPhotoName(name) ? 'papers' : 'photos'}/${name}`,
   }));
@@ -67,7 +71,8 @@ const writeSlices = async (add, stem, items) => {
 };
 
 /** Writes every record, then files off the end of `waiting` for as long as they fit. */
-const writePart = async (file, { records, conflicts, waiting, manifestStart }, context) => {
+const writePart = async (file, contents, context) => {
+  const { records, conflicts, waitingPhotos = [], waiting, manifestStart } = contents;
   const { device, limits, signal, onFile } = context;
   const zip = createZipWriter(file, manifestStart.madeAt);
   const files = {};
@@ -86,6 +91,7 @@ const writePart = async (file, { records, conflicts, waiting, manifestStart }, c
     await writeSlices(add, `records/${type}`, group);
   }
   await writeSlices(add, 'conflicts/copies', conflicts);
+  await writeSlices(add, 'queue/photos', waitingPhotos);
   checkRecordBytes(zip.bytesWritten(), limits);
 
   while (waiting.length > 0) {
@@ -104,8 +110,9 @@ const writePart = async (file, { records, conflicts, waiting, manifestStart }, c
 };
 
 /**
- * Writes `{ records, conflicts }` and their files, and asks the user to save the zip. Files that do
- * not fit go in further parts, each with all the records. Resolves to null if a part is not saved.
+ * Writes `{ records, conflicts, waitingPhotos }` and their files, and asks the user to save the zip.
+ * Files that do not fit go in further parts, each with all the records. Resolves to null if a part
+ * is not saved.
  */
 export const deliverBackup = async (contents, device, task) => {
   const { signal, onProgress, maySave, limits = BACKUP_LIMITS } = task;

@@ -23,12 +23,34 @@ const countFiles = (backup, names) => {
   return { photos: names.length - papers, ...(papers > 0 && { papers }) };
 };
 
-/** The files to copy: those that the backup has and the device lacks, if a record will name them. */
-export const filesToRestore = (backup, here, batch, storedFiles) =>
-  fileNamesOfAll(
+/** The backup's waiting photos that are to wait again: those neither filed nor in the queue here. */
+export const photosToQueue = (backup, here, batch, storedFiles) => {
+  if (backup.waitingPhotos.length === 0) return [];
+  // A piece that was undone in the queue is deleted, and names a photo that waits again.
+  const undone = new Set(backup.records.filter(({ deleted }) => deleted).map(recordKeyOf));
+  const counts = record => !record.deleted || !undone.has(recordKeyOf(record));
+  const filed = new Set(fileNamesOfAll(batch.records.concat(here.records).filter(counts), []));
+  const queued = new Set(here.photoQueue.photos.flatMap(({ id, fileName }) => [id, fileName]));
+  return backup.waitingPhotos.filter(
+    ({ id, fileName }) =>
+      !filed.has(fileName) &&
+      !queued.has(id) &&
+      !queued.has(fileName) &&
+      (backup.folderOfFile(fileName) || storedFiles.has(fileName))
+  );
+};
+
+/** The files to copy: those that the backup has and the device lacks, if anything will name them. */
+export const filesToRestore = (backup, here, batch, storedFiles) => {
+  const waiting = photosToQueue(backup, here, batch, storedFiles).map(photo => photo.fileName);
+  const named = fileNamesOfAll(
     batch.records.concat(here.records),
     batch.keptConflicts.concat(here.conflicts)
-  ).filter(name => backup.folderOfFile(name) && !storedFiles.has(name));
+  );
+  return [...new Set([...named, ...waiting])].filter(
+    name => backup.folderOfFile(name) && !storedFiles.has(name)
+  );
+};
 
 /** What the backup holds and what restoring it would do, for the user to see first. */
 export const previewRestore = (backup, here, storedFiles) => {
@@ -39,6 +61,7 @@ export const previewRestore = (backup, here, storedFiles) => {
     ? planRestore(backup, here, { currencyAnswer: { currency: clash.here } })
     : firstPlan;
   const files = filesToRestore(backup, here, batch, storedFiles);
+  const waitingPhotos = photosToQueue(backup, here, batch, storedFiles).length;
   const find = finderOf(here.tables, []);
   const isLiveHere = ({ type, id }) => find(type, id)?.deleted === false;
   // Some records differ only in their stamps.
@@ -63,6 +86,7 @@ export const previewRestore = (backup, here, storedFiles) => {
         RECORD_TYPES.filter(canBringBack)
       ),
       ...countFiles(backup, files),
+      ...(waitingPhotos > 0 && { waitingPhotos }),
     },
     updated: changed.filter(isUpdated).length,
     conflicts: addedCopies.length,
@@ -71,6 +95,6 @@ export const previewRestore = (backup, here, storedFiles) => {
     ),
     missingFiles: fileNamesOfAll(backup.records, backup.conflicts).filter(isMissing).length,
     clash,
-    changesAnything: changed.length + addedCopies.length + files.length > 0,
+    changesAnything: changed.length + addedCopies.length + files.length + waitingPhotos > 0,
   };
 };
