@@ -2,27 +2,22 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { Button } from 'react-native-paper';
 
-import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
+import { CORNER_RADIUS, SMALL_TOUCH_SIZE, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { memoWithHandlers } from './memoWithHandlers';
+import { Touchable } from './Touchable';
 import { usePress } from './usePress';
 
-const MODES = {
-  outlined: 'outlined',
-  filled: 'contained',
-  destructive: 'contained',
-  plain: 'text',
-};
+const MODES = { outlined: 'outlined', filled: 'contained', destructive: 'contained' };
 
-/** Buttons are outlined, but for the one main action of a page. */
-export const ActionButton = memoWithHandlers(
-  ({ title, label = title, icon, variant = 'outlined', isDisabled, onPress, style, ...props }) => {
+const FramedButton = memoWithHandlers(
+  ({ title, label, icon, variant, isDisabled, onPress, style, ...props }) => {
     const styles = useStyles();
     const press = usePress();
     // Paper cuts its own label to one line, so ours goes in the icon's slot, where large text can wrap.
     const renderFace = ({ color }) => (
-      <View style={[styles.face, variant === 'plain' && styles.plainFace]}>
+      <View style={styles.face}>
         {icon && <Glyph name={icon} size={20} color={color} />}
         <AppText variant="control" isCentered style={[styles.title, { color }]}>
           {title}
@@ -46,15 +41,45 @@ export const ActionButton = memoWithHandlers(
   }
 );
 
+/**
+ * Buttons are outlined, but for the one main action of a page. A `plain` one is only its words, and
+ * is light enough to stand in every row. With `isFlush` those words reach its sides.
+ */
+export const ActionButton = ({
+  title,
+  label = title,
+  icon,
+  variant = 'outlined',
+  isFlush,
+  style,
+  ...props
+}) => {
+  const styles = useStyles();
+  if (variant !== 'plain') {
+    return <FramedButton {...{ title, label, icon, variant, style }} {...props} />;
+  }
+  return (
+    <Touchable label={label} style={[styles.plain, !isFlush && styles.padded, style]} {...props}>
+      {icon && <Glyph name={icon} size={16} tone="accent" />}
+      <AppText variant="name" tone="accent" isCentered style={styles.title}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+};
+
 ActionButton.propTypes = {
   title: PropTypes.string.isRequired,
   label: PropTypes.string,
   icon: PropTypes.string,
-  variant: PropTypes.oneOf(Object.keys(MODES)),
+  variant: PropTypes.oneOf([...Object.keys(MODES), 'plain']),
   isDisabled: PropTypes.bool,
+  isFlush: PropTypes.bool,
   onPress: PropTypes.func.isRequired,
   style: PropTypes.any,
 };
+
+const CENTERED_ROW = { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' };
 
 const useStyles = themedStyles(colors => ({
   button: {
@@ -67,15 +92,15 @@ const useStyles = themedStyles(colors => ({
   destructive: { backgroundColor: colors.bad },
   content: { minHeight: TOUCH_SIZE - 2, flexDirection: 'column', alignItems: 'stretch' },
   // The right margin matches the one that Paper gives the slot on its left.
-  face: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.small,
-    marginRight: 8,
-    marginVertical: SPACE.small,
+  face: { ...CENTERED_ROW, gap: SPACE.small, marginRight: 8, marginVertical: SPACE.small },
+  plain: {
+    ...CENTERED_ROW,
+    minHeight: SMALL_TOUCH_SIZE,
+    minWidth: SMALL_TOUCH_SIZE,
+    maxWidth: '100%',
+    gap: 3,
   },
-  plainFace: { marginLeft: 2 },
+  padded: { paddingHorizontal: SPACE.medium },
   title: { flexShrink: 1 },
   unusedLabel: { display: 'none' },
 }));

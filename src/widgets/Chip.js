@@ -2,11 +2,15 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
-import { CORNER_RADIUS, SPACE, themedStyles, TYPE_SCALE } from '../globalStyles';
+import { CORNER_RADIUS, SMALL_TOUCH_SIZE, themedStyles, TYPE_SCALE } from '../globalStyles';
 import { Glyph } from './Glyph';
 import { memoWithHandlers } from './memoWithHandlers';
 import { usePress } from './usePress';
 import { useWebAria } from './useWebAria';
+
+// A chip looks lower than it is to the touch.
+const UNSEEN_MARGIN = 5;
+export const CHIP_GAP = 8;
 
 /**
  * A small button for a filter or a suggestion. With `onClear` it gains a cross of its own. As a radio
@@ -35,28 +39,31 @@ export const Chip = memoWithHandlers(
       </View>
     );
     return (
-      <PaperChip
-        ref={view}
-        mode="outlined"
-        accessibilityLabel={onPress && label}
-        accessibilityRole={onPress ? 'button' : 'text'}
-        selected={isCheckable && !!isActive}
-        showSelectedCheck={false}
-        disabled={isDisabled}
-        onPress={press(onPress)}
-        onClose={press(onClear)}
-        closeIcon={renderCross}
-        closeIconAccessibilityLabel={clearLabel}
-        style={[styles.chip, isActive && styles.active]}
-        textStyle={[
-          styles.title,
-          isActive && styles.activeTitle,
-          onClear ? styles.beforeCross : hasMenu && styles.withCaret,
-        ]}
-      >
-        {title}
-        {hasMenu && !onClear && <Glyph name="menu-down" size={14} tone={tone} />}
-      </PaperChip>
+      // Without a view of its own around it, Android measures the cross against a whole wrapped row.
+      <View ref={view} collapsable={false} style={styles.target}>
+        <View style={[styles.face, isActive && styles.activeFace]} />
+        <PaperChip
+          mode="outlined"
+          accessibilityLabel={onPress && label}
+          accessibilityRole={onPress ? 'button' : 'text'}
+          selected={isCheckable && !!isActive}
+          showSelectedCheck={false}
+          disabled={isDisabled}
+          onPress={press(onPress)}
+          onClose={press(onClear)}
+          closeIcon={renderCross}
+          closeIconAccessibilityLabel={clearLabel}
+          style={styles.chip}
+          textStyle={[
+            styles.title,
+            isActive && styles.activeTitle,
+            onClear ? styles.beforeCross : hasMenu && styles.withCaret,
+          ]}
+        >
+          {title}
+          {hasMenu && !onClear && <Glyph name="menu-down" size={14} tone={tone} />}
+        </PaperChip>
+      </View>
     );
   }
 );
@@ -81,25 +88,38 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.small,
+    columnGap: CHIP_GAP,
   },
-  chip: {
-    maxWidth: '100%',
-    borderColor: colors.outline,
+  target: { maxWidth: '100%' },
+  face: {
+    position: 'absolute',
+    top: UNSEEN_MARGIN,
+    bottom: UNSEEN_MARGIN,
+    left: 0,
+    right: 0,
+    borderWidth: 1,
+    borderColor: colors.edge,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.card,
   },
-  active: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  activeFace: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  chip: { borderWidth: 0, borderRadius: CORNER_RADIUS, backgroundColor: 'transparent' },
   title: {
     ...TYPE_SCALE.small,
     flexShrink: 1,
     marginVertical: 13,
-    marginLeft: 9,
-    marginRight: 9,
+    marginLeft: 10,
+    marginRight: 10,
     color: colors.text,
   },
   activeTitle: { color: colors.accent },
-  beforeCross: { marginLeft: 7, marginRight: 0 },
-  withCaret: { marginLeft: 7, marginRight: 4 },
-  cross: { width: 34, height: 44, marginRight: -8, alignItems: 'center', justifyContent: 'center' },
+  beforeCross: { marginRight: 0 },
+  withCaret: { marginRight: 5 },
+  cross: {
+    width: 34,
+    height: SMALL_TOUCH_SIZE,
+    marginRight: -8,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 }));

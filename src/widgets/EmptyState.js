@@ -11,7 +11,7 @@ export const EmptyState = ({ icon, title, message, children }) => {
   return (
     <View style={styles.empty}>
       <View style={styles.badge}>
-        <Glyph name={icon} size={44} tone="accent" />
+        <Glyph name={icon} size={44} tone="quiet" />
       </View>
       <AppText variant="figure" isCentered>
         {title}

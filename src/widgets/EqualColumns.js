@@ -30,7 +30,7 @@ export const ButtonRow = ({ children }) => (
 ButtonRow.propTypes = { children: PropTypes.node };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.medium },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.medium, rowGap: SPACE.regular },
   tall: { flexGrow: 1 },
-  column: { flexGrow: 1, flexShrink: 1, gap: SPACE.small },
+  column: { flexGrow: 1, maxWidth: '100%', gap: SPACE.small },
 });

@@ -1,24 +1,27 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACE } from '../globalStyles';
+import { lineAbove, SPACE, themedStyles } from '../globalStyles';
 import { AppText } from './AppText';
 
 /** A label and its value. With `isNamed` the label is the point of the row. A long value drops to a line of its own. */
-export const FactRow = ({ label, value, isNamed }) => (
-  <View style={styles.row}>
-    <AppText
-      variant={isNamed ? 'name' : 'small'}
-      tone={isNamed ? 'text' : 'quiet'}
-      style={styles.text}
-    >
-      {label}
-    </AppText>
-    <AppText selectable style={styles.text}>
-      {value}
-    </AppText>
-  </View>
-);
+export const FactRow = ({ label, value, isNamed }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <AppText
+        variant={isNamed ? 'name' : 'small'}
+        tone={isNamed ? 'text' : 'quiet'}
+        style={styles.text}
+      >
+        {label}
+      </AppText>
+      <AppText selectable style={styles.text}>
+        {value}
+      </AppText>
+    </View>
+  );
+};
 
 FactRow.propTypes = {
   label: PropTypes.string.isRequired,
@@ -26,14 +29,16 @@ FactRow.propTypes = {
   isNamed: PropTypes.bool,
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   row: {
+    ...lineAbove(colors),
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACE.large,
-    padding: SPACE.medium,
+    paddingHorizontal: SPACE.regular,
+    paddingVertical: SPACE.medium,
   },
   text: { maxWidth: '100%' },
-});
+}));

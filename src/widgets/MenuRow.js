@@ -1,49 +1,71 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACE, TOUCH_SIZE } from '../globalStyles';
+import { lineAbove, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
-/** A line of a menu or a settings card. */
-export const MenuRow = ({ icon, title, detail, value, tone, endIcon, children, ...props }) => (
-  <Touchable style={styles.row} {...props}>
-    {icon && <Glyph name={icon} tone={tone ?? 'accent'} />}
-    <View style={styles.words}>
-      <AppText variant="name" tone={tone}>
-        {title}
-      </AppText>
-      {!!detail && (
-        <AppText variant="small" tone="quiet">
-          {detail}
+/** A row of a card or, if it `isBare` of a line above it, of a menu. `actionText` says what a tap does. */
+export const MenuRow = ({
+  icon,
+  title,
+  detail,
+  value,
+  actionText,
+  tone,
+  endIcon,
+  isBare,
+  children,
+  ...props
+}) => {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.row, !isBare && styles.lined]} {...props}>
+      {icon && <Glyph name={icon} tone={tone ?? 'accent'} />}
+      <View style={styles.words}>
+        <AppText variant="name" tone={tone}>
+          {title}
+        </AppText>
+        {!!detail && (
+          <AppText variant="small" tone="quiet">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {!!value && <AppText tone="quiet">{value}</AppText>}
+      {!!actionText && (
+        <AppText variant="name" tone="accent">
+          {actionText}
         </AppText>
       )}
-    </View>
-    {!!value && <AppText tone="quiet">{value}</AppText>}
-    {endIcon && <Glyph name={endIcon} size={20} tone={tone ?? 'quiet'} />}
-    {children}
-  </Touchable>
-);
+      {endIcon && <Glyph name={endIcon} size={20} tone={tone ?? 'quiet'} />}
+      {children}
+    </Touchable>
+  );
+};
 
 MenuRow.propTypes = {
   icon: PropTypes.string,
   title: PropTypes.string.isRequired,
   detail: PropTypes.string,
   value: PropTypes.string,
+  actionText: PropTypes.string,
+  isBare: PropTypes.bool,
   tone: PropTypes.string,
   endIcon: PropTypes.string,
   children: PropTypes.node,
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   row: {
     minHeight: TOUCH_SIZE + SPACE.small,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.medium,
-    paddingHorizontal: SPACE.medium,
-    paddingVertical: SPACE.small,
+    gap: SPACE.regular,
+    paddingHorizontal: SPACE.regular,
+    paddingVertical: SPACE.medium,
   },
+  lined: lineAbove(colors),
   words: { flex: 1 },
-});
+}));

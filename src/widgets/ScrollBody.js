@@ -38,9 +38,9 @@ ScrollBody.propTypes = { ref: PropTypes.object, top: PropTypes.node, children: P
 
 const styles = StyleSheet.create({
   content: {
-    gap: SPACE.medium,
+    gap: SPACE.regular,
     paddingHorizontal: SPACE.large,
-    paddingTop: SPACE.medium,
+    paddingTop: SPACE.regular,
     paddingBottom: SPACE.large * 2,
   },
 });

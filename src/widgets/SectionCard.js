@@ -5,22 +5,23 @@ import { Card } from 'react-native-paper';
 import { CORNER_RADIUS, SPACE, themedStyles } from '../globalStyles';
 import { AppText } from './AppText';
 
-/** A card under a tinted strip, which holds `title` or any `header`. `isPadded` suits loose content. */
-export const SectionCard = ({ title, header, isPadded, children }) => {
+/**
+ * A card. Its tinted strip holds `title` and a plain button as `action`, or any `header`. With
+ * neither it is a group of rows. `isPadded` suits loose content.
+ */
+export const SectionCard = ({ title, action, header, isPadded, children }) => {
   const styles = useStyles();
   return (
     <Card mode="contained" style={styles.card}>
       <View style={styles.clip}>
         {header && <View style={styles.strip}>{header}</View>}
         {title && (
-          <AppText
-            role="heading"
-            aria-level={2}
-            variant="name"
-            style={[styles.strip, styles.title]}
-          >
-            {title}
-          </AppText>
+          <View style={[styles.strip, styles.titleRow]}>
+            <AppText role="heading" aria-level={2} variant="name" style={styles.title}>
+              {title}
+            </AppText>
+            {action}
+          </View>
         )}
         {!!children && <View style={isPadded && styles.padded}>{children}</View>}
       </View>
@@ -30,6 +31,7 @@ export const SectionCard = ({ title, header, isPadded, children }) => {
 
 SectionCard.propTypes = {
   title: PropTypes.string,
+  action: PropTypes.node,
   header: PropTypes.node,
   isPadded: PropTypes.bool,
   children: PropTypes.node,
@@ -44,6 +46,18 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
   },
   strip: { backgroundColor: colors.panel },
-  title: { paddingHorizontal: SPACE.medium, paddingVertical: SPACE.medium },
-  padded: { padding: SPACE.medium, gap: SPACE.medium },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingRight: SPACE.regular - SPACE.medium,
+  },
+  title: {
+    maxWidth: '100%',
+    paddingLeft: SPACE.regular,
+    paddingRight: SPACE.medium,
+    paddingVertical: 11,
+  },
+  padded: { padding: SPACE.regular, gap: SPACE.regular },
 }));

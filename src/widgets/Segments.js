@@ -6,6 +6,9 @@ import { CORNER_RADIUS, themedStyles, TYPE_SCALE, useColors } from '../globalSty
 import { usePress } from './usePress';
 import { useWebAria } from './useWebAria';
 
+// Paper squares each inner corner by name.
+const CORNERS = ['', 'TopLeft', 'TopRight', 'BottomLeft', 'BottomRight'];
+
 const ignore = () => {};
 
 /** One of a few options. The page's own views are `isPrimary` tabs; the rest are radio buttons. */
@@ -15,23 +18,18 @@ export const Segments = ({ label, options, value, onChange, isPrimary }) => {
   const press = usePress();
   const [role, state] = isPrimary ? ['tab', 'aria-selected'] : ['radio', 'aria-checked'];
   const view = useWebAria(options.map(option => ({ role, [state]: option.value === value })));
-  const fill = isPrimary ? colors.accent : colors.strong;
 
   const buttons = options.map(option => ({
     ...option,
-    checkedColor: isPrimary ? colors.onAccent : colors.onStrong,
-    uncheckedColor: isPrimary ? colors.accent : colors.text,
-    style: [styles.segment, option.value === value && { backgroundColor: fill }],
+    checkedColor: colors.accent,
+    uncheckedColor: colors.text,
+    style: [styles.segment, option.value === value && styles.chosen],
     labelStyle: styles.label,
     onPress: press(() => onChange(option.value)),
   }));
   return (
     <View ref={view} role={isPrimary ? 'tablist' : 'radiogroup'} aria-label={label}>
-      <SegmentedButtons
-        {...{ value, buttons }}
-        onValueChange={ignore}
-        style={[styles.bar, isPrimary && { borderColor: fill }]}
-      />
+      <SegmentedButtons {...{ value, buttons }} onValueChange={ignore} style={styles.bar} />
     </View>
   );
 };
@@ -49,10 +47,9 @@ const useStyles = themedStyles(colors => ({
   bar: {
     flexWrap: 'wrap',
     borderWidth: 1,
-    borderColor: colors.outline,
+    borderColor: colors.edge,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.card,
-    overflow: 'hidden',
   },
   // As wide as its words, so that segments wrap rather than clip.
   segment: {
@@ -61,10 +58,14 @@ const useStyles = themedStyles(colors => ({
     flexBasis: 'auto',
     minWidth: 44,
     maxWidth: '100%',
-    borderWidth: 0,
-    borderEndWidth: 0,
-    borderRadius: 0,
+    // The chosen segment's border lies over the bar's.
+    margin: -1,
+    borderWidth: 1,
+    borderEndWidth: 1,
+    borderColor: 'transparent',
+    ...Object.fromEntries(CORNERS.map(corner => [`border${corner}Radius`, CORNER_RADIUS])),
   },
+  chosen: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   // Paper's own padding is too wide for four segments on a small phone.
-  label: { ...TYPE_SCALE.control, marginHorizontal: -11, marginVertical: 4, maxWidth: '200%' },
+  label: { ...TYPE_SCALE.control, marginHorizontal: -11, marginVertical: 3, maxWidth: '200%' },
 }));

@@ -1,17 +1,18 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACE, TOUCH_SIZE } from '../globalStyles';
+import { lineAbove, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
 /** One event in a story, which may lead to a page. */
 export const TimelineRow = ({ icon, title, detail, figure, onPress }) => {
+  const styles = useStyles();
   const Frame = onPress ? Touchable : View;
   return (
     <Frame accessible style={styles.row} {...(onPress && { onPress })}>
-      <Glyph name={icon} size={20} tone="accent" />
+      <Glyph name={icon} size={20} tone="quiet" />
       <View style={styles.words}>
         <AppText>{title}</AppText>
         {!!detail && (
@@ -34,8 +35,9 @@ TimelineRow.propTypes = {
   onPress: PropTypes.func,
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
   row: {
+    ...lineAbove(colors),
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -43,7 +45,8 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'flex-end',
     columnGap: SPACE.medium,
-    padding: SPACE.medium,
+    paddingHorizontal: SPACE.regular,
+    paddingVertical: SPACE.medium,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-});
+  words: { flexGrow: 1, flexBasis: '50%' },
+}));

@@ -16,7 +16,7 @@ export const PhotoBanner = ({ record: { name, photos = [] } }) => {
 
   return (
     <Touchable label={t('photos.open')} onPress={open}>
-      <Photo isFull fit="cover" name={photos[0].fileName} style={styles.cover} />
+      <Photo isFull name={photos[0].fileName} style={styles.cover} />
       {photos.length > 1 && (
         <View style={styles.count}>
           <Tag>{t('photos.position', { number: 1, total: photos.length })}</Tag>
@@ -29,7 +29,6 @@ export const PhotoBanner = ({ record: { name, photos = [] } }) => {
 PhotoBanner.propTypes = { record: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
-  // Nearly square, so that upright and wide photos both lose little.
-  cover: { width: '100%', aspectRatio: 1.1, borderRadius: 0 },
+  cover: { width: '100%', aspectRatio: 1.3, borderRadius: 0 },
   count: { position: 'absolute', right: SPACE.medium, bottom: SPACE.medium },
 });

@@ -5,7 +5,7 @@ export const listCardStyle = colors => ({
   flexDirection: 'row',
   flexWrap: 'wrap',
   marginHorizontal: SPACE.large,
-  marginBottom: SPACE.medium,
+  marginBottom: SPACE.regular,
   borderWidth: 1,
   borderColor: colors.line,
   borderRadius: CORNER_RADIUS,

@@ -5,15 +5,10 @@ import { SPACE } from '../../globalStyles';
 import { AppText } from '../AppText';
 
 /** A label above a control, and its error or hint below. */
-export const FieldFrame = ({ label, isRequired, error, hint, children }) => (
+export const FieldFrame = ({ label, error, hint, children }) => (
   <View style={styles.field}>
     <AppText aria-hidden variant="small" tone="quiet">
       {label}
-      {isRequired && (
-        <AppText variant="small" tone="accent">
-          {' *'}
-        </AppText>
-      )}
     </AppText>
     {children}
     {!!error && (
@@ -31,7 +26,6 @@ export const FieldFrame = ({ label, isRequired, error, hint, children }) => (
 
 FieldFrame.propTypes = {
   label: PropTypes.string.isRequired,
-  isRequired: PropTypes.bool,
   error: PropTypes.string,
   hint: PropTypes.string,
   children: PropTypes.node,

@@ -14,13 +14,13 @@ import {
 const ANY_TEXT_SIZE = 0;
 
 /** Paper's input with no floating label, between an optional `leading` and `accessory`. */
-export const InputBox = ({ leading, accessory, isUnderlined, placeholder, onChange, ...props }) => {
+export const InputBox = ({ leading, accessory, placeholder, onChange, ...props }) => {
   const styles = useStyles();
   const colors = useColors();
   // Paper fixes the input's height and font size, and measures it for the label. Large text needs
   // neither, and measuring would lay out and render every field twice.
   const renderInput = ({ style, onLayout, ...input }) => (
-    <View style={styles.row}>
+    <View style={[styles.row, leading && styles.withLeading]}>
       {leading}
       <TextInput
         {...input}
@@ -43,7 +43,7 @@ export const InputBox = ({ leading, accessory, isUnderlined, placeholder, onChan
       maxFontSizeMultiplier={ANY_TEXT_SIZE}
       // Not the accent, which is too near the colour of an error.
       activeOutlineColor={colors.strong}
-      outlineStyle={isUnderlined ? styles.underline : styles.outline}
+      outlineStyle={styles.outline}
       onChangeText={onChange}
       render={renderInput}
       {...props}
@@ -54,7 +54,6 @@ export const InputBox = ({ leading, accessory, isUnderlined, placeholder, onChan
 InputBox.propTypes = {
   leading: PropTypes.node,
   accessory: PropTypes.node,
-  isUnderlined: PropTypes.bool,
   placeholder: PropTypes.string,
   onChange: PropTypes.func.isRequired,
 };
@@ -62,13 +61,6 @@ InputBox.propTypes = {
 const useStyles = themedStyles(colors => ({
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   outline: { borderRadius: CORNER_RADIUS, backgroundColor: colors.card },
-  underline: {
-    borderWidth: 0,
-    borderBottomWidth: 1,
-    borderRadius: 0,
-    borderColor: colors.accent,
-    backgroundColor: 'transparent',
-  },
   input: {
     ...TYPE_SCALE.input,
     ...NO_OUTLINE,
@@ -78,6 +70,7 @@ const useStyles = themedStyles(colors => ({
     padding: SPACE.medium,
     color: colors.text,
   },
+  withLeading: { paddingLeft: SPACE.medium },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   beforeAccessory: { paddingRight: 0 },
 }));

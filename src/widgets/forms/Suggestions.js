@@ -1,8 +1,7 @@
 import PropTypes from 'prop-types';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACE } from '../../globalStyles';
-import { Chip } from '../Chip';
+import { Chip, CHIP_GAP } from '../Chip';
 
 /** Values used before, one tap each. */
 export const Suggestions = ({ values, onPick }) =>
@@ -15,7 +14,7 @@ export const Suggestions = ({ values, onPick }) =>
     >
       {values.map((value, at) => (
         // eslint-disable-next-line react/no-array-index-key -- each keystroke retitles chips rather than mount new ones
-        <Chip key={at} title={value} isActive onPress={() => onPick(value)} />
+        <Chip key={at} title={value} onPress={() => onPick(value)} />
       ))}
     </ScrollView>
   );
@@ -25,4 +24,4 @@ Suggestions.propTypes = {
   onPick: PropTypes.func.isRequired,
 };
 
-const styles = StyleSheet.create({ row: { gap: SPACE.small } });
+const styles = StyleSheet.create({ row: { gap: CHIP_GAP } });

@@ -5,7 +5,7 @@ import { InputBox } from './InputBox';
 
 /** A labelled input. Other props, `ref` among them, go to the `InputBox`. */
 export const TextField = ({ label, isRequired, error, hint, ...props }) => (
-  <FieldFrame {...{ label, isRequired, error, hint }}>
+  <FieldFrame {...{ label, error, hint }}>
     <InputBox
       aria-label={label}
       aria-invalid={!!error}

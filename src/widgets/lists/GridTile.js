@@ -10,7 +10,7 @@ import { Tag } from './Tag';
 
 export const GridTile = ({ picture, title, caption, tag, isTagUrgent, isChecked, ...props }) => (
   <Touchable {...checkboxRole(isChecked)} style={styles.tile} {...props}>
-    <Photo name={picture.name} icon={picture.icon} style={styles.photo} />
+    <Photo name={picture.name} icon={picture.icon} isSquare />
     <AppText variant="control" lines={2}>
       {title}
     </AppText>
@@ -41,7 +41,6 @@ GridTile.propTypes = {
 
 const styles = StyleSheet.create({
   tile: { gap: 2, padding: SPACE.small },
-  photo: { width: '100%', aspectRatio: 1 },
   overPhoto: {
     position: 'absolute',
     top: SPACE.medium,

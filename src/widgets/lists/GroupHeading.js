@@ -6,31 +6,37 @@ import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
 import { Touchable } from '../Touchable';
 
-/** The heading of a group of rows, which may lead to a page of its own. */
-export const GroupHeading = ({ title, detail, onPress }) => {
+/** The heading of a group of rows. It may lead to a page of its own, or end in a plain button as `action`. */
+export const GroupHeading = ({ title, subtitle, detail, action, onPress }) => {
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame style={styles.heading} {...(onPress && { onPress })}>
-      <AppText
-        {...(!onPress && { role: 'heading', 'aria-level': 2 })}
-        variant="heading"
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+    <Frame style={[styles.heading, !!action && styles.withAction]} {...(onPress && { onPress })}>
+      <View style={styles.words}>
+        <AppText {...(!onPress && { role: 'heading', 'aria-level': 2 })} variant="heading">
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="small" tone="quiet">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
       {!!detail && (
-        <AppText variant="control" tone={onPress ? 'accent' : 'quiet'}>
+        <AppText variant="control" tone="quiet">
           {detail}
         </AppText>
       )}
-      {onPress && <Glyph name="chevron-right" size={18} tone="accent" />}
+      {action}
+      {onPress && <Glyph name="chevron-right" size={22} tone="quiet" />}
     </Frame>
   );
 };
 
 GroupHeading.propTypes = {
   title: PropTypes.string.isRequired,
+  subtitle: PropTypes.string,
   detail: PropTypes.string,
+  action: PropTypes.node,
   onPress: PropTypes.func,
 };
 
@@ -38,9 +44,13 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.small,
     paddingHorizontal: SPACE.large,
-    paddingVertical: SPACE.small,
   },
-  title: { flex: 1, marginRight: SPACE.medium },
+  withAction: { paddingRight: SPACE.large - SPACE.medium },
+  words: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACE.small },
 });

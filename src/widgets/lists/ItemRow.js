@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 
-import { ROW_HEIGHT, SPACE, themedStyles } from '../../globalStyles';
+import { ROW_HEIGHT, SPACE, themedStyles, THUMBNAIL_SIZE } from '../../globalStyles';
 import { clipText, joinParts } from '../../utilities';
 import { AppText } from '../AppText';
 import { Photo } from '../photos';
@@ -51,7 +51,9 @@ export const ItemRow = ({
         {...props}
       >
         {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
-        {picture && <Photo name={picture.name} icon={picture.icon} side={52} />}
+        {picture && (
+          <Photo name={picture.name} icon={picture.icon} side={isInCard ? 52 : THUMBNAIL_SIZE} />
+        )}
         <View style={styles.words}>
           <AppText variant="name" lines={2}>
             {title}
@@ -110,14 +112,14 @@ const useStyles = themedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
-    columnGap: SPACE.medium,
+    columnGap: SPACE.regular,
     paddingHorizontal: SPACE.large,
-    paddingVertical: SPACE.medium,
+    paddingVertical: (ROW_HEIGHT - THUMBNAIL_SIZE) / 2,
   },
-  inCard: { paddingHorizontal: SPACE.medium },
+  inCard: { minHeight: THUMBNAIL_SIZE, paddingHorizontal: SPACE.regular },
   beforeAccessory: { paddingRight: 0 },
   // With large text the figure drops below the name, rather than squeeze it.
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '38%' },
+  words: { flexGrow: 1, flexBasis: '30%' },
   end: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
   below: { width: '100%' },
   caption: { textAlign: 'right' },

@@ -131,8 +131,8 @@ RowList.propTypes = {
 const paddingBottom = ADD_BUTTON_SIZE + SPACE.large * 2;
 
 const styles = StyleSheet.create({
-  pinned: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
-  controls: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingVertical: SPACE.medium },
+  pinned: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingTop: SPACE.regular },
+  controls: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingVertical: SPACE.small },
   gap: { height: SPACE.medium },
   content: { paddingBottom },
   // Tiles have a small margin of their own.

@@ -11,12 +11,11 @@ export const SearchField = ({ label, value, onChange, ...props }) => {
   const { t } = useTranslation();
   return (
     <InputBox
-      isUnderlined
       aria-label={label ?? t('search')}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
-      leading={<Glyph name="magnify" tone="accent" />}
+      leading={<Glyph name="magnify" tone="quiet" />}
       accessory={
         !!value && (
           // This press is not delayed while the app opens, or it would clear text typed after it.

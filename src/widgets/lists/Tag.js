@@ -9,7 +9,7 @@ export const Tag = ({ isUrgent, ...props }) => {
   return (
     <AppText
       variant="small"
-      tone="onStrong"
+      tone={isUrgent ? 'onStrong' : 'text'}
       style={[styles.tag, isUrgent && styles.urgent]}
       {...props}
     />
@@ -21,10 +21,10 @@ Tag.propTypes = { isUrgent: PropTypes.bool };
 const useStyles = themedStyles(colors => ({
   tag: {
     maxWidth: '100%',
-    paddingHorizontal: SPACE.small,
+    paddingHorizontal: SPACE.small + 2,
     paddingVertical: 1,
     borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.strong,
+    backgroundColor: colors.tag,
     overflow: 'hidden',
   },
   urgent: { backgroundColor: colors.bad },

@@ -73,6 +73,7 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
     >
       {canCreate && (
         <MenuRow
+          isBare
           icon="plus"
           tone="accent"
           title={t('addNamed', { name: tidyLine(query) })}
@@ -82,6 +83,7 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
       {matches.slice(0, MOST_SHOWN).map(option => (
         <MenuRow
           key={String(option.value)}
+          isBare
           icon={option.icon}
           title={option.label}
           detail={option.detail}

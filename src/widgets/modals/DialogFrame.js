@@ -75,8 +75,8 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: SPACE.medium + SPACE.small,
     backgroundColor: colors.panel,
   },
-  pinned: { paddingHorizontal: SPACE.large },
-  content: { paddingHorizontal: SPACE.medium, paddingTop: SPACE.small },
-  message: { padding: SPACE.medium },
+  pinned: { paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
+  content: { paddingHorizontal: SPACE.large - SPACE.regular, paddingTop: SPACE.small },
+  message: { paddingHorizontal: SPACE.regular, paddingVertical: SPACE.medium },
   buttons: { paddingHorizontal: SPACE.large, paddingVertical: SPACE.medium },
 }));

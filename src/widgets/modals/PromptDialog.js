@@ -75,4 +75,4 @@ PromptDialog.propTypes = {
   onDismiss: PropTypes.func.isRequired,
 };
 
-const styles = StyleSheet.create({ field: { padding: SPACE.medium } });
+const styles = StyleSheet.create({ field: { padding: SPACE.regular } });

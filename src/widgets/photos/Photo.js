@@ -7,15 +7,26 @@ import { Glyph } from '../Glyph';
 import { FramedImage } from './FramedImage';
 import { usePhotoAddress } from './photoSource';
 
-/** A stored photo, from its thumbnail unless `isFull`. Without one, `icon` stands in. */
+/**
+ * A stored photo, shown whole, from its thumbnail unless `isFull`. Without one, `icon` stands in. Its
+ * frame is a square of `side`, or as wide as its parent if it `isSquare`.
+ */
 export const Photo = memo(
-  ({ name, side, isFull, fit, icon = 'diamond-stone', iconSize, style }) => {
+  ({ name, side, isSquare, isFull, fit = 'contain', icon = 'diamond-stone', iconSize, style }) => {
     const styles = useStyles();
     const address = usePhotoAddress(name, isFull ? 'full' : 'thumbnail');
     const [brokenAddress, setBrokenAddress] = useState(null);
     const isMissing = address === null || address === brokenAddress;
     return (
-      <View aria-hidden style={[styles.frame, side && { width: side, height: side }, style]}>
+      <View
+        aria-hidden
+        style={[
+          styles.frame,
+          side && { width: side, height: side },
+          isSquare && styles.square,
+          style,
+        ]}
+      >
         {isMissing && (
           <Glyph
             name={name ? 'image-off-outline' : icon}
@@ -24,11 +35,7 @@ export const Photo = memo(
           />
         )}
         {!isMissing && !!address && (
-          <FramedImage
-            address={address}
-            fit={fit ?? (isFull ? 'contain' : 'cover')}
-            onError={() => setBrokenAddress(address)}
-          />
+          <FramedImage address={address} fit={fit} onError={() => setBrokenAddress(address)} />
         )}
       </View>
     );
@@ -38,6 +45,7 @@ export const Photo = memo(
 Photo.propTypes = {
   name: PropTypes.string,
   side: PropTypes.number,
+  isSquare: PropTypes.bool,
   isFull: PropTypes.bool,
   fit: PropTypes.oneOf(['cover', 'contain']),
   icon: PropTypes.string,
@@ -53,4 +61,5 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.panel,
     overflow: 'hidden',
   },
+  square: { width: '100%', aspectRatio: 1 },
 }));

@@ -1,3 +1,4 @@
 export * from './Photo';
 export * from './photoSource';
+export * from './PhotoStrip';
 export * from './ZoomablePhoto';

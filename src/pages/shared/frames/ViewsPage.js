@@ -49,5 +49,9 @@ ViewsPage.propTypes = {
 };
 
 const styles = StyleSheet.create({
-  switcher: { paddingHorizontal: SPACE.large, paddingTop: SPACE.medium, paddingBottom: 2 },
+  switcher: {
+    paddingHorizontal: SPACE.large,
+    paddingTop: SPACE.regular,
+    paddingBottom: SPACE.small,
+  },
 });
