@@ -1,10 +1,12 @@
 const { defineConfig } = require('@playwright/test');
 
 const { launchOptions } = require('./e2e/support/browser');
+const { isWholeRun } = require('./test/setup/isWholeRun');
 
 // Not the app's own port: a browser's data belongs to its address.
 const port = process.env.E2E_PORT || '4621';
 const baseURL = `http://127.0.0.1:${port}`;
+const waitLimit = isWholeRun ? 90_000 : 15_000;
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -17,14 +19,14 @@ module.exports = defineConfig({
   forbidOnly: Boolean(process.env.CI),
   // These limits only end a test that has failed, however busy the machine is.
   timeout: 600_000,
-  expect: { timeout: 90_000 },
+  expect: { timeout: waitLimit },
   reporter: 'list',
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     hasTouch: true,
-    actionTimeout: 90_000,
+    actionTimeout: waitLimit,
     screenshot: 'only-on-failure',
     launchOptions: launchOptions(),
   },

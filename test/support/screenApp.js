@@ -11,6 +11,7 @@ import {
 
 import { createDevice } from '../../src/device';
 import { App } from '../../src/main';
+import { isWholeRun } from '../setup/isWholeRun';
 import { startHeadlessApp } from './headlessApp';
 import { advanceTimers } from './screenTimers';
 
@@ -18,7 +19,7 @@ const PRESSABLE_ROLES = /^(button|tab|radio|checkbox|switch)$/;
 const DRAW_EVERY_MS = 20;
 
 // Every `findBy` and `waitFor` gets this limit, which only a failing test reaches.
-configure({ asyncUtilTimeout: 60000 });
+configure({ asyncUtilTimeout: isWholeRun ? 60000 : 6000 });
 
 let writesUnderWay = 0;
 
