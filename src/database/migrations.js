@@ -1,5 +1,6 @@
 import { UserError } from '../utilities';
 import { upgradeToFormat2 } from './upgradeToFormat2';
+import { upgradeToFormat3 } from './upgradeToFormat3';
 
 const stampColumn = (name, type) => `${name} ${type} AS (record ->> '${name}')`;
 
@@ -32,6 +33,7 @@ export const MIGRATIONS = [
     ),
     upgradeToFormat2,
   ],
+  ['PRAGMA secure_delete = ON', upgradeToFormat3],
 ];
 
 export const migrate = async (connection, migrations = MIGRATIONS) => {

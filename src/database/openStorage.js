@@ -25,12 +25,13 @@ const emptyLog = connection =>
 const ifDamaged = recover => error => (isDamage(error) ? recover() : Promise.reject(error));
 
 const salvageSetAside = async ({ damagedDatabase }) => {
-  const { lost, local, ...contents } = await damagedDatabase.open().then(
+  const { format, lost, local, ...contents } = await damagedDatabase.open().then(
     connection => salvage(connection).finally(connection.closeAsync),
     ifDamaged(() => ({ ...NO_CONTENTS, lost: null }))
   );
   const { firstPage, ...kept } = local;
-  return inCurrentFormat({ ...contents, local: { ...kept, damage: { lost, isNew: true } } });
+  const damage = { lost, isNew: true };
+  return inCurrentFormat(format, { ...contents, local: { ...kept, damage } });
 };
 
 /**
@@ -63,8 +64,8 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
       if (!isDiskRefusal(error)) throw error;
       // In this mode SQLite reads its log without making a side file.
       await connection.execute('PRAGMA locking_mode = EXCLUSIVE');
-      const isNew = (await readVersion(connection)) === 0;
-      return isNew ? NO_CONTENTS : inCurrentFormat(await readContents(connection));
+      const format = await readVersion(connection);
+      return format === 0 ? NO_CONTENTS : inCurrentFormat(format, await readContents(connection));
     }
     return readContents(connection);
   };

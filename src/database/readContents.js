@@ -1,4 +1,4 @@
-import { isId, RECORD_TYPES, upgradeFormat1 } from '../records';
+import { isId, RECORD_TYPES, upgradeContents } from '../records';
 import { letScreenDraw } from '../utilities';
 
 export const NO_CONTENTS = { local: {}, conflicts: [], records: [] };
@@ -8,15 +8,15 @@ export const hasIdentity = record => RECORD_TYPES.includes(record?.type) && isId
 export const readVersion = async connection =>
   (await connection.execute('PRAGMA user_version')).rows[0].user_version;
 
-/**
- * Upgrades contents that were read without migrating, from a full disk or a damaged file. A
- * conflict copy without a `cell` is one of format 1, which kept whole records.
- */
-export const inCurrentFormat = ({ records, conflicts, local }) => {
-  const losers = conflicts.filter(({ cell }) => !cell).map(({ record }) => record);
-  const upgraded = upgradeFormat1({ records, conflicts: losers });
-  const copies = [...conflicts.filter(({ cell }) => cell), ...upgraded.conflicts];
-  return { records: upgraded.records, conflicts: copies, local };
+/** Upgrades contents that were read without migrating, from a full disk or a damaged file. */
+export const inCurrentFormat = (format, { local, ...lists }) => {
+  const { settledIds, keptUndo } = local;
+  const { records, conflicts, ...values } = upgradeContents(format, {
+    ...lists,
+    ...(settledIds && { settledIds }),
+    ...(keptUndo && { keptUndo }),
+  });
+  return { records, conflicts, local: { ...local, ...values } };
 };
 
 // JSON holds no bare line break, so a list can be cut wherever this stands.

@@ -55,7 +55,7 @@ const countLost = async (connection, records) => {
   );
 };
 
-/** Reads what it can of a damaged database, changing nothing. Gives its contents and the `lost`. */
+/** Reads what it can of a damaged database, changing nothing: its contents, `format` and `lost`. */
 export const salvage = async connection => {
   // Exclusive locking needs no disk space for a side file, and a writable schema lets SQLite read
   // a file that is cut short.
@@ -72,6 +72,7 @@ export const salvage = async connection => {
     )
   ).filter(hasIdentity);
   return {
+    format: (await rowsOf(connection, 'PRAGMA user_version'))?.[0].user_version,
     local: Object.fromEntries(local),
     conflicts: conflicts.filter(conflict => hasIdentity(conflict?.record) && conflict.id),
     records,

@@ -2,6 +2,8 @@ export * from './fields/fieldKinds';
 export * from './fields/forms';
 export * from './fields/money';
 export * from './fields/searchText';
+export * from './formats/hashOfText';
+export * from './formats/upgradeContents';
 export * from './formats/upgradeFormat1';
 export * from './merge/cells';
 export * from './merge/conflicts';
