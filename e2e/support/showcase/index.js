@@ -3,15 +3,20 @@ const { backupFileOf, restoreBackup } = require('../backupFile');
 const { drawPiece } = require('./drawings');
 const { DRAWINGS, RECORDS } = require('./records');
 
-/** Opens the app on a small made-up collection, on 6 January 2027. Resolves to its backup file. */
-exports.openShowcase = async page => {
-  await page.clock.setSystemTime(new Date('2027-01-06T12:00'));
-  await openApp(page);
+/** The backup file of a small made-up collection, with any further `records` and `drawings`. */
+const showcaseBackup = async (page, { records = [], drawings } = {}) => {
   const photos = {};
-  for (const [id, drawing] of Object.entries(DRAWINGS)) {
+  for (const [id, drawing] of Object.entries({ ...DRAWINGS, ...drawings })) {
     photos[`${id}.jpg`] = await drawPiece(page, drawing);
   }
-  const backup = backupFileOf(RECORDS, photos);
+  return backupFileOf([...RECORDS, ...records], photos);
+};
+
+/** Opens the app on the showcase and any `more`, on 6 January 2027. Resolves to its backup file. */
+exports.openShowcase = async (page, more) => {
+  await page.clock.setSystemTime(new Date('2027-01-06T12:00'));
+  await openApp(page);
+  const backup = await showcaseBackup(page, more);
   await restoreBackup(page, backup);
   await tap(page, 'Close notice', 'Jewelry');
   return backup;
