@@ -13,7 +13,7 @@ test('retyping a foreign price keeps what it was in dollars', async () => {
   await fill({ Price: '2450' });
   await tap('Save');
   await screen.findAllByText(/€2,450/);
-  await screen.findAllByText(/\,610/);
+  await screen.findAllByText(/\$2,610/);
 });
 
 test('a row does not take the currency of one that is removed above it', async () => {
