@@ -21,6 +21,7 @@ import photoQueue from './en/photoQueue.json';
 import piece from './en/piece.json';
 import problems from './en/problems.json';
 import reports from './en/reports.json';
+import search from './en/search.json';
 import sync from './en/sync.json';
 
 export const i18n = createInstance();
@@ -53,6 +54,7 @@ i18n.init({
       piece,
       problems,
       reports,
+      search,
       sync,
     },
   },

@@ -2,17 +2,13 @@ import { isOverdue, LABEL_TYPES, labelKeyOf, openStayOf } from '../records';
 import {
   compareAscending,
   foldText,
-  hasTerm,
   isSurelyBefore,
-  memoizeByObject,
   memoizeByValue,
-  searchTermsOf,
   sortKeyOf,
-  toSearchText,
   yearsBefore,
 } from '../utilities';
-import { searchTextOf } from './pieceEntries';
-import { createWordSearch, indexBy } from './sortedLists';
+import { searchEntries } from './searchEntries';
+import { indexBy } from './sortedLists';
 import { countUse, mergeSpellings } from './spellings';
 
 /** As a label filter: the pieces that have no label of that type. */
@@ -30,7 +26,8 @@ const TRAIT_TESTS = {
   staleAppraisal: today => {
     const limit = yearsBefore(today, STALE_APPRAISAL_YEARS);
     // "2024" is not over three years before January 2027 until all of it is.
-    return ({ appraisal }) => isSurelyBefore(appraisal?.appraisalDate, limit);
+    return ({ appraisal, status }) =>
+      status === 'owned' && isSurelyBefore(appraisal?.appraisalDate, limit);
   },
 };
 
@@ -91,25 +88,9 @@ const withChoices = (entries, choices) => {
     );
 };
 
-const searchTextOfLabel = memoizeByObject(label => toSearchText(label.name));
-
-const wordSearch = createWordSearch(searchTextOf);
-
-export const indexWordsOf = wordSearch.prepare;
-
-const withTerm = (entries, term, labels) => {
-  const underLabels = LABEL_TYPES.flatMap(type =>
-    labels[type].list
-      .filter(label => hasTerm(searchTextOfLabel(label), term))
-      .flatMap(label => label.ids)
-      .map(id => indexBy(entries, labelKeyOf(type)).get(id) ?? [])
-  );
-  return wordSearch.find(entries, term, underLabels);
-};
-
 /**
- * The entries that pass every filter and hold every word of `query`, in their own text or a label's
- * name. `filters` is `{ category, location, collection, status, designer, material, stone, traits }`,
+ * The entries that pass every filter and match `query`.
+ * `filters` is `{ category, location, collection, status, designer, material, stone, traits }`,
  * all optional.
  */
 export const findEntries = (entries, { query = '', filters = {}, labels, today }) => {
@@ -123,7 +104,7 @@ export const findEntries = (entries, { query = '', filters = {}, labels, today }
     ...(filters.traits ?? []).map(trait => TRAIT_TESTS[trait](today)),
   ];
   const filtered = tests.reduce((found, test) => found.filter(test), withChoices(entries, choices));
-  return searchTermsOf(query).reduce((found, term) => withTerm(found, term, labels), filtered);
+  return searchEntries(entries, filtered, query, labels);
 };
 
 /** This `{ query, filters }` without the parts that would hide any of these entries. */

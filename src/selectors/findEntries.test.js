@@ -34,7 +34,7 @@ test('any search and filters leave what a plain filter leaves, in order', () => 
     category: maybe('rings'),
     designer: maybe('lune'),
   });
-  const queries = fc.constantFrom('', 'rings', 'safe', 'ring lune', 'box rubies');
+  const queries = fc.constantFrom('', 'rings', 'safe', 'ring lune', 'box rubies', 'sold pin');
   fc.assert(
     fc.property(fc.array(piece), filtersOf, queries, (pieces, filters, query) => {
       const { entries, labels } = listOf(pieces);
@@ -45,7 +45,9 @@ test('any search and filters leave what a plain filter leaves, in order', () => 
         [undefined, foldText(one.designer ?? '')].includes(filters.designer) &&
         (!filters.location || placeOf(one) === (PLACES[filters.location] ?? ''));
       const textOf = ({ piece: one }) =>
-        toSearchText([one.name, one.designer, one.categoryId, placeOf(one) || ''].join(' '));
+        toSearchText(
+          [one.name, one.designer, one.categoryId, placeOf(one) || one.status].join(' ')
+        );
       expect(findEntries(entries, { query, filters, labels })).toEqual(
         filterByQuery(entries.filter(passes), query, textOf)
       );

@@ -1,18 +1,9 @@
-import {
-  costOf,
-  isForeignOnly,
-  isGift,
-  JEWELRY_FIELDS,
-  latestAppraisalOf,
-  searchTextFrom,
-} from '../records';
+import { costOf, isForeignOnly, isGift, latestAppraisalOf } from '../records';
 import { compareAscending, memoizeByObject, monthOf, sortKeyOf, yearOf } from '../utilities';
 import { selectTable } from './records';
 import { keepSorted } from './sortedLists';
 
 /* eslint-disable no-param-reassign -- an entry is a cache, whose costly parts fill in on first use */
-
-const searchTextOfPiece = searchTextFrom(JEWELRY_FIELDS);
 
 /**
  * What lists filter, sort and total by, worked out once per version of a piece. Every entry has
@@ -41,18 +32,14 @@ const entryOf = memoizeByObject(piece => {
     isValueForeign: !!appraisal && isForeignOnly(appraisal, 'appraisedValue'),
     isGift: isGift(piece),
     nameKey: '',
-    text: '',
+    indexedIn: undefined,
+    foundBy: 0,
   };
 });
 
 export const nameKeyOf = entry => {
   entry.nameKey ||= sortKeyOf(entry.piece.name);
   return entry.nameKey;
-};
-
-export const searchTextOf = entry => {
-  entry.text ||= searchTextOfPiece(entry.piece);
-  return entry.text;
 };
 
 const compareByAge = (a, b) => b.createdAt - a.createdAt || compareAscending(a.id, b.id);

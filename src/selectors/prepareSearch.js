@@ -1,28 +1,26 @@
 import { inChunks } from '../utilities';
-import { indexWordsOf } from './findEntries';
 import { GIFT_SIDES } from './gifts';
-import { PIECE_ORDERS, selectJewelryView } from './inventory';
+import { PIECE_ORDERS } from './inventory';
 import { foldedNameOf, searchTextOfLook, selectLooks } from './looks';
-import { nameKeyOf, searchTextOf, selectEntries } from './pieceEntries';
+import { nameKeyOf, selectEntries } from './pieceEntries';
 import { LOOK_PREPARATIONS } from './prepareLooks';
 import { selectPurchases, selectSales } from './reports';
+import { indexWordsOf } from './searchEntries';
 import { selectWear } from './wear';
 
 const RECORDS_PER_SLICE = 250;
 
 /** Fills the caches behind search, sorting and reports, yielding after each short slice. */
 export function* prepareSearch(state) {
-  const unprepared = selectEntries(state).filter(entry => !entry.text || !entry.nameKey);
+  while (!indexWordsOf(selectEntries(state), RECORDS_PER_SLICE)) yield;
+  const unprepared = selectEntries(state).filter(entry => !entry.nameKey);
   for (const entries of inChunks(unprepared, RECORDS_PER_SLICE)) {
     entries.forEach(entry => {
-      searchTextOf(entry);
       nameKeyOf(entry);
       foldedNameOf(entry.piece);
     });
     yield;
   }
-  indexWordsOf(PIECE_ORDERS[selectJewelryView(state).order](state));
-  yield;
   for (const looks of inChunks(selectLooks(state), RECORDS_PER_SLICE)) {
     looks.forEach(searchTextOfLook);
     yield;

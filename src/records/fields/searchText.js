@@ -3,14 +3,14 @@ import { toSearchText } from '../../utilities';
 const asIs = text => text;
 
 /** Returns a function that joins a record's texts. For speed it loops over the record's own keys. */
-const joinerFor = fields => {
+export const textsJoinerFor = fields => {
   const readers = new Map();
   fields.forEach(({ key, kind, fields: rowFields, isBookkeeping }) => {
     if (isBookkeeping) return;
     if (kind === 'text' || kind === 'longText') readers.set(key, asIs);
     else if (kind === 'textList') readers.set(key, texts => texts.join(' '));
     else if (rowFields) {
-      const joinRow = joinerFor(rowFields);
+      const joinRow = textsJoinerFor(rowFields);
       readers.set(key, rows => rows.map(joinRow).join('').trimEnd());
     }
   });
@@ -28,6 +28,6 @@ const joinerFor = fields => {
 
 /** Returns a function that gives the search text of a record's text fields, rows included. */
 export const searchTextFrom = fields => {
-  const joinTexts = joinerFor(fields);
+  const joinTexts = textsJoinerFor(fields);
   return record => toSearchText(joinTexts(record));
 };

@@ -1,4 +1,4 @@
 // Lists that are kept sorted and indexed through saves. Nothing outside may alter what they return.
 export { indexBy } from './indexedLists';
 export { keepSorted } from './keepSorted';
-export { createWordSearch } from './wordIndex';
+export { createWordIndex } from './wordIndex';

@@ -29,8 +29,6 @@ export const indexBy = (list, field) => {
   return indexes.get(field);
 };
 
-export const builtIndexOf = (list, field) => indexesOf(list).get(field);
-
 const placeOf = (sorted, item, compare) => {
   let low = 0;
   let high = sorted.length;

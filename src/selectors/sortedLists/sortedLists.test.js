@@ -2,17 +2,30 @@ import fc from 'fast-check';
 
 import { EMPTY_TABLE, putInTable } from '../../records';
 import { hasTerm, searchTermsOf, toSearchText } from '../../utilities';
-import { createWordSearch, indexBy, keepSorted } from '.';
+import { createWordIndex, indexBy, keepSorted } from '.';
 
 const words = fc
-  .array(fc.constantFrom('ring', 'rings', 'earring', 'ruby', 'rubies', 'ru', 'ruby2', '1-2', '玉'))
+  .array(
+    fc.constantFrom(
+      'ring',
+      'rings',
+      'earring',
+      'ruby',
+      'rubies',
+      'ru',
+      'ruby2',
+      '1-2',
+      '玉',
+      '14 Kt'
+    )
+  )
   .map(list => list.join(' '));
 const record = fc.record({
   id: fc.nat(120).map(String),
   rank: fc.nat(5),
   color: fc.constantFrom('red', 'green', '', undefined),
   people: fc.array(fc.constantFrom('Ann', 'Ben'), { maxLength: 3 }),
-  text: words.map(toSearchText),
+  text: words,
   deleted: fc.boolean(),
 });
 // A few saves move items, many sort again, and a reset starts from nothing.
@@ -28,7 +41,7 @@ test('through any history, each version of a list answers as plain filter and so
   fc.assert(
     fc.property(fc.array(step), words, (steps, query) => {
       const sort = keepSorted(item => isListed(item) && item, byRank);
-      const search = createWordSearch(item => item.text);
+      const search = createWordIndex(item => item.text);
       const check = table => {
         const list = sort(table);
         const plain = table.rows.filter(item => !item.deleted && isListed(item)).sort(byRank);
@@ -38,15 +51,16 @@ test('through any history, each version of a list answers as plain filter and so
           const groupOf = value => [value, plain.filter(item => valuesOf(item).includes(value))];
           expect(indexBy(list, field)).toEqual(new Map(plain.flatMap(valuesOf).map(groupOf)));
         });
+        search.add(list, 2);
+        search.add(list);
         const reds = indexBy(list, 'color').get('red') ?? [];
         searchTermsOf(query).forEach(term => {
-          const has = item => hasTerm(item.text, term);
+          const has = item => hasTerm(toSearchText(item.text), term);
           expect(search.find(list, term)).toEqual(plain.filter(has));
           expect(search.find(list, term, [reds])).toEqual(
             plain.filter(item => has(item) || item.color === 'red')
           );
         });
-        search.prepare(list);
       };
       const tables = [EMPTY_TABLE];
       steps.forEach(records => {

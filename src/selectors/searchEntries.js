@@ -1,0 +1,66 @@
+import { LABEL_TYPES, labelKeyOf } from '../records';
+import { hasTerm, memoizeByObject, respellingsOf, searchTermsOf, toSearchText } from '../utilities';
+import { relatedNamesFor, searchableTextOf, yearsInHistoryOf } from './pieceSearchText';
+import { createWordIndex, indexBy } from './sortedLists';
+
+const YEAR = /^\d{4}$/;
+
+const wordIndex = createWordIndex(entry => searchableTextOf(entry.piece));
+
+/** Indexes up to `limit` of these entries ahead of a search, and says whether all are done. */
+export const indexWordsOf = wordIndex.add;
+
+const searchTextOfLabel = memoizeByObject(label => toSearchText(label.name));
+const yearsOfEntry = entry => yearsInHistoryOf(entry.piece);
+
+const groupsUnderLabels = (entries, term, labels) =>
+  LABEL_TYPES.flatMap(type =>
+    labels[type].list
+      .filter(label => hasTerm(searchTextOfLabel(label), term))
+      .flatMap(label => label.ids)
+      .map(id => indexBy(entries, labelKeyOf(type)).get(id) ?? [])
+  );
+
+/**
+ * The entries of which "from Mom" or "sold to" is true. A word alone is left to plain search, as "to"
+ * is more likely the start of "topaz".
+ */
+const groupsInRelation = (entries, terms, at) => {
+  const namesOf = terms.length > 1 && relatedNamesFor(terms[at][0].trim());
+  if (!namesOf) return [];
+  const nameTerm = terms[at + 1] ?? [' '];
+  return [entries.filter(({ piece }) => hasTerm(namesOf(piece), nameTerm))];
+};
+
+/**
+ * Those of the `candidates`, which are among `entries`, that have every word of the query: in their
+ * own text, in a label's name, or in what their History says.
+ */
+export const searchEntries = (entries, candidates, query, labels) => {
+  const terms = searchTermsOf(query);
+  if (terms.length > 0) wordIndex.add(entries);
+  // The last word goes first, so that "from" looks only at the pieces that name the person.
+  return terms.reduceRight(
+    (found, term, at) =>
+      wordIndex.find(found, term, [
+        ...groupsUnderLabels(entries, term, labels),
+        ...groupsInRelation(found, terms, at),
+        (YEAR.test(term[0]) && indexBy(entries, yearsOfEntry).get(term[0])) || [],
+      ]),
+    candidates
+  );
+};
+
+/**
+ * For a query that finds none of these entries, the one that finds most once one letter is corrected.
+ * Undefined if no such correction finds any.
+ */
+export const correctedQueryOf = (entries, query, labels) => {
+  const count = text => searchEntries(entries, entries, text, labels).length;
+  if (count(query) > 0) return undefined;
+  const labelTexts = LABEL_TYPES.flatMap(type => labels[type].list.map(searchTextOfLabel));
+  const [best] = respellingsOf(query, wordIndex.vocabulary() + labelTexts.join(''))
+    .map(text => ({ text, found: count(text) }))
+    .sort((a, b) => b.found - a.found);
+  return best?.found > 0 ? best.text : undefined;
+};
