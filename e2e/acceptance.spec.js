@@ -51,7 +51,7 @@ test('acceptance check 3: two months make two groups', async ({ page }) => {
 test('acceptance check 4: a sold piece leaves the travel list and is counted', async ({ page }) => {
   await addPiece(page, 'Purchase', { Name: 'Ring', Price: '120' });
   await tap(page, /^Ring/, 'Add to travel list', 'Mark sold');
-  await fill(page, { 'Sold amount': '100' });
+  await fill(page, { 'Sale price, before fees': '100' });
   await tap(page, 'Save');
   await expect(shown(page, 'Loss')).toBeVisible();
   await tap(page, 'Back', 'Lists');
@@ -62,7 +62,7 @@ test('acceptance check 4: a sold piece leaves the travel list and is counted', a
 });
 
 test('acceptance check 5: a gift appears with its giver', async ({ page }) => {
-  await addPiece(page, 'Gift', { Name: 'Pearls', 'Gift from': 'Grandmother' });
+  await addPiece(page, 'Gift or inherited', { Name: 'Pearls', 'Gift from': 'Grandmother' });
   await tap(page, 'Reports', 'Gifts');
   await expect(control(page, 'Grandmother 1 gift')).toBeVisible();
   await expect(control(page, 'Pearls')).toBeVisible();

@@ -51,8 +51,8 @@ test('a piece is added, filed, opened and deleted by keyboard alone', async ({ p
   await expect(control(page, 'Category: Choose')).toBeFocused();
   await press('Category: Choose');
   await press('Rings', 'Space');
-  await press('Gift', 'Space');
-  await expect(control(page, 'Gift')).toBeChecked();
+  await press('Gift or inherited', 'Space');
+  await expect(control(page, 'Gift or inherited')).toBeChecked();
   await press('Save');
 
   await press(/^Opal ring/);

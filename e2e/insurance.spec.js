@@ -33,7 +33,7 @@ test('23 pieces marked stolen give a report of just those, whose total equals th
   await tap(page, 'List actions', 'Select pieces', 'Select all');
   await expect(shown(page, '23 selected')).toBeVisible();
   await tap(page, 'More actions', /lost or stolen/);
-  await fill(page, { 'Lost date': '2025-12-02', 'Report reference': 'PD-4471' });
+  await fill(page, { 'Lost date': '2025-12-02', 'Police or claim number': 'PD-4471' });
   await tap(page, 'Save');
   await expect(shown(page, 'Lost or stolen').first()).toBeVisible();
   await page.reload();

@@ -29,14 +29,14 @@ test('375 pieces are moved, stolen, found, sold and restored, and add up after a
     'More actions',
     'Mark lost or stolen'
   );
-  await fill(page, { 'Report reference': 'CR-2027-114' });
+  await fill(page, { 'Police or claim number': 'CR-2027-114' });
   await tap(page, 'Save');
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   await tap(page, 'Undo');
   await expect(shown(page, /\$690 appraised/)).toBeVisible();
 
   await tap(page, /^Amulet 0 /, 'Mark sold');
-  await fill(page, { 'Sold amount': '45.50' });
+  await fill(page, { 'Sale price, before fees': '45.50' });
   await tap(page, 'Save');
   await expect(shown(page, '$35.50')).toBeVisible();
   await tap(page, 'Back', /^Amulet 1 /, 'More actions', 'Delete', 'Delete');

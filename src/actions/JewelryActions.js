@@ -1,34 +1,61 @@
 import { currentLocale } from '../localization';
 import {
+  APPRAISALS_FIELD,
   asDeleted,
+  asOwnedAgain,
   changeSet,
-  departureDateOf,
   isOwned,
   labelKeyOf,
+  linkRemake,
   MOST_IN_SET,
   NEW_APPRAISAL_FIELDS,
   PIECE_FORM_FIELDS,
+  remadeIntoOf,
   STATUS_FIELDS,
   withAppraisal,
   withEnteredDates,
+  withLocation,
   withPhotoRows,
+  withRemakeDate,
   withStatus,
-  withStaysEnded,
 } from '../records';
 import { selectRecord, selectTable } from '../selectors';
 import { changeByIds, commitEdits, commitForm, DROP_DRAFT, saveForm } from '../store';
 import { UserError } from '../utilities';
+import { saveRow } from './saveRow';
+
+const selectPieces = selectTable('jewelry');
+
+/** The piece to store for its form's input, over the `stored` one if there is one. */
+const completePiece = (typed, stored, today) => ({
+  ...withEnteredDates(typed, stored, today),
+  lengthUnit: typed.lengthValue && (typed.lengthUnit ?? currentLocale().lengthUnit),
+  status: typed.status ?? 'owned',
+  notSeenDate: stored && withLocation(stored, typed.locationId).notSeenDate,
+});
 
 /** With `wishId`, the wish that this piece fulfils goes in the same transaction. */
 const save = (form, wishId) =>
   saveForm('jewelry', PIECE_FORM_FIELDS, form, (typed, state, { today }) => {
-    const piece = withEnteredDates(typed, selectRecord(state, 'jewelry', typed.id), today);
-    const lengthUnit = piece.lengthValue && (piece.lengthUnit ?? currentLocale().lengthUnit);
+    const stored = selectRecord(state, 'jewelry', typed.id);
+    const piece = completePiece(typed, stored, today);
     const wish = wishId && selectRecord(state, 'wishItem', wishId);
     return [
-      { ...piece, lengthUnit, status: piece.status ?? 'owned' },
+      ...(piece.madeDate === stored?.madeDate
+        ? [piece]
+        : withRemakeDate(piece, piece.madeDate, selectPieces(state))),
       ...(wish ? [asDeleted({ ...wish, boughtAsId: piece.id })] : []),
     ];
+  });
+
+/** Saves a new piece that is made from these, and marks those that are still owned as remade. */
+const remake = (originalIds, form) =>
+  saveForm('jewelry', PIECE_FORM_FIELDS, form, (typed, state, { today }) => {
+    const originals = changeByIds(state, 'jewelry', originalIds, piece => piece).filter(
+      piece => isOwned(piece) || piece.remadeIntoId === typed.id
+    );
+    const stored = selectRecord(state, 'jewelry', typed.id);
+    return linkRemake(completePiece(typed, stored, today), originals);
   });
 
 /**
@@ -48,16 +75,17 @@ const markGone = (ids, status, form) =>
 
 /** Corrects how a piece left, from that status's form. */
 const correctDeparture = (status, form) =>
-  saveForm('jewelry', STATUS_FIELDS[status], form, piece => [withStatus(piece, status)]);
+  saveForm('jewelry', STATUS_FIELDS[status], form, (typed, state) => {
+    const piece = withStatus(typed, status);
+    const table = selectPieces(state);
+    const made = remadeIntoOf(piece, table);
+    const others = made ? withRemakeDate(made, piece.remadeDate, table) : [];
+    return [piece, ...others.filter(({ id }) => id !== piece.id)];
+  });
 
-/** A stay that ended with the departure gets that day as its end, or the piece would be out again. */
 const markOwned = id =>
   commitEdits((state, { today }) =>
-    changeByIds(state, 'jewelry', [id], piece =>
-      piece.status === 'owned'
-        ? piece
-        : withStatus(withStaysEnded(piece, departureDateOf(piece) ?? today), 'owned')
-    )
+    changeByIds(state, 'jewelry', [id], piece => asOwnedAgain(piece, today))
   );
 
 const appraise = (pieceId, { id, values }) =>
@@ -71,12 +99,16 @@ const appraise = (pieceId, { id, values }) =>
     DROP_DRAFT
   );
 
+const editAppraisal = (pieceId, appraisal, { values }) =>
+  saveRow(pieceId, APPRAISALS_FIELD, appraisal, values);
+
 /** A piece that has left keeps the location where it was last kept. */
 const setLabel = (ids, type, labelId) =>
   commitEdits(state =>
-    changeByIds(state, 'jewelry', ids, piece =>
-      type === 'location' && !isOwned(piece) ? piece : { ...piece, [labelKeyOf(type)]: labelId }
-    )
+    changeByIds(state, 'jewelry', ids, piece => {
+      if (type !== 'location') return { ...piece, [labelKeyOf(type)]: labelId };
+      return isOwned(piece) ? withLocation(piece, labelId) : piece;
+    })
   );
 
 /** Adds files that are already in the photo store. */
@@ -94,17 +126,19 @@ const addPhotos = (id, fileNames) =>
  */
 const editSet = (id, change) =>
   commitEdits(state => {
-    const pieces = changeSet(id, change, selectTable('jewelry')(state));
+    const pieces = changeSet(id, change, selectPieces(state));
     if (!pieces) throw new UserError('piece:set.tooLarge', { count: MOST_IN_SET });
     return pieces;
   });
 
 export const JewelryActions = {
   save,
+  remake,
   markGone,
   correctDeparture,
   markOwned,
   appraise,
+  editAppraisal,
   setLabel,
   addPhotos,
   editSet,

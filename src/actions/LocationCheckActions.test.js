@@ -34,11 +34,11 @@ test('a check dates what was ticked, and expects neither what is out nor what ha
   expect(app.select(selectLastChecked, 'twin')).toBe(today);
   expect(app.select(selectLocationCheck, 'Box').notSeenIds).toEqual(['inTwin', 'unticked']);
 
-  await app.dispatch(markFound('Box', 'unticked'));
+  await app.dispatch(markFound('unticked'));
   await app.dispatch(reopen('Box'));
   expect(lastSeen('unticked')).toBe(today);
-  expect(app.select(selectLocationCheck, 'Box')).toEqual({
-    ticks: { ...ticks, seen: today, unticked: today },
-  });
+  const check = app.select(selectLocationCheck, 'Box');
+  expect(check.ticks).toEqual({ ...ticks, seen: today, unticked: today });
+  expect(check.notSeenIds).toBeUndefined();
   await app.close();
 });

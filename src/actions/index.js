@@ -2,6 +2,7 @@ export * from './BackupActions';
 export * from './CalendarActions';
 export * from './CsvActions';
 export * from './DamageActions';
+export * from './DatedNoteActions';
 export * from './DeletedActions';
 export * from './DeviceActions';
 export * from './DraftActions';

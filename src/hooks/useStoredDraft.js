@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { DraftActions } from '../actions';
@@ -16,10 +16,15 @@ export const useStoredDraft = (draft, isDirty) => {
   const timer = useRef();
   const takenPhotoNames = useRef([]);
 
+  // A part of a form that has not rendered since the last keystroke must still store the latest.
+  const latest = useRef();
+  useLayoutEffect(() => {
+    latest.current = { ...draft, route: { name, params } };
+  });
+
   // A failure is ignored: the draft matters only if the app is ended, and Save reports its own
   // error.
-  const storeDraftNow = () =>
-    dispatch(DraftActions.keep({ ...draft, route: { name, params } })).catch(() => {});
+  const storeDraftNow = () => dispatch(DraftActions.keep(latest.current)).catch(() => {});
   /** Cancels a pending write, which could otherwise store the draft again after a save. */
   const cancelDraftWrite = () => {
     clearTimeout(timer.current);

@@ -12,6 +12,7 @@ export const ROUTES = {
   pieceForm: 'PieceForm',
   statusForm: 'StatusForm',
   appraisalForm: 'AppraisalForm',
+  datedNoteForm: 'DatedNoteForm',
   stayForm: 'StayForm',
   setPicker: 'SetPicker',
   photoQueue: 'PhotoQueue',

@@ -20,7 +20,11 @@ const indexLabels = table => {
       foldedName,
       sortKey: sortKeyOf(foldedName),
       ids: twins.map(twin => twin.id),
-      lastCheckedDate: twins.map(twin => twin.lastCheckedDate).sort(compareDescending)[0],
+      // Locations that were merged have been checked only as lately as the one checked least.
+      lastCheckedDate: twins
+        .map(twin => twin.lastCheckedDate)
+        .sort(compareDescending)
+        .pop(),
     }))
     .sort((a, b) => compareAscending(a.sortKey, b.sortKey));
   return {

@@ -1,7 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { translate } from '../localization';
 import { FIELDS_BY_TYPE } from '../records';
-import { filterByQuery, memoizeByObject, memoizeByValue, toSearchText } from '../utilities';
+import {
+  filterByQuery,
+  foldText,
+  memoizeByObject,
+  memoizeByValue,
+  toSearchText,
+} from '../utilities';
 import { countUse, mergeSpellings } from './spellings';
 
 const MOST_SUGGESTIONS = 6;
@@ -31,20 +38,30 @@ const selectOwnValues = memoizeByValue(pool =>
   })
 );
 
-// A piece may be left with a jeweler or lent to anyone, so all people are suggested as keepers.
-const selectKeepers = createSelector(
-  [selectOwnValues('keeper'), selectOwnValues('person')],
-  (keepers, people) => {
-    const keys = new Set(keepers.map(({ key }) => key));
-    return keepers.concat(people.filter(({ key }) => !keys.has(key)));
-  }
-);
+const followedBy = (own, others) => {
+  const keys = new Set(own.map(({ key }) => key));
+  return own.concat(others.filter(({ key }) => !keys.has(key)));
+};
+
+const LONGER_POOLS = {
+  // A piece may be left with a jeweler or lent to anyone, so all people are suggested as keepers.
+  keeper: createSelector([selectOwnValues('keeper'), selectOwnValues('person')], followedBy),
+  period: createSelector([selectOwnValues('period')], own =>
+    followedBy(
+      own,
+      translate('fields:periods', { returnObjects: true }).map(name => ({
+        key: foldText(name),
+        name,
+      }))
+    )
+  ),
+};
 
 /**
  * A selector of the values already used in the fields that share a pool, the commonest first. The
- * `keeper` pool goes on with every other person.
+ * `keeper` pool goes on with every other person, and `period` with the well-known ones.
  */
-export const selectPool = pool => (pool === 'keeper' ? selectKeepers : selectOwnValues(pool));
+export const selectPool = pool => LONGER_POOLS[pool] ?? selectOwnValues(pool);
 
 const searchTextOfName = memoizeByObject(({ name }) => toSearchText(name));
 

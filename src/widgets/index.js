@@ -14,6 +14,7 @@ export * from './Glyph';
 export * from './IconAction';
 export * from './Inert';
 export * from './LiveText';
+export * from './memoWithHandlers';
 export * from './MenuRow';
 export * from './MonthGrid';
 export * from './PageFrame';

@@ -55,7 +55,7 @@ test('acceptance check 3: two months make two groups', async () => {
 test('acceptance check 4: a sold piece leaves the travel list and is counted', async () => {
   await openApp({ records: [aPiece('Ring')] });
   await tap(/^Ring/, 'Add to travel list', 'Mark sold');
-  await fill({ 'Sold amount': '100', Buyer: 'Dealer' });
+  await fill({ 'Sale price, before fees': '100', Buyer: 'Dealer' });
   await tap('Save');
   expect(await text('Cost unknown')).toBeOnTheScreen();
 

@@ -118,7 +118,7 @@ test('the Gift switch alone makes a gift, which can become an inheritance from t
   await openApp();
   await tap('Reports', 'Gifts');
   expect(await text(/switch on Gift/)).toBeOnTheScreen();
-  await tap('Jewelry', 'Add jewelry', 'Gift');
+  await tap('Jewelry', 'Add jewelry', 'Gift or inherited');
   await fill({ Name: 'Pin' });
   await tap('Save', 'Reports');
   expect(await heading('Unknown giver')).toBeOnTheScreen();
@@ -139,7 +139,7 @@ test('what is meant for someone is given to them in one form', async () => {
   await tap('Reports', 'Gifts', 'Meant for', /^Niece 3 pieces/);
   expect(screen.queryByText('Make a keepsake')).toBeNull();
   await tap('More actions', 'Give the 3 pieces now');
-  await fill({ 'Given occasion': 'Wedding' });
+  await fill({ Occasion: 'Wedding' });
   await tap('Save');
   expect(await heading('To Niece')).toBeOnTheScreen();
   expect(screen.getAllByText(/^Wedding · /)).toHaveLength(3);

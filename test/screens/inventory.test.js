@@ -49,14 +49,14 @@ test('filters combine and clear, a bulk delete has one Undo, and the view is rem
 test('a sale before the purchase asks, shows its gain, and clears when owned again', async () => {
   await openApp({ records });
   await tap(/^Ring/, 'Mark sold');
-  await fill({ 'Sold date': '2019-05-01', 'Sold amount': '350' });
+  await fill({ 'Sold date': '2019-05-01', 'Sale price, before fees': '350' });
   await tap('Save');
   expect(await text('Sold before you had it?')).toBeOnTheScreen();
   await tap('Save anyway');
   expect(await text('Gain')).toBeOnTheScreen();
   expect(await text('$150')).toBeOnTheScreen();
 
-  await tap('Mark owned', 'Mark owned', 'Back');
+  await tap('I have it again', 'I have it again', 'Back');
   expect(await statistics()).toMatchObject({ 'Items owned': '3', 'Money received': '$0' });
 });
 

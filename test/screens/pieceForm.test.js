@@ -55,7 +55,7 @@ test('"Save and add another" keeps the location and store, and suggests what was
   await tap('Add “Bank box”');
   await fill({ Name: 'Ring', Designer: 'Maison Lune', Store: 'Fair', Price: '9' });
   await tap('Save and add another');
-  await text('Saved');
+  await text('Saved “Ring”');
   expect(await control('Location: Bank box')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Fair')).toBeOnTheScreen();
   expect(screen.queryByDisplayValue('9')).toBeNull();
@@ -73,7 +73,10 @@ test('a duplicate keeps the description, but not the serial number or appraisals
   await tap(/^Ring/, 'More actions', 'Duplicate');
   expect(await control('Location: Safe')).toBeOnTheScreen();
   expect(screen.queryByDisplayValue('S-1')).toBeNull();
-  await tap('Save', 'Back');
+  await fill({ Name: 'Copy' });
+  await tap('Save');
+  expect(await screen.findByRole('heading', { name: 'Copy' })).toBeOnTheScreen();
+  await tap('Back', 'Back');
   expect(await statistics()).toMatchObject({ 'Items owned': '2', 'Appraised value': '$9' });
 });
 
@@ -139,7 +142,7 @@ test('a denied camera is explained, with a way to Settings', async () => {
 
 test('a draft is kept while she types without a pause', async () => {
   const relaunch = await openApp();
-  await tap('Add jewelry');
+  await tap('Add jewelry', 'More details');
   for (let length = 1; length <= 12; length += 1) {
     await fill({ Notes: 'x'.repeat(length) });
     await settle(100);

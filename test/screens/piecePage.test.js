@@ -15,11 +15,11 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
     records: [aLabel('location', 'Safe'), aPiece('Ring', { ...bought, stays: [overdue] })],
   });
   await tap(/^Ring.*Overdue · Lent/);
-  expect(await text('Overdue since Jan 5, 2027 · home is Safe')).toBeOnTheScreen();
+  expect(await text('Overdue since Jan 5, 2027 · Usually kept in Safe')).toBeOnTheScreen();
   await tap('It’s back');
-  expect(await text('Back in Safe')).toBeOnTheScreen();
+  expect(await text('“Ring” is back in Safe')).toBeOnTheScreen();
 
-  await tap('More actions', 'Send out', 'Repair');
+  await tap('Add to history', 'Loan, repair or consignment', 'Repair');
   await fill({ 'With whom': 'Mall Shop', 'Due back': '2026-12-31' });
   await tap('Save');
   expect(await text('This is before it was sent')).toBeOnTheScreen();
@@ -29,8 +29,8 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
   await tap('Save');
   expect(await control(/^Repaired by Mall Shop Jan 6, 2027 · New clasp \$45/)).toBeOnTheScreen();
 
-  await tap('More actions', 'Send out', 'Consignment', 'Save', 'Mark sold');
-  await fill({ 'Sold amount': '900', Fees: '135' });
+  await tap('Add to history', 'Loan, repair or consignment', 'Consignment', 'Save', 'Mark sold');
+  await fill({ 'Sale price, before fees': '900', 'Commission and fees': '135' });
   await tap('Save');
   expect(await text('$115')).toBeOnTheScreen();
 
@@ -38,7 +38,9 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
   await fill({ 'Purchase date': '2019' });
   await tap('Save', 'Edit sale');
   await fill({ 'Sold date': '2021-03-01' });
-  await tap('Save', 'Edit');
+  await tap('Save');
+  expect(await text('Out after it left you?')).toBeOnTheScreen();
+  await tap('Save anyway', 'Edit');
   await fill({ 'Purchase date': '2022' });
   await tap('Save');
   expect(await text('Sold before you had it?')).toBeOnTheScreen();
@@ -82,7 +84,7 @@ test('a piece takes a photo, a paper and a set from its page, and goes to its he
   expect(await control('Open photo')).toBeOnTheScreen();
 
   phone.nextDocument('Receipt.pdf', Buffer.from('%PDF-1.4\n%%EOF'));
-  await tap('More actions', 'Attach a paper', 'Choose from files', 'Receipt');
+  await tap('Add to history', 'Receipt or certificate', 'Choose from files', 'Receipt');
   expect(phone.viewed).toHaveLength(1);
 
   await tap('More actions', 'Goes with…', /^Cuff/, 'Save', 'Give it now');

@@ -1,6 +1,7 @@
 import { ROUTES } from '../routes';
 import { JewelryPage } from './JewelryPage';
 import { AppraisalFormPage } from './pieceForms/AppraisalFormPage';
+import { DatedNoteFormPage } from './pieceForms/DatedNoteFormPage';
 import { PhotoViewerPage } from './PhotoViewerPage';
 import { PieceFormPage } from './pieceForms/PieceFormPage';
 import { PiecePage } from './piece/PiecePage';
@@ -16,6 +17,7 @@ export const JEWELRY_PAGES = {
   [ROUTES.pieceForm]: PieceFormPage,
   [ROUTES.statusForm]: StatusFormPage,
   [ROUTES.appraisalForm]: AppraisalFormPage,
+  [ROUTES.datedNoteForm]: DatedNoteFormPage,
   [ROUTES.stayForm]: StayFormPage,
   [ROUTES.setPicker]: SetPickerPage,
   [ROUTES.photoViewer]: PhotoViewerPage,

@@ -5,26 +5,40 @@ import { useSelector } from 'react-redux';
 
 import { useEditGuard } from '../../hooks';
 import { formatDate } from '../../localization';
-import { selectLastChecked, selectLocationCheck } from '../../selectors';
-import { MenuRow } from '../../widgets';
+import { selectLastChecked, selectLocationCheck, selectNotSeenCounts } from '../../selectors';
+import { MenuRow, SectionCard } from '../../widgets';
 import { ROUTES } from '../routes';
 
-/** The link that starts a location's check. It says when the last one was. */
+/** The link that starts a location's check. It says when the last one was, and what it missed. */
 export const LocationCheckLink = ({ locationId }) => {
   const { t } = useTranslation('locationCheck');
   const navigation = useNavigation();
   const guard = useEditGuard();
   const lastChecked = useSelector(state => selectLastChecked(state, locationId));
   const isUnderWay = useSelector(state => !!selectLocationCheck(state, locationId));
+  const count = useSelector(state => selectNotSeenCounts(state).get(locationId));
+  const open = guard(params =>
+    navigation.navigate(ROUTES.locationCheck, { locationId, ...params })
+  );
   return (
-    <MenuRow
-      icon="clipboard-check-outline"
-      tone="accent"
-      title={t(isUnderWay ? 'resume' : 'start')}
-      detail={lastChecked && t('lastChecked', { date: formatDate(lastChecked) })}
-      endIcon="chevron-right"
-      onPress={guard(() => navigation.navigate(ROUTES.locationCheck, { locationId }))}
-    />
+    <SectionCard>
+      <MenuRow
+        icon="clipboard-check-outline"
+        tone="accent"
+        title={t(isUnderWay ? 'resume' : 'start')}
+        detail={lastChecked && t('lastChecked', { date: formatDate(lastChecked) })}
+        endIcon="chevron-right"
+        onPress={open}
+      />
+      {!!count && (
+        <MenuRow
+          icon="eye-off-outline"
+          title={t('notSeen', { count })}
+          endIcon="chevron-right"
+          onPress={() => open(!isUnderWay && { showsNotSeen: true })}
+        />
+      )}
+    </SectionCard>
   );
 };
 

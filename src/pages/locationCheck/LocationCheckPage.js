@@ -9,7 +9,10 @@ import { GonePage } from '../shared';
 import { NotSeenPage } from './NotSeenPage';
 import { TickOffPage } from './TickOffPage';
 
-/** A check of the location `locationId`: first its pieces to tick off, then those not seen. */
+/**
+ * A check of the location `locationId`: first its pieces to tick off, then those not seen. With
+ * `showsNotSeen` it opens on those that the last check did not find.
+ */
 export const LocationCheckPage = () => {
   const { params } = useRoute();
   const entries = useSelector(PIECE_ORDERS.name);
@@ -25,8 +28,8 @@ export const LocationCheckPage = () => {
   if (!location) return <GonePage title={translate('locationCheck:start')} />;
 
   const props = { locationId, name: location.name, expected };
-  return check?.notSeenIds ? (
-    <NotSeenPage {...props} notSeenIds={check.notSeenIds} />
+  return check?.notSeenIds || params.showsNotSeen ? (
+    <NotSeenPage {...props} check={check} />
   ) : (
     <TickOffPage {...props} ticks={check?.ticks} outCount={outCount} />
   );

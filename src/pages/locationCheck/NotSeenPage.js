@@ -9,13 +9,14 @@ import { LocationCheckActions } from '../../actions';
 import { SPACE, themedStyles } from '../../globalStyles';
 import { useEditGuard, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
+import { notSeenDateOf } from '../../records';
 import { selectLastChecked } from '../../selectors';
 import { ActionButton, AppText, ButtonRow, EmptyState, RowList } from '../../widgets';
 import { ROUTES } from '../routes';
 import { Page, PieceRow, useSetLabel } from '../shared';
 
 /** What a finished check did not find. A piece leaves the list once it is found, moved or lost. */
-export const NotSeenPage = ({ locationId, name, expected, notSeenIds }) => {
+export const NotSeenPage = ({ locationId, name, expected, check }) => {
   const { t } = useTranslation('locationCheck');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -24,22 +25,27 @@ export const NotSeenPage = ({ locationId, name, expected, notSeenIds }) => {
   const setLabel = useSetLabel();
   const lastChecked = useSelector(state => selectLastChecked(state, locationId));
   const pieces = useMemo(() => {
-    const ids = new Set(notSeenIds);
-    return expected.filter(({ id }) => ids.has(id)).map(({ piece }) => piece);
-  }, [expected, notSeenIds]);
+    // A check that version 2.0.0 finished has only its own list, and no date on the pieces.
+    const ids = new Set(check?.notSeenIds?.filter(id => !check.ticks[id]));
+    const isMissing = piece =>
+      notSeenDateOf(piece) || (ids.has(piece.id) && !(piece.lastSeenDate >= lastChecked));
+    return expected.map(({ piece }) => piece).filter(isMissing);
+  }, [expected, check, lastChecked]);
   const isAllAccountedFor = pieces.length === 0;
 
-  // The check is kept while pieces are missing. Once none is, leaving the page ends it.
+  const isJustFinished = !!check?.notSeenIds;
+
+  // A finished check is kept while pieces are missing. Once none is, leaving the page ends it.
   useEffect(() => {
-    if (!isAllAccountedFor) return undefined;
+    if (!isJustFinished || !isAllAccountedFor) return undefined;
     return navigation.addListener('beforeRemove', () => {
       run(LocationCheckActions.forget(locationId), { mayOverlap: true });
     });
-  }, [isAllAccountedFor, navigation, run, locationId]);
+  }, [isJustFinished, isAllAccountedFor, navigation, run, locationId]);
 
   const done = async () => {
     navigation.goBack();
-    await run(LocationCheckActions.forget(locationId));
+    if (isJustFinished) await run(LocationCheckActions.forget(locationId));
   };
   const markLost = guard(some =>
     navigation.navigate(ROUTES.statusForm, { ids: some.map(({ id }) => id), status: 'lost' })
@@ -67,7 +73,7 @@ export const NotSeenPage = ({ locationId, name, expected, notSeenIds }) => {
         <View style={styles.buttons}>
           {button(
             'found',
-            guard(() => run(LocationCheckActions.markFound(locationId, piece.id)))
+            guard(() => run(LocationCheckActions.markFound(piece.id)))
           )}
           {button('move', () => setLabel([piece], 'location'))}
           {button('markLost', () => markLost([piece]))}
@@ -82,7 +88,7 @@ export const NotSeenPage = ({ locationId, name, expected, notSeenIds }) => {
       title={t('title', { name })}
       footer={
         <ButtonRow>
-          {!isAllAccountedFor && (
+          {isJustFinished && (
             <ActionButton
               title={t('keepChecking')}
               onPress={() => run(LocationCheckActions.reopen(locationId))}
@@ -125,7 +131,7 @@ NotSeenPage.propTypes = {
   locationId: PropTypes.string.isRequired,
   name: PropTypes.string.isRequired,
   expected: PropTypes.array.isRequired,
-  notSeenIds: PropTypes.arrayOf(PropTypes.string).isRequired,
+  check: PropTypes.object,
 };
 
 const useStyles = themedStyles(colors => ({

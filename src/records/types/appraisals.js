@@ -12,6 +12,8 @@ export const STORED_APPRAISAL_FIELDS = [
   { key: 'enteredDate', kind: 'date', isBookkeeping: true },
 ];
 
+export const APPRAISALS_FIELD = { key: 'appraisals', kind: 'rows', fields: APPRAISAL_FIELDS };
+
 export const NEW_APPRAISAL_FIELDS = APPRAISAL_FIELDS.map(field =>
   field.kind === 'money' ? { ...field, isRequired: true } : field
 );
@@ -51,6 +53,13 @@ export const latestAppraisalOf = piece =>
   piece.appraisals?.length > 1 ? rankedAppraisalsOf(piece).pop().appraisal : piece.appraisals?.[0];
 
 export const appraisedValueOf = piece => latestAppraisalOf(piece)?.appraisedValue;
+
+/** The latest appraisal, if it has no date and so may wrongly count in place of a dated one. */
+export const undatedLatestOf = piece => {
+  const latest = latestAppraisalOf(piece);
+  const hasDate = appraisal => appraisal.appraisalDate !== undefined;
+  return latest && !hasDate(latest) && piece.appraisals.some(hasDate) ? latest : undefined;
+};
 
 /** Adds an appraisal, unless the piece has one with its id, as it does when a form is saved twice. */
 export const withAppraisal = (piece, appraisal, today) => {

@@ -1,6 +1,6 @@
 /** Something that happened to a piece, such as "Resized to 6". It is as private as Notes. */
 export const DATED_NOTE_FIELDS = [
-  { key: 'note', kind: 'text', isRequired: true },
+  { key: 'note', kind: 'text', isRequired: true, hint: 'datedNote' },
   { key: 'noteDate', kind: 'roughDate' },
 ];
 

@@ -3,6 +3,7 @@ import { rankedAppraisalsOf } from './appraisals';
 import { isGift } from './gifts';
 import { costOf, isPurchase } from './jewelry';
 import { departureDateOf } from './status';
+import { stayAtDepartureOf, stayPeriodsOf } from './stays';
 
 // These sort before and after any date such as 2021-03-14.
 const BEFORE_ALL = '0';
@@ -10,6 +11,7 @@ const AFTER_ALL = '9';
 
 const arrivalsOf = piece =>
   [
+    (piece.madeDate ?? piece.remadeFromIds) && { kind: 'made', date: piece.madeDate },
     isPurchase(piece) && {
       kind: 'bought',
       date: piece.purchaseDate,
@@ -41,22 +43,33 @@ const appraisalsOf = (piece, firstSortKey, lastDay) => {
 };
 
 const staysOf = (piece, lastDay) =>
-  (piece.stays ?? []).map(stay => ({
+  stayPeriodsOf(piece).map(({ stay, endedBy, endDate }) => ({
     kind: stay.reason,
     date: stay.sentDate,
     who: stay.withWhom,
     note: stay.note,
     stay,
+    endedBy,
+    endDate,
     source: stay,
     amountKey: 'cost',
-    sortKey: endOfPeriod(stay.sentDate ?? stay.backDate ?? lastDay),
+    sortKey: endOfPeriod(stay.sentDate ?? endDate ?? lastDay),
+  }));
+
+const notesOf = (piece, lastDay) =>
+  (piece.datedNotes ?? []).map(source => ({
+    kind: 'note',
+    date: source.noteDate,
+    source,
+    sortKey: endOfPeriod(source.noteDate ?? lastDay),
   }));
 
 const departuresOf = (piece, lastDay) => {
   const details = {
     sold: { who: piece.soldTo, amountKey: 'soldAmount' },
     given: { who: piece.givenTo, occasion: piece.givenOccasion, note: piece.givenNote },
-    lost: { note: piece.lostReference },
+    lost: { note: piece.lostReference, lostDuring: stayAtDepartureOf(piece) },
+    remade: {},
   }[piece.status];
   const sortKey = endOfPeriod(lastDay);
   const date = departureDateOf(piece);
@@ -66,7 +79,7 @@ const departuresOf = (piece, lastDay) => {
 /**
  * What happened to a piece, oldest first, as `{ id, kind, date, who, note }`. An event's amount is
  * the field `amountKey` of its `source`. Where dates leave the order open, the piece arrives, is
- * appraised or sent out, and then leaves.
+ * appraised or sent out, and then leaves. A stay also has the fields of `stayPeriodsOf`.
  */
 export const historyOf = piece => {
   const arrivals = arrivalsOf(piece);
@@ -76,6 +89,7 @@ export const historyOf = piece => {
     ...arrivals,
     ...appraisalsOf(piece, firstSortKey, lastDay),
     ...staysOf(piece, lastDay),
+    ...notesOf(piece, lastDay),
     ...departuresOf(piece, lastDay),
   ]
     .map((event, id) => ({ ...event, id }))

@@ -37,20 +37,21 @@ const pieceFields = appraisalFields => [
   { key: 'locationId', kind: 'reference', labelType: 'location' },
   { key: 'collectionId', kind: 'reference', labelType: 'collection' },
   { key: 'material', kind: 'text', suggests: 'material' },
-  { key: 'period', kind: 'text', suggests: 'period' },
+  { key: 'period', kind: 'text', suggests: 'period', placeholder: 'period' },
   { key: 'size', kind: 'text' },
   { key: 'lengthValue', kind: 'measure', cell: 'length' },
   { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'], cell: 'length' },
   { key: 'weightGrams', kind: 'measure' },
   ...DESCRIPTION_FIELDS,
   { key: 'gemstones', kind: 'rows', fields: GEMSTONE_FIELDS },
+  { key: 'madeDate', kind: 'roughDate', isLink: true },
   ...PURCHASE_FIELDS,
   ...GIFT_FIELDS,
   { key: 'appraisals', kind: 'rows', fields: appraisalFields },
   MEANT_FOR_FIELD,
-  { key: 'story', kind: 'longText' },
-  { key: 'details', kind: 'longText' },
-  { key: 'notes', kind: 'longText' },
+  { key: 'story', kind: 'longText', hint: 'story' },
+  { key: 'details', kind: 'longText', hint: 'details' },
+  { key: 'notes', kind: 'longText', hint: 'notes' },
 ];
 
 export const PIECE_FORM_FIELDS = pieceFields(NEW_APPRAISAL_FIELDS);
@@ -68,12 +69,12 @@ export const JEWELRY_FIELDS = [
   STAYS_FIELD,
   DATED_NOTES_FIELD,
   { key: 'remadeFromIds', kind: 'references' },
-  { key: 'madeDate', kind: 'roughDate', isLink: true },
   PAPERS_FIELD,
   { key: 'goesWithIds', kind: 'references' },
   { key: 'lastSeenDate', kind: 'date', isBookkeeping: true },
   { key: 'notSeenDate', kind: 'date', isBookkeeping: true },
   { key: 'sheetPhotoName', kind: 'text', isBookkeeping: true },
+  { key: 'sheetFingerprints', kind: 'text', isBookkeeping: true },
 ];
 
 /** What the user paid, or undefined. A gift with a price of 0 counts as having no price. */
@@ -92,6 +93,18 @@ export const gainOf = piece =>
     ? undefined
     : piece.soldAmount - (piece.soldFees ?? 0) - costOf(piece);
 
+/** The gain as `{ currency, amount }`, where the price, the sale and any fees are in one foreign currency. */
+export const foreignGainOf = piece => {
+  const [paid, received, fees] = ['purchasePrice', 'soldAmount', 'soldFees'].map(
+    key => piece[foreignKeyOf(key)]
+  );
+  const currency = paid?.currency;
+  const areFeesKnown = fees ? fees.currency === currency : !piece.soldFees;
+  return paid && received?.currency === currency && areFeesKnown
+    ? { currency, amount: received.amount - (fees?.amount ?? 0) - paid.amount }
+    : undefined;
+};
+
 /** Prefills the form for a similar piece. The story, serial number and appraisals are not copied. */
 export const duplicateOf = piece => ({
   ...pickKeys(
@@ -101,6 +114,7 @@ export const duplicateOf = piece => ({
   photos: piece.photos?.slice(0, 1),
   gemstones: piece.gemstones?.map(gemstone => ({ ...gemstone, id: undefined })),
   purchasePriceForeign: piece.purchasePriceForeign,
+  madeDate: undefined,
   story: undefined,
   serialNumber: undefined,
   appraisals: undefined,

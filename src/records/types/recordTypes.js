@@ -7,6 +7,7 @@ import { foreignKeyOf } from '../fields/money';
 import { PAPERS_FIELD } from './papers';
 import { PHOTOS_FIELD } from './photos';
 import { SETTING_FIELDS } from './setting';
+import { piecesSeenIn } from './sightings';
 import { isPurged, WEAK } from '../merge/stamps';
 import { TRAVEL_ITEM_FIELDS, travelItemsLeavingWith } from './travelItem';
 import { STORED_WISH_ITEM_FIELDS } from './wishItem';
@@ -26,7 +27,12 @@ const labelRules = fields => ({ fields, canBringBack: true, changesWith: piecesC
  */
 export const RECORD_RULES = {
   jewelry: { fields: JEWELRY_FIELDS, ...KEPT_WHEN_DELETED, changesWith: travelItemsLeavingWith },
-  look: { fields: LOOK_FIELDS, ...KEPT_WHEN_DELETED, isComplete: look => !!dayOfLook(look) },
+  look: {
+    fields: LOOK_FIELDS,
+    ...KEPT_WHEN_DELETED,
+    changesWith: piecesSeenIn,
+    isComplete: look => !!dayOfLook(look),
+  },
   travelItem: {
     fields: TRAVEL_ITEM_FIELDS,
     isUndoneByDeleting: true,

@@ -1,5 +1,6 @@
 import { isPurged } from '../merge/stamps';
 import { findInTable } from '../table';
+import { withStatus } from './status';
 
 const findPiece = (table, id) => {
   const piece = id && findInTable(table, id);
@@ -17,3 +18,36 @@ export const originalsOf = (piece, table) =>
   (piece.remadeFromIds ?? [])
     .map(id => findPiece(table, id))
     .filter(original => original?.remadeIntoId === piece.id);
+
+const storyOf = originals => {
+  const told = originals.filter(original => original.story);
+  if (originals.length === 1) return told[0]?.story;
+  return told.map(({ name, story }) => `${name}: ${story}`).join('\n\n') || undefined;
+};
+
+/**
+ * Prefills the form for a piece that is made from these. Their prices and gifts are not copied, as
+ * each goes on counting on its original.
+ */
+export const remakeOf = (originals, today) => ({
+  madeDate: today,
+  locationId: originals[0]?.locationId,
+  gemstones: originals.flatMap(({ gemstones = [] }) =>
+    gemstones.map(gemstone => ({ ...gemstone, id: undefined }))
+  ),
+  story: storyOf(originals),
+});
+
+/** The new piece and its originals, each linked to the other. */
+export const linkRemake = (piece, originals) => [
+  { ...piece, remadeFromIds: originals.map(({ id }) => id) },
+  ...originals.map(original =>
+    withStatus(original, 'remade', { remadeDate: piece.madeDate, remadeIntoId: piece.id })
+  ),
+];
+
+/** A remake is one event, so its date changes on the new piece and on every original together. */
+export const withRemakeDate = (piece, date, table) => [
+  { ...piece, madeDate: date },
+  ...originalsOf(piece, table).map(original => ({ ...original, remadeDate: date })),
+];

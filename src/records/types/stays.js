@@ -1,4 +1,4 @@
-import { compareAscending, isSurelyBefore } from '../../utilities';
+import { isSurelyBefore } from '../../utilities';
 import { departureDateOf } from './status';
 
 const STAY_REASONS = ['lent', 'repair', 'consignment'];
@@ -16,20 +16,17 @@ export const STAY_FIELDS = [
 
 export const STAYS_FIELD = { key: 'stays', kind: 'rows', fields: STAY_FIELDS };
 
-const stayFields = (...keys) => STAY_FIELDS.filter(({ key }) => keys.includes(key));
-
-export const SENDING_FIELDS = stayFields('reason', 'withWhom', 'sentDate', 'dueDate', 'note');
-
-export const PAST_REPAIR_FIELDS = [
-  { key: 'backDate', label: 'repairDate', kind: 'roughDate', isRequired: true },
-  ...stayFields('withWhom', 'cost', 'note'),
-];
-
 const isOpen = stay => stay.backDate === undefined;
 
-/** The piece can only be in one place, so of several open stays the one that began last counts. */
+/**
+ * The piece can only be in one place, so of several open stays the one that began last counts.
+ * Where their dates do not tell, it is the one that was entered last.
+ */
 const latestOf = stays =>
-  [...stays].sort((a, b) => compareAscending(a.sentDate ?? '', b.sentDate ?? '')).pop();
+  stays.reduce(
+    (latest, stay) => (isSurelyBefore(stay.sentDate, latest.sentDate) ? latest : stay),
+    stays[0]
+  );
 
 /** Where an owned piece is now, if it is not at home. */
 export const openStayOf = piece =>
@@ -91,23 +88,22 @@ export const withStaysEnded = (piece, day) => {
 
 /** Ends one of the piece's stays on that day, also one that had a later day back. */
 export const withStayEndedOn = (piece, stayId, backDate) =>
-  piece.stays.some(stay => stay.id === stayId && isOpen(stay))
+  latestOf(piece.stays.filter(isOpen))?.id === stayId
     ? withStaysEnded(piece, backDate)
     : {
         ...piece,
         stays: piece.stays.map(stay => (stay.id === stayId ? { ...stay, backDate } : stay)),
       };
 
-export const withoutStay = (piece, stayId) => {
-  const stays = piece.stays?.filter(({ id }) => id !== stayId);
-  return { ...piece, stays: stays?.length > 0 ? stays : undefined };
-};
-
-/** Adds a stay, or replaces the one with its id. An open stay ends any other that is open. */
-export const withStay = (piece, stay, today) => {
-  const others = withoutStay(piece, stay.id);
-  const { stays = [] } = isOpen(stay) ? withStaysEnded(others, stay.sentDate ?? today) : others;
-  return { ...piece, stays: [...stays, stay] };
+/** Stores the end of each open stay that a later one has replaced, so that it cannot reopen. */
+export const withOneStayOpen = piece => {
+  const replaced = ({ endedBy, endDate }) => endedBy === 'laterStay' && endDate;
+  const periods = stayPeriodsOf(piece);
+  if (!periods.some(replaced)) return piece;
+  const stays = periods.map(period =>
+    replaced(period) ? { ...period.stay, backDate: period.endDate } : period.stay
+  );
+  return { ...piece, stays };
 };
 
 export const repairsOf = piece => piece.stays?.filter(({ reason }) => reason === 'repair') ?? [];

@@ -1,6 +1,6 @@
 import { isSurelyBefore } from '../../utilities';
-import { departureDateOf } from './status';
-import { openStayOf, stayPeriodsOf } from './stays';
+import { departureDateOf, withStatus } from './status';
+import { openStayOf, stayPeriodsOf, withStaysEnded } from './stays';
 
 const AT_HOME = { state: 'atHome' };
 
@@ -45,3 +45,15 @@ export const whereaboutsOn = (piece, day, today) => {
 };
 
 export const isAtHomeOn = (piece, day, today) => whereaboutsOn(piece, day, today) === AT_HOME;
+
+/**
+ * The piece once the user has it again. A stay that ended with its departure gets that day as its
+ * end, or the piece would be out again.
+ */
+export const asOwnedAgain = (piece, today) =>
+  piece.status === 'owned'
+    ? piece
+    : {
+        ...withStatus(withStaysEnded(piece, departureDateOf(piece) ?? today), 'owned'),
+        notSeenDate: undefined,
+      };

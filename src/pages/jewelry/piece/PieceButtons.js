@@ -1,18 +1,19 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACE, TOUCH_SIZE } from '../../../globalStyles';
+import { SPACE, themedStyles, TOUCH_SIZE } from '../../../globalStyles';
 import { useIsTextLarge, useRecord } from '../../../hooks';
 import { ActionButton, AppText, Glyph, Touchable } from '../../../widgets';
 import { useWearToday } from '../../looks';
 import { EVENT_ICONS } from './eventIcons';
 
-/** The piece's main actions, in one quiet row, or more with large text. */
+/** The piece's main actions, in equal cells, which take two rows with large text. */
 export const PieceButtons = ({ piece, actions }) => {
   const { t } = useTranslation('piece');
   const { isWornToday, wearToday } = useWearToday(piece);
   const isTravelling = useRecord('travelItem', piece.id)?.deleted === false;
+  const styles = useStyles();
   const isTextLarge = useIsTextLarge();
 
   if (piece.deleted) {
@@ -31,14 +32,23 @@ export const PieceButtons = ({ piece, actions }) => {
           ['mark.given', EVENT_ICONS.given, () => actions.mark('given')],
         ]
       : [
+          piece.status === 'lost' && ['claim', 'file-document-outline', actions.makeClaim],
           [`status.edit.${piece.status}`, 'pencil-outline', () => actions.mark(piece.status)],
           ['mark.owned', 'home-import-outline', actions.markOwned],
-        ];
+        ].filter(Boolean);
 
   return (
     <View style={[styles.row, isTextLarge && styles.wrapping]}>
-      {buttons.map(([key, icon, onPress]) => (
-        <Touchable key={key} style={styles.button} onPress={onPress}>
+      {buttons.map(([key, icon, onPress], at) => (
+        <Touchable
+          key={key}
+          style={[
+            styles.button,
+            isTextLarge ? styles.half : styles.cell,
+            at > 0 && !isTextLarge && styles.divided,
+          ]}
+          onPress={onPress}
+        >
           <Glyph name={icon} tone="accent" />
           <AppText variant="small" tone="accent" isCentered>
             {t(key)}
@@ -54,15 +64,11 @@ PieceButtons.propTypes = {
   actions: PropTypes.object.isRequired,
 };
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACE.small },
-  wrapping: { flexWrap: 'wrap' },
-  button: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: TOUCH_SIZE,
-    minHeight: TOUCH_SIZE,
-    alignItems: 'center',
-    paddingVertical: SPACE.small,
-  },
-});
+const useStyles = themedStyles(colors => ({
+  row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap', rowGap: SPACE.medium },
+  button: { minHeight: TOUCH_SIZE, alignItems: 'center', gap: 2, paddingHorizontal: SPACE.small },
+  cell: { flex: 1 },
+  half: { width: '50%' },
+  divided: { borderLeftWidth: 1, borderColor: colors.line },
+}));

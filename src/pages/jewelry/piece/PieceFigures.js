@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { useAmount, useAreAmountsHidden, useMoney } from '../../../hooks';
 import { formatNumber } from '../../../localization';
-import { costOf, gainOf, isForeignOnly, latestAppraisalOf, repairsOf } from '../../../records';
-import { costPerWear, selectWear } from '../../../selectors';
+import { costOf, foreignGainOf, gainOf, isForeignOnly, repairsOf } from '../../../records';
+import { costPerWear, selectCurrency, selectWear } from '../../../selectors';
 import { totalOf } from '../../../utilities';
 import { FigureStrip } from '../../../widgets';
 
@@ -15,24 +15,38 @@ const whyNoGain = piece => {
   return costOf(piece) === undefined ? 'costUnknown' : 'saleAmountUnknown';
 };
 
-/** The piece's cost, worth, sale result and wear. A figure that is unknown is not shown. */
+/** What follows from the piece's history and looks. An amount that History shows is not repeated. */
 export const PieceFigures = ({ piece }) => {
   const { t } = useTranslation('piece');
   const money = useMoney();
   const amount = useAmount();
   const isHidden = useAreAmountsHidden();
+  const ownCurrency = useSelector(selectCurrency);
   const wear = useSelector(selectWear).get(piece.id);
-  const figure = (key, value, tone) => value && { label: t(`figures.${key}`), value, tone };
+  const figure = (key, value) => value && { label: t(`figures.${key}`), value };
 
-  const outcome = () => {
-    const gain = gainOf(piece);
-    if (gain === undefined) return figure('outcome', t(whyNoGain(piece)));
-    if (gain === 0 || isHidden) return figure('outcome', money(gain));
-    return gain < 0 ? figure('loss', money(-gain), 'bad') : figure('gain', money(gain), 'good');
+  const outcome = ({ amount: gain, currency }, isOneOfTwo) => {
+    const key = gain < 0 ? 'loss' : 'gain';
+    const isNeutral = gain === 0 || isHidden;
+    const label = t(`figures.${isNeutral ? 'outcome' : key}`);
+    return {
+      label: isOneOfTwo ? t('money.inOwnCurrency', { label, currency }) : label,
+      value: money(Math.abs(gain), { currency }),
+      tone: isNeutral ? undefined : { gain: 'good', loss: 'bad' }[key],
+    };
+  };
+
+  const outcomes = () => {
+    const gains = [foreignGainOf(piece), { amount: gainOf(piece), currency: ownCurrency }].filter(
+      gain => gain?.amount !== undefined
+    );
+    if (gains.length === 0) return [figure('outcome', t(whyNoGain(piece)))];
+    return gains.map(gain => outcome(gain, gains.length > 1));
   };
 
   const repairCosts = () => {
-    const repairs = repairsOf(piece);
+    const repairs = repairsOf(piece).filter(repair => amount(repair, 'cost'));
+    if (repairs.length < 2) return undefined;
     const { total, unknown } = totalOf(repairs, repair => repair.cost);
     return [
       unknown < repairs.length && money(total),
@@ -47,16 +61,14 @@ export const PieceFigures = ({ piece }) => {
   return (
     <FigureStrip
       figures={[
-        figure('paid', amount({ ...piece, purchasePrice: costOf(piece) }, 'purchasePrice')),
+        ...(piece.status === 'sold' ? outcomes() : []),
         figure('repairs', repairCosts()),
-        figure('appraised', amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue')),
-        figure('soldFor', amount(piece, 'soldAmount')),
-        piece.status === 'sold' && outcome(),
         wear && {
           label: t('figures.daysWorn', { count: wear.days }),
           value: formatNumber(wear.days),
         },
         piece.status !== 'sold' &&
+          wear?.days > 1 &&
           figure('perWear', money(costPerWear(piece, wear), { isComputed: true })),
       ]}
     />

@@ -23,6 +23,7 @@ export const PieceHeading = ({ piece }) => {
     ['designer', piece.designer],
     ['material', piece.material],
     ...stoneTypesOf(piece).map(type => ['stone', type]),
+    ['period', piece.period],
   ].filter(([, name]) => name);
 
   return (

@@ -1,89 +1,73 @@
 import PropTypes from 'prop-types';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAmount } from '../../../hooks';
-import { formatDate } from '../../../localization';
-import { describeOrigin, foreignKeyOf, giversOf, historyOf, openStayOf } from '../../../records';
-import { joinParts } from '../../../utilities';
-import { SectionCard, TimelineRow, useDialogs } from '../../../widgets';
+import { historyOf, undatedLatestOf } from '../../../records';
+import { ActionButton, MenuRow, SectionCard, TimelineRow, useDialogs } from '../../../widgets';
 import { EVENT_ICONS } from './eventIcons';
+import { useEventOpener } from './useEventOpener';
+import { useEventWords } from './useEventWords';
 
-export const PieceHistory = ({ piece, actions }) => {
+/** What happened to the piece, oldest first, and the way to add to that. */
+export const PieceHistory = ({ piece, remake, actions }) => {
   const { t } = useTranslation('piece');
   const { menu } = useDialogs();
-  const amount = useAmount();
+  const wordsOf = useEventWords(piece, remake);
+  const openerOf = useEventOpener(piece, remake, actions);
   const events = historyOf(piece);
-  if (events.length === 0) return null;
+  if (piece.deleted && events.length === 0) return null;
+  const undated = !piece.deleted && undatedLatestOf(piece);
 
-  const titleOf = ({ kind, who, stay }) => {
-    if (kind === 'received') return describeOrigin(piece);
-    const group = stay && stay === openStayOf(piece) ? 'stay.now' : 'history';
-    return t(`${group}.${kind}${who ? 'With' : ''}`, { who });
-  };
-
-  const periodOf = ({ date, stay }) => {
-    const [from, to] = [date, stay?.backDate].map(day => day && formatDate(day));
-    if (from && to && from !== to) return t('history.period', { from, to });
-    return stay && from && !to ? t('history.since', { date: from }) : (from ?? to);
-  };
-
-  const detailOf = event => {
-    const { kind, source, amountKey, note, occasion } = event;
-    const isConverted = source[amountKey] !== undefined && source[foreignKeyOf(amountKey)];
-    const fees = kind === 'sold' && amount(piece, 'soldFees');
-    return joinParts(
-      periodOf(event),
-      occasion,
-      kind === 'lost' && note ? t('history.reference', { note }) : note,
-      isConverted && amount({ ...source, [amountKey]: undefined }, amountKey),
-      fees && t('history.fees', { amount: fees })
-    );
-  };
-
-  const openStayMenu = event =>
-    menu(titleOf(event), [
-      {
-        label: t('stay.editDetails'),
-        icon: 'pencil-outline',
-        onPress: () => actions.editStay({ stay: event.stay }),
-      },
-      {
-        label: t('stay.remove'),
-        icon: 'delete-outline',
-        isDestructive: true,
-        onPress: () => actions.removeStay(event.stay),
-      },
+  const openAddMenu = () =>
+    menu(t('history.add'), [
+      { label: t('stay.sendOut'), icon: EVENT_ICONS.lent, onPress: actions.editStay },
+      { label: t('appraisal.name'), icon: EVENT_ICONS.appraised, onPress: actions.editAppraisal },
+      { label: t('datedNote'), icon: EVENT_ICONS.note, onPress: actions.editNote },
+      { label: t('papers.attach'), icon: 'paperclip', onPress: actions.attachPaper },
     ]);
 
-  const openerOf = event => {
-    const { kind, who, stay } = event;
-    if (stay) return piece.deleted ? undefined : () => openStayMenu(event);
-    const people = { received: giversOf(piece), given: who && [who] }[kind] ?? [];
-    if (people.length < 2) return people[0] && (() => actions.openPerson(people[0]));
-    return () =>
-      menu(
-        titleOf(event),
-        people.map(label => ({ label, onPress: () => actions.openPerson(label) }))
-      );
-  };
-
   return (
-    <SectionCard title={t('history.title')}>
-      {events.map(event => (
-        <TimelineRow
-          key={event.id}
-          icon={EVENT_ICONS[event.kind]}
-          title={titleOf(event)}
-          detail={detailOf(event)}
-          figure={event.amountKey && amount(event.source, event.amountKey)}
-          onPress={openerOf(event)}
-        />
-      ))}
+    <SectionCard
+      title={t('history.title')}
+      action={
+        !piece.deleted && (
+          <ActionButton
+            variant="plain"
+            icon="plus"
+            title={t('add')}
+            label={t('history.add')}
+            onPress={openAddMenu}
+          />
+        )
+      }
+    >
+      {events.map(event => {
+        const words = wordsOf(event);
+        return (
+          <Fragment key={event.id}>
+            <TimelineRow
+              icon={EVENT_ICONS[event.kind]}
+              {...words}
+              onPress={openerOf(event, words.title)}
+            />
+            {event.source === undated && (
+              <MenuRow
+                icon="calendar-edit"
+                tone="accent"
+                title={t('appraisal.addDate')}
+                detail={t('appraisal.addDateHint')}
+                onPress={() => actions.editAppraisal({ appraisal: undated })}
+              />
+            )}
+          </Fragment>
+        );
+      })}
     </SectionCard>
   );
 };
 
 PieceHistory.propTypes = {
   piece: PropTypes.object.isRequired,
+  remake: PropTypes.object.isRequired,
   actions: PropTypes.object.isRequired,
 };

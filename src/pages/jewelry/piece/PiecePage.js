@@ -1,11 +1,10 @@
 import { useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useRecord } from '../../../hooks';
 import { isPurged } from '../../../records';
-import { AppText, BelowFold, IconAction, ScrollBody } from '../../../widgets';
+import { BelowFold, IconAction, ScrollBody } from '../../../widgets';
 import { PieceLooks } from '../../looks';
 import { GonePage, Page } from '../../shared';
 import { PieceButtons } from './PieceButtons';
@@ -16,13 +15,16 @@ import { PieceHistory } from './PieceHistory';
 import { PiecePapers } from './PiecePapers';
 import { PiecePhoto } from './PiecePhoto';
 import { PieceSet } from './PieceSet';
+import { PieceStory } from './PieceStory';
 import { PieceWhereabouts } from './PieceWhereabouts';
 import { usePieceActions } from './usePieceActions';
 import { usePieceMenu } from './usePieceMenu';
+import { useRemake } from './useRemake';
 
 const PieceDetail = ({ piece }) => {
   const { t } = useTranslation('piece');
   const actions = usePieceActions(piece);
+  const remake = useRemake(piece);
   const openMenu = usePieceMenu(piece, actions);
 
   return (
@@ -38,19 +40,15 @@ const PieceDetail = ({ piece }) => {
     >
       <ScrollBody top={<PiecePhoto piece={piece} />}>
         <PieceHeading piece={piece} />
-        <PieceWhereabouts piece={piece} actions={actions} />
-        {!!piece.story && (
-          <AppText selectable variant="name" style={styles.story}>
-            {t('quoted', { text: piece.story })}
-          </AppText>
-        )}
+        <PieceWhereabouts piece={piece} remadeInto={remake.remadeInto} actions={actions} />
+        {!!piece.story && <PieceStory story={piece.story} />}
         <PieceButtons piece={piece} actions={actions} />
-        <PieceHistory piece={piece} actions={actions} />
-        <PieceFigures piece={piece} />
-        <PieceSet piece={piece} onChange={actions.editSet} />
-        <PieceFacts piece={piece} />
+        <PieceHistory piece={piece} remake={remake} actions={actions} />
         <BelowFold>
-          <PiecePapers piece={piece} onAttach={actions.attachPaper} />
+          <PieceFigures piece={piece} />
+          <PieceSet piece={piece} onChange={actions.editSet} />
+          <PieceFacts piece={piece} />
+          <PiecePapers piece={piece} />
           <PieceLooks pieceId={piece.id} />
         </BelowFold>
       </ScrollBody>
@@ -66,5 +64,3 @@ export const PiecePage = () => {
   if (!piece || isPurged(piece)) return <GonePage title={t('unknownPiece')} />;
   return <PieceDetail piece={piece} />;
 };
-
-const styles = StyleSheet.create({ story: { marginVertical: 2 } });

@@ -52,7 +52,7 @@ const PaperRow = ({ piece, paper }) => {
 PaperRow.propTypes = { piece: PropTypes.object.isRequired, paper: PropTypes.object.isRequired };
 
 /** Receipts, certificates and appraisals. Each opens in the system's viewer. */
-export const PiecePapers = ({ piece, onAttach }) => {
+export const PiecePapers = ({ piece }) => {
   const { t } = useTranslation('piece');
   if (!piece.papers?.length) return null;
   return (
@@ -60,14 +60,11 @@ export const PiecePapers = ({ piece, onAttach }) => {
       {piece.papers.map(paper => (
         <PaperRow key={paper.id} piece={piece} paper={paper} />
       ))}
-      {!piece.deleted && (
-        <MenuRow icon="paperclip" tone="accent" title={t('papers.attach')} onPress={onAttach} />
-      )}
     </SectionCard>
   );
 };
 
-PiecePapers.propTypes = { piece: PropTypes.object.isRequired, onAttach: PropTypes.func.isRequired };
+PiecePapers.propTypes = { piece: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -7,7 +7,7 @@ import { useEditGuard, useTask } from '../../../hooks';
 import { AppText, Glyph, Touchable } from '../../../widgets';
 import { PhotoBanner, useTakePhotos } from '../../shared';
 
-const AddPhoto = ({ pieceId }) => {
+const AddPhoto = ({ pieceId, name }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const guard = useEditGuard();
@@ -18,7 +18,9 @@ const AddPhoto = ({ pieceId }) => {
     const { fileNames, hasWarned } = await takePhotos();
     if (fileNames.length === 0) return;
     // A notice would replace the warning about the pictures that were left out.
-    run(JewelryActions.addPhotos(pieceId, fileNames), { notice: !hasWarned && t('saved') });
+    run(JewelryActions.addPhotos(pieceId, fileNames), {
+      notice: !hasWarned && t('piece:form.saved', { name }),
+    });
   };
 
   return (
@@ -31,14 +33,14 @@ const AddPhoto = ({ pieceId }) => {
   );
 };
 
-AddPhoto.propTypes = { pieceId: PropTypes.string.isRequired };
+AddPhoto.propTypes = { pieceId: PropTypes.string.isRequired, name: PropTypes.string.isRequired };
 
 /** The piece's cover photo, or a button to add one. */
 export const PiecePhoto = ({ piece }) =>
   piece.photos?.length > 0 || piece.deleted ? (
     <PhotoBanner record={piece} />
   ) : (
-    <AddPhoto pieceId={piece.id} />
+    <AddPhoto pieceId={piece.id} name={piece.name} />
   );
 
 PiecePhoto.propTypes = { piece: PropTypes.object.isRequired };

@@ -8,7 +8,7 @@ import { SPACE } from '../../../globalStyles';
 import { useIsTextLarge } from '../../../hooks';
 import { setOf } from '../../../records';
 import { selectTable } from '../../../selectors';
-import { MenuRow, SectionCard } from '../../../widgets';
+import { ActionButton, SectionCard } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { PieceTile } from '../../shared';
 
@@ -21,7 +21,19 @@ export const PieceSet = ({ piece, onChange }) => {
   if (others.length === 0) return null;
 
   return (
-    <SectionCard title={t('set.title')}>
+    <SectionCard
+      title={t('set.title')}
+      action={
+        !piece.deleted && (
+          <ActionButton
+            variant="plain"
+            title={t('set.changeBriefly')}
+            label={t('set.change')}
+            onPress={onChange}
+          />
+        )
+      }
+    >
       <View style={styles.tiles}>
         {others.map(other => (
           <View key={other.id} style={{ width }}>
@@ -29,9 +41,6 @@ export const PieceSet = ({ piece, onChange }) => {
           </View>
         ))}
       </View>
-      {!piece.deleted && (
-        <MenuRow icon="link-variant" tone="accent" title={t('set.change')} onPress={onChange} />
-      )}
     </SectionCard>
   );
 };

@@ -3,19 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { formatDate } from '../../../localization';
-import { isOverdue, isOwned, openStayOf } from '../../../records';
+import { isOverdue, isOwned, notSeenDateOf, openStayOf, stayAtDepartureOf } from '../../../records';
 import { selectToday } from '../../../selectors';
 import { joinParts } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { tagOf, useLocationName } from '../../shared';
 import { EVENT_ICONS } from './eventIcons';
 import { StatusLine } from './StatusLine';
+import { describeStay } from './stayWords';
 
 const StayLine = ({ stay, location, actions }) => {
   const { t } = useTranslation('piece');
   const { menu } = useDialogs();
   const isLate = isOverdue(stay, useSelector(selectToday));
-  const title = t(`stay.now.${stay.reason}${stay.withWhom ? 'With' : ''}`, { who: stay.withWhom });
+  const title = describeStay(stay);
   const due =
     stay.dueDate && t(isLate ? 'stay.overdue' : 'stay.due', { date: formatDate(stay.dueDate) });
 
@@ -37,7 +38,7 @@ const StayLine = ({ stay, location, actions }) => {
 
   return (
     <StatusLine
-      icon={EVENT_ICONS[stay.reason]}
+      icon={isLate ? 'clock-alert-outline' : EVENT_ICONS[stay.reason]}
       title={title}
       detail={joinParts(due, location && t('stay.home', { location }))}
       isUrgent={isLate}
@@ -54,33 +55,89 @@ StayLine.propTypes = {
   actions: PropTypes.object.isRequired,
 };
 
-/** Where the piece is kept, who has it for now or that it is gone; and who it is meant for. */
-export const PieceWhereabouts = ({ piece, actions }) => {
+const GoneLine = ({ piece, location, remadeInto, actions }) => {
   const { t } = useTranslation('piece');
-  const location = useLocationName(piece);
-  const stay = openStayOf(piece);
-
-  if (!isOwned(piece)) {
+  if (remadeInto && !piece.deleted) {
     return (
       <StatusLine
-        icon={piece.deleted ? 'delete-outline' : EVENT_ICONS[piece.status]}
-        title={tagOf(piece)}
-        detail={location && t('lastKept', { location })}
+        icon={EVENT_ICONS.remade}
+        title={t('history.remadeWith', { who: remadeInto.name })}
+        action={t('remake.open')}
+        onAction={() => actions.openPiece(remadeInto.id)}
       />
     );
   }
+  const stay = stayAtDepartureOf(piece);
+  const lastKept = location && t('lastKept', { location });
+  return (
+    <StatusLine
+      icon={piece.deleted ? 'delete-outline' : EVENT_ICONS[piece.status]}
+      title={tagOf(piece)}
+      detail={stay ? describeStay(stay, 'stay.while') : lastKept}
+    />
+  );
+};
+
+GoneLine.propTypes = {
+  piece: PropTypes.object.isRequired,
+  location: PropTypes.string,
+  remadeInto: PropTypes.object,
+  actions: PropTypes.object.isRequired,
+};
+
+const HomeLine = ({ piece, location, actions }) => {
+  const { t } = useTranslation('piece');
+  const { menu } = useDialogs();
+  const title = location ?? t('noLocation');
+  const notSeenDate = notSeenDateOf(piece);
+  const lastSeen = piece.lastSeenDate && t('lastSeen', { date: formatDate(piece.lastSeenDate) });
+  if (!notSeenDate) {
+    return (
+      <StatusLine
+        icon="map-marker-outline"
+        title={title}
+        detail={lastSeen}
+        action={t(location ? 'move' : 'common:choose')}
+        onAction={actions.move}
+      />
+    );
+  }
+  const openMenu = () =>
+    menu(title, [
+      { label: t('move'), icon: 'map-marker-outline', onPress: actions.move },
+      { label: t('mark.lost'), icon: EVENT_ICONS.lost, onPress: () => actions.mark('lost') },
+    ]);
+  return (
+    <StatusLine
+      isUrgent
+      icon="eye-off-outline"
+      title={title}
+      detail={joinParts(t('notSeen', { date: formatDate(notSeenDate) }), lastSeen)}
+      onPress={openMenu}
+      action={t('locationCheck:found')}
+      onAction={actions.markFound}
+    />
+  );
+};
+
+HomeLine.propTypes = {
+  piece: PropTypes.object.isRequired,
+  location: PropTypes.string,
+  actions: PropTypes.object.isRequired,
+};
+
+/** Where the piece is kept, who has it for now or that it is gone; and who it is meant for. */
+export const PieceWhereabouts = ({ piece, remadeInto, actions }) => {
+  const { t } = useTranslation('piece');
+  const location = useLocationName(piece);
+  const stay = openStayOf(piece);
+  if (!isOwned(piece)) return <GoneLine {...{ piece, location, remadeInto, actions }} />;
   return (
     <>
       {stay ? (
         <StayLine {...{ stay, location, actions }} />
       ) : (
-        <StatusLine
-          icon="map-marker-outline"
-          title={location ?? t('noLocation')}
-          detail={piece.lastSeenDate && t('lastSeen', { date: formatDate(piece.lastSeenDate) })}
-          action={t(location ? 'move' : 'common:choose')}
-          onAction={actions.move}
-        />
+        <HomeLine {...{ piece, location, actions }} />
       )}
       {!!piece.meantFor && (
         <StatusLine
@@ -97,5 +154,6 @@ export const PieceWhereabouts = ({ piece, actions }) => {
 
 PieceWhereabouts.propTypes = {
   piece: PropTypes.object.isRequired,
+  remadeInto: PropTypes.object,
   actions: PropTypes.object.isRequired,
 };

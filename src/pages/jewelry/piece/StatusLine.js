@@ -11,9 +11,9 @@ export const StatusLine = ({ icon, title, detail, isUrgent, onPress, action, onA
   return (
     <View style={styles.line}>
       <Facts accessible style={styles.facts} {...(onPress && { onPress })}>
-        <Glyph name={isUrgent ? 'clock-alert-outline' : icon} tone={isUrgent ? 'bad' : 'accent'} />
+        <Glyph name={icon} size={22} tone={isUrgent ? 'bad' : undefined} />
         <View style={styles.words}>
-          <AppText variant="name">{title}</AppText>
+          <AppText tone={onPress ? 'accent' : undefined}>{title}</AppText>
           {!!detail && (
             <AppText variant="small" tone={isUrgent ? 'bad' : 'quiet'}>
               {detail}
@@ -42,19 +42,19 @@ const useStyles = themedStyles(colors => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
+    paddingRight: SPACE.regular - SPACE.medium,
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.panel,
   },
   facts: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: '60%',
+    flexBasis: '55%',
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.medium,
-    paddingLeft: SPACE.medium,
-    paddingVertical: SPACE.small,
+    paddingLeft: SPACE.regular,
+    paddingVertical: SPACE.medium,
   },
   words: { flex: 1 },
 }));

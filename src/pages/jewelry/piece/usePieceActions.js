@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
+  DatedNoteActions,
   DeletedActions,
   JewelryActions,
+  LocationCheckActions,
   RecordActions,
   StayActions,
   TravelActions,
@@ -29,6 +31,7 @@ export const usePieceActions = piece => {
   const attachPaper = useAttachPaper(piece.id);
   const location = useLocationName(piece);
   const { id, name } = piece;
+  const removed = { notice: t('history.removed', { name }) };
   const opens = (route, params) => guard(more => navigation.push(route, { ...params, ...more }));
 
   const markOwned = async () => {
@@ -38,25 +41,33 @@ export const usePieceActions = piece => {
       confirmLabel: t('mark.owned'),
     };
     if (wouldLoseDetails(piece, 'owned') && !(await confirm(question))) return;
-    run(JewelryActions.markOwned(id), { notice: t('status.done.owned') });
+    run(JewelryActions.markOwned(id), { notice: t('status.done.owned', { name }) });
   };
 
   return {
     edit: opens(ROUTES.pieceForm, { id }),
-    duplicate: guard(() => navigation.push(ROUTES.pieceForm, { prefill: duplicateOf(piece) })),
-    appraise: opens(ROUTES.appraisalForm, { id }),
+    duplicate: guard(() =>
+      navigation.push(ROUTES.pieceForm, { prefill: duplicateOf(piece), isCopy: true })
+    ),
+    remake: opens(ROUTES.pieceForm, { remakeIds: [id] }),
     editSet: opens(ROUTES.setPicker, { id }),
-    sendOut: opens(ROUTES.stayForm, { ids: [id] }),
-    addPastRepair: opens(ROUTES.stayForm, { ids: [id], isPastRepair: true }),
+    editAppraisal: opens(ROUTES.appraisalForm, { id }),
+    editNote: opens(ROUTES.datedNoteForm, { id }),
     editStay: opens(ROUTES.stayForm, { ids: [id] }),
-    removeStay: guard(stay => run(StayActions.remove(id, stay.id), { notice: t('stay.removed') })),
+    removeNote: guard(note => run(DatedNoteActions.remove(id, note.id), removed)),
+    removeStay: guard(stay => run(StayActions.remove(id, stay.id), removed)),
     markReturned: guard(() =>
       run(StayActions.markReturned(id), {
-        notice: t(location ? 'stay.isBackIn' : 'stay.isBack', { location }),
+        notice: t(location ? 'stay.isBackIn' : 'stay.isBack', { name, location }),
       })
+    ),
+    markFound: guard(() =>
+      run(LocationCheckActions.markFound(id), { notice: t('found', { name }) })
     ),
     attachPaper: guard(attachPaper),
     setMeantFor: () => setMeantFor([id]),
+    openPiece: otherId => navigation.push(ROUTES.piece, { id: otherId }),
+    makeClaim: () => navigation.push(ROUTES.insuranceReport, { pieceIds: [id] }),
     openPerson: person => navigation.push(ROUTES.person, { personKey: foldText(person) }),
     mark: guard(status => navigation.push(ROUTES.statusForm, { ids: [id], status })),
     markOwned: guard(markOwned),

@@ -1,130 +1,88 @@
-import { useRoute } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import { JewelryActions } from '../../../actions';
-import { useFormDraft, useAmount, useRecord } from '../../../hooks';
-import { currentLocale, formatDate } from '../../../localization';
-import {
-  DESCRIPTION_FIELDS,
-  NEW_APPRAISAL_FIELDS,
-  PIECE_FORM_FIELDS,
-  readForm,
-} from '../../../records';
-import { selectCurrency, selectToday } from '../../../selectors';
-import { joinParts, pickKeys } from '../../../utilities';
-import { BelowFold, SectionCard } from '../../../widgets';
-import {
-  FormFields,
-  FormPage,
-  GiftFormSection,
-  OptionalSection,
-  PhotosField,
-  RowsField,
-} from '../../shared';
-import { useConfirmEarlyDeparture } from './useConfirmEarlyDeparture';
+import { useFormDraft, useRecord } from '../../../hooks';
+import { currentLocale } from '../../../localization';
+import { linkRemake, PIECE_FORM_FIELDS, remakeOf } from '../../../records';
+import { selectToday } from '../../../selectors';
+import { tidyLine } from '../../../utilities';
+import { ROUTES } from '../../routes';
+import { FormFields, FormPage, PhotosField } from '../../shared';
+import { FormSubject } from './FormSubject';
+import { hasMoreDetails, hasProblemInMoreDetails } from './MoreDetails';
+import { BASICS_LAYOUT, PieceSections } from './PieceSections';
+import { useConfirmHistory } from './useConfirmHistory';
+import { usePieces } from './usePieces';
+import { proposedCategoryOf, useProposedCategory } from './useProposedCategory';
 
-const LAYOUTS = {
-  basics: [['name'], ['categoryId', 'locationId'], ['material', 'designer']],
-  purchase: [['purchasePrice', 'purchaseDate'], ['purchaseStore']],
-  story: [['story'], ['meantFor']],
-  gemstone: [['type'], ['count', 'carat'], ['color', 'cut', 'clarity']],
-  appraisal: [['appraisedValue', 'appraisalDate'], ['appraiser']],
-  description: [
-    ['size', 'weightGrams'],
-    ['lengthValue', 'lengthUnit'],
-    ...DESCRIPTION_FIELDS.map(({ key }) => [key]),
-    ['collectionId'],
-    ['details'],
-    ['notes'],
-  ],
-};
+const MADE_LAYOUT = [['madeDate']];
 
-const ARRIVAL_KEYS = ['purchaseDate', 'giftDate'];
+const newPieceFrom = (state, prefill, originals) => ({
+  ...(originals.length > 0 ? remakeOf(originals, selectToday(state)) : prefill),
+  categoryId: prefill?.categoryId ?? proposedCategoryOf(state, prefill?.name),
+});
 
-/** Edits the piece `id`, or adds one, from `prefill` if given. Saving fulfils the wish `wishId`. */
+/**
+ * Edits the piece `id`, or adds one, from `prefill` if given. Saving a new one fulfils the wish
+ * `wishId`, marks the pieces `remakeIds` as remade into it, or opens it if it `isCopy`.
+ */
 export const PieceFormPage = () => {
   const { t } = useTranslation('piece');
-  const { id, prefill, wishId } = useRoute().params ?? {};
-  const amount = useAmount();
-  const currency = useSelector(selectCurrency);
-  const confirmEarly = useConfirmEarlyDeparture();
-  const today = useSelector(selectToday);
+  const { id, prefill, wishId, remakeIds, isCopy } = useRoute().params ?? {};
+  const navigation = useNavigation();
+  const store = useStore();
+  const confirmHistory = useConfirmHistory();
   const piece = useRecord('jewelry', id);
-  const { lengthUnit } = currentLocale();
-  const start = piece ?? prefill;
+  const originals = usePieces(remakeIds ?? []);
+  const [start] = useState(() => piece ?? newPieceFrom(store.getState(), prefill, originals));
   const form = useFormDraft(PIECE_FORM_FIELDS, {
     ...start,
-    lengthUnit: start?.lengthUnit ?? lengthUnit,
+    lengthUnit: start.lengthUnit ?? currentLocale().lengthUnit,
   });
+  const basicsForm = useProposedCategory(form, !id);
+  const [isMoreOpen, setIsMoreOpen] = useState(() => hasMoreDetails(form));
+  if (!isMoreOpen && hasProblemInMoreDetails(form)) setIsMoreOpen(true);
 
   const nextRecord = () => ({
     lengthUnit: form.values.lengthUnit,
     locationId: form.values.locationId,
     purchaseStore: form.values.purchaseStore,
   });
-  // The row holds typed text, which a resumed draft may have left unreadable.
-  const summarizeAppraisal = values => {
-    const context = { ...currentLocale(), currency, today };
-    const { changes: appraisal } = readForm(NEW_APPRAISAL_FIELDS, { values }, context);
-    if (!appraisal) return t('form.unfinished');
-    return joinParts(
-      amount(appraisal, 'appraisedValue'),
-      appraisal.appraisalDate && formatDate(appraisal.appraisalDate),
-      appraisal.appraiser
-    );
-  };
+
   const confirmSave = () => {
-    const retyped = ARRIVAL_KEYS.some(key => form.values[key] !== form.opened[key]);
-    return !piece || !retyped || confirmEarly([piece], pickKeys(form.values, ARRIVAL_KEYS));
+    const { changes } = form.read(piece && form.opened);
+    if (!changes) return true;
+    return piece
+      ? confirmHistory([piece], () => ({ ...piece, ...changes }))
+      : confirmHistory(originals, original => linkRemake(changes, [original])[1]);
   };
 
+  const newTitle = remakeIds ? 'remake.title' : 'form.new';
   return (
     <FormPage
-      title={t(id ? 'form.edit' : 'form.new')}
+      title={t(id ? 'form.edit' : newTitle)}
       form={form}
-      save={input => JewelryActions.save(input, wishId)}
+      save={input =>
+        remakeIds ? JewelryActions.remake(remakeIds, input) : JewelryActions.save(input, wishId)
+      }
       confirmSave={confirmSave}
-      savedMessage={t('common:saved')}
-      nextRecord={id || wishId ? undefined : nextRecord}
+      savedMessage={() =>
+        t(remakeIds ? 'remake.done' : 'form.saved', { name: tidyLine(form.values.name) })
+      }
+      canUndoNew={!!remakeIds}
+      onSaved={isCopy ? saved => navigation.replace(ROUTES.piece, { id: saved.id }) : undefined}
+      nextRecord={id || wishId || remakeIds ? undefined : nextRecord}
     >
-      <PhotosField form={form} />
-      <FormFields form={form} layout={LAYOUTS.basics} />
-      <OptionalSection
-        title={t('form.purchase')}
-        clearQuestion={t('form.clearPurchase')}
-        form={form}
-        layout={LAYOUTS.purchase}
-      />
-      <GiftFormSection form={form} />
-      <OptionalSection
-        title={t('form.story')}
-        hint={t('form.storyHint')}
-        clearQuestion={t('form.clearStory')}
-        form={form}
-        layout={LAYOUTS.story}
-      />
-      <BelowFold>
-        <RowsField
-          form={form}
-          fieldKey="gemstones"
-          layout={LAYOUTS.gemstone}
-          nameOf={number => t('form.gemstone', { number })}
-          addLabel={t('form.addGemstone')}
-        />
-        <RowsField
-          form={form}
-          fieldKey="appraisals"
-          layout={LAYOUTS.appraisal}
-          nameOf={number => t('form.appraisal', { number })}
-          addLabel={t('addAppraisal')}
-          summaryOf={summarizeAppraisal}
-          newRow={form.values.appraisals.length > 0 ? { appraisalDate: today } : undefined}
-        />
-        <SectionCard isPadded title={t('description')}>
-          <FormFields form={form} layout={LAYOUTS.description} />
-        </SectionCard>
-      </BelowFold>
+      {originals.length > 0 && (
+        <FormSubject pieces={originals} hints={[t('remake.hint', { count: originals.length })]} />
+      )}
+      <PhotosField isLarge={!remakeIds} form={form} />
+      <FormFields form={basicsForm} layout={BASICS_LAYOUT} />
+      {!!(start.madeDate ?? start.remadeFromIds) && <FormFields form={form} layout={MADE_LAYOUT} />}
+      <PieceSections form={form} isMoreOpen={isMoreOpen} onMoreOpenChange={setIsMoreOpen} />
     </FormPage>
   );
 };

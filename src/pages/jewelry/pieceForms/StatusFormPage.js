@@ -6,25 +6,30 @@ import { useSelector } from 'react-redux';
 
 import { JewelryActions } from '../../../actions';
 import { useFormDraft } from '../../../hooks';
-import { STATUS_FIELDS, wouldLoseDetails } from '../../../records';
+import { openStayOf, STATUS_FIELDS, withStatus, wouldLoseDetails } from '../../../records';
 import { selectToday } from '../../../selectors';
 import { foldText } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { FormFields, FormPage, GonePage } from '../../shared';
 import { FormSubject } from './FormSubject';
-import { useConfirmEarlyDeparture } from './useConfirmEarlyDeparture';
+import { useConfirmHistory } from './useConfirmHistory';
 import { usePieces } from './usePieces';
 
-/** Who all of these pieces are meant for, if that is one person. */
-const sharedMeantFor = ([first, ...others]) =>
-  others.every(piece => foldText(piece.meantFor ?? '') === foldText(first.meantFor ?? ''))
-    ? first.meantFor
-    : undefined;
+/** The name that `nameOf` gives for every one of these pieces, if that is one person. */
+const sharedNameOf = (pieces, nameOf) => {
+  const [first, ...others] = pieces.map(piece => nameOf(piece) ?? '');
+  return others.every(name => foldText(name) === foldText(first)) ? first : undefined;
+};
+
+const dealerOf = piece => {
+  const stay = openStayOf(piece);
+  return stay?.reason === 'consignment' ? stay.withWhom : undefined;
+};
 
 const StatusForm = ({ pieces, status }) => {
   const { t } = useTranslation('piece');
   const { confirm } = useDialogs();
-  const confirmEarly = useConfirmEarlyDeparture();
+  const confirmHistory = useConfirmHistory();
   const today = useSelector(selectToday);
 
   const [isCorrection] = useState(pieces.length === 1 && pieces[0].status === status);
@@ -34,7 +39,13 @@ const StatusForm = ({ pieces, status }) => {
   const dateKey = `${status}Date`;
   const form = useFormDraft(
     fields,
-    isCorrection ? pieces[0] : { [dateKey]: today, givenTo: sharedMeantFor(pieces) }
+    isCorrection
+      ? pieces[0]
+      : {
+          [dateKey]: today,
+          givenTo: sharedNameOf(pieces, piece => piece.meantFor),
+          soldTo: sharedNameOf(pieces, dealerOf),
+        }
   );
 
   const confirmClearing = () => {
@@ -50,8 +61,10 @@ const StatusForm = ({ pieces, status }) => {
     );
   };
   const confirmSave = async () => {
-    const leaving = marked.map(piece => ({ ...piece, status }));
-    return (await confirmEarly(leaving, { [dateKey]: form.values[dateKey] })) && confirmClearing();
+    const { changes } = form.read();
+    if (!changes) return true;
+    const isSure = await confirmHistory(marked, piece => withStatus(piece, status, changes));
+    return isSure && confirmClearing();
   };
 
   return (
@@ -68,7 +81,10 @@ const StatusForm = ({ pieces, status }) => {
             )
       }
       confirmSave={confirmSave}
-      savedMessage={isCorrection ? t('common:saved') : t(`status.done.${status}`, { count })}
+      savedMessage={t(isCorrection ? 'form.saved' : `status.done.${status}`, {
+        count,
+        name: marked[0]?.name,
+      })}
     >
       <FormSubject
         pieces={marked}
@@ -77,7 +93,10 @@ const StatusForm = ({ pieces, status }) => {
           count < pieces.length && t('status.keptAsIs', { count: pieces.length - count }),
         ]}
       />
-      <FormFields form={form} layout={fields.map(({ key }) => [key])} />
+      <FormFields
+        form={form}
+        layout={fields.filter(field => !field.isLink).map(({ key }) => [key])}
+      />
     </FormPage>
   );
 };

@@ -5,103 +5,98 @@ import { useSelector } from 'react-redux';
 
 import { StayActions } from '../../../actions';
 import { useFormDraft } from '../../../hooks';
-import {
-  isOwned,
-  openStayOf,
-  PAST_REPAIR_FIELDS,
-  SENDING_FIELDS,
-  STAY_FIELDS,
-} from '../../../records';
+import { isOwned, problemsOfStay, STAY_FIELDS, STAYS_FIELD, withRow } from '../../../records';
 import { selectToday } from '../../../selectors';
 import { FormFields, FormPage, GonePage } from '../../shared';
 import { FormSubject } from './FormSubject';
+import { useConfirmHistory } from './useConfirmHistory';
 import { usePieces } from './usePieces';
 
+const SENDING = [['reason'], ['withWhom'], ['sentDate', 'dueDate']];
 const LAYOUTS = {
-  sending: [['reason'], ['withWhom'], ['sentDate', 'dueDate'], ['note']],
-  pastRepair: [['backDate', 'cost'], ['withWhom'], ['note']],
-  editing: [['backDate', 'cost'], ['note'], ['reason'], ['withWhom'], ['sentDate', 'dueDate']],
+  one: [...SENDING, ['backDate', 'cost'], ['note']],
+  several: [...SENDING, ['backDate'], ['note']],
+  back: [['backDate', 'cost'], ['note']],
 };
 
-const SendOutForm = ({ pieces }) => {
-  const { t } = useTranslation('piece');
-  const form = useFormDraft(SENDING_FIELDS, { reason: 'lent', sentDate: useSelector(selectToday) });
-  const owned = pieces.filter(isOwned);
-  const count = owned.length;
-  const ids = owned.map(piece => piece.id);
-  const alreadyOut = owned.filter(openStayOf).length;
-  return (
-    <FormPage
-      title={t('stay.sendOut')}
-      form={form}
-      save={input => StayActions.sendOut(ids, input)}
-      savedMessage={t('stay.sent', { count })}
-    >
-      <FormSubject
-        pieces={owned}
-        hints={[
-          count > 0 && t('stay.hint', { count }),
-          alreadyOut > 0 && t('stay.alreadyOut', { count: alreadyOut }),
-          count < pieces.length && t('stay.notOwned', { count: pieces.length - count }),
-        ]}
-      />
-      <FormFields form={form} layout={LAYOUTS.sending} />
-    </FormPage>
-  );
+const layoutFor = (count, isBack, problems) => {
+  if (count > 1) return LAYOUTS.several;
+  // A date that is refused may be one that the short layout does not show.
+  return isBack && !problems.sentDate && !problems.dueDate ? LAYOUTS.back : LAYOUTS.one;
 };
 
-SendOutForm.propTypes = { pieces: PropTypes.array.isRequired };
-
-const PastRepairForm = ({ piece }) => {
-  const { t } = useTranslation('piece');
-  const form = useFormDraft(PAST_REPAIR_FIELDS, {});
-  return (
-    <FormPage
-      title={t('stay.pastRepair')}
-      form={form}
-      save={input => StayActions.addPastRepair(piece.id, input)}
-      savedMessage={t('stay.repairAdded')}
-    >
-      <FormSubject pieces={[piece]} hints={[t('stay.repairHint')]} />
-      <FormFields form={form} layout={LAYOUTS.pastRepair} />
-    </FormPage>
-  );
-};
-
-PastRepairForm.propTypes = { piece: PropTypes.object.isRequired };
-
-const EditStayForm = ({ piece, stay, isBack }) => {
+const StayForm = ({ pieces, stay, isBack, isPastRepair }) => {
   const { t } = useTranslation('piece');
   const today = useSelector(selectToday);
-  const form = useFormDraft(STAY_FIELDS, isBack ? { ...stay, backDate: today } : stay);
+  const confirmHistory = useConfirmHistory();
+  const [{ id, name }] = pieces;
+  const count = pieces.length;
+  const isPast = isPastRepair || !pieces.some(isOwned);
+  const blank = isPast ? { reason: 'repair' } : { reason: 'lent', sentDate: today };
+  const form = useFormDraft(STAY_FIELDS, isBack ? { ...stay, backDate: today } : (stay ?? blank));
+  const { reason, sentDate, backDate } = form.values;
+
+  // A piece that is already back was not sent today, so the day that the form proposed goes.
+  const setValue = (key, value) => {
+    if (!stay && key === 'backDate' && !backDate && sentDate === form.opened.sentDate) {
+      form.setValue('sentDate', '');
+    }
+    form.setValue(key, value);
+  };
+
+  const confirmSave = () => {
+    const { changes } = form.read();
+    if (!changes || problemsOfStay(changes)) return true;
+    return confirmHistory(pieces, piece =>
+      withRow(piece, STAYS_FIELD, { ...changes, id: form.id })
+    );
+  };
+
+  const save = input =>
+    stay
+      ? StayActions.edit(id, stay, input)
+      : StayActions.sendOut(
+          pieces.map(piece => piece.id),
+          input
+        );
+
+  const savedKey = () => {
+    if (stay) return isBack ? 'stay.isBack' : 'form.saved';
+    return isPast || backDate.trim() ? 'history.added' : `stay.sent.${reason}`;
+  };
+
   return (
     <FormPage
-      title={t(isBack ? 'stay.back' : 'stay.edit')}
+      title={t(isBack ? 'stay.back' : 'stay.sendOut')}
       form={form}
-      save={input => StayActions.edit(piece.id, stay, input)}
-      savedMessage={t(isBack ? 'stay.isBack' : 'common:saved')}
+      save={save}
+      confirmSave={confirmSave}
+      savedMessage={t(savedKey(), { name, count })}
     >
-      <FormSubject pieces={[piece]} hints={[!isBack && isOwned(piece) && t('stay.editHint')]} />
-      <FormFields form={form} layout={LAYOUTS.editing} />
+      <FormSubject
+        pieces={pieces}
+        hints={[isBack ? t('stay.costHint') : !isPast && t('stay.hint', { count })]}
+      />
+      <FormFields form={{ ...form, setValue }} layout={layoutFor(count, isBack, form.problems)} />
     </FormPage>
   );
 };
 
-EditStayForm.propTypes = {
-  piece: PropTypes.object.isRequired,
-  stay: PropTypes.object.isRequired,
+StayForm.propTypes = {
+  pieces: PropTypes.array.isRequired,
+  stay: PropTypes.object,
   isBack: PropTypes.bool,
+  isPastRepair: PropTypes.bool,
 };
 
 /**
- * Sends the pieces `ids` out. With `isPastRepair` it adds a repair to one's history, and with `stay`
- * it edits that stay, as ended today if `isBack`.
+ * Adds a loan, repair or consignment to the pieces `ids`. With `stay` it edits that one, as ended
+ * today if `isBack`. Only a draft that version 2.0.0 stored has `isPastRepair`.
  */
 export const StayFormPage = () => {
   const { t } = useTranslation('piece');
   const { ids, stay, isBack, isPastRepair } = useRoute().params;
   const pieces = usePieces(ids);
   if (pieces.length === 0) return <GonePage title={t('unknownPiece')} />;
-  if (stay) return <EditStayForm piece={pieces[0]} stay={stay} isBack={isBack} />;
-  return isPastRepair ? <PastRepairForm piece={pieces[0]} /> : <SendOutForm pieces={pieces} />;
+  return <StayForm {...{ pieces, stay, isBack, isPastRepair }} />;
 };

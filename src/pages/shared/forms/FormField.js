@@ -67,6 +67,8 @@ export const FormField = memo(
     return (
       <TextField
         {...textProps}
+        hint={field.hint && t(`hints.${field.hint}`)}
+        placeholder={field.placeholder && t(`placeholders.${field.placeholder}`)}
         {...KEYBOARD_BY_KIND[field.kind]}
         {...(field.isVerbatim && VERBATIM)}
       />

@@ -1,9 +1,10 @@
 import PropTypes from 'prop-types';
-import { createContext, Fragment, use, useMemo, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 
 import { EqualColumns } from '../../../widgets';
 import { FieldSuggestions } from './FieldSuggestions';
 import { FormField } from './FormField';
+import { memoFormPart } from './memoFormPart';
 
 /**
  * The path of the field last typed in, and its setter. Suggestions stay until another field takes
@@ -17,18 +18,17 @@ export const FocusedFieldProvider = props => {
   return <FocusedFieldContext value={useMemo(() => [path, setPath], [path])} {...props} />;
 };
 
-/** Draws a form's fields from their descriptions. `layout` lists the keys on each line. */
-export const FormFields = ({ form, layout }) => {
-  const [focusedPath, setFocusedPath] = use(FocusedFieldContext);
-  const pathOf = field => (form.path ?? '') + field.key;
-  const [firstProblemPath] = Object.keys(form.problems);
-
-  return layout.map(keys => {
+const FormLine = memoFormPart(
+  ({ keys }) => keys,
+  ({ form, keys }) => {
+    const [focusedPath, setFocusedPath] = use(FocusedFieldContext);
+    const pathOf = field => (form.path ?? '') + field.key;
+    const [firstProblemPath] = Object.keys(form.problems);
     const fields = keys.map(key => form.fields.find(field => field.key === key));
     const suggesting = fields.find(field => field.suggests && pathOf(field) === focusedPath);
     return (
-      <Fragment key={keys[0]}>
-        <EqualColumns minWidth={keys.length > 2 ? 70 : 140}>
+      <>
+        <EqualColumns minWidth={keys.length > 2 ? 70 : 130}>
           {fields.map(field => (
             <FormField
               key={field.key}
@@ -50,10 +50,14 @@ export const FormFields = ({ form, layout }) => {
             onPick={value => form.setValue(suggesting.key, value)}
           />
         )}
-      </Fragment>
+      </>
     );
-  });
-};
+  }
+);
+
+/** Draws a form's fields from their descriptions. `layout` lists the keys on each line. */
+export const FormFields = ({ form, layout }) =>
+  layout.map(keys => <FormLine key={keys[0]} form={form} keys={keys} />);
 
 FormFields.propTypes = {
   form: PropTypes.object.isRequired,

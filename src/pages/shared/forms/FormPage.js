@@ -1,69 +1,84 @@
 import PropTypes from 'prop-types';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedback, useTask } from '../../../hooks';
-import { ActionButton, ButtonRow, ScrollBody } from '../../../widgets';
+import { ActionButton, ButtonRow, memoWithHandlers, ScrollBody, StripRow } from '../../../widgets';
 import { Page } from '../frames/Page';
-import { useLeaveGuard } from '../unsavedInput/useLeaveGuard';
 import { FocusedFieldProvider } from './FormFields';
+import { useFormSaving } from './useFormSaving';
 
-/**
- * The page around a form from `useFormDraft`. Save dispatches `save({ id, values, opened })`, unless
- * `confirmSave` says no; problems go to their fields, and a failure leaves everything as typed.
- * With `nextRecord`, "Save and add another" starts over from what that returns.
- */
-export const FormPage = ({
-  title,
-  form,
-  save,
-  confirmSave,
-  savedMessage,
-  nextRecord,
-  children,
-}) => {
+// The fields reach the frame through a context, so that a keystroke does not render the frame.
+const BodyContext = createContext(null);
+const FormBody = () => use(BodyContext);
+
+const FormFrame = memoWithHandlers(({ title, formId, setAside, isDisabled, onSave, onSaveAndAddAnother, onTakeUp }) => {
   const { t } = useTranslation();
-  const { run } = useTask();
-  const { notify } = useFeedback();
-  const leave = useLeaveGuard(form.isDirty, { onLeave: form.close });
-
-  const saveThen = async next => {
-    if (confirmSave && !(await confirmSave())) return;
-    form.cancelDraftWrite();
-    const { id, values, opened } = form;
-    const { isDone, value, error, problems } = await run(save({ id, values, opened }));
-    if (isDone || error) form.setProblems(problems ?? {});
-    if (error && form.isDirty) form.storeDraftNow();
-    if (!isDone) return;
-    // A new record gets no Undo, as one stray tap would erase all that was typed.
-    notify(savedMessage, !value.isNew && value.changes);
-    next();
-  };
-
   return (
     <Page
       title={title}
       footer={
         <ButtonRow>
-          {nextRecord && (
+          {onSaveAndAddAnother && (
             <ActionButton
               title={t('saveAndAddAnother')}
-              isDisabled={form.isTakingPhoto}
-              onPress={() => saveThen(() => form.startOver(nextRecord()))}
+              isDisabled={isDisabled}
+              onPress={onSaveAndAddAnother}
             />
           )}
           <ActionButton
             variant="filled"
             title={t('save')}
-            isDisabled={form.isTakingPhoto}
-            onPress={() => saveThen(leave)}
+            isDisabled={isDisabled}
+            onPress={onSave}
           />
         </ButtonRow>
       }
     >
       <FocusedFieldProvider>
-        <ScrollBody key={form.id}>{children}</ScrollBody>
+        <ScrollBody key={formId}>
+          {setAside
+            .filter(({ isSaving }) => !isSaving)
+            .map(({ id, values }) => (
+              <StripRow
+                key={id}
+                icon="alert-outline"
+                tone="bad"
+                title={t('piece:form.notSaved', { name: values.name })}
+                action={<ActionButton variant="plain" title={t('piece:form.goBackToIt')} onPress={() => onTakeUp(id)} />}
+              />
+            ))}
+          <FormBody />
+        </ScrollBody>
       </FocusedFieldProvider>
     </Page>
+  );
+});
+
+/**
+ * The page around a form from `useFormDraft`. Save dispatches `save({ id, values, opened })`, unless
+ * `confirmSave` says no; problems go to their fields, and a failure leaves everything as typed. So
+ * does a save that resolves to nothing, because the user cancelled a question.
+ *
+ * - `savedMessage` is a sentence, or a function of what the save resolved to.
+ * - `canUndoNew` offers Undo also for a new record.
+ * - `onSaved(value)` leaves the page, in place of going back.
+ * - With `nextRecord`, "Save and add another" starts over from what that returns.
+ */
+export const FormPage = ({ title, children, ...props }) => {
+  const { form, nextRecord } = props;
+  const { saveAndLeave, saveAndAddAnother } = useFormSaving(props);
+  return (
+    <BodyContext value={children}>
+      <FormFrame
+        title={title}
+        formId={form.id}
+        setAside={form.setAside}
+        onTakeUp={form.takeUp}
+        isDisabled={form.isTakingPhoto}
+        onSave={saveAndLeave}
+        onSaveAndAddAnother={nextRecord && saveAndAddAnother}
+      />
+    </BodyContext>
   );
 };
 
@@ -72,7 +87,9 @@ FormPage.propTypes = {
   form: PropTypes.object.isRequired,
   save: PropTypes.func.isRequired,
   confirmSave: PropTypes.func,
-  savedMessage: PropTypes.string.isRequired,
+  savedMessage: PropTypes.oneOfType([PropTypes.string, PropTypes.func]).isRequired,
+  canUndoNew: PropTypes.bool,
+  onSaved: PropTypes.func,
   nextRecord: PropTypes.func,
   children: PropTypes.node,
 };

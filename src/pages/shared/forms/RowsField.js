@@ -1,13 +1,14 @@
 import PropTypes from 'prop-types';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { View } from 'react-native';
 
+import { lineAbove, SPACE, themedStyles } from '../../../globalStyles';
 import { labelOf } from '../../../localization';
 import { toFormValues } from '../../../records';
-import { ActionButton, AppText, IconAction, SectionCard } from '../../../widgets';
+import { ActionButton, AppText, IconAction, MenuRow } from '../../../widgets';
 import { FormFields } from './FormFields';
+import { SectionFields } from './SectionFields';
 
 /**
  * A repeatable group of fields. With `summaryOf`, a saved row is folded to that line until the user
@@ -15,6 +16,7 @@ import { FormFields } from './FormFields';
  */
 export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf, newRow = {} }) => {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [unfoldedIds, setUnfoldedIds] = useState([]);
   const [removalCount, setRemovalCount] = useState(0);
   const field = form.fields.find(({ key }) => key === fieldKey);
@@ -41,7 +43,7 @@ export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf,
       // new row has no id yet, so it is drawn afresh after a removal.
       <Fragment key={row.id ?? `${removalCount}/${index}`}>
         <View style={styles.head}>
-          <AppText variant={isFolded ? 'body' : 'heading'} style={styles.name}>
+          <AppText variant={isFolded ? 'body' : 'name'} style={styles.name}>
             {isFolded ? summaryOf(row) : name}
           </AppText>
           {isFolded && (
@@ -55,22 +57,32 @@ export const RowsField = ({ form, fieldKey, layout, nameOf, addLabel, summaryOf,
             layout={layout}
           />
         )}
-        <Divider />
       </Fragment>
     );
   };
 
+  const rows = form.values[fieldKey];
+  const addRow = () => setRows(current => [...current, toFormValues(field.fields, newRow)]);
+  if (rows.length === 0) {
+    const actionText = t('piece:form.addRow');
+    return (
+      <MenuRow title={labelOf(field)} label={addLabel} actionText={actionText} onPress={addRow} />
+    );
+  }
   return (
-    <SectionCard isPadded title={labelOf(field)}>
-      {form.values[fieldKey].map(renderRow)}
-      <ActionButton
-        variant="plain"
-        icon="plus"
-        title={addLabel}
-        style={styles.add}
-        onPress={() => setRows(rows => [...rows, toFormValues(field.fields, newRow)])}
-      />
-    </SectionCard>
+    <View style={styles.section}>
+      <SectionFields>
+        {rows.map(renderRow)}
+        <ActionButton
+          isFlush
+          variant="plain"
+          icon="plus"
+          title={addLabel}
+          style={styles.add}
+          onPress={addRow}
+        />
+      </SectionFields>
+    </View>
   );
 };
 
@@ -84,8 +96,14 @@ RowsField.propTypes = {
   newRow: PropTypes.object,
 };
 
-const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', marginVertical: -8 },
+const useStyles = themedStyles(colors => ({
+  section: { ...lineAbove(colors), paddingTop: SPACE.medium },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -8,
+    marginRight: -SPACE.regular,
+  },
   name: { flex: 1 },
-  add: { marginVertical: -8 },
-});
+  add: { alignSelf: 'flex-start', marginVertical: -SPACE.medium },
+}));

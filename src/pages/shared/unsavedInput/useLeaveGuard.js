@@ -8,9 +8,10 @@ import { useDialogs } from '../../../widgets';
 /**
  * While `isDirty`, Back asks first and the page stays open after unlocking. `question` replaces any
  * of the dialog's props. `onLeave` runs however the page is left. Returns `leave(go)`, which leaves
- * without asking: by `go()`, or else back.
+ * without asking: by `go()`, or else back. `waitForSaves` resolves to true if the writes that were
+ * under way have left nothing to ask about.
  */
-export const useLeaveGuard = (isDirty, { question, onLeave } = {}) => {
+export const useLeaveGuard = (isDirty, { question, onLeave, waitForSaves } = {}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { confirm } = useDialogs();
@@ -24,14 +25,16 @@ export const useLeaveGuard = (isDirty, { question, onLeave } = {}) => {
         return;
       }
       event.preventDefault();
-      const wantsToLeave = await confirm({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmLabel: t('discard.confirm'),
-        cancelLabel: t('discard.cancel'),
-        isDestructive: true,
-        ...question,
-      });
+      const wantsToLeave =
+        (waitForSaves && (await waitForSaves())) ||
+        (await confirm({
+          title: t('discard.title'),
+          message: t('discard.message'),
+          confirmLabel: t('discard.confirm'),
+          cancelLabel: t('discard.cancel'),
+          isDestructive: true,
+          ...question,
+        }));
       if (!wantsToLeave) return;
       // The navigator does not ask again about an action that it has asked about.
       onLeave?.();
