@@ -1,5 +1,10 @@
 import { CURRENCY_FIELD, inNewCurrency, withCorrectedCurrency } from '../records';
-import { selectAllRecords, selectCurrency, selectCurrencySetting } from '../selectors';
+import {
+  selectAllRecords,
+  selectCurrency,
+  selectCurrencySetting,
+  selectJewelryView,
+} from '../selectors';
 import { commitForm, storeBatch } from '../store';
 
 const REQUIRED_FIELDS = [{ ...CURRENCY_FIELD, isRequired: true }];
@@ -19,6 +24,7 @@ const setCurrency = code =>
 
 const hideAmounts = areAmountsHidden => storeBatch({ local: { areAmountsHidden } });
 
-const rememberJewelryView = jewelryView => storeBatch({ local: { jewelryView } });
+const rememberJewelryView = change =>
+  storeBatch(state => ({ local: { jewelryView: { ...selectJewelryView(state), ...change } } }));
 
 export const SettingActions = { setCurrency, hideAmounts, rememberJewelryView };

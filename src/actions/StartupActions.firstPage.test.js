@@ -13,13 +13,14 @@ import {
   selectRecord,
   selectWear,
   totalsOfEntries,
+  withStatusOf,
 } from '../selectors';
 import { commitEdits, storeBatch } from '../store';
 import { DraftActions, ResetActions, SecurityActions, SettingActions, StartupActions } from '.';
 
 const shownBy = state => {
-  const { order } = selectJewelryView(state);
-  const entries = PIECE_ORDERS[order](state);
+  const { order, status } = selectJewelryView(state);
+  const entries = withStatusOf(PIECE_ORDERS[order](state), status);
   return {
     totals: selectFirstPageTotals(state) ?? totalsOfEntries(entries),
     rows: entries.slice(0, FIRST_PAGE_SIZE).map(({ id, piece }) => ({
@@ -71,6 +72,22 @@ test.each(Object.keys(PIECE_ORDERS))('by %s, the first page is that of the whole
 });
 
 test.each([
+  ['owned', 60],
+  ['sold', 10],
+  [null, 70],
+])('with the status %s, the first page is that of its %i pieces', async (status, count) => {
+  const app = await startNoted(60, async ({ dispatch, put }) => {
+    await dispatch(SettingActions.rememberJewelryView({ status }));
+    await put(...Array.from({ length: 10 }, (_, at) => aPiece(`gone-${at}`, { status: 'sold' })));
+  });
+  await app.close();
+  const { first, whole } = await reopen(app.device);
+  expect(shownBy(first)).toEqual(shownBy(whole));
+  expect(shownBy(first).totals.count).toBe(count);
+});
+
+test.each([
+  ['another status', app => app.dispatch(SettingActions.rememberJewelryView({ status: null }))],
   ['a save', app => app.put(aPiece('new'))],
   [
     'a record from elsewhere',

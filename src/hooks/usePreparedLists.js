@@ -20,9 +20,9 @@ export const usePreparedLists = () => {
     };
     const prepare = () => {
       const state = store.getState();
-      const { order } = selectJewelryView(state);
-      if (state.records === prepared?.records && order === prepared.order) return;
-      prepared = { records: state.records, order };
+      const view = selectJewelryView(state);
+      if (state.records === prepared?.records && view === prepared.view) return;
+      prepared = { records: state.records, view };
       clearTimeout(timer);
       timer = setTimeout(() => {
         store.dispatch(StartupActions.noteFirstPage());

@@ -44,14 +44,16 @@ const routeOfDraft = ({ route, ...draft }) => ({
   params: { ...route.params, draft },
 });
 
-/** A form that was open when the app was ended opens again, under any new report of damage. */
+/** A form that was open when the app was ended opens again over its own tab, and under any new report of damage. */
 const openingStateOf = state => {
   const draft = selectDraft(state);
   const pages = [
     ...(draft ? [routeOfDraft(draft)] : []),
     ...(selectHasUnseenDamage(state) ? [{ name: ROUTES.damage }] : []),
   ];
-  return pages.length > 0 ? { routes: [{ name: ROUTES.home }, ...pages] } : undefined;
+  const tab = draft?.route.tab;
+  const home = { name: ROUTES.home, ...(tab && { state: { routes: [{ name: tab }] } }) };
+  return pages.length > 0 ? { routes: [home, ...pages] } : undefined;
 };
 
 export const AppNavigator = ({ ref }) => {

@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { Provider, useStore } from 'react-redux';
 
 import { Inert } from '../widgets';
+import { useFocusReturn } from './useFocusReturn';
 
 /** The store as one page sees it, which can be paused. It stays one object, or every row would render again. */
 const createPageStore = store => {
@@ -39,10 +40,15 @@ export const PausedWhenHidden = ({ children }) => {
   const isFocused = useIsFocused();
   const pageStore = useMemo(() => createPageStore(store), [store]);
   useLayoutEffect(() => pageStore.setPaused(!isFocused), [pageStore, isFocused]);
+  const onFocus = useFocusReturn(isFocused);
 
   return (
     <Provider store={pageStore}>
-      <Inert isInert={!isFocused} style={[styles.fill, !isFocused && styles.undrawn]}>
+      <Inert
+        isInert={!isFocused}
+        onFocus={onFocus}
+        style={[styles.fill, !isFocused && styles.undrawn]}
+      >
         {children}
       </Inert>
     </Provider>

@@ -36,6 +36,7 @@ export const PIECE_TRAITS = Object.keys(TRAIT_TESTS);
 const TEXTS_OF = {
   designer: piece => (piece.designer ? [piece.designer] : []),
   material: piece => (piece.material ? [piece.material] : []),
+  period: piece => (piece.period ? [piece.period] : []),
   stone: piece => piece.gemstones?.map(gemstone => gemstone.type) ?? [],
 };
 
@@ -90,7 +91,7 @@ const withChoices = (entries, choices) => {
 
 /**
  * The entries that pass every filter and match `query`.
- * `filters` is `{ category, location, collection, status, designer, material, stone, traits }`,
+ * `filters` is `{ category, location, collection, status, designer, material, period, stone, traits }`,
  * all optional.
  */
 export const findEntries = (entries, { query = '', filters = {}, labels, today }) => {

@@ -1,5 +1,6 @@
 import { LABEL_TYPES, pieceIdsOf } from '../records';
 import { PIECE_ORDERS, selectJewelryView, totalsOfEntries } from './inventory';
+import { withStatusOf } from './jewelryList';
 import { selectLooks } from './looks';
 import { selectTable } from './records';
 import { selectWear } from './wear';
@@ -21,12 +22,13 @@ const latestLooksOf = (state, pieces) =>
 
 /**
  * The `keys` of the records from which the list's own selectors give its first page, and its
- * `totals`. Null for a list so short that a launch may as well read it all.
+ * `totals`. Null for a collection so small that a launch may as well read it all.
  */
 export const firstPageNoteOf = (state, appVersion) => {
-  const { order } = selectJewelryView(state);
-  const entries = PIECE_ORDERS[order](state);
-  if (entries.length <= FIRST_PAGE_SIZE) return null;
+  const { order, status } = selectJewelryView(state);
+  const all = PIECE_ORDERS[order](state);
+  if (all.length <= FIRST_PAGE_SIZE) return null;
+  const entries = withStatusOf(all, status);
   const pieces = entries.slice(0, FIRST_PAGE_SIZE).map(({ piece }) => piece);
   const records = new Set([
     ...pieces,
@@ -36,11 +38,11 @@ export const firstPageNoteOf = (state, appVersion) => {
     ),
   ]);
   const keys = [...records].map(({ type, id }) => [type, id]);
-  return { appVersion, order, totals: totalsOfEntries(entries), keys };
+  return { appVersion, order, status, totals: totalsOfEntries(entries), keys };
 };
 
 /** Another version of the app may sort or total by other rules. */
 export const isFirstPageCurrent = ({ firstPage, local }, appVersion) =>
   firstPage.totals?.count > 0 &&
   firstPage.appVersion === appVersion &&
-  firstPage.order === selectJewelryView({ local }).order;
+  ['order', 'status'].every(key => firstPage[key] === selectJewelryView({ local })[key]);

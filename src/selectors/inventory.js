@@ -19,10 +19,13 @@ export const PIECE_ORDERS = {
   lastWorn: selectEntriesByLastWorn,
 };
 
-const FIRST_VIEW = { order: 'added', isGrid: false };
+const FIRST_VIEW = { order: 'added', isGrid: false, status: 'owned' };
 
-/** How the user last left the jewelry list on this device. */
-export const selectJewelryView = state => selectLocal(state, LOCAL_KEYS.jewelryView) ?? FIRST_VIEW;
+/** How the user last left the jewelry list on this device. A `status` of null is any status. */
+export const selectJewelryView = createSelector(
+  [state => selectLocal(state, LOCAL_KEYS.jewelryView)],
+  stored => ({ ...FIRST_VIEW, ...stored })
+);
 
 /**
  * What was paid for all these entries, and the appraised value of those with `valuedStatus`. Both
@@ -66,3 +69,4 @@ export const countLabels = (entries, labels) => {
 };
 
 export const selectLabelCounts = createSelector([selectEntries, selectLabels], countLabels);
+export * from './jewelryList';

@@ -3,19 +3,24 @@ import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { themedStyles, TYPE_SCALE } from '../globalStyles';
+import { isolateRightToLeft } from './isolateRightToLeft';
 
 const TONES = ['text', 'quiet', 'accent', 'good', 'bad', 'onAccent', 'onStrong'];
 
+const asDrawn = child => (typeof child === 'string' ? isolateRightToLeft(child) : child);
+
 /** All text. `lines` cuts it short with an ellipsis. */
 export const AppText = memo(
-  ({ variant = 'body', tone = 'text', lines, isCentered, style, ...props }) => {
+  ({ variant = 'body', tone = 'text', lines, isCentered, style, children, ...props }) => {
     const styles = useStyles();
     return (
       <Text
         numberOfLines={lines}
         style={[styles[variant], styles[tone], isCentered && styles.centered, style]}
         {...props}
-      />
+      >
+        {Array.isArray(children) ? children.map(asDrawn) : asDrawn(children)}
+      </Text>
     );
   }
 );
@@ -26,6 +31,7 @@ AppText.propTypes = {
   lines: PropTypes.number,
   isCentered: PropTypes.bool,
   style: PropTypes.any,
+  children: PropTypes.node,
 };
 
 const useStyles = themedStyles(colors => ({

@@ -4,6 +4,7 @@ import { Chip as PaperChip } from 'react-native-paper';
 
 import { CORNER_RADIUS, SMALL_TOUCH_SIZE, themedStyles, TYPE_SCALE } from '../globalStyles';
 import { Glyph } from './Glyph';
+import { isolateRightToLeft } from './isolateRightToLeft';
 import { memoWithHandlers } from './memoWithHandlers';
 import { usePress } from './usePress';
 import { useWebAria } from './useWebAria';
@@ -60,7 +61,7 @@ export const Chip = memoWithHandlers(
             onClear ? styles.beforeCross : hasMenu && styles.withCaret,
           ]}
         >
-          {title}
+          {isolateRightToLeft(title)}
           {hasMenu && !onClear && <Glyph name="menu-down" size={14} tone={tone} />}
         </PaperChip>
       </View>

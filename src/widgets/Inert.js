@@ -10,7 +10,7 @@ import { StyleSheet, View } from 'react-native';
 export const IsInertContext = createContext(() => false);
 
 /** While `isInert`, its content stays mounted but out of reach of touch, keyboard and screen reader. */
-export const Inert = ({ isInert, style = styles.fill, children }) => {
+export const Inert = ({ isInert, style = styles.fill, onFocus, children }) => {
   const isAncestorInert = use(IsInertContext);
   const isInertNow = useRef(isInert);
   useLayoutEffect(() => {
@@ -22,6 +22,7 @@ export const Inert = ({ isInert, style = styles.fill, children }) => {
     <View
       inert={isInert}
       aria-hidden={isInert}
+      onFocus={onFocus}
       collapsable={false}
       style={[style, isInert && styles.untouchable]}
     >
@@ -33,6 +34,7 @@ export const Inert = ({ isInert, style = styles.fill, children }) => {
 Inert.propTypes = {
   isInert: PropTypes.bool.isRequired,
   style: PropTypes.any,
+  onFocus: PropTypes.func,
   children: PropTypes.node,
 };
 

@@ -1,13 +1,28 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { Children, useEffect, useRef } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { AppText } from './AppText';
 
-/** Text that a screen reader reads again when it changes. Phones honour that only on a View. */
-export const LiveText = ({ frameStyle, ...props }) => (
-  <View aria-live="polite" collapsable={false} style={frameStyle}>
-    <AppText {...props} />
-  </View>
-);
+/**
+ * Text that a screen reader reads again when it changes. Android honours `aria-live` only on a View,
+ * and iOS not at all, so there the change is announced.
+ */
+export const LiveText = ({ frameStyle, children, ...props }) => {
+  const words = Children.toArray(children).join('');
+  const lastWords = useRef(words);
+  useEffect(() => {
+    if (Platform.OS === 'ios' && words !== lastWords.current) {
+      AccessibilityInfo.announceForAccessibility(words);
+    }
+    lastWords.current = words;
+  }, [words]);
 
-LiveText.propTypes = { frameStyle: PropTypes.any };
+  return (
+    <View aria-live="polite" collapsable={false} style={frameStyle}>
+      <AppText {...props}>{words}</AppText>
+    </View>
+  );
+};
+
+LiveText.propTypes = { frameStyle: PropTypes.any, children: PropTypes.node };

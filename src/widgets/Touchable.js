@@ -6,6 +6,9 @@ import { usePress } from './usePress';
 // iOS has no trait for a tab, and would read one as plain text.
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
+// Phones have no `aria-current`, and call such a control selected.
+const CURRENT = Platform.OS === 'web' ? 'aria-current' : 'aria-selected';
+
 /**
  * Anything that can be tapped. It dims while pressed, and calls `onPress` with no event. A double
  * tap counts once, unless the control `isRepeatable`, as a stepper is.
@@ -15,6 +18,7 @@ export const Touchable = ({
   label,
   isDisabled,
   isRepeatable,
+  'aria-current': isCurrent,
   onPress,
   onLongPress,
   style,
@@ -31,6 +35,7 @@ export const Touchable = ({
     <Pressable
       role={role === 'tab' ? TAB_ROLE : role}
       aria-label={label}
+      {...{ [CURRENT]: isCurrent }}
       disabled={isDisabled}
       onPress={press(onPress, isRepeatable)}
       onLongPress={press(onLongPress, true)}
@@ -46,6 +51,7 @@ Touchable.propTypes = {
   label: PropTypes.string,
   isDisabled: PropTypes.bool,
   isRepeatable: PropTypes.bool,
+  'aria-current': PropTypes.bool,
   onPress: PropTypes.func.isRequired,
   onLongPress: PropTypes.func,
   style: PropTypes.any,

@@ -44,13 +44,13 @@ const listed = () =>
 
 test('filters count their pieces, ticks add up across searches, and a new piece is in sight', async () => {
   await openApp({ records, today: TODAY });
-  await tap('More filters', 'Designer', /^Cartier 2$/);
+  await tap('Filters', 'Designer', /^Cartier 2$/);
   expect(listed()).toEqual(['Earrings', 'Ring']);
-  await tap('More filters', 'Stone', /^Diamond 1$/);
+  await tap('Filters', 'Stone', /^Diamond 1$/);
   expect(listed()).toEqual(['Ring']);
-  await tap('Clear filter Diamond', 'Clear filter Cartier', 'More filters', /^Overdue 1$/);
+  await tap('Clear filter Diamond', 'Clear filter Cartier', 'Filters', /^Overdue 1$/);
   expect(await control(/^Cuff.*overdue/i)).toBeOnTheScreen();
-  await tap('Clear filter Overdue', 'Location', /^Box 5$/, 'Status', 'Sold');
+  await tap('Clear filter Overdue', 'Location', /^Box 5$/, 'Status: Owned', /^Sold 2$/);
   expect(listed()).toEqual(['Locket', 'Watch']);
   await tap('Location', /^Box 5$/);
   expect(listed()).toEqual(['Chain', 'Cuff', 'Earrings', 'Pin', 'Ring']);
@@ -97,7 +97,10 @@ test('a check keeps its ticks over a restart, and ends with the pieces not seen'
 
 test('the reports say what their totals leave out, and keep her choices', async () => {
   await openApp({ records, today: TODAY });
-  expect(await text(/^7 pieces · \$1,600 paid \(3 unpriced, 1 foreign\)/)).toBeOnTheScreen();
+  await tap('Status: Owned', /^Any status/);
+  expect(
+    await text('7 pieces · $1,600 spent · leaves out 1 in another currency')
+  ).toBeOnTheScreen();
   await tap('Reports');
   expect(await text('Leaves out 1 in another currency.')).toBeOnTheScreen();
   await tap('All years', '2020', 'Month', 'Sold');

@@ -21,8 +21,8 @@ const listed = () =>
 test('filters combine and clear, a bulk delete has one Undo, and the view is remembered', async () => {
   const relaunch = await openApp({ records });
   await tap('Location', 'Box');
-  expect(await text('2 pieces · $900 paid (1 unpriced)')).toBeOnTheScreen();
-  await tap('More filters', 'Gifts');
+  expect(await text('2 pieces · $900 spent')).toBeOnTheScreen();
+  await tap('Filters', 'Gifts');
   expect(listed()).toEqual(['Pin']);
   await fill({ Search: 'cuff' });
   await tap('Clear filters');
@@ -44,6 +44,38 @@ test('filters combine and clear, a bulk delete has one Undo, and the view is rem
   expect(await control('Show as list')).toBeOnTheScreen();
   await tap('Sort');
   expect(await control('Price')).toBeSelected();
+});
+
+test('the list opens on Owned without money, leads on to the rest, and remembers a status', async () => {
+  const sold = aPiece('sold', {
+    name: 'Sold ring',
+    createdAt: 9,
+    status: 'sold',
+    purchasePrice: 5000,
+  });
+  const relaunch = await openApp({ records: [...records, sold] });
+  const rings = () =>
+    rows()
+      .queryAllByText(/ring$/i)
+      .map(name => name.props.children);
+  expect(rings()).toEqual(['Ring']);
+  expect(screen.queryByText(/\$/)).toBeNull();
+  await fill({ Search: 'ring' });
+  expect(rings()).toEqual(['Ring', 'Sold ring']);
+  await fill({ Search: 'cuvf' });
+  expect(await text('Showing 1 piece for “cuff”')).toBeOnTheScreen();
+  await tap('Clear search', '1 piece that you no longer have');
+  expect(rings()).toEqual(['Sold ring']);
+
+  await tap('Back', 'Status: Owned', /^Sold 1$/, 'Sort', 'Price');
+  await relaunch();
+  expect(await text('1 piece · $50 spent')).toBeOnTheScreen();
+  expect(await control(/^Sold ring.*\$50 paid/)).toBeOnTheScreen();
+  await tap('Add jewelry');
+  await fill({ Name: 'New ring' });
+  await tap('Save');
+  await control('Status: Owned');
+  expect(rings()).toEqual(['Ring', 'New ring']);
 });
 
 test('a sale before the purchase asks, shows its gain, and clears when owned again', async () => {

@@ -9,7 +9,7 @@ test('a piece named in the photo queue ends a search that would hide it', async 
   await openApp({ records });
   await fill({ Search: 'ring' });
   phone.nextPhoto();
-  await tap('Add from photos', 'Take a photo');
+  await tap('List actions', 'Add from photos', 'Take a photo');
   await fill({ Name: 'Tiara' });
   await tap('Save and next', 'Done');
   expect(await control(/^Tiara/)).toBeOnTheScreen();

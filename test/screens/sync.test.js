@@ -33,6 +33,12 @@ const syncOtherPhone = async (...records) => {
   return other;
 };
 
+const expectSynced = async () => {
+  await tap('More', 'Sync');
+  await text(DONE);
+  await tap('Back', 'Jewelry');
+};
+
 const openWithConflict = async () => {
   const other = await syncOtherPhone(aPiece('ring', { ...RING, purchasePrice: 30000 }));
   const relaunch = await openApp({
@@ -48,14 +54,14 @@ test('acceptance check 12, offline editing: an edit shows on this device’s ret
   const other = await syncOtherPhone(aPiece('ring', { name: 'Ruby ring' }));
   await openApp();
   await text('Ruby ring');
-  await control(`Sync status: ${DONE}`);
+  await expectSynced();
 
   await other.put(aPiece('ring', { name: 'Garnet ring' }));
   await other.sync();
   act(phone.leave);
   act(phone.comeBack);
   expect(await text('Garnet ring')).toBeOnTheScreen();
-  await control(`Sync status: ${DONE}`);
+  await expectSynced();
 });
 
 test('signed out it says so, and after signing in it shows when it last synced', async () => {
@@ -96,7 +102,8 @@ test('a conflict copy still shows with sync off, and Dismiss asks first', async 
   await tap('Dismiss', 'Dismiss');
   await waitFor(() => expect(screen.queryByText('$250')).toBeNull());
   await tap('Back');
-  expect(await control(`Sync status: ${SIGNED_OUT}`)).toBeOnTheScreen();
+  await control('Sort');
+  expect(screen.queryByLabelText(/^Sync status/)).toBeNull();
 });
 
 test('with another phone in yen, nothing is added until she has chosen a currency', async () => {
@@ -121,7 +128,7 @@ test('with another phone in yen, nothing is added until she has chosen a currenc
 
 test('an amount in an open form stays in dollars when her other phone makes the collection yen', async () => {
   await openApp({ records: [aPiece('ring', { ...RING, purchasePrice: 25000 })] });
-  await control(/^Sync status/);
+  await expectSynced();
   await tap(/Ruby ring/, 'Edit');
   await fill({ Price: '260' });
   const other = await syncOtherPhone(currencySetting('JPY'), aPiece('pin', { purchasePrice: 100 }));
@@ -135,7 +142,8 @@ test('an amount in an open form stays in dollars when her other phone makes the 
 
 test('a changed account gets nothing until she agrees', async () => {
   await openApp({ records: [aPiece('ring')] });
-  await tap(`Sync status: ${DONE}`);
+  await tap('More', 'Sync');
+  await text(DONE);
   const fileCount = () => (IS_IOS ? iCloud.files.size : google.drive.files.length);
   iCloud.files.clear();
   google.drive.files = [];

@@ -4,6 +4,7 @@ import { RestorePage } from './RestorePage';
 
 export * from './MakeBackupRow';
 export * from './BackupRows';
+export { useBackupChooser } from './useBackupChooser';
 
 export const BACKUP_PAGES = {
   [ROUTES.damage]: DamagePage,

@@ -6,7 +6,7 @@ import { useStore } from 'react-redux';
 import { STATUSES } from '../../records';
 import {
   countTexts,
-  findEntries,
+  listEntries,
   PIECE_TRAITS,
   selectEntries,
   selectLabels,
@@ -15,6 +15,37 @@ import {
 import { foldText } from '../../utilities';
 import { Chip, ChipRow, useDialogs } from '../../widgets';
 import { FilterChip, useFilter, useLabelFilter } from '../shared';
+
+// These are offered even where no piece has them.
+const USUAL_STATUSES = ['owned', 'sold', 'given'];
+
+const holdsOwned = status => !status || status === 'owned';
+
+/** This filter always says what it shows, and clearing it returns to Owned. */
+const useStatusFilter = (status, onChange, entriesOf) => {
+  const { t } = useTranslation('jewelry');
+  const { menu } = useDialogs();
+  const title = t('fields:labels.status');
+  const nameOf = value =>
+    STATUSES.includes(value)
+      ? t(`fields:choices.status.${value}`)
+      : t(`statuses.${value ?? 'any'}`);
+  const ask = () =>
+    menu(
+      title,
+      [...STATUSES, undefined]
+        .map(value => ({
+          isUsual: !value || USUAL_STATUSES.includes(value),
+          label: nameOf(value),
+          count: entriesOf(value).length,
+          isSelected: value === (status ?? undefined),
+          onPress: () => onChange(value),
+        }))
+        .filter(({ isUsual, count, isSelected }) => isUsual || count > 0 || isSelected)
+    );
+  const clear = status === 'owned' ? undefined : () => onChange('owned');
+  return { title, chosenLabel: nameOf(status), ask, clear };
+};
 
 const useTextFilter = (key, text, onChange, entriesOf) => {
   const { t } = useTranslation('jewelry');
@@ -34,7 +65,7 @@ const useTextFilter = (key, text, onChange, entriesOf) => {
 };
 
 /**
- * The chips that narrow the list. The rarer filters wait behind "More" until they are in use. Each
+ * The chips that narrow the list. The rarer filters wait behind "Filters" until they are in use. Each
  * choice is counted among the pieces that the other filters leave.
  */
 export const JewelryFilters = memo(({ filters, onChange }) => {
@@ -44,11 +75,14 @@ export const JewelryFilters = memo(({ filters, onChange }) => {
   const { traits } = filters;
   const entriesWith = change => {
     const state = store.getState();
-    return findEntries(selectEntries(state), {
-      filters: { ...filters, ...change },
-      labels: selectLabels(state),
-      today: selectToday(state),
-    });
+    return listEntries(
+      selectEntries(state),
+      { query: '', filters: { ...filters, ...change } },
+      {
+        labels: selectLabels(state),
+        today: selectToday(state),
+      }
+    ).entries;
   };
   const bind = key => [
     key,
@@ -56,30 +90,32 @@ export const JewelryFilters = memo(({ filters, onChange }) => {
     value => onChange({ [key]: value }),
     () => entriesWith({ [key]: undefined }),
   ];
-  const statusName = value => t(`fields:choices.status.${value}`);
 
   const category = useLabelFilter(...bind('category'));
   // A location holds only owned pieces, so it and any other status replace each other.
-  const statusAtLocation = filters.status === 'owned' ? 'owned' : undefined;
+  const atLocation = holdsOwned(filters.status) ? {} : { status: 'owned' };
+  const withStatus = value => ({
+    status: value,
+    ...(!holdsOwned(value) && { location: undefined }),
+  });
   const location = useLabelFilter(
     'location',
     filters.location,
-    value => onChange({ location: value, ...(value && { status: statusAtLocation }) }),
-    () => entriesWith({ location: undefined, status: statusAtLocation })
+    value => onChange({ location: value, ...(value && atLocation) }),
+    () => entriesWith({ location: undefined, ...atLocation })
   );
-  const status = useFilter({
-    title: t('fields:labels.status'),
-    anyLabel: t('anyStatus'),
-    value: filters.status,
-    chosenLabel: filters.status && statusName(filters.status),
-    optionsOf: () => STATUSES.map(value => ({ value, label: statusName(value) })),
-    onChange: value =>
-      onChange({ status: value, ...(value && value !== 'owned' && { location: undefined }) }),
-  });
+  const status = useStatusFilter(
+    filters.status,
+    value => onChange(withStatus(value)),
+    value => entriesWith(withStatus(value))
+  );
+  const period = useTextFilter(...bind('period'));
+  const hasPeriods = () => selectEntries(store.getState()).some(({ piece }) => piece.period);
   const rarer = [
     useTextFilter(...bind('designer')),
     useTextFilter(...bind('material')),
     useTextFilter(...bind('stone')),
+    period,
     useLabelFilter(...bind('collection')),
   ];
 
@@ -88,12 +124,14 @@ export const JewelryFilters = memo(({ filters, onChange }) => {
       traits: traits.includes(trait) ? traits.filter(other => other !== trait) : [...traits, trait],
     });
   const openMore = () =>
-    menu(t('moreFilters'), [
-      ...rarer.map(({ title, chosenLabel, ask }) => ({
-        label: title,
-        detail: chosenLabel,
-        onPress: ask,
-      })),
+    menu(t('filters'), [
+      ...rarer
+        .filter(filter => filter !== period || hasPeriods())
+        .map(({ title, chosenLabel, ask }) => ({
+          label: title,
+          detail: chosenLabel,
+          onPress: ask,
+        })),
       ...PIECE_TRAITS.map(trait => ({
         label: t(`traits.${trait}`),
         detail: trait === 'out' ? t('outHint') : undefined,
@@ -105,10 +143,10 @@ export const JewelryFilters = memo(({ filters, onChange }) => {
 
   return (
     <ChipRow>
+      <FilterChip filter={status} />
       <FilterChip filter={category} />
       <FilterChip filter={location} />
-      <FilterChip filter={status} />
-      <Chip hasMenu title={t('more')} label={t('moreFilters')} onPress={openMore} />
+      <Chip title={t('filters')} onPress={openMore} />
       {rarer.map(
         filter => !!filter.chosenLabel && <FilterChip key={filter.title} filter={filter} />
       )}

@@ -2,72 +2,71 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { memo, useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
 import { useGridColumns } from '../../hooks';
-import { PIECE_ORDERS } from '../../selectors';
-import { IconAction, RowList, SearchField, useDialogs } from '../../widgets';
+import { NOT_OWNED } from '../../selectors';
+import { ActionButton, EmptyState, RowList, SearchField } from '../../widgets';
 import { LocationCheckLink } from '../locationCheck';
 import { WaitingPhotosLine } from '../photoQueue';
 import { ROUTES } from '../routes';
-import { NoMatches, PieceTile } from '../shared';
+import { NoMatches } from '../shared';
 import { JewelryFilters } from './JewelryFilters';
 import { JewelryRow } from './JewelryRow';
 import { TotalsLine } from './TotalsLine';
+import { useRowFigure } from './useRowFigure';
+
+// As one constant element, it is not rendered again at each keystroke.
+const WAITING_PHOTOS = <WaitingPhotosLine />;
 
 /** The search, filters and rows of a `list` from `useJewelryList`. Every render measures the rows. */
 export const JewelryList = memo(({ list, selected, onToggle }) => {
   const { t } = useTranslation('jewelry');
   const navigation = useNavigation();
-  const { menu } = useDialogs();
   const gridColumns = useGridColumns();
   const rowList = useRef();
   useScrollToTop(rowList);
 
-  const { entries, filters, query, order, isGrid } = list;
+  const { entries, filters, query, order, isGrid, labels, today, notOwnedCount } = list;
   const { locationId } = list.filteredLabels;
+  const isNarrowed = list.isFiltered || !!query.trim();
+  const figureOf = useRowFigure(order, filters.traits);
   const openPiece = useCallback(id => navigation.push(ROUTES.piece, { id }), [navigation]);
-  const openOrders = () =>
-    menu(
-      t('sortBy'),
-      Object.keys(PIECE_ORDERS).map(key => ({
-        label: t(`orders.${key}`),
-        isSelected: key === order,
-        onPress: () => list.changeView({ order: key }),
-      }))
-    );
+  const openNotOwned = () =>
+    navigation.push(ROUTES.pieceList, { filters: { ...filters, status: NOT_OWNED } });
 
-  const renderRow = ({ item, index }) => {
-    const props = {
-      isChecked: selected?.has(item.id),
-      onPress: selected ? onToggle : openPiece,
-      onLongPress: onToggle,
-    };
-    return isGrid ? (
-      <PieceTile {...props} piece={item.piece} />
-    ) : (
-      <JewelryRow {...props} entry={item} index={index} order={order} />
-    );
-  };
+  const renderRow = ({ item, index }) => (
+    <JewelryRow
+      piece={item.piece}
+      index={index % 2}
+      isTile={isGrid}
+      location={labels.location.byId.get(item.locationId)?.name}
+      today={today}
+      // The checkbox takes the figure's room.
+      {...(!selected && figureOf(item))}
+      isChecked={selected?.has(item.id)}
+      onPress={selected ? onToggle : openPiece}
+      onLongPress={onToggle}
+    />
+  );
 
   return (
     <RowList
       ref={rowList}
       pinned={
-        <View style={styles.searchLine}>
-          <View style={styles.search}>
-            <SearchField placeholder={t('searchHint')} value={query} onChange={list.setQuery} />
-          </View>
-          <IconAction icon="sort" label={t('sort')} onPress={openOrders} />
-        </View>
+        <SearchField
+          placeholder={t('searchAmong', { count: list.countWithStatus })}
+          value={query}
+          onChange={list.setQuery}
+        />
       }
       controls={
         <>
-          {!selected && <WaitingPhotosLine />}
           <JewelryFilters filters={filters} onChange={list.changeFilters} />
-          {entries.length > 0 && <TotalsLine entries={entries} status={filters.status} />}
+          {isNarrowed && entries.length > 0 && <TotalsLine list={list} />}
           {!!locationId && !selected && <LocationCheckLink locationId={locationId} />}
+          {!selected && WAITING_PHOTOS}
         </>
       }
       rows={entries}
@@ -75,7 +74,24 @@ export const JewelryList = memo(({ list, selected, onToggle }) => {
       renderRow={renderRow}
       resetKey={JSON.stringify([query, filters, order])}
       revealId={list.addedId}
-      empty={<NoMatches onClear={list.clearFilters} />}
+      empty={
+        isNarrowed ? (
+          <NoMatches onClear={list.clearFilters} />
+        ) : (
+          <EmptyState icon="diamond-stone" title={t('noneOwned')} message={t('noneOwnedHint')} />
+        )
+      }
+      footer={
+        notOwnedCount > 0 &&
+        !selected && (
+          <ActionButton
+            variant="plain"
+            title={t('notOwned', { count: notOwnedCount })}
+            onPress={openNotOwned}
+            style={styles.lastRow}
+          />
+        )
+      }
     />
   );
 });
@@ -86,7 +102,4 @@ JewelryList.propTypes = {
   onToggle: PropTypes.func.isRequired,
 };
 
-const styles = StyleSheet.create({
-  searchLine: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACE.medium },
-  search: { flex: 1, marginRight: SPACE.small },
-});
+const styles = StyleSheet.create({ lastRow: { margin: SPACE.medium } });

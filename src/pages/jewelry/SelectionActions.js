@@ -3,13 +3,13 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 
-import { RecordActions } from '../../actions';
+import { RecordActions, TravelActions } from '../../actions';
 import { useEditGuard, useTask } from '../../hooks';
 import { isOwned, openStayOf } from '../../records';
 import { selectRecord } from '../../selectors';
 import { ActionButton, ButtonRow, useBackButton, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
-import { useMeantFor, useSetLabel } from '../shared';
+import { useDeleteHint, useMeantFor, useSetLabel } from '../shared';
 
 const idsOf = pieces => pieces.map(({ id }) => id);
 
@@ -22,8 +22,10 @@ export const SelectionActions = ({ pieces, onDone }) => {
   const { run } = useTask();
   const setLabel = useSetLabel();
   const setMeantFor = useMeantFor();
+  const deleteHintOf = useDeleteHint();
   const guard = useEditGuard();
   const count = pieces.length;
+  const name = pieces[0]?.name;
   const owned = pieces.filter(isOwned);
   useBackButton(onDone, useIsFocused());
 
@@ -31,15 +33,20 @@ export const SelectionActions = ({ pieces, onDone }) => {
 
   const remove = guard(async () => {
     const isSure = await confirm({
-      title: t('selection.deleteQuestion', { count }),
-      message: t('deleteHint', { count }),
+      title: t('selection.deleteQuestion', { count, name }),
+      message: deleteHintOf(idsOf(pieces)),
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
     if (!isSure) return;
-    const notice = t('selection.deleted', { count });
+    const notice = t('selection.deleted', { count, name });
     const { isDone } = await run(RecordActions.remove('jewelry', idsOf(pieces)), { notice });
     if (isDone) onDone();
+  });
+
+  const addToTravelList = guard(async () => {
+    const notice = t('lists:travel.added', { count: owned.length, name: owned[0].name });
+    if ((await run(TravelActions.add(idsOf(owned)), { notice })).isDone) onDone();
   });
 
   // The selection stays if the user backs out of the form, and ends if the form is saved.
@@ -66,6 +73,11 @@ export const SelectionActions = ({ pieces, onDone }) => {
   const openMenu = () => {
     const atHome = owned.filter(piece => !openStayOf(piece));
     menu(t('common:pieces', { count }), [
+      rowFor(owned, {
+        label: t('lists:travel.putOn'),
+        icon: 'bag-suitcase-outline',
+        onPress: addToTravelList,
+      }),
       { label: t('selection.category'), icon: 'shape-outline', onPress: () => label('category') },
       {
         label: t('selection.collection'),
@@ -73,7 +85,7 @@ export const SelectionActions = ({ pieces, onDone }) => {
         onPress: () => label('collection'),
       },
       rowFor(atHome, {
-        label: t('selection.sendOut'),
+        label: t('piece:stay.sendOut'),
         icon: 'account-arrow-right-outline',
         onPress: () => openForm(ROUTES.stayForm, atHome),
       }),

@@ -1,42 +1,42 @@
 import PropTypes from 'prop-types';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
 import { useAreAmountsHidden, useMoney } from '../../hooks';
-import { selectFirstPageTotals, totalsOfEntries } from '../../selectors';
+import { totalsOfEntries } from '../../selectors';
 import { joinParts } from '../../utilities';
 import { LiveText } from '../../widgets';
-import { describeGaps } from '../shared';
 
-/** Totals of what is shown. Only owned pieces count as appraised, unless one status is shown. */
-export const TotalsLine = memo(({ entries, status }) => {
+/**
+ * The list's one total: what was spent, or the appraised value where the user is looking at that.
+ * Only owned pieces count as appraised, unless one other status is shown.
+ */
+const totalOf = ({ entries, filters: { status, traits }, order, firstPageTotals }) => {
+  const totals = firstPageTotals ?? totalsOfEntries(entries, status ?? undefined);
+  const isAboutValue = order === 'value' || traits.includes('staleAppraisal');
+  if (isAboutValue && totals.unappraised < totals.valued) {
+    const key = totals.valued < totals.count ? 'ownedAppraised' : 'appraised';
+    return { key, amount: totals.appraised, foreign: totals.foreignValues };
+  }
+  const isKnown = totals.unpriced < totals.count;
+  return isKnown && { key: 'spent', amount: totals.paid, foreign: totals.foreignPrices };
+};
+
+/** How many pieces a search or a filter leaves. Only a filter brings a total too. */
+export const TotalsLine = ({ list }) => {
   const { t } = useTranslation('jewelry');
   const money = useMoney();
-  const isHidden = useAreAmountsHidden();
-  const { count, valued, ...totals } =
-    useSelector(selectFirstPageTotals) ?? totalsOfEntries(entries, status);
-  const part = (key, amount, counts) => {
-    const total = t(`totals.${key}`, { amount: money(amount) });
-    const gaps = describeGaps(counts, 'jewelry:totals.gaps');
-    return gaps ? t('totals.withGaps', { total, gaps }) : total;
-  };
-
-  const paid =
-    totals.unpriced < count &&
-    part('paid', totals.paid, { noPrice: totals.unpriced, foreign: totals.foreignPrices });
-  const appraised =
-    totals.unappraised < valued &&
-    part(valued < count ? 'ownedAppraised' : 'appraised', totals.appraised, {
-      noAppraisal: totals.unappraised,
-      foreign: totals.foreignValues,
-    });
+  const total = !useAreAmountsHidden() && list.isFiltered && totalOf(list);
+  const count = list.firstPageTotals?.count ?? list.entries.length;
+  const words = list.correctedQuery;
   return (
     <LiveText variant="small" tone="quiet">
-      {joinParts(t('common:pieces', { count }), !isHidden && paid)}
-      {!isHidden && appraised && `\n${appraised}`}
+      {joinParts(
+        t(words ? 'corrected' : 'common:pieces', { count, words }),
+        total && t(`totals.${total.key}`, { amount: money(total.amount) }),
+        total?.foreign > 0 && t('totals.foreign', { count: total.foreign })
+      )}
     </LiveText>
   );
-});
+};
 
-TotalsLine.propTypes = { entries: PropTypes.array.isRequired, status: PropTypes.string };
+TotalsLine.propTypes = { list: PropTypes.object.isRequired };

@@ -1,63 +1,93 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { SettingActions } from '../../actions';
 import { useOnSaved, useTask } from '../../hooks';
 import { LABEL_TYPES, labelKeyOf } from '../../records';
 import {
-  findEntries,
+  listEntries,
+  NO_LABEL,
   PIECE_ORDERS,
-  searchThatShows,
-  selectIsOpening,
+  searchThatReveals,
+  selectFirstPageTotals,
   selectJewelryView,
   selectLabels,
   selectToday,
+  withStatusOf,
 } from '../../selectors';
 
 const NO_FILTERS = { traits: [] };
 
+/** Whether a filter other than Owned is on. A label that has been deleted no longer filters. */
+const hasOtherFilter = ({ traits, status, ...choices }, labels) =>
+  status !== 'owned' ||
+  traits.length > 0 ||
+  Object.entries(choices).some(([key, value]) =>
+    LABEL_TYPES.includes(key) && value !== NO_LABEL ? labels[key].byId.has(value) : !!value
+  );
+
 /**
- * What the jewelry list shows. The order and view are remembered across launches. The search and
- * filters are not, and any of them that would hide a newly added piece is cleared.
+ * What the jewelry list shows. The order and view are remembered across launches, and so is a status
+ * that the user chooses, unless the list opened with `firstFilters` of its own. Any part of the search
+ * that would hide a newly added piece is cleared.
  */
 export const useJewelryList = firstFilters => {
   const { run } = useTask();
-  const rememberedView = useSelector(selectJewelryView);
-  const [view, setView] = useState(rememberedView);
-  const [search, setSearch] = useState({ query: '', filters: { ...NO_FILTERS, ...firstFilters } });
-  const [addedId, setAddedId] = useState();
+  const store = useStore();
+  const [view, setView] = useState(() => selectJewelryView(store.getState()));
+  const [search, setSearch] = useState({
+    query: '',
+    filters: { ...NO_FILTERS, ...(firstFilters ?? { status: view.status }) },
+  });
 
   const all = useSelector(PIECE_ORDERS[view.order]);
   const labels = useSelector(selectLabels);
   const today = useSelector(selectToday);
-  const isOpening = useSelector(selectIsOpening);
+  const firstPageTotals = useSelector(selectFirstPageTotals);
 
   useOnSaved('jewelry', ({ addedIds }, state) => {
     if (addedIds.size === 0) return;
     const added = PIECE_ORDERS[view.order](state).filter(({ id }) => addedIds.has(id));
     const context = { labels: selectLabels(state), today: selectToday(state) };
-    setSearch(current => searchThatShows(added, current, context));
-    setAddedId(added[0]?.id);
+    if (added.length > 0) setSearch(current => searchThatReveals(added, current, context));
   });
 
+  const hasOwnFilters = !!firstFilters;
+  const remember = useCallback(
+    change => run(SettingActions.rememberJewelryView(change), { mayOverlap: true }),
+    [run]
+  );
+  const changeView = useCallback(
+    change => {
+      setView(now => ({ ...now, ...change }));
+      remember(change);
+    },
+    [remember]
+  );
   const setQuery = useCallback(query => setSearch(now => ({ ...now, query })), []);
   const changeFilters = useCallback(
-    change => setSearch(now => ({ ...now, filters: { ...now.filters, ...change } })),
-    []
+    change => {
+      setSearch(now => ({ ...now, filters: { ...now.filters, ...change } }));
+      if ('status' in change && !hasOwnFilters) remember({ status: change.status ?? null });
+    },
+    [hasOwnFilters, remember]
   );
+
   // A search typed while the app is opening is applied once every piece has been read.
-  const entries = useMemo(
-    () => (isOpening ? all : findEntries(all, { ...search, labels, today })),
-    [isOpening, all, search, labels, today]
+  const found = useMemo(
+    () => (firstPageTotals ? { entries: all } : listEntries(all, search, { labels, today })),
+    [firstPageTotals, all, search, labels, today]
   );
 
   return useMemo(
     () => ({
-      ...view,
+      order: view.order,
+      isGrid: view.isGrid,
       ...search,
-      all,
-      entries,
-      addedId,
+      ...found,
+      ...{ all, labels, today, firstPageTotals },
+      countWithStatus: firstPageTotals?.count ?? withStatusOf(all, search.filters.status).length,
+      isFiltered: hasOtherFilter(search.filters, labels),
       /** The labels that the list is filtered by, as the fields of a piece. */
       filteredLabels: Object.fromEntries(
         LABEL_TYPES.filter(type => labels[type].byId.has(search.filters[type])).map(type => [
@@ -65,14 +95,12 @@ export const useJewelryList = firstFilters => {
           labels[type].byId.get(search.filters[type]).id,
         ])
       ),
-      setQuery,
-      changeFilters,
-      clearFilters: () => setSearch({ query: '', filters: NO_FILTERS }),
-      changeView: change => {
-        setView({ ...view, ...change });
-        run(SettingActions.rememberJewelryView({ ...view, ...change }), { mayOverlap: true });
+      ...{ setQuery, changeFilters, changeView },
+      clearFilters: () => {
+        setSearch({ query: '', filters: NO_FILTERS });
+        changeFilters({ status: 'owned' });
       },
     }),
-    [view, search, all, entries, addedId, labels, setQuery, changeFilters, run]
+    [view, search, found, all, labels, today, firstPageTotals, setQuery, changeFilters, changeView]
   );
 };

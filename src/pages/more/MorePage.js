@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { DeviceActions } from '../../actions';
 import { LABEL_TYPES } from '../../records';
-import { selectRecentlyDeleted } from '../../selectors';
+import { selectConflicts, selectRecentlyDeleted } from '../../selectors';
 import { AppText, MenuRow, ScrollBody, SectionCard } from '../../widgets';
 import { BackupRows } from '../backup';
 import { SheetRows } from '../csv';
@@ -25,6 +25,7 @@ export const MorePage = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const deletedCount = useSelector(selectRecentlyDeleted).length;
+  const conflictCount = useSelector(state => selectConflicts(state).length);
 
   const link = (icon, title, route, { params, value } = {}) => (
     <MenuRow
@@ -57,7 +58,9 @@ export const MorePage = () => {
         <SectionCard title={t('sections.app')}>
           {link('lock-outline', t('security'), ROUTES.security)}
           <HideAmountsRow />
-          {link('cloud-outline', t('sync'), ROUTES.sync)}
+          {link('cloud-outline', t('sync'), ROUTES.sync, {
+            value: conflictCount > 0 ? t('toReview', { count: conflictCount }) : undefined,
+          })}
           {link('card-account-details-star-outline', t('subscription'), ROUTES.subscription)}
         </SectionCard>
         <SectionCard title={t('sections.support')}>

@@ -16,6 +16,7 @@ export * from './piecePicker';
 export * from './pieces/pieceDisplay';
 export * from './pieces/PieceRow';
 export * from './pieces/PieceTile';
+export * from './pieces/useDeleteHint';
 export * from './pieces/useMeantFor';
 export * from './pieces/usePlaceOf';
 export * from './pieces/useSetLabel';

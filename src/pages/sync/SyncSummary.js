@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { SPACE } from '../../globalStyles';
 import { formatInstant } from '../../localization';
 import { selectHasUnsentChanges, selectLastSyncedAt, selectSyncReport } from '../../selectors';
-import { AppText, Glyph, SectionCard } from '../../widgets';
+import { AppText, Glyph, LiveText, SectionCard } from '../../widgets';
 import { useSyncStatus } from './useSyncStatus';
 
 /** The status, what the user can do about it, and when sync last finished. */
@@ -32,11 +32,11 @@ export const SyncSummary = () => {
     <SectionCard
       isPadded
       header={
-        <View aria-live="polite" style={styles.header}>
+        <View style={styles.header}>
           <Glyph name={icon} size={28} tone={phase === 'done' ? 'good' : tone} />
-          <AppText variant="name" style={styles.words}>
+          <LiveText variant="name" frameStyle={styles.words}>
             {words}
-          </AppText>
+          </LiveText>
         </View>
       }
     >

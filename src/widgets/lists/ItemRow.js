@@ -9,6 +9,7 @@ import { Touchable } from '../Touchable';
 import { checkboxRole, CheckMark } from './CheckMark';
 import { Tag } from './Tag';
 
+const SMALL_PICTURE_SIZE = 52;
 const LONGEST_LEADING_PART = 24;
 
 const joinKeepingLast = parts => {
@@ -52,7 +53,11 @@ export const ItemRow = ({
       >
         {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
         {picture && (
-          <Photo name={picture.name} icon={picture.icon} side={isInCard ? 52 : THUMBNAIL_SIZE} />
+          <Photo
+            name={picture.name}
+            icon={picture.icon}
+            side={isInCard || accessory ? SMALL_PICTURE_SIZE : THUMBNAIL_SIZE}
+          />
         )}
         <View style={styles.words}>
           <AppText variant="name" lines={2}>

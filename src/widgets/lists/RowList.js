@@ -46,7 +46,7 @@ const reveal = (list, index) => {
 
 /**
  * The frame of every list page: `pinned` controls stay put, `controls` scroll away, and the rows
- * below are virtual. Rows need an `id`, and a `kind` where they differ in shape; `rowHeight` is an
+ * below are virtual, up to a `footer`. Rows need an `id`, and a `kind` where they differ in shape; `rowHeight` is an
  * estimate. The list returns to its top when `resetKey` changes, keeps its place when `columns`
  * does, and brings a row into sight when `revealId` does.
  */
@@ -57,6 +57,7 @@ export const RowList = ({
   rows,
   renderRow,
   empty,
+  footer,
   resetKey,
   revealId,
   columns = 1,
@@ -65,7 +66,7 @@ export const RowList = ({
   const list = useRef();
   const revealed = useRowToReveal(rows, revealId);
   const firstIndex = usePlaceAcrossColumns(list, columns);
-  const gradualRows = useGradualRows(rows, {
+  const { room, ...gradualRows } = useGradualRows(rows, {
     resetKey,
     heightPerItem: rowHeight / columns,
     isWhole: revealed.rows === rows && revealed.index > 0,
@@ -91,6 +92,12 @@ export const RowList = ({
         ref={list}
         testID="rows"
         {...gradualRows}
+        ListFooterComponent={
+          <>
+            {room}
+            {footer}
+          </>
+        }
         initialScrollIndex={firstIndex}
         maxItemsInRecyclePool={SPARE_ROWS * columns}
         overrideProps={firstDraw}
@@ -122,6 +129,7 @@ RowList.propTypes = {
   rows: PropTypes.array.isRequired,
   renderRow: PropTypes.func.isRequired,
   empty: PropTypes.element,
+  footer: PropTypes.node,
   resetKey: PropTypes.any,
   revealId: PropTypes.string,
   columns: PropTypes.number,
@@ -132,7 +140,7 @@ const paddingBottom = ADD_BUTTON_SIZE + SPACE.large * 2;
 
 const styles = StyleSheet.create({
   pinned: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingTop: SPACE.regular },
-  controls: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingVertical: SPACE.small },
+  controls: { gap: SPACE.small, paddingHorizontal: SPACE.large, paddingVertical: SPACE.small },
   gap: { height: SPACE.medium },
   content: { paddingBottom },
   // Tiles have a small margin of their own.

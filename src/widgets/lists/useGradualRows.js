@@ -12,7 +12,7 @@ const REST_AFTER_MS = 600;
  * Props for FlashList, which works out a place for every row and draws those near its window. A
  * list starts with its first rows, and gets the rest on a scroll or a pause in typing, or at once
  * if `isWhole`. Scrolling raises the draw distance in steps, as one large step would stall a frame.
- * It starts over when `resetKey` changes.
+ * `room` goes below the rows. It starts over when `resetKey` changes.
  */
 export const useGradualRows = (rows, { resetKey, heightPerItem, isWhole }) => {
   const [stage, setStage] = useState({ resetKey, reach: 0 });
@@ -38,5 +38,5 @@ export const useGradualRows = (rows, { resetKey, heightPerItem, isWhole }) => {
   // Room for the rest, so that a jump far down is not cut short.
   const room =
     deferredCount > 0 ? <View style={{ height: deferredCount * heightPerItem }} /> : null;
-  return { data, drawDistance: reach, onScroll, ListFooterComponent: room };
+  return { data, drawDistance: reach, onScroll, room };
 };

@@ -91,7 +91,6 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
           tone={(option.isDestructive && 'bad') || (option.isSelected && 'accent') || undefined}
           endIcon={option.isSelected ? 'check' : undefined}
           aria-current={option.isSelected}
-          accessibilityState={{ selected: option.isSelected }}
           onPress={() => onAnswer(option.value)}
         />
       ))}

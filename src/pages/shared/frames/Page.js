@@ -7,7 +7,7 @@ import { ADD_BUTTON_SIZE, SPACE, TAB_BAR_HEIGHT } from '../../../globalStyles';
 import { IconAction, NoticeClearanceContext, PageFrame } from '../../../widgets';
 
 /**
- * Inside the tabs, the element at the end of every header. Elsewhere it is null, and pages get a
+ * Inside the tabs, the element that every header has beside its own actions. Elsewhere it is null, and pages get a
  * back arrow.
  */
 export const TabHeaderContext = createContext(null);
@@ -16,12 +16,12 @@ export const TabHeaderContext = createContext(null);
 export const Page = ({ leading, actions, footer, hasAddButton, ...props }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tabHeaderEnd = use(TabHeaderContext);
+  const tabHeaderAction = use(TabHeaderContext);
   const setNoticeClearance = use(NoticeClearanceContext);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const clearance =
-    (tabHeaderEnd ? TAB_BAR_HEIGHT : 0) +
+    (tabHeaderAction ? TAB_BAR_HEIGHT : 0) +
     (footer ? footerHeight : 0) +
     (hasAddButton ? ADD_BUTTON_SIZE + SPACE.large : 0);
   useFocusEffect(useCallback(() => setNoticeClearance(clearance), [setNoticeClearance, clearance]));
@@ -30,10 +30,10 @@ export const Page = ({ leading, actions, footer, hasAddButton, ...props }) => {
     <PageFrame
       footer={footer}
       onFooterHeight={setFooterHeight}
-      isAboveTabs={!!tabHeaderEnd}
+      isAboveTabs={!!tabHeaderAction}
       leading={
         leading ??
-        (!tabHeaderEnd && (
+        (!tabHeaderAction && (
           <IconAction
             isRepeatable
             icon="arrow-left"
@@ -44,8 +44,9 @@ export const Page = ({ leading, actions, footer, hasAddButton, ...props }) => {
       }
       actions={
         <>
+          {/* It comes and goes, so it stands where it moves no other button. */}
+          {!leading && tabHeaderAction}
           {actions}
-          {!leading && tabHeaderEnd}
         </>
       }
       {...props}

@@ -34,13 +34,13 @@ export const tagOf = piece => {
 };
 
 /** The `tag` and `isTagUrgent` props of a piece's row or tile. One that is overdue stands out. */
-export const usePieceTag = piece => {
-  const isTagUrgent = useSelector(
-    state => !piece.deleted && isOverdue(openStayOf(piece), selectToday(state))
-  );
+export const tagPropsOf = (piece, today) => {
+  const isTagUrgent = !piece.deleted && isOverdue(openStayOf(piece), today);
   const tag = tagOf(piece);
   return { tag: isTagUrgent ? translate('piece:tags.overdue', { tag }) : tag, isTagUrgent };
 };
+
+export const usePieceTag = piece => tagPropsOf(piece, useSelector(selectToday));
 
 /** The name, followed by "(sold)" and the like where the piece is gone. */
 export const markedNameOf = piece => {

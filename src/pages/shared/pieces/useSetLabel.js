@@ -19,9 +19,14 @@ export const useSetLabel = () => {
   return useEditGuard()(async (pieces, type) => {
     const label = await chooseLabel(type);
     if (!label) return false;
-    const ids = (type === 'location' ? pieces.filter(isOwned) : pieces).map(({ id }) => id);
+    const changed = type === 'location' ? pieces.filter(isOwned) : pieces;
+    const ids = changed.map(({ id }) => id);
     const name = selectLabels(store.getState())[type].byId.get(label.id)?.name;
-    const done = t(`setLabel.${type}.${name ? 'set' : 'cleared'}`, { count: ids.length, name });
+    const done = t(`setLabel.${type}.${name ? 'set' : 'cleared'}`, {
+      count: ids.length,
+      name,
+      piece: changed[0]?.name,
+    });
     const leftOut = pieces.length - ids.length;
     const notice = leftOut > 0 ? t('setLabel.leftOut', { done, count: leftOut }) : done;
     return (await run(JewelryActions.setLabel(ids, type, label.id), { notice })).isDone;

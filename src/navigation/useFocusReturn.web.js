@@ -1,0 +1,24 @@
+import { useEffect, useRef } from 'react';
+
+const isFocusLost = () =>
+  document.activeElement === document.body || !!document.activeElement?.closest('[inert]');
+
+const wouldRaiseKeyboard = element =>
+  element.matches('input, textarea') && window.matchMedia('(pointer: coarse)').matches;
+
+/**
+ * Gives a page's `onFocus`. When the page is shown again, the keyboard's focus returns to the control
+ * that last had it there, unless the user has put it elsewhere.
+ */
+export const useFocusReturn = isShown => {
+  const lastFocused = useRef();
+  useEffect(() => {
+    const element = lastFocused.current;
+    if (isShown && element && isFocusLost() && !wouldRaiseKeyboard(element)) {
+      element.focus({ preventScroll: true });
+    }
+  }, [isShown]);
+  return event => {
+    lastFocused.current = event.target;
+  };
+};
