@@ -1,21 +1,37 @@
-import { asPurged, countWaiting, fileNamesOf, isPurged } from '../records';
+import {
+  asPurged,
+  asUndeleted,
+  countWaiting,
+  fileNamesOf,
+  isPurged,
+  recordKeyOf,
+} from '../records';
 import {
   selectAllRecords,
   selectCanEdit,
+  selectKeysAwaitingAnswer,
   selectLocal,
   selectRecord,
   selectTable,
 } from '../selectors';
 import {
   commitEdits,
+  deletionCopiesOf,
   LOCAL_KEYS,
   removeReleasedFiles,
   selectReleasedFiles,
+  settlingBatch,
   storeBatch,
 } from '../store';
 import { isSameValue, UserError } from '../utilities';
 
 const isAwaitingErasure = record => record.deleted && !isPurged(record);
+
+/** A record that another device was editing stays until the user has said what should happen to it. */
+const mayBeErasedUnasked = state => {
+  const disputed = selectKeysAwaitingAnswer(state);
+  return record => isAwaitingErasure(record) && !disputed.has(recordKeyOf(record));
+};
 
 /** Those of these records that are still deleted and not yet erased, as they are stored now. */
 const stillDeleted = (state, records) =>
@@ -23,7 +39,10 @@ const stillDeleted = (state, records) =>
 
 /** Takes records, each given as `{ type, id }`, out of Recently deleted. */
 const bringBack = records =>
-  commitEdits(state => stillDeleted(state, records).map(record => ({ ...record, deleted: false })));
+  commitEdits(state => ({
+    edits: stillDeleted(state, records).map(asUndeleted),
+    ...settlingBatch(state, deletionCopiesOf(state, records)),
+  }));
 
 /** Counts the time that deleted records have waited, and erases those that have waited enough. */
 const purgeExpired =
@@ -32,7 +51,7 @@ const purgeExpired =
     dispatch(
       storeBatch(state => {
         const before = selectLocal(state, LOCAL_KEYS.purgeClock);
-        const waiting = selectAllRecords(state).filter(isAwaitingErasure);
+        const waiting = selectAllRecords(state).filter(mayBeErasedUnasked(state));
         const { clock, expired } = countWaiting(before, waiting, device.now());
         if (expired.length === 0 && isSameValue(before, clock)) return null;
         return { records: expired.map(asPurged), local: { purgeClock: clock } };
@@ -45,7 +64,7 @@ const purgeExpired =
 const withTheirWishes = (state, records) => {
   const ids = new Set(records.map(({ id }) => id));
   const wishes = selectTable('wishItem')(state).rows.filter(wish => ids.has(wish.boughtAsId));
-  return records.concat(wishes.filter(isAwaitingErasure));
+  return records.concat(wishes.filter(mayBeErasedUnasked(state)));
 };
 
 /**

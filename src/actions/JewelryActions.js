@@ -7,7 +7,6 @@ import {
   isOwned,
   labelKeyOf,
   linkRemake,
-  MOST_IN_SET,
   NEW_APPRAISAL_FIELDS,
   PIECE_FORM_FIELDS,
   remadeIntoOf,
@@ -21,7 +20,6 @@ import {
 } from '../records';
 import { selectRecord, selectTable } from '../selectors';
 import { changeByIds, commitEdits, commitForm, DROP_DRAFT, saveForm } from '../store';
-import { UserError } from '../utilities';
 import { saveRow } from './saveRow';
 
 const selectPieces = selectTable('jewelry');
@@ -125,11 +123,7 @@ const addPhotos = (id, fileNames) =>
  * longer do.
  */
 const editSet = (id, change) =>
-  commitEdits(state => {
-    const pieces = changeSet(id, change, selectPieces(state));
-    if (!pieces) throw new UserError('piece:set.tooLarge', { count: MOST_IN_SET });
-    return pieces;
-  });
+  commitEdits((state, { newId }) => changeSet(id, change, selectTable('jewelry')(state), newId));
 
 export const JewelryActions = {
   save,

@@ -15,12 +15,17 @@ const NAMES_FIELDS = [{ key: 'name', kind: 'textList', isRequired: true }];
  * renames, or merges with whoever has it; several split.
  */
 const replace = (personKey, names) =>
-  commitForm(NAMES_FIELDS, { values: { name: names } }, (state, { name: readNames }) => {
-    const isPerson = personMatcher(personKey);
-    return selectAllRecords(state)
-      .filter(record => fieldsNaming(record, isPerson).length > 0)
-      .map(record => withPersonReplaced(record, isPerson, readNames));
-  });
+  commitForm(
+    NAMES_FIELDS,
+    { values: { name: names } },
+    (state, { name: readNames }) => {
+      const isPerson = personMatcher(personKey);
+      return selectAllRecords(state)
+        .filter(record => fieldsNaming(record, isPerson).length > 0)
+        .map(record => withPersonReplaced(record, isPerson, readNames));
+    },
+    { isIndirect: true }
+  );
 
 const rename = (personKey, name) => replace(personKey, [name]);
 

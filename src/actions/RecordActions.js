@@ -1,5 +1,20 @@
-import { asDeleted, copyOfCell, isPurged, planUndo, undoInCurrencyOf, undoOf } from '../records';
-import { selectCurrencySetting, selectKeptUndo, selectRecord, selectTables } from '../selectors';
+import {
+  asDeleted,
+  copiesInNewCurrency,
+  copyOfCell,
+  isPurged,
+  planUndo,
+  undoInCurrencyOf,
+  undoOf,
+} from '../records';
+import {
+  selectConflicts,
+  selectCurrency,
+  selectCurrencySetting,
+  selectKeptUndo,
+  selectRecord,
+  selectTables,
+} from '../selectors';
 import { changeByIds, commitEdits } from '../store';
 
 const newId =
@@ -16,14 +31,23 @@ const undoPlan = (state, undoData) => {
 };
 
 /** Undoing the restore of a conflict copy makes its value a copy again. */
-const copiesFor = changes =>
-  changes.flatMap(({ after, copiedCell }) => (copiedCell ? copyOfCell(after, copiedCell) : []));
+const copiesOfChosen = changes =>
+  changes.flatMap(({ after, copiedCell, copiedCells = copiedCell ? [copiedCell] : [] }) =>
+    [...new Set(copiedCells)].map(cell => copyOfCell(after, cell))
+  );
+
+/** Undoing a correction of the currency also takes the conflict copies back to the earlier one. */
+const copiesInEarlierCurrency = (state, edits) => {
+  const [from, to] = [selectCurrency(state), edits.find(edit => edit.currency)?.currency];
+  return to ? copiesInNewCurrency(selectConflicts(state), { from, to, isMislabelled: true }) : [];
+};
 
 const undo = changes =>
-  commitEdits(state => ({
-    ...undoPlan(state, undoOf(changes)),
-    keptConflicts: copiesFor(changes),
-  }));
+  commitEdits(state => {
+    const plan = undoPlan(state, undoOf(changes));
+    const copies = [...copiesOfChosen(changes), ...copiesInEarlierCurrency(state, plan.edits)];
+    return { ...plan, keptConflicts: copies };
+  });
 
 /**
  * Takes back the commit that was made with `keepUndo`, however long ago. Resolves to how many of

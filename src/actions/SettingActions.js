@@ -1,6 +1,12 @@
-import { CURRENCY_FIELD, inNewCurrency, withCorrectedCurrency } from '../records';
+import {
+  copiesInNewCurrency,
+  CURRENCY_FIELD,
+  inNewCurrency,
+  withCorrectedCurrency,
+} from '../records';
 import {
   selectAllRecords,
+  selectConflicts,
   selectCurrency,
   selectCurrencySetting,
   selectJewelryView,
@@ -9,17 +15,25 @@ import { commitForm, storeBatch } from '../store';
 
 const REQUIRED_FIELDS = [{ ...CURRENCY_FIELD, isRequired: true }];
 
-/** Relabels every amount, and converts none. Those already in that currency stop being foreign. */
+const correctCurrency = (state, { currency }) => {
+  const change = { from: selectCurrency(state), to: currency, isMislabelled: true };
+  const converted = selectAllRecords(state).flatMap(record => {
+    const next = inNewCurrency(record, change);
+    return next === record ? [] : next;
+  });
+  return {
+    edits: [withCorrectedCurrency(selectCurrencySetting(state), currency), ...converted],
+    keptConflicts: copiesInNewCurrency(selectConflicts(state), change),
+  };
+};
+
+/**
+ * Relabels the amounts in the collection's currency, and converts none. A foreign amount keeps its
+ * currency, and counts in totals for as long as that is the collection's.
+ */
 const setCurrency = code =>
-  commitForm(REQUIRED_FIELDS, { values: { currency: code } }, (state, { currency }) => {
-    const change = { from: selectCurrency(state), to: currency, isMislabelled: true };
-    return [
-      withCorrectedCurrency(selectCurrencySetting(state), currency),
-      ...selectAllRecords(state).flatMap(record => {
-        const next = inNewCurrency(record, change);
-        return next === record ? [] : next;
-      }),
-    ];
+  commitForm(REQUIRED_FIELDS, { values: { currency: code } }, correctCurrency, {
+    isIndirect: true,
   });
 
 const hideAmounts = areAmountsHidden => storeBatch({ local: { areAmountsHidden } });

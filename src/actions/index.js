@@ -1,5 +1,6 @@
 export * from './BackupActions';
 export * from './CalendarActions';
+export * from './ConflictActions';
 export * from './CsvActions';
 export * from './DamageActions';
 export * from './DatedNoteActions';

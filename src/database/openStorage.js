@@ -84,11 +84,24 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
     return salvaged;
   };
 
-  const startAfresh = async () => {
+  const setAside = async () => {
     await connection?.closeAsync().catch(() => {});
     [connecting, isPrepared] = [undefined, false];
     await device.damagedDatabase.setAside();
-    return read();
+  };
+
+  const startAfresh = () => setAside().then(read);
+
+  /** The store holds all that the damaged file did, so a new file is filled from it and loses nothing. */
+  const rebuildFrom = async ({ records, conflicts, local }) => {
+    await setAside();
+    await connectOnce();
+    const { firstPage, ...kept } = local;
+    const unseen = kept.damage?.isSeen ? undefined : kept.damage;
+    const damage = { lost: {}, ...unseen, isNew: true };
+    deferred = [
+      { replacesEverything: true, records, keptConflicts: conflicts, local: { ...kept, damage } },
+    ];
   };
 
   const writeInOrder = async (batch, options) => {
@@ -102,9 +115,9 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
   };
 
   // Reading every row does not touch every page, so a write may be the first to meet damage.
-  const write = (batch, options) =>
+  const write = (batch, { contentsInMemory, ...options }) =>
     writeInOrder(batch, options).catch(
-      ifDamaged(() => startAfresh().then(() => writeInOrder(batch, options)))
+      ifDamaged(() => rebuildFrom(contentsInMemory()).then(() => writeInOrder(batch, options)))
     );
 
   return {
@@ -120,11 +133,12 @@ export const openStorage = (device, { isGivenUp = false } = {}) => {
     exclusively: createQueue(),
     /**
      * Resolves to whether the batch was written. With `mayDefer`, a batch that the disk refuses is
-     * kept in memory and written before the next one.
+     * kept in memory and written before the next one. `contentsInMemory()` gives the store's
+     * `{ records, conflicts, local }`, in case the write finds the file damaged.
      */
-    commit: async (batch, { mayDefer, onProgress } = {}) => {
+    commit: async (batch, { mayDefer, ...options }) => {
       try {
-        await write(batch, { onProgress });
+        await write(batch, options);
         return true;
       } catch (error) {
         if (!mayDefer || !isDiskRefusal(error)) explainWriteFailure(error);

@@ -1,4 +1,4 @@
-import { recordKeyOf } from '../records';
+import { CURRENT_FORMAT, recordKeyOf } from '../records';
 import { groupInto } from '../utilities';
 import { hasIdentity } from './readContents';
 
@@ -72,7 +72,7 @@ export const salvage = async connection => {
     )
   ).filter(hasIdentity);
   return {
-    format: (await rowsOf(connection, 'PRAGMA user_version'))?.[0].user_version,
+    format: (await rowsOf(connection, 'PRAGMA user_version'))?.[0].user_version || CURRENT_FORMAT,
     local: Object.fromEntries(local),
     conflicts: conflicts.filter(conflict => hasIdentity(conflict?.record) && conflict.id),
     records,

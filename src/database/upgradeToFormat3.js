@@ -1,4 +1,4 @@
-import { upgradeContents } from '../records';
+import { upgradeFormat2 } from '../records';
 
 const readRows = async (transaction, sql) => (await transaction.execute(sql)).rows;
 
@@ -16,7 +16,7 @@ export const upgradeToFormat3 = async transaction => {
     records: parsed(recordRows),
     conflicts: parsed(await readRows(transaction, 'SELECT conflict AS json FROM conflicts')),
   };
-  const upgraded = upgradeContents(2, found);
+  const upgraded = upgradeFormat2(found);
 
   for (const [index, record] of upgraded.records.entries()) {
     if (record !== found.records[index]) {

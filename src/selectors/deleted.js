@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { isKeptWhenDeleted, isPurged, RECORD_TYPES } from '../records';
+import { deletedAtOf, isKeptWhenDeleted, isPurged, RECORD_TYPES } from '../records';
 import { selectTable } from './records';
 
 // A wish that was bought is stored as deleted, but it became a piece and is not listed.
@@ -10,5 +10,9 @@ const isListed = record => record.deleted && !isPurged(record) && !record.bought
 export const selectRecentlyDeleted = createSelector(
   RECORD_TYPES.filter(isKeptWhenDeleted).map(selectTable),
   (...tables) =>
-    tables.flatMap(({ rows }) => rows.filter(isListed)).sort((a, b) => b.updatedAt - a.updatedAt)
+    tables
+      .flatMap(({ rows }) => rows.filter(isListed))
+      .sort((a, b) => deletedAtOf(b) - deletedAtOf(a))
 );
+
+export * from './conflicts';

@@ -50,7 +50,7 @@ const stampEdits = (state, edits, stamp) => {
  */
 const currencyFixedBy = (state, records, stamp) => {
   const setting = selectCurrencySetting(state);
-  const isDefault = setting.updatedAt === 0 && !records.some(({ type }) => type === 'setting');
+  const isDefault = setting.updatedAt === 0 && !records.some(({ id }) => id === setting.id);
   return isDefault && records.some(hasAmount)
     ? [stampCells(setting, setting, ['currency'], stamp)]
     : [];
@@ -64,10 +64,11 @@ const currencyFixedBy = (state, records, stamp) => {
  * in the same transaction, it returns a batch for `storeBatch` with those records as its `edits`.
  *
  * `local` holds local values to store as well. With `isImport`, new records get weak stamps. With
- * `keepUndo`, that object and the Undo are stored for `RecordActions.undoKept`.
+ * `keepUndo`, that object and the Undo are stored for `RecordActions.undoKept`. `isIndirect` says that
+ * the user was not looking at these records, so the edits do not contest a deletion made elsewhere.
  */
 export const commitEdits =
-  (build, { local, isImport, keepUndo, onProgress } = {}) =>
+  (build, { local, isImport, isIndirect, keepUndo, onProgress } = {}) =>
   async (dispatch, getState, { device }) => {
     let changes;
     const buildBatch = state => {
@@ -76,7 +77,7 @@ export const commitEdits =
         dispatch(entitlementSlice.actions.editRefused());
         throw new UserError('common:readOnly');
       }
-      const stamp = { now, deviceId: selectDeviceId(state), isImport };
+      const stamp = { now, deviceId: selectDeviceId(state), isImport, isIndirect };
       const built = build(state, { now, today: todayOn(device), newId: device.randomId });
       const {
         edits,

@@ -6,5 +6,6 @@ export * from './releasedFiles';
 export * from './removeFiles';
 export * from './repair';
 export * from './saveForm';
+export * from './settlingBatch';
 export * from './storeBatch';
 export * from './today';

@@ -1,6 +1,7 @@
 import { createAction } from '@reduxjs/toolkit';
 
 import { isWellFormed } from '../records';
+import { selectCollection } from '../selectors';
 import { UserError } from '../utilities';
 import { withErasures } from './erasures';
 import { isLocalKey } from './localKeys';
@@ -42,8 +43,9 @@ export const storeBatch =
         typeof batchOrBuild === 'function' ? await batchOrBuild(getState()) : batchOrBuild;
       if (!built) return null;
       const batch = checkAndComplete(getState(), built, { isRepair });
+      const contentsInMemory = () => ({ ...selectCollection(getState()), local: getState().local });
       // eslint-disable-next-line no-restricted-properties -- This is the one place that may write.
-      const isWritten = await database.commit(batch, { mayDefer, onProgress });
+      const isWritten = await database.commit(batch, { mayDefer, onProgress, contentsInMemory });
       dispatch(batchStored(batch));
       if (isWritten && batch.local?.deviceId) await keepDeviceId(device, batch.local.deviceId);
       return batch;

@@ -44,7 +44,7 @@ beforeEach(async () => {
     aPiece(CUFF, { name: 'Cuff', giftFrom: 'Oma', otherGivers: ['Opa'], story: 'From Wien' })
   );
   exported = await a.exportText();
-  await a.put(aPiece(CUFF, { name: 'Cuff', notes: 'Written after the export', story: undefined }));
+  await a.put(aPiece(CUFF, { name: 'Cuff', notes: 'Written after the export' }));
   await a.sync();
   const time = a.device.time + 9000;
   fresh = withSheets(await startSyncedApp(createMemoryCloud(account), { time }));

@@ -64,7 +64,8 @@ describe('edits made apart', () => {
     const pieces = ids.map(id => a.find('jewelry', id));
     expect(pieces.filter(piece => piece.locationId === 'Safe')).toHaveLength(200);
     expect(pieces.filter(piece => piece.notes === piece.id)).toHaveLength(20);
-    expect([pieces[50].status, pieces[51].deleted, a.conflicts()]).toEqual(['sold', true, []]);
+    expect([pieces[50].status, pieces[51].deleted]).toEqual(['sold', true]);
+    expect(a.conflicts()).toMatchObject([{ cell: 'deleted', record: { id: 'p51' } }]);
   });
 
   test('each adds a piece to one look', async () => {
@@ -202,7 +203,7 @@ test('nothing malformed can be committed, stamped or not', async () => {
 });
 
 describe('a device that still writes format 1', () => {
-  test('leaves newer fields alone, and a copy of any other edit that it overwrites', async () => {
+  test('displaces no edit of a later format', async () => {
     const old = createFormat1Device(account, () => a.device.time);
     old.put(aPiece('cuff'));
     old.sync();
@@ -212,8 +213,12 @@ describe('a device that still writes format 1', () => {
     old.put(aPiece('cuff', { notes: 'Old phone' }));
     old.sync();
     await a.sync();
-    expect(a.find('jewelry', 'cuff')).toMatchObject({ story: 'From Oma', notes: 'Old phone' });
-    expect(copiesOn(a)).toEqual([['size', '6']]);
+    expect(a.find('jewelry', 'cuff')).toMatchObject({
+      story: 'From Oma',
+      size: '6',
+      notes: 'Old phone',
+    });
+    expect(copiesOn(a)).toEqual([]);
   });
 
   test('deletes nothing by undoing an import, however often its file is read', async () => {

@@ -57,7 +57,7 @@ const PIECES = [
       designer: 'Maison Lune',
       ...gift('Sister', '2024-01-19', 'Birthday'),
       ...appraised(94000),
-      goesWithIds: ['tennis'],
+      setIds: ['set'],
     },
   ],
   [
@@ -124,7 +124,7 @@ const PIECES = [
     {
       ...bought(148000, '2018-11-02', 'Estate sale'),
       ...appraised(210000),
-      goesWithIds: ['drops'],
+      setIds: ['set'],
     },
   ],
   [

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { DeletedActions } from '../../actions';
 import { useEditGuard, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
-import { coverOf, TOMBSTONE_DAYS } from '../../records';
+import { coverOf, deletedAtOf, TOMBSTONE_DAYS } from '../../records';
 import { selectRecentlyDeleted } from '../../selectors';
 import { localDayOf } from '../../utilities';
 import {
@@ -40,7 +40,7 @@ export const RecentlyDeletedPage = () => {
       index={index}
       picture={{ name: coverOf(item), icon: ICONS[item.type] }}
       title={item.name}
-      subtitle={t(`on.${item.type}`, { date: formatDate(localDayOf(item.updatedAt)) })}
+      subtitle={t(`on.${item.type}`, { date: formatDate(localDayOf(deletedAtOf(item))) })}
       accessory={
         <>
           <ActionButton

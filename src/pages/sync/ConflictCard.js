@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { SyncActions } from '../../actions';
+import { ConflictActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
 import { useEditGuard, useMoney, useTask } from '../../hooks';
 import { formatInstant } from '../../localization';
@@ -41,7 +41,7 @@ export const ConflictCard = ({ conflict }) => {
   const { title: name, kind, field, sides, isSame } = describeConflict(conflict, context);
 
   const restore = () =>
-    run(SyncActions.restoreConflict(conflict), { notice: t('restore.done', { name }) });
+    run(ConflictActions.restore([conflict]), { notice: t('restore.done', { name }) });
   const dismiss = async () => {
     const question = {
       title: t('dismiss.question', { name }),
@@ -49,7 +49,7 @@ export const ConflictCard = ({ conflict }) => {
       confirmLabel: t('dismiss.verb'),
     };
     if (!isSame && !(await confirm(question))) return;
-    run(SyncActions.dismissConflict(conflict), { notice: t('dismiss.done', { name }) });
+    run(ConflictActions.dismiss([conflict]), { notice: t('dismiss.done', { name }) });
   };
 
   return (

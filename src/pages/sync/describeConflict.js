@@ -1,12 +1,12 @@
 import { labelOf, translate } from '../../localization';
 import {
-  cellsOf,
   DELETED_CELL,
   describeCell,
   showRow,
   showValue,
   titleOf,
   typeNameOf,
+  valueOfCell,
 } from '../../records';
 import { isSameValue } from '../../utilities';
 
@@ -28,29 +28,38 @@ const describeValue = (value, { fields, isRow }, context) => {
   return { text: lines.filter(Boolean).join('\n') || say('blank') };
 };
 
-const describeSides = (type, cell, values, context) => {
+const describeSides = (current, cell, values, context) => {
   if (cell === DELETED_CELL) {
     const sides = values.map(value => ({ text: translate(`sync:values.${value ? 'yes' : 'no'}`) }));
     return { field: say('deleted'), sides };
   }
-  const parts = describeCell(type, cell);
+  const parts = describeCell(current.type, cell);
   if (parts.fields.length === 0) return { field: say('newerFields') };
   const sides = values.map(value => describeValue(value, parts, context));
-  return { field: labelOf(parts.fields[0]), sides };
+  const field = labelOf(parts.fields[0]);
+  if (!parts.rowName) return { field, sides };
+  const row = valueOfCell(current, parts.rowName);
+  return {
+    field: translate('sync:conflicts.fieldOfRow', { list: labelOf(parts.list), field }),
+    row: describeRow(row, parts.list, context),
+    isRowRemoved: !row,
+    sides,
+  };
 };
 
 /**
  * A conflict copy for the page: the record's `title` and `kind`, the `field`, and its two `sides`,
- * each `{ text, photoName }`: as it is now, and as the copy has it. `context` is `showValue`'s.
+ * each `{ text, photoName }`: as it is now, and as the copy has it. For a field of a row it also has
+ * that `row`, and `isRowRemoved`. `context` is `showValue`'s.
  */
 export const describeConflict = ({ cell, record: copy }, context) => {
   // A reset can take the record while its card is still on screen.
   const current = context.find(copy.type, copy.id) ?? copy;
-  const values = [current, copy].map(record => cellsOf(record).get(cell));
+  const values = [current, copy].map(record => valueOfCell(record, cell));
   return {
     title: titleOf(current, context.find),
     kind: typeNameOf(copy.type),
     isSame: isSameValue(...values),
-    ...describeSides(copy.type, cell, values, context),
+    ...describeSides(current, cell, values, context),
   };
 };

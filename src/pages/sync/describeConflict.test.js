@@ -30,7 +30,7 @@ test('a copy shows one field, as it is now and as it lost', () => {
   ]).toEqual([
     ['Weight (g)', 'Blank', '2.5'],
     ['Gemstones', 'Removed', 'Stone: Ruby, Count: 2'],
-    ['Status', 'Owned', 'Sold\nSold amount: $0'],
+    ['Status', 'Owned', 'Sold\nSale price, before fees: $0'],
     ['Deleted', 'No', 'Yes'],
     ['Details that only a newer version of the app can show'],
   ]);

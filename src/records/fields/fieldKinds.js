@@ -28,6 +28,7 @@ import {
   isForeignAmount,
   isHundredths,
   readMoneyInput,
+  typedCurrencyKeyOf,
 } from './money';
 
 export const isId = value => typeof value === 'string' && /^[\w.:-]{1,100}$/.test(value);
@@ -107,12 +108,18 @@ export const cellNameOf = field => field.cell ?? field.key;
 /** The keys under which a record stores a field. An amount has a second one for its foreign part. */
 export const keysOfField = ({ key, kind }) => (kind === 'money' ? [key, foreignKeyOf(key)] : [key]);
 
+/** `keysOfField`, with those that hold no value of the user's but go wherever the field goes. */
+export const storedKeysOf = field =>
+  field.kind === 'money' ? [...keysOfField(field), typedCurrencyKeyOf(field.key)] : [field.key];
+
 const shapeOf = memoizeByObject(fields => {
   const checks = new Map();
   fields.forEach(field => {
     const { isValid } = FIELD_KINDS[field.kind];
     checks.set(field.key, value => isValid(value, field));
-    if (field.kind === 'money') checks.set(foreignKeyOf(field.key), isForeignAmount);
+    if (field.kind !== 'money') return;
+    checks.set(foreignKeyOf(field.key), isForeignAmount);
+    checks.set(typedCurrencyKeyOf(field.key), isCurrencyCode);
   });
   return { checks, required: fields.filter(field => field.isRequired).map(({ key }) => key) };
 });
@@ -183,6 +190,7 @@ export const showRow = (field, row, context) =>
  * - `isValid(value, field)` says whether a value from a file has the right shape;
  * - `isSame(a, b, field, context)` compares two values, where equality is too strict;
  * - `fileNamesIn(value, field)` lists the stored files that a value names;
+ * - `join(a, b)` combines two values that were written apart, in place of a conflict;
  * - `isList` makes each of its items merge by itself.
  * `CELL_KINDS` in transfer/sheets says how each kind is read from and written to a spreadsheet.
  */
@@ -238,6 +246,13 @@ export const FIELD_KINDS = {
     write: asIs,
     show: (ids, field, context) => joinItems(ids.map(id => nameOfReferred(id, field, context))),
     isValid: value => isListOf(value, isId),
+  },
+  idSet: {
+    read: accept,
+    write: asIs,
+    show: () => '',
+    isValid: value => isListOf(value, isId),
+    join: (a, b) => [...new Set([...a, ...b])].sort(),
   },
   photoName: fileKind(isPhotoName),
   fileName: fileKind(isStoredFileName),

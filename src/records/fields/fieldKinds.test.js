@@ -22,7 +22,7 @@ test.each([
   ['purchasePrice', undefined, ''],
   ['locationId', 'safe', 'Safe'],
   ['locationId', 'gone', ''],
-  ['goesWithIds', ['a', 'gone', 'b'], 'Ring, Cuff'],
+  ['remadeFromIds', ['a', 'gone', 'b'], 'Ring, Cuff'],
   ['otherGivers', ['Mum', 'Dad'], 'Mum, Dad'],
   [
     'gemstones',

@@ -3,6 +3,12 @@ import { hundredthsToText, MAX_HUNDREDTHS, memoizeByValue, parseAmount } from '.
 /** A money field is in the collection's currency. An amount in any other is stored under this key. */
 export const foreignKeyOf = memoizeByValue(key => `${key}Foreign`);
 
+/**
+ * A foreign amount moves into its field when its currency becomes the collection's. This key then
+ * names that currency, so that the amount is foreign again if the collection's currency changes.
+ */
+export const typedCurrencyKeyOf = memoizeByValue(key => `${key}Currency`);
+
 export const isHundredths = value =>
   Number.isInteger(value) && value >= 0 && value <= MAX_HUNDREDTHS;
 

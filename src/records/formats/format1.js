@@ -1,4 +1,4 @@
-import { coversAll, isPurged, latestStampOf, withoutContent } from '../merge/stamps';
+import { coversAll, deletionStampOf, isPurged, withoutContent } from '../merge/stamps';
 
 /** Format 1 left the same tombstone after a purge as after an undone import. */
 export const isBareTombstone = record => !record.erased && isPurged(record);
@@ -13,5 +13,5 @@ export const fromBareTombstone = (record, other) => {
   const isMergedAlready = !!other.erased && coversAll(other.erased, record.seen);
   const sharesWriter = Object.keys(record.seen).some(deviceId => deviceId in other.seen);
   const isDeletion = sharesWriter && !isMergedAlready;
-  return withoutContent(record, record.seen, isDeletion ? latestStampOf(record) : undefined);
+  return withoutContent(record, record.seen, isDeletion ? deletionStampOf(record) : undefined);
 };

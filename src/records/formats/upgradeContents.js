@@ -1,4 +1,5 @@
 import { upgradeFormat1 } from './upgradeFormat1';
+import { upgradeFormat2 } from './upgradeFormat2';
 
 /** The format of the database, backups and cloud files that this version writes. */
 export const CURRENT_FORMAT = 3;
@@ -12,10 +13,13 @@ const fromFormat1 = contents => ({
   }),
 });
 
+/** Each takes the contents of one format to the next, starting from format 1. */
+const UPGRADES = [fromFormat1, upgradeFormat2];
+
 /**
  * Turns all that a database, backup or cloud file of this `format` holds into the current format.
  * `contents` is `{ records, conflicts }`, and may have `settledIds` and a `keptUndo`. Malformed items
  * are passed on, so the caller checks the result and not the input.
  */
 export const upgradeContents = (format, contents) =>
-  format === 1 ? fromFormat1(contents) : contents;
+  UPGRADES.slice(format - 1).reduce((upgraded, upgrade) => upgrade(upgraded), contents);

@@ -1,15 +1,23 @@
-import { isSameValue, memoizeByValue } from '../../utilities';
+import { groupInto, isSameValue, memoizeByValue } from '../../utilities';
+import { hasShapeOf, isId, isSameInFields } from '../fields/fieldKinds';
 import {
-  cellsOf,
-  contentOfCells,
+  asUndeleted,
+  FIELDS_BY_TYPE,
+  hasSoundFiles,
+  isStamp,
+  isTimeByDevice,
+  RECORD_TYPES,
+} from '../types/recordTypes';
+import {
   DELETED_CELL,
   describeCell,
-  stampOfCell,
+  isBookkeepingCell,
+  recordOfCell,
+  valueOfCell,
   withCells,
 } from './cells';
-import { hasShapeOf, isId, isSameInFields } from '../fields/fieldKinds';
-import { FIELDS_BY_TYPE, hasSoundFiles, isStamp, RECORD_TYPES } from '../types/recordTypes';
-import { coversStamp, isPurged, recordKeyOf } from './stamps';
+import { highestStampIn } from './cellStamps';
+import { coversAll, coversStamp, isPurged, isWeak, recordKeyOf } from './stamps';
 
 const versionIdOf = (record, [time, deviceId]) => `${recordKeyOf(record)}/${time}/${deviceId}`;
 
@@ -17,34 +25,60 @@ const versionIdOf = (record, [time, deviceId]) => `${recordKeyOf(record)}/${time
  * A conflict copy: the value that lost a merge, as a `record` with that one cell. Its id is made from
  * the losing stamp, so every device gives it the same id, and merging a file twice adds no copy.
  */
-export const conflictCopyOf = ({ type, id }, cell, stamp, value) => ({
-  id: `${versionIdOf({ type, id }, stamp)}/${cell}`,
+export const conflictCopyOf = (record, cell, stamp, value) => ({
+  id: `${versionIdOf(record, stamp)}/${cell}`,
   cell,
   stamp,
-  record: { type, id, ...contentOfCells(type, new Map([[cell, value]])) },
+  record: recordOfCell(record, cell, value),
 });
 
 /** A copy of what a cell of this record holds now. */
-export const copyOfCell = (record, cell) => {
-  const value = cellsOf(record).get(cell);
-  return conflictCopyOf(record, cell, stampOfCell(record, cell, value), value);
-};
+export const copyOfCell = (record, cell) =>
+  conflictCopyOf(record, cell, highestStampIn(record, cell), valueOfCell(record, cell));
 
-/** The record as it should become if the user chooses the copy. */
-export const withConflictCopy = (record, { cell, record: copy }) =>
-  withCells(record, [[cell, cellsOf(copy).get(cell)]]);
+/** Whether the copy holds a value from a spreadsheet, which lost to the real piece's or another sheet's. */
+export const isImportedCopy = ({ stamp }) => isWeak(stamp);
+
+/** Whether the copy says that its record was being edited while another device deleted it. */
+export const isDeletionCopy = ({ cell, record }) => cell === DELETED_CELL && !record.deleted;
+
+/** The keys of the records that may not be purged, as the user has a deletion copy to answer. */
+export const keysAwaitingAnswer = conflicts =>
+  new Set(conflicts.filter(isDeletionCopy).map(({ record }) => recordKeyOf(record)));
+
+/** The records as they should become if the user chooses these copies. `find` gives stored records. */
+export const withCopiesChosen = (copies, find) =>
+  [...groupInto(copies, ({ record }) => recordKeyOf(record)).values()].flatMap(group => {
+    const current = find(group[0].record.type, group[0].record.id);
+    if (!current || isPurged(current)) return [];
+    const written = group.map(({ cell, record }) => [cell, valueOfCell(record, cell)]);
+    const chosen = withCells(current, written);
+    return group.some(isDeletionCopy) ? asUndeleted(chosen) : chosen;
+  });
+
+export const withConflictCopy = (record, copy) => withCopiesChosen([copy], () => record)[0];
 
 /** Whether two values of a cell differ in a way that is worth showing to the user. */
 export const differsInSubstance = (type, cell, a, b, find = () => undefined) => {
-  const { fields, isRow, isOrder } = describeCell(type, cell);
-  if (isOrder || fields[0]?.isBookkeeping || isSameValue(a, b)) return false;
-  const parts = isRow ? fields[0].fields : fields;
+  const description = describeCell(type, cell);
+  if (isBookkeepingCell(description) || isSameValue(a, b)) return false;
+  const parts = description.isRow ? description.list.fields : description.fields;
   return !a || !b || !parts?.length || !isSameInFields(parts, a, b, { find });
 };
 
-const optionalFieldsOf = memoizeByValue(type =>
-  FIELDS_BY_TYPE[type].map(field => ({ ...field, isRequired: false }))
+const asOptional = field => ({ ...field, isRequired: false });
+
+const optionalFieldsOf = memoizeByValue(type => FIELDS_BY_TYPE[type].map(asOptional));
+
+const withOptionalPartsOf = memoizeByValue(type =>
+  optionalFieldsOf(type).map(field => ({ ...field, fields: field.fields?.map(asOptional) }))
 );
+
+/** A copy of one field of a row lacks the row's required fields. */
+const hasShapeOfCell = ({ cell, record }) =>
+  describeCell(record.type, cell).rowName
+    ? hasShapeOf(withOptionalPartsOf(record.type), record)
+    : hasSoundFiles(record) && hasShapeOf(optionalFieldsOf(record.type), record);
 
 export const isWellFormedConflict = conflict =>
   typeof conflict?.cell === 'string' &&
@@ -52,22 +86,30 @@ export const isWellFormedConflict = conflict =>
   RECORD_TYPES.includes(conflict.record?.type) &&
   isId(conflict.record.id) &&
   conflict.id === `${versionIdOf(conflict.record, conflict.stamp)}/${conflict.cell}` &&
-  hasSoundFiles(conflict.record) &&
-  hasShapeOf(optionalFieldsOf(conflict.record.type), conflict.record) &&
+  (conflict.seen === undefined || isTimeByDevice(conflict.seen)) &&
+  hasShapeOfCell(conflict) &&
   (conflict.cell === DELETED_CELL || !conflict.record.deleted);
 
 /** Whether the version that a copy came from has been erased, so that the copy must go too. */
-export const isErasedCopy = (conflict, record) =>
-  isPurged(record) || (!!record.erased && coversStamp(record.erased, conflict.stamp));
+export const isErasedCopy = ({ stamp, seen = {} }, record) =>
+  isPurged(record) ||
+  (!!record.erased && coversStamp(record.erased, stamp) && coversAll(record.erased, seen));
 
 /**
  * A copy is settled once the user has chosen or dismissed it. Format 1 noted that for a whole version
- * of a record, which settles the copy of each of its cells.
+ * of a record and format 2 for a whole row, which settles the copy of each cell within.
  */
-export const isSettled = (conflict, settledIds) =>
-  settledIds.has(conflict.id) || settledIds.has(versionIdOf(conflict.record, conflict.stamp));
+export const isSettled = ({ id, cell, record, stamp }, settledIds) => {
+  const versionId = versionIdOf(record, stamp);
+  const { rowName } = describeCell(record.type, cell);
+  return (
+    settledIds.has(id) ||
+    settledIds.has(versionId) ||
+    (!!rowName && settledIds.has(`${versionId}/${rowName}`))
+  );
+};
 
-const hasValue = ({ record, cell }) => cellsOf(record).has(cell);
+const hasValue = ({ record, cell }) => valueOfCell(record, cell) !== undefined;
 
 /** The copies worth storing: not stored, settled or erased yet, and of a record that is stored. */
 export const newConflicts = (copies, { conflicts, settledIds, find }) => {

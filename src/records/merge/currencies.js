@@ -1,8 +1,9 @@
 import { isSameValue } from '../../utilities';
-import { cellsOf, contentOfCells, stampOfCell } from './cells';
+import { recordOfCell, valueOfCell } from './cells';
+import { stampOfCell } from './cellStamps';
 import { stampRecord } from './edits';
 import { mergeByCell } from './merge';
-import { foreignKeyOf } from '../fields/money';
+import { foreignKeyOf, typedCurrencyKeyOf } from '../fields/money';
 import { FIELDS_BY_TYPE, hasAmount } from '../types/recordTypes';
 import { CURRENCY_SETTING_ID, currencyChangeFrom } from '../types/setting';
 import { coversStamp } from './stamps';
@@ -17,21 +18,29 @@ const countAmounts = ({ records }) => records.filter(hasAmount).length;
 /**
  * Rearranges one money field for a collection whose currency is now `to`. An amount in `to` becomes
  * the field's value. An amount in another currency becomes the foreign amount, and a second such
- * amount becomes its `equivalent`.
+ * amount becomes its `equivalent`. A foreign amount that becomes the field's value remembers its
+ * currency, so that no later correction relabels it.
  */
 const convertAmount = (record, key, { from, to, isMislabelled }) => {
-  const [own, foreign] = [record[key], record[foreignKeyOf(key)]];
+  const [foreignKey, typedKey] = [foreignKeyOf(key), typedCurrencyKeyOf(key)];
+  const [own, foreign] = [record[key], record[foreignKey]];
   // Beside an amount typed in `to`, the user's equivalent was really in `from`, so it is not relabelled.
-  const ownCurrency = isMislabelled && foreign?.currency !== to ? to : from;
-  const amounts = [foreign, foreign?.equivalent, { currency: ownCurrency, amount: own }]
-    .filter(each => each?.amount !== undefined)
+  const isRelabelled = isMislabelled && foreign?.currency !== to;
+  const ownAmount = { currency: record[typedKey] ?? (isRelabelled ? to : from), amount: own };
+  const amounts = [foreign, foreign?.equivalent, ownAmount].filter(
+    each => each?.amount !== undefined
+  );
+  const newOwn = amounts.find(({ currency }) => currency === to);
+  const [other, equivalent] = amounts
+    .filter(({ currency }) => currency !== to)
     .map(({ currency, amount }) => ({ currency, amount }));
-  const [other, equivalent] = amounts.filter(({ currency }) => currency !== to);
-  const newOwn = amounts.find(({ currency }) => currency === to)?.amount;
-  const newForeign = equivalent ? { ...other, equivalent } : other;
-  return newOwn === own && isSameValue(newForeign, foreign)
-    ? record
-    : { ...record, [key]: newOwn, [foreignKeyOf(key)]: newForeign };
+  const converted = {
+    [key]: newOwn?.amount,
+    [foreignKey]: equivalent ? { ...other, equivalent } : other,
+    [typedKey]: newOwn && (newOwn !== ownAmount || record[typedKey]) ? to : undefined,
+  };
+  const isSame = Object.keys(converted).every(each => isSameValue(converted[each], record[each]));
+  return isSame ? record : { ...record, ...converted };
 };
 
 const convertAmounts = (fields, original, currencies) =>
@@ -46,14 +55,23 @@ const convertAmounts = (fields, original, currencies) =>
 export const inNewCurrency = (record, change) =>
   convertAmounts(FIELDS_BY_TYPE[record.type], record, change);
 
+const copyInNewCurrency = (copy, change) => {
+  const record = inNewCurrency(copy.record, change);
+  return record === copy.record ? copy : { ...copy, record };
+};
+
+/** Those conflict copies whose amounts change with the collection's currency, as they become. */
+export const copiesInNewCurrency = (copies, change) =>
+  copies.map(copy => copyInNewCurrency(copy, change)).filter((copy, at) => copy !== copies[at]);
+
 /** Brings the amounts that a stored Undo would write back into the collection's present currency. */
 export const undoInCurrencyOf = (setting, undo) => {
   const change = currencyChangeFrom(undo.currency ?? setting.currency, setting);
   if (change.from === change.to) return undo;
   const convert = type => cell => {
-    const record = { type, ...contentOfCells(type, new Map([[cell.name, cell.value]])) };
+    const record = recordOfCell({ type }, cell.name, cell.value);
     const converted = inNewCurrency(record, change);
-    return converted === record ? cell : { ...cell, value: cellsOf(converted).get(cell.name) };
+    return converted === record ? cell : { ...cell, value: valueOfCell(converted, cell.name) };
   };
   const steps = undo.steps.map(step => ({ ...step, cells: step.cells?.map(convert(step.type)) }));
   return { ...undo, steps };
@@ -66,14 +84,10 @@ export const undoInCurrencyOf = (setting, undo) => {
 const inCurrencyOf = (setting, side) => {
   const change = currencyChangeFrom(settingIn(side).currency, setting);
   if (change.from === change.to) return side;
-  const convert = record => inNewCurrency(record, change);
   return {
     ...side,
-    records: side.records.map(convert),
-    conflicts: side.conflicts.map(copy => {
-      const record = convert(copy.record);
-      return record === copy.record ? copy : { ...copy, record };
-    }),
+    records: side.records.map(record => inNewCurrency(record, change)),
+    conflicts: side.conflicts.map(copy => copyInNewCurrency(copy, change)),
   };
 };
 

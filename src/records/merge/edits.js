@@ -1,51 +1,68 @@
-import { cellsOf, changedCells, DELETED_CELL, describeCell, stampOfCell } from './cells';
-import { baseOf, DEFAULT_STAMP, isPurged, isWeak, latestStampOf, WEAK } from './stamps';
+import { cellNameOf } from '../fields/fieldKinds';
+import { changedCells, DELETED_CELL, describeCell, partsOfRow, valueOfCell } from './cells';
+import { stampOfCell } from './cellStamps';
+import { importedCellsRemovedBy, listsWithContentIds } from './importedRows';
+import { baseOf, deletionStampOf, INDIRECT, isPurged, WEAK } from './stamps';
 
 /** Copying all but a few keys is slow, so it is done only for a record that has them. */
 const withoutCellStamps = ({ base, stamps, erased, ...content }) => content;
 
-/** Stamps a record later than its previous version, even if the clock has been set back. */
+/** A new copy of a record, stamped later than its previous version even if the clock was set back. */
 const withLatestStamp = (record, previous, { now, deviceId }) => {
   const updatedAt = previous ? Math.max(now, previous.updatedAt + 1) : now;
-  const content =
-    record.base || record.stamps || record.erased ? withoutCellStamps(record) : record;
-  return {
-    ...content,
-    createdAt: previous?.createdAt ?? record.createdAt ?? now,
-    updatedAt,
-    updatedBy: deviceId,
-    seen: { ...previous?.seen, [deviceId]: updatedAt },
-    deleted: record.deleted === true,
-    ...(previous?.erased && { erased: previous.erased }),
-  };
+  const hasCellStamps = record.base || record.stamps || record.erased;
+  // Assigning is several times faster than spreading into a literal, which an import does per piece.
+  // eslint-disable-next-line prefer-object-spread
+  const next = hasCellStamps ? withoutCellStamps(record) : Object.assign({}, record);
+  next.createdAt = previous?.createdAt ?? record.createdAt ?? now;
+  next.updatedAt = updatedAt;
+  next.updatedBy = deviceId;
+  next.seen = previous ? { ...previous.seen } : {};
+  next.seen[deviceId] = updatedAt;
+  next.deleted = record.deleted === true;
+  if (previous?.erased) next.erased = previous.erased;
+  return next;
 };
 
 /** Marks these cells of `record` as written on this device. `stamp` is `{ now, deviceId }`. */
 export const stampCells = (record, previous, names, stamp) => {
   const next = withLatestStamp(record, previous, stamp);
-  const written = names.map(name => [name, latestStampOf(next)]);
-  const stamps = { ...previous.stamps, ...Object.fromEntries(written) };
-  return { ...next, base: baseOf(previous), stamps };
+  const written = [next.updatedAt, next.updatedBy, ...(stamp.isIndirect ? [INDIRECT] : [])];
+  const stamps = { ...previous.stamps };
+  // A row's own stamp covers its fields, so adding or removing a row drops their earlier stamps.
+  const rewritten = new Set(names);
+  Object.keys(stamps).forEach(name => {
+    if (rewritten.has(describeCell(record.type, name).rowName)) delete stamps[name];
+  });
+  names.forEach(name => {
+    stamps[name] = written;
+  });
+  return Object.assign(next, { base: baseOf(previous), stamps });
 };
 
 const stampCreation = (record, previous, stamp) => {
   const next = withLatestStamp(record, previous, stamp);
+  // A base loses to any deletion, so a record that is made again needs an edit to be live.
+  if (previous && deletionStampOf(previous)) {
+    next.stamps = { [DELETED_CELL]: [next.updatedAt, next.updatedBy] };
+  }
   if (!stamp.isImport) return next;
-  const latest = latestStampOf(next);
-  // An import's weak stamp loses to any deletion, so importing over one needs an ordinary stamp.
-  const revival = previous?.stamps && { stamps: { [DELETED_CELL]: latest } };
-  return { ...next, base: [...latest, WEAK], ...revival };
+  next.base = [next.updatedAt, next.updatedBy, WEAK];
+  return Object.assign(next, listsWithContentIds(next));
 };
 
 /**
- * The lists to which a removed row has been added again. Their order is stamped too, or another
- * device's order would put the row back in its old place.
+ * What else is stamped when a removed row is added again: its list's order and its blank fields.
+ * Otherwise a device that still has the old row would give it back its old place and values.
  */
-const listsWithReturningRows = (previous, names) =>
+const cellsOfReturningRows = (record, previous, names) =>
   names.flatMap(name => {
-    const { fields, isRow } = describeCell(previous.type, name);
-    if (!isRow || !previous.stamps?.[name]) return [];
-    return cellsOf(previous, [fields[0].key]).has(name) ? [] : fields[0].key;
+    const { list, isRow } = describeCell(record.type, name);
+    const row = isRow && previous.stamps?.[name] && valueOfCell(record, name);
+    if (!row) return [];
+    const parts = partsOfRow(list, row);
+    const blanks = (list.fields ?? []).map(cellNameOf).filter(part => !parts.has(part));
+    return [list.key, ...blanks.map(part => `${name}/${part}`)];
   });
 
 export const isCreation = previous => !previous || isPurged(previous);
@@ -53,7 +70,7 @@ export const isCreation = previous => !previous || isPurged(previous);
 /**
  * Marks a change made on this device, from the record as it should become and as it is stored.
  * Gives `previous` itself if nothing differs. With `stamp.isImport`, a new record gets a weak
- * stamp, which loses to every ordinary edit.
+ * stamp, which loses to every ordinary one. With `stamp.isIndirect`, the edit is marked as such.
  */
 export const stampRecord = (record, previous, stamp) => {
   if (isCreation(previous)) {
@@ -61,23 +78,23 @@ export const stampRecord = (record, previous, stamp) => {
   }
   const names = changedCells(previous, record);
   if (names.length === 0) return previous;
-  return stampCells(record, previous, names.concat(listsWithReturningRows(previous, names)), stamp);
+  const implied = [
+    ...cellsOfReturningRows(record, previous, names),
+    ...importedCellsRemovedBy(record, previous),
+  ];
+  return stampCells(record, previous, names.concat(implied), stamp);
 };
 
 /**
  * Stamps a record that changes only because another did, such as a piece whose location is deleted.
- * A field that this clears keeps its old stamp, so the blank replaces that one value on every device,
+ * A label that this clears keeps its old stamp, so the blank replaces that one value on every device,
  * and loses to any newer value.
  */
 export const stampSideEffect = (record, previous, stamp) => {
-  const next = stampRecord(record, previous, stamp);
+  const next = stampRecord(record, previous, { ...stamp, isIndirect: true });
   const kept = changedCells(previous, record)
-    .filter(name => name !== DELETED_CELL)
-    .map(name => {
-      const earlier = stampOfCell(previous, name, cellsOf(previous).get(name));
-      // Under a weak stamp a blank would lose to the imported value.
-      return [name, isWeak(earlier) ? DEFAULT_STAMP : earlier];
-    });
+    .filter(name => describeCell(record.type, name).fields[0]?.labelType)
+    .map(name => [name, stampOfCell(previous, name)]);
   return kept.length > 0
     ? { ...next, stamps: { ...next.stamps, ...Object.fromEntries(kept) } }
     : next;

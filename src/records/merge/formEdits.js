@@ -1,24 +1,42 @@
-import { isSameValue, pickKeys } from '../../utilities';
-import { cellsOf, changedCells, isReordered, withCells } from './cells';
-import { copyOfCell, differsInSubstance } from './conflicts';
+import { pickKeys } from '../../utilities';
 import { FIELD_KINDS, isSameInFields } from '../fields/fieldKinds';
+import {
+  changedCells,
+  changedParts,
+  describeCell,
+  isReordered,
+  keysOfBoth,
+  partsOfRow,
+  rowsByKey,
+  valueOfCell,
+  withCells,
+} from './cells';
+import { copyOfCell, differsInSubstance } from './conflicts';
 
-/** The rows of one list that the user added, edited or removed, and its order if that changed. */
-const cellsWrittenInList = (current, { key, fields }, { values, opened }, changes) => {
+/** The cells of one list that the user wrote: rows added or removed, fields edited, and a new order. */
+const cellsWrittenInList = (current, list, { values, opened }, changes) => {
   const [stored, before, typed, read] = [current, opened, values, changes].map(source =>
-    cellsOf({ type: current.type, [key]: source[key] })
+    rowsByKey(list, source[list.key])
   );
-  const addedMeanwhile = [...stored].filter(([name]) => name !== key && !before.has(name));
-  const isWritten = name => {
-    if (name === key) return isReordered(before.get(key), read.get(key));
-    // A second tap on Save gives the same new rows other ids, so they are compared by content.
-    const isRepeat = ([, row]) => fields && isSameInFields(fields, row, read.get(name));
-    if (!before.has(name)) return !addedMeanwhile.some(isRepeat);
-    return !read.has(name) || !isSameValue(typed.get(name), before.get(name));
+  const addedMeanwhile = [...stored].filter(([key]) => !before.has(key));
+  const cellsWrittenInRow = key => {
+    const [name, row] = [`${list.key}/${key}`, read.get(key)];
+    if (row === undefined) return [[name, row]];
+    if (!before.has(key)) {
+      // A second tap on Save gives the same new rows other ids, so they are compared by content.
+      const isRepeat = ([, other]) => list.fields && isSameInFields(list.fields, other, row);
+      return addedMeanwhile.some(isRepeat) ? [] : [[name, row]];
+    }
+    const edited = changedParts(list, before.get(key), typed.get(key));
+    // A row that was removed meanwhile returns whole if the user edited it.
+    if (!stored.has(key)) return edited.length > 0 ? [[name, row]] : [];
+    return edited.map(part => [`${name}/${part}`, partsOfRow(list, row).get(part)]);
   };
-  return [...new Set([...before.keys(), ...read.keys()])]
-    .filter(isWritten)
-    .map(name => [name, read.get(name)]);
+  const order = [...read.keys()];
+  return [
+    ...keysOfBoth(before, read).flatMap(cellsWrittenInRow),
+    ...(isReordered([...before.keys()], order) ? [[list.key, order]] : []),
+  ];
 };
 
 /**
@@ -39,10 +57,14 @@ export const withFormChanges = (current, fields, form, changes) => {
 export const copiesOfDisplaced = (current, saved, { opened, shownNow }, find) => {
   const { type } = current;
   const wasShown = { type, ...pickKeys(opened, Object.keys(shownNow)) };
-  const changedMeanwhile = changedCells(wasShown, { type, ...shownNow });
-  if (changedMeanwhile.length === 0) return [];
-  const [was, now] = [cellsOf(current), cellsOf(saved)];
-  return changedMeanwhile
-    .filter(name => differsInSubstance(type, name, was.get(name), now.get(name), find))
+  const names = changedCells(wasShown, { type, ...shownNow }).map(name => {
+    // If the form removes a row that was edited meanwhile, the whole row is kept.
+    const { rowName } = describeCell(type, name);
+    return rowName && !valueOfCell(saved, rowName) ? rowName : name;
+  });
+  return [...new Set(names)]
+    .filter(name =>
+      differsInSubstance(type, name, valueOfCell(current, name), valueOfCell(saved, name), find)
+    )
     .map(name => copyOfCell(current, name));
 };

@@ -1,13 +1,10 @@
 import { translate } from '../../localization';
-import { cellsOf, DELETED_CELL, stampOfCell } from './cells';
-import { cellNameOf, hasShapeOf, keysOfField } from '../fields/fieldKinds';
+import { cellsOf } from './cells';
+import { cellNameOf, hasShapeOf, storedKeysOf } from '../fields/fieldKinds';
 import { PAPERS_FIELD } from '../types/papers';
 import { PHOTOS_FIELD } from '../types/photos';
 import { FIELDS_BY_TYPE, isWellFormed } from '../types/recordTypes';
-import { asDefault, contentKeysOf, WEAK } from './stamps';
-
-// The device id in a mended cell's stamp. It sorts after every real id, so it loses every tie.
-const MENDER = 'zz';
+import { asDefault, contentKeysOf, NEVER_WRITTEN } from './stamps';
 
 /** The placeholder for a required value that damage has destroyed. */
 const standInFor = field => {
@@ -18,30 +15,35 @@ const standInFor = field => {
 
 const brokenFieldsOf = (fields, object) => fields.filter(field => !hasShapeOf([field], object));
 
+const mendRows = (fields, rows) => {
+  const sound = rows
+    .filter(row => row && typeof row === 'object')
+    .map(row => mendFields(fields, row))
+    .filter(row => hasShapeOf(fields, row));
+  return sound.length > 0 ? sound : undefined;
+};
+
 const mendFields = (fields, object) => {
   const mended = { ...object };
   brokenFieldsOf(fields, object).forEach(field => {
     const value = object[field.key];
-    keysOfField(field).forEach(key => delete mended[key]);
-    mended[field.key] =
-      field.kind === 'rows' && Array.isArray(value)
-        ? value
-            .filter(row => row && typeof row === 'object')
-            .map(row => mendFields(field.fields, row))
-            .filter(row => hasShapeOf(field.fields, row))
-        : standInFor(field);
+    storedKeysOf(field).forEach(key => delete mended[key]);
+    const hasRows = field.kind === 'rows' && Array.isArray(value);
+    mended[field.key] = hasRows ? mendRows(field.fields, value) : standInFor(field);
   });
   return mended;
 };
 
-/** Makes the lost cells weak, so that any real version from sync or a backup replaces them. */
-const withWeakCells = (record, lostFields) => {
+/** Marks the lost cells as never written, so that any version from sync or a backup replaces them. */
+const withCellsUnwritten = (record, lostFields) => {
+  if (lostFields.length === 0) return record;
   const lost = new Set(lostFields.map(cellNameOf));
-  const cells = cellsOf(record);
-  const stamps = [DELETED_CELL, ...cells.keys(), ...Object.keys(record.stamps ?? {})]
-    .filter(name => !lost.has(name.split('/')[0]))
-    .map(name => [name, stampOfCell(record, name, cells.get(name))]);
-  return { ...record, base: [record.updatedAt, MENDER, WEAK], stamps: Object.fromEntries(stamps) };
+  const isLost = name => lost.has(name.split('/')[0]);
+  const stamps = [
+    ...Object.entries(record.stamps ?? {}).filter(([name]) => !isLost(name)),
+    ...[...lost, ...cellsOf(record).keys()].filter(isLost).map(name => [name, NEVER_WRITTEN]),
+  ];
+  return { ...record, stamps: Object.fromEntries(stamps) };
 };
 
 const asBareTombstone = record => {
@@ -64,6 +66,6 @@ export const mendRecord = damaged => {
     ...mendFields(fields, isWellFormed(asBareTombstone(damaged)) ? damaged : unstamped),
     deleted: damaged.deleted === true,
   };
-  if (isWellFormed(mended)) return { record: withWeakCells(mended, lostFields), lostFields };
+  if (isWellFormed(mended)) return { record: withCellsUnwritten(mended, lostFields), lostFields };
   return { record: asBareTombstone(unstamped), lostFields: FIELDS_BY_TYPE[damaged.type] };
 };

@@ -32,6 +32,6 @@ test('one bad row or value costs only itself', () => {
   const gemstones = [null, { ...sound.gemstones[0], carat: 'heavy' }];
   const { record, lostFields } = mendRecord({ ...sound, name: undefined, gemstones });
   expect(lostFields.map(({ key }) => key)).toEqual(['name', 'gemstones']);
-  expect(changedCells(sound, record)).toEqual(['name', 'gemstones/gemstones-row']);
+  expect(changedCells(sound, record)).toEqual(['name', 'gemstones/gemstones-row/carat']);
   expect(record).toMatchObject({ name: 'Unnamed', gemstones: [{ count: 3, carat: undefined }] });
 });

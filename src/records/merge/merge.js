@@ -1,161 +1,110 @@
-import { compareAscending, isSameValue } from '../../utilities';
-import {
-  cellsOf,
-  contentOfCells,
-  DELETED_CELL,
-  describeCell,
-  impliedStamp,
-  stampOfCell,
-} from './cells';
-import { conflictCopyOf, differsInSubstance } from './conflicts';
-import { stampCells, stampRecord } from './edits';
+import { isSameValue } from '../../utilities';
 import { fromBareTombstone, isBareTombstone } from '../formats/format1';
 import { LABEL_TYPES } from '../types/label';
+import { isKeptWhenDeleted } from '../types/recordTypes';
+import { changedCells, DELETED_CELL, describeCell, isBookkeepingCell } from './cells';
+import { stampOfCell } from './cellStamps';
+import { conflictCopyOf } from './conflicts';
+import { withRowsPaired } from './importedRows';
+import { mergeCells, recordOfCells } from './mergeCells';
 import {
   baseOf,
   compareStamps,
+  compareTimes,
   coversAll,
   coversStamp,
   deletionStampOf,
+  higherStamp,
   isPurged,
   isWeak,
   latestOfEach,
   latestStampOf,
   recordKeyOf,
+  stampOfBase,
+  WHOLE,
   withoutContent,
 } from './stamps';
 
-const laterStamp = (a, b) => (!b || (a && compareStamps(a, b) >= 0) ? a : b);
-
 /** The keys that say when and where a record was written, for two versions together. */
-const joinHistories = (a, b) => {
-  const [updatedAt, updatedBy] = laterStamp(latestStampOf(a), latestStampOf(b));
+export const joinHistories = (a, b) => {
+  const latest = compareTimes(latestStampOf(a), latestStampOf(b)) >= 0 ? a : b;
   const erased = latestOfEach(a.erased, b.erased);
   return {
     type: a.type,
     id: a.id,
     createdAt: Math.min(a.createdAt, b.createdAt),
-    updatedAt,
-    updatedBy,
+    updatedAt: latest.updatedAt,
+    updatedBy: latest.updatedBy,
     seen: latestOfEach(a.seen, b.seen),
     ...(erased && { erased }),
   };
 };
 
-/** Positive if `a` wins. Between two imported cells a value beats a blank, whatever their times. */
-const compareCells = (a, b) =>
-  (isWeak(a.stamp) && isWeak(b.stamp) && (a.value !== undefined) - (b.value !== undefined)) ||
-  compareStamps(a.stamp, b.stamp);
-
-/**
- * Breaks the tie between different values that have one stamp, in the same way on every device. Their
- * JSON is compared, which puts a blank first, and then an amount in the collection's own currency.
- */
-const compareValues = (a, b) => compareAscending(JSON.stringify(b ?? ''), JSON.stringify(a ?? ''));
-
-/** The later order wins, and rows that only the other side lists follow it. */
-const mergeOrders = (mine, theirs, rowExists) => {
-  const join = (first, second) =>
-    [...new Set([...(first.value ?? []), ...(second.value ?? [])])].filter(rowExists);
-  const [ifMine, ifTheirs] = [join(mine, theirs), join(theirs, mine)];
-  const order = compareStamps(mine.stamp, theirs.stamp) || compareValues(ifMine, ifTheirs);
-  return order >= 0 ? { ...mine, value: ifMine } : { ...theirs, value: ifTheirs };
+/** A base that covers blanks is kept before any other, as a blank has no stamp of its own to keep. */
+const joinBases = (a, b) => {
+  const order =
+    (a[2] === WHOLE) - (b[2] === WHOLE) || compareStamps(stampOfBase(a), stampOfBase(b));
+  return order >= 0 ? a : b;
 };
 
-/** Whether a cell's losing value needs a conflict copy, as the winning side had not seen it. */
-const isLostUnseen = (name, winner, loser) => {
-  if (isWeak(loser.stamp) && (!isWeak(winner.stamp) || loser.value === undefined)) return false;
-  // Filling a field of an imported piece overwrites nothing if the real piece never had a value there.
-  const wasNeverWritten = loser.value === undefined && isSameValue(loser.stamp, loser.base);
-  if (wasNeverWritten && isWeak(winner.base) && name !== DELETED_CELL) return false;
-  return !coversStamp(winner.seen, loser.stamp);
+/** The highest stamp of what the user herself wrote in a version, and `seen` does not cover. */
+const unseenEditIn = (version, seen) => {
+  const edits = Object.entries(version.stamps ?? {})
+    .filter(([name, stamp]) => !stamp[2] && !isBookkeepingCell(describeCell(version.type, name)))
+    .map(([, stamp]) => stamp);
+  return [...edits, stampOfBase(baseOf(version))]
+    .filter(stamp => !isWeak(stamp) && !coversStamp(seen, stamp))
+    .reduce(higherStamp, undefined);
 };
 
-const cellReader = record => {
-  const [cells, base] = [cellsOf(record), baseOf(record)];
-  return {
-    names: [...cells.keys(), ...Object.keys(record.stamps ?? {})],
-    read: name => {
-      const value = cells.get(name);
-      return { value, stamp: stampOfCell(record, name, value), seen: record.seen, base };
-    },
-  };
-};
-
-/** The winner of each cell of two versions that both have content, and the copies of the losers. */
-const mergeCells = (local, incoming, find) => {
-  const { type } = local;
-  const sides = [cellReader(local), cellReader(incoming)];
-  const names = [...new Set(sides.flatMap(side => side.names))];
-  const orders = names.filter(name => describeCell(type, name).isOrder);
-  const winners = new Map();
-  const conflicts = [];
-
-  names.forEach(name => {
-    if (orders.includes(name)) return;
-    const [mine, theirs] = sides.map(side => side.read(name));
-    const isAgreed = mine.stamp[0] === 0 || isSameValue(mine.value, theirs.value);
-    const order =
-      compareCells(mine, theirs) || (isAgreed ? 0 : compareValues(mine.value, theirs.value));
-    const [winner, loser] = order >= 0 ? [mine, theirs] : [theirs, mine];
-    winners.set(name, winner);
-    if (!isLostUnseen(name, winner, loser)) return;
-    if (differsInSubstance(type, name, winner.value, loser.value, find)) {
-      conflicts.push(conflictCopyOf(local, name, loser.stamp, loser.value));
-    }
-  });
-  orders.forEach(name => {
-    const rowExists = id => winners.get(`${name}/${id}`)?.value !== undefined;
-    winners.set(name, mergeOrders(...sides.map(side => side.read(name)), rowExists));
-  });
-  return { winners, conflicts };
-};
-
-/** A record of these cells, which stores only the stamps that its base does not imply. */
-const recordOfCells = (history, base, cells) => {
-  const values = new Map();
-  const stamps = [];
-  cells.forEach(({ value, stamp }, name) => {
-    values.set(name, value);
-    if (!isSameValue(stamp, impliedStamp(history.type, base, name, value))) {
-      stamps.push([name, stamp]);
-    }
-  });
-  return {
-    ...history,
-    ...contentOfCells(history.type, values),
-    ...(!isSameValue(base, latestStampOf(history)) && { base }),
-    ...(stamps.length > 0 && { stamps: Object.fromEntries(stamps) }),
-  };
+/** The losing cell of a live version that was edited while the other device deleted the record. */
+const lossByDeletion = versions => {
+  const version = versions.find(each => !each.deleted);
+  const deleted = versions.find(deletionStampOf);
+  const stamp = version && deleted && unseenEditIn(version, deleted.seen);
+  return stamp && { stamp, version };
 };
 
 /** Merges a version that has content with an erased one, which can add only its deletion. */
-const mergeWithErased = (history, withContent, deletionStamp) => {
-  const { names, read } = cellReader(withContent);
-  const cells = new Map(names.map(name => [name, read(name)]));
-  if (deletionStamp && compareStamps(deletionStamp, read(DELETED_CELL).stamp) > 0) {
+const mergeWithErased = (history, version, deletionStamp) => {
+  const cells = mergeCells([version, version], {});
+  if (deletionStamp && compareStamps(deletionStamp, stampOfCell(version, DELETED_CELL)) > 0) {
     cells.set(DELETED_CELL, { value: true, stamp: deletionStamp });
   }
-  return recordOfCells(history, baseOf(withContent), cells);
+  return recordOfCells(history, baseOf(version), cells);
 };
 
 const mergeVersions = (local, incoming, find) => {
   const history = joinHistories(local, incoming);
   const isErased = version => !!history.erased && coversAll(history.erased, version.seen);
-  const [first, second] = [local, incoming].filter(version => !isErased(version));
-  if (second) {
-    const { winners, conflicts } = mergeCells(local, incoming, find);
-    const base = laterStamp(baseOf(local), baseOf(incoming));
-    return { record: recordOfCells(history, base, winners), conflicts };
+  const versions = [local, incoming];
+  const [first, second] = versions.filter(version => !isErased(version));
+  const deletionStamp = versions.filter(isErased).map(deletionStampOf).reduce(higherStamp, null);
+  if (!first) {
+    return { record: withoutContent(history, history.erased, deletionStamp), conflicts: [] };
   }
-  const deletionStamp = [local, incoming].filter(isErased).map(deletionStampOf).reduce(laterStamp);
-  const record = first
-    ? mergeWithErased(history, first, deletionStamp)
-    : withoutContent(history, history.erased, deletionStamp);
-  return { record, conflicts: [] };
+
+  const losses = new Map();
+  const paired = () => [withRowsPaired(local, incoming), withRowsPaired(incoming, local)];
+  const record = second
+    ? recordOfCells(
+        history,
+        joinBases(baseOf(local), baseOf(incoming)),
+        mergeCells(paired(), { find, onLoss: (name, cell) => losses.set(name, cell) })
+      )
+    : mergeWithErased(history, first, deletionStamp);
+  const loss = record.deleted && isKeptWhenDeleted(record.type) && lossByDeletion(versions);
+  if (loss && !isErased(loss.version)) losses.set(DELETED_CELL, loss);
+
+  const conflicts = [...losses].map(([name, { stamp, value, version }]) => ({
+    ...conflictCopyOf(record, name, stamp, value),
+    // This value has outlived an erasure within its version, so it goes only when that version does.
+    ...(history.erased && coversStamp(history.erased, stamp) && { seen: version.seen }),
+  }));
+  return { record, conflicts };
 };
 
-/** The usual case, which needs no look at the cells: `later` is `version` with more edits. */
+/** The usual case, which needs a look at only the cells that differ: `later` has more edits. */
 const isContinuedBy = (version, later) =>
   later.updatedAt > version.updatedAt &&
   !later.erased &&
@@ -165,6 +114,9 @@ const isContinuedBy = (version, later) =>
   isSameValue(baseOf(later), baseOf(version)) &&
   Object.entries(version.stamps ?? {}).every(
     ([name, stamp]) => later.stamps?.[name] && compareStamps(later.stamps[name], stamp) >= 0
+  ) &&
+  changedCells(version, later).every(
+    name => compareStamps(stampOfCell(later, name), stampOfCell(version, name)) > 0
   );
 
 const addsNothingTo = (version, other) =>
@@ -210,35 +162,4 @@ export const reconcile = (incomingRecords, findLocal) => {
   incomingRecords.filter(({ type }) => LABEL_TYPES.includes(type)).forEach(merge);
   incomingRecords.filter(({ type }) => !LABEL_TYPES.includes(type)).forEach(merge);
   return { records: [...changed.values()], keptConflicts: [...copies.values()] };
-};
-
-/** A backup's version of a record that is live here, changed so that merging it deletes nothing. */
-export const withoutDeletion = (saved, local) => {
-  if (isPurged(saved)) return local;
-  const { erased, ...rest } = saved;
-  if (!saved.deleted) return rest;
-  const stamps = { ...saved.stamps, [DELETED_CELL]: stampOfCell(local, DELETED_CELL) };
-  return { ...rest, deleted: false, stamps };
-};
-
-/**
- * Undoes a deletion as an ordinary edit. If the record was erased here, its content comes from
- * `saved` and keeps those older stamps, so that newer work on another device is not overwritten.
- */
-export const undeletedFrom = (saved, local, stamp) => {
-  if (!isPurged(local)) {
-    const { record } = mergeByCell(local, withoutDeletion(saved, local));
-    return stampRecord({ ...record, deleted: false }, record, stamp);
-  }
-  const previous = { ...saved, ...joinHistories(saved, local), base: baseOf(saved) };
-  return stampCells({ ...previous, deleted: false }, previous, [DELETED_CELL], stamp);
-};
-
-/** The rows, each as `{ field, row }`, that `saved` has and `current` lacks. */
-export const removedRowsOf = (saved, current) => {
-  const remaining = cellsOf(current);
-  return [...cellsOf(saved)].flatMap(([name, row]) => {
-    const { fields, isRow } = describeCell(saved.type, name);
-    return isRow && !remaining.has(name) ? { field: fields[0], row } : [];
-  });
 };

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { stampRecord } from './edits';
-import { undeletedFrom, mergeByCell, reconcile, withoutDeletion } from './merge';
+import { mergeByCell, reconcile } from './merge';
+import { undeletedFrom, withoutDeletion } from './restoring';
 import { isWellFormed } from '../types/recordTypes';
 import { asDefault, asPurged, erasedUpTo, isPurged } from './stamps';
 
@@ -93,21 +94,22 @@ test('a delete and an edit both stand, and erasing takes only what it has seen',
   const binned = edit(onA, 'a', 400, { deleted: true });
   expect(meet(asPurged(binned), binned).record).toEqual(asPurged(binned));
   expect(meet(asPurged(binned), onA).record).toEqual(asPurged(binned));
-  expect(meet(asPurged(binned), edit(first, 'b', 900, { size: '6' }))).toMatchObject({
+  expect(mergeByCell(asPurged(binned), edit(first, 'b', 900, { size: '6' }))).toMatchObject({
     record: { deleted: true, size: '6' },
-    copies: [],
+    conflicts: [{ cell: 'deleted', stamp: [900, 'b'], record: { deleted: false } }],
   });
 });
 
-test('an import yields to the real piece, and between imports a value and then the earlier wins', () => {
+test('an import fills only what was never written, and leaves a copy of each value that loses', () => {
   const imported = edit(undefined, 'b', 900, { notes: 'Old', story: 'Old', size: '6' }, true);
-  const { record, copies } = meet(onA, imported);
+  const cleared = edit(edit(onA, 'a', 300, { story: 'New' }), 'a', 400, { story: undefined });
+  const { record, copies } = meet(cleared, imported);
   expect([record.name, record.photos, record.notes, record.story, copies]).toEqual([
     'Gold ring',
     first.photos,
+    'Old',
     undefined,
-    undefined,
-    [],
+    [{ name: 'Ring' }, { story: 'Old' }],
   ]);
   const later = edit(undefined, 'c', 950, { designer: 'Cartier', size: '7' }, true);
   expect(meet(imported, later).record).toMatchObject({ designer: 'Cartier', size: '6' });

@@ -1,5 +1,5 @@
 import { LABEL_TYPES, labelKeyOf } from '../types/label';
-import { undeletedFrom } from './merge';
+import { undeletedFrom } from './restoring';
 import { idsInUse } from '../types/recordTypes';
 import { isPurged, isUndone } from './stamps';
 import { finderOf, findInTable } from '../table';

@@ -15,24 +15,52 @@ export const recordKeyOf = ({ type, id }) => `${type}/${id}`;
 export const contentKeysOf = record =>
   Object.keys(record).filter(key => !IS_STAMP_KEY.has(key) && record[key] !== undefined);
 
-/** A stamp is `[time, deviceId]`. An import's is weak, and has this mark as a third item. */
-export const WEAK = 'weak';
+// A stamp is `[time, deviceId]`, and says that an edit wrote the cell. A third item marks any other.
 
-export const DEFAULT_STAMP = [0, ''];
+/** An edit that the user made to something else, such as renaming a person whom the record names. */
+export const INDIRECT = 'indirect';
+/** The value dates from the record's creation, or from a version of format 1. */
+export const FROM_BASE = 'base';
+/** The value was imported. */
+export const WEAK = 'weak';
+/** On a `base` only: format 1 wrote the whole record at that time, its blank fields included. */
+export const WHOLE = 'whole';
+
+export const STAMP_MARKS = [INDIRECT, FROM_BASE, WEAK, WHOLE];
+
+export const NEVER_WRITTEN = [0, ''];
 
 export const isWeak = stamp => stamp[2] === WEAK;
 
-/** Positive if `a` wins. Ordinary stamps beat weak ones, and of two weak ones the earlier wins. */
-export const compareStamps = (a, b) => {
-  if (isWeak(a) !== isWeak(b)) return isWeak(a) ? -1 : 1;
-  const order = a[0] - b[0] || compareAscending(a[1], b[1]);
-  return isWeak(a) ? -order : order;
-};
+export const isNeverWritten = stamp => stamp[0] === 0 && stamp[1] === '';
+
+const RANK_BY_MARK = { [WEAK]: 1, [FROM_BASE]: 2, [WHOLE]: 2 };
+const EDIT_RANK = 3;
+
+const rankOf = stamp => (isNeverWritten(stamp) ? 0 : (RANK_BY_MARK[stamp[2]] ?? EDIT_RANK));
+
+export const isEdit = stamp => rankOf(stamp) === EDIT_RANK;
+
+export const compareTimes = (a, b) => a[0] - b[0] || compareAscending(a[1], b[1]);
+
+/**
+ * The one order that decides every cell; positive if `a` wins. An edit beats a base, which beats an
+ * import, which beats a cell that was never written. Within a rank the later wins, but for imports.
+ */
+export const compareStamps = (a, b) =>
+  rankOf(a) - rankOf(b) || (isWeak(a) ? compareTimes(b, a) : compareTimes(a, b));
+
+/** The one of two stamps that wins. Either may be missing. */
+export const higherStamp = (a, b) => (!b || (a && compareStamps(a, b) >= 0) ? a : b);
 
 export const latestStampOf = record => [record.updatedAt, record.updatedBy];
 
-/** The stamp of the cells that have none of their own. It is left out until the first edit. */
+/** When the cells that have no stamp of their own were written. It is left out until the first edit. */
 export const baseOf = record => record.base ?? latestStampOf(record);
+
+/** The stamp that a base gives to the cells that it covers. */
+export const stampOfBase = base =>
+  isWeak(base) || isNeverWritten(base) ? base : [base[0], base[1], FROM_BASE];
 
 /** `seen` and `erased` map each device to a time, and cover that device's stamps up to it. */
 export const coversStamp = (times, [time, deviceId]) => time <= (times[deviceId] ?? 0);
@@ -71,8 +99,12 @@ export const withoutContent = (record, erased, deletionStamp) => ({
 /** The stamp of a record's deletion. A record whose creation was undone has none. */
 export const deletionStampOf = record => {
   if (!record.deleted) return undefined;
-  return record.stamps?.deleted ?? (record.erased && isPurged(record) ? undefined : baseOf(record));
+  if (record.stamps?.deleted) return record.stamps.deleted;
+  return record.erased && isPurged(record) ? undefined : stampOfBase(baseOf(record));
 };
+
+/** When a record was deleted. Its `updatedAt` may be later, as renaming a person changes it too. */
+export const deletedAtOf = record => deletionStampOf(record)?.[0];
 
 /** Whether a record is gone because its creation was undone. */
 export const isUndone = record => record.deleted && !deletionStampOf(record);

@@ -1,25 +1,26 @@
-import { groupInto, isSameValue, memoizeByValue } from '../../utilities';
-import { cellsOf, changedCells, describeCell, stampOfCell, withCells } from './cells';
+import { groupInto, memoizeByValue } from '../../utilities';
+import { changedCells, describeCell, valueOfCell, withCells } from './cells';
+import { highestStampIn } from './cellStamps';
 import { isCreation } from './edits';
 import { LABEL_TYPES } from '../types/label';
 import { hasAmount, idsInUse, RECORD_RULES } from '../types/recordTypes';
-import { asDeleted, erasedUpTo, isPurged } from './stamps';
+import { asDeleted, compareTimes, erasedUpTo, isPurged } from './stamps';
 import { findInTable, putInTables } from '../table';
 
 const stepOf = ({ before, after }) => {
   const step = { type: after.type, id: after.id, at: after.updatedAt };
   if (isCreation(before)) return step;
-  const was = cellsOf(before);
   const names = changedCells(before, after);
   const lists = names.flatMap(name => {
-    const { fields, isRow } = describeCell(after.type, name);
-    return isRow ? fields[0].key : [];
+    const { list, isRow } = describeCell(after.type, name);
+    return isRow ? list.key : [];
   });
+  const asItWas = name => ({ name, value: valueOfCell(before, name) });
   return {
     ...step,
-    cells: names.map(name => ({ name, value: was.get(name), stamp: after.stamps?.[name] })),
+    cells: names.map(name => ({ ...asItWas(name), stamp: highestStampIn(after, name) })),
     // So that a removed row returns to its place.
-    orders: [...new Set(lists)].map(name => ({ name, value: was.get(name) })),
+    orders: [...new Set(lists)].map(asItWas),
   };
 };
 
@@ -31,8 +32,8 @@ export const undoOf = changes => ({
 
 /** Writes back the cells that nobody has written since. */
 const revertEdit = (current, { at, cells, orders }) => {
-  const untouched = cells.filter(({ name, stamp }) =>
-    isSameValue(stampOfCell(current, name), stamp)
+  const untouched = cells.filter(
+    ({ name, stamp }) => stamp && compareTimes(highestStampIn(current, name), stamp) === 0
   );
   if (untouched.length === 0) return current;
   const notReordered = orders.filter(({ name }) => !(current.stamps?.[name]?.[0] > at));

@@ -5,6 +5,7 @@ import { GIFT_FIELDS, isGift, MEANT_FOR_FIELD } from './gifts';
 import { foreignKeyOf, isForeignOnly } from '../fields/money';
 import { PAPERS_FIELD } from './papers';
 import { PHOTOS_FIELD } from './photos';
+import { SET_FIELD } from './sets';
 import { STATUS_FIELDS, STATUSES } from './status';
 import { STAYS_FIELD } from './stays';
 
@@ -43,11 +44,11 @@ const pieceFields = appraisalFields => [
   { key: 'lengthUnit', kind: 'choice', choices: ['cm', 'in'], cell: 'length' },
   { key: 'weightGrams', kind: 'measure' },
   ...DESCRIPTION_FIELDS,
-  { key: 'gemstones', kind: 'rows', fields: GEMSTONE_FIELDS },
+  { key: 'gemstones', kind: 'rows', fields: GEMSTONE_FIELDS, pairedBy: 'type' },
   { key: 'madeDate', kind: 'roughDate', isLink: true },
   ...PURCHASE_FIELDS,
   ...GIFT_FIELDS,
-  { key: 'appraisals', kind: 'rows', fields: appraisalFields },
+  { key: 'appraisals', kind: 'rows', fields: appraisalFields, pairedBy: 'appraisalDate' },
   MEANT_FOR_FIELD,
   { key: 'story', kind: 'longText', hint: 'story' },
   { key: 'details', kind: 'longText', hint: 'details' },
@@ -70,7 +71,7 @@ export const JEWELRY_FIELDS = [
   DATED_NOTES_FIELD,
   { key: 'remadeFromIds', kind: 'references' },
   PAPERS_FIELD,
-  { key: 'goesWithIds', kind: 'references' },
+  SET_FIELD,
   { key: 'lastSeenDate', kind: 'date', isBookkeeping: true },
   { key: 'notSeenDate', kind: 'date', isBookkeeping: true },
   { key: 'sheetPhotoName', kind: 'text', isBookkeeping: true },

@@ -8,7 +8,7 @@ import { PAPERS_FIELD } from './papers';
 import { PHOTOS_FIELD } from './photos';
 import { SETTING_FIELDS } from './setting';
 import { piecesSeenIn } from './sightings';
-import { isPurged, WEAK } from '../merge/stamps';
+import { isPurged, STAMP_MARKS } from '../merge/stamps';
 import { TRAVEL_ITEM_FIELDS, travelItemsLeavingWith } from './travelItem';
 import { STORED_WISH_ITEM_FIELDS } from './wishItem';
 
@@ -21,6 +21,7 @@ const labelRules = fields => ({ fields, canBringBack: true, changesWith: piecesC
  * - `changesWith(record, tables)` gives the other records that change when it becomes `record`;
  * - `canBringBack`: restoring a backup offers to bring it back, if it has been deleted since;
  * - `isKeptWhenDeleted`: Recently deleted lists it;
+ * - `whenUndeleted` holds the fields that change when it stops being deleted;
  * - `isUndoneByDeleting`: undoing its creation removes it even if it has been edited since;
  * - `isComplete(record)` checks what no single field can;
  * - `titleOf(record, find)` names one that has no name of its own.
@@ -38,7 +39,11 @@ export const RECORD_RULES = {
     isUndoneByDeleting: true,
     titleOf: (item, find) => find('jewelry', item.id)?.name,
   },
-  wishItem: { fields: STORED_WISH_ITEM_FIELDS, ...KEPT_WHEN_DELETED },
+  wishItem: {
+    fields: STORED_WISH_ITEM_FIELDS,
+    ...KEPT_WHEN_DELETED,
+    whenUndeleted: { boughtAsId: undefined },
+  },
   setting: { fields: SETTING_FIELDS },
   category: labelRules(LABEL_FIELDS),
   location: labelRules(LOCATION_FIELDS),
@@ -54,6 +59,12 @@ export const FIELDS_BY_TYPE = Object.fromEntries(
 export const canBringBack = type => !!RECORD_RULES[type].canBringBack;
 
 export const isKeptWhenDeleted = type => !!RECORD_RULES[type].isKeptWhenDeleted;
+
+export const asUndeleted = record => ({
+  ...record,
+  ...RECORD_RULES[record.type].whenUndeleted,
+  deleted: false,
+});
 
 export const typeNameOf = type => translate(`sync:types.${type}`);
 
@@ -83,11 +94,13 @@ const isWriter = value => value === '' || isId(value);
 const isMapOf = (value, isValid) =>
   !!value && typeof value === 'object' && Object.values(value).every(isValid);
 
+export const isTimeByDevice = value => isMapOf(value, isInstant);
+
 export const isStamp = value =>
   Array.isArray(value) &&
   isInstant(value[0]) &&
   isWriter(value[1]) &&
-  (value.length === 2 || (value.length === 3 && value[2] === WEAK));
+  (value.length === 2 || (value.length === 3 && STAMP_MARKS.includes(value[2])));
 
 const hasSoundStamps = record => {
   // A stamp later than `updatedAt` would win over the next edit, so it is not accepted.
@@ -96,10 +109,10 @@ const hasSoundStamps = record => {
     isInstant(record.createdAt) &&
     isInstant(record.updatedAt) &&
     isWriter(record.updatedBy) &&
-    isMapOf(record.seen, isInstant) &&
+    isTimeByDevice(record.seen) &&
     (record.base === undefined || isPast(record.base)) &&
     (record.stamps === undefined || isMapOf(record.stamps, isPast)) &&
-    (record.erased === undefined || isMapOf(record.erased, isInstant))
+    (record.erased === undefined || isTimeByDevice(record.erased))
   );
 };
 

@@ -1,4 +1,4 @@
-import { keysOfField } from '../fields/fieldKinds';
+import { storedKeysOf } from '../fields/fieldKinds';
 
 /** The fields that say how a piece left the collection, by status. */
 export const STATUS_FIELDS = {
@@ -33,7 +33,7 @@ export const isOwned = piece => piece.status === 'owned' && !piece.deleted;
 export const departureDateOf = piece => piece[`${piece.status}Date`];
 
 const keysOfOtherStatuses = status =>
-  STATUSES.flatMap(other => (other === status ? [] : STATUS_FIELDS[other].flatMap(keysOfField)));
+  STATUSES.flatMap(other => (other === status ? [] : STATUS_FIELDS[other].flatMap(storedKeysOf)));
 
 export const wouldLoseDetails = (piece, status) =>
   keysOfOtherStatuses(status).some(key => piece[key] !== undefined);

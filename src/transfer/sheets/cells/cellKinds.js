@@ -97,6 +97,7 @@ const CELL_KINDS = {
   flag: { read: readFlag, write: showAsInApp, hasFixedWords: true },
   currency: { read: readAsTyped, write: String },
   references: NO_COLUMN,
+  idSet: NO_COLUMN,
   rows: NO_COLUMN,
   photoName: NO_COLUMN,
   fileName: NO_COLUMN,
