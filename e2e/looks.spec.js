@@ -22,11 +22,14 @@ test('a plan keeps its day across time zones and midnight, and waits for her ans
   await restoreBackup(page, backupFileOf(PIECES));
 
   await tap(page, 'Looks', 'Add look');
-  await fill(page, { 'Planned for': '2027-01-09' });
-  await tap(page, 'Choose pieces', /^Cuff/);
-  await expect(page.getByTestId('rows').last()).toContainText(/Cuff.*DropsSame set.*Ring.*Pin/);
+  await fill(page, { 'Date worn': '2027-01-09' });
+  await tap(page, 'Plan it for Jan 9', 'Choose pieces');
+  const place = await control(page, /^Drops/).boundingBox();
+  await tap(page, /^Cuff/);
+  await expect(control(page, 'Suggested: Drops, Same set')).toBeVisible();
+  expect(await control(page, /^Drops/).boundingBox()).toEqual(place);
   await tap(page, 'Done', 'Save');
-  await expect(shown(page, 'Planned for Jan 9')).toBeVisible();
+  await expect(shown(page, 'Saturday, Jan 9')).toBeVisible();
   await expect(shown(page, 'Did you wear it?')).toBeHidden();
 
   await passTo('2027-01-09T00:00+13:00');
@@ -34,7 +37,7 @@ test('a plan keeps its day across time zones and midnight, and waits for her ans
 
   await flyTo('Pacific/Honolulu');
   await passTo('2027-01-08T10:00-10:00');
-  await expect(shown(page, 'Planned for Jan 9')).toBeVisible();
+  await expect(shown(page, 'Saturday, Jan 9')).toBeVisible();
   await expect(shown(page, 'Did you wear it?')).toBeHidden();
 
   await passTo('2027-01-10T08:00-10:00');

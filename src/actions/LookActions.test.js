@@ -1,16 +1,18 @@
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
 import { aLook, formOver } from '../../test/support/records';
-import { isPlanDue } from '../records';
+import { dayOfLook, isPlanDue, whereaboutsOn } from '../records';
 import {
   selectLooks,
   selectPlans,
   selectStatistics,
+  selectTables,
   selectToday,
+  selectTravelList,
   selectWear,
   WEAR_RANKINGS,
 } from '../selectors';
-import { CalendarActions, LookActions, RecordActions } from '.';
+import { CalendarActions, LookActions, RecordActions, TravelActions } from '.';
 
 const aPlan = (id, plannedFor, jewelryIds, fields) =>
   aLook(id, undefined, jewelryIds, { plannedFor, ...fields });
@@ -39,7 +41,7 @@ afterEach(() => app.close());
 describe('a plan', () => {
   const figures = () => ({
     wear: app.select(selectWear).get('ring'),
-    perWear: app.select(WEAR_RANKINGS.bestValue)[0].perWear,
+    perWear: app.select(WEAR_RANKINGS.bestValue)[0].amount,
     neverWorn: app.select(WEAR_RANKINGS.neverWorn).map(row => row.id),
     looks: app.select(selectStatistics).looks,
   });
@@ -82,17 +84,6 @@ describe('a plan', () => {
     expect(daysLogged()).toEqual([]);
   });
 
-  test('is confirmed without a piece sold before its day, but with one lost on it', async () => {
-    await start(
-      aPiece('sold', { status: 'sold', soldDate: '2027-01-02' }),
-      aPiece('lost', { status: 'lost', lostDate: '2027-01-03' }),
-      aPiece('given', { status: 'given', givenDate: '2027-01' }),
-      aPlan('party', '2027-01-03', ['sold', 'lost', 'given', 'ring'])
-    );
-    await app.dispatch(LookActions.confirmPlan('party'));
-    expect(app.find('look', 'party').jewelryIds).toEqual(['lost', 'given', 'ring']);
-  });
-
   test('moves with its ready-made name, and keeps a name that she wrote', async () => {
     await start(
       aPlan('plain', '2027-01-09', [], { name: 'Saturday’s look' }),
@@ -111,12 +102,23 @@ describe('the form', () => {
   test.each([
     [{ dateWorn: '' }, { dateWorn: { problem: 'noDay' } }],
     [{ dateWorn: '2027-01-07' }, { dateWorn: { problem: 'futureDate' } }],
+    [{ dateWorn: '2/3/28' }, { dateWorn: { problem: 'futureDate' } }],
     [{ dateWorn: '', plannedFor: '2026-01-09' }, { plannedFor: { problem: 'pastPlan' } }],
-    [{ dateWorn: '', plannedFor: '2027-01' }, { plannedFor: { problem: 'notWholeDate' } }],
+    [{ dateWorn: '', plannedFor: '2027-02' }, { plannedFor: { problem: 'notWholeDate' } }],
   ])('refuses %j', async (typed, problems) => {
     await start();
     expect(await save(NEW_LOOK, typed)).toMatchObject({ problems });
     expect(app.find('look', 'new')).toBeUndefined();
+  });
+
+  test.each([
+    ['1988', '1988'],
+    ['May 1988', '1988-05'],
+    ['about 1985', '1985*'],
+  ])('takes %s as the date worn', async (typed, dateWorn) => {
+    await start();
+    await save(NEW_LOOK, { dateWorn: typed });
+    expect(daysLogged()).toEqual([dateWorn]);
   });
 
   test('edits an overdue plan, and leaves one day on a plan that was confirmed meanwhile', async () => {
@@ -158,41 +160,148 @@ describe('wearing again', () => {
     expect(daysLogged()).toEqual(['2027-01-02', '2026-06-01']);
   });
 
-  test('leaves out a piece that is gone, or was out by that day', async () => {
+  test('confirms today’s plan of the same pieces, and no other plan', async () => {
     await start(
-      aPiece('sold', { status: 'sold' }),
-      aPiece('lent', lentOn('2027-01-04')),
-      wedding(['sold', 'lent', 'purged', 'ring'])
+      wedding(['ring', 'pin', 'purged']),
+      aPlan('more', '2027-01-06', ['ring']),
+      aPlan('same', '2027-01-06', ['pin', 'ring'], { occasion: 'Gala' })
     );
-    const changes = await app.dispatch(
-      LookActions.wearAgain('Wedding', ['2027-01-03', '2027-01-05'])
-    );
-    expect(changes.map(({ after }) => after.jewelryIds)).toEqual([['lent', 'ring'], ['ring']]);
+    await app.dispatch(LookActions.wearAgain('Wedding'));
+    expect(app.select(selectLooks)[0]).toMatchObject({ id: 'same', occasion: 'Gala' });
+    expect(daysLogged()).toEqual(['2027-01-06', '2026-06-01']);
+    expect(app.select(selectPlans)).toMatchObject([{ id: 'more' }]);
   });
 
-  test('a forgotten week follows each piece: sold since, or at repair for part of it', async () => {
-    const repair = { id: 'a', reason: 'repair', sentDate: '2027-01-01', backDate: '2027-01-03' };
-    await start(
-      aPiece('sold', { status: 'sold', soldDate: '2027-01-04' }),
-      aPiece('mended', { stays: [repair] }),
-      wedding(['sold', 'mended'])
-    );
-    const days = ['2027-01-02', '2027-01-03', '2027-01-05'];
-    const changes = await app.dispatch(LookActions.wearAgain('Wedding', days));
-    expect(changes.map(({ after }) => after.jewelryIds)).toEqual([
-      ['sold'],
-      ['sold', 'mended'],
-      ['mended'],
+  test('logs past days and plans later ones, each once', async () => {
+    await start(aPiece('sold', { status: 'sold' }), wedding(['ring', 'sold', 'purged']));
+    const repeat = () =>
+      app.dispatch(LookActions.wearAgain('Wedding', ['2027-01-09', '2027-01-05']));
+    await repeat();
+    expect(daysLogged()).toEqual(['2027-01-05', '2026-06-01']);
+    expect(app.select(selectPlans)).toMatchObject([
+      { name: 'Saturday’s look', plannedFor: '2027-01-09', jewelryIds: ['ring'] },
     ]);
+    expect(await repeat()).toEqual([]);
+  });
+});
+
+describe('a piece that was not at home', () => {
+  const DAY = '2027-01-04';
+  const WORN = ['away', 'ring'];
+  // Each route is the records that it needs, and the action that says `away` was worn on DAY.
+  const ROUTES = {
+    'confirming a plan': [[aPlan('new', DAY, WORN)], ask => LookActions.confirmPlan('new', ask)],
+    'wearing again': [
+      [aLook('old', '2026-06-01', WORN)],
+      ask => LookActions.wearAgain('old', [DAY], ask),
+    ],
+    'choosing pieces on a saved look': [
+      [aLook('new', DAY, ['ring'])],
+      ask => LookActions.addAndRemovePieces('new', { added: ['away'] }, ask),
+    ],
+    'moving a plan to a past day': [
+      [aPlan('new', '2027-01-09', WORN)],
+      ask => LookActions.movePlan('new', DAY, ask),
+    ],
+    'a new look’s form': [
+      [],
+      ask => LookActions.save(formOver(NEW_LOOK, { dateWorn: '1/4/2027', jewelryIds: WORN }), ask),
+    ],
+    'dating a look anew': [
+      [aLook('new', '2026-06-01', WORN)],
+      ask => LookActions.save(formOver(app.find('look', 'new'), { dateWorn: DAY }), ask),
+    ],
+  };
+  const piecesOnDay = () =>
+    [...app.select(selectLooks), ...app.select(selectPlans)]
+      .filter(look => dayOfLook(look) === DAY)
+      .flatMap(look => look.jewelryIds)
+      .sort();
+  const answering = answer => jest.fn(async () => answer);
+  const asked = ask =>
+    ask.mock.calls.map(([conflicts]) =>
+      conflicts.map(({ piece, day, whereabouts }) => [piece.id, day, whereabouts.state])
+    );
+  const stateOn = day => whereaboutsOn(app.find('jewelry', 'away'), day, '2027-01-06').state;
+
+  describe.each(Object.entries(ROUTES))('%s', (name, [records, actionFor]) => {
+    test.each([
+      ['out', lentOn('2027-01-01')],
+      ['gone', { status: 'sold', soldDate: '2027-01-02' }],
+      ['notYetOwned', { purchaseDate: '2027-01-05' }],
+    ])('asks once about one that was %s, and follows each answer', async (state, fields) => {
+      await start(aPiece('away', fields), ...records);
+      const before = app.select(selectTables);
+      const cancel = answering(undefined);
+      expect(await app.dispatch(actionFor(cancel))).toBeUndefined();
+      expect(asked(cancel)).toEqual([[['away', DAY, state]]]);
+      expect(app.select(selectTables)).toBe(before);
+
+      const outcomes = {
+        leaveOut: [['ring'], state],
+        back: state === 'out' ? [WORN, 'atHome'] : [['ring'], state],
+        anyway: [WORN, state],
+      };
+      for (const [answer, outcome] of Object.entries(outcomes)) {
+        await app.close();
+        await start(aPiece('away', fields), ...records);
+        const result = await app.dispatch(actionFor(answering(answer)));
+        expect([piecesOnDay(), stateOn(DAY)]).toEqual(outcome);
+        await app.dispatch(RecordActions.undo(result.changes ?? result));
+        expect(stateOn(DAY)).toBe(state);
+      }
+    });
   });
 
-  test.each([
-    ['a future day', ['ring'], '2027-01-07', 'fields:problems.futureDate'],
-    ['a look with nothing left to wear', ['purged'], '2027-01-04', 'looks:nothingOwned'],
-  ])('refuses %s, and logs no other day', async (name, ids, day, key) => {
-    await start(wedding(ids));
-    const action = LookActions.wearAgain('Wedding', ['2027-01-05', day]);
-    await expect(app.dispatch(action)).rejects.toMatchObject({ key });
-    expect(daysLogged()).toEqual(['2026-06-01']);
+  test('"Wear today" asks too, and brings the piece back today', async () => {
+    await start(aPiece('away', lentOn('2027-01-01')));
+    expect(await app.dispatch(LookActions.wearToday('away', answering('leaveOut')))).toEqual([]);
+    await app.dispatch(LookActions.wearToday('away', answering('back')));
+    expect(daysLogged()).toEqual(['2027-01-06']);
+    expect([stateOn('2027-01-05'), stateOn('2027-01-06')]).toEqual(['out', 'atHome']);
   });
+
+  test('is not asked about again on the same day, nor if it was lost on that very day', async () => {
+    await start(
+      aPiece('away', lentOn('2027-01-01')),
+      aPiece('lost', { status: 'lost', lostDate: DAY }),
+      aPlan('party', '2027-01-09', ['away', 'lost', 'purged'])
+    );
+    const ask = answering('anyway');
+    await app.dispatch(LookActions.movePlan('party', DAY, ask));
+    await app.dispatch(LookActions.confirmPlan('party', ask));
+    await app.dispatch(
+      LookActions.save(formOver(app.find('look', 'party'), { name: 'Gala' }), ask)
+    );
+    expect(asked(ask)).toEqual([[['away', DAY, 'out']]]);
+    expect(app.select(selectLooks)).toMatchObject([{ jewelryIds: ['away', 'lost', 'purged'] }]);
+  });
+
+  test('of four days, the three on which it was at home are logged', async () => {
+    const repair = { id: 'a', reason: 'repair', sentDate: '2027-01-01', backDate: '2027-01-03' };
+    await start(aPiece('away', { stays: [repair] }), aLook('old', '2026-06-01', ['away']));
+    const days = ['2027-01-04', '2027-01-03', '2027-01-02', '2027-01-01'];
+    const ask = answering('leaveOut');
+    await app.dispatch(LookActions.wearAgain('old', days, ask));
+    expect(asked(ask)).toEqual([[['away', '2027-01-02', 'out']]]);
+    expect(daysLogged()).toEqual(['2027-01-04', '2027-01-03', '2027-01-01', '2026-06-01']);
+  });
+
+  test('is back from the first of several days', async () => {
+    await start(aPiece('away', lentOn('2027-01-01')), aLook('old', '2026-06-01', ['away']));
+    await app.dispatch(LookActions.wearAgain('old', ['2027-01-05', DAY], answering('back')));
+    expect(app.find('jewelry', 'away').stays).toMatchObject([{ backDate: DAY }]);
+  });
+});
+
+test('packing for a new trip clears the last trip’s ticks, and Undo brings them back', async () => {
+  await start();
+  const ticks = () =>
+    Object.fromEntries(app.select(selectTravelList).map(item => [item.id, item.packed]));
+  await app.dispatch(TravelActions.add(['ring']));
+  await app.dispatch(TravelActions.setPacked('ring', true));
+  const changes = await app.dispatch(TravelActions.add(['ring', 'pin'], { isNewTrip: true }));
+  expect(ticks()).toEqual({ ring: false, pin: false });
+  await app.dispatch(RecordActions.undo(changes));
+  expect(ticks()).toEqual({ ring: true });
 });

@@ -135,8 +135,8 @@ test('numbers follow the phone’s settings', () => {
 describe('sharing', () => {
   test('text goes with its photo, or alone when the photo is missing', async () => {
     await device.photos.writeBytes('a.jpg', phone.picture(3, 4));
-    expect(await device.sharing.text({ message: 'Ring', photoName: 'a.jpg' })).toBe('shared');
-    expect(await device.sharing.text({ message: 'Pin', photoName: 'b.jpg' })).toBe('shared');
+    expect(await device.sharing.text({ message: 'Ring', photoNames: ['a.jpg'] })).toBe('shared');
+    expect(await device.sharing.text({ message: 'Pin', photoNames: ['b.jpg'] })).toBe('shared');
     expect(phone.shared[0]).toMatchObject({ message: 'Ring', bytes: phone.picture(3, 4) });
     expect(phone.shared[1]).toEqual({ message: 'Pin' });
     phone.nextShare('cancelled');

@@ -12,12 +12,16 @@ import { photoPath } from './photos/photoStore';
 import { claimScratchFolder } from './scratch';
 import { openShareSheet } from './shareSheet';
 
-const shareWithPhoto = async (message, photoName) => {
+const shareWithPhotos = async (message, photoNames) => {
   const folder = await claimScratchFolder();
   try {
-    const path = `${folder.path}/photo.jpg`;
-    await RNFS.copyFile(photoPath(photoName), path).catch(failAs('device:cannotWrite'));
-    return await openShareSheet({ message, path, type: 'image/jpeg' });
+    const paths = photoNames.map((name, at) => `${folder.path}/photo-${at + 1}.jpg`);
+    await Promise.all(
+      photoNames.map((name, at) => RNFS.copyFile(photoPath(name), paths[at]))
+    ).catch(failAs('device:cannotWrite'));
+    // Fewer Android apps accept a list of files, so one photo goes by itself.
+    const files = paths.length > 1 ? { paths } : { path: paths[0] };
+    return await openShareSheet({ message, ...files, type: 'image/jpeg' });
   } finally {
     folder.release();
   }
@@ -60,10 +64,11 @@ const view = async (name, headerTitle) => {
 };
 
 export const sharing = {
-  text: async ({ message, photoName }) => {
-    const hasPhoto = photoName && (await RNFS.exists(photoPath(photoName)));
-    const isShared = await (hasPhoto
-      ? shareWithPhoto(message, photoName)
+  text: async ({ message, photoNames = [] }) => {
+    const exists = await Promise.all(photoNames.map(name => RNFS.exists(photoPath(name))));
+    const present = photoNames.filter((name, at) => exists[at]);
+    const isShared = await (present.length > 0
+      ? shareWithPhotos(message, present)
       : openShareSheet({ message }));
     return isShared ? 'shared' : 'cancelled';
   },

@@ -6,9 +6,11 @@ import { checkStoredName } from './photos/photoRules';
 import { readBlob } from './photos/blobStore.web';
 import { photoStore } from './photos/photoStore';
 
-const shareThroughSheet = async (text, photoName) => {
-  const photo = photoName && (await readBlob('full', checkStoredName(photoName)));
-  const files = photo ? [new File([photo], 'photo.jpg', { type: 'image/jpeg' })] : [];
+const shareThroughSheet = async (text, photoNames) => {
+  const photos = await Promise.all(photoNames.map(name => readBlob('full', checkStoredName(name))));
+  const files = photos
+    .filter(Boolean)
+    .map((photo, at) => new File([photo], `photo-${at + 1}.jpg`, { type: 'image/jpeg' }));
   return navigator.share(navigator.canShare({ files }) ? { text, files } : { text }).then(
     () => 'shared',
     error => (error.name === 'AbortError' ? 'cancelled' : failAs('device:cannotShare')(error))
@@ -16,8 +18,8 @@ const shareThroughSheet = async (text, photoName) => {
 };
 
 export const sharing = {
-  text: async ({ message, photoName }) => {
-    if (navigator.share) return shareThroughSheet(message, photoName);
+  text: async ({ message, photoNames = [] }) => {
+    if (navigator.share) return shareThroughSheet(message, photoNames);
     await navigator.clipboard.writeText(message).catch(failAs('device:cannotShare'));
     return 'copied';
   },

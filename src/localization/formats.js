@@ -12,6 +12,7 @@ const DATE_PARTS = {
   dayOfMonth: { month: 'short', day: 'numeric' },
   monthName: { month: 'short' },
   weekday: { weekday: 'narrow' },
+  longWeekday: { weekday: 'long' },
 };
 const MONTH_STYLES = ['month', 'longMonth', 'monthName'];
 

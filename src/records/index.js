@@ -30,6 +30,7 @@ export * from './types/historyConflicts';
 export * from './types/jewelry';
 export * from './types/label';
 export * from './types/look';
+export * from './types/lookConflicts';
 export * from './types/lookDay';
 export * from './types/papers';
 export * from './types/people';

@@ -1,20 +1,10 @@
-import { formatDate } from '../localization';
-import {
-  dayOfLook,
-  findInTable,
-  isWearableOn,
-  LOOK_FIELDS,
-  pieceIdsOf,
-  searchTextFrom,
-} from '../records';
+import { findInTable, isAtHomeOn, isOwned, pieceIdsOf } from '../records';
 import {
   compareDescending,
   foldText,
-  hasTerm,
   memoizeByObject,
   memoizeByValue,
-  searchTermsOf,
-  toSearchText,
+  monthOf,
 } from '../utilities';
 import { selectTable, selectToday } from './records';
 import { indexBy, keepSorted } from './sortedLists';
@@ -40,39 +30,23 @@ export const piecesWithIds = (ids, pieceTable) =>
 
 export const piecesOfLook = (look, pieceTable) => piecesWithIds(pieceIdsOf(look), pieceTable);
 
-const ownTextOf = searchTextFrom(LOOK_FIELDS);
-const monthTextOf = memoizeByValue(month => toSearchText(formatDate(month, 'longMonth')));
-
-export const searchTextOfLook = memoizeByObject(
-  look => ownTextOf(look) + monthTextOf(dayOfLook(look).slice(0, 7))
-);
-export const foldedNameOf = memoizeByObject(piece => toSearchText(piece.name ?? ''));
-
-/** The looks in whose own text, month or pieces' names every word of the query stands. */
-export const findLooks = (looks, pieceTable, query) =>
-  searchTermsOf(query).reduce((found, term) => {
-    if (found.length === 0) return found;
-    const named = pieceTable.rows.filter(piece => hasTerm(foldedNameOf(piece), term));
-    const ids = new Set(named.map(piece => piece.id));
-    const isNamed = id => ids.has(id);
-    return found.filter(
-      look => hasTerm(searchTextOfLook(look), term) || pieceIdsOf(look).some(isNamed)
-    );
-  }, looks);
-
-/** The looks with a `{ kind: 'month', id }` heading before each month. */
+/** The looks with a `{ kind: 'month', id }` heading before each month, or year without one. */
 export const underMonthHeadings = memoizeByObject(looks => {
   const rows = [];
   let month;
   looks.forEach(look => {
-    if (!month || !look.dateWorn.startsWith(month)) {
-      month = look.dateWorn.slice(0, 7);
+    if (monthOf(look.dateWorn) !== month) {
+      month = monthOf(look.dateWorn);
       rows.push({ kind: 'month', id: month });
     }
     rows.push(look);
   });
   return rows;
 });
+
+/** The looks that may have been worn in a month: those of its days, and those dated only by it or its year. */
+export const looksOfMonth = (looks, month) =>
+  looks.filter(look => month.startsWith(monthOf(look.dateWorn)));
 
 const NONE = [];
 
@@ -83,13 +57,15 @@ export const looksWithPerson = (looks, personKey) =>
 
 const MOST_RECENT_LOOKS = 6;
 
-/** The latest looks that could be logged again on a past day, each set of pieces once. */
+/** The latest looks that could be worn again on a day, each set of pieces once. */
 export const selectLooksToRepeat = (state, day) => {
-  if (day > selectToday(state)) return [];
+  const today = selectToday(state);
+  const isOffered = piece =>
+    day > today ? isOwned(piece) : !piece.deleted && isAtHomeOn(piece, day, today);
   const pieceTable = selectTable('jewelry')(state);
   const byPieces = new Map();
   for (const look of selectLooks(state)) {
-    const wearable = piecesOfLook(look, pieceTable).filter(piece => isWearableOn(piece, day));
+    const wearable = piecesOfLook(look, pieceTable).filter(isOffered);
     const key = wearable
       .map(piece => piece.id)
       .sort()

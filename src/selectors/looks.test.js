@@ -4,11 +4,13 @@ import {
   findLooks,
   GIFT_SIDES,
   giftsFromPeople,
+  looksOfMonth,
   looksWithPerson,
   piecesOfLook,
   plansBetween,
   selectLabels,
   selectLooks,
+  selectLooksByDay,
   selectLooksToRepeat,
   selectPiecesThatGoWith,
   selectPlans,
@@ -55,7 +57,47 @@ test.each([
   ['February', ['trip']],
 ])('searching for "%s" finds %j', (query, ids) => {
   const all = [...selectPlans(state), ...selectLooks(state)];
-  expect(idsOf(findLooks(all, table, query))).toEqual(ids);
+  expect(idsOf(findLooks(all, table, query, state.today))).toEqual(ids);
+});
+
+describe('looks by date', () => {
+  const dated = stateWith([
+    aPiece('ring', { name: 'No. 5 ring' }),
+    aLook('fifth', '2027-01-05', ['ring']),
+    aLook('earlier', '2025-01-05', []),
+    aLook('fifteenth', '2025-01-15', ['ring']),
+    aLook('named', '2025-05-06', [], { name: 'May 5 party' }),
+    aLook('day', '1988-05-02', []),
+    aLook('month', '1988-05', []),
+    aLook('year', '1988', []),
+    aLook('about', '1988*', []),
+  ]);
+  const looks = selectLooks(dated);
+
+  test.each([
+    ['january 5', ['fifth', 'earlier']],
+    ['5th of Jan', ['fifth', 'earlier']],
+    ['Jan 5, 2025', ['earlier']],
+    ['ring 5 january', ['fifth']],
+    ['1/15', ['fifteenth']],
+    ['1/5/2027', ['fifth']],
+    ['2025-01-05', ['earlier']],
+    ['may 5', ['named']],
+    ['may 1988', ['day', 'month']],
+    ['1988', ['day', 'month', 'about', 'year']],
+    ['about 1988', ['about']],
+  ])('"%s" finds %j', (query, ids) =>
+    expect(idsOf(findLooks(looks, dated.records.jewelry, query, dated.today))).toEqual(ids)
+  );
+
+  test('a rough date stands under its month or year, and on no calendar day', () => {
+    expect(idsOf(underMonthHeadings(looks)).slice(-6).join(' ')).toBe(
+      '1988-05 day month 1988 about year'
+    );
+    expect(idsOf(looksOfMonth(looks, '1988-05'))).toEqual(['day', 'month', 'about', 'year']);
+    expect(idsOf(looksOfMonth(looks, '1988-01'))).toEqual(['about', 'year']);
+    expect(selectLooksByDay(dated).has('1988-01-01')).toBe(false);
+  });
 });
 
 test('a person is the same in any spelling, and offers the gifts that she still owns', () => {
@@ -85,7 +127,12 @@ test('a chosen piece brings its set, then what was most worn with it, and nothin
   ]);
 });
 
-test('a past day is offered each recent set of pieces once, and a future day none', () => {
-  expect(idsOf(selectLooksToRepeat(state, '2027-01-05'))).toEqual(['party', 'lunch']);
-  expect(selectLooksToRepeat(state, '2027-01-07')).toEqual([]);
+test('a past day is offered each recent set of pieces once, and a later day those that are still owned', () => {
+  expect(idsOf(selectLooksToRepeat(state, '2027-01-05'))).toEqual([
+    'party',
+    'dinner',
+    'lunch',
+    'spring',
+  ]);
+  expect(idsOf(selectLooksToRepeat(state, '2027-01-07'))).toEqual(['party', 'lunch']);
 });

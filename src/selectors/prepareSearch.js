@@ -1,12 +1,11 @@
 import { inChunks } from '../utilities';
 import { GIFT_SIDES } from './gifts';
 import { PIECE_ORDERS } from './inventory';
-import { foldedNameOf, searchTextOfLook, selectLooks } from './looks';
+import { looksWithPiece, selectLooks } from './looks';
+import { foldedNameOf, searchTextOfLook } from './lookSearch';
 import { nameKeyOf, selectEntries } from './pieceEntries';
-import { LOOK_PREPARATIONS } from './prepareLooks';
 import { selectPurchases, selectSales } from './reports';
 import { indexWordsOf } from './searchEntries';
-import { selectWear } from './wear';
 
 const RECORDS_PER_SLICE = 250;
 
@@ -25,8 +24,13 @@ export function* prepareSearch(state) {
     looks.forEach(searchTextOfLook);
     yield;
   }
-  const lists = Object.values({ ...PIECE_ORDERS, ...GIFT_SIDES, selectPurchases, selectSales });
-  for (const select of [selectWear, ...lists, ...LOOK_PREPARATIONS]) {
+  // A piece's page shows its looks. Once built, their index follows each save by itself.
+  looksWithPiece(selectLooks(state));
+  yield;
+  // This order cannot follow a save, and is quick to make when it is asked for.
+  const { lastWorn, ...orders } = PIECE_ORDERS;
+  const lists = Object.values({ ...orders, ...GIFT_SIDES, selectPurchases, selectSales });
+  for (const select of lists) {
     select(state);
     yield;
   }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { CORNER_RADIUS, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { currentLocale, formatDate } from '../localization';
-import { addMonths, weeksOf } from '../utilities';
+import { addMonths, monthOf, weeksOf } from '../utilities';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Glyph } from './Glyph';
@@ -39,7 +39,7 @@ export const MonthGrid = ({
   const styles = useStyles();
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const weeks = weeksOf(month, currentLocale().firstWeekday);
-  const lastMonth = addMonths(today.slice(0, 7), mayBeFuture ? MONTHS_AHEAD : 0);
+  const lastMonth = addMonths(monthOf(today), mayBeFuture ? MONTHS_AHEAD : 0);
 
   if (isChoosingMonth) {
     const onPickMonth = picked => {
@@ -61,7 +61,7 @@ export const MonthGrid = ({
 
   const renderDay = day => {
     const mark = markOf?.(day);
-    const isFilled = (!!mark && !mark.isTentative) || day === selectedDay;
+    const isFilled = day === selectedDay;
     return (
       <Touchable
         key={day}

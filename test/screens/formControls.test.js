@@ -69,7 +69,7 @@ test('dates are picked by year and shown in the region’s form, and an edit can
 test('people are listed by commas, and the last needs no Return; a currency is picked', async () => {
   await openApp();
   await tap('Looks', 'Add look');
-  await fill({ Name: 'Gala', With: 'Ann, Bo, ann, Cy' });
+  await fill({ Name: 'Gala', 'Who were you with?': 'Ann, Bo, ann, Cy' });
   await tap('Remove Bo', 'Save');
   await tap(/^Gala/, 'Edit');
   await control('Remove Ann');

@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createDevice } from '../../src/device';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { aLabel, aLook } from '../support/records';
-import { control, fill, openApp, settle, statistics, tap, text } from '../support/screenApp';
+import { control, fill, openApp, rows, settle, statistics, tap, text } from '../support/screenApp';
 
 const RECORDS = [
   aLabel('location', 'Safe'),
@@ -30,76 +31,132 @@ const seeAll = async (...texts) => {
 test('she plans a look by eye, sees what to fetch, packs it, and answers for an earlier plan', async () => {
   await open([aLook('Brunch', undefined, ['Tiara'], { plannedFor: '2027-01-05' })]);
   await tap('Looks', 'Add look');
-  await fill({ 'Planned for': '2027-01-09', With: 'sister' });
+  await fill({ 'Date worn': '1/9/2027', 'Who were you with?': 'sister' });
+  await tap('Save');
+  await seeAll('This date is in the future');
+  await tap('Plan it for Jan 9');
+  expect(screen.getByLabelText('Planned for')).toHaveDisplayValue('01/09/2027');
   await seeAll('New plan', 'Gifts from sister');
+
   await tap('Choose pieces');
   expect(await control(/^Pin From sister$/)).not.toBeChecked();
-  await tap(/^Ring/, /^Drops Same set Lent$/);
-  await seeAll('Planned for Jan 9 · 1 out · 1 in Safe');
-  await tap('Done', 'Save', /^Saturday’s look Planned for Jan 9/);
+  const tiles = () =>
+    rows()
+      .getAllByText(/^(Ring|Pin|Drops|Tiara)$/)
+      .map(node => node.props.children);
+  const order = tiles();
+  await tap(/^Ring/, 'Suggested: Drops, Lent · Same set');
+  expect(await control(/^Suggested: Drops/)).toBeChecked();
+  expect(await control(/^Drops/)).toBeChecked();
+  expect(tiles()).toEqual(order);
+  await seeAll('Planned for Jan 9 · 1 piece is out · Fetch 1 from Safe');
+  await tap('Done', 'Save', /^Saturday, Jan 9 Fetch 1 from Safe/);
   await seeAll('Fetch from Safe', 'Out');
   await tap('Add “Pin”', 'Pack this look');
   await seeAll('Added 3 pieces to the travel list');
 
-  await tap('Back', /Pack plans/);
+  await tap('Back', 'Pack for a trip');
   expect(await control('Nothing new to pack')).toBeDisabled();
-  await tap(/^From/, 'Tuesday, January 5, 2027', 'Add 1 piece to the travel list');
+  await tap(/^From/, 'Tuesday, January 5, 2027', 'Pack 1 piece');
   expect(await statistics()).toMatchObject({ Looks: '2', 'Travel list': '4' });
+  await tap('Lists', /^Ring/, 'Looks', 'Pack for a trip', 'Pack 1 piece', /^A new trip/, 'Lists');
+  expect(await control(/^Ring/)).not.toBeChecked();
 
-  await tap('Looks', 'Move', 'Monday, January 4, 2027', 'Drop', 'Undo', 'Yes, I wore it');
+  await tap('Looks', 'Change day', 'Monday, January 4, 2027', 'Drop', 'Undo', 'Yes, I wore it');
   await tap('Calendar', 'Saturday, January 9, 2027: 1 plan', 'Back');
   expect(await control('Monday, January 4, 2027: 1 look')).toBeOnTheScreen();
-  await tap('Sunday, January 10, 2027');
-  await seeAll('New plan');
+  await tap('Sunday, January 10, 2027', /^Gala/);
+  await control('Sunday, January 10, 2027: 1 plan');
 });
 
-test('a forgotten week takes under 12 taps and one Undo, and an empty day offers recent looks', async () => {
-  await open();
-  await tap('Looks', 'Calendar', 'Previous month', 'Wear', 'Never worn');
+test('a look is repeated on other days with one Undo, and a day that is left out is named', async () => {
+  const repair = { id: 'a', reason: 'repair', sentDate: '2027-01-01', backDate: '2027-01-03' };
+  await open([aPiece('Clip', { stays: [repair] }), aLook('Tea', '2026-12-21', ['Clip'])]);
+  await tap('Looks', 'Calendar', 'Previous month', 'Most worn', 'Never worn');
   expect(await control(/^Tiara.*\$9,000 paid/)).toBeOnTheScreen();
   expect(await control(/^Drops.*€700 appraised/)).toBeOnTheScreen();
-  await tap('Worst cost per wear');
-  await seeAll('1 of the 4 pieces that you own. Left out: 3 never worn.');
-  await tap('Calendar');
-  await control('Sunday, December 20, 2026: 1 look');
+  await seeAll('You have worn 2 of your 5 pieces.', 'In another currency');
 
-  const days = (month, ...dates) => dates.map(date => new RegExp(`${month} ${date},`));
-  await tap('Wear again on…', ...days('January', 1, 2, 3, 4, 5), 'Previous month');
-  await tap(...days('December', 30, 31), 'Log 7 days');
-  await seeAll('Logged 7 days, without 2 pieces that are out or gone');
-  await control('Thursday, December 31, 2026: 1 look');
-  await tap('Undo', 'Thursday, December 31, 2026', /^Gala/);
-  expect(await control(/^Thursday’s look Dec 31 Ring$/)).toBeOnTheScreen();
+  const days = (...dates) => dates.map(date => new RegExp(`January ${date},`));
+  await tap('Calendar', /^Tea/, 'Other days…', ...days(1, 2, 3, 4, 9), 'Log 4 days and plan 1');
+  await seeAll('Is it back?', 'Jan 2, 2027: “Clip” was at repair.');
+  await tap('Leave it out');
+  await seeAll('Logged 3 days and planned 1. Nothing new for Jan 2.');
+  await tap('Back');
+  await control('Sunday, January 3, 2027: 1 look');
+  await tap('Undo');
   expect(await statistics()).toMatchObject({ Looks: '3' });
 });
 
 test('an edit shows gone pieces and questions an early date, and a saved look is in sight', async () => {
   await open();
-  await tap('Looks');
-  await fill({ Search: 'sister december' });
+  await tap('Looks', 'Search');
+  await fill({ Search: 'sistr december 20' });
+  await seeAll('Showing results for “sister december 20”');
   await tap(/^Gala/, 'Edit', 'Choose pieces');
   for (const name of [/^Ring/, /^Cuff \(sold\)/, /^Bead \(deleted\)/]) {
     expect(await control(name)).toBeChecked();
   }
   await tap(/^Pin/, 'Done', 'Save');
-  await seeAll('This is dated Dec 20, 2026, but “Pin” came to you later: Jan 2, 2027.');
-  await tap('Save anyway');
+  await seeAll('Dec 20, 2026: “Pin” was not yours yet (it came later: Jan 2, 2027).');
+  await tap('Cancel', 'Save', 'I wore it anyway');
   await seeAll('4 pieces', 'Cuff (sold)');
   await tap('Sister');
   await seeAll('Last worn with Sister');
 
   await tap('Back', 'Back', 'Add look');
-  await fill({ 'Date worn': '2027-01-07' });
-  await tap('Save');
-  await seeAll('This date is in the future');
   await fill({ 'Date worn': '2027-01-05' });
-  await tap('Save', /^Tuesday’s look/, 'Choose pieces', /^Tiara/, 'Done');
+  await tap('Save', /^Tuesday, Jan 5/, 'Choose pieces', /^Tiara/, 'Done');
   await seeAll('1 piece');
 
-  await tap('Delete', 'Delete', 'Wear', 'Never worn');
+  await tap('More actions', 'Delete', 'Delete', 'Most worn', 'Never worn');
   await control(/^Tiara/);
-  await tap('Undo', 'Best cost per wear');
-  expect(await control(/^Tiara.*1 day.*\$9,000/)).toBeOnTheScreen();
+  await tap('Undo', 'Cost per wear', 'Best first');
+  await control('Worst first');
+  expect(await control(/^Tiara.*Worn on 1 day.*\$9,000/)).toBeOnTheScreen();
+});
+
+test('Share sends a look’s name, day and photos, and no location or amount', async () => {
+  const photo = id => ({ photos: [{ id, fileName: `${id}.jpg` }] });
+  for (const id of ['own', 'pearls']) {
+    await createDevice().photos.writeBytes(`${id}.jpg`, phone.picture(3, 4));
+  }
+  await open([
+    aPiece('Pearls', { purchasePrice: 500, locationId: 'Safe', ...photo('pearls') }),
+    aLook('Ball', undefined, ['Pearls', 'Ring'], {
+      plannedFor: '2027-01-09',
+      details: 'From the safe',
+      ...photo('own'),
+    }),
+  ]);
+  await tap('Looks', /^Ball/, 'Share');
+  await settle(200);
+  expect(phone.shared).toMatchObject([
+    {
+      message: 'Ball\nSaturday, January 9, 2027',
+      files: [{ name: 'photo-1.jpg' }, { name: 'photo-2.jpg' }],
+    },
+  ]);
+});
+
+test('a plan’s draft from 2.0.0 resumes, and a past day makes it a look in one tap', async () => {
+  const opened = {
+    ...{ photos: [], name: 'Wednesday’s look', dateWorn: '2027-01-06', plannedFor: '' },
+    ...{ occasion: '', people: [], jewelryIds: [], details: '' },
+  };
+  const values = { ...opened, name: 'Opera', dateWorn: '', plannedFor: '1/9/2027' };
+  const draft = {
+    id: 'opera',
+    currency: 'USD',
+    values,
+    opened,
+    route: { name: 'LookForm', params: {} },
+  };
+  await openApp({ today: '2027-01-06', local: { draft } });
+  expect(await screen.findByLabelText('Planned for')).toHaveDisplayValue('01/09/2027');
+  await fill({ 'Planned for': '1988' });
+  await tap('I wore it: 1988', 'Save', 'Looks');
+  await seeAll('1988, month unknown', 'Opera');
 });
 
 test('"Wear today" tells today’s looks apart by their pieces, and ticks outlast the lock', async () => {
@@ -108,7 +165,7 @@ test('"Wear today" tells today’s looks apart by their pieces, and ticks outlas
   await open([today('morning', 'Pin'), today('evening', 'Tiara')], { uptime: () => uptime });
   await tap(/^Ring/, 'Wear today', /^Add to “Wednesday’s look” Tiara$/);
   await seeAll('$100');
-  expect(await control(/^Wednesday’s look Jan 6, 2027 Tiara, Ring$/)).toBeOnTheScreen();
+  expect(await control(/^Jan 6, 2027 Tiara, Ring$/)).toBeOnTheScreen();
   await tap('Back', 'More', 'Security', 'Set password');
   await fill({ 'New password': 'abcd', 'Repeat new password': 'abcd' });
   await tap('Save');
@@ -129,7 +186,8 @@ test('"Wear today" tells today’s looks apart by their pieces, and ticks outlas
   expect(await control(/^Ring/)).not.toBeChecked();
   expect(screen.queryByText('Drops')).toBeNull();
   await tap('Search');
-  await fill({ Search: 'tiara' });
+  await fill({ Search: 'tiera' });
+  await control(/^Tiara/);
   expect(screen.queryByText('Ring')).toBeNull();
   await tap('Close search');
   expect(await control(/^Ring/)).toBeOnTheScreen();

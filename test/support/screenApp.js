@@ -11,6 +11,7 @@ import {
 
 import { createDevice } from '../../src/device';
 import { App } from '../../src/main';
+import { storeBatch } from '../../src/store';
 import { isWholeRun } from '../setup/isWholeRun';
 import { startHeadlessApp } from './headlessApp';
 import { advanceTimers } from './screenTimers';
@@ -110,14 +111,15 @@ export const closeScreens = async () => {
 };
 
 /**
- * A subscribed app on the test phone, showing its first tab. It holds `records`, and with `today`
- * its clock starts at noon of that day. Resolves to a function that relaunches it.
+ * A subscribed app on the test phone, showing its first tab. It holds `records` and `local` values,
+ * and with `today` its clock starts at noon of that day. Resolves to a function that relaunches it.
  */
-export const openApp = async ({ records = [], today, services } = {}) => {
+export const openApp = async ({ records = [], local, today, services } = {}) => {
   const shift = today ? new Date(`${today}T12:00`) - Date.now() : 0;
   const makeDevice = () => countingWrites({ ...createDevice(), now: () => Date.now() + shift });
   const app = await startHeadlessApp({ device: makeDevice() });
   await app.put(...records);
+  if (local) await app.dispatch(storeBatch(() => ({ local })));
   await app.close();
 
   const open = async () => {

@@ -25,7 +25,10 @@ export const useWishActions = (wish, { open, onDeleted }) => {
     onShare: () => {
       const price = !areAmountsHidden && amount(wish, 'price', { isFull: true });
       const lines = [t('wish.shareTitle', { name }), joinParts(designer, store, price), linkText];
-      return share({ message: lines.filter(Boolean).join('\n'), photoName: coverOf(wish) });
+      return share({
+        message: lines.filter(Boolean).join('\n'),
+        photoNames: [coverOf(wish)].filter(Boolean),
+      });
     },
     onBought: guard(() =>
       open(ROUTES.pieceForm, { prefill: pieceFromWish(wish, today), wishId: id })

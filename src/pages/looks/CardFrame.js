@@ -1,34 +1,68 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 
-import { SPACE, themedStyles } from '../../globalStyles';
-import { isPlan } from '../../records';
-import { AppText, Touchable } from '../../widgets';
-import { listCardStyle } from '../shared';
-import { LookPicture } from './LookPicture';
-import { useOpenLook } from './useOpenLook';
+import { SPACE, themedStyles, TOUCH_SIZE } from '../../globalStyles';
+import { coverOf, isOwned, isPlan, photographedIn } from '../../records';
+import { AppText, Photo, PhotoStrip, Tag, Touchable } from '../../widgets';
+import { listCardStyle, pictureOf } from '../shared';
+import { namesOfPieces } from './lookText';
+
+const FEWEST_COLUMNS = 3;
+const MOST_COLUMNS = 4;
+const LONE_PICTURE_SIDE = 84;
 
 /**
- * The card of a look or a plan: its picture beside its name and `children`, which open it.
- * `buttons` go under those, and `footer` spans the card.
+ * The card of a look or a plan. Its photos stand side by side above its `title` and `facts`, or
+ * beside them where there is only one. Pieces that are gone or not pictured are named. A `warning`
+ * follows, `action` stands at the end, and `footer` spans the card.
  */
-export const CardFrame = ({ look, pieces, buttons, footer, children }) => {
+export const CardFrame = ({ look, pieces, title, facts, warning, action, footer, onOpen }) => {
   const styles = useStyles();
-  const openLook = useOpenLook();
-  const open = () => openLook(look);
+  const photographed = photographedIn(look, pieces);
+  const columns = Math.min(Math.max(photographed.length, FEWEST_COLUMNS), MOST_COLUMNS);
+  const extra = photographed.length - columns;
+  const hasStrip = photographed.length > 1;
+  const named = [
+    ...pieces.filter(piece => !isOwned(piece)),
+    ...pieces.filter(piece => isOwned(piece) && (!hasStrip || !coverOf(piece))),
+  ];
+  const open = () => onOpen(look);
+  const line = (text, tone = 'quiet') =>
+    !!text && (
+      <AppText variant="small" tone={tone} lines={2}>
+        {text}
+      </AppText>
+    );
+
   return (
     <View style={[styles.card, isPlan(look) && styles.plan]}>
-      <Touchable aria-hidden tabIndex={-1} onPress={open} style={styles.picture}>
-        <LookPicture look={look} pieces={pieces} />
+      <Touchable
+        aria-hidden
+        tabIndex={-1}
+        onPress={open}
+        style={hasStrip ? styles.strip : styles.lonePicture}
+      >
+        {hasStrip ? (
+          <PhotoStrip pictures={photographed.map(pictureOf)} columns={columns} />
+        ) : (
+          <Photo {...pictureOf(photographed[0] ?? pieces[0] ?? look)} side={LONE_PICTURE_SIDE} />
+        )}
+        {extra > 0 && (
+          <View style={styles.extra}>
+            <Tag>{`+${extra}`}</Tag>
+          </View>
+        )}
       </Touchable>
-      <View style={styles.side}>
-        <Touchable onPress={open} style={styles.words}>
+      <View style={styles.body}>
+        <Touchable accessibilityHint={namesOfPieces(pieces)} onPress={open} style={styles.words}>
           <AppText variant="name" lines={2}>
-            {look.name}
+            {title}
           </AppText>
-          {children}
+          {line(facts)}
+          {line(namesOfPieces(named))}
+          {line(warning, 'bad')}
         </Touchable>
-        {buttons}
+        {action}
       </View>
       {!!footer && <View style={styles.footer}>{footer}</View>}
     </View>
@@ -38,16 +72,38 @@ export const CardFrame = ({ look, pieces, buttons, footer, children }) => {
 CardFrame.propTypes = {
   look: PropTypes.object.isRequired,
   pieces: PropTypes.array.isRequired,
-  buttons: PropTypes.node,
+  title: PropTypes.string.isRequired,
+  facts: PropTypes.string,
+  warning: PropTypes.string,
+  action: PropTypes.node,
   footer: PropTypes.node,
-  children: PropTypes.node,
+  onOpen: PropTypes.func.isRequired,
 };
+
+const INSET = 8;
 
 const useStyles = themedStyles(colors => ({
   card: listCardStyle(colors),
   plan: { borderStyle: 'dashed', borderColor: colors.accent },
-  picture: { width: '34%', minHeight: 122, maxHeight: 180 },
-  side: { width: '66%' },
-  words: { flexGrow: 1, gap: 2, padding: SPACE.medium },
+  strip: { width: '100%', padding: INSET, paddingBottom: 0 },
+  lonePicture: { padding: INSET, paddingRight: 0 },
+  extra: { position: 'absolute', right: INSET + SPACE.small, bottom: SPACE.small },
+  // With a narrow card or large text, the action drops below the words.
+  body: {
+    flexGrow: 1,
+    flexBasis: '50%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+  },
+  words: {
+    flexGrow: 1,
+    flexBasis: 140,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    padding: SPACE.medium,
+  },
   footer: { width: '100%' },
 }));

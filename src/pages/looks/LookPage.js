@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { RecordActions } from '../../actions';
-import { useEditGuard } from '../../hooks';
+import { useEditGuard, useShare } from '../../hooks';
 import { formatDate } from '../../localization';
-import { coverOf, dayOfLook, isPlan } from '../../records';
-import { foldText } from '../../utilities';
-import { AppText, Chip, ChipRow, HEADER_CHARACTERS, IconAction, ScrollBody } from '../../widgets';
+import { coverOf, dayOfLook, isNamedLook, isPlan, photographedIn } from '../../records';
+import { foldText, joinParts } from '../../utilities';
+import { AppText, Chip, ChipRow, IconAction, ScrollBody, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
-import { Page, PhotoBanner, useDeleteRecord } from '../shared';
-import { LookPicture } from './LookPicture';
+import { Page, useDeleteRecord } from '../shared';
+import { LookBanner } from './LookBanner';
+import { sharedTextOf } from './lookText';
 import { PlanDetails } from './plans/PlanDetails';
 import { usePiecesOf } from './usePiecesOf';
 import { withLook } from './withLook';
@@ -20,13 +21,23 @@ import { WornDetails } from './WornDetails';
 const LookDetail = ({ look }) => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
+  const { menu } = useDialogs();
   const guard = useEditGuard();
+  const share = useShare();
   const deleteRecord = useDeleteRecord();
   const pieces = usePiecesOf(look);
   const { id, name, people = [] } = look;
+  const date = formatDate(dayOfLook(look), 'longDay');
+  const title = isNamedLook(look) ? name : date;
+  const plannedDay = isNamedLook(look) ? t('plan.for', { date }) : t('plan.heading');
+  const facts = joinParts(isPlan(look) ? plannedDay : isNamedLook(look) && date, look.occasion);
 
   const onEdit = guard(() => navigation.push(ROUTES.lookForm, { id }));
   const onChoosePieces = guard(() => navigation.push(ROUTES.lookPieces, { id }));
+  const onShare = () => {
+    const shown = photographedIn(look, pieces).filter(record => !record.deleted);
+    return share({ message: sharedTextOf(look), photoNames: shown.map(coverOf) });
+  };
   const onDelete = () =>
     deleteRecord({
       name,
@@ -34,36 +45,32 @@ const LookDetail = ({ look }) => {
       action: RecordActions.remove('look', id),
       onDeleted: navigation.goBack,
     });
-
-  const banner =
-    !coverOf(look) && pieces.some(coverOf) ? (
-      <View style={styles.mosaic}>
-        <LookPicture isWide look={look} pieces={pieces.filter(coverOf)} />
-      </View>
-    ) : (
-      <PhotoBanner record={look} />
-    );
+  const openMenu = () =>
+    menu(title, [
+      { label: t('choosePieces'), icon: 'diamond-stone', onPress: onChoosePieces },
+      { label: t('common:delete'), icon: 'delete-outline', isDestructive: true, onPress: onDelete },
+    ]);
 
   return (
     <Page
-      title={name}
       actions={
         <>
+          <IconAction icon="share-variant-outline" label={t('common:share')} onPress={onShare} />
           <IconAction icon="pencil-outline" label={t('common:edit')} onPress={onEdit} />
-          <IconAction icon="delete-outline" label={t('common:delete')} onPress={onDelete} />
+          <IconAction icon="dots-vertical" label={t('common:moreActions')} onPress={openMenu} />
         </>
       }
     >
-      <ScrollBody top={banner}>
+      <ScrollBody top={<LookBanner look={look} pieces={pieces} />}>
         <View>
-          {name.length > HEADER_CHARACTERS && <AppText variant="figure">{name}</AppText>}
-          {isPlan(look) && <AppText tone="accent">{t('fields:labels.plannedFor')}</AppText>}
-          <AppText variant="figure">{formatDate(dayOfLook(look), 'longDay')}</AppText>
-          {!!look.occasion && <AppText tone="quiet">{look.occasion}</AppText>}
+          <AppText role="heading" aria-level={1} variant="title">
+            {title}
+          </AppText>
+          {!!facts && <AppText tone="quiet">{facts}</AppText>}
         </View>
         {people.length > 0 && (
           <ChipRow>
-            <AppText tone="quiet">{t('fields:labels.people')}</AppText>
+            <AppText tone="quiet">{t('company')}</AppText>
             {people.map(person => (
               <Chip
                 key={person}
@@ -87,5 +94,3 @@ const LookDetail = ({ look }) => {
 LookDetail.propTypes = { look: PropTypes.object.isRequired };
 
 export const LookPage = withLook(LookDetail);
-
-const styles = StyleSheet.create({ mosaic: { width: '100%', aspectRatio: 5 / 2 } });

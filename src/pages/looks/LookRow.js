@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { CORNER_RADIUS, ROW_HEIGHT, SPACE, themedStyles } from '../../globalStyles';
 import { formatDate } from '../../localization';
-import { dayOfLook } from '../../records';
+import { dayOfLook, isNamedLook } from '../../records';
 import { joinParts } from '../../utilities';
 import { AppText, Touchable } from '../../widgets';
 import { LookPicture } from './LookPicture';
@@ -16,19 +16,24 @@ const PICTURE_SIDE = 64;
 export const LookRow = ({ look, index = 0, onPress }) => {
   const styles = useStyles();
   const pieces = usePiecesOf(look);
+  const isNamed = isNamedLook(look);
+  const date = formatDate(dayOfLook(look));
+  const facts = joinParts(isNamed && date, look.occasion);
   const Frame = onPress ? Touchable : View;
   return (
     <Frame {...(onPress && { onPress })} style={[styles.row, index % 2 === 1 && styles.striped]}>
       <View style={styles.picture}>
-        <LookPicture look={look} pieces={pieces} iconSize={18} />
+        <LookPicture look={look} pieces={pieces} iconSize={30} />
       </View>
       <View style={styles.words}>
         <AppText variant="name" lines={2}>
-          {look.name}
+          {isNamed ? look.name : date}
         </AppText>
-        <AppText variant="small" tone="quiet">
-          {joinParts(formatDate(dayOfLook(look)), look.occasion)}
-        </AppText>
+        {!!facts && (
+          <AppText variant="small" tone="quiet">
+            {facts}
+          </AppText>
+        )}
         {pieces.length > 0 && (
           <AppText variant="small" tone="quiet" lines={2}>
             {namesOfPieces(pieces)}
@@ -51,7 +56,8 @@ const useStyles = themedStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.medium,
-    padding: SPACE.medium,
+    paddingHorizontal: SPACE.regular,
+    paddingVertical: SPACE.medium,
   },
   striped: { backgroundColor: colors.stripe },
   picture: {

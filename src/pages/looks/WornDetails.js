@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { useEditGuard } from '../../hooks';
-import { isOwned } from '../../records';
+import { canWearAgain } from '../../records';
 import { selectToday } from '../../selectors';
 import { ActionButton, ButtonRow } from '../../widgets';
 import { ROUTES } from '../routes';
@@ -25,19 +25,19 @@ export const WornDetails = ({ look, pieces, onChoosePieces }) => {
   }
   return (
     <>
-      {pieces.some(isOwned) && (
+      {pieces.some(piece => !piece.deleted) && (
         <ButtonRow>
-          {look.dateWorn !== today && (
+          {canWearAgain(look, pieces, today) && (
             <ActionButton variant="filled" title={t('wearAgain')} onPress={() => wearAgain(look)} />
           )}
           <ActionButton
-            title={t('wearAgainOn')}
+            title={t('again.title')}
             onPress={guard(() => navigation.push(ROUTES.wearAgain, { id: look.id }))}
           />
         </ButtonRow>
       )}
       <PiecesCard title={t('common:pieces', { count: pieces.length })} pieces={pieces} />
-      {pieces.some(isOwned) && <PackButton pieces={pieces} icon="bag-suitcase-outline" />}
+      <PackButton pieces={pieces} />
     </>
   );
 };

@@ -6,7 +6,7 @@ import { LookPage } from './LookPage';
 import { LookPiecesPage } from './form/LookPiecesPage';
 import { PackPlansPage } from './plans/PackPlansPage';
 import { SomeLooksPage } from './log/SomeLooksPage';
-import { WearAgainPage } from './wear/WearAgainPage';
+import { OtherDaysPage } from './wear/OtherDaysPage';
 
 export * from './LastWornWith';
 export * from './LooksPage';
@@ -21,5 +21,5 @@ export const LOOK_PAGES = {
   [ROUTES.lookPieces]: LookPiecesPage,
   [ROUTES.packPlans]: PackPlansPage,
   [ROUTES.someLooks]: SomeLooksPage,
-  [ROUTES.wearAgain]: WearAgainPage,
+  [ROUTES.wearAgain]: OtherDaysPage,
 };

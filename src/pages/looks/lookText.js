@@ -1,5 +1,6 @@
 import { formatDate, translate } from '../../localization';
-import { joinParts } from '../../utilities';
+import { dayOfLook, isNamedLook } from '../../records';
+import { isWholeDate, joinParts, yearOf } from '../../utilities';
 import { markedNameOf } from '../shared';
 
 export const namesOfPieces = pieces => pieces.map(markedNameOf).join(', ');
@@ -7,25 +8,43 @@ export const namesOfPieces = pieces => pieces.map(markedNameOf).join(', ');
 export const describeCompany = ({ people }) =>
   people?.length > 0 ? translate('looks:with', { people: people.join(', ') }) : undefined;
 
-export const describePlannedDay = (day, today, style = 'dayOfMonth') => {
-  if (day === today) return translate('looks:plan.forToday');
-  const isOtherYear = style === 'dayOfMonth' && day.slice(0, 4) !== today.slice(0, 4);
-  return translate('looks:plan.for', { date: formatDate(day, isOtherYear ? 'day' : style) });
-};
+/** A day with its year, unless that is the year of `nearDay`. */
+export const describeDay = (day, nearDay) =>
+  formatDate(day, yearOf(day) === yearOf(nearDay) ? 'dayOfMonth' : 'day');
+
+export const describePlannedDay = (day, today) =>
+  day === today
+    ? translate('looks:plan.forToday')
+    : translate('looks:plan.for', { date: describeDay(day, today) });
 
 /**
- * The result of `whereaboutsOf` as one line, unavailable pieces first. Several facts are shortened.
+ * A card's `title`, and the `date` that goes under it. A look that the user did not name is headed by
+ * its day. The year is left out where it is that of `nearDay`.
  */
+export const headingOfLook = (look, nearDay) => {
+  const day = dayOfLook(look);
+  if (isNamedLook(look)) return { title: look.name, date: describeDay(day, nearDay) };
+  if (!isWholeDate(day)) return { title: formatDate(day, 'longMonth') };
+  const weekday = formatDate(day, 'longWeekday');
+  return { title: translate('looks:weekdayAndDate', { weekday, date: describeDay(day, nearDay) }) };
+};
+
+/** What Share says of a look. It has no word of its pieces, so no location or amount can leave. */
+export const sharedTextOf = look =>
+  [isNamedLook(look) && look.name, formatDate(dayOfLook(look), 'longDay')]
+    .filter(Boolean)
+    .join('\n');
+
+/** The result of `whereaboutsOf` as one line, unavailable pieces first. */
 export const describeWhereabouts = ({ places = [], out = [], gone = [] }) => {
-  const facts = [
-    { key: 'gone', pieces: gone },
-    { key: 'out', pieces: out },
-    ...places.filter(place => place.location).map(place => ({ key: 'located', ...place })),
-  ].filter(({ pieces }) => pieces.length > 0);
-  const group = facts.length > 1 ? 'plan.brief' : 'plan';
+  const fetched = places
+    .filter(place => place.location)
+    .map(({ location, pieces }) =>
+      translate('looks:plan.located', { count: pieces.length, location: location.name })
+    );
   return joinParts(
-    ...facts.map(({ key, pieces, location }) =>
-      translate(`looks:${group}.${key}`, { count: pieces.length, location: location?.name })
-    )
+    gone.length > 0 && translate('looks:plan.gone', { count: gone.length }),
+    out.length > 0 && translate('looks:plan.out', { count: out.length }),
+    fetched.length > 0 && translate('looks:plan.fetch', { places: fetched.join(', ') })
   );
 };

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
 import { ROUTES } from '../routes';
 
 export const useOpenLook = () => {
   const navigation = useNavigation();
-  return ({ id }) => navigation.push(ROUTES.look, { id });
+  return useCallback(({ id }) => navigation.push(ROUTES.look, { id }), [navigation]);
 };

@@ -1,9 +1,23 @@
 import { currentLocale } from '../../localization';
-import { readField } from '../fields/forms';
-import { LOOK_FIELDS } from './look';
+import { parseDate } from '../../utilities';
 
-/** The day that a form's `dateWorn` or `plannedFor` input stands for, once it can be read. */
-export const readLookDay = (values, key, today) => {
-  const field = LOOK_FIELDS.find(other => other.key === key);
-  return readField(field, values[key], { ...currentLocale(), today }).value;
+/** The date that was typed into a look's form, past or future, once it can be read. */
+export const readLookDay = (text, today) =>
+  parseDate(text.trim(), currentLocale().dateOrder, today, { mayBeFuture: true }).value;
+
+/**
+ * Why a form's day does not suit its field, if so: a date worn is never in the future, and a plan is
+ * not typed into the past. A plan whose day has passed may keep it.
+ */
+export const problemOfLookDay = (key, { values, opened }, today) => {
+  if (!values[key].trim()) return 'noDay';
+  const day = readLookDay(values[key], today);
+  if (key === 'dateWorn') return day > today ? 'futureDate' : undefined;
+  return day < today && day !== opened?.plannedFor ? 'pastPlan' : undefined;
+};
+
+/** Which of its two day fields a look's form is using. */
+export const dayKeyOfForm = ({ values, opened }) => {
+  const filled = [values, opened].find(each => each?.dateWorn.trim() || each?.plannedFor.trim());
+  return filled && !filled.dateWorn.trim() ? 'plannedFor' : 'dateWorn';
 };

@@ -146,7 +146,8 @@ const readShared = url => {
 };
 
 const deliver = ({ message, type, email, subject, url, urls = url ? [url] : [] }) => {
-  state.shared.push({ message, type, email, subject, ...(urls[0] && readShared(urls[0])) });
+  const files = urls.map(readShared);
+  state.shared.push({ message, type, email, subject, ...files[0], ...(files[1] && { files }) });
   return { success: true, message: '' };
 };
 

@@ -12,17 +12,18 @@ import { ROUTES } from '../../routes';
 import { FormFields, FormPage, markedNameOf, PhotosField } from '../../shared';
 import { GiftOffers } from '../plans/GiftOffers';
 import { LookPieceRow } from '../LookPieceRow';
-import { useConfirmAcquired } from '../wear/useConfirmAcquired';
+import { useAskAboutConflicts } from '../wear/useLookTask';
+import { LookDayField } from './LookDayField';
 import { useLookForm } from './useLookForm';
 import { usePiecesOf } from '../usePiecesOf';
 
 const LAYOUTS = {
-  day: [['name'], ['dateWorn', 'plannedFor']],
+  name: [['name']],
   event: [['occasion'], ['people']],
   details: [['details']],
 };
 
-/** Keeps the fields from rendering at each tick in the picker, which would make ticking slow. */
+/** Keeps the form from rendering at each tick in the picker, which would make ticking slow. */
 const RenderedWhileFocused = memo(
   ({ children }) => children,
   (previous, next) => !next.isFocused
@@ -35,11 +36,13 @@ export const LookFormPage = () => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const confirmAcquired = useConfirmAcquired();
+  const ask = useAskAboutConflicts();
   const today = useSelector(selectToday);
   const { id, day = today } = useRoute().params ?? {};
-  const { form, dateWorn, plannedFor } = useLookForm(useRecord('look', id), day, today);
-  const { values, opened, setValue } = form;
+  const { form, dayKey, formDay, setDay } = useLookForm(useRecord('look', id), day, today);
+  const isPlan = dayKey === 'plannedFor';
+  const plannedFor = isPlan ? formDay : undefined;
+  const { values, setValue } = form;
   const { name, people, jewelryIds } = values;
   const pieces = usePiecesOf(values);
   const formKey = useSharedForm(form);
@@ -51,20 +54,17 @@ export const LookFormPage = () => {
       formKey,
     });
 
-  // The user has already confirmed the pieces that the look had on this same day.
-  const isUnasked = piece => dateWorn !== opened.dateWorn || !opened.jewelryIds.includes(piece.id);
-
   return (
-    <FormPage
-      title={t(`${values.plannedFor ? 'plan.' : ''}${id ? 'edit' : 'new'}`)}
-      form={form}
-      save={LookActions.save}
-      confirmSave={() => confirmAcquired(pieces.filter(isUnasked), dateWorn)}
-      savedMessage={t('common:saved')}
-    >
-      <RenderedWhileFocused isFocused={isFocused}>
+    <RenderedWhileFocused isFocused={isFocused}>
+      <FormPage
+        title={t(`${isPlan ? 'plan.' : ''}${id ? 'edit' : 'new'}`)}
+        form={form}
+        save={typed => LookActions.save(typed, ask)}
+        savedMessage={t('common:saved')}
+      >
         <PhotosField form={form} isSingle />
-        <FormFields form={form} layout={LAYOUTS.day} />
+        <FormFields form={form} layout={LAYOUTS.name} />
+        <LookDayField {...{ form, dayKey, formDay, today }} onChange={setDay} />
         <SectionCard title={t('fields:labels.jewelryIds')}>
           {pieces.map((piece, index) => (
             <LookPieceRow
@@ -83,16 +83,16 @@ export const LookFormPage = () => {
           <MenuRow icon="plus" tone="accent" title={t('choosePieces')} onPress={openPicker} />
         </SectionCard>
         <FormFields form={form} layout={LAYOUTS.event} />
-        {!!plannedFor && (
+        {isPlan && (
           <GiftOffers
             people={people}
             chosenIds={jewelryIds}
-            onAdd={pieceId => setValue('jewelryIds', ids => [...new Set([...ids, pieceId])])}
+            onAdd={gift => setValue('jewelryIds', ids => [...new Set([...ids, gift.id])])}
             onSeeAll={openPicker}
           />
         )}
         <FormFields form={form} layout={LAYOUTS.details} />
-      </RenderedWhileFocused>
-    </FormPage>
+      </FormPage>
+    </RenderedWhileFocused>
   );
 };

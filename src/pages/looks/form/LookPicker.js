@@ -21,20 +21,25 @@ export const LookPicker = ({ look: { name, plannedFor, people }, selected, onTog
   const today = useSelector(selectToday);
   const whereabouts = useWhereabouts(usePiecesOf({ jewelryIds: [...selected] }));
   const gifts = useGiversGifts(people);
-  const giverById = useMemo(
-    () => new Map(gifts.flatMap(giver => giver.pieces.map(({ id }) => [id, giver.name]))),
-    [gifts]
+  const notes = useMemo(
+    () =>
+      new Map(
+        gifts.flatMap(giver =>
+          giver.pieces.map(({ id }) => [id, t('plan.from', { name: giver.name })])
+        )
+      ),
+    [gifts, t]
   );
+  const firstIds = useMemo(() => [...notes.keys()], [notes]);
 
   return (
     <PiecePicker
       title={name.trim() || t('choosePieces')}
       footer={<ActionButton variant="filled" title={t('common:done')} onPress={onDone} />}
-
       isSuggesting
       selected={selected}
-      firstIds={[...giverById.keys()]}
-      noteOf={id => (giverById.has(id) ? t('plan.from', { name: giverById.get(id) }) : undefined)}
+      firstIds={firstIds}
+      notes={notes}
       caption={
         plannedFor &&
         joinParts(describePlannedDay(plannedFor, today), describeWhereabouts(whereabouts))

@@ -5,7 +5,12 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { useEditGuard } from '../../../hooks';
 import { formatDate } from '../../../localization';
-import { selectLooksByDay, selectLooksToRepeat, selectPlansByDay } from '../../../selectors';
+import {
+  selectLooksByDay,
+  selectLooksToRepeat,
+  selectPlansByDay,
+  selectToday,
+} from '../../../selectors';
 import { ActionButton, AddButton, EmptyState, ScrollBody, SectionCard } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { Page } from '../../shared';
@@ -20,6 +25,7 @@ const EmptyDay = ({ day, onAdd }) => {
   const navigation = useNavigation();
   const wearAgain = useWearAgain();
   const recent = useSelector(state => selectLooksToRepeat(state, day), shallowEqual);
+  const isLater = day > useSelector(selectToday);
   const addButton = <ActionButton icon="plus" title={t('add')} onPress={onAdd} />;
   const repeat = async look => {
     if ((await wearAgain(look, [day])) && navigation.isFocused()) navigation.goBack();
@@ -28,7 +34,7 @@ const EmptyDay = ({ day, onAdd }) => {
   return recent.length > 0 ? (
     <ScrollBody>
       {addButton}
-      <SectionCard title={t('recent')}>
+      <SectionCard title={t(isLater ? 'plan.recent' : 'recent')}>
         {recent.map((look, index) => (
           <LookRow key={look.id} look={look} index={index} onPress={() => repeat(look)} />
         ))}

@@ -3,8 +3,17 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
-import { useEditGuard } from '../../../hooks';
-import { selectLooks, selectLooksToRepeat, selectPlans, selectToday } from '../../../selectors';
+import { useEditGuard, useOnSaved } from '../../../hooks';
+import { countDaysWorn, dayOfLook } from '../../../records';
+import {
+  looksOfMonth,
+  selectLooks,
+  selectLooksToRepeat,
+  selectPlans,
+  selectRecord,
+  selectToday,
+} from '../../../selectors';
+import { monthOf, yearOf } from '../../../utilities';
 import { AppText, MonthGrid } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { useViewState } from '../../shared';
@@ -17,18 +26,29 @@ export const LookCalendar = () => {
   const store = useStore();
   const guard = useEditGuard();
   const today = useSelector(selectToday);
-  const [month = today.slice(0, 7), setMonth] = useViewState('month');
+  const [month = monthOf(today), setMonth] = useViewState('month');
   const allPlans = useSelector(selectPlans);
   const allLooks = useSelector(selectLooks);
   const [plans, looks] = useMemo(
     () => [
       allPlans.filter(plan => plan.plannedFor.startsWith(month)),
-      allLooks.filter(look => look.dateWorn.startsWith(month)),
+      looksOfMonth(allLooks, month),
     ],
     [allPlans, allLooks, month]
   );
-  const daysWorn = new Set(looks.map(look => look.dateWorn)).size;
+  const daysWorn = countDaysWorn(looks.filter(look => monthOf(look.dateWorn) === month));
   const markOf = useDayMarks();
+
+  // A look that the user saves must be visible. One that has only a year is under each of its months.
+  useOnSaved('look', ({ savedIds }, state) => {
+    const months = [...savedIds]
+      .map(id => selectRecord(state, 'look', id))
+      .filter(look => !look.deleted)
+      .map(look => monthOf(dayOfLook(look)));
+    if (months.length === 0 || months.some(saved => month.startsWith(saved))) return;
+    const [first] = months.sort();
+    setMonth(first === yearOf(first) ? `${first}-01` : first);
+  });
 
   const startLook = guard(day => navigation.navigate(ROUTES.lookForm, { day }));
   const onPickDay = day =>
@@ -46,7 +66,9 @@ export const LookCalendar = () => {
             {...{ month, today, markOf, onPickDay }}
             onMonthChange={setMonth}
           />
-          <AppText tone="quiet">{t('calendarHint', { count: daysWorn })}</AppText>
+          <AppText variant="small" tone="quiet">
+            {t('calendarHint', { count: daysWorn })}
+          </AppText>
         </>
       }
     />

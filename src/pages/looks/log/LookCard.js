@@ -1,63 +1,39 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { formatDate } from '../../../localization';
-import { coverOf, isOwned } from '../../../records';
+import { translate } from '../../../localization';
+import { canWearAgain } from '../../../records';
 import { joinParts } from '../../../utilities';
-import { AppText, Photo } from '../../../widgets';
-import { pictureOf } from '../../shared';
+import { ActionButton } from '../../../widgets';
 import { CardFrame } from '../CardFrame';
-import { describeCompany, namesOfPieces } from '../lookText';
+import { describeCompany, headingOfLook } from '../lookText';
 import { usePiecesOf } from '../usePiecesOf';
-import { WearAgainLinks } from '../wear/WearAgainLinks';
 
-const MOST_THUMBNAILS = 4;
-
-export const LookCard = memo(({ look }) => {
+export const LookCard = memo(({ look, today, onOpen, onWearAgain }) => {
   const pieces = usePiecesOf(look);
-
-  // A look without a photo already shows its pieces as its picture, so the text names them.
-  const hasPhoto = !!coverOf(look);
-  const owned = pieces.filter(isOwned);
-  const gone = pieces.filter(piece => !isOwned(piece));
-  const named = hasPhoto ? gone : [...gone, ...owned];
-  const extra = pieces.length - MOST_THUMBNAILS;
-
+  // The heading of the card's month has the year.
+  const { title, date } = headingOfLook(look, look.dateWorn);
   return (
     <CardFrame
-      look={look}
-      pieces={pieces}
-      buttons={owned.length > 0 && <WearAgainLinks look={look} />}
-    >
-      <AppText variant="small" tone="quiet" lines={2}>
-        {joinParts(formatDate(look.dateWorn, 'dayOfMonth'), look.occasion, describeCompany(look))}
-      </AppText>
-      {hasPhoto && (
-        <View style={styles.thumbnails}>
-          {pieces.slice(0, MOST_THUMBNAILS).map(piece => (
-            <Photo key={piece.id} {...pictureOf(piece)} side={32} />
-          ))}
-          {extra > 0 && <AppText variant="small" tone="quiet">{`+${extra}`}</AppText>}
-        </View>
-      )}
-      {named.length > 0 && (
-        <AppText variant="small" tone="quiet" lines={2}>
-          {namesOfPieces(named)}
-        </AppText>
-      )}
-    </CardFrame>
+      {...{ look, pieces, title, onOpen }}
+      facts={joinParts(date, look.occasion, describeCompany(look))}
+      action={
+        canWearAgain(look, pieces, today) && (
+          <ActionButton
+            variant="plain"
+            title={translate('looks:wearAgain')}
+            accessibilityHint={title}
+            onPress={() => onWearAgain(look)}
+          />
+        )
+      }
+    />
   );
 });
 
-LookCard.propTypes = { look: PropTypes.object.isRequired };
-
-const styles = StyleSheet.create({
-  thumbnails: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 3,
-    marginTop: 3,
-  },
-});
+LookCard.propTypes = {
+  look: PropTypes.object.isRequired,
+  today: PropTypes.string.isRequired,
+  onOpen: PropTypes.func.isRequired,
+  onWearAgain: PropTypes.func.isRequired,
+};

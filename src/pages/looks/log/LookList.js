@@ -1,34 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { formatDate } from '../../../localization';
+import { formatDate, translate } from '../../../localization';
 import { selectPlans, selectToday, underMonthHeadings } from '../../../selectors';
-import { GroupHeading, RowList } from '../../../widgets';
+import { yearOf } from '../../../utilities';
+import { ActionButton, GroupHeading, RowList } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { LookCard } from './LookCard';
 import { PlanCard } from '../plans/PlanCard';
+import { useOpenLook } from '../useOpenLook';
+import { useWearAgain } from '../wear/useWearAgain';
+import { LookCard } from './LookCard';
 
-const CARD_HEIGHT = 134;
+const CARD_HEIGHT = 170;
 
 const PlansHeading = () => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
   const hasPlansAhead = useSelector(
-    state => selectPlans(state).slice(-1)[0]?.plannedFor >= selectToday(state)
+    state => selectPlans(state).at(-1)?.plannedFor >= selectToday(state)
   );
-  const pack = { detail: t('pack.plans'), onPress: () => navigation.push(ROUTES.packPlans) };
-  return <GroupHeading title={t('plan.heading')} {...(hasPlansAhead && pack)} />;
+  return (
+    <GroupHeading
+      title={t('plan.heading')}
+      action={
+        hasPlansAhead && (
+          <ActionButton
+            variant="plain"
+            title={t('pack.plans')}
+            onPress={() => navigation.push(ROUTES.packPlans)}
+          />
+        )
+      }
+    />
+  );
 };
 
-const renderRow = ({ item }) => {
-  if (item.kind === 'plans') return <PlansHeading />;
-  if (item.kind === 'plan') return <PlanCard plan={item.plan} />;
-  if (item.kind === 'month') return <GroupHeading title={formatDate(item.id, 'longMonth')} />;
-  return <LookCard look={item} />;
-};
+const titleOfMonth = month =>
+  month === yearOf(month)
+    ? translate('looks:monthUnknown', { year: month })
+    : formatDate(month, 'longMonth');
 
 /** The rows of a `LookList`: plans first, then worn looks under month headings. */
 export const useLookRows = (plans, looks) =>
@@ -41,8 +54,20 @@ export const useLookRows = (plans, looks) =>
   }, [plans, looks]);
 
 /** Takes the props of `RowList`, with `rows` from `useLookRows`. */
-export const LookList = ({ rows, ...props }) => (
-  <RowList rows={rows} renderRow={renderRow} rowHeight={CARD_HEIGHT} {...props} />
-);
+export const LookList = ({ rows, ...props }) => {
+  const today = useSelector(selectToday);
+  const onOpen = useOpenLook();
+  const onWearAgain = useWearAgain();
+  const renderRow = useCallback(
+    ({ item }) => {
+      if (item.kind === 'plans') return <PlansHeading />;
+      if (item.kind === 'plan') return <PlanCard plan={item.plan} {...{ today, onOpen }} />;
+      if (item.kind === 'month') return <GroupHeading title={titleOfMonth(item.id)} />;
+      return <LookCard look={item} {...{ today, onOpen, onWearAgain }} />;
+    },
+    [today, onOpen, onWearAgain]
+  );
+  return <RowList rows={rows} renderRow={renderRow} rowHeight={CARD_HEIGHT} {...props} />;
+};
 
 LookList.propTypes = { rows: PropTypes.array.isRequired };

@@ -26,7 +26,7 @@ export const GiftOffers = ({ people, chosenIds, onAdd, onSeeAll }) => {
                   icon="plus"
                   tone="accent"
                   label={t('common:addNamed', { name: piece.name })}
-                  onPress={() => onAdd(piece.id)}
+                  onPress={() => onAdd(piece)}
                 />
               }
             />

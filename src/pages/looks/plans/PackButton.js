@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../../widgets';
 import { packableIdsOf, usePack } from './usePack';
 
-/** Puts a look's owned pieces on the travel list. Other props go to `ActionButton`. */
-export const PackButton = ({ pieces, ...props }) => {
+/** Puts a look's owned pieces on the travel list. */
+export const PackButton = ({ pieces }) => {
   const { t } = useTranslation('looks');
   const pack = usePack();
+  const ids = packableIdsOf(pieces);
+  if (ids.length === 0) return null;
   return (
-    <ActionButton title={t('pack.look')} onPress={() => pack(packableIdsOf(pieces))} {...props} />
+    <ActionButton icon="bag-suitcase-outline" title={t('pack.look')} onPress={() => pack(ids)} />
   );
 };
 

@@ -36,7 +36,7 @@ export const PackPlansPage = () => {
   const today = useSelector(selectToday);
   const allPlans = useSelector(selectPlans);
   const pieceTable = useSelector(selectTable('jewelry'));
-  const listedIds = new Set(useSelector(selectTravelList).map(item => item.piece.id));
+  const travelList = useSelector(selectTravelList);
   const [range, setRange] = useState(() => {
     const days = allPlans.map(plan => plan.plannedFor).filter(day => day >= today);
     return { from: days[0] ?? today, to: days.pop() ?? today };
@@ -44,7 +44,10 @@ export const PackPlansPage = () => {
 
   const plans = plansBetween(allPlans, range.from, range.to);
   const pieces = plans.flatMap(plan => piecesOfLook(plan, pieceTable));
-  const ids = packableIdsOf(pieces).filter(id => !listedIds.has(id));
+  const ids = packableIdsOf(pieces);
+  // A ticked piece may have been packed for the last trip, so it still counts.
+  const waitingIds = new Set(travelList.filter(item => !item.packed).map(item => item.piece.id));
+  const count = ids.filter(id => !waitingIds.has(id)).length;
 
   const pickEnd = async end => {
     const title = t(`pack.${end}`);
@@ -63,8 +66,8 @@ export const PackPlansPage = () => {
       footer={
         <ActionButton
           variant="filled"
-          title={t('pack.add', { count: ids.length })}
-          isDisabled={ids.length === 0}
+          title={t('pack.add', { count })}
+          isDisabled={count === 0}
           onPress={onPack}
         />
       }

@@ -1,42 +1,36 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
+import { translate } from '../../../localization';
 import { isPlanDue } from '../../../records';
-import { selectToday } from '../../../selectors';
 import { joinParts } from '../../../utilities';
-import { AppText } from '../../../widgets';
 import { CardFrame } from '../CardFrame';
-import { describeCompany, describePlannedDay, describeWhereabouts } from '../lookText';
-import { PlanQuestion } from './PlanQuestion';
+import { describeCompany, describeWhereabouts, headingOfLook } from '../lookText';
 import { usePiecesOf } from '../usePiecesOf';
+import { PlanQuestion } from './PlanQuestion';
 import { useWhereabouts } from './useWhereabouts';
 
-export const PlanCard = memo(({ plan }) => {
-  const { t } = useTranslation('looks');
-  const today = useSelector(selectToday);
+export const PlanCard = memo(({ plan, today, onOpen }) => {
   const pieces = usePiecesOf(plan);
-  const { places, out, gone } = useWhereabouts(pieces);
-  const line = (text, tone = 'quiet') =>
-    !!text && (
-      <AppText variant="small" tone={tone} lines={3}>
-        {text}
-      </AppText>
-    );
+  const { places, out } = useWhereabouts(pieces);
+  const { title, date } = headingOfLook(plan, today);
+  const isAhead = plan.plannedFor >= today;
+  const todo =
+    pieces.length > 0 ? describeWhereabouts({ places }) : translate('looks:plan.noPieces');
 
   return (
     <CardFrame
+      {...{ pieces, title, onOpen }}
       look={plan}
-      pieces={pieces}
+      facts={joinParts(date, isAhead && todo, plan.occasion, describeCompany(plan))}
+      warning={isAhead ? describeWhereabouts({ out }) : undefined}
       footer={isPlanDue(plan, today) && <PlanQuestion plan={plan} />}
-    >
-      {line(describePlannedDay(plan.plannedFor, today), 'accent')}
-      {line(joinParts(plan.occasion, describeCompany(plan)))}
-      {line(describeWhereabouts({ out, gone }), 'bad')}
-      {line(pieces.length > 0 ? describeWhereabouts({ places }) : t('plan.noPieces'))}
-    </CardFrame>
+    />
   );
 });
 
-PlanCard.propTypes = { plan: PropTypes.object.isRequired };
+PlanCard.propTypes = {
+  plan: PropTypes.object.isRequired,
+  today: PropTypes.string.isRequired,
+  onOpen: PropTypes.func.isRequired,
+};

@@ -6,11 +6,12 @@ import { useSelector } from 'react-redux';
 
 import { LookActions } from '../../../actions';
 import { CORNER_RADIUS } from '../../../globalStyles';
-import { useEditGuard, useTask } from '../../../hooks';
-import { isOwned, isPlanDue, pieceIdsOf } from '../../../records';
+import { useEditGuard } from '../../../hooks';
+import { isPlanDue, pieceIdsOf } from '../../../records';
 import { selectToday } from '../../../selectors';
 import { ActionButton, ButtonRow } from '../../../widgets';
 import { PiecesCard } from '../PiecesCard';
+import { useLookTask } from '../wear/useLookTask';
 import { GiftOffers } from './GiftOffers';
 import { PackButton } from './PackButton';
 import { PlanQuestion } from './PlanQuestion';
@@ -22,26 +23,29 @@ export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
   const guard = useEditGuard();
-  const { run } = useTask();
+  const runAsking = useLookTask();
   const isDue = isPlanDue(plan, useSelector(selectToday));
   const { move } = usePlanActions(plan);
   const { places, out, gone } = useWhereabouts(pieces);
-  const addGift = guard(id =>
-    run(LookActions.addAndRemovePieces(plan.id, { added: [id] }), {
-      notice: t('joined', { name: plan.name }),
-    })
+  const addGift = guard(gift =>
+    runAsking(
+      ask => LookActions.addAndRemovePieces(plan.id, { added: [gift.id] }, ask),
+      () => t('joined', { piece: gift.name, name: plan.name })
+    )
   );
 
   return (
     <>
-      {isDue && <PlanQuestion plan={plan} onDropped={navigation.goBack} style={styles.question} />}
+      {isDue && (
+        <PlanQuestion isMain plan={plan} onDropped={navigation.goBack} style={styles.question} />
+      )}
       <ButtonRow>
         <ActionButton
           variant={pieces.length > 0 || isDue ? 'outlined' : 'filled'}
           title={t('choosePieces')}
           onPress={onChoosePieces}
         />
-        {pieces.some(isOwned) && <PackButton pieces={pieces} />}
+        {!isDue && <ActionButton title={t('plan.move')} onPress={move} />}
       </ButtonRow>
       <PiecesCard title={t('plan.goneTitle')} pieces={gone} />
       <PiecesCard title={t('plan.outTitle')} pieces={out} />
@@ -61,9 +65,7 @@ export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
         onAdd={addGift}
         onSeeAll={onChoosePieces}
       />
-      {!isDue && (
-        <ActionButton icon="calendar-arrow-right" title={t('plan.moveToOther')} onPress={move} />
-      )}
+      <PackButton pieces={pieces} />
     </>
   );
 };

@@ -6,8 +6,8 @@ import { SPACE, themedStyles } from '../../../globalStyles';
 import { ActionButton, AppText } from '../../../widgets';
 import { usePlanActions } from './usePlanActions';
 
-/** Asks, from a plan's day on, whether it was worn. Until the user says so, it is not counted. */
-export const PlanQuestion = ({ plan, onDropped, style }) => {
+/** Asks, from a plan's day on, whether it was worn. Until the user says so, it is not counted. `isMain` fills its button. */
+export const PlanQuestion = ({ plan, isMain, onDropped, style }) => {
   const { t } = useTranslation('looks');
   const styles = useStyles();
   const { confirm, move, drop } = usePlanActions(plan, onDropped);
@@ -22,11 +22,11 @@ export const PlanQuestion = ({ plan, onDropped, style }) => {
   );
   return (
     <View style={[styles.question, style]}>
-      <AppText variant="heading">{t('plan.question')}</AppText>
+      <AppText variant="name">{t('plan.question')}</AppText>
       <View style={styles.buttons}>
-        {button('yes', confirm, { variant: 'filled' })}
-        {button('move', move)}
-        {button('drop', drop)}
+        {button('yes', confirm, { variant: isMain ? 'filled' : 'outlined' })}
+        {button('move', move, { variant: 'plain' })}
+        {button('drop', drop, { variant: 'plain' })}
       </View>
     </View>
   );
@@ -34,12 +34,13 @@ export const PlanQuestion = ({ plan, onDropped, style }) => {
 
 PlanQuestion.propTypes = {
   plan: PropTypes.object.isRequired,
+  isMain: PropTypes.bool,
   onDropped: PropTypes.func,
   style: PropTypes.any,
 };
 
 const useStyles = themedStyles(colors => ({
-  question: { gap: SPACE.small, padding: SPACE.medium, backgroundColor: colors.accentWash },
+  question: { gap: SPACE.small, padding: SPACE.medium, backgroundColor: colors.panel },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
   button: { flexGrow: 1 },
 }));

@@ -1,81 +1,104 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { useAmount, useMoney } from '../../../hooks';
+import { useMoney } from '../../../hooks';
 import { formatDate } from '../../../localization';
-import { costOf, latestAppraisalOf } from '../../../records';
-import { selectRankingScope, WEAR_RANKINGS } from '../../../selectors';
+import { selectWearCounts, WEAR_RANKINGS } from '../../../selectors';
 import { joinParts } from '../../../utilities';
-import { AppText, ChipChoice, EmptyState, RowList } from '../../../widgets';
+import {
+  ActionButton,
+  AppText,
+  ChipChoice,
+  EmptyState,
+  GroupHeading,
+  RowList,
+} from '../../../widgets';
 import { PieceRow, useViewState } from '../../shared';
+
+const QUESTIONS = ['mostWorn', 'neverWorn', 'resting', 'costPerWear'];
 
 export const WearRankings = () => {
   const { t } = useTranslation('looks');
   const money = useMoney();
-  const amount = useAmount();
-  const [ranking, setRanking] = useViewState('ranking', 'mostWorn');
+  const [question, setQuestion] = useViewState('ranking', 'mostWorn');
+  const [isWorstFirst, setIsWorstFirst] = useViewState('isWorstFirst', false);
+  const costRanking = isWorstFirst ? 'worstValue' : 'bestValue';
+  const ranking = question === 'costPerWear' ? costRanking : question;
   const rows = useSelector(WEAR_RANKINGS[ranking]);
+  const { owned, worn } = useSelector(selectWearCounts);
 
-  const { owned, leftOut } = useSelector(state => selectRankingScope(state, ranking));
-
-  const describeScope = () => {
-    if (rows.length === owned) return t('wear.all', { count: owned });
-    const reasons = Object.entries(leftOut)
-      .filter(([, count]) => count > 0)
-      .map(([reason, count]) => t(`wear.reasons.${reason}`, { count }));
-    return t('wear.scope', { shown: rows.length, count: owned, reasons: reasons.join(', ') });
-  };
-  const describeWorth = piece => {
-    const appraised = amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue');
-    if (appraised) return { figure: appraised, caption: t('wear.appraisedCaption') };
-    const paid = amount({ ...piece, purchasePrice: costOf(piece) }, 'purchasePrice');
-    return { figure: paid, caption: paid && t('wear.paidCaption') };
-  };
-  const describe = ({ piece, days, lastWorn, perWear }) => {
-    if (!days) return describeWorth(piece);
-    const daysWorn = t('wear.days', { count: days });
-    const last = t('wear.last', { date: formatDate(lastWorn) });
-    if (ranking === 'mostWorn' || ranking === 'resting')
-      return { subtitle: last, figure: daysWorn };
+  const describe = ({ wear, amount, currency, paid, isAppraised }) => {
+    if (!wear) {
+      const caption = t(isAppraised ? 'wear.appraisedCaption' : 'wear.paidCaption');
+      return amount !== undefined && { figure: money(amount, { currency }), caption };
+    }
+    const daysWorn = t('wear.days', { count: wear.days });
+    if (question !== 'costPerWear') {
+      return { subtitle: joinParts(daysWorn, t('wear.last', { date: formatDate(wear.lastWorn) })) };
+    }
     return {
-      subtitle: joinParts(t('wear.paid', { amount: money(piece.purchasePrice) }), daysWorn),
-      figure: money(perWear, { isComputed: true }),
+      subtitle: joinParts(t('wear.paid', { amount: money(paid, { currency }) }), daysWorn),
+      figure: money(amount, { currency, isComputed: true }),
       caption: t('wear.perWear'),
     };
   };
+  const renderRow = ({ item, index }) =>
+    item.kind === 'heading' ? (
+      <GroupHeading title={t(`wear.headings.${item.id}`)} />
+    ) : (
+      <PieceRow piece={item.piece} index={index} {...describe(item)} />
+    );
 
   return (
     <RowList
       controls={
-        <>
+        <View>
           <ChipChoice
             label={t('views.wear')}
-            options={Object.keys(WEAR_RANKINGS).map(value => ({
-              value,
-              label: t(`wear.${value}.title`),
-            }))}
-            value={ranking}
-            onChange={setRanking}
+            options={QUESTIONS.map(value => ({ value, label: t(`wear.${value}.title`) }))}
+            value={question}
+            onChange={setQuestion}
           />
-          {owned > 0 && (
-            <AppText variant="small" tone="quiet">
-              {describeScope()}
-            </AppText>
-          )}
-        </>
+          <View style={styles.scope}>
+            {owned > 0 && (
+              <AppText variant="small" tone="quiet" style={styles.count}>
+                {t('wear.scope', { worn, count: owned })}
+              </AppText>
+            )}
+            {question === 'costPerWear' && rows.length > 1 && (
+              <ActionButton
+                isFlush
+                variant="plain"
+                icon="swap-vertical"
+                title={t(isWorstFirst ? 'wear.worstFirst' : 'wear.bestFirst')}
+                accessibilityHint={t('wear.reverse')}
+                onPress={() => setIsWorstFirst(!isWorstFirst)}
+              />
+            )}
+          </View>
+        </View>
       }
       rows={rows}
       resetKey={ranking}
-      renderRow={({ item, index }) => (
-        <PieceRow piece={item.piece} index={index} {...describe(item)} />
-      )}
+      renderRow={renderRow}
       empty={
         <EmptyState
           icon="chart-timeline-variant"
           title={t('wear.empty')}
-          message={t(`wear.${ranking}.empty`)}
+          message={t(`wear.${question}.empty`)}
         />
       }
     />
   );
 };
+
+const styles = StyleSheet.create({
+  scope: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  count: { flexGrow: 1, flexBasis: '50%', paddingVertical: 6 },
+});

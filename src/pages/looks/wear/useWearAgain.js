@@ -1,45 +1,61 @@
-import { useTranslation } from 'react-i18next';
+import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
 import { LookActions } from '../../../actions';
-import { useEditGuard, useTask } from '../../../hooks';
-import { formatDate } from '../../../localization';
-import { isWearableOn, pieceIdsOf } from '../../../records';
-import { piecesOfLook, selectTable } from '../../../selectors';
-import { useConfirmAcquired } from './useConfirmAcquired';
+import { useEditGuard } from '../../../hooks';
+import { formatDate, translate } from '../../../localization';
+import { dayOfLook, isPlan } from '../../../records';
+import { selectToday } from '../../../selectors';
+import { describePlannedDay } from '../lookText';
+import { useLookTask } from './useLookTask';
+
+const t = (key, params) => translate(`looks:${key}`, params);
+const showDay = day => formatDate(day, 'dayOfMonth');
+
+const describeStored = (looks, today) => {
+  const planned = looks.filter(isPlan).length;
+  const logged = looks.length - planned;
+  if (looks.length > 1) {
+    if (planned === 0) return t('again.logged', { count: logged });
+    if (logged === 0) return t('again.planned', { count: planned });
+    return t('again.loggedAndPlanned', { count: logged, planned });
+  }
+  const day = dayOfLook(looks[0]);
+  if (planned) return describePlannedDay(day, today);
+  return day === today ? t('logged') : t('loggedFor', { date: showDay(day) });
+};
+
+/** Says what was logged and planned, and names those of `days` that got nothing. */
+const describeRepeats = (looks, days, today) => {
+  const skipped = days.filter(day => !looks.some(look => dayOfLook(look) === day)).sort();
+  const dates = skipped.map(showDay).join(', ');
+  if (looks.length === 0) return t('again.nothing', { dates });
+  const stored = describeStored(looks, today);
+  return skipped.length > 0 ? t('again.skipped', { stored, dates }) : stored;
+};
 
 /**
- * Gives `wearAgain(look, days)`, which logs a look's pieces on those days, or else today, with one
- * Undo. It resolves to whether anything was logged.
+ * Gives `wearAgain(look, days)`, which logs or plans a look's pieces for those days, or else logs
+ * them for today, with one Undo. It resolves to whether anything was stored.
  */
 export const useWearAgain = () => {
-  const { t } = useTranslation('looks');
   const store = useStore();
-  const { run } = useTask();
-  const confirmAcquired = useConfirmAcquired();
+  const runAsking = useLookTask();
   const guard = useEditGuard();
 
-  const describe = (looks, days, pieceCount) => {
-    if (looks.length === 0) return t('alreadyLogged', { count: days?.length ?? 1 });
-    const date = formatDate(looks[0].dateWorn, 'dayOfMonth');
-    const logged = days ? t('loggedDays', { count: looks.length, date }) : t('logged');
-    const count = pieceCount - Math.min(...looks.map(added => pieceIdsOf(added).length));
-    return count > 0 ? t('without', { logged, count }) : logged;
-  };
-
-  return guard(async (look, days) => {
-    const pieces = piecesOfLook(look, selectTable('jewelry')(store.getState()));
-    const firstDay = days && [...days].sort()[0];
-    const worn = days ? pieces.filter(piece => isWearableOn(piece, firstDay)) : [];
-    if (!(await confirmAcquired(worn, firstDay))) return false;
-    const { value: changes } = await run(LookActions.wearAgain(look.id, days), {
-      notice: added =>
-        describe(
-          added.map(change => change.after),
-          days,
-          pieces.length
-        ),
-    });
-    return changes?.length > 0;
-  });
+  return useMemo(
+    () =>
+      guard(async (look, days) => {
+        const today = selectToday(store.getState());
+        const looks = await runAsking(
+          ask => LookActions.wearAgain(look.id, days, ask),
+          stored =>
+            days
+              ? describeRepeats(stored, days, today)
+              : t(stored.length > 0 ? 'logged' : 'again.nothingToday')
+        );
+        return looks?.length > 0;
+      }),
+    [guard, runAsking, store]
+  );
 };

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 
 import { LookActions } from '../../../actions';
-import { useEditGuard, useTask } from '../../../hooks';
+import { useEditGuard } from '../../../hooks';
 import { pieceIdsOf } from '../../../records';
 import {
   piecesOfLook,
@@ -14,6 +14,7 @@ import {
 import { useDialogs } from '../../../widgets';
 import { namesOfPieces } from '../lookText';
 import { useOpenLook } from '../useOpenLook';
+import { useLookTask } from './useLookTask';
 
 /**
  * Logs a piece as worn today. The user may add it to one of today's looks, or confirm today's plan
@@ -24,7 +25,7 @@ export const useWearToday = piece => {
   const store = useStore();
   const openLook = useOpenLook();
   const { menu } = useDialogs();
-  const { run } = useTask();
+  const runAsking = useLookTask();
   const guard = useEditGuard();
   const today = useSelector(selectToday);
   const holdsPiece = look => pieceIdsOf(look).includes(piece.id);
@@ -32,7 +33,9 @@ export const useWearToday = piece => {
   const plans = useSelector(selectPlansByDay).get(today)?.filter(holdsPiece) ?? [];
   const wornIn = looks.find(holdsPiece);
 
-  const startLook = () => run(LookActions.wearToday(piece.id), { notice: t('logged') });
+  const log = (actionFor, notice) => runAsking(actionFor, stored => stored.length > 0 && notice);
+  const wornNotice = t('wornNamed', { name: piece.name });
+  const startLook = () => log(ask => LookActions.wearToday(piece.id, ask), wornNotice);
   const detailOf = look =>
     namesOfPieces(piecesOfLook(look, selectTable('jewelry')(store.getState())));
   const offerChoices = () =>
@@ -41,16 +44,17 @@ export const useWearToday = piece => {
         label: t('plan.woreNamed', { name: plan.name }),
         detail: detailOf(plan),
         icon: 'calendar-check-outline',
-        onPress: () => run(LookActions.confirmPlan(plan.id), { notice: t('logged') }),
+        onPress: () => log(ask => LookActions.confirmPlan(plan.id, ask), t('logged')),
       })),
       ...looks.map(look => ({
         label: t('join', { name: look.name }),
         detail: detailOf(look),
         icon: 'hanger',
         onPress: () =>
-          run(LookActions.addAndRemovePieces(look.id, { added: [piece.id] }), {
-            notice: t('joined', { name: look.name }),
-          }),
+          log(
+            ask => LookActions.addAndRemovePieces(look.id, { added: [piece.id] }, ask),
+            t('joined', { piece: piece.name, name: look.name })
+          ),
       })),
       { label: t('startAnother'), icon: 'plus', onPress: startLook },
     ]);

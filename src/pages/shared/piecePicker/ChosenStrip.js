@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -14,7 +14,7 @@ const SIDE = 72;
 const SMALL_SIDE = 48;
 const SHORT_SCREEN = 700;
 
-const ChosenPiece = ({ piece, side, onRemove }) => {
+const ChosenPiece = memo(({ piece, side, onRemove }) => {
   const { t } = useTranslation();
   const styles = useStyles();
   const { tag, isTagUrgent } = usePieceTag(piece);
@@ -33,7 +33,7 @@ const ChosenPiece = ({ piece, side, onRemove }) => {
       )}
     </Touchable>
   );
-};
+});
 
 ChosenPiece.propTypes = {
   piece: PropTypes.object.isRequired,

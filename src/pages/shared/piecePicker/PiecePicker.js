@@ -1,67 +1,40 @@
 import PropTypes from 'prop-types';
-import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
-import { useGridColumns } from '../../../hooks';
-import { formatDate } from '../../../localization';
-import { selectWear } from '../../../selectors';
-import { EmptyState, RowList, SearchField } from '../../../widgets';
-import { NoMatches } from '../filters/NoMatches';
-import { Page } from '../frames/Page';
-import { markedNameOf } from '../pieces/pieceDisplay';
-import { PieceTile } from '../pieces/PieceTile';
 import { SearchAction } from '../filters/SearchAction';
+import { Page } from '../frames/Page';
 import { ChosenStrip } from './ChosenStrip';
-import { PickerFilters } from './PickerFilters';
-import { useLeadingPieces } from './useLeadingPieces';
+import { PickerGrid } from './PickerGrid';
+import { SuggestionStrip } from './SuggestionStrip';
 import { usePickerRows } from './usePickerRows';
+import { useTicks } from './useTicks';
 
 const NOTHING = new Set();
 
 /**
- * A page with a grid of owned pieces to tick, under those that are `selected` and a `caption`. With
- * `isSingle` a tap chooses one piece. `firstIds` lead the grid, `noteOf(id)` may say why, and
- * `isSuggesting` brings forward what goes with the chosen pieces. Other props go to `Page`.
+ * A page with a grid of owned pieces to tick, under those that are `selected` and a `caption`. No
+ * tick moves a tile. With `isSingle` a tap chooses one piece. `firstIds` lead the grid,
+ * `notes` may say why by id, and `isSuggesting` offers what goes with the chosen pieces below it.
+ * Other props go to `Page`.
  */
 export const PiecePicker = ({
   selected = NOTHING,
   hiddenIds,
-  firstIds = [],
-  noteOf,
+  firstIds,
+  notes,
   caption,
   isSingle,
   isSuggesting,
   onToggle,
   actions,
+  footer,
   ...pageProps
 }) => {
-  const { t } = useTranslation('looks');
-  const columns = useGridColumns();
-  const wear = useSelector(selectWear);
-  const leading = useLeadingPieces(selected, firstIds, isSuggesting);
-  const { rows, filters, isFiltered, changeFilters, clearFilters } = usePickerRows({
+  const ticks = useTicks(isSingle ? undefined : selected);
+  const { rows, corrected, filters, isFiltered, changeFilters, clearFilters } = usePickerRows({
     selected,
     hiddenIds,
-    leadingIds: leading.ids,
+    firstIds,
   });
-
-  const captionOf = id => {
-    if (filters.isNotWornLately) {
-      const month = wear.get(id)?.lastWorn.slice(0, 7);
-      return month ? t('picker.worn', { date: formatDate(month) }) : t('wear.neverWorn.title');
-    }
-    const reason = leading.reasons.get(id);
-    return reason ? t(`picker.${reason}`) : noteOf?.(id);
-  };
-  const renderTile = ({ item: { id, piece } }) => (
-    <PieceTile
-      piece={piece}
-      title={markedNameOf(piece)}
-      caption={captionOf(id)}
-      isChecked={isSingle ? undefined : selected.has(id)}
-      onPress={onToggle}
-    />
-  );
   const hasPieces = isFiltered || rows.length > 0;
 
   return (
@@ -73,37 +46,25 @@ export const PiecePicker = ({
           {actions}
         </>
       }
+      footer={
+        // The keyboard leaves no room for suggestions.
+        isSuggesting && hasPieces && !filters.isSearching ? (
+          <>
+            <SuggestionStrip {...{ selected, onToggle }} />
+            {footer}
+          </>
+        ) : (
+          footer
+        )
+      }
     >
       {hasPieces && !isSingle && (
         <ChosenStrip ids={selected} caption={caption} onRemove={onToggle} />
       )}
-      <RowList
-        pinned={
-          filters.isSearching && (
-            <SearchField
-              autoFocus
-              placeholder={t('jewelry:searchHint')}
-              value={filters.query}
-              onChange={query => changeFilters({ query })}
-            />
-          )
-        }
-        controls={hasPieces && <PickerFilters filters={filters} onChange={changeFilters} />}
-        rows={rows}
-        columns={columns}
-        renderRow={renderTile}
-        resetKey={JSON.stringify([filters, leading.reorders])}
-        empty={
-          isFiltered ? (
-            <NoMatches onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              icon="diamond-stone"
-              title={t('jewelry:picker.empty')}
-              message={t('jewelry:picker.emptyHint')}
-            />
-          )
-        }
+      <PickerGrid
+        {...{ rows, corrected, filters, isFiltered, notes, ticks, onToggle }}
+        onFilter={changeFilters}
+        onClear={clearFilters}
       />
     </Page>
   );
@@ -113,10 +74,11 @@ PiecePicker.propTypes = {
   selected: PropTypes.instanceOf(Set),
   hiddenIds: PropTypes.instanceOf(Set),
   firstIds: PropTypes.arrayOf(PropTypes.string),
-  noteOf: PropTypes.func,
+  notes: PropTypes.instanceOf(Map),
   caption: PropTypes.string,
   isSingle: PropTypes.bool,
   isSuggesting: PropTypes.bool,
   onToggle: PropTypes.func.isRequired,
   actions: PropTypes.node,
+  footer: PropTypes.node,
 };

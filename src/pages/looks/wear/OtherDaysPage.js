@@ -4,21 +4,30 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { selectToday } from '../../../selectors';
-import { ActionButton, MonthGrid, ScrollBody, SectionCard } from '../../../widgets';
+import { monthOf } from '../../../utilities';
+import { ActionButton, AppText, MonthGrid, ScrollBody, SectionCard } from '../../../widgets';
 import { Page, usePickedIds } from '../../shared';
 import { LookRow } from '../LookRow';
 import { useDayMarks } from '../log/useDayMarks';
 import { useWearAgain } from './useWearAgain';
 import { withLook } from '../withLook';
 
-/** Logs a look's pieces on every past day that the user ticks. Days that have a look show it. */
-const WearAgainDays = ({ look }) => {
+/** Logs a look's pieces on each past day that the user ticks, and plans them for each later one. */
+const OtherDays = ({ look }) => {
   const { t } = useTranslation('looks');
   const wearAgain = useWearAgain();
   const today = useSelector(selectToday);
-  const [month, setMonth] = useState(today.slice(0, 7));
+  const [month, setMonth] = useState(monthOf(today));
   const { selected, toggle, leave } = usePickedIds();
   const markOf = useDayMarks();
+
+  const planned = [...selected].filter(day => day > today).length;
+  const logged = selected.size - planned;
+  const describeSave = () => {
+    if (planned === 0) return t('again.log', { count: logged });
+    if (logged === 0) return t('again.plan', { count: planned });
+    return t('again.logAndPlan', { count: logged, planned });
+  };
 
   const onLog = async () => {
     if (await wearAgain(look, [...selected])) leave();
@@ -26,11 +35,11 @@ const WearAgainDays = ({ look }) => {
 
   return (
     <Page
-      title={t('wearAgainOn')}
+      title={t('again.title')}
       footer={
         <ActionButton
           variant="filled"
-          title={t('logDays', { count: selected.size })}
+          title={describeSave()}
           isDisabled={selected.size === 0}
           onPress={onLog}
         />
@@ -41,16 +50,20 @@ const WearAgainDays = ({ look }) => {
           <LookRow look={look} />
         </SectionCard>
         <MonthGrid
+          mayBeFuture
           {...{ month, today, markOf }}
           checkedDays={selected}
           onMonthChange={setMonth}
           onPickDay={toggle}
         />
+        <AppText variant="small" tone="quiet">
+          {t('again.hint')}
+        </AppText>
       </ScrollBody>
     </Page>
   );
 };
 
-WearAgainDays.propTypes = { look: PropTypes.object.isRequired };
+OtherDays.propTypes = { look: PropTypes.object.isRequired };
 
-export const WearAgainPage = withLook(WearAgainDays);
+export const OtherDaysPage = withLook(OtherDays);
