@@ -17,10 +17,10 @@ test('a piece named in the photo queue ends a search that would hide it', async 
 
 test('a look that is logged on another tab ends a search that would hide it', async () => {
   await openApp({ records, today: '2027-01-06' });
-  await tap('Looks');
+  await tap('Looks', 'Search');
   await fill({ Search: 'gala' });
   await tap('Jewelry', /^Ring/, 'Wear today', 'Back', 'Looks');
-  expect(await control(/^Wednesday’s look/)).toBeOnTheScreen();
+  expect(await control(/^Wednesday, Jan 6/)).toBeOnTheScreen();
 });
 
 test('ticks in a look’s picker are in the form’s draft before Done', async () => {
