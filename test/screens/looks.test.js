@@ -186,8 +186,9 @@ test('"Wear today" tells today’s looks apart by their pieces, and ticks outlas
   expect(await control(/^Ring/)).not.toBeChecked();
   expect(screen.queryByText('Drops')).toBeNull();
   await tap('Search');
-  await fill({ Search: 'tiera' });
-  await control(/^Tiara/);
+  await fill({ Search: 'rimg' });
+  await seeAll('Showing results for “ring”');
+  await fill({ Search: 'tiara' });
   expect(screen.queryByText('Ring')).toBeNull();
   await tap('Close search');
   expect(await control(/^Ring/)).toBeOnTheScreen();
