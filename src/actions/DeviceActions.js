@@ -28,6 +28,7 @@ export const DeviceActions = {
   ),
   openPaper: withDevice((device, { fileName, title }) => device.sharing.view(fileName, title)),
   locatePhoto: withDevice((device, name, size) => device.photos.locate(name, size)),
+  openWebLink: withDevice((device, address) => device.openWebLink(address)),
   openSettings: withDevice(device => device.sharing.openSettings()),
   share: withDevice((device, content) => device.sharing.text(content)),
   watchPresence: withDevice((device, listener) => device.presence.subscribe(listener)),

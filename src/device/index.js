@@ -7,6 +7,7 @@ import { hashing, randomId } from './hashing';
 import { installation } from './installation';
 import { readLocale } from './locale';
 import { damagedDatabase, openDatabase } from './openDatabase';
+import { openWebLink } from './openWebLink';
 import { watchUncaughtErrors } from './uncaughtErrors';
 import { createPhotos } from './photos';
 import { presence } from './presence';
@@ -32,6 +33,7 @@ export const createDevice = () => ({
   photos: createPhotos(),
   files,
   sharing,
+  openWebLink,
   cloud: createCloud(),
   printer,
 });

@@ -1,4 +1,4 @@
-import { useRoute } from '@react-navigation/native';
+import { getFocusedRouteNameFromRoute, useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
 
@@ -9,17 +9,19 @@ const KEEP_EVERY_MS = 400;
 /** What this page had stored when the app was last ended, if it is being resumed. */
 export const useResumedDraft = () => useRoute().params?.draft;
 
-/** Keeps `draft` in the database while it `isDirty`, so that the next launch reopens this page with it. */
+/** Keeps `draft` in the database while it `isDirty`, so that the next launch reopens this page with it, over the same tab. */
 export const useStoredDraft = (draft, isDirty) => {
   const dispatch = useDispatch();
   const { name, params: { draft: resumed, ...params } = {} } = useRoute();
+  const navigation = useNavigation();
   const timer = useRef();
   const takenPhotoNames = useRef([]);
 
   // A part of a form that has not rendered since the last keystroke must still store the latest.
   const latest = useRef();
   useLayoutEffect(() => {
-    latest.current = { ...draft, route: { name, params } };
+    const [home] = navigation.getState().routes;
+    latest.current = { ...draft, route: { name, params, tab: getFocusedRouteNameFromRoute(home) } };
   });
 
   // A failure is ignored: the draft matters only if the app is ended, and Save reports its own

@@ -20,6 +20,11 @@ const Stack = createStackNavigator();
 const CAN_DETACH = Platform.OS !== 'web';
 const SYNC_INDICATOR = <SyncIndicator />;
 const NO_TITLE_CHANGES = { enabled: false };
+// The swipe-back gesture would conflict with dragging a photo or a slide.
+const OPTIONS_BY_ROUTE = {
+  [ROUTES.photoViewer]: { gestureEnabled: false },
+  [ROUTES.slideshow]: { gestureEnabled: false },
+};
 
 const screenLayout = ({ children }) => <PausedWhenHidden>{children}</PausedWhenHidden>;
 const tabBar = props => <TabBar {...props} />;
@@ -74,13 +79,7 @@ export const AppNavigator = ({ ref }) => {
       >
         <Stack.Screen name={ROUTES.home} component={Home} />
         {Object.entries(STACKED_PAGES).map(([name, page]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={page}
-            // The swipe-back gesture would conflict with dragging the photo.
-            options={name === ROUTES.photoViewer ? { gestureEnabled: false } : undefined}
-          />
+          <Stack.Screen key={name} name={name} component={page} options={OPTIONS_BY_ROUTE[name]} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

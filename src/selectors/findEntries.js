@@ -16,12 +16,16 @@ export const NO_LABEL = '(none)';
 
 const STALE_APPRAISAL_YEARS = 3;
 
+/** A gift, or a piece that was made from others, is not expected to have a price. */
+export const lacksPrice = ({ price, isPriceForeign, isGift, piece }) =>
+  price === undefined && !isPriceForeign && !isGift && !piece.remadeFromIds?.length;
+
 const TRAIT_TESTS = {
   out: () => entry => !!openStayOf(entry.piece),
   overdue: today => entry => isOverdue(openStayOf(entry.piece), today),
   gift: () => entry => entry.isGift,
   noPhoto: () => entry => !entry.piece.photos?.length,
-  noPrice: () => entry => entry.price === undefined && !entry.isPriceForeign,
+  noPrice: () => lacksPrice,
   noAppraisal: () => entry => entry.value === undefined && !entry.isValueForeign,
   staleAppraisal: today => {
     const limit = yearsBefore(today, STALE_APPRAISAL_YEARS);

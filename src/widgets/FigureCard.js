@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
 /** A figure under its label. Other props go to its frame, which is a button if it has `onPress`. */
-export const FigureCard = ({ label, value, caption, children, ...props }) => {
+export const FigureCard = ({ label, value, caption, tone, children, ...props }) => {
   const styles = useStyles();
   const Frame = props.onPress ? Touchable : View;
   return (
@@ -14,7 +14,9 @@ export const FigureCard = ({ label, value, caption, children, ...props }) => {
       <AppText variant="small" tone="quiet">
         {label}
       </AppText>
-      <AppText variant="title">{value}</AppText>
+      <AppText variant="title" tone={tone}>
+        {value}
+      </AppText>
       {!!caption && (
         <AppText variant="small" tone="quiet">
           {caption}
@@ -29,6 +31,7 @@ FigureCard.propTypes = {
   label: PropTypes.string.isRequired,
   value: PropTypes.string.isRequired,
   caption: PropTypes.string,
+  tone: PropTypes.string,
   onPress: PropTypes.func,
   children: PropTypes.node,
 };

@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 /** About how much of a title the header shows on a small phone. */
 export const HEADER_CHARACTERS = 26;
 
-/** A header, the page, and an optional footer, all clear of the status and home bars. */
+/** A page between its header and footer, where it has them, all clear of the status and home bars. */
 export const PageFrame = ({
   title,
   leading,
@@ -23,24 +23,26 @@ export const PageFrame = ({
   return (
     <View style={[styles.page, !isAboveTabs && { paddingBottom: insets.bottom }]}>
       <View style={{ height: insets.top }} />
-      <View style={styles.header}>
-        {leading}
-        {title ? (
-          <AppText
-            role="heading"
-            aria-level={1}
-            variant="title"
-            lines={2}
-            allowFontScaling={false}
-            style={[styles.title, !leading && styles.loneTitle]}
-          >
-            {title}
-          </AppText>
-        ) : (
-          <View style={styles.spacer} />
-        )}
-        {actions}
-      </View>
+      {!!(title || leading || actions) && (
+        <View style={styles.header}>
+          {leading}
+          {title ? (
+            <AppText
+              role="heading"
+              aria-level={1}
+              variant="title"
+              lines={2}
+              allowFontScaling={false}
+              style={[styles.title, !leading && styles.loneTitle]}
+            >
+              {title}
+            </AppText>
+          ) : (
+            <View style={styles.spacer} />
+          )}
+          {actions}
+        </View>
+      )}
       <View style={styles.body}>{children}</View>
       {!!footer && (
         <View

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { aLabel } from '../support/records';
-import { control, fill, openApp, rows, statistics, tap, text } from '../support/screenApp';
+import { control, fill, openApp, rows, settle, statistics, tap, text } from '../support/screenApp';
 
 const records = [
   aLabel('location', 'Safe'),
@@ -134,6 +134,32 @@ test('the travel list offers each owned piece once, and "Clear packed" removes n
   await control('Choose pieces to add');
   expect(listed()).toEqual(['Cuff', 'Pin']);
   expect(screen.queryByText('Gone')).toBeNull();
+});
+
+test('a selection goes on the travel list, deleting says that it comes off, and the list can be emptied', async () => {
+  await openApp({ records });
+  await tap('List actions', 'Select pieces', 'Select all', 'More actions', 'Add to travel list');
+  await text('Added 3 pieces to the travel list');
+  await tap('List actions', 'Select pieces', /^Pin/, 'More actions', 'Delete');
+  expect(await text(/It comes off the travel list/)).toBeOnTheScreen();
+  await tap('Delete', 'Lists');
+  await text('0 of 2 packed');
+  await tap('More actions', 'Empty the travel list');
+  await text('Nothing to pack yet');
+  await tap('Undo');
+  expect(await text('0 of 2 packed')).toBeOnTheScreen();
+});
+
+test('a wish’s form returns to its tab after a restart, and its link opens', async () => {
+  const relaunch = await openApp();
+  await tap('Lists', 'Wish list', 'Add wish');
+  await fill({ Name: 'Opal pin', Link: 'shop.example/opal' });
+  await settle(600);
+  await relaunch();
+  await tap('Save', 'Open link to shop.example');
+  expect(phone.openedUrls).toEqual(['https://shop.example/opal']);
+  await tap('More actions', 'Delete', 'Delete');
+  expect(await text('No wishes yet')).toBeOnTheScreen();
 });
 
 test('a shared wish has its photo, but not her notes', async () => {

@@ -56,7 +56,7 @@ test('typed text survives the lock, and a picker’s ticks also the paywall and 
   await relaunch();
   await unlock();
   expect(await control(/^Ring/)).toBeChecked();
-  await tap('Add 1 piece', 'Lists', 'Open Ring');
+  await tap('Add 1 piece', 'Open Ring');
   expect(screen.getByRole('heading', { name: 'Ring' })).toBeOnTheScreen();
 
   await relaunch();
@@ -79,7 +79,7 @@ test('after a lapse both lists can still be read, and a wish’s price can be hi
   await tap('Wish list', /^Moonstone pin €2,400 High/);
   await text(NOTES);
   await text('€2,400');
-  await text(`${LINK.slice(0, 79)}…`);
+  await control('Open link to shop.example');
   await tap('Open photo', 'Close', 'Edit');
   await text('Subscribe to make changes');
 

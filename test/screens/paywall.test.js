@@ -43,14 +43,14 @@ test('a fresh install offers the trial, the plans and Restore, and charges nothi
   launchScreens();
   await control('Monthly, $2.99');
   await text(/Nothing is charged/);
-  await tap('Restore');
+  await tap('Restore subscription');
   await text('No running subscription was found to restore.');
 
   await tap(TRIAL, 'More', 'Subscription');
   await text('Free trial');
   await tap('Yearly, $19.99');
   await text('Subscribed');
-  expect(screen.queryByText('Plans')).toBeNull();
+  expect(screen.queryByText('Monthly')).toBeNull();
 });
 
 test('a refused purchase keeps the paywall up, with a message', async () => {

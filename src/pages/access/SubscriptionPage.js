@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { formatInstant } from '../../localization';
-import { selectEntitlement, selectSubscriptionStatus } from '../../selectors';
-import { AppText, FactRow, ScrollBody, SectionCard } from '../../widgets';
+import { selectEntitlement } from '../../selectors';
+import { ActionButton, AppText, FactRow, ScrollBody, SectionCard } from '../../widgets';
 import { Page } from '../shared';
 import { Offer } from './Offer';
+import { useOffer } from './useOffer';
 
 const BY_STATUS = {
   none: { explanation: 'common:readOnly' },
@@ -19,7 +20,8 @@ const BY_STATUS = {
 export const SubscriptionPage = () => {
   const { t } = useTranslation('entitlement');
   const { expiresAt, checkedAt } = useSelector(selectEntitlement);
-  const status = useSelector(selectSubscriptionStatus);
+  const offer = useOffer();
+  const { status } = offer;
   const { endLabel, explanation } = BY_STATUS[status];
 
   return (
@@ -32,7 +34,8 @@ export const SubscriptionPage = () => {
           {!!checkedAt && <FactRow label={t('lastChecked')} value={formatInstant(checkedAt)} />}
         </SectionCard>
         {!!explanation && <AppText tone="quiet">{t(explanation)}</AppText>}
-        <Offer />
+        <Offer offer={offer} />
+        <ActionButton variant="plain" title={t('restore')} {...offer.restore} />
       </ScrollBody>
     </Page>
   );

@@ -8,7 +8,7 @@ import { useFeedback, useTask } from '../../hooks';
 import { formatInstant } from '../../localization';
 import { selectLastBackupAt } from '../../selectors';
 import { UserError } from '../../utilities';
-import { AppText, MenuRow } from '../../widgets';
+import { MenuRow } from '../../widgets';
 import { TaskProgress } from '../shared';
 
 const shortfallOf = made => {
@@ -22,6 +22,7 @@ export const MakeBackupRow = () => {
   const { notify, warn } = useFeedback();
   const task = useTask();
   const lastAt = useSelector(selectLastBackupAt);
+  const status = lastAt === undefined ? t('never') : t('last', { when: formatInstant(lastAt) });
 
   const backUp = async () => {
     const { isDone, value: made } = await task.runWithProgress(BackupActions.backUp);
@@ -33,20 +34,23 @@ export const MakeBackupRow = () => {
 
   return (
     <>
-      <MenuRow icon="archive-arrow-down-outline" title={t('backUp')} onPress={backUp} />
-      <View style={styles.status}>
-        {task.isBusy ? (
+      <MenuRow
+        icon="archive-arrow-down-outline"
+        title={t('backUp')}
+        label={t('backUp')}
+        detail={status}
+        accessibilityHint={status}
+        onPress={backUp}
+      />
+      {task.isBusy && (
+        <View style={styles.progress}>
           <TaskProgress task={task} label={t('writing')} />
-        ) : (
-          <AppText variant="small" tone="quiet">
-            {lastAt === undefined ? t('never') : t('last', { when: formatInstant(lastAt) })}
-          </AppText>
-        )}
-      </View>
+        </View>
+      )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  status: { gap: SPACE.medium, paddingHorizontal: SPACE.medium, paddingBottom: SPACE.medium },
+  progress: { gap: SPACE.medium, paddingHorizontal: SPACE.regular, paddingBottom: SPACE.medium },
 });

@@ -27,7 +27,11 @@ export const NoJewelryYet = () => {
             onPress={addFromPhotos}
           />
           <ActionButton title={t('csv:importFile')} icon="table-arrow-down" onPress={importCsv} />
-          <ActionButton title={t('restoreBackup')} icon="backup-restore" onPress={chooseBackup} />
+          <ActionButton
+            title={t('backup:restoreBackup')}
+            icon="backup-restore"
+            onPress={chooseBackup}
+          />
         </EmptyState>
       }
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { TravelActions } from '../../actions';
-import { useTask } from '../../hooks';
+import { useRecord, useTask } from '../../hooks';
 import { selectTravelList } from '../../selectors';
 import { ActionButton } from '../../widgets';
 import { PiecePicker, usePickedIds } from '../shared';
@@ -15,9 +15,11 @@ export const TravelPickerPage = () => {
   const items = useSelector(selectTravelList);
   const listedIds = useMemo(() => new Set(items.map(item => item.id)), [items]);
   const count = selected.size;
+  const [firstId] = selected;
+  const firstPiece = useRecord('jewelry', firstId);
 
   const onAdd = async () => {
-    const notice = t('travel.added', { count });
+    const notice = t('travel.added', { count, name: firstPiece?.name });
     if ((await run(TravelActions.add([...selected]), { notice })).isDone) leave();
   };
 

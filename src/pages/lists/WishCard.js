@@ -1,22 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACE } from '../../globalStyles';
+import { lineAbove, SPACE, themedStyles } from '../../globalStyles';
 import { useAmount } from '../../hooks';
 import { joinParts } from '../../utilities';
-import { ActionButton, AppText, IconAction, ItemRow, SectionCard } from '../../widgets';
+import { ActionButton, AppText, ItemRow, SectionCard } from '../../widgets';
 import { ROUTES } from '../routes';
 import { pictureOf } from '../shared';
 import { useWishActions } from './useWishActions';
+import { webAddressIn } from './webAddressIn';
+import { WishLink } from './WishLink';
+import { WishMenu } from './WishMenu';
 
 export const WishCard = ({ wish }) => {
   const { t } = useTranslation('lists');
+  const styles = useStyles();
   const navigation = useNavigation();
   const amount = useAmount();
   const { onShare, onBought, onDelete } = useWishActions(wish, { open: navigation.navigate });
   const { id, name, designer, store, linkText, notes } = wish;
+  const address = webAddressIn(linkText);
+  const remarks = joinParts(!address && linkText, notes);
 
   return (
     <View style={styles.card}>
@@ -30,38 +36,27 @@ export const WishCard = ({ wish }) => {
           caption={t(`wish.priority.${wish.priority}`)}
           onPress={() => navigation.navigate(ROUTES.wish, { id })}
         />
-        {!!linkText && (
-          <AppText variant="small" tone="quiet" lines={1} style={styles.notes}>
-            {linkText}
+        {!!remarks && (
+          <AppText variant="small" tone="quiet" lines={2} style={styles.remarks}>
+            {remarks}
           </AppText>
         )}
-        {!!notes && (
-          <AppText variant="small" tone="quiet" lines={2} style={styles.notes}>
-            {notes}
-          </AppText>
-        )}
+        {!!address && <WishLink address={address} />}
         <View style={styles.actions}>
           <ActionButton
             variant="plain"
-            icon="check"
             title={t('wish.bought')}
             accessibilityHint={name}
             onPress={onBought}
           />
           <ActionButton
             variant="plain"
-            icon="share-variant-outline"
             title={t('common:share')}
             accessibilityHint={name}
             onPress={onShare}
           />
           <View style={styles.end}>
-            <IconAction
-              icon="delete-outline"
-              tone="quiet"
-              label={t('common:deleteNamed', { name })}
-              onPress={onDelete}
-            />
+            <WishMenu name={name} onDelete={onDelete} />
           </View>
         </View>
       </SectionCard>
@@ -71,9 +66,15 @@ export const WishCard = ({ wish }) => {
 
 WishCard.propTypes = { wish: PropTypes.object.isRequired };
 
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACE.large, paddingBottom: SPACE.medium },
-  notes: { paddingHorizontal: SPACE.medium },
-  actions: { flexDirection: 'row', flexWrap: 'wrap' },
+const useStyles = themedStyles(colors => ({
+  card: { paddingHorizontal: SPACE.large, paddingBottom: SPACE.regular },
+  remarks: { paddingHorizontal: SPACE.regular, paddingBottom: SPACE.medium },
+  actions: {
+    ...lineAbove(colors),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: SPACE.regular - SPACE.medium,
+  },
   end: { marginLeft: 'auto' },
-});
+}));

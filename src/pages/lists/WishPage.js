@@ -16,6 +16,9 @@ import {
 import { ROUTES } from '../routes';
 import { GonePage, Page, PhotoBanner } from '../shared';
 import { useWishActions } from './useWishActions';
+import { webAddressIn } from './webAddressIn';
+import { WishLink } from './WishLink';
+import { WishMenu } from './WishMenu';
 
 const LONGEST_LINK = 80;
 
@@ -30,12 +33,14 @@ const Wish = ({ wish }) => {
     onDeleted: navigation.goBack,
   });
   const { id, name, designer, store, linkText, notes } = wish;
+  const address = webAddressIn(linkText);
+  const hasOtherWords = !address || /\s/.test(linkText);
   const facts = Object.entries({
     designer,
     store,
     price: amount(wish, 'price', { isFull: true }),
     priority: t(`fields:choices.priority.${wish.priority}`),
-    linkText: linkText && clipText(linkText, LONGEST_LINK),
+    linkText: hasOtherWords && linkText && clipText(linkText, LONGEST_LINK),
   }).filter(([, value]) => value);
 
   return (
@@ -47,11 +52,7 @@ const Wish = ({ wish }) => {
             label={t('common:edit')}
             onPress={guard(() => navigation.navigate(ROUTES.wishForm, { id }))}
           />
-          <IconAction
-            icon="delete-outline"
-            label={t('common:deleteNamed', { name })}
-            onPress={onDelete}
-          />
+          <WishMenu name={name} onDelete={onDelete} />
         </>
       }
       footer={
@@ -69,6 +70,7 @@ const Wish = ({ wish }) => {
           {facts.map(([key, value]) => (
             <FactRow key={key} label={t(`fields:labels.${key}`)} value={value} />
           ))}
+          {!!address && <WishLink address={address} />}
         </SectionCard>
         {!!notes && (
           <SectionCard isPadded title={t('fields:labels.notes')}>

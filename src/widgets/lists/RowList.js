@@ -111,7 +111,13 @@ export const RowList = ({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_ON_SCROLL}
         ListHeaderComponent={
-          <View style={[controls ? styles.controls : styles.gap, isGrid && styles.aboveGrid]}>
+          <View
+            style={[
+              controls ? styles.controls : styles.gap,
+              !!pinned && styles.belowPinned,
+              isGrid && styles.aboveGrid,
+            ]}
+          >
             {controls}
           </View>
         }
@@ -139,8 +145,14 @@ RowList.propTypes = {
 const paddingBottom = ADD_BUTTON_SIZE + SPACE.large * 2;
 
 const styles = StyleSheet.create({
-  pinned: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingTop: SPACE.regular },
+  pinned: {
+    gap: SPACE.medium,
+    paddingHorizontal: SPACE.large,
+    paddingTop: SPACE.regular,
+    paddingBottom: SPACE.small,
+  },
   controls: { gap: SPACE.small, paddingHorizontal: SPACE.large, paddingVertical: SPACE.small },
+  belowPinned: { paddingTop: 0 },
   gap: { height: SPACE.medium },
   content: { paddingBottom },
   // Tiles have a small margin of their own.

@@ -15,7 +15,13 @@ import { duplicateOf, wouldLoseDetails } from '../../../records';
 import { foldText } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { ROUTES } from '../../routes';
-import { useDeleteRecord, useLocationName, useMeantFor, useSetLabel } from '../../shared';
+import {
+  useDeleteHint,
+  useDeleteRecord,
+  useLocationName,
+  useMeantFor,
+  useSetLabel,
+} from '../../shared';
 import { useAttachPaper } from './useAttachPaper';
 
 /** Everything that can be done to one piece from its page, each behind the edit guard. */
@@ -26,6 +32,7 @@ export const usePieceActions = piece => {
   const { run } = useTask();
   const setLabel = useSetLabel();
   const deleteRecord = useDeleteRecord();
+  const deleteHintOf = useDeleteHint();
   const guard = useEditGuard();
   const setMeantFor = useMeantFor();
   const attachPaper = useAttachPaper(piece.id);
@@ -73,7 +80,7 @@ export const usePieceActions = piece => {
     markOwned: guard(markOwned),
     move: () => setLabel([piece], 'location'),
     pack: guard(() =>
-      run(TravelActions.add([id]), { notice: t('lists:travel.added', { count: 1 }) })
+      run(TravelActions.add([id]), { notice: t('lists:travel.added', { count: 1, name }) })
     ),
     unpack: guard(() =>
       run(TravelActions.remove(id), { notice: t('lists:travel.removed', { name }) })
@@ -84,7 +91,7 @@ export const usePieceActions = piece => {
     remove: () =>
       deleteRecord({
         name,
-        message: t('jewelry:deleteHint', { count: 1 }),
+        message: deleteHintOf([id]),
         action: RecordActions.remove('jewelry', id),
         onDeleted: navigation.goBack,
       }),

@@ -10,9 +10,9 @@ import { ViewActionsContext, ViewActionsSlot } from './ViewActions';
 import { ViewStatesContext } from './useViewState';
 
 /** A tab that switches between `views`, components keyed as in its namespace's `views` strings. */
-export const ViewsPage = ({ namespace, views, hasAddButton, children }) => {
+export const ViewsPage = ({ namespace, views, firstView, hasAddButton, children }) => {
   const { t } = useTranslation(namespace);
-  const [view, setView] = useState(Object.keys(views)[0]);
+  const [view, setView] = useState(firstView ?? Object.keys(views)[0]);
   const [viewStates] = useState(() => new Map());
   const actionsSlot = useRef();
   const Shown = views[view];
@@ -44,6 +44,7 @@ export const ViewsPage = ({ namespace, views, hasAddButton, children }) => {
 ViewsPage.propTypes = {
   namespace: PropTypes.string.isRequired,
   views: PropTypes.objectOf(PropTypes.elementType).isRequired,
+  firstView: PropTypes.string,
   hasAddButton: PropTypes.bool,
   children: PropTypes.node,
 };
