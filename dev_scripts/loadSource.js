@@ -5,4 +5,6 @@ require('@babel/register')({
   cwd: resolve(__dirname, '..'),
   configFile: false,
   presets: [['module:@react-native/babel-preset', { unstable_transformProfile: 'hermes-stable' }]],
+  // Node would load the file of an `import()` itself, uncompiled.
+  plugins: ['@babel/plugin-transform-dynamic-import'],
 });

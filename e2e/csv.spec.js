@@ -2,6 +2,7 @@ const { readFileSync } = require('node:fs');
 const { join } = require('node:path');
 const Papa = require('papaparse');
 
+const { workbookOf } = require('../test/support/workbooks');
 const { chooseFile, expect, takeDownload, test } = require('./support');
 const { control, openApp, shown, startTrial, tap } = require('./support/app');
 
@@ -67,9 +68,8 @@ test('the preview is corrected by keyboard', async ({ page }) => {
 });
 
 test('a workbook’s sheets come in with the picture over a row', async ({ page }) => {
-  const { writeXlsx } = await import('hucre/xlsx');
-  const data = readFileSync(join(__dirname, '../docs/screens.png'));
-  const images = [{ data, type: 'png', anchor: { from: { row: 1, col: 2 } } }];
+  const bytes = readFileSync(join(__dirname, '../docs/screens.png'));
+  const pictures = [{ bytes, row: 1, column: 2 }];
   const sheets = [
     {
       name: 'Rings',
@@ -77,7 +77,7 @@ test('a workbook’s sheets come in with the picture over a row', async ({ page 
         ['Name', 'Price'],
         ['Signet', 95.5],
       ],
-      images,
+      pictures,
     },
     {
       name: 'Pins',
@@ -88,7 +88,7 @@ test('a workbook’s sheets come in with the picture over a row', async ({ page 
     },
   ];
   await openApp(page);
-  await importFile(page, { ...fileOf(await writeXlsx({ sheets })), name: 'box.xlsx' });
+  await importFile(page, { ...fileOf(workbookOf(sheets)), name: 'box.xlsx' });
   await tap(page, 'Pins');
   await expect(shown(page, '$99.50')).toBeVisible();
   await tap(page, 'Import 2 pieces');

@@ -23,6 +23,7 @@ import problems from './en/problems.json';
 import reports from './en/reports.json';
 import search from './en/search.json';
 import sync from './en/sync.json';
+import workbook from './en/workbook.json';
 
 export const i18n = createInstance();
 
@@ -56,6 +57,7 @@ i18n.init({
       reports,
       search,
       sync,
+      workbook,
     },
   },
 });

@@ -3,8 +3,8 @@ import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { UserError } from '../../../utilities';
 import { findTables } from '../tables/findTables';
 import { withHeadingsOnTop } from '../tables/sidewaysSheets';
+import { isMarkupWithTable, isWorkbook } from './fileSignatures';
 import { MAX_ROWS, splitRows, tooManyRows } from './splitRows';
-import { isWorkbook, readWorkbook } from './workbook';
 
 const MEGABYTE = 1024 * 1024;
 const MAX_TEXT_MEGABYTES = 50;
@@ -31,17 +31,26 @@ const bytesOf = async (file, megabytes) => {
   return bytes;
 };
 
-const sheetsOf = async file =>
-  isWorkbook(await file.read(0, 4))
-    ? readWorkbook(await bytesOf(file, MAX_WORKBOOK_MEGABYTES))
-    : [{ rows: await splitRows(textOf(await bytesOf(file, MAX_TEXT_MEGABYTES))) }];
+// The reader of workbooks is a megabyte of code, so it is loaded only when one is chosen.
+const loadWorkbookReader = () => import('./workbook');
+
+const contentsOf = async (file, currency) => {
+  if (isWorkbook(await file.read(0, 4))) {
+    const bytes = await bytesOf(file, MAX_WORKBOOK_MEGABYTES);
+    return (await loadWorkbookReader()).readWorkbook(bytes, currency);
+  }
+  const text = textOf(await bytesOf(file, MAX_TEXT_MEGABYTES));
+  if (isMarkupWithTable(text)) return (await loadWorkbookReader()).readMarkupTables(text, currency);
+  return { sheets: [{ rows: await splitRows(text), notices: [] }], notices: [] };
+};
 
 /**
- * Reads a picked CSV file or workbook into `{ fileName, sheets }`, or refuses it with a `UserError`
- * that names the fix. Each sheet has at least one of the `tables` that `findTables` gives.
+ * Reads a picked CSV file or workbook into `{ fileName, sheets, notices }`, or refuses it with a
+ * `UserError` that names the fix. Each sheet has at least one of the `tables` that `findTables` gives.
+ * `currency` is the collection's.
  */
-export const readSheet = async file => {
-  const allSheets = await sheetsOf(file);
+export const readSheet = async (file, { currency } = {}) => {
+  const { sheets: allSheets, notices } = await contentsOf(file, currency);
   const sheets = allSheets
     .map(({ rows, ...sheet }) => {
       const { tables, otherRows } = findTables(withHeadingsOnTop(rows));
@@ -50,12 +59,12 @@ export const readSheet = async file => {
     })
     .filter(({ rowCount }) => rowCount > 0);
   if (sheets.length === 0) {
-    const hasPictures = allSheets.some(sheet => sheet.pictureCount || sheet.picturesInCells);
+    const hasPictures = allSheets.some(sheet => sheet.pictureCount);
     throw new UserError(`csv:refusals.${hasPictures ? 'onlyPictures' : 'empty'}`);
   }
   if (sheets.reduce((sum, { rowCount }) => sum + rowCount, 0) > MAX_ROWS) throw tooManyRows();
   if (sheets.flatMap(({ tables }) => tables).length > MAX_TABLES) {
     throw new UserError('csv:refusals.tooManyTables', { count: MAX_TABLES });
   }
-  return { fileName: file.name, sheets };
+  return { fileName: file.name, sheets, notices };
 };

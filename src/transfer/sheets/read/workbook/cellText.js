@@ -1,63 +1,59 @@
-import { currenciesOfMark, memoizeByValue } from '../../../../utilities';
+import { SSF } from '@e965/xlsx';
+
+import { DAY_MS } from '../../../../utilities';
+import { describeFormat } from './numberFormats';
 
 // A spreadsheet keeps 15 digits, so a longer number has lost its end.
 const DIGITS_KEPT = 15;
+const DAY_ZERO = Date.UTC(1899, 11, 30);
+const DAYS_UNTIL_1904 = 1462;
+const LAST_DAY = 2958465;
+// A year typed into a date cell is stored as that many days, and shows as a day of 1904 or 1905.
+const YEARS = { first: 1700, last: 2100 };
+const ERRORS = { 0: '#NULL!', 7: '#DIV/0!', 23: '#REF!', 29: '#NAME?', 36: '#NUM!', 42: '#N/A' };
 
-/** The dollar in `[$$-1009]` is that of Windows' region 1009. */
-const DOLLAR_BY_REGION = {
-  ...{ 409: 'USD', 1009: 'CAD', c0c: 'CAD', c09: 'AUD', 1409: 'NZD', 4809: 'SGD', 1004: 'SGD' },
-  ...{ c04: 'HKD', '3c09': 'HKD', '80a': 'MXN', '2c0a': 'ARS', '340a': 'CLP', '240a': 'COP' },
-};
-const BRACKETED_CURRENCY = /\[\$([^\]-]+)(?:-([^\]]+))?\]/;
-// Colours and conditions, padding, and the places for digits.
-const NOT_SHOWN = /"([^"]*)"|\\(.)|\[[^\]]*\]|[_*].|general|e[+-]|[#0?.,@/()+-]/gi;
-
-/** The currency or unit that a number format writes beside its number, or ''. */
-const markOfFormat = format => {
-  const [, sign, region = ''] = BRACKETED_CURRENCY.exec(format) ?? [];
-  if (sign === '$') {
-    const named = DOLLAR_BY_REGION[region.toLowerCase()];
-    return named ?? currenciesOfMark(`${region.split('-').at(-1)}$`)?.[0] ?? sign;
-  }
-  if (sign) return sign.trim();
-  const shown = format.replace(NOT_SHOWN, (_, quoted, escaped) => quoted ?? escaped ?? '');
-  return shown.replace(/[()-]/g, '').trim();
+const textOfDate = (days, dateLength, isFrom1904) => {
+  if (Number.isInteger(days) && days >= YEARS.first && days <= YEARS.last) return String(days);
+  if (Math.abs(days) > LAST_DAY) return String(days);
+  // A conversion can leave midnight a moment short.
+  const wholeDays = Math.floor(days + 1e-6) + (isFrom1904 ? DAYS_UNTIL_1904 : 0);
+  const day = new Date(DAY_ZERO + wholeDays * DAY_MS).toISOString().slice(0, 10);
+  return day < '1900-01-02' ? day : day.slice(0, dateLength);
 };
 
-const describeFormat = memoizeByValue(format => {
-  const [positive, , zero] = format.split(';');
-  const dateParts = positive.replace(/"[^"]*"|\[[^\]]*\]|\\./g, '');
-  let dateLength = 10;
-  if (/y/i.test(dateParts) && !/d/i.test(dateParts)) dateLength = /m/i.test(dateParts) ? 7 : 4;
-  return {
-    mark: markOfFormat(positive),
-    dateLength,
-    leastDigits: /^0+$/.test(positive) ? positive.length : 0,
-    isZeroBlank: !!zero && !/0/.test(zero.replace(/\[[^\]]*\]/g, '')),
-  };
-});
-
-const textOfNumber = (number, { mark, leastDigits, isZeroBlank }, currency) => {
+const textOfNumber = (number, { mark, isZeroBlank }, currency) => {
   if (number === 0 && isZeroBlank) return '';
   const exact = Number((mark === '%' ? number * 100 : number).toPrecision(DIGITS_KEPT));
   if (Math.abs(exact) >= 10 ** DIGITS_KEPT) return exact.toExponential(5).toUpperCase();
-  const digits = String(exact).padStart(Number.isInteger(exact) ? leastDigits : 0, '0');
   const beside = currency ?? mark;
-  if (!beside) return digits;
-  if (/^[$£¥€]$/.test(beside)) return beside + digits;
-  return beside === '%' ? `${digits}%` : `${digits} ${beside}`;
+  if (!beside) return String(exact);
+  if (/^[$£¥€]$/.test(beside)) return beside + exact;
+  return beside === '%' ? `${exact}%` : `${exact} ${beside}`;
+};
+
+const textAsShown = (format, number) => {
+  try {
+    return SSF.format(format, number).trim();
+  } catch {
+    // The library throws on a format that it does not know.
+    return String(number);
+  }
 };
 
 /**
- * A typed value as the text that a CSV file would ideally hold: dot decimals with any currency of
- * the cell's format, and ISO dates, only as precise as the cell shows them.
+ * A cell of the library's as the text that a CSV file would ideally hold: dot decimals with the sign
+ * of its format, or else `currency`, and ISO dates, only as precise as the cell shows them.
  */
-export const textOfCell = (value, details) => {
-  if (typeof value === 'string') return value.trim();
-  if (typeof value === 'boolean') return value ? 'TRUE' : 'FALSE';
-  const format = describeFormat(details?.style?.numFmt ?? '');
-  if (typeof value === 'number') return textOfNumber(value, format, details?.currency);
-  if (Number.isNaN(value.getTime())) return '#VALUE!';
-  const day = value.toISOString().slice(0, 10);
-  return day < '1900-01-02' ? day : day.slice(0, format.dateLength);
+export const textOfCell = (cell, { currency, isFrom1904 } = {}) => {
+  if (cell.t === 'b') return cell.v ? 'TRUE' : 'FALSE';
+  if (cell.t === 'e') return ERRORS[cell.v] ?? '#VALUE!';
+  if (cell.v instanceof Date) return cell.v.toISOString().slice(0, 10);
+  if (typeof cell.v !== 'number') return String(cell.v ?? '').trim();
+  const format = describeFormat(String(cell.z ?? ''));
+  if (format.isDate && format.dateLength > 0)
+    return textOfDate(cell.v, format.dateLength, isFrom1904);
+  const isCode = format.isCode && Number.isInteger(cell.v) && cell.v < 10 ** DIGITS_KEPT;
+  return format.isDate || isCode
+    ? textAsShown(cell.z, cell.v)
+    : textOfNumber(cell.v, format, currency);
 };

@@ -1,1 +1,1 @@
-export { isWorkbook, readWorkbook } from './readWorkbook';
+export { readMarkupTables, readWorkbook } from './readWorkbook';
