@@ -4,7 +4,7 @@ const { backupFileOf, restoreBackup } = require('./support/backupFile');
 
 const PIECES = ['Ring', 'Pin', 'Cuff', 'Drops'].map((name, at) => ({
   ...{ type: 'jewelry', id: name, name, status: 'owned', createdAt: 10 - at },
-  ...(name === 'Cuff' && { goesWithIds: ['Drops'] }),
+  ...(['Cuff', 'Drops'].includes(name) && { setIds: ['set'] }),
 }));
 
 test('a plan keeps its day across time zones and midnight, and waits for her answer', async ({

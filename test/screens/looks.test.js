@@ -1,6 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createDevice } from '../../src/device';
+import { FormPage } from '../../src/pages/shared';
+import { GridTile, RowList } from '../../src/widgets';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { aLabel, aLook } from '../support/records';
@@ -8,11 +10,11 @@ import { control, fill, openApp, rows, settle, statistics, tap, text } from '../
 
 const RECORDS = [
   aLabel('location', 'Safe'),
-  aPiece('Ring', { purchasePrice: 30000, locationId: 'Safe', goesWithIds: ['Drops'] }),
+  aPiece('Ring', { purchasePrice: 30000, locationId: 'Safe', setIds: ['set'] }),
   aPiece('Cuff', { status: 'sold' }),
   aPiece('Pin', { giftFrom: 'Sister', giftDate: '2027-01-02' }),
   aPiece('Drops', {
-    goesWithIds: ['Ring'],
+    setIds: ['set'],
     stays: [{ id: 'loan', reason: 'lent' }],
     appraisals: [{ id: 'paris', appraisedValueForeign: { currency: 'EUR', amount: 70000 } }],
   }),
@@ -116,6 +118,32 @@ test('an edit shows gone pieces and questions an early date, and a saved look is
   expect(await control(/^Tiara.*Worn on 1 day.*\$9,000/)).toBeOnTheScreen();
 });
 
+test('a tick in the picker renders its own tile, and neither the grid nor the form', async () => {
+  await open();
+  await tap('Looks', 'Add look', 'Choose pieces', /^Ring/);
+  // A component that its parent renders again gets a new props object.
+  const propsOfAll = () =>
+    [GridTile, RowList, FormPage]
+      .flatMap(type => screen.UNSAFE_getAllByType(type))
+      .map(node => node.props);
+  const before = propsOfAll();
+  await tap(/^Tiara/);
+  expect(propsOfAll().filter(props => !before.includes(props))).toMatchObject([
+    { title: 'Tiara', isChecked: true },
+  ]);
+});
+
+test('Back during a save leaves no question behind', async () => {
+  await open();
+  await tap('Looks', /^Lunch/, 'Other days…', /January 4,/);
+  const [log, back] = [await control('Log 1 day'), await control('Back')];
+  act(() => [log, back].forEach(button => fireEvent.press(button)));
+  await seeAll('Logged for Jan 4');
+  await settle();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  await control('Other days…');
+});
+
 test('Share sends a look’s name, day and photos, and no location or amount', async () => {
   const photo = id => ({ photos: [{ id, fileName: `${id}.jpg` }] });
   for (const id of ['own', 'pearls']) {
@@ -155,7 +183,7 @@ test('a plan’s draft from 2.0.0 resumes, and a past day makes it a look in one
   await openApp({ today: '2027-01-06', local: { draft } });
   expect(await screen.findByLabelText('Planned for')).toHaveDisplayValue('01/09/2027');
   await fill({ 'Planned for': '1988' });
-  await tap('I wore it: 1988', 'Save', 'Looks');
+  await tap('Log it for 1988', 'Save', 'Looks');
   await seeAll('1988, month unknown', 'Opera');
 });
 

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeProblem, formatDate } from '../../../localization';
+import { describeProblem } from '../../../localization';
 import { problemOfLookDay } from '../../../records';
 import { isWholeDate } from '../../../utilities';
 import { ActionButton } from '../../../widgets';
@@ -48,7 +48,7 @@ export const LookDayField = ({ form, dayKey, formDay, today, onChange }) => {
       {mismatch === 'pastPlan' && (
         <ActionButton
           icon="hanger"
-          title={t('wornInstead', { date: formatDate(formDay) })}
+          title={t('wornInstead', { date: describeDay(formDay, today) })}
           onPress={() => onChange('dateWorn', formDay)}
         />
       )}

@@ -65,7 +65,7 @@ export const LookFormPage = () => {
         <PhotosField form={form} isSingle />
         <FormFields form={form} layout={LAYOUTS.name} />
         <LookDayField {...{ form, dayKey, formDay, today }} onChange={setDay} />
-        <SectionCard title={t('fields:labels.jewelryIds')}>
+        <SectionCard title={pieces.length > 0 ? t('fields:labels.jewelryIds') : undefined}>
           {pieces.map((piece, index) => (
             <LookPieceRow
               key={piece.id}

@@ -14,9 +14,24 @@ import { useDialogs } from '../../../widgets';
 export const useLeaveGuard = (isDirty, { question, onLeave, waitForSaves } = {}) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useDialogs();
+  const { confirm, dismiss } = useDialogs();
   const isLeaving = useRef(false);
+  const isAsking = useRef(false);
   useKeepOpenAfterUnlock(isDirty);
+
+  const askToDiscard = async () => {
+    isAsking.current = true;
+    const answer = await confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+      ...question,
+    });
+    isAsking.current = false;
+    return answer;
+  };
 
   useEffect(() =>
     navigation.addListener('beforeRemove', async event => {
@@ -25,16 +40,7 @@ export const useLeaveGuard = (isDirty, { question, onLeave, waitForSaves } = {})
         return;
       }
       event.preventDefault();
-      const wantsToLeave =
-        (waitForSaves && (await waitForSaves())) ||
-        (await confirm({
-          title: t('discard.title'),
-          message: t('discard.message'),
-          confirmLabel: t('discard.confirm'),
-          cancelLabel: t('discard.cancel'),
-          isDestructive: true,
-          ...question,
-        }));
+      const wantsToLeave = (waitForSaves && (await waitForSaves())) || (await askToDiscard());
       if (!wantsToLeave) return;
       // The navigator does not ask again about an action that it has asked about.
       onLeave?.();
@@ -45,6 +51,8 @@ export const useLeaveGuard = (isDirty, { question, onLeave, waitForSaves } = {})
   return (go = navigation.goBack) => {
     if (isLeaving.current) return;
     isLeaving.current = true;
+    // Back may have been pressed during the save that has just ended.
+    if (isAsking.current) dismiss();
     go();
   };
 };
