@@ -33,7 +33,7 @@ test('375 pieces are moved, stolen, found, sold and restored, and add up after a
   await tap(page, 'Save');
   await expect(shown(page, 'Nothing matches')).toBeVisible();
   await tap(page, 'Undo');
-  await expect(shown(page, /\$690 appraised/)).toBeVisible();
+  await expect(shown(page, '23 pieces · $230 spent')).toBeVisible();
 
   await tap(page, /^Amulet 0 /, 'Mark sold');
   await fill(page, { 'Sale price, before fees': '45.50' });
@@ -54,7 +54,7 @@ test('375 pieces are moved, stolen, found, sold and restored, and add up after a
   });
 });
 
-test('the list keeps her place after a page and in the grid, and Tab follows its order', async ({
+test('the list keeps her place after a page and in the grid, Tab follows its order, and the focus returns', async ({
   page,
 }) => {
   await openApp(page);
@@ -64,7 +64,7 @@ test('the list keeps her place after a page and in the grid, and Tab follows its
     200
   );
   const list = page.getByTestId('rows');
-  await list.evaluate(element => Object.assign(element, { scrollTop: 72 * 100 }).scrollTop);
+  await list.evaluate(element => Object.assign(element, { scrollTop: 84 * 100 }).scrollTop);
   await tap(page, 'Bead 102', 'Edit');
   await fill(page, { Name: 'Blue bead' });
   await tap(page, 'Save');
@@ -88,6 +88,27 @@ test('the list keeps her place after a page and in the grid, and Tab follows its
     await page.keyboard.press('Tab');
     await expect(control(page, name)).toBeFocused();
   }
+  await page.keyboard.press('Enter');
+  await control(page, 'Edit').press('Enter');
+  await control(page, 'Save').press('Enter');
+  await expect(control(page, 'Edit')).toBeFocused();
+  await control(page, 'Back').press('Enter');
+  await expect(control(page, 'Bead 3')).toBeFocused();
+});
+
+test('the showcase restores from the empty list, whose first photo is near the top', async ({
+  page,
+}) => {
+  await openApp(page);
+  await chooseFile(
+    page,
+    () => tap(page, 'Restore backup'),
+    require.resolve('../examples/showcase.zip')
+  );
+  await tap(page, 'Restore');
+  await expect(control(page, /^Emerald halo ring/)).toBeVisible();
+  const { y } = await page.getByTestId('photo').first().boundingBox();
+  expect(y).toBeLessThan(0.22 * 844);
 });
 
 test('a second tab is told to use the first, and can take over when that closes', async ({

@@ -19,10 +19,11 @@ const STOPS = [
   ['a piece’s looks', 'Back', 'All 4 looks'],
   ['piece that is out', 'Back', 'Back', /^Garnet/],
   ['piece in a set', 'Back', /^Sapphire/],
-  ['sold piece', 'Back', /^Silver cuff/],
+  ['no longer owned', 'Back', '2 pieces that you no longer have'],
+  ['sold piece', /^Silver cuff/],
   ['question', 'More actions', 'Delete'],
   ['notice', 'Delete'],
-  ['recently deleted', 'Close notice', 'More', /^Recently deleted/],
+  ['recently deleted', 'Close notice', 'Back', 'More', /^Recently deleted/],
   ['more', 'Restore', 'Close notice', 'Back'],
   ['looks', 'Looks'],
   ['plan', /^Saturday’s wedding/],
@@ -80,7 +81,7 @@ exports.tour = async (page, backup, visit) => {
   await tap(page, 'Back', 'Jewelry');
   const buffer = Buffer.from(await drawPiece(page, ['ring', '#a32d48', '#f0e8e6']));
   const photo = { name: 'IMG_0001.jpg', mimeType: 'image/jpeg', buffer };
-  await chooseFile(page, () => tap(page, 'Add from photos'), photo);
+  await chooseFile(page, () => tap(page, 'List actions', 'Add from photos'), photo);
   await control(page, 'Save and next').waitFor();
   await visit('add from photos');
 };

@@ -6,6 +6,7 @@ export * from './findEntries';
 export * from './firstPage';
 export * from './gifts';
 export * from './inventory';
+export * from './jewelryList';
 export * from './labels';
 export * from './lists';
 export * from './locationCheck';

@@ -69,4 +69,3 @@ export const countLabels = (entries, labels) => {
 };
 
 export const selectLabelCounts = createSelector([selectEntries, selectLabels], countLabels);
-export * from './jewelryList';

@@ -61,6 +61,7 @@ test('names what it would bring back, and asks which currency is the collectionâ
   await text('Backup restored.');
   await tap('Jewelry');
   await text('Old ring');
+  await tap('Sort', 'Price');
   await text('$80');
 });
 
