@@ -1,10 +1,17 @@
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
-import { aLabel } from '../../test/support/records';
-import { selectLastChecked, selectLocationCheck, selectToday } from '../selectors';
-import { locationCheckKeyOf, storeBatch } from '../store';
-import { LocationCheckActions } from '.';
+import { aLabel, aLook } from '../../test/support/records';
+import { notSeenDateOf } from '../records';
+import {
+  selectLabels,
+  selectLastChecked,
+  selectLocationCheck,
+  selectNotSeenCounts,
+  selectToday,
+} from '../selectors';
+import { commitEdits, locationCheckKeyOf, storeBatch } from '../store';
+import { JewelryActions, LabelActions, LocationCheckActions } from '.';
 
-const { finish, markFound, reopen, toggle } = LocationCheckActions;
+const { finish, forget, markFound, reopen, toggle } = LocationCheckActions;
 
 test('a check dates what was ticked, and expects neither what is out nor what has gone', async () => {
   const app = await startHeadlessApp();
@@ -41,4 +48,65 @@ test('a check dates what was ticked, and expects neither what is out nor what ha
   expect(check.ticks).toEqual({ ...ticks, seen: today, unticked: today });
   expect(check.notSeenIds).toBeUndefined();
   await app.close();
+});
+
+describe('after a check', () => {
+  let app;
+  let today;
+  const piece = id => app.find('jewelry', id);
+  const play = async (...actions) => {
+    for (const action of actions) await app.dispatch(action);
+  };
+
+  beforeEach(async () => {
+    app = await startHeadlessApp();
+    today = app.select(selectToday);
+    await app.put(
+      aLabel('location', 'Box'),
+      aLabel('location', 'Tray'),
+      ...['A', 'B', 'C', 'D'].map(id =>
+        aPiece(id, { locationId: 'Box', lastSeenDate: '2020-01-01' })
+      ),
+      aPiece('T', { locationId: 'Tray' })
+    );
+  });
+  afterEach(() => app.close());
+
+  test('a piece is not seen until it is found, ticked, moved or worn', async () => {
+    await play(finish('Box'), forget('Box'));
+    expect(notSeenDateOf(piece('A'))).toBe(today);
+    const counts = [];
+    for (const action of [
+      markFound('A'),
+      toggle('Box', 'B'),
+      JewelryActions.setLabel(['C'], 'location', 'Tray'),
+      commitEdits(() => [aLook('look', today, ['D'])]),
+    ]) {
+      await play(action);
+      counts.push([...app.select(selectNotSeenCounts)]);
+    }
+    expect(counts).toEqual([[['Box', 3]], [['Box', 2]], [['Box', 1]], []]);
+  });
+
+  test('taking back a tick takes back its date', async () => {
+    await play(toggle('Box', 'A'), finish('Box'), reopen('Box'), toggle('Box', 'A'));
+    expect(piece('A').lastSeenDate).toBe('2020-01-01');
+    await play(finish('Box'), reopen('Box'), toggle('Box', 'A'), toggle('Box', 'A'));
+    expect([piece('A').lastSeenDate, notSeenDateOf(piece('A'))]).toEqual(['2020-01-01', today]);
+  });
+
+  test.each([
+    ['Box', 'Tray'],
+    ['Tray', 'Box'],
+  ])('merging %s into %s keeps the ticks of both, and is not checked whole', async (from, into) => {
+    await play(toggle('Tray', 'T'), finish('Tray'), toggle('Box', 'A'));
+    await play(LabelActions.rename('location', from, into));
+    const { id } = app.select(selectLabels).location.byId.get(into);
+    expect(app.select(selectLastChecked, id)).toBeUndefined();
+    expect(app.select(selectLocationCheck, id).notSeenIds).toBeUndefined();
+
+    await play(toggle(id, 'B'), finish(id));
+    expect(app.select(selectLastChecked, id)).toBe(today);
+    expect(app.select(selectLocationCheck, id).notSeenIds).toEqual(['C', 'D']);
+  });
 });

@@ -1,5 +1,7 @@
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
+import { formOver } from '../../test/support/records';
+import { startSheetApp } from '../../test/support/spreadsheets';
 import {
   historyOf,
   isOverdue,
@@ -81,4 +83,37 @@ test('a consignment ends with its sale, and does not reopen when the sale is rev
 
   await app.dispatch(JewelryActions.markOwned('A'));
   expect([openStayOf(piece('A')), piece('A').soldFees]).toEqual([undefined, undefined]);
+});
+
+test('a consignment follows a corrected sale, and ends with a sale that is imported', async () => {
+  await app.close();
+  app = await startSheetApp();
+  await app.put(aPiece('A'), aPiece('B'));
+  await sendOut(['A', 'B'], { reason: 'consignment', sentDate: '2026-03-01' });
+  await app.dispatch(
+    JewelryActions.markGone(['A'], 'sold', { values: { soldDate: '2026-06-01' } })
+  );
+  const correction = formOver(piece('A'), { soldDate: '2026-04-01' });
+  await app.dispatch(JewelryActions.correctDeparture('sold', correction));
+  await app.importSheet('Name,Status,Sold date,ID\nB,Sold,2026-04-01,B', {
+    updatesAll: true,
+  });
+  ['A', 'B'].forEach(id =>
+    expect(stayPeriodsOf(piece(id))).toMatchObject([
+      { endedBy: 'departure', endDate: '2026-04-01' },
+    ])
+  );
+});
+
+test('one stay is open at a time, also when an open one is restored over another', async () => {
+  await app.put(aPiece('A'));
+  await sendOut(['A'], { sentDate: '2026-03-01' }, 'first');
+  const removal = await app.dispatch(StayActions.remove('A', 'first'));
+  await sendOut(['A'], { sentDate: '2026-04-01' }, 'second');
+  await app.dispatch(RecordActions.undo(removal));
+  expect(piece('A').stays).toHaveLength(2);
+  expect(historyOf(piece('A')).map(({ endDate }) => endDate)).toEqual(['2026-04-01', undefined]);
+
+  await app.dispatch(StayActions.markReturned('A'));
+  expect(historyOf(piece('A')).map(({ endDate }) => endDate)).toEqual(['2026-04-01', TODAY]);
 });

@@ -6,7 +6,7 @@ import { AppText } from './AppText';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
-/** One event in a story, which may lead to a page. */
+/** One event in a story, which may lead to a page. A figure takes the arrow's place, so that figures line up. */
 export const TimelineRow = ({ icon, title, detail, figure, onPress }) => {
   const styles = useStyles();
   const Frame = onPress ? Touchable : View;
@@ -22,7 +22,7 @@ export const TimelineRow = ({ icon, title, detail, figure, onPress }) => {
         )}
       </View>
       {!!figure && <AppText variant="control">{figure}</AppText>}
-      {onPress && <Glyph name="chevron-right" size={20} tone="quiet" />}
+      {onPress && !figure && <Glyph name="chevron-right" size={20} tone="quiet" />}
     </Frame>
   );
 };

@@ -150,3 +150,56 @@ test('a draft is kept while she types without a pause', async () => {
   await relaunch();
   expect(screen.getByDisplayValue(/^x{4,}$/)).toBeOnTheScreen();
 });
+
+describe('"Save and add another"', () => {
+  const nameField = () => screen.getByLabelText('Name');
+  /** Types on at the end of the name and presses the button, with no wait for the write. */
+  const addQuickly = (button, name) => {
+    fireEvent.changeText(nameField(), nameField().props.value + name);
+    fireEvent.press(button);
+  };
+
+  test('moves on at the press, so that quick typing makes one piece each', async () => {
+    await openApp();
+    await tap('Add jewelry');
+    const button = await control('Save and add another');
+    ['S06 band', 'S07 pin', 'S08 cuff'].forEach(name => addQuickly(button, name));
+    await tap('Back');
+    for (const name of [/^S06 band$/, /^S07 pin$/, /^S08 cuff$/]) {
+      expect(await text(name)).toBeOnTheScreen();
+    }
+  });
+
+  test('comes back to a piece whose write fails, also after the app is ended', async () => {
+    const relaunch = await openApp();
+    await tap('Add jewelry');
+    await settle(500);
+    const button = await control('Save and add another');
+    phone.failNextWrite('database');
+    addQuickly(button, 'First');
+    await text(/no room left/);
+    expect(nameField()).toHaveDisplayValue('First');
+
+    await settle(500);
+    phone.failNextWrite('database');
+    addQuickly(button, '');
+    fireEvent.changeText(nameField(), 'Second');
+    await text('“First” is not saved');
+    await settle(500);
+    await relaunch();
+    await tap('Save');
+    expect(nameField()).toHaveDisplayValue('First');
+    await tap('Save');
+    expect(await statistics()).toMatchObject({ 'Items owned': '2' });
+  });
+});
+
+test('a name proposes its category until one is picked', async () => {
+  await openApp();
+  await tap('Add jewelry');
+  expect(screen.queryByLabelText('Story')).toBeNull();
+  await fill({ Name: 'Tennis bracelet' });
+  await tap('Category: Bracelets', 'Anklets');
+  await fill({ Name: 'Tennis necklace' });
+  expect(await control('Category: Anklets')).toBeOnTheScreen();
+});

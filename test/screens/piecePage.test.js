@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DraftActions } from '../../src/actions';
+import { createDevice } from '../../src/device';
 import { phone } from '../setup/phone';
-import { aPiece } from '../support/headlessApp';
+import { aPiece, startHeadlessApp } from '../support/headlessApp';
 import { aLabel } from '../support/records';
 import { control, fill, openApp, settle, statistics, tap, text } from '../support/screenApp';
 
@@ -15,7 +17,7 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
     records: [aLabel('location', 'Safe'), aPiece('Ring', { ...bought, stays: [overdue] })],
   });
   await tap(/^Ring.*Overdue · Lent/);
-  expect(await text('Overdue since Jan 5, 2027 · Usually kept in Safe')).toBeOnTheScreen();
+  expect(await control(/Overdue since Jan 5, 2027 Usually kept in Safe/)).toBeOnTheScreen();
   await tap('It’s back');
   expect(await text('“Ring” is back in Safe')).toBeOnTheScreen();
 
@@ -29,7 +31,10 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
   await tap('Save');
   expect(await control(/^Repaired by Mall Shop Jan 6, 2027 · New clasp \$45/)).toBeOnTheScreen();
 
-  await tap('Add to history', 'Loan, repair or consignment', 'Consignment', 'Save', 'Mark sold');
+  await tap('Add to history', 'Loan, repair or consignment', 'Consignment');
+  await fill({ 'With whom': 'Dealer' });
+  await tap('Save', 'Mark sold');
+  expect(screen.getByLabelText('Buyer')).toHaveDisplayValue('Dealer');
   await fill({ 'Sale price, before fees': '900', 'Commission and fees': '135' });
   await tap('Save');
   expect(await text('$115')).toBeOnTheScreen();
@@ -101,4 +106,70 @@ test('a draft that holds a typed appraisal date opens after the app is ended', a
   await settle(600); // A draft is kept a moment after she types.
   await relaunch();
   expect(await text('$9 · Mar 4, 2021')).toBeOnTheScreen();
+});
+
+test('a piece that is lost at repair says so, and a loan over another is questioned', async () => {
+  const stays = [{ id: 'a', reason: 'lent', withWhom: 'Sister', sentDate: '2026-12-01' }];
+  await openApp({
+    today: TODAY,
+    records: [aLabel('location', 'Safe'), aPiece('Ring', { locationId: 'Safe', stays })],
+  });
+  await tap(/^Ring/, 'Add to history', 'Loan, repair or consignment', 'Repair');
+  await fill({ 'With whom': 'Mall Shop' });
+  await tap('Save');
+  expect(
+    await text(/“Ring” is not back yet.*\sLent to Sister · Since Dec 1, 2026/)
+  ).toBeOnTheScreen();
+  await tap('Save anyway', 'More actions', 'Mark lost or stolen', 'Save');
+  expect(await text('Lost while at repair with Mall Shop')).toBeOnTheScreen();
+  expect(await control('Make a claim report')).toBeOnTheScreen();
+  expect(screen.queryByText(/Repaired by|Last kept/)).toBeNull();
+});
+
+test('History marks the appraisal that counts, and offers to date an undated one', async () => {
+  const appraisals = [{ id: 'a', appraisedValue: 500000, enteredDate: TODAY }];
+  await openApp({ today: TODAY, records: [aPiece('Ring', { appraisals })] });
+  await tap(/^Ring/, 'Add to history', 'Appraisal');
+  await fill({ 'Appraised value': '6000', 'Appraisal date': '2026-12-05' });
+  await tap('Save');
+  expect(await control(/Counts as its value \$5,000/)).toBeOnTheScreen();
+  await tap('Date this appraisal');
+  await fill({ 'Appraisal date': 'about 2010' });
+  await tap('Save');
+  expect(await control(/Counts as its value \$6,000/)).toBeOnTheScreen();
+  expect(screen.queryByText('Date this appraisal')).toBeNull();
+});
+
+test('a piece takes a dated note and is remade, and each piece leads to the other', async () => {
+  await openApp({ today: TODAY, records: [aPiece('Brooch', { story: 'From Vienna.' })] });
+  await tap(/^Brooch/, 'Add to history', 'Dated note');
+  await fill({ Note: 'Pin broke', Date: '2025' });
+  await tap('Save');
+  expect(await control(/^Pin broke 2025/)).toBeOnTheScreen();
+
+  await tap('More actions', 'Remade into…');
+  await fill({ Name: 'Garnet ring' });
+  await tap('Save');
+  expect(await control('Undo')).toBeOnTheScreen();
+  await tap(/^Remade into Garnet ring Jan 6/);
+  expect(await control('Rings: list all')).toBeOnTheScreen();
+  await tap(/^Made from Brooch/, 'I have it again', 'I have it again', 'Back');
+  expect(screen.queryByText('Made from Brooch')).toBeNull();
+});
+
+test('a draft of a past repair that version 2.0.0 stored is saved as one', async () => {
+  const app = await startHeadlessApp({ device: createDevice() });
+  await app.put(aPiece('Ring'));
+  const opened = { backDate: '', withWhom: '', cost: '', note: '' };
+  await app.dispatch(
+    DraftActions.keep({
+      route: { name: 'StayForm', params: { ids: ['Ring'], isPastRepair: true } },
+      ...{ id: 'stay', currency: 'USD', opened },
+      values: { ...opened, backDate: '1999', withWhom: 'Mall Shop', cost: '45' },
+    })
+  );
+  await app.close();
+  await openApp();
+  await tap('Save', /^Ring/);
+  expect(await control(/^Repaired by Mall Shop 1999 \$45/)).toBeOnTheScreen();
 });

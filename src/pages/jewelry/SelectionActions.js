@@ -100,6 +100,11 @@ export const SelectionActions = ({ pieces, onDone }) => {
         onPress: () => openForm(ROUTES.statusForm, owned, { status: 'given' }),
       }),
       rowFor(owned, {
+        label: t('piece:remake.action'),
+        icon: 'autorenew',
+        onPress: () => openForm(ROUTES.pieceForm, owned, { remakeIds: idsOf(owned) }),
+      }),
+      rowFor(owned, {
         label: t('piece:mark.lost'),
         icon: 'alert-outline',
         onPress: () => openForm(ROUTES.statusForm, owned, { status: 'lost' }),

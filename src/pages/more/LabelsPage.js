@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { formatDate } from '../../localization';
-import { selectLabelCounts, selectLabels } from '../../selectors';
+import { selectLabelCounts, selectLabels, selectNotSeenCounts } from '../../selectors';
+import { joinParts } from '../../utilities';
 import { AddButton, EmptyState, ItemRow, RowList } from '../../widgets';
 import { Page } from '../shared';
 import { useLabelEditing } from './useLabelEditing';
@@ -14,10 +15,12 @@ export const LabelsPage = () => {
   const { type } = useRoute().params;
   const { list } = useSelector(selectLabels)[type];
   const counts = useSelector(selectLabelCounts);
+  const notSeenCounts = useSelector(selectNotSeenCounts);
   const { add, openMenu } = useLabelEditing(type);
 
   const renderRow = ({ item, index }) => {
     const count = counts.get(item.id) ?? 0;
+    const notSeen = notSeenCounts.get(item.id);
     const checked =
       item.lastCheckedDate &&
       t('more:labels.lastChecked', { date: formatDate(item.lastCheckedDate) });
@@ -25,7 +28,7 @@ export const LabelsPage = () => {
       <ItemRow
         index={index}
         title={item.name}
-        subtitle={checked}
+        subtitle={joinParts(checked, notSeen && t('locationCheck:notSeen', { count: notSeen }))}
         caption={t('pieces', { count })}
         onPress={() => openMenu(item, count)}
       />

@@ -8,6 +8,15 @@ import { ActionButton, AppText, Glyph, Touchable } from '../../../widgets';
 import { useWearToday } from '../../looks';
 import { EVENT_ICONS } from './eventIcons';
 
+/** Breaks a label at the space nearest to its middle, so that labels side by side are alike. */
+const onTwoLines = label => {
+  const middle = (label.length - 1) / 2;
+  const [at] = [...label.matchAll(/ /g)]
+    .map(({ index }) => index)
+    .sort((a, b) => Math.abs(a - middle) - Math.abs(b - middle) || a - b);
+  return at ? `${label.slice(0, at)}\n${label.slice(at + 1)}` : label;
+};
+
 /** The piece's main actions, in equal cells, which take two rows with large text. */
 export const PieceButtons = ({ piece, actions }) => {
   const { t } = useTranslation('piece');
@@ -42,6 +51,7 @@ export const PieceButtons = ({ piece, actions }) => {
       {buttons.map(([key, icon, onPress], at) => (
         <Touchable
           key={key}
+          label={t(key)}
           style={[
             styles.button,
             isTextLarge ? styles.half : styles.cell,
@@ -51,7 +61,7 @@ export const PieceButtons = ({ piece, actions }) => {
         >
           <Glyph name={icon} tone="accent" />
           <AppText variant="small" tone="accent" isCentered>
-            {t(key)}
+            {isTextLarge || buttons.length < 3 ? t(key) : onTwoLines(t(key))}
           </AppText>
         </Touchable>
       ))}
@@ -67,7 +77,7 @@ PieceButtons.propTypes = {
 const useStyles = themedStyles(colors => ({
   row: { flexDirection: 'row' },
   wrapping: { flexWrap: 'wrap', rowGap: SPACE.medium },
-  button: { minHeight: TOUCH_SIZE, alignItems: 'center', gap: 2, paddingHorizontal: SPACE.small },
+  button: { minHeight: TOUCH_SIZE, alignItems: 'center', gap: 2 },
   cell: { flex: 1 },
   half: { width: '50%' },
   divided: { borderLeftWidth: 1, borderColor: colors.line },

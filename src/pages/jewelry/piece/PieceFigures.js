@@ -7,7 +7,7 @@ import { formatNumber } from '../../../localization';
 import { costOf, foreignGainOf, gainOf, isForeignOnly, repairsOf } from '../../../records';
 import { costPerWear, selectCurrency, selectWear } from '../../../selectors';
 import { totalOf } from '../../../utilities';
-import { FigureStrip } from '../../../widgets';
+import { FactRow, SectionCard } from '../../../widgets';
 
 const whyNoGain = piece => {
   const keys = ['purchasePrice', 'soldAmount', 'soldFees'];
@@ -27,12 +27,10 @@ export const PieceFigures = ({ piece }) => {
 
   const outcome = ({ amount: gain, currency }, isOneOfTwo) => {
     const key = gain < 0 ? 'loss' : 'gain';
-    const isNeutral = gain === 0 || isHidden;
-    const label = t(`figures.${isNeutral ? 'outcome' : key}`);
+    const label = t(`figures.${gain === 0 || isHidden ? 'outcome' : key}`);
     return {
       label: isOneOfTwo ? t('money.inOwnCurrency', { label, currency }) : label,
       value: money(Math.abs(gain), { currency }),
-      tone: isNeutral ? undefined : { gain: 'good', loss: 'bad' }[key],
     };
   };
 
@@ -58,20 +56,21 @@ export const PieceFigures = ({ piece }) => {
       .join(' + ');
   };
 
+  const figures = [
+    ...(piece.status === 'sold' ? outcomes() : []),
+    figure('repairs', repairCosts()),
+    figure('daysWorn_other', wear && formatNumber(wear.days)),
+    piece.status !== 'sold' &&
+      wear?.days > 1 &&
+      figure('perWear', money(costPerWear(piece, wear), { isComputed: true })),
+  ].filter(Boolean);
+  if (figures.length === 0) return null;
   return (
-    <FigureStrip
-      figures={[
-        ...(piece.status === 'sold' ? outcomes() : []),
-        figure('repairs', repairCosts()),
-        wear && {
-          label: t('figures.daysWorn', { count: wear.days }),
-          value: formatNumber(wear.days),
-        },
-        piece.status !== 'sold' &&
-          wear?.days > 1 &&
-          figure('perWear', money(costPerWear(piece, wear), { isComputed: true })),
-      ]}
-    />
+    <SectionCard>
+      {figures.map(({ label, value }) => (
+        <FactRow key={label} isNamed label={label} value={value} />
+      ))}
+    </SectionCard>
   );
 };
 

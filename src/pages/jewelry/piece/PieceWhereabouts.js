@@ -1,11 +1,11 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { formatDate } from '../../../localization';
 import { isOverdue, isOwned, notSeenDateOf, openStayOf, stayAtDepartureOf } from '../../../records';
 import { selectToday } from '../../../selectors';
-import { joinParts } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { tagOf, useLocationName } from '../../shared';
 import { EVENT_ICONS } from './eventIcons';
@@ -40,7 +40,7 @@ const StayLine = ({ stay, location, actions }) => {
     <StatusLine
       icon={isLate ? 'clock-alert-outline' : EVENT_ICONS[stay.reason]}
       title={title}
-      detail={joinParts(due, location && t('stay.home', { location }))}
+      details={[due, location && t('stay.home', { location })]}
       isUrgent={isLate}
       onPress={openMenu}
       action={t('stay.back')}
@@ -73,7 +73,7 @@ const GoneLine = ({ piece, location, remadeInto, actions }) => {
     <StatusLine
       icon={piece.deleted ? 'delete-outline' : EVENT_ICONS[piece.status]}
       title={tagOf(piece)}
-      detail={stay ? describeStay(stay, 'stay.while') : lastKept}
+      details={[stay ? describeStay(stay, 'stay.while') : lastKept]}
     />
   );
 };
@@ -96,7 +96,7 @@ const HomeLine = ({ piece, location, actions }) => {
       <StatusLine
         icon="map-marker-outline"
         title={title}
-        detail={lastSeen}
+        details={[lastSeen]}
         action={t(location ? 'move' : 'common:choose')}
         onAction={actions.move}
       />
@@ -112,7 +112,7 @@ const HomeLine = ({ piece, location, actions }) => {
       isUrgent
       icon="eye-off-outline"
       title={title}
-      detail={joinParts(t('notSeen', { date: formatDate(notSeenDate) }), lastSeen)}
+      details={[t('notSeen', { date: formatDate(notSeenDate) }), lastSeen]}
       onPress={openMenu}
       action={t('locationCheck:found')}
       onAction={actions.markFound}
@@ -133,7 +133,7 @@ export const PieceWhereabouts = ({ piece, remadeInto, actions }) => {
   const stay = openStayOf(piece);
   if (!isOwned(piece)) return <GoneLine {...{ piece, location, remadeInto, actions }} />;
   return (
-    <>
+    <View>
       {stay ? (
         <StayLine {...{ stay, location, actions }} />
       ) : (
@@ -141,6 +141,7 @@ export const PieceWhereabouts = ({ piece, remadeInto, actions }) => {
       )}
       {!!piece.meantFor && (
         <StatusLine
+          isSecond
           icon="heart-outline"
           title={t('meantFor', { who: piece.meantFor })}
           onPress={() => actions.openPerson(piece.meantFor)}
@@ -148,7 +149,7 @@ export const PieceWhereabouts = ({ piece, remadeInto, actions }) => {
           onAction={() => actions.mark('given')}
         />
       )}
-    </>
+    </View>
   );
 };
 

@@ -4,20 +4,35 @@ import { View } from 'react-native';
 import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../../globalStyles';
 import { ActionButton, AppText, Glyph, Touchable } from '../../../widgets';
 
-/** A fact about a piece's current state, beside the `action` that changes it. */
-export const StatusLine = ({ icon, title, detail, isUrgent, onPress, action, onAction }) => {
+/**
+ * A fact about a piece's current state, beside the `action` that changes it. The first of its
+ * `details` stands out if it `isUrgent`. A line that `isSecond` is not tinted like the one above it.
+ */
+export const StatusLine = ({
+  icon,
+  title,
+  details = [],
+  isUrgent,
+  isSecond,
+  onPress,
+  action,
+  onAction,
+}) => {
   const styles = useStyles();
   const Facts = onPress ? Touchable : View;
   return (
-    <View style={styles.line}>
+    <View style={[styles.line, isSecond && styles.second]}>
       <Facts accessible style={styles.facts} {...(onPress && { onPress })}>
         <Glyph name={icon} size={22} tone={isUrgent ? 'bad' : undefined} />
         <View style={styles.words}>
           <AppText tone={onPress ? 'accent' : undefined}>{title}</AppText>
-          {!!detail && (
-            <AppText variant="small" tone={isUrgent ? 'bad' : 'quiet'}>
-              {detail}
-            </AppText>
+          {details.map(
+            (detail, at) =>
+              !!detail && (
+                <AppText key={detail} variant="small" tone={isUrgent && at === 0 ? 'bad' : 'quiet'}>
+                  {detail}
+                </AppText>
+              )
           )}
         </View>
       </Facts>
@@ -29,8 +44,9 @@ export const StatusLine = ({ icon, title, detail, isUrgent, onPress, action, onA
 StatusLine.propTypes = {
   icon: PropTypes.string.isRequired,
   title: PropTypes.string.isRequired,
-  detail: PropTypes.string,
+  details: PropTypes.array,
   isUrgent: PropTypes.bool,
+  isSecond: PropTypes.bool,
   onPress: PropTypes.func,
   action: PropTypes.string,
   onAction: PropTypes.func,
@@ -46,6 +62,7 @@ const useStyles = themedStyles(colors => ({
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.panel,
   },
+  second: { marginBottom: -SPACE.medium, backgroundColor: 'transparent' },
   facts: {
     flexGrow: 1,
     flexBasis: '55%',

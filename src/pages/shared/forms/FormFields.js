@@ -18,6 +18,12 @@ export const FocusedFieldProvider = props => {
   return <FocusedFieldContext value={useMemo(() => [path, setPath], [path])} {...props} />;
 };
 
+/** A date or an amount shares its box with a button, and so needs more room than text. */
+const columnWidthOf = fields => {
+  if (fields.length > 2) return 70;
+  return fields.some(({ kind }) => /date|money/i.test(kind)) ? 140 : 115;
+};
+
 const FormLine = memoFormPart(
   ({ keys }) => keys,
   ({ form, keys }) => {
@@ -28,7 +34,7 @@ const FormLine = memoFormPart(
     const suggesting = fields.find(field => field.suggests && pathOf(field) === focusedPath);
     return (
       <>
-        <EqualColumns minWidth={keys.length > 2 ? 70 : 130}>
+        <EqualColumns minWidth={columnWidthOf(fields)}>
           {fields.map(field => (
             <FormField
               key={field.key}
