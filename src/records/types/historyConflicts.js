@@ -1,6 +1,6 @@
 import { isSurelyBefore } from '../../utilities';
 import { departureDateOf } from './status';
-import { arrivalAfter, whereaboutsOn } from './whereabouts';
+import { arrivalAfter, whereaboutsByDatesOn } from './whereabouts';
 
 const startOf = stay => stay.sentDate ?? stay.backDate;
 
@@ -32,19 +32,18 @@ const conflictsOfStay = (stay, piece) => {
   ];
 };
 
-const conflictOfWear = (day, piece, today) => {
-  const { state, date } = whereaboutsOn(piece, day, today);
+const conflictOfWear = (day, piece) => {
+  const { state, date } = whereaboutsByDatesOn(piece, day);
   return state !== 'atHome' && { kind: `worn.${state}`, key: day, date: day, otherDate: date };
 };
 
-const conflictsOf = (piece, wornDays, today) => {
+const conflictsOf = (piece, wornDays) => {
   const date = departureDateOf(piece);
   const arrival = arrivalAfter(piece, date);
   return [
     arrival && { kind: 'leftBeforeArrival', date, otherDate: arrival },
     ...(piece.stays ?? []).flatMap(stay => conflictsOfStay(stay, piece)),
-    // A piece can be worn and then sent out or sold on the same day.
-    ...wornDays.filter(day => day < today).map(day => conflictOfWear(day, piece, today)),
+    ...wornDays.map(day => conflictOfWear(day, piece)),
   ].filter(Boolean);
 };
 
@@ -53,10 +52,10 @@ const conflictsOf = (piece, wornDays, today) => {
  * have `before`, so that the user is asked once. It is `{ kind, date, otherDate }` or, for two
  * stays, `{ kind, stay }` with the one that the edit left alone.
  */
-export const newConflictOf = (before, after, wornDays, today) => {
+export const newConflictOf = (before, after, wornDays) => {
   const idOf = ({ kind, key }) => `${kind} ${key}`;
-  const known = new Set(conflictsOf(before, wornDays, today).map(idOf));
-  return conflictsOf(after, wornDays, today).find(
+  const known = new Set(conflictsOf(before, wornDays).map(idOf));
+  return conflictsOf(after, wornDays).find(
     conflict =>
       !known.has(idOf(conflict)) && (!conflict.stay || before.stays?.includes(conflict.stay))
   );

@@ -14,11 +14,19 @@ const gone = piece => ({ state: 'gone', status: piece.status, date: departureDat
 
 const out = stay => ({ state: 'out', stay, date: stay.sentDate });
 
-const stayOn = (piece, day) =>
-  stayPeriodsOf(piece).findLast(
-    ({ stay, endedBy, endDate }) =>
-      isSurelyBefore(stay.sentDate, day) && (!endedBy || isSurelyBefore(day, endDate))
-  )?.stay;
+/** A piece that did not come back from a stay was not at home even on that stay's last day. */
+const covers = ({ stay, endedBy, endDate }, day) =>
+  isSurelyBefore(stay.sentDate, day) &&
+  (endedBy === 'return' ? isSurelyBefore(day, endDate) : !isSurelyBefore(endDate, day));
+
+/** Where the piece's dates alone put it on a day, which is at home unless they rule that out. */
+export const whereaboutsByDatesOn = (piece, day) => {
+  if (isSurelyBefore(departureDateOf(piece), day)) return gone(piece);
+  const arrival = arrivalAfter(piece, day);
+  if (arrival) return { state: 'notYetOwned', date: arrival };
+  const period = piece.stays && stayPeriodsOf(piece).findLast(other => covers(other, day));
+  return period ? out(period.stay) : AT_HOME;
+};
 
 /**
  * Where a piece was on a day, which may be a rough date. The result's `state` is one of:
@@ -28,19 +36,13 @@ const stayOn = (piece, day) =>
  * - `gone`, with the `status` and the `date` on which it left.
  *
  * From today on, the piece is where it is now. On an earlier day it was at home unless its dates
- * rule that out, so it was at home on the day that it was sent or sold. Of facts that cannot both
+ * rule that out, so it could be worn on the day that it was sent or came back. Of facts that cannot both
  * hold, its departure counts first, then its arrival, then a stay. Deletion is not considered.
  */
 export const whereaboutsOn = (piece, day, today) => {
-  if (day >= today) {
-    if (piece.status !== 'owned') return gone(piece);
-    const stay = openStayOf(piece);
-    return stay ? out(stay) : AT_HOME;
-  }
-  if (isSurelyBefore(departureDateOf(piece), day)) return gone(piece);
-  const arrival = arrivalAfter(piece, day);
-  if (arrival) return { state: 'notYetOwned', date: arrival };
-  const stay = piece.stays && stayOn(piece, day);
+  if (day < today) return whereaboutsByDatesOn(piece, day);
+  if (piece.status !== 'owned') return gone(piece);
+  const stay = openStayOf(piece);
   return stay ? out(stay) : AT_HOME;
 };
 

@@ -72,6 +72,7 @@ test('a piece that is lost at repair was never repaired, and is at home once it 
     { kind: 'repair', endedBy: 'departure', endDate: '2026-12-01' },
     { kind: 'lost', lostDuring: repair },
   ]);
+  expect(statesOn({ ...piece, lostDate: undefined }, '2026-12-15')).toEqual(['out']);
   expect(statesOn(asOwnedAgain(piece, TODAY), '2026-11-15', TODAY)).toEqual(['out', 'atHome']);
 });
 
@@ -89,7 +90,7 @@ describe('an edit that goes against the history', () => {
   const before = owned({ purchaseDate: '2020-06', stays: [earlier] });
   const adding = added => ({ stays: [earlier, added] });
   const kindOf = (from, change) =>
-    newConflictOf(from, { ...from, ...change }, ['2026-08-08', TODAY], TODAY)?.kind;
+    newConflictOf(from, { ...from, ...change }, ['2026-08-08', TODAY])?.kind;
 
   test.each([
     ['overlap', adding(stay('new', '2026-03-10', '2026-04-01'))],
@@ -109,7 +110,7 @@ describe('an edit that goes against the history', () => {
   test('names the stay that was there first, and is not asked about twice', () => {
     const open = stay('open', '2026-12-01');
     const after = owned({ stays: [stay('new', TODAY), open] });
-    expect(newConflictOf(owned({ stays: [open] }), after, [], TODAY)).toMatchObject({
+    expect(newConflictOf(owned({ stays: [open] }), after, [])).toMatchObject({
       kind: 'alreadyOut',
       stay: open,
     });

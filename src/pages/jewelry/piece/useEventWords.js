@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAmount } from '../../../hooks';
 import { formatDate } from '../../../localization';
 import { describeOrigin, foreignKeyOf, latestAppraisalOf } from '../../../records';
-import { joinParts } from '../../../utilities';
+import { isSurelyBefore, joinParts } from '../../../utilities';
 import { describePeriod, describeStay } from './stayWords';
 
 /** Returns a function that gives an event of the piece's history as `{ title, detail, figure }`. */
@@ -22,8 +22,11 @@ export const useEventWords = (piece, { remadeInto, originals }) => {
     return t(`history.${kind}${other ? 'With' : ''}`, { who: other });
   };
 
+  // A stay that is dated after the piece left has no end that could be shown.
   const datesOf = ({ date, stay, endedBy, endDate }) =>
-    stay && (endDate || !endedBy) ? describePeriod(date, endDate) : date && formatDate(date);
+    stay && (!endedBy || (endDate && !isSurelyBefore(endDate, date)))
+      ? describePeriod(date, endDate)
+      : date && formatDate(date);
 
   const detailOf = event => {
     const { kind, source, amountKey, note, occasion } = event;

@@ -3,7 +3,7 @@ import { useStore } from 'react-redux';
 
 import { formatDate } from '../../../localization';
 import { newConflictOf } from '../../../records';
-import { looksWithPiece, selectLooks, selectToday } from '../../../selectors';
+import { looksWithPiece, selectLooks } from '../../../selectors';
 import { joinParts } from '../../../utilities';
 import { useDialogs } from '../../../widgets';
 import { describePeriod, describeStay } from '../piece/stayWords';
@@ -22,7 +22,7 @@ export const useConfirmHistory = () => {
     const conflicts = pieces.flatMap(before => {
       const after = change(before);
       const wornDays = looksWithPiece(selectLooks(state), before.id).map(look => look.dateWorn);
-      const conflict = newConflictOf(before, after, wornDays, selectToday(state));
+      const conflict = newConflictOf(before, after, wornDays);
       return conflict ? { ...conflict, piece: after } : [];
     });
     if (conflicts.length === 0) return true;
