@@ -10,7 +10,7 @@ import {
   selectTables,
   selectWaitingPhotos,
 } from '../selectors';
-import { mendRecords, releasedFilesWith, storeBatch } from '../store';
+import { mendRecords, releasedFilesWith, settlingBatch, storeBatch } from '../store';
 import { photosArrived } from '../sync';
 import {
   copyFilesThen,
@@ -65,7 +65,7 @@ const inspect =
     const backup = await openBackup(file, device.hashing, task);
     const storedFiles = new Set(await device.photos.list());
     const here = restoreTargetOf(getState(), device);
-    return { backup, preview: previewRestore(backup, here, storedFiles) };
+    return { backup, preview: await previewRestore(backup, here, storedFiles) };
   };
 
 /**
@@ -77,7 +77,7 @@ const restore =
   async (dispatch, getState, { device }) => {
     const storedFiles = new Set(await device.photos.list());
     const here = restoreTargetOf(getState(), device);
-    const planned = planRestore(backup, here, choices);
+    const planned = await planRestore(backup, here, choices);
     if (planned.clash) return planned;
     const names = filesToRestore(backup, here, planned.batch, storedFiles);
     // The files are released before they are copied, so that the next launch removes them if the
@@ -86,20 +86,21 @@ const restore =
       await dispatch(storeBatch(state => ({ local: releasedFilesWith(state, names) })));
 
     let plan = planned;
-    const merge = storeBatch(state => {
+    const merge = storeBatch(async state => {
       const latest = restoreTargetOf(state, device);
       // Sync may have brought newer work while the files were copied.
       if (latest.tables !== here.tables || latest.conflicts !== here.conflicts) {
-        plan = planRestore(backup, latest, choices);
+        plan = await planRestore(backup, latest, choices);
       }
       if (plan.clash) return null;
       const waiting = photosToQueue(backup, latest, plan.batch, storedFiles);
-      if (waiting.length === 0) return isEmptyBatch(plan.batch) ? null : plan.batch;
+      const batch = { ...plan.batch, ...settlingBatch(state, plan.answeredCopies) };
+      if (waiting.length === 0) return isEmptyBatch(batch) ? null : batch;
       const photos = latest.photoQueue.photos.concat(
         waiting.map(photo => ({ ...asPortablePhoto(photo), isReady: true }))
       );
       const photoQueue = { ...latest.photoQueue, photos };
-      return { ...plan.batch, local: { ...plan.batch.local, photoQueue } };
+      return { ...batch, local: { ...batch.local, photoQueue } };
     });
     const isNamed = name => selectFileNamesInUse(getState()).has(name);
     const copying = { backup, names, photos: device.photos, isNamed };

@@ -23,12 +23,12 @@ export const backUp = async (app, task) => {
 };
 
 /** Resolves to the preview. `bringBack` lists the groups of offers to accept, such as 'jewelry'. */
-export const restore = async (app, bytes, { bringBack = [], currencyAnswer } = {}, task = {}) => {
+export const restore = async (app, bytes, { bringBack = [], ...answers } = {}, task = {}) => {
   const { backup, preview } = await app.dispatch(BackupActions.inspect(fileOf(bytes)));
   const keys = preview.offers
     .filter(({ group }) => bringBack.includes(group))
     .map(({ key }) => key);
-  await app.dispatch(BackupActions.restore(backup, { bringBack: keys, currencyAnswer }, task));
+  await app.dispatch(BackupActions.restore(backup, { bringBack: keys, ...answers }, task));
   return preview;
 };
 

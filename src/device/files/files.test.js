@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Platform } from 'react-native';
+import RNFS from 'react-native-fs';
 
 import { phone } from '../../../test/setup/phone';
 import { files } from '.';
@@ -34,6 +35,18 @@ describe('pick', () => {
 });
 
 describe('create', () => {
+  test('a file that the system cleared while it was written is not handed over', async () => {
+    const file = await files.create('backup.zip');
+    await file.append(bytesOf('first'));
+    const [folder] = await RNFS.readDir(`${RNFS.CachesDirectoryPath}/scratch`);
+    await RNFS.unlink(`${folder.path}/backup.zip`);
+    await file.append(bytesOf('second'));
+    await expect(file.save('application/zip')).rejects.toMatchObject({ key: 'device:cannotWrite' });
+    await expect(file.share('application/zip')).rejects.toMatchObject({
+      key: 'device:cannotWrite',
+    });
+  });
+
   test('shares what was appended, and keeps it for the receiver until the next launch', async () => {
     const bytes = randomBytes(2_500_000);
     const file = await files.create('my backup.zip');

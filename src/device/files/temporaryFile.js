@@ -2,6 +2,7 @@ import { saveDocuments } from '@react-native-documents/picker';
 import RNFS from 'react-native-fs';
 import { fromByteArray } from 'react-native-quick-base64';
 
+import { UserError } from '../../utilities';
 import { uriOfPath } from '../disk';
 import { failAs } from '../failAs';
 import { claimScratchFolder } from '../scratch';
@@ -25,23 +26,35 @@ export const createTemporaryFile = async name => {
   const folder = await claimScratchFolder();
   const path = `${folder.path}/${name}`;
   let isHandedOver = false;
+  let length = 0;
 
   await RNFS.writeFile(path, '', 'base64')
     .catch(error => folder.remove().then(() => Promise.reject(error)))
     .catch(failAs('device:cannotWrite'));
 
+  // Android may empty the cache at any time, and the next append then starts a new, short file.
+  const checkLength = async () => {
+    const found = await RNFS.stat(path).catch(() => null);
+    if (Number(found?.size) !== length) throw new UserError('device:cannotWrite');
+  };
+
   return {
     append: async bytes => {
+      length += bytes.length;
       for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
         const chunk = fromByteArray(bytes.subarray(start, start + CHUNK_BYTES));
         await RNFS.appendFile(path, chunk, 'base64').catch(failAs('device:cannotWrite'));
       }
     },
     share: async type => {
+      await checkLength();
       isHandedOver = await openShareSheet({ path, type }).finally(folder.release);
       return isHandedOver;
     },
-    save: type => saveCopy(path, name, type).catch(failAs('device:cannotSave')),
+    save: async type => {
+      await checkLength();
+      return saveCopy(path, name, type).catch(failAs('device:cannotSave'));
+    },
     // A receiver may read the file long after the sheet closes, so it stays until the next launch.
     discard: async () => {
       if (!isHandedOver) await folder.remove();

@@ -1,20 +1,18 @@
 import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 
-import { useMoney } from '../../hooks';
-import { showRow } from '../../records';
-import { selectShowContext } from '../../selectors';
+import { recordOfCell, showRow } from '../../records';
 import { groupInto, joinParts } from '../../utilities';
 import { ActionButton, ItemRow, SectionCard, SwitchRow } from '../../widgets';
+import { describeConflict } from '../sync';
+import { useShowContext } from './useShowContext';
 
 const NAMES_AT_A_TIME = 20;
 
 const OfferGroup = ({ group, offers, accepted, onChange, isBusy }) => {
   const { t } = useTranslation('backup');
-  const money = useMoney();
-  const showContext = useSelector(selectShowContext);
+  const showContext = useShowContext();
   const [shownCount, setShownCount] = useState(NAMES_AT_A_TIME);
 
   const accept = (some, isOn) => {
@@ -22,13 +20,17 @@ const OfferGroup = ({ group, offers, accepted, onChange, isBusy }) => {
     some.forEach(({ key }) => (isOn ? keys.add(key) : keys.delete(key)));
     onChange(keys);
   };
-  const detailOf = ({ field, row, position }) => {
+  const detailOf = ({ saved, cell, value, field, row, position }) => {
+    if (cell) {
+      const copy = { cell, record: recordOfCell(saved, cell, value) };
+      const { field: label, sides } = describeConflict(copy, showContext);
+      return t('clearedValue', { label, text: sides[1].text });
+    }
     if (!row) return undefined;
     if (group === 'photos') {
       return joinParts(t('common:photos.numbered', { number: position + 1 }), row.caption);
     }
-    const showMoney = (hundredths, currency) => money(hundredths, { currency });
-    return row.title ?? showRow(field, row, { ...showContext, showMoney });
+    return row.title ?? showRow(field, row, showContext);
   };
 
   const [only] = offers.length === 1 ? offers : [];
@@ -75,11 +77,12 @@ OfferGroup.propTypes = {
   isBusy: PropTypes.bool,
 };
 
-/** Names what has been deleted or removed since the backup, to bring back singly or by kind. */
+/** Names what has been deleted, removed or cleared since the backup, to bring back singly or by kind. */
 export const BringBackOffers = ({ offers, ...props }) => {
   const { t } = useTranslation('backup');
   const groups = useMemo(() => {
-    const recordsFirst = [...offers.filter(({ row }) => !row), ...offers.filter(({ row }) => row)];
+    const isPart = ({ row, cell }) => !!(row || cell);
+    const recordsFirst = [...offers.filter(offer => !isPart(offer)), ...offers.filter(isPart)];
     return [...groupInto(recordsFirst, ({ group }) => group)];
   }, [offers]);
   return (

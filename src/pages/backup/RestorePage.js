@@ -18,6 +18,9 @@ const RestoreSteps = () => {
   const task = useTask();
   const [file] = useState(chosenFile);
   const [accepted, setAccepted] = useState(new Set());
+  const [newerSide, setNewerSide] = useState();
+  const [wasRestoreTapped, setWasRestoreTapped] = useState(false);
+  const isUnanswered = check.value?.preview.displacedImports.length > 0 && !newerSide;
   useKeepOpenAfterUnlock();
 
   const { runWithProgress: runCheck } = check;
@@ -30,7 +33,9 @@ const RestoreSteps = () => {
   }, [file, runCheck]);
 
   const restore = async currencyAnswer => {
-    const choices = { bringBack: [...accepted], currencyAnswer };
+    setWasRestoreTapped(true);
+    if (isUnanswered) return;
+    const choices = { bringBack: [...accepted], currencyAnswer, newerSide };
     const { isDone, value } = await task.runWithProgress(
       controls => BackupActions.restore(check.value.backup, choices, controls),
       { notice: ({ clash, isChanged }) => !clash && t(isChanged ? 'restored' : 'unchanged') }
@@ -64,6 +69,11 @@ const RestoreSteps = () => {
             accepted={accepted}
             onChange={setAccepted}
             isBusy={task.isBusy}
+            question={{
+              value: newerSide,
+              isMissing: isUnanswered && wasRestoreTapped,
+              onChange: setNewerSide,
+            }}
           />
         )}
       </ScrollBody>

@@ -4,11 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { formatInstant, formatNumber } from '../../localization';
 import { AppText, FactRow, FigureStrip, SectionCard } from '../../widgets';
 import { BringBackOffers } from './BringBackOffers';
+import { NewerSideQuestion } from './NewerSideQuestion';
+
+const outcomeOf = ({ hasAmounts, isMislabelled }) => {
+  if (!hasAmounts) return 'noAmounts';
+  return isMislabelled ? 'relabelled' : 'foreign';
+};
 
 /** What a checked backup holds and what restoring it changes. The rest goes to `BringBackOffers`. */
-export const RestorePreview = ({ backup, preview, ...props }) => {
+export const RestorePreview = ({ backup, preview, question, ...props }) => {
   const { t } = useTranslation('backup');
   const { holds, added, updated, conflicts, offers, missingFiles, clash } = preview;
+  const { currencyChange, displacedImports, findMerged } = preview;
   const changes = [
     ...Object.entries(added).map(([kind, count]) => [`added.${kind}`, count]),
     ['updated', updated],
@@ -31,6 +38,12 @@ export const RestorePreview = ({ backup, preview, ...props }) => {
       />
       {missingFiles > 0 && <AppText>{t('missingFiles', { count: missingFiles })}</AppText>}
       {clash && <AppText>{t('currencyClash', { here: clash.here, saved: clash.there })}</AppText>}
+      {!clash && currencyChange && (
+        <AppText>{t(`currencyChange.${outcomeOf(currencyChange)}`, currencyChange)}</AppText>
+      )}
+      {displacedImports.length > 0 && (
+        <NewerSideQuestion copies={displacedImports} findMerged={findMerged} {...question} />
+      )}
       {changes.length > 0 && (
         <SectionCard title={t('changes')}>
           {changes.map(([key, count]) => (
@@ -49,4 +62,5 @@ export const RestorePreview = ({ backup, preview, ...props }) => {
 RestorePreview.propTypes = {
   backup: PropTypes.object.isRequired,
   preview: PropTypes.object.isRequired,
+  question: PropTypes.object.isRequired,
 };

@@ -1,7 +1,6 @@
 import { isStoredFileName, UserError } from '../../utilities';
 
 export const FORMAT_NAME = 'jewelry-inventory-backup';
-export const FORMAT_VERSION = 2;
 export const MANIFEST_PATH = 'backup.json';
 
 export const MEGABYTE = 1e6;

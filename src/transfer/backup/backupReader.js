@@ -1,20 +1,20 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 
 import {
+  CURRENT_FORMAT,
   isPortablePhoto,
   isWellFormed,
   isWellFormedConflict,
   recordKeyOf,
-  upgradeFormat1,
+  upgradeContents,
 } from '../../records';
-import { letScreenDraw } from '../../utilities';
+import { letScreenDraw, mapInSlices } from '../../utilities';
 import { stopIfCancelled } from '../stopIfCancelled';
 import {
   BACKUP_LIMITS,
   FILE_FOLDERS,
   folderOf,
   FORMAT_NAME,
-  FORMAT_VERSION,
   MANIFEST_PATH,
   MEGABYTE,
   refusal,
@@ -27,17 +27,11 @@ const MANIFEST_IN_ANY_FOLDER = /^((?:\.\/)?(?:[^/]+\/)?)backup\.json$/;
 
 const LIST_FOLDERS = ['records', 'conflicts', 'queue'];
 
-/** Format 1 kept the whole record that lost a conflict. */
-const checksFor = version => ({
-  records: isWellFormed,
-  conflicts: version === 1 ? conflict => isWellFormed(conflict?.record) : isWellFormedConflict,
-  queue: isPortablePhoto,
-});
-
-const inCurrentFormat = (version, { records, conflicts }) =>
-  version === 1
-    ? upgradeFormat1({ records, conflicts: conflicts.map(({ record }) => record) })
-    : { records, conflicts };
+const checkEach = (items, isSound) =>
+  mapInSlices(items, slice => {
+    if (!slice.every(isSound)) throw refusal('badRecord');
+    return [];
+  });
 
 const parseJson = bytes => {
   try {
@@ -74,7 +68,7 @@ const readManifest = async (file, entries) => {
   const manifest = parseJson(bytes);
   if (manifest === undefined) throw refusal('damaged');
   if (manifest?.format !== FORMAT_NAME) throw refusal('foreign');
-  if (manifest.version > FORMAT_VERSION) throw refusal('newer');
+  if (manifest.version > CURRENT_FORMAT) throw refusal('newer');
   const isSound =
     Number.isInteger(manifest.version) &&
     manifest.version >= 1 &&
@@ -125,7 +119,6 @@ export const openBackup = async (file, hashing, { signal, onProgress } = {}) => 
 
   const found = { records: [], conflicts: [], queue: [] };
   const storedFiles = new Map();
-  const checks = checksFor(manifest.version);
   let checked = 0;
   for (const [path, entry] of listed) {
     stopIfCancelled(signal);
@@ -133,14 +126,17 @@ export const openBackup = async (file, hashing, { signal, onProgress } = {}) => 
     if (FILE_FOLDERS.includes(entry.folder)) storedFiles.set(path.split('/')[1], entry);
     else {
       const items = parseJson(bytes);
-      if (!Array.isArray(items) || !items.every(checks[entry.folder])) throw refusal('badRecord');
+      if (!Array.isArray(items)) throw refusal('badRecord');
       items.forEach(item => found[entry.folder].push(item));
       await letScreenDraw();
     }
     checked += 1;
     onProgress?.(checked / listed.size);
   }
-  const { records, conflicts } = inCurrentFormat(manifest.version, found);
+  const { records, conflicts } = upgradeContents(manifest.version, found);
+  await checkEach(records, isWellFormed);
+  await checkEach(conflicts, isWellFormedConflict);
+  await checkEach(found.queue, isPortablePhoto);
   if (new Set(records.map(recordKeyOf)).size < records.length) throw refusal('badRecord');
 
   return {

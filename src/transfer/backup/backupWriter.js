@@ -1,7 +1,7 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 
 import { translate } from '../../localization';
-import { fileNamesOfAll } from '../../records';
+import { CURRENT_FORMAT, fileNamesOfAll } from '../../records';
 import {
   groupInto,
   inChunks,
@@ -11,13 +11,7 @@ import {
   UserError,
 } from '../../utilities';
 import { stopIfCancelled } from '../stopIfCancelled';
-import {
-  BACKUP_LIMITS,
-  FORMAT_NAME,
-  FORMAT_VERSION,
-  MANIFEST_PATH,
-  MEGABYTE,
-} from './backupFormat';
+import { BACKUP_LIMITS, FORMAT_NAME, MANIFEST_PATH, MEGABYTE } from './backupFormat';
 import { createZipWriter } from './zipWriter';
 
 // Small enough to write and to parse between two frames.
@@ -133,7 +127,7 @@ export const deliverBackup = async (contents, device, task) => {
     const { appVersion } = device;
     const manifestStart = {
       format: FORMAT_NAME,
-      version: FORMAT_VERSION,
+      version: CURRENT_FORMAT,
       madeAt,
       appVersion,
       part,

@@ -1,6 +1,9 @@
 import {
-  undeletedFrom,
   canBringBack,
+  changedCells,
+  DELETED_CELL,
+  describeCell,
+  isBookkeepingCell,
   isPurged,
   LABEL_TYPES,
   labelKeyOf,
@@ -8,6 +11,9 @@ import {
   recordKeyOf,
   removedRowsOf,
   stampRecord,
+  undeletedFrom,
+  valueOfCell,
+  withCells,
 } from '../../records';
 import { foldText, memoizeByObject } from '../../utilities';
 
@@ -60,25 +66,61 @@ const rowOffers = (saved, current) =>
       return { key, group: field.key, title: current.name, saved, field, row, position };
     });
 
-/**
- * What the backup has that has been deleted or removed since, each as `{ key, group, title, saved }`.
- * A row of a list also has its `field`, `row` and `position`.
- */
-export const findOffers = (savedRecords, collection) =>
-  savedRecords.flatMap(saved => {
-    const current = collection.find(saved.type, saved.id);
-    if (saved.deleted || current === saved) return [];
-    if (current.deleted) return recordOffers(saved, current, collection);
-    return current.stamps || current.updatedAt !== saved.updatedAt ? rowOffers(saved, current) : [];
+/** A label that was deleted has an offer of its own, which puts it back on its pieces. */
+const isWorthOffering = ({ fields: [field] }, value, { find }) =>
+  !!field && (!field.labelType || find(field.labelType, value[field.key])?.deleted === false);
+
+const clearedFieldOffers = (saved, current, collection) =>
+  changedCells(current, saved).flatMap(cell => {
+    const description = describeCell(saved.type, cell);
+    const value = valueOfCell(saved, cell);
+    const isCleared =
+      cell !== DELETED_CELL && value !== undefined && valueOfCell(current, cell) === undefined;
+    const isOffered =
+      isCleared &&
+      !(description.isRow && description.list.fields) &&
+      !isBookkeepingCell(description) &&
+      isWorthOffering(description, value, collection);
+    const key = `${recordKeyOf(saved)}/${cell}`;
+    return isOffered ? { key, group: 'values', title: current.name, saved, cell, value } : [];
   });
 
-const withRow = (record, { field, row, position }) => {
+const partOffers = (saved, current, collection) => [
+  ...rowOffers(saved, current),
+  ...clearedFieldOffers(saved, current, collection),
+];
+
+/**
+ * What the backup has of one record that has been deleted, removed or cleared since, each as
+ * `{ key, group, title, saved }`. A row of a list also has its `field`, `row` and `position`, and a
+ * cleared field its `cell` and `value`.
+ */
+export const offersOf = (saved, collection) => {
+  const current = collection.find(saved.type, saved.id);
+  if (saved.deleted || current === saved) return [];
+  if (current.deleted) return recordOffers(saved, current, collection);
+  const isEdited = current.stamps || current.updatedAt !== saved.updatedAt;
+  return isEdited && canBringBack(saved.type) ? partOffers(saved, current, collection) : [];
+};
+
+const withPart = (record, { field, row, position, cell, value }) => {
+  if (cell) return { ...record, ...withCells(record, [[cell, value]]) };
   const rows = record[field.key] ?? [];
   return { ...record, [field.key]: [...rows.slice(0, position), row, ...rows.slice(position)] };
 };
 
+/** A record returns with all that the backup has of it, also what was removed before its deletion. */
+const withOfferAccepted = (offer, current, collection) => {
+  const { stamp } = collection;
+  const isPart = !!(offer.row || offer.cell);
+  const live = isPart ? current : undeletedFrom(offer.saved, current, stamp);
+  const parts = isPart ? [offer] : partOffers(offer.saved, live, collection);
+  return stampRecord(parts.reduce(withPart, live), live, stamp);
+};
+
 /** The records that change, stamped as ordinary edits. A label returns to the pieces that had it. */
-export const acceptOffers = (offers, savedRecords, { find, stamp }) => {
+export const acceptOffers = (offers, savedRecords, collection) => {
+  const { find, stamp } = collection;
   const changed = new Map();
   const change = ({ type, id }, edit) => {
     const key = recordKeyOf({ type, id });
@@ -86,11 +128,7 @@ export const acceptOffers = (offers, savedRecords, { find, stamp }) => {
   };
 
   offers.forEach(offer =>
-    change(offer.saved, current =>
-      offer.row
-        ? stampRecord(withRow(current, offer), current, stamp)
-        : undeletedFrom(offer.saved, current, stamp)
-    )
+    change(offer.saved, current => withOfferAccepted(offer, current, collection))
   );
   offers
     .filter(({ group }) => LABEL_TYPES.includes(group))

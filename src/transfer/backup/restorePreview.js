@@ -1,13 +1,17 @@
 import {
   canBringBack,
   changedCells,
+  CURRENCY_SETTING_ID,
+  currencyChangeFrom,
   fileNamesInFields,
   finderOf,
-  isKeptWhenDeleted,
   fileNamesOfAll,
+  hasAmount,
+  isKeptWhenDeleted,
   RECORD_TYPES,
   recordKeyOf,
 } from '../../records';
+import { mapInSlices, memoizeByValue } from '../../utilities';
 import { planRestore } from './restorePlan';
 
 const countByType = (records, types) =>
@@ -53,27 +57,37 @@ export const filesToRestore = (backup, here, batch, storedFiles) => {
 };
 
 /** What the backup holds and what restoring it would do, for the user to see first. */
-export const previewRestore = (backup, here, storedFiles) => {
-  const firstPlan = planRestore(backup, here);
+export const previewRestore = async (backup, here, storedFiles) => {
+  const firstPlan = await planRestore(backup, here);
   const { clash } = firstPlan;
   // The same records come in whichever currency the user chooses, so either serves for counting.
-  const { batch, addedCopies, offers } = clash
-    ? planRestore(backup, here, { currencyAnswer: { currency: clash.here } })
+  const {
+    batch,
+    addedCopies,
+    displacedImports,
+    offers,
+    find: findMerged,
+  } = clash
+    ? await planRestore(backup, here, { currencyAnswer: { currency: clash.here } })
     : firstPlan;
   const files = filesToRestore(backup, here, batch, storedFiles);
   const waitingPhotos = photosToQueue(backup, here, batch, storedFiles).length;
   const find = finderOf(here.tables, []);
   const isLiveHere = ({ type, id }) => find(type, id)?.deleted === false;
   // Some records differ only in their stamps.
-  const changed = batch.records.filter(record => {
-    const local = find(record.type, record.id);
-    return !local || changedCells(local, record).length > 0;
-  });
-  const savedKeys = new Set(backup.records.map(recordKeyOf));
+  const changed = await mapInSlices(batch.records, slice =>
+    slice.filter(record => {
+      const local = find(record.type, record.id);
+      return !local || changedCells(local, record).length > 0;
+    })
+  );
+  const savedKeys = memoizeByValue(() => new Set(backup.records.map(recordKeyOf)));
   const isUpdated = record =>
+    record.type !== 'setting' &&
     isLiveHere(record) &&
     find(record.type, record.id).updatedAt > 0 &&
-    savedKeys.has(recordKeyOf(record));
+    savedKeys().has(recordKeyOf(record));
+  const [before, after] = [find, findMerged].map(each => each('setting', CURRENCY_SETTING_ID));
   const isMissing = name => !backup.folderOfFile(name) && !storedFiles.has(name);
   return {
     holds: {
@@ -95,6 +109,15 @@ export const previewRestore = (backup, here, storedFiles) => {
     ),
     missingFiles: fileNamesOfAll(backup.records, backup.conflicts).filter(isMissing).length,
     clash,
-    changesAnything: changed.length + addedCopies.length + files.length + waitingPhotos > 0,
+    currencyChange:
+      before.currency === after.currency
+        ? undefined
+        : {
+            ...currencyChangeFrom(before.currency, after),
+            hasAmounts: here.records.some(hasAmount),
+          },
+    displacedImports,
+    findMerged: displacedImports.length > 0 ? findMerged : undefined,
+    changesAnything: changed.length + batch.keptConflicts.length + files.length + waitingPhotos > 0,
   };
 };

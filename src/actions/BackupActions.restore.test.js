@@ -1,0 +1,110 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { backUp, restore } from '../../test/support/backups';
+import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
+import { createNodeDevice } from '../../test/support/nodeDevice';
+import { withSheets } from '../../test/support/spreadsheets';
+import { selectConflicts } from '../selectors';
+import { DeletedActions, SettingActions } from '.';
+
+const NOON = Date.UTC(2026, 2, 14, 12);
+const ID = '0f8fad5b-d9cb-469f-a165-70867728950e';
+const RUBY = { id: 'g', type: 'Ruby', count: 1 };
+
+const start = async time =>
+  withSheets(await startHeadlessApp({ device: createNodeDevice({ time }) }));
+const ring = fields => ({ type: 'jewelry', id: ID, ...fields });
+
+let app;
+beforeEach(async () => {
+  app = await start(NOON);
+  await app.device.photos.writeBytes('front.jpg', Uint8Array.of(1));
+  const photos = [{ id: 'front', fileName: 'front.jpg', caption: 'Front' }];
+  await app.put(aPiece(ID, { name: 'Ring', notes: 'Old', gemstones: [RUBY], photos }));
+});
+
+describe('an export that is newer than the backup, on a new phone', () => {
+  let bytes;
+  let fresh;
+  beforeEach(async () => {
+    bytes = await backUp(app);
+    const appraisals = [{ id: 'a', appraisedValue: 90000, appraisalDate: '2026-01-02' }];
+    const sale = { status: 'sold', soldDate: '2026-03-01', soldAmount: 5000 };
+    await app.put(ring({ appraisals, serialNumber: 'S1', notes: 'New', ...sale }));
+    fresh = await start(NOON + 5000);
+    await fresh.importSheet(await app.exportText());
+  });
+
+  test.each([
+    ['sheet', { notes: 'New', status: 'sold', soldAmount: 5000 }, 0],
+    ['backup', { notes: 'Old', status: 'owned' }, 0],
+    [undefined, { notes: 'Old', status: 'owned' }, 2],
+  ])('with the answer %s, keeps what only one side has', async (newerSide, fields, copyCount) => {
+    const { displacedImports } = await restore(fresh, bytes, { newerSide });
+    expect(displacedImports.map(({ cell }) => cell).sort()).toEqual(['notes', 'status']);
+    expect(fresh.find('jewelry', ID)).toMatchObject({
+      ...fields,
+      serialNumber: 'S1',
+      appraisals: [{ appraisedValue: 90000 }],
+      gemstones: [{ type: 'Ruby' }],
+      photos: [{ fileName: 'front.jpg' }],
+    });
+    expect(fresh.select(selectConflicts)).toHaveLength(copyCount);
+    expect(await restore(fresh, bytes)).toMatchObject({
+      displacedImports: [],
+      changesAnything: false,
+    });
+  });
+});
+
+test('a detail that was cleared is offered, and comes back only if asked', async () => {
+  await app.put(ring({ serialNumber: 'S1', otherGivers: ['Opa'], lastSeenDate: '2026-01-01' }));
+  const bytes = await backUp(app);
+  const before = app.find('jewelry', ID);
+  const photos = [{ id: 'front', fileName: 'front.jpg' }];
+  const cleared = { serialNumber: undefined, otherGivers: undefined, lastSeenDate: undefined };
+  await app.put(ring({ ...cleared, photos, notes: 'New' }));
+
+  const { offers } = await restore(app, bytes);
+  expect(offers.map(({ group }) => group)).toEqual(['values', 'values', 'values']);
+  expect(app.find('jewelry', ID).serialNumber).toBeUndefined();
+  await restore(app, bytes, { bringBack: ['values'] });
+  expect(app.find('jewelry', ID)).toMatchObject({
+    serialNumber: 'S1',
+    otherGivers: ['Opa'],
+    photos: before.photos,
+    notes: 'New',
+  });
+});
+
+test('a piece comes back with a photo that was removed before it was deleted', async () => {
+  const bytes = await backUp(app);
+  await app.put(ring({ photos: undefined }));
+  await app.put(ring({ deleted: true }));
+  await app.device.photos.remove('front.jpg');
+  await restore(app, bytes, { bringBack: ['jewelry'] });
+  expect(app.find('jewelry', ID)).toMatchObject({ deleted: false, photos: [{ caption: 'Front' }] });
+  expect(await app.device.photos.list()).toEqual(['front.jpg']);
+});
+
+test('the preview says that a backup changes the currency', async () => {
+  await app.put(ring({ purchasePrice: 100 }));
+  const other = await start(NOON + 5000);
+  await restore(other, await backUp(app));
+  await app.dispatch(SettingActions.setCurrency('EUR'));
+  expect(await restore(other, await backUp(app))).toMatchObject({
+    updated: 0,
+    changesAnything: true,
+    currencyChange: { from: 'USD', to: 'EUR', isMislabelled: true, hasAmounts: true },
+  });
+});
+
+test('Erase now also removes the copy of a file that was handed over', async () => {
+  await app.exportText();
+  const temporaryFiles = () => readdirSync(join(app.device.folder, 'temporary'));
+  expect(temporaryFiles()).toHaveLength(1);
+  await app.put(ring({ deleted: true }));
+  await app.dispatch(DeletedActions.eraseNow([app.find('jewelry', ID)]));
+  expect(temporaryFiles()).toEqual([]);
+});
