@@ -101,3 +101,25 @@ test('a foreign file is refused with the reason, and its copy is removed', async
   await tap('Back');
   await waitFor(() => expect(phone.files()).toEqual([]));
 });
+
+test('after an import on a new phone, asks once which side is newer', async () => {
+  const id = '0f8fad5b-d9cb-469f-a165-70867728950e';
+  await openApp({ records: [aPiece(id, { name: 'Halo ring', notes: 'Old note' })] });
+  await tapInMore('Back up');
+  await text('Backup made.');
+  const { bytes } = phone.saved.at(-1);
+
+  await closeScreens();
+  phone.reset();
+  await openApp();
+  phone.nextDocument('jewelry.csv', `ID,Name,Notes\n${id},Halo ring,New note`);
+  await tap('Import CSV or Excel', 'Import 1 piece');
+  await text(/^Imported 1 piece/);
+  await choose(bytes);
+  await text('Spreadsheet: New note');
+  await text('Backup: Old note');
+  await tap('Restore');
+  await text('Choose one, then tap Restore.');
+  await tap('Spreadsheet', 'Restore', 'Jewelry', /^Halo ring/);
+  await text('New note');
+});

@@ -93,7 +93,7 @@ test.each([
   ['an empty file', 'cutShort', () => new Uint8Array(0)],
   ['a file without its last byte', 'cutShort', () => bytes.subarray(0, -1)],
   ['half a file', 'cutShort', () => bytes.subarray(0, bytes.length / 2)],
-  ['a newer format', 'newer', () => withManifest({ version: 3, files: 'elsewhere' })],
+  ['a newer format', 'newer', () => withManifest({ version: 4, files: 'elsewhere' })],
   ['records that the manifest lost', 'damaged', () => withManifest({ files: {} })],
   ['an impossible date', 'damaged', () => withManifest({ madeAt: 9e15 })],
   [
