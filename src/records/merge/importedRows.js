@@ -4,7 +4,7 @@ import { hashOfText } from '../formats/hashOfText';
 import { FIELDS_BY_TYPE } from '../types/recordTypes';
 import { rowsByKey } from './cells';
 import { stampOfCell, unseenStampIn } from './cellStamps';
-import { baseOf, compareStamps, coversStamp, isWeak } from './stamps';
+import { baseOf, compareStamps, coversStamp, isEdit, isWeak } from './stamps';
 
 // A spreadsheet has no ids for a piece's gemstones and appraisals. A list's `pairedBy` names the field
 // by which an imported row is known to be one of the real piece's rows.
@@ -103,9 +103,8 @@ const withListPaired = (version, other, list) => {
   unpaired.forEach(real => {
     const removal = version.stamps?.[`${list.key}/${real.contentId}`];
     const isRemoved = removal && !ownRows.some(own => own.key === real.contentId);
-    if (isRemoved && isWeak(baseOf(version)) && !coversStamp(version.seen, real.stamp)) {
-      stamps[real.name] = removal;
-    }
+    const isFirstMeeting = isRemoved && !coversStamp(other.seen, removal);
+    if (isFirstMeeting && isEdit(removal) && isWeak(baseOf(version))) stamps[real.name] = removal;
   });
   const rows = ownRows.map(own => ({ ...own.row, id: pairs.get(own)?.key ?? own.row.id }));
   return { ...version, stamps, ...(pairs.size > 0 && { [list.key]: rows }) };

@@ -1,6 +1,6 @@
 import { translate } from '../../localization';
 import { cellsOf } from './cells';
-import { cellNameOf, hasShapeOf, storedKeysOf } from '../fields/fieldKinds';
+import { cellNameOf, hasShapeOf, isId, storedKeysOf } from '../fields/fieldKinds';
 import { PAPERS_FIELD } from '../types/papers';
 import { PHOTOS_FIELD } from '../types/photos';
 import { FIELDS_BY_TYPE, isWellFormed } from '../types/recordTypes';
@@ -16,8 +16,10 @@ const standInFor = field => {
 const brokenFieldsOf = (fields, object) => fields.filter(field => !hasShapeOf([field], object));
 
 const mendRows = (fields, rows) => {
+  // Placeholders would turn anything into a row, so only one that still has its id gets them.
+  const isRow = row => isId(row.id) || !brokenFieldsOf(fields, row).some(each => each.isRequired);
   const sound = rows
-    .filter(row => row && typeof row === 'object')
+    .filter(row => row && typeof row === 'object' && !Array.isArray(row) && isRow(row))
     .map(row => mendFields(fields, row))
     .filter(row => hasShapeOf(fields, row));
   return sound.length > 0 ? sound : undefined;

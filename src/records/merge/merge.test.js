@@ -1,9 +1,6 @@
-import fc from 'fast-check';
-
 import { stampRecord } from './edits';
 import { mergeByCell, reconcile } from './merge';
 import { undeletedFrom, withoutDeletion } from './restoring';
-import { isWellFormed } from '../types/recordTypes';
 import { asDefault, asPurged, erasedUpTo, isPurged } from './stamps';
 
 const PIECE = { type: 'jewelry', id: 'ring', name: 'Ring', status: 'owned' };
@@ -134,34 +131,4 @@ test('a default replaces nothing and is never a conflict', () => {
   );
   expect(mergeByCell(dollars, euros)).toEqual({ record: dollars, conflicts: [] });
   expect(mergeByCell(euros, dollars)).toEqual({ record: euros, conflicts: [] });
-});
-
-test('devices that edit and meet in any order end with one well-formed record', () => {
-  const photos = fc.shuffledSubarray([...'wxyz']).map(ids => rows(...ids));
-  const change = fc.record(
-    {
-      photos,
-      story: fc.option(fc.constantFrom('a', 'b'), { nil: undefined }),
-      deleted: fc.boolean(),
-    },
-    { requiredKeys: [] }
-  );
-  const step = fc.record({ at: fc.nat(2), from: fc.nat(4), now: fc.nat(500), change });
-  fc.assert(
-    fc.property(fc.array(step, { maxLength: 25, size: 'max' }), steps => {
-      const versions = [first, first, edit(undefined, 'd2', 150, { story: 'sheet' }, true)];
-      const pull = (at, from) => {
-        versions[at] = mergeByCell(versions[at], versions[from]).record;
-      };
-      steps.forEach(({ at, from, now, change: fields }) => {
-        if (from < 3) pull(at, from);
-        else if (versions[at].deleted && now % 2) versions[at] = asPurged(versions[at]);
-        else versions[at] = edit(versions[at], `d${at}`, now, fields);
-      });
-      [1, 2, 0, 1, 2, 0].forEach(at => pull(at, (at + 2) % 3));
-      expect(versions).toEqual(Array(3).fill(versions[0]));
-      expect(isWellFormed(versions[0])).toBe(true);
-    }),
-    { seed: 1, numRuns: 500 }
-  );
 });

@@ -3,7 +3,7 @@ import { FIELD_KINDS } from '../fields/fieldKinds';
 import { cellsOf, contentOfCells, describeCell, keysOfBoth, partsOfRow, rowOfParts } from './cells';
 import { impliedStamp, stampOfCell, unseenStampIn } from './cellStamps';
 import { differsInSubstance } from './conflicts';
-import { compareStamps, coversStamp, isEdit, isNeverWritten, latestStampOf } from './stamps';
+import { compareStamps, coversAll, coversStamp, isEdit, isNeverWritten, latestStampOf } from './stamps';
 
 // Here a cell of one version is `{ value, stamp, version }`.
 
@@ -29,7 +29,6 @@ const breakTie = (a, b, { fields }) => {
 };
 
 const winnerFirst = (a, b, description) => {
-  // An indirect edit and a direct one never share a time and a device, so marks need no comparing.
   const order = compareStamps(a.stamp, b.stamp) || breakTie(a, b, description);
   return order >= 0 ? [a, b] : [b, a];
 };
@@ -86,13 +85,18 @@ const mergeRow = (name, sides, context) => {
   return { ...winner, value: rowOfParts(winner.value.id ?? loser.value?.id, parts) };
 };
 
-/** The higher order wins, and rows that only the other side lists follow it. */
+const hasSeenAllOf = (a, b) => coversAll(a.version.seen, b.version.seen);
+
+/**
+ * The higher order wins, and rows that only the other side lists follow it. Under one stamp the side
+ * that has seen the other wins, so that reading an old file again moves no row.
+ */
 const mergeOrder = (name, [mine, theirs], { cells }) => {
   const isThere = key => cells.get(`${name}/${key}`)?.value !== undefined;
   const join = (first, second) =>
     [...new Set([...(first.value ?? []), ...(second.value ?? [])])].filter(isThere);
   const [ifMine, ifTheirs] = [join(mine, theirs), join(theirs, mine)];
-  const order = compareStamps(mine.stamp, theirs.stamp) || compareValues(ifMine, ifTheirs);
+  const order = compareStamps(mine.stamp, theirs.stamp) || hasSeenAllOf(mine, theirs) - hasSeenAllOf(theirs, mine) || compareValues(ifMine, ifTheirs);
   return order >= 0 ? { ...mine, value: ifMine } : { ...theirs, value: ifTheirs };
 };
 
