@@ -14,5 +14,3 @@ export const selectRecentlyDeleted = createSelector(
       .flatMap(({ rows }) => rows.filter(isListed))
       .sort((a, b) => deletedAtOf(b) - deletedAtOf(a))
 );
-
-export * from './conflicts';

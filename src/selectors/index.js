@@ -1,4 +1,5 @@
 export * from './albums';
+export * from './conflicts';
 export * from './damage';
 export * from './deleted';
 export * from './entitlement';

@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 import { SyncActions } from '../../src/actions';
 import { createCloud } from '../../src/device/cloud';
 import { currencySetting } from '../../src/records';
+import { commitEdits } from '../../src/store';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { control, fill, openApp, tap, text } from '../support/screenApp';
@@ -90,6 +91,31 @@ test('a conflict copy shows just its field’s two values, and Restore brings it
   await text(DONE);
   await other.sync();
   expect(other.find('jewelry', 'ring')).toMatchObject({ purchasePrice: 25000, notes: 'From Nana' });
+});
+
+test('a deletion that missed an edit is asked about, and imported values are settled at once', async () => {
+  const other = await startSyncedApp(createCloud(), { time: Date.now() + 60000 });
+  const sheet = [aPiece('ring', { notes: 'Resized', size: '7' }), aPiece('cuff')];
+  await other.dispatch(commitEdits(() => sheet, { isImport: true }));
+  await other.put(aPiece('cuff', { deleted: true }));
+  await other.sync();
+  await openApp({ records: [aPiece('ring', { notes: 'Tight', size: '6' }), aPiece('cuff')] });
+  await tap('Sync status: 3 conflict copies to review');
+  await text(/^It was deleted on one device/);
+  await tap('Bring back');
+  await text('cuff is back');
+
+  expect(screen.getAllByText('In the spreadsheet')).toHaveLength(2);
+  await tap("Use the spreadsheet's values");
+  await text('2 values taken from the spreadsheet');
+  await tap('Sync now');
+  await text(DONE);
+  await other.sync();
+  expect([other.find('jewelry', 'ring'), other.find('jewelry', 'cuff')]).toMatchObject([
+    { notes: 'Resized', size: '7' },
+    { deleted: false },
+  ]);
+  expect(other.conflicts()).toEqual([]);
 });
 
 test('a conflict copy still shows with sync off, and Dismiss asks first', async () => {

@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { DeviceActions } from '../../actions';
 import { LABEL_TYPES } from '../../records';
-import { selectConflicts, selectRecentlyDeleted } from '../../selectors';
+import { selectShownConflicts, selectRecentlyDeleted } from '../../selectors';
 import { AppText, MenuRow, ScrollBody, SectionCard } from '../../widgets';
 import { BackupRows } from '../backup';
 import { SheetRows } from '../csv';
@@ -25,7 +25,7 @@ export const MorePage = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const deletedCount = useSelector(selectRecentlyDeleted).length;
-  const conflictCount = useSelector(state => selectConflicts(state).length);
+  const conflictCount = useSelector(state => selectShownConflicts(state).length);
 
   const link = (icon, title, route, { params, value } = {}) => (
     <MenuRow

@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 import { DeletedActions } from '../../actions';
 import { useEditGuard, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
-import { coverOf, deletedAtOf, TOMBSTONE_DAYS } from '../../records';
-import { selectRecentlyDeleted } from '../../selectors';
-import { localDayOf } from '../../utilities';
+import { coverOf, deletedAtOf, recordKeyOf, TOMBSTONE_DAYS } from '../../records';
+import { selectKeysAwaitingAnswer, selectRecentlyDeleted } from '../../selectors';
+import { joinParts, localDayOf } from '../../utilities';
 import {
   ActionButton,
   AppText,
@@ -26,6 +26,7 @@ export const RecentlyDeletedPage = () => {
   const { confirm } = useDialogs();
   const guard = useEditGuard();
   const deleted = useSelector(selectRecentlyDeleted);
+  const contested = useSelector(selectKeysAwaitingAnswer);
   const hint = t('hint', { count: TOMBSTONE_DAYS });
 
   const bringBack = guard((records, notice) => run(DeletedActions.bringBack(records), { notice }));
@@ -40,7 +41,10 @@ export const RecentlyDeletedPage = () => {
       index={index}
       picture={{ name: coverOf(item), icon: ICONS[item.type] }}
       title={item.name}
-      subtitle={t(`on.${item.type}`, { date: formatDate(localDayOf(deletedAtOf(item))) })}
+      subtitle={joinParts(
+        t(`on.${item.type}`, { date: formatDate(localDayOf(deletedAtOf(item))) }),
+        contested.has(recordKeyOf(item)) && t('changedElsewhere')
+      )}
       accessory={
         <>
           <ActionButton

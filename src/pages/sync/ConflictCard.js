@@ -7,6 +7,7 @@ import { ConflictActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
 import { useEditGuard, useMoney, useTask } from '../../hooks';
 import { formatInstant } from '../../localization';
+import { isImportedCopy } from '../../records';
 import { selectShowContext } from '../../selectors';
 import { ActionButton, AppText, ButtonRow, Photo, SectionCard, useDialogs } from '../../widgets';
 import { describeConflict } from './describeConflict';
@@ -38,7 +39,9 @@ export const ConflictCard = ({ conflict }) => {
   const money = useMoney();
   const showMoney = (amount, currency) => money(amount, { currency });
   const context = { ...useSelector(selectShowContext), showMoney };
-  const { title: name, kind, field, sides, isSame } = describeConflict(conflict, context);
+  const described = describeConflict(conflict, context);
+  const { title: name, kind, field, row, sides, isSame, isRowRemoved } = described;
+  const isImported = isImportedCopy(conflict);
 
   const restore = () =>
     run(ConflictActions.restore([conflict]), { notice: t('restore.done', { name }) });
@@ -53,38 +56,41 @@ export const ConflictCard = ({ conflict }) => {
   };
 
   return (
-    <View style={styles.margins}>
-      <SectionCard isPadded title={name}>
-        <AppText variant="control">{t('subject', { kind, field })}</AppText>
-        {isSame && <AppText>{t('same')}</AppText>}
-        {sides && !isSame && (
-          <View style={styles.sides}>
-            <Side caption={t('now')} {...sides[0]} />
-            <Side caption={t('copy')} {...sides[1]} />
-          </View>
-        )}
+    <SectionCard isPadded title={name}>
+      <AppText variant="control">{t('subject', { kind, field })}</AppText>
+      {!!row?.photoName && <Photo name={row.photoName} side={PHOTO_SIDE} />}
+      {!!row?.text && !row.photoName && (
         <AppText variant="small" tone="quiet">
-          {t('savedAt', { time: formatInstant(conflict.stamp[0]) })}
+          {row.text}
         </AppText>
-        <ButtonRow>
-          <ActionButton title={t('dismiss.verb')} accessibilityHint={name} onPress={dismiss} />
-          {!isSame && (
-            <ActionButton
-              title={t('restore.verb')}
-              accessibilityHint={name}
-              onPress={guard(restore)}
-            />
-          )}
-        </ButtonRow>
-      </SectionCard>
-    </View>
+      )}
+      {isSame && <AppText>{t('same')}</AppText>}
+      {sides && !isSame && (
+        <View style={styles.sides}>
+          <Side caption={t('now')} {...sides[0]} />
+          <Side caption={t(isImported ? 'imported.copy' : 'copy')} {...sides[1]} />
+        </View>
+      )}
+      <AppText variant="small" tone="quiet">
+        {t(isImported ? 'imported.savedAt' : 'savedAt', { time: formatInstant(conflict.stamp[0]) })}
+      </AppText>
+      <ButtonRow>
+        <ActionButton title={t('dismiss.verb')} accessibilityHint={name} onPress={dismiss} />
+        {!isSame && !isRowRemoved && (
+          <ActionButton
+            title={t('restore.verb')}
+            accessibilityHint={name}
+            onPress={guard(restore)}
+          />
+        )}
+      </ButtonRow>
+    </SectionCard>
   );
 };
 
 ConflictCard.propTypes = { conflict: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
-  margins: { paddingHorizontal: SPACE.large, paddingBottom: SPACE.medium },
   sides: { flexDirection: 'row', gap: SPACE.medium },
   side: { flex: 1, gap: SPACE.small / 2 },
 });

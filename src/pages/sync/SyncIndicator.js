@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { selectConflicts, selectSyncReport } from '../../selectors';
+import { selectShownConflicts, selectSyncReport } from '../../selectors';
 import { IconAction } from '../../widgets';
 import { ROUTES } from '../routes';
 import { useSyncStatus } from './useSyncStatus';
@@ -17,7 +17,7 @@ export const SyncIndicator = () => {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
   const { phase, provider, icon, tone, words } = useSyncStatus();
-  const count = useSelector(state => selectConflicts(state).length);
+  const count = useSelector(state => selectShownConflicts(state).length);
   const needsUpdate = useSelector(state => !!selectSyncReport(state).needsUpdate);
   const hasNews = count > 0 || needsUpdate || PHASES_THAT_NEED_THE_USER.includes(phase);
   if (!hasNews || provider === 'none') return null;

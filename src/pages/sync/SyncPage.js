@@ -1,18 +1,31 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectConflicts, selectSyncProvider } from '../../selectors';
+import { SPACE } from '../../globalStyles';
+import { isDeletionCopy, isKeptWhenDeleted } from '../../records';
+import { selectShownConflicts, selectSyncProvider } from '../../selectors';
 import { AppText, RowList } from '../../widgets';
 import { Page } from '../shared';
 import { ConflictCard } from './ConflictCard';
+import { DeletionConflictCard } from './DeletionConflictCard';
+import { ImportedConflicts } from './ImportedConflicts';
 import { SyncButtons } from './SyncButtons';
 import { SyncSummary } from './SyncSummary';
 
-const renderConflict = ({ item }) => <ConflictCard conflict={item} />;
+const renderConflict = ({ item }) => {
+  const isContested = isDeletionCopy(item) && isKeptWhenDeleted(item.record.type);
+  const Card = isContested ? DeletionConflictCard : ConflictCard;
+  return (
+    <View style={styles.card}>
+      <Card conflict={item} />
+    </View>
+  );
+};
 
 export const SyncPage = () => {
   const { t } = useTranslation('sync');
-  const conflicts = useSelector(selectConflicts);
+  const conflicts = useSelector(selectShownConflicts);
   const provider = useSelector(selectSyncProvider);
 
   return (
@@ -33,6 +46,7 @@ export const SyncPage = () => {
                 <AppText variant="small" tone="quiet">
                   {t('conflicts.about')}
                 </AppText>
+                <ImportedConflicts />
               </>
             )}
           </>
@@ -43,3 +57,7 @@ export const SyncPage = () => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: SPACE.large, paddingBottom: SPACE.regular },
+});

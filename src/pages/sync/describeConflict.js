@@ -2,6 +2,7 @@ import { labelOf, translate } from '../../localization';
 import {
   DELETED_CELL,
   describeCell,
+  isBookkeepingCell,
   showRow,
   showValue,
   titleOf,
@@ -61,5 +62,30 @@ export const describeConflict = ({ cell, record: copy }, context) => {
     kind: typeNameOf(copy.type),
     isSame: isSameValue(...values),
     ...describeSides(current, cell, values, context),
+  };
+};
+
+const fateOf = ({ deleted, boughtAsId }) => {
+  if (!deleted) return 'back';
+  return boughtAsId ? 'bought' : 'deleted';
+};
+
+/**
+ * A deletion that missed an edit: the record's `title` and `kind`, its `fate` (deleted, bought, or
+ * already back), and the labels of the `fields` that the edit wrote.
+ */
+export const describeDeletionConflict = ({ record: copy, stamp }, find) => {
+  const current = find(copy.type, copy.id) ?? copy;
+  const labels = Object.entries(current.stamps ?? {})
+    .filter(([, other]) => isSameValue(other, stamp))
+    .map(([name]) => describeCell(copy.type, name))
+    .filter(cell => !isBookkeepingCell(cell))
+    .flatMap(({ list, fields }) => list ?? fields[0] ?? [])
+    .map(field => labelOf(field));
+  return {
+    title: titleOf(current, find),
+    kind: typeNameOf(copy.type),
+    fate: fateOf(current),
+    fields: [...new Set(labels)].join(', '),
   };
 };

@@ -3,7 +3,14 @@ import { FIELD_KINDS } from '../fields/fieldKinds';
 import { cellsOf, contentOfCells, describeCell, keysOfBoth, partsOfRow, rowOfParts } from './cells';
 import { impliedStamp, stampOfCell, unseenStampIn } from './cellStamps';
 import { differsInSubstance } from './conflicts';
-import { compareStamps, coversAll, coversStamp, isEdit, isNeverWritten, latestStampOf } from './stamps';
+import {
+  compareStamps,
+  coversAll,
+  coversStamp,
+  isEdit,
+  isNeverWritten,
+  latestStampOf,
+} from './stamps';
 
 // Here a cell of one version is `{ value, stamp, version }`.
 
@@ -96,7 +103,10 @@ const mergeOrder = (name, [mine, theirs], { cells }) => {
   const join = (first, second) =>
     [...new Set([...(first.value ?? []), ...(second.value ?? [])])].filter(isThere);
   const [ifMine, ifTheirs] = [join(mine, theirs), join(theirs, mine)];
-  const order = compareStamps(mine.stamp, theirs.stamp) || hasSeenAllOf(mine, theirs) - hasSeenAllOf(theirs, mine) || compareValues(ifMine, ifTheirs);
+  const order =
+    compareStamps(mine.stamp, theirs.stamp) ||
+    hasSeenAllOf(mine, theirs) - hasSeenAllOf(theirs, mine) ||
+    compareValues(ifMine, ifTheirs);
   return order >= 0 ? { ...mine, value: ifMine } : { ...theirs, value: ifTheirs };
 };
 
@@ -143,11 +153,11 @@ export const recordOfCells = (history, base, cells) => {
   // Rows go before their fields, whose implied stamp is the row's.
   const parts = new Map();
   cells.forEach((cell, name) => {
-    if (describeCell(type, name).rowName) parts.set(name, cell);
-    else {
-      values.set(name, cell.value);
-      keepStamp(cell, name);
-    }
+    const { rowName, isOrder } = describeCell(type, name);
+    if (rowName) parts.set(name, cell);
+    else values.set(name, cell.value);
+    // An order that no edit wrote always has the base's stamp.
+    if (isOrder ? isEdit(cell.stamp) : !rowName) keepStamp(cell, name);
   });
   parts.forEach(keepStamp);
   return {

@@ -14,8 +14,8 @@ const merge = (a, b) => mergeByCell(a, b).record;
 const orBlank = list => (list.length > 0 ? list : undefined);
 const valueOf = pick => [undefined, 'a', 'b'][pick % 3];
 
-const changeRow = (rows = [], pick, change) =>
-  orBlank(rows.flatMap((row, at) => (at === pick % rows.length ? change(row) : row)));
+const changeRow = (rows, pick, change) =>
+  rows && orBlank(rows.flatMap((row, at) => (at === pick % rows.length ? change(row) : row)));
 
 /** Edits that drop no value for good. Each takes the piece, a number to pick by, and a new id. */
 const PLAIN_EDITS = [
@@ -26,7 +26,9 @@ const PLAIN_EDITS = [
   (piece, pick) => ({ otherGivers: orBlank(['Oma', 'Opa'].slice(pick % 3)) }),
   ({ stays = [] }, pick, id) => ({ stays: [...stays, { id, reason: 'repair' }] }),
   ({ stays }, pick) => ({ stays: changeRow(stays, pick, row => ({ ...row, cost: pick })) }),
-  ({ stays }, pick) => ({ stays: changeRow(stays, pick, row => ({ ...row, note: valueOf(pick) })) }),
+  ({ stays }, pick) => ({
+    stays: changeRow(stays, pick, row => ({ ...row, note: valueOf(pick) })),
+  }),
   ({ stays }, pick) => ({ stays: changeRow(stays, pick, () => []) }),
   ({ stays }) => ({ stays: stays && [...stays].reverse() }),
 ];
