@@ -150,7 +150,7 @@ test('the browser’s Back closes a dialog, asks about a changed form, and then 
   await openApp(page);
   await tap(page, 'Add jewelry');
   await fill(page, { Name: 'Ring' });
-  await tap(page, 'Category: Choose');
+  await tap(page, /^Location/);
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.goBack();

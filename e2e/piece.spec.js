@@ -1,5 +1,5 @@
 const { chooseFile, expect, test } = require('./support');
-const { control, fill, shown, startTrial, tap } = require('./support/app');
+const { control, fill, startTrial, tap } = require('./support/app');
 const { backupFileOf, restoreBackup } = require('./support/backupFile');
 
 const PIECES = Array.from({ length: 300 }, (_, at) => ({
