@@ -59,7 +59,7 @@ export const PieceFigures = ({ piece }) => {
   const figures = [
     ...(piece.status === 'sold' ? outcomes() : []),
     figure('repairs', repairCosts()),
-    figure('daysWorn_other', wear && formatNumber(wear.days)),
+    figure('daysWorn', wear && formatNumber(wear.days)),
     piece.status !== 'sold' &&
       wear?.days > 1 &&
       figure('perWear', money(costPerWear(piece, wear), { isComputed: true })),

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import { translate } from '../../../localization';
-import { coverOf, isOverdue, openStayOf } from '../../../records';
+import { coverOf, isOverdue, notSeenDateOf, openStayOf } from '../../../records';
 import { selectToday } from '../../../selectors';
 
 const TYPE_ICONS = { look: 'hanger', wishItem: 'heart-outline' };
@@ -27,9 +27,10 @@ const absenceOf = piece => {
   return piece.status === 'owned' ? undefined : piece.status;
 };
 
-/** A word for a piece that is gone or out; undefined for one at home. */
+/** A word for a piece that is gone, out or missed by a check; undefined for one at home. */
 export const tagOf = piece => {
-  const state = absenceOf(piece) ?? openStayOf(piece)?.reason;
+  const state =
+    absenceOf(piece) ?? openStayOf(piece)?.reason ?? (notSeenDateOf(piece) && 'notSeen');
   return state && translate(`piece:tags.${state}`);
 };
 
