@@ -21,15 +21,10 @@ const groupsUnderLabels = (entries, term, labels) =>
       .map(id => indexBy(entries, labelKeyOf(type)).get(id) ?? [])
   );
 
-/**
- * The entries of which "from Mom" or "sold to" is true. A word alone is left to plain search, as "to"
- * is more likely the start of "topaz".
- */
-const groupsInRelation = (entries, terms, at) => {
-  const namesOf = terms.length > 1 && relatedNamesFor(terms[at][0].trim());
-  if (!namesOf) return [];
-  const nameTerm = terms[at + 1] ?? [' '];
-  return [entries.filter(({ piece }) => hasTerm(namesOf(piece), nameTerm))];
+/** The entries of which "from Mom" is true or, with no name after it, "sold to". */
+const entriesInRelation = (entries, [word], nameTerm = [' ']) => {
+  const namesOf = relatedNamesFor(word.trim());
+  return namesOf ? entries.filter(({ piece }) => hasTerm(namesOf(piece), nameTerm)) : [];
 };
 
 /**
@@ -39,16 +34,21 @@ const groupsInRelation = (entries, terms, at) => {
 export const searchEntries = (entries, candidates, query, labels) => {
   const terms = searchTermsOf(query);
   if (terms.length > 0) wordIndex.add(entries);
+  const withTerm = (found, term, nextTerm) =>
+    wordIndex.find(found, term, [
+      ...groupsUnderLabels(entries, term, labels),
+      (nextTerm && entriesInRelation(found, term, nextTerm)) || [],
+      (YEAR.test(term[0]) && indexBy(entries, yearsOfEntry).get(term[0])) || [],
+    ]);
   // The last word goes first, so that "from" looks only at the pieces that name the person.
-  return terms.reduceRight(
-    (found, term, at) =>
-      wordIndex.find(found, term, [
-        ...groupsUnderLabels(entries, term, labels),
-        ...groupsInRelation(found, terms, at),
-        (YEAR.test(term[0]) && indexBy(entries, yearsOfEntry).get(term[0])) || [],
-      ]),
-    candidates
-  );
+  const withAll = some =>
+    some.reduceRight((found, term, at) => withTerm(found, term, some[at + 1]), candidates);
+
+  const found = withAll(terms);
+  // A last word "to" is more likely the start of "topaz", unless that finds nothing.
+  const isUnfinished =
+    found.length === 0 && terms.length > 1 && relatedNamesFor(terms.at(-1)[0].trim());
+  return isUnfinished ? entriesInRelation(withAll(terms.slice(0, -1)), terms.at(-1)) : found;
 };
 
 /**

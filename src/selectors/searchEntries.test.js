@@ -35,6 +35,8 @@ test.each([
   ['for mom', ['locket']],
   ['bought from tiffany', ['cuff']],
   ['to', ['pin', 'topaz']],
+  ['lent to', ['bracelet']],
+  ['mom to', ['topaz']],
   ['ode to joy', ['pin']],
   ...['14k', '14kt', '14 karat', '14 kar', '14-Karat'].map(query => [
     query,
