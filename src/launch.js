@@ -1,6 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 
-import { EntitlementActions, LockActions, StartupActions } from './actions';
+import { EntitlementActions, LockActions, StartupActions, SyncActions } from './actions';
 import { createLocalEntitlementService } from './billing';
 import { openStorage } from './database';
 import { createErrorLog, logFailedActions } from './errorLog';
@@ -64,9 +64,12 @@ export const launch = async (device, services = {}, { isGivenUp, onFirstPage } =
     errorLog,
   });
   const stopWatching = watchPresence(store, device);
+  let closing;
   const close = () => {
+    closing ??= database.exclusively(database.close);
     stopWatching();
-    return database.exclusively(database.close);
+    store.dispatch(SyncActions.stop());
+    return closing;
   };
   try {
     await fillStore(store, onFirstPage);

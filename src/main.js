@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Provider } from 'react-redux';
 
-import { RecoveryActions, StartupActions } from './actions';
+import { RecoveryActions, StartupActions, SyncActions } from './actions';
 import { createDevice } from './device';
 import { createErrorLog } from './errorLog';
 import { launch } from './launch';
@@ -12,11 +12,28 @@ import { Root } from './navigation';
 import { ErrorBoundary, ErrorPage, StartupProblemPage } from './pages';
 import { AppFrame } from './widgets';
 
+/** Closes the app that was last left, which may still be finishing its sync. */
+let closeLeftApp;
+
 const start = async (device, services, options) => {
+  await closeLeftApp?.();
   const app = await launch(device, services, options);
   // Whatever cannot be tidied now is tried again at the next launch.
   const tidied = app.store.dispatch(StartupActions.tidyUp()).catch(() => {});
   return { store: app.store, close: () => tidied.then(app.close) };
+};
+
+/**
+ * Back ends the screens on Android 7 to 11 while the process lives on. The database stays open until
+ * the last edit has been sent, or until the app is opened again.
+ */
+const leave = starting => {
+  const close = () => starting.then(app => app.close()).catch(() => {});
+  closeLeftApp = close;
+  starting
+    .then(app => app.store.dispatch(SyncActions.finish()))
+    .catch(() => {})
+    .then(close);
 };
 
 const errorPage = ({ onRetry }) => <ErrorPage onRetry={onRetry} />;
@@ -46,9 +63,7 @@ export const App = ({ makeDevice = createDevice, services }) => {
       errorLog.add('launch', failure);
       setOutcome({ error: failure });
     });
-    return () => {
-      starting.then(app => app.close()).catch(() => {});
-    };
+    return () => leave(starting);
   }, [device, services, errorLog, options]);
 
   const startAgain = newOptions => {

@@ -9,6 +9,7 @@ import {
 import {
   selectAllRecords,
   selectCanEdit,
+  selectDeviceId,
   selectKeysAwaitingAnswer,
   selectLocal,
   selectRecord,
@@ -52,7 +53,8 @@ const purgeExpired =
       storeBatch(state => {
         const before = selectLocal(state, LOCAL_KEYS.purgeClock);
         const waiting = selectAllRecords(state).filter(mayBeErasedUnasked(state));
-        const { clock, expired } = countWaiting(before, waiting, device.now());
+        const stamp = { now: device.now(), deviceId: selectDeviceId(state) };
+        const { clock, expired } = countWaiting(before, waiting, stamp);
         if (expired.length === 0 && isSameValue(before, clock)) return null;
         return { records: expired.map(asPurged), local: { purgeClock: clock } };
       })

@@ -48,7 +48,7 @@ test('after 30 days a deleted piece loses its content, and the files that nothin
   await launchAfter(29, 0, 1);
   expect(listed()).toEqual(['A']);
   expect(await storedPhotos()).toEqual(['draft', 'own', 'shared']);
-  await launchAfter(0);
+  await launchAfter(1);
   expect(listed()).toEqual([]);
   expect(isPurged(app.find('jewelry', 'A'))).toBe(true);
   expect(await storedPhotos()).toEqual(['draft', 'shared']);
@@ -65,16 +65,44 @@ test('a file goes at the launch after a record lets go of it, and never otherwis
 
 test.each([
   ['a year ahead for one launch', [29, YEAR, -YEAR, 0, 0]],
-  ['six weeks ahead for one launch', [29, 42, -42, 0, 0]],
-  ['corrected after being a year behind', [29, YEAR, 0, 0]],
+  ['35 days ahead for two launches', [35, 0.25, -35, 29]],
+  ['six weeks ahead on two days, and right between', [42, -42, 2, 42, -42, 27]],
   ['a week behind for one launch', [29, -7, 7, 0]],
 ])('a clock that is %s purges nothing, and the count goes on', async (_, moves) => {
   await launchAfter(0);
   await app.put(aPiece('A'));
   await remove('A');
-  await launchAfter(...moves);
+  await launchAfter(...moves, 1);
   expect(listed()).toEqual(['A']);
-  await launchAfter(1, 0);
+  await launchAfter(1);
+  expect(listed()).toEqual([]);
+});
+
+test('a piece that is deleted while the clock is a year behind waits its 30 days', async () => {
+  await launchAfter(0, -YEAR);
+  await app.put(aPiece('A'));
+  await remove('A');
+  await launchAfter(0.25, YEAR, 1, 1, 27);
+  expect(listed()).toEqual(['A']);
+  await launchAfter(1, 1);
+  expect(listed()).toEqual([]);
+});
+
+test('a clock that was a year ahead delays a later purge by no more than 30 days', async () => {
+  await launchAfter(YEAR, -YEAR);
+  await app.put(aPiece('A'));
+  await remove('A');
+  await launchAfter(30, 29, 1);
+  expect(listed()).toEqual(['A']);
+  await launchAfter(1);
+  expect(listed()).toEqual([]);
+});
+
+test('an app that is opened every 120 days purges too', async () => {
+  await launchAfter(0);
+  await app.put(aPiece('A'));
+  await remove('A');
+  await launchAfter(120, 120);
   expect(listed()).toEqual([]);
 });
 

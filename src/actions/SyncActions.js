@@ -4,13 +4,14 @@ import {
   selectCollection,
   selectDeviceId,
   selectHasUnsentChanges,
+  selectHasUntriedChanges,
   selectIsSyncPaused,
   selectRecord,
   selectSettledIds,
   selectSyncReport,
 } from '../selectors';
 import { commitEdits, storeBatch } from '../store';
-import { ACCOUNT_CHANGED, cycleEnded, runCycle } from '../sync';
+import { ACCOUNT_CHANGED, cycleEnded, runCycle, syncStopped } from '../sync';
 import { createQueue, memoizeByObject } from '../utilities';
 
 const OUTCOME_BY_ERROR = { [ACCOUNT_CHANGED]: 'accountChanged', 'sync:problems.signedOut': 'off' };
@@ -49,6 +50,17 @@ const followPresence =
       if (presence === 'foreground' || selectHasUnsentChanges(getState())) dispatch(run());
     });
 
+/** Resolves once the cycles under way have ended, and an edit that they missed has had its own. */
+const finish =
+  () =>
+  async (dispatch, getState, { database }) => {
+    await turnsOf(database).inTurn(() => {});
+    if (selectHasUntriedChanges(getState())) await dispatch(run());
+  };
+
+/** Ends a running cycle at its next step, and lets no other begin. */
+const stop = () => syncStopped();
+
 /** Asks for the owner's Google account, between cycles so that none spans two accounts. */
 const connect =
   () =>
@@ -70,7 +82,7 @@ const acceptAccount = () =>
     syncMarker: null,
     syncCursor: null,
     syncSweep: null,
-    syncCompletePhotos: null,
+    syncUncheckedFiles: null,
     lastSyncedAt: null,
   });
 
@@ -121,8 +133,10 @@ export const SyncActions = {
   answerCurrency,
   connect,
   dismissConflict,
+  finish,
   followPresence,
   restoreConflict,
   resume,
   run,
+  stop,
 };

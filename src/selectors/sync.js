@@ -16,6 +16,8 @@ export const selectChangeCount = state => state.sync.changeCount;
 
 export const selectHasUnsentChanges = state => state.sync.changeCount !== state.sync.sentCount;
 
+export const selectHasUntriedChanges = state => state.sync.changeCount !== state.sync.triedCount;
+
 export const selectIsSyncPaused = state => selectLocal(state, LOCAL_KEYS.isSyncPaused) === true;
 
 export const selectLastSyncedAt = state => selectLocal(state, LOCAL_KEYS.lastSyncedAt);

@@ -9,3 +9,4 @@ export * from './saveForm';
 export * from './settlingBatch';
 export * from './storeBatch';
 export * from './today';
+export * from './unsyncedChanges';

@@ -6,7 +6,7 @@
  * releases its file.
  */
 const LOCAL_VALUES = {
-  deviceId: { meaning: 'The id in the stamps of this device and in the name of its cloud file' },
+  deviceId: { meaning: 'The id in the stamps of this device and in the names of its cloud files' },
   firstPage: { meaning: 'The totals and record keys that let a launch draw the list early' },
   damage: { meaning: 'The report on the last damage that was found in the database' },
   releasedFiles: { meaning: 'The files that a write stopped naming, which may now be unused' },
@@ -31,9 +31,14 @@ const LOCAL_VALUES = {
   },
   syncMarker: { meaning: 'The name of the file that identifies the cloud account' },
   syncCursor: { meaning: 'The names of the cloud files that are already merged' },
+  syncLargeFile: { meaning: 'The large cloud file of this device, and when to write it anew' },
+  syncChanges: { meaning: 'What has changed since the large cloud file was written' },
+  syncCurrentFiles: { meaning: 'The old files of other devices that hold nothing erased' },
   syncUnchangedSince: { meaning: 'When each cloud file of another device was first seen' },
   syncUnfinishedPhotos: { meaning: 'The uploads that began and may have left an empty file' },
-  syncCompletePhotos: { meaning: 'A checksum of the photo names when all were last in the cloud' },
+  syncUncheckedFiles: { meaning: 'The photos and papers that may be missing here or in the cloud' },
+  syncFilesCheckedAt: { meaning: 'When all photos and papers were last looked for on both sides' },
+  syncDamagedPhotos: { meaning: 'Since when each cloud photo has not matched its checksum' },
   syncSweep: {
     meaning: 'When the cloud was last searched for unused photos, and which were found',
   },

@@ -6,6 +6,7 @@ import { UserError } from '../utilities';
 import { withErasures } from './erasures';
 import { isLocalKey } from './localKeys';
 import { withReleasedFiles } from './releasedFiles';
+import { withUnsyncedChanges } from './unsyncedChanges';
 
 export const batchStored = createAction('Records/stored');
 
@@ -42,7 +43,8 @@ export const storeBatch =
       const built =
         typeof batchOrBuild === 'function' ? await batchOrBuild(getState()) : batchOrBuild;
       if (!built) return null;
-      const batch = checkAndComplete(getState(), built, { isRepair });
+      const completed = checkAndComplete(getState(), built, { isRepair });
+      const batch = withUnsyncedChanges(getState(), completed);
       const contentsInMemory = () => ({ ...selectCollection(getState()), local: getState().local });
       // eslint-disable-next-line no-restricted-properties -- This is the one place that may write.
       const isWritten = await database.commit(batch, { mayDefer, onProgress, contentsInMemory });

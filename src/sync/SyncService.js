@@ -1,78 +1,69 @@
 import { findOrWriteMarker, listAccount, writeAndCheck } from './cloudAccount';
-import { readStateFile, writerOf } from './stateFile';
+import { readStateFile, writerOf, writeStateFile } from './stateFile';
 
 /**
  * One sync cycle's view of the cloud's state files. `marker` is the account that this device last
- * synced with, if any, and `writeState` comes from `createStateWriter`.
+ * synced with, if any.
  */
-export const createSyncService = ({ cloud, deviceId, marker, writeState, sha256, randomId }) => {
+export const createSyncService = ({ cloud, deviceId, marker, sha256, randomId }) => {
   let account = marker;
-  /** What `pull` learned of each file: 'known', or why it could not be used. */
-  const verdicts = new Map();
+  /** The files that are known to be in the cloud, whole. */
+  const sound = new Set();
 
-  const listStateFiles = async () => {
+  const list = async () => {
     account ??= await findOrWriteMarker(cloud, randomId);
     return (await listAccount(cloud, account)).filter(writerOf);
   };
 
+  /** Resolves to what a file holds, or to its `problem`: waiting, damaged, newer or failed. */
   const read = async name => {
     try {
       const text = await cloud.readText(name);
-      return text === null ? { problem: 'waiting' } : await readStateFile(name, text, sha256);
+      if (text === null) return { name, problem: 'waiting' };
+      return { name, ...(await readStateFile(name, text, sha256)) };
     } catch (error) {
-      return { problem: 'failed', error };
+      return { name, problem: 'failed', error };
     }
   };
 
   return {
+    list,
+    read,
+
     status: async () => ((await cloud.isSignedIn()) ? 'on' : 'off'),
 
     /**
-     * Reads the files whose names are not in `since`. A name includes its file's checksum, so a
-     * changed file has a new name. Resolves to the account's `marker`, the readable `files`, the
-     * `unread` ones with their problems, and the `known` names of `since` that are still there.
+     * Reads the files whose names are in neither `since` nor `skipped`. A name includes its file's
+     * checksum, so a changed file has a new name. Resolves to the account's `marker`, the `names`
+     * of all files, the readable new `files`, and the `unread` ones with their problems.
      */
-    pull: async since => {
-      const names = await listStateFiles();
-      const known = names.filter(name => since.includes(name));
-      known.forEach(name => verdicts.set(name, 'known'));
-
+    pull: async (since, skipped = []) => {
+      const names = await list();
       const files = [];
       const unread = [];
-      for (const name of names.filter(each => !known.includes(each))) {
-        const file = { name, ...(await read(name)) };
-        verdicts.set(name, file.problem ?? (file.isPartial ? 'partial' : 'known'));
-        if (!file.problem) files.push(file);
-        // A damaged file of this device is a failed upload, which `push` replaces.
-        else if (file.problem !== 'damaged' || writerOf(name) !== deviceId) unread.push(file);
+      for (const name of names.filter(each => !skipped.includes(each))) {
+        const file = since.includes(name) ? undefined : await read(name);
+        if (file) (file.problem ? unread : files).push(file);
+        if (!file?.problem) sound.add(name);
       }
-      return { marker: account, known, files, unread };
+      return { marker: account, names, files, unread };
     },
 
     /**
-     * Makes this device's file hold its whole state, which must include all that `pull` gave, and
-     * resolves to the file's name. Its earlier files go only when the new one has read back right.
+     * Makes sure that the cloud has a file of this device with this content, which reads back
+     * right. Resolves to its `name`, its `size` and whether it `wasSent` now. Resolves to null,
+     * having sent nothing, if that would take more than `mostBytes`.
      */
-    push: async (records, { conflicts = [], settledIds = [] } = {}) => {
-      const file = await writeState({ records, conflicts, settledIds });
-      if (verdicts.get(file.name) !== 'known') {
-        await listStateFiles();
-        await writeAndCheck(cloud, file.name, file.read());
+    push: async (records, { mostBytes = Infinity, ...content } = {}) => {
+      const { name, text } = await writeStateFile(deviceId, { records, ...content }, sha256);
+      const wasSent = !sound.has(name);
+      if (wasSent) {
+        if (text.length > mostBytes) return null;
+        await list();
+        await writeAndCheck(cloud, name, text);
+        sound.add(name);
       }
-      for (const [name, verdict] of verdicts) {
-        const isSuperseded = name !== file.name && ['known', 'damaged'].includes(verdict);
-        if (isSuperseded && writerOf(name) === deviceId) await cloud.remove(name);
-      }
-      return file.name;
-    },
-
-    /**
-     * Removes files whose content is all in this device's file. If another device has just removed
-     * that file in the same way, nothing is removed, so that the cloud never loses both.
-     */
-    removeMerged: async (names, ownName) => {
-      if (names.length === 0 || !(await listStateFiles()).includes(ownName)) return;
-      for (const name of names) await cloud.remove(name);
+      return { name, size: text.length, wasSent };
     },
   };
 };

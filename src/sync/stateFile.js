@@ -1,9 +1,8 @@
-import { isWellFormed, isWellFormedConflict, mendFormat1Record, upgradeFormat1 } from '../records';
+import { CURRENT_FORMAT, isWellFormed, isWellFormedConflict, upgradeContents } from '../records';
 import { inChunks, letScreenDraw } from '../utilities';
 
-const STATE_FORMAT = 2;
-
 const RECORDS_PER_LINE = 200;
+const ITEMS_PER_CHECK = 500;
 const LONG_LINE = 20000;
 const STATE_FILE_NAME = /^state_(.+)_([0-9a-f]{20})\.jsonl$/;
 
@@ -22,41 +21,28 @@ const toAsciiJson = value =>
 
 const pauseAfter = line => line.length > LONG_LINE && letScreenDraw();
 
-const holdsSameItems = (a, b) => a.length === b.length && a.every((item, at) => item === b[at]);
-
 /**
- * Returns a function that turns `{ records, conflicts, settledIds }` into `{ name, read() }`.
- * It keeps its last lines, so one edit among 10,000 records writes one line anew.
+ * Resolves to the `{ name, text }` of a state file with this content. A small file also names the
+ * large file that it `continues`.
  */
-export const createStateWriter = (deviceId, sha256) => {
-  const toLine = value => {
-    const text = toAsciiJson(value);
-    return { text, hash: sha256(text) };
-  };
-  let lastLines = [];
-
-  return async ({ records, conflicts, settledIds }) => {
-    const parts = Object.entries({ records, conflicts, settledIds }).flatMap(([key, list]) =>
-      inChunks(list, RECORDS_PER_LINE).map(items => ({ key, items }))
-    );
-
-    const lines = [toLine({ format: STATE_FORMAT })];
-    for (const { key, items } of parts) {
-      const last = lastLines[lines.length];
-      if (last?.key === key && holdsSameItems(last.items, items)) lines.push(last);
-      else {
-        lines.push({ key, items, ...toLine({ [key]: items }) });
-        await pauseAfter(lines[lines.length - 1].text);
-      }
-    }
-    lastLines = lines;
-
-    const hashes = lines.map(line => line.hash);
-    return {
-      name: `state_${deviceId}_${checksumOf(hashes, sha256)}.jsonl`,
-      read: () => lines.map(line => line.text).join('\n'),
-    };
-  };
+export const writeStateFile = async (deviceId, content, sha256) => {
+  const { records, conflicts = [], settledIds = [], continues } = content;
+  const values = [
+    { format: CURRENT_FORMAT },
+    ...(continues ? [{ continues }] : []),
+    ...Object.entries({ records, conflicts, settledIds }).flatMap(([key, list]) =>
+      inChunks(list, RECORDS_PER_LINE).map(items => ({ [key]: items }))
+    ),
+  ];
+  const lines = [];
+  const hashes = [];
+  for (const value of values) {
+    const line = toAsciiJson(value);
+    lines.push(line);
+    hashes.push(sha256(line));
+    await pauseAfter(line);
+  }
+  return { name: `state_${deviceId}_${checksumOf(hashes, sha256)}.jsonl`, text: lines.join('\n') };
 };
 
 const parseLine = line => {
@@ -71,13 +57,13 @@ const isText = value => typeof value === 'string';
 
 const CHECKS = { records: isWellFormed, conflicts: isWellFormedConflict, settledIds: isText };
 
-/** Format 1 kept whole records as its conflict copies. */
-const FORMAT_1_CHECKS = { ...CHECKS, conflicts: isWellFormed };
-
-const readItems = (key, items, format) => {
-  if (format > 1) return items.filter(CHECKS[key]);
-  const mended = key === 'settledIds' ? items : items.map(mendFormat1Record);
-  return mended.filter(FORMAT_1_CHECKS[key]);
+const keepSound = async (items, isSound) => {
+  const sound = [];
+  for (const slice of inChunks(items, ITEMS_PER_CHECK)) {
+    sound.push(...slice.filter(isSound));
+    if (slice.length === ITEMS_PER_CHECK) await letScreenDraw();
+  }
+  return sound;
 };
 
 /**
@@ -88,22 +74,28 @@ export const readStateFile = async (name, text, sha256) => {
   const [firstLine, ...lines] = text.split('\n');
   const format = parseLine(firstLine)?.format;
   if (!Number.isInteger(format) || format < 1) return { problem: 'damaged' };
-  if (format > STATE_FORMAT) return { problem: 'newer' };
+  if (format > CURRENT_FORMAT) return { problem: 'newer' };
 
   const found = { records: [], conflicts: [], settledIds: [] };
   const hashes = [sha256(firstLine)];
-  let isPartial = false;
+  let continues;
   for (const line of lines) {
     const value = parseLine(line);
     const key = Object.keys(found).find(each => Array.isArray(value?.[each]));
-    if (!key) return { problem: 'damaged' };
-    const sound = readItems(key, value[key], format);
-    isPartial ||= sound.length < value[key].length;
-    sound.forEach(item => found[key].push(item));
+    if (key) value[key].forEach(item => found[key].push(item));
+    else if (isText(value?.continues)) continues = value.continues;
+    else return { problem: 'damaged' };
     hashes.push(sha256(line));
     await pauseAfter(line);
   }
 
   if (checksumOf(hashes, sha256) !== STATE_FILE_NAME.exec(name)[2]) return { problem: 'damaged' };
-  return { ...found, ...(format === 1 && upgradeFormat1(found)), isPartial };
+
+  const upgraded = upgradeContents(format, found);
+  const file = { continues, isPartial: false };
+  for (const [key, isSound] of Object.entries(CHECKS)) {
+    file[key] = await keepSound(upgraded[key], isSound);
+    file.isPartial ||= file[key].length < upgraded[key].length;
+  }
+  return file;
 };

@@ -18,6 +18,8 @@ export const syncSlice = createSlice({
     triedCount: 0,
     sentCount: 0,
     photoArrivals: 0,
+    // The app has been closed, so a cycle that is still running must end.
+    isStopped: false,
   },
   reducers: {
     cycleStarted: state => ({ ...state, isRunning: true, triedCount: state.changeCount }),
@@ -32,7 +34,9 @@ export const syncSlice = createSlice({
     }),
     // This count makes each placeholder for a missing photo look for its file again.
     photosArrived: state => ({ ...state, photoArrivals: state.photoArrivals + 1 }),
+    syncStopped: state => ({ ...state, isStopped: true }),
   },
 });
 
-export const { cycleEnded, cycleStarted, photosArrived, stateSent } = syncSlice.actions;
+export const { cycleEnded, cycleStarted, photosArrived, stateSent, syncStopped } =
+  syncSlice.actions;

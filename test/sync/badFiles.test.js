@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { stampRecord } from '../../src/records';
 import { selectAllRecords, selectFileNamesInUse, selectPieces } from '../../src/selectors';
-import { createStateWriter } from '../../src/sync';
+import { writeStateFile } from '../../src/sync';
 import { UserError } from '../../src/utilities';
 import { aPiece } from '../support/headlessApp';
 import { createMemoryCloud } from './memoryCloud';
@@ -21,9 +21,9 @@ const stamped = record => stampRecord(record, undefined, { now: 5, deviceId: 'ot
 const namesOn = app => app.select(selectPieces).map(piece => piece.name);
 
 const plantFile = async (records, spoil = text => text) => {
-  const write = createStateWriter('other', a.device.hashing.sha256);
-  const file = await write({ records: records.map(stamped), conflicts: [], settledIds: [] });
-  account.set(file.name, spoil(file.read()));
+  const content = { records: records.map(stamped) };
+  const file = await writeStateFile('other', content, a.device.hashing.sha256);
+  account.set(file.name, spoil(file.text));
   return file;
 };
 
@@ -33,7 +33,7 @@ test.each([
   ['cut at a line', text => text.slice(0, text.lastIndexOf('\n')), 'isFileWaiting'],
   ['altered', text => text.replace('p7', 'p8'), 'isFileWaiting'],
   ['not JSON', () => '<html>', 'isFileWaiting'],
-  ['of a newer format', text => text.replace('"format":2', '"format":3'), 'needsUpdate'],
+  ['of a newer format', text => text.replace('"format":3', '"format":4'), 'needsUpdate'],
 ])(
   'a file that is %s changes nothing, holds up no other, and is retried',
   async (_, spoil, flag) => {
@@ -45,7 +45,7 @@ test.each([
     expect([namesOn(b), b.phase(), b.report()[flag]]).toEqual([['good'], 'waiting', true]);
     expect(account.get(file.name)).toBe(spoiled);
 
-    account.set(file.name, file.read());
+    account.set(file.name, file.text);
     await b.sync();
     expect([namesOn(b).length, b.phase()]).toEqual([202, 'done']);
   }
@@ -79,7 +79,7 @@ test('a type from a newer version stays in its file, which is read again after a
   const reads = () => a.cloud.calls.filter(call => call === `readText ${file.name}`).length;
   await syncInTurn(a, a);
   expect([namesOn(a), a.report().needsUpdate, reads()]).toEqual([['good'], true, 1]);
-  expect(account.get(file.name)).toBe(file.read());
+  expect(account.get(file.name)).toBe(file.text);
 
   a.device.appVersion = '2.0.0';
   await a.sync();

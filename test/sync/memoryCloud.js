@@ -2,12 +2,17 @@ import { UserError } from '../../src/utilities';
 
 /**
  * One device's view of a cloud account that lives in memory: `account` maps paths to contents.
- * Tests set `isOnline`, `isOn` and `account`, read `calls`, and can wrap any call.
+ * Tests set `isOnline`, `isOn` and `account`, read `calls` and `bytes`, and can wrap any call.
  */
 export const createMemoryCloud = (account = new Map()) => {
   const cloud = { provider: 'memory', account, isOn: true, isOnline: true, calls: [] };
-  const read = path => cloud.account.get(path) ?? null;
+  cloud.bytes = { up: 0, down: 0 };
+  const read = path => {
+    cloud.bytes.down += cloud.account.get(path)?.length ?? 0;
+    return cloud.account.get(path) ?? null;
+  };
   const write = (path, content) => {
+    cloud.bytes.up += content.length;
     cloud.account.set(path, content);
   };
   const calls = {

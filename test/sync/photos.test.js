@@ -20,6 +20,8 @@ const addPieceWithPhoto = async (app, id) => {
   await app.put(aPiece(id, { photos: [{ fileName: `${id}.jpg` }] }));
 };
 const cloudPhotos = () => [...account.keys()].filter(path => path.startsWith('photos/'));
+const passDays = days =>
+  [a, b].forEach(({ device }) => Object.assign(device, { time: device.time + days * DAY_MS }));
 const refuse = () => {
   throw new UserError('sync:problems.driveFull');
 };
@@ -78,6 +80,73 @@ test('a launch with every photo on both sides does not list them again', async (
   await addPieceWithPhoto(again, 'cuff');
   await again.sync();
   expect(cloudPhotos()).toHaveLength(2);
+});
+
+test('a paper whose upload is cut short without an error is sent again', async () => {
+  await a.device.photos.writeBytes('receipt.pdf', BYTES);
+  await a.put(aPiece('ring', { papers: [{ id: 'r', fileName: 'receipt.pdf', title: 'Receipt' }] }));
+  const { writeBytes } = a.cloud;
+  a.cloud.writeBytes = (path, bytes) => writeBytes(path, bytes.slice(0, 2));
+  await syncInTurn(a, b);
+  expect([a.phase(), await b.device.photos.list()]).toEqual(['failed', []]);
+
+  a.cloud.writeBytes = writeBytes;
+  await syncInTurn(a, b);
+  expect([await b.device.photos.readBytes('receipt.pdf'), b.phase()]).toEqual([BYTES, 'done']);
+});
+
+test('a file that is damaged in the cloud is removed after a day, and sent again', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  await a.sync();
+  account.set(cloudPhotos()[0], BYTES.slice(0, 2));
+  await syncInTurn(b, b);
+  expect([b.phase(), cloudPhotos().length]).toEqual(['waiting', 1]);
+
+  passDays(1);
+  await syncInTurn(b, a, b);
+  expect([await b.device.photos.readBytes('ring.jpg'), b.phase()]).toEqual([BYTES, 'done']);
+});
+
+test('a photo is not uploaded before the record that names it', async () => {
+  await a.sync();
+  await addPieceWithPhoto(a, 'ring');
+  interruptNext(a.cloud, 'writeText', refuse);
+  await a.sync();
+  expect(cloudPhotos()).toEqual([]);
+  await syncInTurn(a, b);
+  expect(await b.device.photos.list()).toEqual(['ring.jpg']);
+});
+
+test('a photo that another device swept from the cloud is sent again', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  await a.sync();
+  account.delete(cloudPhotos()[0]);
+  passDays(1);
+  await syncInTurn(await a.relaunch(), b);
+  expect([await b.device.photos.list(), b.phase()]).toEqual([['ring.jpg'], 'done']);
+});
+
+test('of two cloud files with one name, the lower checksum stays', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  await b.device.photos.writeBytes('ring.jpg', BYTES.slice(1));
+  await b.put(aPiece('twin', { photos: [{ fileName: 'ring.jpg' }] }));
+  await Promise.all([a.sync(), b.sync()]);
+  const both = cloudPhotos().sort();
+  expect(both).toHaveLength(2);
+  passDays(1);
+  await syncInTurn(a, b, a);
+  expect([cloudPhotos(), a.phase(), b.phase()]).toEqual([[both[0]], 'done', 'done']);
+});
+
+test('a photo that is taken off a piece leaves the cloud, though nothing else changes', async () => {
+  await addPieceWithPhoto(a, 'ring');
+  await syncInTurn(a, b, a);
+  await a.put(aPiece('ring', { photos: undefined }));
+  for (let week = 0; week < 7; week += 1) {
+    await syncInTurn(a, b);
+    expect(cloudPhotos()).toHaveLength(week < 6 ? 1 : 0);
+    passDays(7);
+  }
 });
 
 test('a full cloud still gives records and photos', async () => {
@@ -148,7 +217,7 @@ describe('a deleted piece’s photo', () => {
   });
 
   test('stays while a file cannot be read', async () => {
-    account.set(`state_other_${'0'.repeat(20)}.jsonl`, '{"format":3}');
+    account.set(`state_other_${'0'.repeat(20)}.jsonl`, '{"format":4}');
     await liveFor(20, b, a);
     expect(cloudPhotos()).toHaveLength(2);
   });

@@ -1,5 +1,11 @@
 import { SyncActions } from '../../src/actions';
-import { selectConflicts, selectSyncPhase, selectSyncReport } from '../../src/selectors';
+import {
+  selectConflicts,
+  selectDeviceId,
+  selectSyncPhase,
+  selectSyncReport,
+} from '../../src/selectors';
+import { writerOf } from '../../src/sync';
 import { startHeadlessApp } from '../support/headlessApp';
 import { createNodeDevice } from '../support/nodeDevice';
 import { createMemoryCloud } from './memoryCloud';
@@ -30,6 +36,10 @@ export const startPair = async () => {
 export const syncInTurn = async (...apps) => {
   for (const app of apps) await app.sync();
 };
+
+/** The names of this device's state files, the oldest first. */
+export const filesOf = app =>
+  [...app.cloud.account.keys()].filter(name => writerOf(name) === app.select(selectDeviceId));
 
 /** Runs `during` in the middle of the next call of that name, before it takes effect. */
 export const interruptNext = (cloud, name, during) => {

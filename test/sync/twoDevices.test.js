@@ -19,7 +19,7 @@ import { DAY_MS } from '../../src/utilities';
 import { aPiece } from '../support/headlessApp';
 import { configureEntitlement } from '../support/subscribe';
 import { createMemoryCloud } from './memoryCloud';
-import { interruptNext, startPair, startSyncedApp, syncInTurn } from './syncedApp';
+import { filesOf, interruptNext, startPair, startSyncedApp, syncInTurn } from './syncedApp';
 
 let account;
 let a;
@@ -78,13 +78,13 @@ test('a new phone’s defaults never beat real data', async () => {
   expect(fresh.conflicts()).toEqual([]);
 });
 
-test('with nothing new a cycle only lists, and each device keeps one file', async () => {
+test('with nothing new a cycle only lists, and each device keeps at most two files', async () => {
   await writeNotes(a, 'New');
   await syncInTurn(a, b, a);
   a.cloud.calls.length = 0;
   await a.sync();
   expect(a.cloud.calls).toEqual(['list']);
-  expect(stateFiles()).toHaveLength(2);
+  expect([a, b].map(app => filesOf(app).length)).toEqual([2, 2]);
 });
 
 test('signed out, sync is off and the app works locally', async () => {
@@ -115,7 +115,7 @@ test('a push that does not read back fails, and the earlier file stays', async (
 
   a.cloud.writeText = writeText;
   await syncInTurn(a, b);
-  expect([b.phase(), notesOn(b), stateFiles().length]).toEqual(['done', 'Cut', 2]);
+  expect([b.phase(), notesOn(b), filesOf(a).length]).toEqual(['done', 'Cut', 2]);
 });
 
 test('a file that vanishes deletes nothing, and its writer sends it again', async () => {
@@ -163,7 +163,7 @@ test('a lost device’s file leaves the cloud after 30 days, and what she erased
   await erase(a);
   passDays(29);
   await a.sync();
-  expect(stateFiles()).toHaveLength(2);
+  expect([...account.values()].join()).toContain('"name":"ring"');
 
   const fresh = await startSyncedApp(createMemoryCloud(new Map(account)));
   await fresh.sync();
@@ -171,7 +171,8 @@ test('a lost device’s file leaves the cloud after 30 days, and what she erased
 
   passDays(1);
   await a.sync();
-  expect([...account.values()].join().match(/"name":"(ring|cuff)"/g)).toEqual(['"name":"cuff"']);
+  expect([...account.values()].join()).not.toContain('"name":"ring"');
+  expect(account.get(filesOf(a)[0])).toContain('"name":"cuff"');
   await b.sync();
   expect([stateFiles().length, b.phase()]).toEqual([2, 'done']);
 });
@@ -179,7 +180,8 @@ test('a lost device’s file leaves the cloud after 30 days, and what she erased
 test('another device’s file stays while this one’s cannot be sent', async () => {
   const before = stateFiles();
   passDays(31);
-  await writeNotes(a, 'Unsent');
+  await a.dispatch(RecordActions.remove('jewelry', 'ring'));
+  await erase(a);
   a.cloud.writeText = async () => {};
   await a.sync();
   expect([a.phase(), stateFiles()]).toEqual(['failed', before]);

@@ -36,7 +36,7 @@ test('records and photos reach a second device, leaving no old or scratch files'
   await b.put(aPiece('ring', { name: 'Renamed' }));
   await syncInTurn(b, a);
   expect(a.find('jewelry', 'ring').name).toBe('Renamed');
-  expect((await a.cloud.list()).filter(name => name.startsWith('state_'))).toHaveLength(2);
+  expect((await a.cloud.list()).filter(name => name.startsWith('state_'))).toHaveLength(4);
   expect(phone.files()).toEqual([]);
 });
 

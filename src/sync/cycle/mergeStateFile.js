@@ -9,8 +9,15 @@ import {
   reconcile,
   sparingPiecesInUse,
 } from '../../records';
-import { selectCollection, selectConflicts, selectSettledIds, selectTables } from '../../selectors';
-import { inChunks, letScreenDraw } from '../../utilities';
+import {
+  selectCollection,
+  selectConflicts,
+  selectCurrencySetting,
+  selectRecord,
+  selectSettledIds,
+  selectTables,
+} from '../../selectors';
+import { inChunks, isSameValue, letScreenDraw } from '../../utilities';
 
 const USUAL_RECORDS_PER_COMMIT = 400;
 
@@ -50,7 +57,13 @@ const settledBatch = (state, incomingIds) => {
 export const mergeStateFile = async (file, { store, stamp }) => {
   let aligned;
   await store(state => {
-    aligned = alignCurrencies(selectCollection(state), file, { stamp: stamp() });
+    const setting = selectCurrencySetting(state);
+    const isAligned = file.records.some(
+      record => record.id === setting.id && isSameValue(record, setting)
+    );
+    aligned = isAligned
+      ? { incoming: file }
+      : alignCurrencies(selectCollection(state), file, { stamp: stamp() });
     return aligned.batch && unlessEmpty(aligned.batch);
   });
   if (aligned.clash) return aligned;
@@ -76,7 +89,14 @@ export const mergeStateFile = async (file, { store, stamp }) => {
   await store(state => {
     const batch = mergeBatch(state, deletedLabels, stamp());
     const tables = selectTables(state);
-    const withPieces = batch.records.concat(tables.jewelry.rows);
+    // Only a label that this file deletes can be named by a piece that is not in the file.
+    const pieces =
+      deletedLabels.length > 0
+        ? tables.jewelry.rows
+        : others
+            .filter(({ type }) => type === 'jewelry')
+            .flatMap(({ type, id }) => selectRecord(state, type, id) ?? []);
+    const withPieces = batch.records.concat(pieces);
     const returning = labelsReturning(tables, withPieces, labels, stamp());
     const stored = [...batch.records, ...returning];
     const keptConflicts = [...batch.keptConflicts, ...onlyNewCopies(state, conflicts, stored)];
