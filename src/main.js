@@ -10,13 +10,19 @@ import { launch } from './launch';
 import { i18n } from './localization';
 import { Root } from './navigation';
 import { ErrorBoundary, ErrorPage, StartupProblemPage } from './pages';
+import { wait } from './utilities';
 import { AppFrame } from './widgets';
+
+/** A write that hangs must not keep the app from opening again. */
+const LONGEST_CLOSE_MS = 1500;
 
 /** Closes the app that was last left, which may still be finishing its sync. */
 let closeLeftApp;
 
 const start = async (device, services, options) => {
-  await closeLeftApp?.();
+  const closing = closeLeftApp?.();
+  closeLeftApp = undefined;
+  if (closing) await Promise.race([closing, wait(LONGEST_CLOSE_MS)]);
   const app = await launch(device, services, options);
   // Whatever cannot be tidied now is tried again at the next launch.
   const tidied = app.store.dispatch(StartupActions.tidyUp()).catch(() => {});
@@ -28,7 +34,10 @@ const start = async (device, services, options) => {
  * the last edit has been sent, or until the app is opened again.
  */
 const leave = starting => {
-  const close = () => starting.then(app => app.close()).catch(() => {});
+  const close = async () => {
+    await starting.then(app => app.close()).catch(() => {});
+    if (closeLeftApp === close) closeLeftApp = undefined;
+  };
   closeLeftApp = close;
   starting
     .then(app => app.store.dispatch(SyncActions.finish()))

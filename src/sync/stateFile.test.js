@@ -36,7 +36,7 @@ test('any text comes back the same, from a file that is all ASCII', () =>
 
 test('a file that is cut or altered anywhere is refused', async () => {
   const file = await write({ records: [piece('ring'), piece('cuff')], settledIds: ['x'] });
-  const text = file.text;
+  const { text } = file;
   const place = fc.nat(text.length - 1);
   const spoiled = fc
     .tuple(place, fc.nat(text.length), fc.string({ unit: 'binary', maxLength: 4 }))

@@ -20,9 +20,9 @@ const cursorOf = ({ local }, appVersion) => {
 };
 
 /** A file that has been unusable for an hour is tried only once a day, as it may be large. */
-const restingFiles = (cursor, firstSeen, now) =>
+const restingFiles = (cursor, now, firstSeen = {}) =>
   cursor.unusable.filter(
-    ({ name, readAt }) => readAt - firstSeen?.[name] >= HOUR_MS && Math.abs(now - readAt) < DAY_MS
+    ({ name, readAt }) => readAt - firstSeen[name] >= HOUR_MS && Math.abs(now - readAt) < DAY_MS
   );
 
 const withNewer = (items, newer, keyOf) => {
@@ -69,7 +69,7 @@ const needsLargeFile = (unit, unread, state) =>
 export const receiveState = async (service, guarded, appVersion) => {
   const { now, deviceId } = guarded.stamp();
   const before = cursorOf(guarded, appVersion);
-  const resting = restingFiles(before, guarded.local(LOCAL_KEYS.syncUnchangedSince), now);
+  const resting = restingFiles(before, now, guarded.local(LOCAL_KEYS.syncUnchangedSince));
   const { marker, names, files, ...pulled } = await service.pull(
     [...before.whole, ...before.partial],
     resting.map(({ name }) => name)
