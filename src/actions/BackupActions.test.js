@@ -26,7 +26,7 @@ import {
 import { commitEdits, storeBatch } from '../store';
 import { BACKUP_LIMITS } from '../transfer/backup/backupFormat';
 import { BackupActions } from './BackupActions';
-import { DeletedActions, RecordActions, StartupActions, SyncActions } from '.';
+import { ConflictActions, DeletedActions, RecordActions, StartupActions } from '.';
 
 const NOON = Date.UTC(2026, 2, 14, 12);
 
@@ -366,7 +366,7 @@ describe('restoring beside other work', () => {
   });
 
   test('a conflict copy that she dismissed stays away', async () => {
-    await here.dispatch(SyncActions.dismissConflict(here.select(selectConflicts)[0]));
+    await here.dispatch(ConflictActions.dismiss([here.select(selectConflicts)[0]]));
     expect((await restore(here, await backUp(old))).changesAnything).toBe(false);
   });
 

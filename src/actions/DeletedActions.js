@@ -86,6 +86,8 @@ const eraseNow =
     const own = new Set(records.flatMap(fileNamesOf));
     const isOwn = name => own.has(name) || !releasedBefore.has(name);
     await dispatch(removeReleasedFiles(selectReleasedFiles(getState()).filter(isOwn)));
+    // A backup or an export that was handed over leaves a copy, which holds the erased text too.
+    await device.files.clearTemporary();
   };
 
 export const DeletedActions = { bringBack, eraseNow, purgeExpired };

@@ -1,16 +1,14 @@
 import { describeError } from '../localization';
-import { alignCurrencies, isPurged, withConflictCopy } from '../records';
+import { alignCurrencies } from '../records';
 import {
   selectCollection,
   selectDeviceId,
   selectHasUnsentChanges,
   selectHasUntriedChanges,
   selectIsSyncPaused,
-  selectRecord,
-  selectSettledIds,
   selectSyncReport,
 } from '../selectors';
-import { commitEdits, storeBatch } from '../store';
+import { storeBatch } from '../store';
 import { ACCOUNT_CHANGED, cycleEnded, runCycle, syncStopped } from '../sync';
 import { createQueue, memoizeByObject } from '../utilities';
 
@@ -103,39 +101,12 @@ const answerCurrency =
     await dispatch(run());
   };
 
-/**
- * Settles a conflict copy. Its id is stored and synced, so that it leaves every device for good.
- */
-const settlingBatch = (state, { id }) => ({
-  droppedConflictIds: [id],
-  local: { settledIds: [...new Set([...selectSettledIds(state), id])] },
-});
-
-const dismissConflict = conflict => storeBatch(state => settlingBatch(state, conflict));
-
-/** Writes the copy's value as an ordinary edit. Resolves to the changes for Undo. */
-const restoreConflict = conflict => async dispatch => {
-  const { type, id } = conflict.record;
-  const changes = await dispatch(
-    commitEdits(state => {
-      const current = selectRecord(state, type, id);
-      const edits = current && !isPurged(current) ? [withConflictCopy(current, conflict)] : [];
-      return { edits, ...settlingBatch(state, conflict) };
-    })
-  );
-  return changes.map((change, at) =>
-    at === 0 ? { ...change, copiedCell: conflict.cell } : change
-  );
-};
-
 export const SyncActions = {
   acceptAccount,
   answerCurrency,
   connect,
-  dismissConflict,
   finish,
   followPresence,
-  restoreConflict,
   resume,
   run,
   stop,

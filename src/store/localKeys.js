@@ -18,6 +18,7 @@ const LOCAL_VALUES = {
   photoQueue: { meaning: 'The photos that wait to become pieces', canNameFiles: true },
   locationCheck: { meaning: 'The ticks of an unfinished check, with one key for each location' },
   jewelryView: { meaning: 'How the user last left the jewelry list' },
+  policyHolder: { meaning: 'The name and policy number that head the insurance report' },
   areAmountsHidden: { meaning: 'Whether "Hide amounts" is on' },
 
   hasPassword: { meaning: 'Whether the app locks; the keychain has the hash of the password' },

@@ -22,16 +22,19 @@ const DRAW_EVERY_MS = 20;
 // Every `findBy` and `waitFor` gets this limit, which only a failing test reaches.
 configure({ asyncUtilTimeout: isWholeRun ? 60000 : 6000 });
 
-let writesUnderWay = 0;
+// Only the latest connection counts. An app that was left may still write to one that never answers.
+let writes = { underWay: 0 };
 
 const countingWrites = device => ({
   ...device,
   openDatabase: async () => {
     const connection = await device.openDatabase();
+    const own = { underWay: 0 };
+    writes = own;
     const transaction = work => {
-      writesUnderWay += 1;
+      own.underWay += 1;
       return connection.transaction(work).finally(() => {
-        writesUnderWay -= 1;
+        own.underWay -= 1;
       });
     };
     return { ...connection, transaction };
@@ -40,7 +43,7 @@ const countingWrites = device => ({
 
 /** Moves the app's timers forward without waiting, and lets queued writes reach the screen. */
 export const settle = async (milliseconds = DRAW_EVERY_MS) => {
-  for (let passed = 0; passed < milliseconds || writesUnderWay > 0; passed += DRAW_EVERY_MS) {
+  for (let passed = 0; passed < milliseconds || writes.underWay > 0; passed += DRAW_EVERY_MS) {
     await act(() => advanceTimers(DRAW_EVERY_MS));
   }
 };

@@ -1,4 +1,4 @@
-import { RecordActions, StartupActions, SyncActions } from '../../src/actions';
+import { ConflictActions, RecordActions, StartupActions } from '../../src/actions';
 import { selectNextCycle, selectPhotoArrivals } from '../../src/selectors';
 import { storeBatch } from '../../src/store';
 import { DAY_MS, UserError } from '../../src/utilities';
@@ -178,7 +178,7 @@ test('the photo of a conflict copy travels, and that of an unsaved form does not
   await syncInTurn(b, a, b);
   expect([cloudPhotos().length, await b.device.photos.list()]).toEqual([1, ['ring.jpg']]);
 
-  await b.dispatch(SyncActions.restoreConflict(b.conflicts()[0]));
+  await b.dispatch(ConflictActions.restore([b.conflicts()[0]]));
   expect(b.find('jewelry', 'ring').photos).toEqual([{ fileName: 'ring.jpg' }]);
 });
 

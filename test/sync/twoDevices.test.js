@@ -1,4 +1,5 @@
 import {
+  ConflictActions,
   DeletedActions,
   EntitlementActions,
   RecordActions,
@@ -202,14 +203,14 @@ describe('two edits made apart', () => {
   });
 
   test('Restore on one device brings the copy back on both', async () => {
-    await a.dispatch(SyncActions.restoreConflict(a.conflicts()[0]));
+    await a.dispatch(ConflictActions.restore([a.conflicts()[0]]));
     await syncInTurn(a, b, a);
     expect([a, b].map(notesOn)).toEqual(['Earlier', 'Earlier']);
     expect([a.conflicts(), b.conflicts()]).toEqual([[], []]);
   });
 
   test('Undo after Restore keeps both values', async () => {
-    const changes = await a.dispatch(SyncActions.restoreConflict(a.conflicts()[0]));
+    const changes = await a.dispatch(ConflictActions.restore([a.conflicts()[0]]));
     await a.dispatch(RecordActions.undo(changes));
     await syncInTurn(a, b);
     expect([notesOn(b), b.conflicts().map(({ record }) => record.notes)]).toEqual([
@@ -231,10 +232,10 @@ describe('two edits made apart', () => {
     await configureEntitlement(a.store, { state: 'expired' });
     await a.dispatch(EntitlementActions.check());
     const [copy] = a.conflicts();
-    await expect(a.dispatch(SyncActions.restoreConflict(copy))).rejects.toThrow('readOnly');
+    await expect(a.dispatch(ConflictActions.restore([copy]))).rejects.toThrow('readOnly');
     expect(a.conflicts()).toEqual([copy]);
 
-    await a.dispatch(SyncActions.dismissConflict(copy));
+    await a.dispatch(ConflictActions.dismiss([copy]));
     await writeNotes(b, 'Latest');
     await syncInTurn(b, a, b);
     expect([notesOn(a), a.conflicts(), b.conflicts()]).toEqual(['Latest', [], []]);

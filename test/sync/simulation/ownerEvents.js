@@ -1,4 +1,4 @@
-import { DeletedActions, LabelActions, RecordActions, SyncActions } from '../../../src/actions';
+import { ConflictActions, DeletedActions, LabelActions, RecordActions } from '../../../src/actions';
 import { isPurged, isUndone, PIECE_FORM_FIELDS, withStatus } from '../../../src/records';
 import { selectKeptUndo, selectLabels, selectPieces, selectTable } from '../../../src/selectors';
 import { commitEdits, saveForm } from '../../../src/store';
@@ -180,8 +180,8 @@ export const createOwnerEvents = ({ random, ledger, phones, newWord }) => {
       const { type, id } = copy.record;
       const isChosen = random.chance(0.5);
       if (isChosen && type === 'jewelry') {
-        await write(phone, SyncActions.restoreConflict(copy), [[id, copy.cell]]);
-      } else await phone.app.dispatch(SyncActions.dismissConflict(copy));
+        await write(phone, ConflictActions.restore([copy]), [[id, copy.cell]]);
+      } else await phone.app.dispatch(ConflictActions.dismiss([copy]));
     },
   };
 };
