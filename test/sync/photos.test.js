@@ -173,13 +173,17 @@ test('the photo of a conflict copy travels, and that of an unsaved form does not
   await a.dispatch(
     storeBatch({ local: { draft: { values: { photos: [{ fileName: 'draft.jpg' }] } } } })
   );
-  b.device.time += 1;
-  await b.put(aPiece('ring'));
-  await syncInTurn(b, a, b);
+  const photos = [{ fileName: 'ring.jpg', caption: 'Front' }];
+  await syncInTurn(a, b);
+  await a.put(aPiece('ring', { photos }));
+  passDays(1);
+  await b.put(aPiece('ring', { photos: undefined }));
+  await b.dispatch(StartupActions.tidyUp());
+  await syncInTurn(a, b, a);
   expect([cloudPhotos().length, await b.device.photos.list()]).toEqual([1, ['ring.jpg']]);
 
-  await b.dispatch(ConflictActions.restore([b.conflicts()[0]]));
-  expect(b.find('jewelry', 'ring').photos).toEqual([{ fileName: 'ring.jpg' }]);
+  await b.dispatch(ConflictActions.restore(b.conflicts()));
+  expect(b.find('jewelry', 'ring').photos).toEqual(photos);
 });
 
 describe('a deleted piece’s photo', () => {
