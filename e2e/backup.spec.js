@@ -139,7 +139,7 @@ test('a damaged database is set aside, what can be read opens, and a backup mend
   await damageDatabase(page, 'SQLite format 3');
   await chooseFile(page, () => tap(page, 'Restore backup'), backup);
   await tap(page, 'Restore', 'Erase what was kept', 'Erase');
-  await expect(shown(page, 'Erased')).toBeVisible();
+  await expect(shown(page, /^Erased/)).toBeVisible();
   await page.reload();
   await tap(page, 'Lists', /^Wish/);
   await expect(shown(page, 'Tiara')).toBeVisible();

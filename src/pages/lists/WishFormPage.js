@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { WishActions } from '../../actions';
 import { useFormDraft, useRecord } from '../../hooks';
 import { WISH_ITEM_FIELDS } from '../../records';
+import { tidyLine } from '../../utilities';
 import { FormFields, FormPage, PhotosField } from '../shared';
 
 const LAYOUT = [['name'], ['designer'], ['store', 'price'], ['priority'], ['linkText'], ['notes']];
@@ -17,7 +18,7 @@ export const WishFormPage = () => {
       title={t(wish ? 'wish.edit' : 'wish.new')}
       form={form}
       save={WishActions.save}
-      savedMessage={t('common:saved')}
+      savedMessage={() => t('wish.saved', { name: tidyLine(form.values.name) })}
     >
       <PhotosField form={form} isSingle />
       <FormFields form={form} layout={LAYOUT} />

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { DeletedActions } from '../../actions';
 import { useEditGuard, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
-import { coverOf, deletedAtOf, recordKeyOf, TOMBSTONE_DAYS } from '../../records';
+import { deletedAtOf, recordKeyOf, TOMBSTONE_DAYS } from '../../records';
 import { selectKeysAwaitingAnswer, selectRecentlyDeleted } from '../../selectors';
 import { joinParts, localDayOf } from '../../utilities';
 import {
@@ -16,9 +16,7 @@ import {
   RowList,
   useDialogs,
 } from '../../widgets';
-import { Page } from '../shared';
-
-const ICONS = { jewelry: 'diamond-stone', look: 'hanger', wishItem: 'star-outline' };
+import { Page, pictureOf } from '../shared';
 
 export const RecentlyDeletedPage = () => {
   const { t } = useTranslation('deleted');
@@ -33,13 +31,15 @@ export const RecentlyDeletedPage = () => {
   const erase = guard(async (records, title) => {
     const question = { title, message: t('eraseWarning'), confirmLabel: t('eraseNow') };
     if (!(await confirm({ ...question, isDestructive: true }))) return;
-    await run(DeletedActions.eraseNow(records), { notice: t('erased') });
+    await run(DeletedActions.eraseNow(records), {
+      notice: t('erased', { count: records.length, name: records[0].name }),
+    });
   });
 
   const renderRow = ({ item, index }) => (
     <ItemRow
       index={index}
-      picture={{ name: coverOf(item), icon: ICONS[item.type] }}
+      picture={pictureOf(item)}
       title={item.name}
       subtitle={joinParts(
         t(`on.${item.type}`, { date: formatDate(localDayOf(deletedAtOf(item))) }),
@@ -55,6 +55,7 @@ export const RecentlyDeletedPage = () => {
           />
           <IconAction
             icon="delete-forever-outline"
+            tone="quiet"
             label={t('eraseNamed', { name: item.name })}
             onPress={() => erase([item], t('eraseQuestion', { name: item.name }))}
           />

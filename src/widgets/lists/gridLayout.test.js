@@ -1,19 +1,18 @@
 import { RVGridLayoutManagerImpl } from '@shopify/flash-list/dist/recyclerview/layout-managers/GridLayoutManager';
-
-// FlashList reads this flag, which React Native would set.
-global.__DEV__ = false;
+import { Dimensions } from 'react-native';
 
 test('our patch keeps a grid’s rows apart when new tiles swap their heights', () => {
   const grid = new RVGridLayoutManagerImpl({
-    windowSize: { width: 200, height: 800 },
+    windowSize: Dimensions.get('window'),
     maxColumns: 2,
     horizontal: false,
     getItemType: () => 'row',
     overrideItemLayout: () => {},
   });
+  const width = Dimensions.get('window').width / 2;
   const measure = (...heights) =>
     grid.modifyLayout(
-      heights.map((height, index) => ({ index, dimensions: { width: 100, height } })),
+      heights.map((height, index) => ({ index, dimensions: { width, height } })),
       heights.length
     );
   measure(160, 140, 140, 140);

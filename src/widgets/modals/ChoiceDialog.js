@@ -50,7 +50,7 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
       {...props}
       message={message}
       onDismiss={onDismiss}
-      buttons={<ActionButton title={t('cancel')} onPress={onDismiss} />}
+      buttons={<ActionButton variant="plain" title={t('cancel')} onPress={onDismiss} />}
       pinned={
         (!!create || options.length > FEW_OPTIONS) && (
           <>
