@@ -14,6 +14,8 @@ import { webAddressIn } from './webAddressIn';
 import { WishLink } from './WishLink';
 import { WishMenu } from './WishMenu';
 
+const USUAL_PRIORITY = 2;
+
 export const WishCard = ({ wish }) => {
   const { t } = useTranslation('lists');
   const styles = useStyles();
@@ -33,7 +35,9 @@ export const WishCard = ({ wish }) => {
           title={name}
           subtitle={joinParts(designer, store)}
           figure={amount(wish, 'price')}
-          caption={t(`wish.priority.${wish.priority}`)}
+          caption={
+            wish.priority === USUAL_PRIORITY ? undefined : t(`wish.priority.${wish.priority}`)
+          }
           onPress={() => navigation.navigate(ROUTES.wish, { id })}
         />
         {!!remarks && (

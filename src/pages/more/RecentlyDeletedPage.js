@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { DeletedActions } from '../../actions';
+import { SPACE } from '../../globalStyles';
 import { useEditGuard, useTask } from '../../hooks';
 import { formatDate } from '../../localization';
 import { deletedAtOf, recordKeyOf, TOMBSTONE_DAYS } from '../../records';
@@ -89,7 +91,13 @@ export const RecentlyDeletedPage = () => {
   return (
     <Page title={t('title')} footer={footer}>
       <RowList
-        controls={count > 0 && <AppText tone="quiet">{hint}</AppText>}
+        controls={
+          count > 0 && (
+            <AppText variant="small" tone="quiet" style={styles.hint}>
+              {hint}
+            </AppText>
+          )
+        }
         rows={deleted}
         renderRow={renderRow}
         empty={<EmptyState icon="delete-empty-outline" title={t('empty')} message={hint} />}
@@ -97,3 +105,5 @@ export const RecentlyDeletedPage = () => {
     </Page>
   );
 };
+
+const styles = StyleSheet.create({ hint: { marginVertical: SPACE.small } });
