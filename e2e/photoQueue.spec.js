@@ -85,3 +85,26 @@ test('250 photos named in an imported sheet reach their pieces in at most 5 taps
   ).toBeVisible();
   expect(taps.count).toBeLessThanOrEqual(5);
 });
+
+test('on a slow phone, no quick key or tap is lost', async ({ page }) => {
+  await openApp(page);
+  const ring = await drawRing(page, 20);
+  await addFromPhotos(
+    page,
+    count(12).map(number => asPicture(`IMG_${1000 + number}.jpg`, ring))
+  );
+  await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Emulation.setCPUThrottlingRate', { rate: 6 });
+
+  await page.keyboard.type('Ruby ring\nOpal pin\nJade cuff\n');
+  await control(page, 'Same piece as last').click({ clickCount: 3 });
+  await control(page, 'Skip').click({ clickCount: 5 });
+  await page.keyboard.type('Cameo\n');
+  await expect(shown(page, '7 photos added')).toBeVisible();
+  await expect(page.getByText('You have 4 new pieces. 5 photos stay')).toBeVisible();
+  await tap(page, 'Done');
+  for (const name of [/^Ruby ring/, /^Opal pin/, /^Jade cuff/, /^Cameo/]) {
+    await expect(control(page, name)).toBeVisible();
+  }
+});

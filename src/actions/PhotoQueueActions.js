@@ -1,15 +1,33 @@
 import {
+  addToLastPiece,
   addToPiece,
+  afterEarlierSteps,
   changeQueue,
   confirmMatches,
+  dropPhoto,
+  keepName,
+  photoNamingSlice,
   preparePhoto,
   preparePhotos,
+  releaseUnneededOriginals,
   saveAsPiece,
   takeBack,
-  withPhotoChanged,
+  takeStep,
+  withMatches,
 } from '../photoQueue';
-import { createPhotoMatcher, isWaitingPhoto } from '../records';
-import { selectDraft, selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../selectors';
+import {
+  findPhoto,
+  isWaitingPhoto,
+  photoAfter,
+  queuedPhotoIdOf,
+  withPhotoChanged,
+} from '../records';
+import {
+  selectDraft,
+  selectPhotoQueue,
+  selectShownPhotoQueue,
+  selectWaitingPhotos,
+} from '../selectors';
 import { removeUnusedFiles } from '../store';
 
 /** Not awaited. A photo that fails here fails again when the user reaches it, and says why. */
@@ -17,47 +35,33 @@ const prepareAhead = () => dispatch => {
   dispatch(preparePhotos()).catch(() => {});
 };
 
-const withMatches = (queue, state) => {
-  const isOpen = photo => isWaitingPhoto(photo) && !photo.isMatchSettled;
-  if (!queue.photos.some(isOpen)) return queue;
-  // A piece just named from one photo must not be matched to the next.
-  const madeHere = new Set(queue.photos.map(photo => photo.isNewPiece && photo.pieceId));
-  const matchOf = createPhotoMatcher(selectPieces(state).filter(({ id }) => !madeHere.has(id)));
-  const photos = queue.photos.map(photo => {
-    const matchId = isOpen(photo) ? matchOf(photo.originalName) : photo.matchId;
-    return matchId === photo.matchId ? photo : { ...photo, matchId };
+const { photoChosen } = photoNamingSlice.actions;
+
+/** A picture that is in the queue already is not added again, unless it was dropped. */
+const withPictures = (queue, pictures) => {
+  const photos = new Map(queue.photos.map(photo => [photo.id, photo]));
+  const unreadable = [...queue.unreadable];
+  pictures.forEach(({ fileName, originalName, problem, isReady }) => {
+    const id = queuedPhotoIdOf({ fileName, originalName });
+    if (problem) unreadable.push({ originalName, problem });
+    else if (!photos.has(id)) photos.set(id, { id, fileName, originalName, isReady });
+    else photos.set(id, { ...photos.get(id), isDropped: false });
   });
-  // The same queue is not stored again, so the page need not wait for the disk.
-  return photos.every((photo, at) => photo === queue.photos[at]) ? queue : { ...queue, photos };
+  return { ...queue, photos: [...photos.values()], unreadable };
 };
 
+// It may be deferred, as a camera's shot would otherwise be lost on a full disk.
 const enqueue = pictures =>
-  changeQueue((queue, state) =>
-    withMatches(
-      {
-        ...queue,
-        photos: [
-          ...queue.photos,
-          ...pictures.filter(
-            ({ problem, fileName }, at) =>
-              !problem &&
-              ![...queue.photos, ...pictures.slice(0, at)].some(
-                other => other.fileName === fileName
-              )
-          ),
-        ],
-        unreadable: [...queue.unreadable, ...pictures.filter(picture => picture.problem)],
-      },
-      state
-    )
-  );
+  changeQueue((queue, state) => withMatches(withPictures(queue, pictures), state), {
+    mayDefer: true,
+  });
 
 /** Lets the user pick or take pictures, and queues them. Resolves to their number. */
 const add =
   (source, { signal } = {}) =>
   async (dispatch, getState, { device }) => {
     const pictures = await device.photos.pick(source, { isMultiple: true, signal });
-    if (pictures.length > 0) await dispatch(enqueue(pictures));
+    if (pictures.length > 0) await dispatch(afterEarlierSteps(enqueue(pictures)));
     dispatch(prepareAhead());
     return pictures.length;
   };
@@ -65,49 +69,59 @@ const add =
 /** Matches the photos to pieces again, as a sheet may have been imported since they were picked. */
 const findMatches = () => changeQueue(withMatches);
 
-const changePhoto = (fileName, changes) =>
-  changeQueue(queue => withPhotoChanged(queue, fileName, changes));
+const skip = photoId => takeStep({ photoId, photoChanges: { isSkipped: true }, movesOn: true });
 
-const setCategory = categoryId =>
-  changeQueue(queue => {
-    const shown = queue.shownCategoryIds;
-    const isShown = !categoryId || shown.includes(categoryId);
-    const shownCategoryIds = isShown ? shown : [categoryId, ...shown.slice(0, -1)];
-    return { ...queue, categoryId, shownCategoryIds };
-  });
+const showNext = photoId => (dispatch, getState) =>
+  dispatch(photoChosen(photoAfter(selectShownPhotoQueue(getState()), photoId)?.id));
 
-const setLocation = locationId => changeQueue(queue => ({ ...queue, locationId }));
+const setCategory = (categoryId, photoId) => (dispatch, getState) => {
+  const shown = selectShownPhotoQueue(getState()).shownCategoryIds;
+  const isShown = !categoryId || shown.includes(categoryId);
+  const shownCategoryIds = isShown ? shown : [categoryId, ...shown.slice(0, -1)];
+  return dispatch(
+    takeStep({ queueChanges: { categoryId, categoryPickedFor: photoId, shownCategoryIds } })
+  );
+};
+
+const setLocation = locationId => takeStep({ queueChanges: { locationId } });
 
 const dismissUnreadable = () => changeQueue(queue => ({ ...queue, unreadable: [] }));
 
-/** Resolves to the cropped photo's name, or to `null` if it was left as it was. */
+/** The user can go on while the photo is being prepared. A crop of one that has been filed is dropped. */
 const crop =
-  fileName =>
+  photoId =>
   async (dispatch, getState, { device }) => {
-    const cropped = (await dispatch(preparePhoto(fileName)))
-      ? await device.photos.crop(fileName)
-      : null;
-    if (!cropped) return null;
-    await dispatch(changePhoto(fileName, { fileName: cropped }));
-    await dispatch(removeUnusedFiles([fileName]));
-    return cropped;
+    const { fileName } = findPhoto(selectPhotoQueue(getState()), photoId);
+    const isWaiting = () =>
+      selectShownPhotoQueue(getState()).photos.some(
+        photo => photo.id === photoId && isWaitingPhoto(photo)
+      );
+    await dispatch(preparePhoto(fileName));
+    const cropped = isWaiting() && (await device.photos.crop(fileName));
+    if (!cropped) return;
+    await dispatch(
+      changeQueue(queue =>
+        isWaiting() ? withPhotoChanged(queue, photoId, { fileName: cropped }) : queue
+      )
+    );
+    await dispatch(removeUnusedFiles([fileName, cropped]));
   };
 
 /** Forgets the photos that are dealt with, or `all`, and brings the skipped ones up again. */
 const clear =
   ({ all = false } = {}) =>
-  async (dispatch, getState, { device }) => {
+  async dispatch => {
     let cleared = [];
     const stays = photo => !all && isWaitingPhoto(photo);
-    await dispatch(
-      changeQueue(queue => {
-        if (queue.photos.length === 0) return queue;
-        cleared = queue.photos.filter(photo => !stays(photo)).map(photo => photo.fileName);
-        const photos = queue.photos.filter(stays).map(photo => ({ ...photo, isSkipped: false }));
-        return { ...queue, photos };
-      })
-    );
-    for (const name of cleared) await device.photos.releaseOriginal(name);
+    const withoutCleared = queue => {
+      if (queue.photos.length === 0) return queue;
+      cleared = queue.photos.filter(photo => !stays(photo)).map(photo => photo.fileName);
+      const photos = queue.photos.filter(stays).map(photo => ({ ...photo, isSkipped: false }));
+      return { ...queue, photos };
+    };
+    dispatch(photoChosen());
+    await dispatch(afterEarlierSteps(changeQueue(withoutCleared)));
+    await dispatch(releaseUnneededOriginals(cleared));
     await dispatch(removeUnusedFiles(cleared));
   };
 
@@ -121,7 +135,8 @@ const resume =
     const { fileName } = (!selectDraft(getState()) && (await device.photos.recover())) || {};
     if (fileName) await dispatch(enqueue([{ fileName, originalName: '', isReady: true }]));
     if (selectWaitingPhotos(getState()).length === 0) await dispatch(clear());
-    const { photos } = selectPhotoQueue(getState());
+    const needsOriginal = photo => isWaitingPhoto(photo) || !photo.isReady;
+    const photos = selectPhotoQueue(getState()).photos.filter(needsOriginal);
     await device.photos.clearOriginals(photos.map(photo => photo.fileName));
     dispatch(prepareAhead());
   };
@@ -133,10 +148,13 @@ export const PhotoQueueActions = {
   prepare: preparePhoto,
   saveAsPiece,
   addToPiece,
+  addToLastPiece,
   takeBack,
-  skip: fileName => changePhoto(fileName, { isSkipped: true }),
-  drop: fileName => changePhoto(fileName, { isDropped: true }),
-  keepName: (fileName, typedName) => changePhoto(fileName, { typedName }),
+  skip,
+  drop: dropPhoto,
+  keepName,
+  show: photoChosen,
+  showNext,
   setCategory,
   setLocation,
   dismissUnreadable,

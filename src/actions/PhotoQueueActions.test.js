@@ -1,9 +1,18 @@
+import fs from 'node:fs';
+
 import { phone } from '../../test/setup/phone';
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createDevice } from '../device';
 import { preparePhotos } from '../photoQueue';
 import { photoNamesOf } from '../records';
-import { selectPhotoQueue, selectPieces, selectWaitingPhotos } from '../selectors';
+import {
+  selectCurrentPhoto,
+  selectLastPieceName,
+  selectPhotoQueue,
+  selectPieces,
+  selectWaitingPhotos,
+} from '../selectors';
+import { storeBatch } from '../store';
 import {
   DeletedActions,
   DeviceActions,
@@ -22,7 +31,10 @@ const launch = async () => {
 };
 beforeEach(launch);
 
-const waiting = () => app.select(selectWaitingPhotos).map(photo => photo.fileName);
+const waiting = () => app.select(selectWaitingPhotos).map(photo => photo.id);
+const fileOf = id => id.split('/')[0];
+const shownId = () => app.select(selectCurrentPhoto)?.id;
+const originals = () => phone.files().filter(path => path.startsWith('caches/originals'));
 const pieces = () => app.select(selectPieces);
 const photosOf = id => photoNamesOf(app.find('jewelry', id));
 
@@ -42,9 +54,10 @@ test('photos become pieces with the labels carried over, and nothing else stays'
   expect(await app.dispatch(Queue.saveAsPiece(first, '  '))).toHaveProperty('problems.name');
   const twice = [1, 2].map(() => app.dispatch(Queue.saveAsPiece(first, ' Garnet  brooch')));
   await Promise.all(twice);
-  await app.dispatch(Queue.addToPiece(second, app.select(selectPhotoQueue).lastPieceId));
+  await app.dispatch(Queue.addToLastPiece(second));
   await app.dispatch(Queue.drop(third));
   await app.dispatch(Queue.saveAsPiece(fourth, 'Cameo'));
+  expect(originals()).toEqual([]);
   await app.dispatch(Queue.clear());
 
   const labels = { categoryId: 'built-in-brooches', locationId: safe.id, status: 'owned' };
@@ -52,9 +65,9 @@ test('photos become pieces with the labels carried over, and nothing else stays'
     { name: 'Garnet brooch', ...labels },
     { name: 'Cameo', ...labels },
   ]);
-  expect(pieces().map(photoNamesOf)).toEqual([[first, second], [fourth]]);
+  expect(pieces().map(photoNamesOf)).toEqual([[first, second].map(fileOf), [fileOf(fourth)]]);
   expect(phone.files()).toEqual(
-    [first, second, fourth].map(name => `documents/photos/${name}`).sort()
+    [first, second, fourth].map(id => `documents/photos/${fileOf(id)}`).sort()
   );
 });
 
@@ -63,8 +76,8 @@ test('erasing a piece takes its photo and name from a queue that is still open',
   await app.dispatch(Queue.saveAsPiece(first, 'Cameo'));
   const [{ after }] = await app.dispatch(RecordActions.remove('jewelry', pieces()[0].id));
   await app.dispatch(DeletedActions.eraseNow([after]));
-  expect(app.select(selectPhotoQueue).photos).toMatchObject([{ fileName: second }]);
-  expect(await app.device.photos.list()).toEqual([second]);
+  expect(app.select(selectPhotoQueue).photos).toMatchObject([{ id: second }]);
+  expect(await app.device.photos.list()).toEqual([fileOf(second)]);
 });
 
 test('a queue goes on after a restart, with pictures that were not yet read', async () => {
@@ -88,11 +101,11 @@ test('a queue goes on after a restart, with pictures that were not yet read', as
       { originalName: 'bad.jpg', problem: 'device:notAPicture' },
     ],
   });
-  expect((await app.device.photos.list()).sort()).toEqual(waiting().sort());
+  expect((await app.device.photos.list()).sort()).toEqual(waiting().map(fileOf).sort());
 });
 
 test('giving up on a form’s photos removes those that nothing else uses', async () => {
-  const [queued] = await pick({ subject: 'ruby' });
+  const [queued] = (await pick({ subject: 'ruby' })).map(fileOf);
   phone.nextPhotos([{ subject: 'ruby' }, {}, {}, {}]);
   const controller = new AbortController();
   const taking = app.dispatch(
@@ -117,11 +130,118 @@ test('no more than two pictures are decoded at once', async () => {
   expect(most).toBe(2);
 });
 
-test('a full disk loses neither the photo nor its place in the queue', async () => {
-  const [name] = await pick({});
+test('quick steps move on at once, and a failed one comes back last, with its name', async () => {
+  const [ruby, opal, back, skipped, jade] = await pick({}, {}, {}, {}, {});
   phone.failNextWrite('database');
-  await expect(app.dispatch(Queue.saveAsPiece(name, 'Ring'))).rejects.toThrow();
-  expect([pieces(), waiting()]).toEqual([[], [name]]);
+  const steps = [
+    id => Queue.saveAsPiece(id, 'Ruby ring'),
+    id => Queue.saveAsPiece(id, 'Opal pin'),
+    Queue.addToLastPiece,
+    Queue.skip,
+  ].map(actionFor => app.dispatch(actionFor(shownId())));
+  expect([shownId(), pieces(), app.select(selectLastPieceName)]).toEqual([jade, [], 'Opal pin']);
+
+  await expect(steps[0]).rejects.toThrow();
+  await Promise.all(steps.slice(1));
+  expect([shownId(), waiting()]).toEqual([jade, [ruby, skipped, jade]]);
+  expect(pieces().map(photoNamesOf)).toEqual([[opal, back].map(fileOf)]);
+  await app.dispatch(Queue.saveAsPiece(jade, 'Jade cuff'));
+  expect(app.select(selectCurrentPhoto)).toMatchObject({ id: ruby, typedName: 'Ruby ring' });
+});
+
+test('a picture that cannot be stored on a full disk stays in the queue', async () => {
+  phone.failNextWrite('picture');
+  await expect(pick({})).rejects.toThrow('cannotWrite');
+  expect([waiting().length, originals().length]).toEqual([1, 1]);
+  await app.dispatch(Queue.saveAsPiece(shownId(), 'Ring'));
+  expect(await app.device.photos.list()).toEqual(photoNamesOf(pieces()[0]));
+});
+
+test('a name proposes its category, unless one is picked for that photo', async () => {
+  const ids = await pick({}, {}, {}, {});
+  await app.dispatch(Queue.setCategory('built-in-necklaces', ids[0]));
+  for (const name of ['Pearl ring', 'Tennis bracelet', 'Cameo']) {
+    await app.dispatch(Queue.saveAsPiece(shownId(), name));
+  }
+  await app.dispatch(Queue.setCategory(undefined, ids[3]));
+  await app.dispatch(Queue.saveAsPiece(ids[3], 'Key ring'));
+  expect(pieces().map(piece => piece.categoryId?.replace('built-in-', ''))).toEqual([
+    'necklaces',
+    'bracelets',
+    'necklaces',
+    undefined,
+  ]);
+});
+
+test('after an Undo, the last piece is the one before', async () => {
+  const ids = await pick({}, {}, {});
+  for (const name of ['Ruby', 'Mistake', 'Opal']) {
+    await app.dispatch(Queue.saveAsPiece(shownId(), name));
+  }
+  await app.dispatch(Queue.takeBack(ids[1]));
+  await app.dispatch(Queue.addToLastPiece(ids[1]));
+  expect(pieces().map(piece => [piece.name, piece.photos.length])).toEqual([
+    ['Ruby', 2],
+    ['Opal', 1],
+  ]);
+});
+
+test('a file is added once, may serve two rows, and keeps its place in the cell', async () => {
+  await app.put(
+    aPiece('left', { sheetPhotoName: 'pair.jpg; b.jpg' }),
+    aPiece('right', { sheetPhotoName: 'b 2.jpg; pair.jpg' })
+  );
+  const pair = { name: 'pair.jpg', subject: 'pair' };
+  await pick('b.jpg', pair, 'b 2.jpg', { ...pair, name: 'pair (1).jpg' });
+  const ids = await pick(pair);
+  const [first, both, second] = ids.map(fileOf);
+  expect(await app.dispatch(Queue.confirmMatches(() => true))).toBe(3);
+  expect([photosOf('left'), photosOf('right'), originals()]).toEqual([
+    [both, first],
+    [second, both],
+    [],
+  ]);
+  await app.dispatch(Queue.takeBack(ids[1]));
+  expect([photosOf('left'), photosOf('right')]).toEqual([[first], [second]]);
+});
+
+test('Undo and dropping leave a picture with the piece that had it before', async () => {
+  await app.dispatch(Queue.saveAsPiece((await pick({ subject: 'ruby' }))[0], 'Ruby'));
+  await app.dispatch(Queue.clear());
+  const [id] = await pick({ subject: 'ruby' });
+  for (const actionFor of [Queue.addToLastPiece, Queue.takeBack, Queue.drop]) {
+    await app.dispatch(actionFor(id));
+  }
+  await app.dispatch(Queue.clear());
+  expect(pieces()[0].photos).toEqual([{ id: fileOf(id), fileName: fileOf(id) }]);
+  expect(phone.files()).toEqual([`documents/photos/${fileOf(id)}`]);
+});
+
+test('a queue that release 2.0.0 stored opens whole', async () => {
+  await app.put(aPiece('cuff', { photos: [{ id: 'row', fileName: 'filed.jpg' }] }));
+  for (const name of ['filed.jpg', 'named.jpg', 'matched.jpg']) {
+    await app.device.photos.writeBytes(name, phone.picture(20, 20));
+  }
+  fs.mkdirSync(`${phone.folders.caches}/originals`);
+  fs.writeFileSync(`${phone.folders.caches}/originals/unread.jpg`, phone.picture(30, 30));
+  const photos = [
+    { fileName: 'filed.jpg', originalName: '', isReady: true, pieceId: 'cuff' },
+    { fileName: 'named.jpg', originalName: '', isReady: true, typedName: 'Half a na' },
+    { fileName: 'matched.jpg', originalName: 'cuff.jpg', isReady: true, matchId: 'cuff' },
+    { fileName: 'unread.jpg', originalName: 'x.jpg', isSkipped: true },
+  ];
+  const labels = { shownCategoryIds: ['built-in-rings'], categoryId: 'built-in-rings' };
+  const photoQueue = { photos, unreadable: [], lastPieceId: 'cuff', ...labels };
+  await app.dispatch(storeBatch({ local: { photoQueue } }));
+
+  await launch();
+  await app.dispatch(Queue.findMatches());
+  expect(await app.dispatch(Queue.confirmMatches(() => true))).toBe(1);
+  expect(app.select(selectCurrentPhoto).typedName).toBe('Half a na');
+  await app.dispatch(Queue.addToLastPiece('unread.jpg'));
+  await app.dispatch(Queue.takeBack('filed.jpg'));
+  expect(photosOf('cuff')).toEqual(['matched.jpg', 'unread.jpg']);
+  expect(await app.device.photos.list()).toHaveLength(4);
 });
 
 test('matches are confirmed together, but for one refused and one whose piece has gone', async () => {
@@ -136,11 +256,15 @@ test('matches are confirmed together, but for one refused and one whose piece ha
   await app.dispatch(Queue.findMatches());
   await app.put(aPiece('cuff', { deleted: true }));
 
-  expect(await app.dispatch(Queue.confirmMatches(new Set([wrong])))).toBe(2);
-  expect([photosOf('ruby'), photosOf('pin'), photosOf('cuff')]).toEqual([[front, back], [], []]);
+  expect(await app.dispatch(Queue.confirmMatches(photo => photo.id !== wrong))).toBe(2);
+  expect([photosOf('ruby'), photosOf('pin'), photosOf('cuff')]).toEqual([
+    [front, back].map(fileOf),
+    [],
+    [],
+  ]);
   await app.dispatch(Queue.findMatches());
   expect(waiting()).toEqual([wrong, late, other]);
-  expect(app.select(selectWaitingPhotos).filter(photo => photo.matchId)).toEqual([]);
+  expect(app.select(selectWaitingPhotos).filter(photo => photo.matches)).toEqual([]);
 });
 
 test('each step can be taken back, and a piece that she had is never deleted', async () => {
@@ -160,8 +284,9 @@ test('each step can be taken back, and a piece that she had is never deleted', a
 test('a crop replaces the queued photo, and a reset leaves no picture', async () => {
   await pick({});
   phone.nextCrop({ width: 1200, height: 1200 });
-  const cropped = await app.dispatch(Queue.crop(waiting()[0]));
-  expect([waiting(), await app.device.photos.list()]).toEqual([[cropped], [cropped]]);
+  await app.dispatch(Queue.crop(waiting()[0]));
+  const [{ fileName: cropped }] = app.select(selectWaitingPhotos);
+  expect(await app.device.photos.list()).toEqual([cropped]);
   const size = phone.sizeOfPicture(await app.device.photos.readBytes(cropped));
   expect(size).toEqual({ width: 1200, height: 1200 });
 

@@ -1,108 +1,158 @@
-import { asDeleted, isWaitingPhoto, NAME_FIELD, readField, withPhotoRows } from '../records';
-import { selectLabels, selectPhotoQueue, selectRecord, selectWaitingPhotos } from '../selectors';
-import { groupInto, UserError } from '../utilities';
-import { changeQueue, findPhoto, withPhotoChanged } from './changeQueue';
-import { preparePhoto, preparePhotos } from './preparePhotos';
+import {
+  asDeleted,
+  categoryOfNewPiece,
+  findPhoto,
+  isWaitingPhoto,
+  NAME_FIELD,
+  photoNamesOf,
+  readField,
+  withPhotoRows,
+  withStepTaken,
+} from '../records';
+import {
+  selectLabels,
+  selectPhotoQueue,
+  selectQueuedPieceName,
+  selectRecord,
+  selectShownPhotoQueue,
+} from '../selectors';
+import { UserError } from '../utilities';
+import {
+  changeQueue,
+  keepName,
+  releaseUnneededOriginals,
+  storeStep,
+  takeStep,
+} from './changeQueue';
+import { preparePhoto } from './preparePhotos';
 
-const livePiece = (state, id) => {
+export const livePiece = (state, id) => {
   const piece = selectRecord(state, 'jewelry', id);
   return piece && !piece.deleted ? piece : undefined;
 };
 
-const withPhotos = (piece, fileNames) => ({
+export const withPhotos = (piece, fileNames) => ({
   ...piece,
   photos: withPhotoRows(piece.photos, fileNames),
 });
 
-/**
- * Gives a waiting photo to the piece that `pieceIn(state)` returns, and resolves to the changes. A
- * second call does nothing.
- */
-const filePhoto = (fileName, outcome, pieceIn) => async dispatch => {
-  if (!(await dispatch(preparePhoto(fileName)))) return [];
-  const markFiled = queue =>
-    queue.photos.some(photo => photo.fileName === fileName && isWaitingPhoto(photo))
-      ? { ...withPhotoChanged(queue, fileName, outcome), lastPieceId: outcome.pieceId }
-      : queue;
-  return dispatch(changeQueue(markFiled, state => [withPhotos(pieceIn(state), [fileName])]));
+/** The ids of those pieces that do not have this file yet. Undo takes it from them alone. */
+export const idsLacking = (pieces, fileName) =>
+  pieces.filter(piece => !photoNamesOf(piece).includes(fileName)).map(({ id }) => id);
+
+const storeFiling = (step, pieceIn) => async (dispatch, getState) => {
+  const photo = findPhoto(selectPhotoQueue(getState()), step.photoId);
+  if (!photo || !(await dispatch(preparePhoto(photo.fileName)))) return [];
+  const markFiled = (queue, state) => {
+    const addedToIds = idsLacking([pieceIn(state)], photo.fileName);
+    return withStepTaken(queue, { ...step, photoChanges: { ...step.photoChanges, addedToIds } });
+  };
+  const editPieces = state => [withPhotos(pieceIn(state), [photo.fileName])];
+  const changes = await dispatch(changeQueue(markFiled, { editPieces }));
+  await dispatch(releaseUnneededOriginals([photo.fileName]));
+  return changes;
 };
 
 /**
- * Makes a piece of a photo, in the queue's category and location. May resolve to `{ problems }`.
+ * Gives a waiting photo to the piece that `pieceIn(state)` returns, and moves on at once. Resolves
+ * to the changes when they are stored. A second call does nothing.
  */
+const filePhoto = (photoId, outcome, pieceIn) => (dispatch, getState) => {
+  const queue = selectShownPhotoQueue(getState());
+  const photo = findPhoto(queue, photoId);
+  if (!photo || !isWaitingPhoto(photo)) return [];
+  const step = {
+    photoId,
+    photoChanges: { ...outcome, previousPieceId: queue.lastPieceId },
+    queueChanges: { lastPieceId: outcome.pieceId },
+  };
+  const keepTypedName = async () =>
+    outcome.typedName && dispatch(keepName(photoId, outcome.typedName)).catch(() => {});
+  // Preparing takes a while, and the app may be ended meanwhile.
+  if (!photo.isReady) keepTypedName();
+  const store = () =>
+    dispatch(storeFiling(step, pieceIn)).catch(async error => {
+      await keepTypedName();
+      throw error;
+    });
+  return dispatch(takeStep({ ...step, movesOn: true }, store));
+};
+
+/** Makes a piece of a photo, with the labels that are shown now. May give `{ problems }`. */
 export const saveAsPiece =
-  (fileName, typedName) =>
+  (photoId, typedName) =>
   (dispatch, getState, { device }) => {
     const read = readField(NAME_FIELD, typedName);
     if (read.problem) return { problems: { name: read } };
-    const id = device.randomId();
-    const newPiece = state => {
-      const { categoryId, locationId } = selectPhotoQueue(state);
-      const { category, location } = selectLabels(state);
-      return {
-        type: 'jewelry',
-        id,
-        deleted: false,
-        status: 'owned',
-        name: read.value,
-        categoryId: category.byId.get(categoryId)?.id,
-        locationId: location.byId.get(locationId)?.id,
-      };
+    const queue = selectShownPhotoQueue(getState());
+    const { category, location } = selectLabels(getState());
+    const piece = {
+      type: 'jewelry',
+      id: device.randomId(),
+      deleted: false,
+      status: 'owned',
+      name: read.value,
+      categoryId: categoryOfNewPiece(queue, photoId, typedName, category),
+      locationId: location.byId.get(queue.locationId)?.id,
     };
-    return dispatch(filePhoto(fileName, { pieceId: id, isNewPiece: true, typedName }, newPiece));
+    return dispatch(
+      filePhoto(photoId, { pieceId: piece.id, isNewPiece: true, typedName }, () => piece)
+    );
   };
 
-export const addToPiece = (fileName, pieceId) =>
-  filePhoto(fileName, { pieceId }, state => {
+export const addToPiece = (photoId, pieceId) =>
+  filePhoto(photoId, { pieceId }, state => {
     if (!livePiece(state, pieceId)) throw new UserError('photoQueue:pieceGone');
     return livePiece(state, pieceId);
   });
 
-/**
- * Gives each matched photo to its piece, but for those in `refused`, which wait to be named.
- * Resolves to how many it gave.
- */
-export const confirmMatches = (refused, task) => async (dispatch, getState) => {
-  const isWanted = photo => photo.matchId && !refused.has(photo.fileName);
-  await dispatch(preparePhotos({ ...task, isWanted }));
-  if (task?.signal.aborted) return 0;
+export const addToLastPiece = photoId => (dispatch, getState) =>
+  dispatch(addToPiece(photoId, selectShownPhotoQueue(getState()).lastPieceId));
 
-  const given = selectWaitingPhotos(getState()).filter(
-    photo => isWanted(photo) && livePiece(getState(), photo.matchId)
-  );
-  const givenNames = new Set(given.map(photo => photo.fileName));
-  const withMatchDecided = ({ matchId, ...photo }) => ({
-    ...photo,
-    ...(givenNames.has(photo.fileName) && { pieceId: matchId }),
-    ...(matchId && { isMatchSettled: true }),
-  });
-  // "Ruby ring" is the cover, and "Ruby ring 2" follows it.
-  const shortestFirst = given.slice().sort((a, b) => a.originalName.length - b.originalName.length);
-  const editPieces = state =>
-    [...groupInto(shortestFirst, photo => photo.matchId)].map(([id, photos]) =>
-      withPhotos(
-        selectRecord(state, 'jewelry', id),
-        photos.map(photo => photo.fileName)
-      )
-    );
-  await dispatch(
-    changeQueue(queue => ({ ...queue, photos: queue.photos.map(withMatchDecided) }), editPieces)
-  );
-  return given.length;
+/** The photo is prepared all the same, so that the drop can be undone without its original. */
+export const dropPhoto = photoId => async (dispatch, getState) => {
+  const { fileName } = findPhoto(selectPhotoQueue(getState()), photoId);
+  const step = { photoId, photoChanges: { isDropped: true } };
+  await dispatch(takeStep({ ...step, movesOn: true }, storeStep(step)));
+  if (await dispatch(preparePhoto(fileName)).catch(() => false)) {
+    await dispatch(releaseUnneededOriginals([fileName]));
+  }
 };
 
-/** Makes a filed or dropped photo wait again. A piece that was made of it alone is deleted. */
-export const takeBack = fileName => (dispatch, getState) => {
-  const { pieceId, isNewPiece } = findPhoto(selectPhotoQueue(getState()), fileName);
-  const editPiece = state => {
-    const piece = livePiece(state, pieceId);
-    if (!piece) return [];
-    const others = piece.photos?.filter(photo => photo.fileName !== fileName) ?? [];
-    if (others.length > 0) return [{ ...piece, photos: others }];
-    return [isNewPiece ? asDeleted(piece) : { ...piece, photos: undefined }];
-  };
-  const waiting = { pieceId: undefined, isNewPiece: false, isDropped: false, isSkipped: false };
-  return dispatch(
-    changeQueue(queue => withPhotoChanged(queue, fileName, waiting), pieceId && editPiece)
+/** The piece that was the last one when this photo was filed, or else the nearest before it. */
+const pieceIdBefore = (state, photo) => {
+  const { photos } = selectShownPhotoQueue(state);
+  const earlierIds = photos.slice(0, photos.indexOf(photo)).map(({ pieceId }) => pieceId);
+  return [photo.previousPieceId, ...earlierIds.reverse()].find(
+    id => id && selectQueuedPieceName(state, id)
   );
+};
+
+const piecesWithout = (state, { fileName, pieceId, isNewPiece, addedToIds = [pieceId] }) =>
+  addedToIds.flatMap(id => {
+    const piece = id && livePiece(state, id);
+    if (!piece) return [];
+    const others = piece.photos?.filter(row => row.fileName !== fileName) ?? [];
+    if (others.length > 0) return { ...piece, photos: others };
+    return isNewPiece ? asDeleted(piece) : { ...piece, photos: undefined };
+  });
+
+/** Makes a filed or dropped photo wait again. A piece that was made of it alone is deleted. */
+export const takeBack = photoId => (dispatch, getState) => {
+  const photo = findPhoto(selectShownPhotoQueue(getState()), photoId);
+  const step = {
+    photoId,
+    photoChanges: {
+      pieceId: undefined,
+      addedToIds: undefined,
+      isNewPiece: false,
+      isDropped: false,
+      isSkipped: false,
+    },
+    queueChanges: photo.pieceId && { lastPieceId: pieceIdBefore(getState(), photo) },
+  };
+  const editPieces = state =>
+    piecesWithout(state, findPhoto(selectPhotoQueue(state), photoId) ?? {});
+  const store = photo.pieceId && changeQueue(queue => withStepTaken(queue, step), { editPieces });
+  return dispatch(takeStep(step, store));
 };

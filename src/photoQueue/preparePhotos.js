@@ -1,7 +1,7 @@
 import { selectPhotoQueue, selectWaitingPhotos } from '../selectors';
 import { removeUnusedFiles } from '../store';
 import { memoizeByObject } from '../utilities';
-import { changeQueue, findPhoto, withPhotoChanged } from './changeQueue';
+import { changeQueue, releaseUnneededOriginals } from './changeQueue';
 
 // A decoded photo of 12 megapixels takes 48 MB.
 const AT_ONCE = 2;
@@ -9,28 +9,40 @@ const UNREADABLE = ['device:notAPicture', 'device:originalGone', 'device:picture
 
 const jobsOf = memoizeByObject(() => new Map());
 
-const withoutUnreadable = (queue, fileName, problem) => {
-  const photo = findPhoto(queue, fileName);
-  if (!photo) return queue;
-  return {
-    ...queue,
-    photos: queue.photos.filter(other => other !== photo),
-    unreadable: [...queue.unreadable, { originalName: photo.originalName, problem }],
-  };
-};
+const photosOfFile = (queue, fileName) => queue.photos.filter(photo => photo.fileName === fileName);
+
+const withFileReady = (queue, fileName) => ({
+  ...queue,
+  photos: queue.photos.map(one => (one.fileName === fileName ? { ...one, isReady: true } : one)),
+});
+
+const withoutUnreadable = (queue, fileName, problem) => ({
+  ...queue,
+  photos: queue.photos.filter(photo => photo.fileName !== fileName),
+  unreadable: queue.unreadable.concat(
+    photosOfFile(queue, fileName).map(({ originalName, typedName }) => ({
+      originalName,
+      typedName,
+      problem,
+    }))
+  ),
+});
 
 const storeOrSkip =
   fileName =>
   async (dispatch, getState, { device }) => {
+    const isQueued = queue => photosOfFile(queue, fileName).length > 0;
+    const change = edit => dispatch(changeQueue(queue => (isQueued(queue) ? edit(queue) : queue)));
     try {
       await device.photos.storeOriginal(fileName);
-      await dispatch(changeQueue(queue => withPhotoChanged(queue, fileName, { isReady: true })));
+      await change(queue => withFileReady(queue, fileName));
     } catch (error) {
       // A full disk is no fault of the picture, which stays in the queue.
       if (!UNREADABLE.includes(error.key)) throw error;
-      await dispatch(changeQueue(queue => withoutUnreadable(queue, fileName, error.key)));
+      await change(queue => withoutUnreadable(queue, fileName, error.key));
     }
-    if (!findPhoto(selectPhotoQueue(getState()), fileName)) {
+    if (!isQueued(selectPhotoQueue(getState()))) {
+      await dispatch(releaseUnneededOriginals([fileName]));
       await dispatch(removeUnusedFiles([fileName]));
     }
   };
@@ -39,16 +51,16 @@ const storeOrSkip =
 export const preparePhoto =
   fileName =>
   async (dispatch, getState, { database }) => {
-    const photoNow = () => findPhoto(selectPhotoQueue(getState()), fileName);
+    const photosNow = () => photosOfFile(selectPhotoQueue(getState()), fileName);
     const jobs = jobsOf(database);
-    if (photoNow() && !photoNow().isReady && !jobs.has(fileName)) {
+    if (photosNow().some(photo => !photo.isReady) && !jobs.has(fileName)) {
       jobs.set(
         fileName,
         dispatch(storeOrSkip(fileName)).finally(() => jobs.delete(fileName))
       );
     }
     await jobs.get(fileName);
-    return Boolean(photoNow());
+    return photosNow().length > 0;
   };
 
 /** Prepares the waiting photos that `isWanted`, in order. Calls that overlap share their work. */

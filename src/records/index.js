@@ -34,6 +34,7 @@ export * from './types/lookConflicts';
 export * from './types/lookDay';
 export * from './types/papers';
 export * from './types/people';
+export * from './types/photoMatches';
 export * from './types/photoQueue';
 export * from './types/photos';
 export * from './types/proposedCategory';

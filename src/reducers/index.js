@@ -3,6 +3,7 @@ import { EntitlementReducer } from './EntitlementReducer';
 import { FirstPageReducer } from './FirstPageReducer';
 import { LocalReducer } from './LocalReducer';
 import { LockReducer } from './LockReducer';
+import { PhotoNamingReducer } from './PhotoNamingReducer';
 import { RecordsReducer } from './RecordsReducer';
 import { SyncStatusReducer } from './SyncStatusReducer';
 import { TodayReducer } from './TodayReducer';
@@ -16,4 +17,5 @@ export const reducers = {
   entitlement: EntitlementReducer,
   lock: LockReducer,
   sync: SyncStatusReducer,
+  photoNaming: PhotoNamingReducer,
 };

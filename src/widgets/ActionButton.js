@@ -12,7 +12,7 @@ import { usePress } from './usePress';
 const MODES = { outlined: 'outlined', filled: 'contained', destructive: 'contained' };
 
 const FramedButton = memoWithHandlers(
-  ({ title, label, icon, variant, isDisabled, onPress, style, ...props }) => {
+  ({ title, label, icon, variant, isDisabled, isRepeatable, onPress, style, ...props }) => {
     const styles = useStyles();
     const press = usePress();
     // Paper cuts its own label to one line, so ours goes in the icon's slot, where large text can wrap.
@@ -31,7 +31,7 @@ const FramedButton = memoWithHandlers(
         icon={renderFace}
         accessibilityLabel={label}
         disabled={isDisabled}
-        onPress={press(onPress)}
+        onPress={press(onPress, isRepeatable)}
         style={[styles.button, !isDisabled && styles[variant], style]}
         contentStyle={styles.content}
         labelStyle={styles.unusedLabel}
@@ -74,6 +74,7 @@ ActionButton.propTypes = {
   icon: PropTypes.string,
   variant: PropTypes.oneOf([...Object.keys(MODES), 'plain']),
   isDisabled: PropTypes.bool,
+  isRepeatable: PropTypes.bool,
   isFlush: PropTypes.bool,
   onPress: PropTypes.func.isRequired,
   style: PropTypes.any,

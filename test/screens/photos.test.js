@@ -1,5 +1,5 @@
 /** @alsoOnAndroid */
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
@@ -18,7 +18,7 @@ test('the camera opens again after each piece, and the queue waits for her', asy
   await fill({ Name: 'Ruby ring' });
   await tap('Rings', 'Save and next');
   await text('Photo 2 of 2');
-  await tap('A piece I have…', /^Old cuff/);
+  await tap('Add to an existing piece', /^Old cuff/);
   await text('Photo 3 of 3');
   await tap('Skip');
   await text('You have 1 new piece. 1 photo stays in the queue for later.');
@@ -29,6 +29,34 @@ test('the camera opens again after each piece, and the queue waits for her', asy
   await text('Added to Old cuff');
   await tap('Close');
   expect(storedPhotos()).toHaveLength(3);
+});
+
+test('names typed faster than the phone empties the field each reach their own photo', async () => {
+  await openApp();
+  phone.nextPhotos([{}, {}, {}]);
+  await tap('Add from photos', 'Choose from library');
+  await text('Photo 1 of 3');
+  const field = screen.getByLabelText('Name');
+  let held = '';
+  await act(async () => {
+    [...'Ruby ring\nOpal pin\nJade cuff\n'].forEach(key => {
+      if (key === '\n') fireEvent(field, 'submitEditing');
+      else fireEvent.changeText(field, (held += key));
+    });
+  });
+  await text('You have 3 new pieces.');
+  await tap('Photo 2, added');
+  await text('Added to Opal pin');
+  await tap('Photo 3, added');
+  await text('Added to Jade cuff');
+});
+
+test('the warning about an unreadable picture stays when the others are saved', async () => {
+  await openApp({ records: [aPiece('cuff', { name: 'Old cuff' })] });
+  phone.nextPhotos([{}, { isBroken: true, name: 'scan.jpg' }]);
+  await tap(/^Old cuff/, 'Add photo', 'Choose from library');
+  await control('Open photo');
+  await text('These could not be read, and were left out: scan.jpg');
 });
 
 test('a form takes several photos, gives up on a slow one, and gets one back after a restart', async () => {

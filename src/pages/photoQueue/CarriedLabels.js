@@ -1,28 +1,31 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { PhotoQueueActions } from '../../actions';
-import { SPACE } from '../../globalStyles';
 import { useTask } from '../../hooks';
 import { selectLabels } from '../../selectors';
-import { AppText, Chip, ChipRow, Glyph, Touchable } from '../../widgets';
+import { Chip, ChipRow } from '../../widgets';
 import { useLabelChooser } from '../shared';
 
-/** The category and location, which stay as they are from one piece to the next. */
-export const CarriedLabels = ({ queue, lastPiece }) => {
+/** The new piece's category and location. What the user picks stays for the next piece. */
+export const CarriedLabels = memo(({ photoId, categoryId, shownCategoryIds, locationId }) => {
   const { t } = useTranslation('photoQueue');
   const { category, location } = useSelector(selectLabels);
   const chooseLabel = useLabelChooser();
   const { run } = useTask();
-  const place = location.byId.get(queue.locationId);
-  const shown = queue.shownCategoryIds.filter(id => category.byId.has(id));
+  const place = location.byId.get(locationId);
+  const usual = shownCategoryIds.filter(id => category.byId.has(id));
+  // A category that the name proposes takes the last place, so that the other chips stay put.
+  const shown =
+    !categoryId || usual.includes(categoryId) ? usual : [...usual.slice(0, -1), categoryId];
 
-  const set = action => run(action, { mayOverlap: true });
-  const choose = async (type, currentId, actionFor) => {
+  const setCategory = id => run(PhotoQueueActions.setCategory(id, photoId), { mayOverlap: true });
+  const setLocation = id => run(PhotoQueueActions.setLocation(id), { mayOverlap: true });
+  const choose = async (type, currentId, set) => {
     const answer = await chooseLabel(type, currentId);
-    if (answer) set(actionFor(answer.id));
+    if (answer) set(answer.id);
   };
 
   return (
@@ -33,45 +36,31 @@ export const CarriedLabels = ({ queue, lastPiece }) => {
             key={id}
             role="checkbox"
             title={category.byId.get(id).name}
-            isActive={id === queue.categoryId}
-            onPress={() =>
-              set(PhotoQueueActions.setCategory(id === queue.categoryId ? undefined : id))
-            }
+            isActive={id === categoryId}
+            onPress={() => setCategory(id === categoryId ? undefined : id)}
           />
         ))}
         <Chip
-          title={t('moreCategories')}
-          onPress={() => choose('category', queue.categoryId, PhotoQueueActions.setCategory)}
+          title={t('otherCategory')}
+          onPress={() => choose('category', categoryId, setCategory)}
         />
       </ChipRow>
-      <Touchable
-        label={place && `${t('common:labels.location.one')}: ${place.name}`}
-        onPress={() => choose('location', queue.locationId, PhotoQueueActions.setLocation)}
-        style={styles.location}
-      >
-        <Glyph name="map-marker-outline" tone="accent" />
-        <AppText tone={place ? 'text' : 'quiet'} style={styles.name}>
-          {place?.name ?? t('chooseLocation')}
-        </AppText>
-        {!!place && place.id === lastPiece?.locationId && (
-          <AppText variant="small" tone="quiet">
-            {t('asLast')}
-          </AppText>
-        )}
-      </Touchable>
+      <ChipRow>
+        <Chip
+          hasMenu
+          title={place?.name ?? t('common:labels.location.one')}
+          label={place ? `${t('common:labels.location.one')}: ${place.name}` : t('chooseLocation')}
+          isActive={!!place}
+          onPress={() => choose('location', locationId, setLocation)}
+        />
+      </ChipRow>
     </>
   );
-};
-
-CarriedLabels.propTypes = { queue: PropTypes.object.isRequired, lastPiece: PropTypes.object };
-
-const styles = StyleSheet.create({
-  location: {
-    minHeight: 44,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACE.medium,
-  },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
 });
+
+CarriedLabels.propTypes = {
+  photoId: PropTypes.string.isRequired,
+  categoryId: PropTypes.string,
+  shownCategoryIds: PropTypes.array.isRequired,
+  locationId: PropTypes.string,
+};

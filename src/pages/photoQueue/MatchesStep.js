@@ -8,40 +8,51 @@ import { ActionButton, AppText, ItemRow, RowList } from '../../widgets';
 import { TaskProgress } from '../shared';
 import { QueueFrame } from './QueueFrame';
 
-const MatchRow = ({ photo, ...props }) => {
+const keyOf = (photo, match) => `${match.pieceId}/${photo.id}`;
+
+const MatchRow = ({ photo, match, ...props }) => {
   const { t } = useTranslation('photoQueue');
-  const piece = useRecord('jewelry', photo.matchId);
+  const piece = useRecord('jewelry', match.pieceId);
   return (
     <ItemRow
       picture={{ name: photo.isReady ? photo.fileName : undefined, icon: 'timer-sand' }}
       title={piece?.name ?? ''}
-      subtitle={[photo.originalName, piece?.photos?.length > 0 && t('matches.hasPhoto')]}
+      subtitle={[
+        photo.originalName,
+        match.isDoubtful
+          ? t('matches.doubtful')
+          : piece?.photos?.length > 0 && t('matches.hasPhoto'),
+      ]}
       {...props}
     />
   );
 };
 
-MatchRow.propTypes = { photo: PropTypes.object.isRequired };
+MatchRow.propTypes = { photo: PropTypes.object.isRequired, match: PropTypes.object.isRequired };
 
-/** The photos whose file names match a piece, to be confirmed together. */
-export const MatchesStep = ({ matches, otherCount }) => {
+/** The photos whose file names match a piece, to be confirmed together. A doubtful match starts unticked. */
+export const MatchesStep = ({ photos, otherCount }) => {
   const { t } = useTranslation('photoQueue');
   const task = useTask();
-  const [refused, setRefused] = useState(new Set());
-  const count = matches.filter(photo => !refused.has(photo.fileName)).length;
+  const [toggled, setToggled] = useState(new Set());
+  const isTicked = (photo, match) => match.isDoubtful === toggled.has(keyOf(photo, match));
+  const rows = photos.flatMap(photo =>
+    photo.matches.map(match => ({ id: keyOf(photo, match), photo, match }))
+  );
+  const count = photos.filter(photo => photo.matches.some(match => isTicked(photo, match))).length;
 
-  const toggle = fileName =>
-    setRefused(current => {
+  const toggle = key =>
+    setToggled(current => {
       const next = new Set(current);
-      if (!next.delete(fileName)) next.add(fileName);
+      if (!next.delete(key)) next.add(key);
       return next;
     });
   const onConfirm = () =>
-    task.runWithProgress(options => PhotoQueueActions.confirmMatches(refused, options));
+    task.runWithProgress(options => PhotoQueueActions.confirmMatches(isTicked, options));
 
   return (
     <QueueFrame
-      title={t('matches.title', { count: matches.length })}
+      title={t('matches.title', { count: photos.length })}
       footer={
         task.isBusy ? (
           <TaskProgress label={t('matches.storing')} task={task} />
@@ -60,12 +71,13 @@ export const MatchesStep = ({ matches, otherCount }) => {
             {t('matches.hint')} {otherCount > 0 && t('matches.others', { count: otherCount })}
           </AppText>
         }
-        rows={matches.map(photo => ({ id: photo.fileName, photo }))}
+        rows={rows}
         renderRow={({ item, index }) => (
           <MatchRow
             photo={item.photo}
+            match={item.match}
             index={index}
-            isChecked={!refused.has(item.id)}
+            isChecked={isTicked(item.photo, item.match)}
             isDisabled={task.isBusy}
             onPress={() => toggle(item.id)}
           />
@@ -76,6 +88,6 @@ export const MatchesStep = ({ matches, otherCount }) => {
 };
 
 MatchesStep.propTypes = {
-  matches: PropTypes.array.isRequired,
+  photos: PropTypes.array.isRequired,
   otherCount: PropTypes.number.isRequired,
 };

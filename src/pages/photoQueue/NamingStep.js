@@ -3,20 +3,23 @@ import PropTypes from 'prop-types';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector, useStore } from 'react-redux';
 
 import { PhotoQueueActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
-import { useRecord, useTask } from '../../hooks';
-import { labelOf } from '../../localization';
-import { isWaitingPhoto, NAME_FIELD, nameFromFile } from '../../records';
-import { ActionButton, AppText, ButtonRow, Chip, ChipRow, TextField } from '../../widgets';
+import { useFeedback, useTask } from '../../hooks';
+import { describeError } from '../../localization';
+import { isWaitingPhoto } from '../../records';
+import { selectCurrentPhoto, selectLastPieceName, selectQueuedPieceName } from '../../selectors';
+import { UserError } from '../../utilities';
+import { ActionButton, AppText, ButtonRow } from '../../widgets';
 import { ROUTES } from '../routes';
-import { CarriedLabels } from './CarriedLabels';
+import { NameFields } from './NameFields';
 import { QueueFrame } from './QueueFrame';
 import { QueueMenu } from './QueueMenu';
 import { QueuePhoto } from './QueuePhoto';
 import { QueueStrip } from './QueueStrip';
-import { useTypedName } from './useTypedName';
+import { useTypedNames } from './useTypedNames';
 
 // Above an open keyboard there is room for the photo and its name, and not for the strip.
 const HEIGHT_FOR_STRIP = 330;
@@ -25,46 +28,49 @@ const HEIGHT_FOR_STRIP = 330;
 export const NamingStep = ({ queue, photo, onChoose, onAddMore }) => {
   const { t } = useTranslation('photoQueue');
   const navigation = useNavigation();
+  const store = useStore();
   const { run } = useTask();
+  const { warn } = useFeedback();
   const nameField = useRef();
-  const [name, setName] = useTypedName(photo);
+  const names = useTypedNames();
   const [refusal, setRefusal] = useState();
   const [hasRoom, setHasRoom] = useState(true);
-  const lastUsed = useRecord('jewelry', queue.lastPieceId);
-  const lastPiece = lastUsed?.deleted ? undefined : lastUsed;
-  const ownPiece = useRecord('jewelry', photo.pieceId);
+  const hasLastPiece = useSelector(state => !!selectLastPieceName(state));
+  const ownPieceName = useSelector(state => selectQueuedPieceName(state, photo.pieceId));
 
-  const { fileName } = photo;
   const index = queue.photos.indexOf(photo);
   const isWaiting = isWaitingPhoto(photo);
-  const suggestion = !name && nameFromFile(photo.originalName);
 
-  const goOnAfter = async action => {
+  // The photo is read from the store, as a second tap can come before the first has been rendered.
+  const stepWith = actionFor => async () => {
+    const current = selectCurrentPhoto(store.getState());
+    if (!current) return;
+    const name = names.of(current);
     // Keeps the keyboard up, so that the next name needs no tap.
     nameField.current?.focus();
-    const { isDone, problems, error } = await run(action);
-    if (problems) setRefusal({ fileName, name, error });
-    if (isDone) onChoose(null);
+    const { problems, error, cause } = await run(actionFor(current.id, name), {
+      mayOverlap: true,
+      isQuiet: true,
+    });
+    if (problems) setRefusal({ photoId: current.id, name, error });
+    if (!cause) return;
+    const number = queue.photos.findIndex(({ id }) => id === current.id) + 1;
+    warn(new UserError('photoQueue:notSaved', { number, reason: describeError(cause) }));
   };
-  const onSave = () => goOnAfter(PhotoQueueActions.saveAsPiece(fileName, name));
-  const onCrop = async () => {
-    await run(PhotoQueueActions.keepName(fileName, name));
-    const { value: cropped } = await run(PhotoQueueActions.crop(fileName));
-    if (cropped) onChoose(cropped);
-  };
+  const onSave = stepWith(PhotoQueueActions.saveAsPiece);
   const onPickPiece = () => {
     Keyboard.dismiss();
-    navigation.navigate(ROUTES.photoQueuePicker, { fileName });
-    onChoose(null);
+    navigation.navigate(ROUTES.photoQueuePicker, { photoId: photo.id });
   };
 
   const footer = isWaiting ? (
     <>
       <ButtonRow>
         <ActionButton
+          isRepeatable
           title={t('sameAsLast')}
-          isDisabled={!lastPiece}
-          onPress={() => goOnAfter(PhotoQueueActions.addToPiece(fileName, lastPiece.id))}
+          isDisabled={!hasLastPiece}
+          onPress={stepWith(PhotoQueueActions.addToLastPiece)}
         />
         <ActionButton title={t('existingPiece')} onPress={onPickPiece} />
       </ButtonRow>
@@ -74,9 +80,13 @@ export const NamingStep = ({ queue, photo, onChoose, onAddMore }) => {
     <ButtonRow>
       <ActionButton
         title={t('common:undo')}
-        onPress={() => run(PhotoQueueActions.takeBack(fileName))}
+        onPress={() => run(PhotoQueueActions.takeBack(photo.id), { mayOverlap: true })}
       />
-      <ActionButton variant="filled" title={t('next')} onPress={() => onChoose(null)} />
+      <ActionButton
+        variant="filled"
+        title={t('next')}
+        onPress={() => store.dispatch(PhotoQueueActions.showNext(photo.id))}
+      />
     </ButtonRow>
   );
 
@@ -87,14 +97,12 @@ export const NamingStep = ({ queue, photo, onChoose, onAddMore }) => {
         isWaiting && (
           <>
             <ActionButton
+              isRepeatable
               variant="plain"
               title={t('skip')}
-              onPress={() => goOnAfter(PhotoQueueActions.skip(fileName))}
+              onPress={stepWith(PhotoQueueActions.skip)}
             />
-            <QueueMenu
-              onDrop={() => goOnAfter(PhotoQueueActions.drop(fileName))}
-              onAddMore={onAddMore}
-            />
+            <QueueMenu onDrop={stepWith(PhotoQueueActions.drop)} onAddMore={onAddMore} />
           </>
         )
       }
@@ -105,41 +113,23 @@ export const NamingStep = ({ queue, photo, onChoose, onAddMore }) => {
         onLayout={event => setHasRoom(event.nativeEvent.layout.height >= HEIGHT_FOR_STRIP)}
         contentContainerStyle={styles.page}
       >
-        <QueuePhoto photo={photo} onCrop={isWaiting ? onCrop : undefined} />
+        <QueuePhoto
+          photo={photo}
+          onCrop={isWaiting ? () => run(PhotoQueueActions.crop(photo.id)) : undefined}
+        />
         <View style={styles.below}>
           {hasRoom && <QueueStrip photos={queue.photos} index={index} onChoose={onChoose} />}
           {isWaiting ? (
-            <>
-              <TextField
-                ref={nameField}
-                autoFocus
-                label={labelOf(NAME_FIELD)}
-                value={name}
-                error={
-                  refusal?.fileName === fileName && refusal.name === name
-                    ? refusal.error
-                    : undefined
-                }
-                hint={lastPiece && t('lastPiece', { name: lastPiece.name })}
-                returnKeyType="next"
-                submitBehavior="submit"
-                blurOnSubmit={false}
-                onChange={setName}
-                onSubmitEditing={onSave}
-              />
-              {!!suggestion && (
-                <ChipRow>
-                  <Chip
-                    title={t('useFileName', { name: suggestion })}
-                    onPress={() => setName(suggestion)}
-                  />
-                </ChipRow>
-              )}
-              <CarriedLabels queue={queue} lastPiece={lastPiece} />
-            </>
+            <NameFields
+              {...{ queue, photo, names, refusal }}
+              inputRef={nameField}
+              onSubmit={onSave}
+            />
           ) : (
             <AppText variant="figure" style={styles.outcome}>
-              {ownPiece ? t('filed', { name: ownPiece.name }) : t('dropped')}
+              {photo.isDropped
+                ? t('dropped')
+                : t('filed', { name: ownPieceName ?? t('deletedPiece') })}
             </AppText>
           )}
         </View>

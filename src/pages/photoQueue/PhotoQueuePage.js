@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { PhotoQueueActions } from '../../actions';
 import { useKeepOpenAfterUnlock } from '../../hooks';
 import { isWaitingPhoto } from '../../records';
-import { selectPhotoQueue } from '../../selectors';
+import { selectCurrentPhoto, selectIsSavingPhotos, selectShownPhotoQueue } from '../../selectors';
 import { ActionButton, Progress, ScrollBody } from '../../widgets';
 import { MatchesStep } from './MatchesStep';
 import { NamingStep } from './NamingStep';
@@ -16,37 +17,40 @@ import { useQueueIntake } from './useQueueIntake';
 /** Turns photos into pieces: first those whose file names match a piece, then one at a time. */
 export const PhotoQueuePage = () => {
   const { t } = useTranslation('photoQueue');
-  const queue = useSelector(selectPhotoQueue);
+  const dispatch = useDispatch();
+  const queue = useSelector(selectShownPhotoQueue);
+  const photo = useSelector(selectCurrentPhoto);
+  // The summary waits for the last writes, as one that fails brings its photo back.
+  const isFinishing = useSelector(
+    state => !selectCurrentPhoto(state) && selectIsSavingPhotos(state)
+  );
   const intake = useQueueIntake();
   const isFocused = useIsFocused();
-  // The file name of the photo that the user tapped in the strip.
-  const [chosen, setChosen] = useState(null);
   useKeepOpenAfterUnlock();
 
   const waiting = queue.photos.filter(isWaitingPhoto);
-  const matches = waiting.filter(photo => photo.matchId);
-  const photo =
-    queue.photos.find(one => one.fileName === chosen) ?? waiting.find(one => !one.isSkipped);
+  const matched = waiting.filter(one => one.matches?.length > 0);
 
-  const isAtEnd = !photo && isFocused;
+  const isAtEnd = !photo && !isFinishing && isFocused;
   const onEnd = useEffectEvent(intake.takeNext);
   useEffect(() => {
     if (isAtEnd) onEnd();
   }, [isAtEnd]);
 
-  if (intake.isFetching) {
+  if (intake.isFetching || isFinishing) {
     return (
       <QueueFrame>
         <ScrollBody>
-          <Progress label={t('fetching')} />
-          <ActionButton title={t('common:cancel')} onPress={intake.cancel} />
+          <Progress label={t(intake.isFetching ? 'fetching' : 'saving')} />
+          {intake.isFetching && <ActionButton title={t('common:cancel')} onPress={intake.cancel} />}
         </ScrollBody>
       </QueueFrame>
     );
   }
-  if (matches.length > 0) {
-    return <MatchesStep matches={matches} otherCount={waiting.length - matches.length} />;
+  if (matched.length > 0) {
+    return <MatchesStep photos={matched} otherCount={waiting.length - matched.length} />;
   }
-  const props = { queue, onChoose: setChosen, onAddMore: intake.addMore };
+  const onChoose = id => dispatch(PhotoQueueActions.show(id));
+  const props = { queue, onChoose, onAddMore: intake.addMore };
   return photo ? <NamingStep photo={photo} {...props} /> : <QueueEnd {...props} />;
 };

@@ -4,20 +4,23 @@ import { useSelector } from 'react-redux';
 
 import { PhotoQueueActions } from '../../actions';
 import { useTask } from '../../hooks';
-import { selectIdsWithoutPhoto } from '../../selectors';
+import { findPhoto } from '../../records';
+import { selectIdsWithoutPhoto, selectPhotoQueue } from '../../selectors';
 import { Photo } from '../../widgets';
 import { PiecePicker } from '../shared';
 
-/** Adds the queued photo `fileName` to an existing piece. Those without a photo come first. */
+/** Adds the queued photo `photoId` to an existing piece. Those without a photo come first. */
 export const QueuePickerPage = () => {
   const { t } = useTranslation('photoQueue');
   const navigation = useNavigation();
-  const { fileName } = useRoute().params;
+  const { photoId } = useRoute().params;
+  const fileName = useSelector(state => findPhoto(selectPhotoQueue(state), photoId)?.fileName);
   const { run } = useTask();
   const firstIds = useSelector(selectIdsWithoutPhoto);
 
-  const onChoose = async id => {
-    if ((await run(PhotoQueueActions.addToPiece(fileName, id))).isDone) navigation.goBack();
+  const onChoose = id => {
+    run(PhotoQueueActions.addToPiece(photoId, id), { mayOverlap: true });
+    if (navigation.isFocused()) navigation.goBack();
   };
 
   return (

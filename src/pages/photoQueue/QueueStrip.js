@@ -24,10 +24,12 @@ export const QueueStrip = ({ photos, index, onChoose }) => {
         if (!photo) return <View key={at} style={styles.tile} />;
         return (
           <Touchable
-            key={photo.fileName}
+            key={photo.id}
             label={t(`tile.${stateOf(photo)}`, { number: at + 1 })}
             aria-current={at === index}
-            onPress={() => onChoose(photo.fileName)}
+            // iOS does not read `aria-current`.
+            accessibilityState={{ selected: at === index }}
+            onPress={() => onChoose(photo.id)}
             style={styles.tile}
           >
             <Photo

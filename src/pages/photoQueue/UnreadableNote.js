@@ -17,6 +17,9 @@ export const UnreadableNote = () => {
   const unreadable = useSelector(state => selectPhotoQueue(state).unreadable);
   if (unreadable.length === 0) return null;
 
+  const nameOf = ({ originalName, typedName }) =>
+    `${originalName || t('unreadable.unnamed')}${typedName ? ` (${typedName})` : ''}`;
+
   return (
     <View role="status" style={styles.note}>
       <Glyph name="alert-circle-outline" tone="bad" />
@@ -25,7 +28,7 @@ export const UnreadableNote = () => {
           <AppText key={problem} variant="small">
             {t(problem.replace('device:', 'unreadable.'), {
               count: pictures.length,
-              names: pictures.map(one => one.originalName || t('unreadable.unnamed')).join(', '),
+              names: pictures.map(nameOf).join(', '),
             })}
           </AppText>
         ))}

@@ -1,10 +1,13 @@
-import { foldText, isPhotoName, withoutExtension } from '../../utilities';
+import { isPhotoName, withoutExtension } from '../../utilities';
+import { copiedNameOf } from './photoMatches';
+import { categoryProposedBy } from './proposedCategory';
 
 /**
- * The photos that are waiting to become pieces. The queue stays on this device.
- * - Each of `photos` starts as `{ fileName, originalName }`. It may gain `isReady` (its file is
- *   stored), `matchId`, `typedName` and `isSkipped`, and it ends with `isDropped` or a `pieceId`.
- * - Each of `unreadable` is `{ originalName, problem }`.
+ * The photos that are waiting to become pieces. The queue does not sync.
+ * - Each of `photos` starts as `{ id, fileName, originalName }`, and several may share a file. It
+ *   may gain `isReady` (its file is stored), `matches`, `typedName` and `isSkipped`, and it ends
+ *   with `isDropped` or a `pieceId`.
+ * - Each of `unreadable` is `{ originalName, problem }`, with any `typedName`.
  * - Any other key is a choice that carries over from one piece to the next.
  */
 export const EMPTY_PHOTO_QUEUE = {
@@ -14,6 +17,10 @@ export const EMPTY_PHOTO_QUEUE = {
 };
 
 export const isWaitingPhoto = photo => !photo.pieceId && !photo.isDropped;
+
+export const isPhotoToName = photo => isWaitingPhoto(photo) && !photo.isSkipped;
+
+export const findPhoto = (queue, id) => queue.photos.find(photo => photo.id === id);
 
 /** The part of a waiting photo that a backup holds. */
 export const asPortablePhoto = ({ id, fileName, originalName, typedName }) => ({
@@ -33,56 +40,37 @@ export const withPhotoIds = queue =>
     ? queue
     : { ...queue, photos: queue.photos.map(photo => ({ id: photo.fileName, ...photo })) };
 
-const PUNCTUATION = /[^a-z0-9\u0080-\uffff]+/g;
-// "Ruby ring 2" and "Ruby ring back" are more views of the ruby ring.
-const VIEW_ENDING = / (\d{1,2}|front|back|side|top|detail|hallmark|copy)$/;
-const NAMED_BY_A_CAMERA = /\d{3}|^(img|image|photo|picture|scan|screenshot|untitled)\b/i;
+/** The same picture under the same name, or under a copy's name, is queued once. */
+export const queuedPhotoIdOf = ({ fileName, originalName }) =>
+  `${fileName}/${copiedNameOf(originalName ?? '')}`;
 
-const wordsOf = text => foldText(text).replace(/'/g, '').replace(PUNCTUATION, ' ').trim();
-const lettersAndDigitsOf = text => foldText(text).replace(PUNCTUATION, '');
-const withoutPictureExtension = name =>
-  name.replace(/\.(jpe?g|png|hei[cf]|webp|gif|tiff?|avif)$/i, '');
-
-/** A sheet's Photo column may hold paths or links, and several of them. */
-const pictureNamesIn = sheetCell =>
-  [sheetCell, ...sheetCell.split(/[,;|\n]/)].map(entry =>
-    withoutPictureExtension(entry.trim().split('?')[0].split(/[/\\]/).pop().replace(/%20/g, ' '))
-  );
-
-/** Maps each key that `keysOf` finds in a piece's `field` to its id, or to null if several have it. */
-const indexBy = (pieces, field, keysOf) => {
-  const ids = new Map();
-  pieces.forEach(({ id, [field]: text }) => {
-    if (!text) return;
-    keysOf(text).forEach(
-      key => key && ids.set(key, ids.has(key) && ids.get(key) !== id ? null : id)
-    );
-  });
-  return ids;
+/** The photo to name after this one: the next that waits, or else one that was passed over. */
+export const photoAfter = ({ photos }, id) => {
+  const at = photos.findIndex(photo => photo.id === id);
+  return [...photos.slice(at + 1), ...photos.slice(0, Math.max(at, 0))].find(isPhotoToName);
 };
+
+/** The queue with `changes` made to one photo, or as it was if that photo has left it. */
+export const withPhotoChanged = (queue, id, changes) =>
+  findPhoto(queue, id)
+    ? { ...queue, photos: queue.photos.map(one => (one.id === id ? { ...one, ...changes } : one)) }
+    : queue;
+
+/** A step is one choice of the user's: `photoChanges` to the photo `photoId`, and `queueChanges`. */
+export const withStepTaken = (queue, { photoId, photoChanges, queueChanges }) => ({
+  ...(photoChanges ? withPhotoChanged(queue, photoId, photoChanges) : queue),
+  ...queueChanges,
+});
 
 /**
- * Returns a function that gives the id of the piece that a file name stands for: by the sheet's Photo
- * column, the serial number or the name. A name that several pieces share stands for none.
+ * The category of the piece that a photo will become. The user's pick for this photo comes first,
+ * then what the name proposes, and then the category that was last picked.
  */
-export const createPhotoMatcher = pieces => {
-  const bySheet = indexBy(pieces, 'sheetPhotoName', sheetCell =>
-    pictureNamesIn(sheetCell).map(wordsOf)
-  );
-  const bySerial = indexBy(pieces, 'serialNumber', text => [lettersAndDigitsOf(text)]);
-  const byName = indexBy(pieces, 'name', text => [lettersAndDigitsOf(text)]);
+export const categoryOfNewPiece = (queue, photoId, name, categories) =>
+  (queue.categoryPickedFor !== photoId && categoryProposedBy(name, categories)) ||
+  categories.byId.get(queue.categoryId)?.id;
 
-  return originalName => {
-    const words = wordsOf(withoutPictureExtension(originalName));
-    const found = [
-      bySheet.get(words),
-      bySerial.get(lettersAndDigitsOf(words)),
-      byName.get(lettersAndDigitsOf(words)),
-      byName.get(lettersAndDigitsOf(words.replace(VIEW_ENDING, ''))),
-    ];
-    return found.find(id => id !== undefined) ?? undefined;
-  };
-};
+const NAMED_BY_A_CAMERA = /\d{3}|^(img|image|photo|picture|scan|screenshot|untitled)\b/i;
 
 /** A piece's name made from a file's name. It is empty if a camera named the file. */
 export const nameFromFile = originalName => {

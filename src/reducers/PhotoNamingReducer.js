@@ -1,0 +1,3 @@
+import { photoNamingSlice } from '../photoQueue';
+
+export const PhotoNamingReducer = photoNamingSlice.reducer;
