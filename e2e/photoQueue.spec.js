@@ -101,6 +101,7 @@ test('on a slow phone, no quick key or tap is lost', async ({ page }) => {
   await control(page, 'Same piece as last').click({ clickCount: 3 });
   await control(page, 'Skip').click({ clickCount: 5 });
   await page.keyboard.type('Cameo\n');
+  await browser.send('Emulation.setCPUThrottlingRate', { rate: 1 });
   await expect(shown(page, '7 photos added')).toBeVisible();
   await expect(page.getByText('You have 4 new pieces. 5 photos stay')).toBeVisible();
   await tap(page, 'Done');

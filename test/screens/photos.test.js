@@ -13,7 +13,7 @@ const storedPhotos = () => phone.files().filter(path => path.startsWith('documen
 test('the camera opens again after each piece, and the queue waits for her', async () => {
   const relaunch = await openApp({ records: [aPiece('cuff', { name: 'Old cuff' })] });
   [1, 2, 3].forEach(() => phone.nextPhoto());
-  await tap('Add from photos', 'Take a photo', 'Save and next');
+  await tap('List actions', 'Add from photos', 'Take a photo', 'Save and next');
 
   await fill({ Name: 'Ruby ring' });
   await tap('Rings', 'Save and next');
@@ -49,6 +49,7 @@ test('names typed faster than the phone empties the field each reach their own p
   await text('Added to Opal pin');
   await tap('Photo 3, added');
   await text('Added to Jade cuff');
+  await tap('Close');
 });
 
 test('the warning about an unreadable picture stays when the others are saved', async () => {
@@ -80,7 +81,7 @@ test('a form takes several photos, gives up on a slow one, and gets one back aft
 
   phone.nextPhoto({ crop: 'open' });
   await tap('Add photo', 'Take a photo');
-  while (!phone.sheets.has('cropper')) await settle();
+  await waitFor(() => expect(phone.sheets).toContain('cropper'));
   await relaunch();
   await control('Photo 3');
   expect(storedPhotos()).toHaveLength(3);

@@ -7,7 +7,7 @@ import { PhotoQueueActions } from '../../actions';
 import { useKeepOpenAfterUnlock } from '../../hooks';
 import { isWaitingPhoto } from '../../records';
 import { selectCurrentPhoto, selectIsSavingPhotos, selectShownPhotoQueue } from '../../selectors';
-import { ActionButton, Progress, ScrollBody } from '../../widgets';
+import { ActionButton, EmptyState, Progress, ScrollBody } from '../../widgets';
 import { MatchesStep } from './MatchesStep';
 import { NamingStep } from './NamingStep';
 import { QueueEnd } from './QueueEnd';
@@ -37,12 +37,22 @@ export const PhotoQueuePage = () => {
     if (isAtEnd) onEnd();
   }, [isAtEnd]);
 
-  if (intake.isFetching || isFinishing) {
+  if (intake.isFetching) {
     return (
       <QueueFrame>
         <ScrollBody>
-          <Progress label={t(intake.isFetching ? 'fetching' : 'saving')} />
-          {intake.isFetching && <ActionButton title={t('common:cancel')} onPress={intake.cancel} />}
+          <Progress label={t('fetching')} />
+          <ActionButton title={t('common:cancel')} onPress={intake.cancel} />
+        </ScrollBody>
+      </QueueFrame>
+    );
+  }
+  if (isFinishing) {
+    // A spinner would take its time from the writes.
+    return (
+      <QueueFrame>
+        <ScrollBody>
+          <EmptyState icon="timer-sand" title={t('saving')} />
         </ScrollBody>
       </QueueFrame>
     );

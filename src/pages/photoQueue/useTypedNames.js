@@ -1,10 +1,10 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { PhotoQueueActions } from '../../actions';
 import { findPhoto } from '../../records';
-import { selectShownPhotoQueue } from '../../selectors';
+import { selectPhotoQueue } from '../../selectors';
 
 const KEEP_AFTER_MS = 400;
 
@@ -30,11 +30,12 @@ const createFieldReader = nameOf => {
  */
 export const useTypedNames = () => {
   const store = useStore();
-  return useMemo(() => {
+  const names = useMemo(() => {
     const [texts, timers] = [new Map(), new Map()];
     const keep = (id, text) => {
-      // Saving a piece has stored its name already.
-      if (findPhoto(selectShownPhotoQueue(store.getState()), id)?.typedName === text) return;
+      const photo = findPhoto(selectPhotoQueue(store.getState()), id);
+      // Saving the piece may have stored its name already.
+      if (!photo || photo.typedName === text) return;
       store.dispatch(PhotoQueueActions.keepName(id, text)).catch(() => {});
     };
     const nameOf = photo => texts.get(photo.id) ?? photo.typedName ?? '';
@@ -49,6 +50,13 @@ export const useTypedNames = () => {
           setTimeout(() => keep(id, text), KEEP_AFTER_MS)
         );
       },
+      keepAll: () =>
+        texts.forEach((text, id) => {
+          clearTimeout(timers.get(id));
+          keep(id, text);
+        }),
     };
   }, [store]);
+  useEffect(() => names.keepAll, [names]);
+  return names;
 };
