@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 
@@ -12,6 +13,10 @@ const USES_LETTER = /-(US|CA|MX|PH|PR|CL|CO|VE|CR|GT|PA|SV|NI|BZ)(-|$)/;
 
 // iOS alone reads these. Its defaults are a beige page and almost no margin.
 const IOS_PAGE = { padding: 40, bgColor: '#FFFFFF' };
+
+// Recent WebKit adds a page's own margin to that padding, and older WebKit ignores it.
+const withPrinterMargins = html =>
+  Platform.OS === 'ios' ? html.replace('</head>', '<style>@page { margin: 0; }</style></head>') : html;
 
 // iOS never answers when its web view dies. Android gives up by itself after 30 seconds.
 const PATIENCE_MS = 120000;
@@ -49,7 +54,7 @@ export const printer = {
     const folder = await claimScratchFolder();
     const path = `${folder.path}/${name}.pdf`;
     const paper = USES_LETTER.test(localeTag) ? LETTER : A4;
-    const options = { html, ...paper };
+    const options = { html: withPrinterMargins(html), ...paper };
     let isHandedOver = false;
     try {
       await inTurn(() => writePdf(path, options)).catch(failAs('insurance:cannotPrint'));

@@ -1,17 +1,20 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { translate } from '../localization';
-import { bareNameOf } from '../records';
-import { joinParts, tidyLine } from '../utilities';
+import { bareNameOf, findInTable, giversOf, isGift, originalsOf } from '../records';
+import { groupInto, joinParts, tidyLine } from '../utilities';
 import {
   findGifts,
   GIFT_SIDES,
+  giftOf,
   giftsOfPerson,
   groupGifts,
   oldestFirst,
   selectPeople,
   UNDATED_GIFTS,
+  withCommonSpellings,
 } from './gifts';
+import { selectTable } from './records';
 
 const say = (key, params) => translate(`gifts:${key}`, params);
 
@@ -23,7 +26,7 @@ export const giftSections = (gifts, { side, grouping }, people) =>
     key,
     heading: key ? name : say(`unknown.${grouping === 'person' ? side : grouping}`),
     personKey: (grouping === 'person' && key) || undefined,
-    gifts: own,
+    gifts: own.map(gift => withCommonSpellings(gift, people)),
   }));
 
 const selectSides = createSelector(Object.values(GIFT_SIDES), (received, given, meant) => ({
@@ -40,7 +43,7 @@ const personSections = (sides, people, personKey) =>
       key: side,
       heading: say(`person.${side}`, { name: nameOf(people, personKey) }),
       personKey,
-      gifts: oldestFirst(giftsOfPerson(all, personKey)),
+      gifts: oldestFirst(giftsOfPerson(all, personKey)).map(gift => withCommonSpellings(gift, people)),
     }))
     .filter(({ gifts }) => gifts.length > 0);
 
@@ -50,36 +53,79 @@ export const selectPersonSections = createSelector(
   personSections
 );
 
-const personAlbum = ({ received, given }, people, { personKey }) => {
-  const sections = personSections({ received, given }, people, personKey);
+/** A gift that went back to its giver stays among what came from them, and says that it went back. */
+const withReturnsJoined = sections => {
+  if (sections.length < 2) return sections;
+  const [received, given] = sections;
+  const piecesOf = ({ gifts }) => new Set(gifts.map(gift => gift.piece));
+  const [receivedPieces, givenPieces] = sections.map(piecesOf);
+  const markReturned = gift => (givenPieces.has(gift.piece) ? { ...gift, isGivenBack: true } : gift);
+  return [
+    { ...received, gifts: received.gifts.map(markReturned) },
+    { ...given, gifts: given.gifts.filter(gift => !receivedPieces.has(gift.piece)) },
+  ].filter(({ gifts }) => gifts.length > 0);
+};
+
+const personAlbum = ({ sides: { received, given }, people }, { personKey, side }) => {
+  const sections = withReturnsJoined(
+    personSections({ received, given }, people, personKey).filter(({ key }) => !side || key === side)
+  );
   const name = nameOf(people, personKey);
   const title = sections.length === 1 ? sections[0].heading : say('albumTitle.both', { name });
   return { title, grouping: 'person', sections };
 };
 
-const reportAlbum = (sides, people, view) => {
+/** A piece as a page of an album. One that was no gift is dated by its making or its purchase. */
+const albumEntryOf = (piece, table) =>
+  isGift(piece)
+    ? giftOf('received', piece, giversOf(piece), piece.giftDate, piece.giftOccasion)
+    : {
+        ...giftOf('own', piece, [], piece.madeDate ?? piece.purchaseDate),
+        originalNames: originalsOf(piece, table).map(original => original.name),
+      };
+
+const reportAlbum = ({ sides, people, table }, view) => {
   const { side, grouping, year, query = '' } = view;
   const matching = tidyLine(query) && say('albumTitle.matching', { query: tidyLine(query) });
+  const isMeantForList = side === 'meant';
+  const withOrigin = gift => withCommonSpellings(albumEntryOf(gift.piece, table), people);
   return {
     title: joinParts(say(`albumTitle.${side}`), yearFilterName(year), matching),
     grouping,
-    isWishList: side === 'meant',
+    isMeantForList,
     sections: giftSections(findGifts(sides[side], view), view, people).map(section => ({
       ...section,
-      gifts: oldestFirst(section.gifts),
+      gifts: isMeantForList ? section.gifts.map(withOrigin) : oldestFirst(section.gifts),
     })),
   };
 };
 
+const familyAlbum = ({ people, table }, { pieceIds }) => {
+  const gifts = pieceIds
+    .map(id => findInTable(table, id))
+    .filter(piece => piece && !piece.deleted)
+    .map(piece => withCommonSpellings(albumEntryOf(piece, table), people));
+  return { title: say('albumTitle.own'), sections: [{ gifts }] };
+};
+
+const albumMakerFor = ({ pieceIds, personKey }) => {
+  if (pieceIds) return familyAlbum;
+  return personKey ? personAlbum : reportAlbum;
+};
+
 /**
- * What Show, a keepsake and shared text hold, for `{ personKey }` or for the report as shown,
- * `{ side, grouping, year, query }`. `gifts` has each gift once. A person's album never holds what
- * is meant for them.
+ * What a slideshow, a keepsake and shared text hold. `source` is `{ pieceIds }` in their order,
+ * `{ personKey }` with an optional `side`, or the report as shown, `{ side, grouping, year, query }`.
+ * `gifts` has each piece once. A person's album never holds what is meant for them.
  */
 export const selectAlbum = createSelector(
-  [selectSides, selectPeople, (state, source) => source],
-  (sides, people, source) => {
-    const album = (source.personKey ? personAlbum : reportAlbum)(sides, people, source);
-    return { ...album, gifts: [...new Set(album.sections.flatMap(section => section.gifts))] };
+  [selectSides, selectPeople, selectTable('jewelry'), (state, source) => source],
+  (sides, people, table, source) => {
+    const album = albumMakerFor(source)({ sides, people, table }, source);
+    const byPiece = groupInto(
+      album.sections.flatMap(section => section.gifts),
+      gift => gift.piece
+    );
+    return { ...album, gifts: [...byPiece.values()].map(([first]) => first) };
   }
 );

@@ -8,6 +8,7 @@ import {
   foldText,
   memoizeByObject,
   toSearchText,
+  yearOf,
 } from '../utilities';
 import { selectTable, selectToday } from './records';
 import { indexBy, keepSorted } from './sortedLists';
@@ -20,7 +21,7 @@ const NO_GIFTS = [];
 /** The year filter's value for gifts with no date. */
 export const UNDATED_GIFTS = 'undated';
 
-const giftOf = (side, piece, people, date, occasion) => ({
+export const giftOf = (side, piece, people, date, occasion) => ({
   id: `${side}:${piece.id}`,
   side,
   piece,
@@ -28,7 +29,7 @@ const giftOf = (side, piece, people, date, occasion) => ({
   date,
   occasion,
   personKeys: people.length > 0 ? [...new Set(people.map(foldText))] : [UNKNOWN_GROUP],
-  yearKey: date ? date.slice(0, 4) : UNKNOWN_GROUP,
+  yearKey: date ? yearOf(date) : UNKNOWN_GROUP,
   occasionKey: occasion ? foldText(occasion) : UNKNOWN_GROUP,
   isOwned: piece.status === 'owned',
   value: appraisedValueOf(piece),
@@ -79,6 +80,13 @@ const spellingsIn = (lists, field) => {
 export const selectPeople = createSelector(Object.values(GIFT_SIDES), (...sides) =>
   spellingsIn(sides, 'people')
 );
+
+/** The gift with each of its people named once, in the spelling that `people` has for them. */
+export const withCommonSpellings = (gift, people) => {
+  const names = gift.personKeys.filter(Boolean).map(key => people.get(key).name);
+  const isSame = gift.people.every((name, at) => name === names[at]);
+  return isSame ? gift : { ...gift, people: names };
+};
 
 const searchTextOfGift = memoizeByObject(({ piece, people, occasion, yearKey }) =>
   toSearchText([piece.name, piece.story, ...people, occasion, yearKey].join(' '))
@@ -136,9 +144,10 @@ export const hasAnniversary = ({ date }, today) =>
 
 /** Gifts received in this month of an earlier year, by their day of the month. */
 export const selectAnniversaries = createSelector(
-  [GIFT_SIDES.received, selectToday],
-  (gifts, today) =>
+  [GIFT_SIDES.received, selectPeople, selectToday],
+  (gifts, people, today) =>
     gifts
       .filter(gift => hasAnniversary(gift, today))
+      .map(gift => withCommonSpellings(gift, people))
       .sort((a, b) => compareAscending(a.date.slice(8), b.date.slice(8)))
 );

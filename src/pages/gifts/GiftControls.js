@@ -1,73 +1,59 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
-import { useTextScale } from '../../hooks';
 import { GIFT_SIDES } from '../../selectors';
-import {
-  AppText,
-  Chip,
-  ChipChoice,
-  ChipRow,
-  IconAction,
-  SearchField,
-  useDialogs,
-} from '../../widgets';
+import { ActionButton, AppText, Chip, ChipRow, SearchField, useDialogs } from '../../widgets';
 import { FilterChip } from '../shared';
 import { GiftSummary } from './GiftSummary';
+import { useAlbumActions } from './useAlbumActions';
 import { useGiftYearFilter } from './useGiftYearFilter';
-
-const GROUPINGS = ['person', 'year', 'occasion'];
-// Below this width the grouping's name does not fit beside the sides.
-const NARROW = 380;
 
 /** The controls of the Gifts report: one line, and below it only those that the user has opened. */
 export const GiftControls = ({ report }) => {
   const { t } = useTranslation('gifts');
   const { choose } = useDialogs();
-  const { side, grouping, year, query } = report.view;
-  const { change } = report;
+  const { view, change } = report;
+  const { side, query } = view;
   const yearFilter = useGiftYearFilter(report);
-  const isNarrow = useWindowDimensions().width < NARROW * useTextScale();
+  const { showSlides, makeKeepsake } = useAlbumActions();
   const hasGifts = report.all.length > 0;
 
-  const chooseGrouping = async () => {
-    const options = GROUPINGS.map(value => ({
+  const chooseSide = async () => {
+    const options = Object.keys(GIFT_SIDES).map(value => ({
       value,
-      label: t(`groupings.${value}`),
-      isSelected: value === grouping,
+      label: t(`sides.${value}`),
+      isSelected: value === side,
     }));
-    change({ grouping: (await choose({ title: t('groupBy'), options })) ?? grouping });
+    const chosen = await choose({ title: t('reports:views.gifts'), options });
+    if (chosen && chosen !== side) report.changeSide(chosen);
   };
 
-  const groupingName = t(`groupings.${grouping}`);
-  const groupingProps = {
-    label: t('groupedBy', { grouping: groupingName }),
-    onPress: chooseGrouping,
+  // Whoever is handed the slideshow closes it onto this page.
+  const startSlideshow = () => {
+    change({ showsAmounts: false });
+    showSlides(view);
   };
+  const action =
+    side === 'meant'
+      ? { title: t('keepsake:make.meantFor'), onPress: () => makeKeepsake(view) }
+      : { title: t('show.title'), onPress: startSlideshow };
 
   return (
     <View style={styles.controls}>
-      <View style={styles.line}>
-        <View style={styles.sides}>
-          <ChipChoice
-            label={t('reports:views.gifts')}
-            options={Object.keys(GIFT_SIDES).map(value => ({ value, label: t(`sides.${value}`) }))}
-            value={side}
-            onChange={report.changeSide}
-          />
-        </View>
-        {hasGifts && report.isDated && (
-          <View style={isNarrow && styles.iconEnd}>
-            {isNarrow ? (
-              <IconAction icon="format-list-group" {...groupingProps} />
-            ) : (
-              <Chip hasMenu title={groupingName} {...groupingProps} />
-            )}
-          </View>
+      <ChipRow>
+        <Chip isActive hasMenu title={t(`sides.${side}`)} onPress={chooseSide} />
+        {hasGifts && report.isDated && <FilterChip filter={yearFilter} />}
+        {report.gifts.length > 0 && (
+          <ActionButton variant="plain" isFlush style={styles.action} {...action} />
         )}
-      </View>
+      </ChipRow>
+      {!!yearFilter.leavesOut && (
+        <AppText variant="small" tone="quiet">
+          {yearFilter.leavesOut}
+        </AppText>
+      )}
       {report.isSearching && (
         <SearchField
           autoFocus
@@ -76,15 +62,7 @@ export const GiftControls = ({ report }) => {
           onChange={next => change({ query: next })}
         />
       )}
-      {!!year && (
-        <ChipRow>
-          <FilterChip filter={yearFilter} />
-          <AppText variant="small" tone="quiet" style={styles.note}>
-            {yearFilter.leavesOut}
-          </AppText>
-        </ChipRow>
-      )}
-      {report.showsValues && hasGifts && side !== 'given' && (
+      {report.showsAmounts && hasGifts && side !== 'given' && (
         <GiftSummary gifts={report.gifts} side={side} />
       )}
     </View>
@@ -94,9 +72,6 @@ export const GiftControls = ({ report }) => {
 GiftControls.propTypes = { report: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACE.medium, marginBottom: -SPACE.small },
-  line: { flexDirection: 'row', alignItems: 'flex-start' },
-  sides: { flex: 1 },
-  iconEnd: { marginRight: -SPACE.large + 2, marginVertical: -1 },
-  note: { flexShrink: 1, marginLeft: SPACE.small },
+  controls: { gap: SPACE.small, marginVertical: -SPACE.small },
+  action: { marginLeft: 'auto' },
 });

@@ -6,43 +6,59 @@ import { IconAction, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
 import { SearchAction } from '../shared';
 import { useAlbumActions } from './useAlbumActions';
-import { useGiftYearFilter } from './useGiftYearFilter';
 
-/** Search, the slideshow and the menu. The "Meant for" side has no slideshow or text to share. */
+const GROUPINGS = ['person', 'year', 'occasion'];
+
+/** Search and the menu. What is meant for others is never shared as text. */
 export const GiftHeaderActions = ({ report }) => {
   const { t } = useTranslation('gifts');
   const navigation = useNavigation();
-  const { menu } = useDialogs();
-  const { view, isDated, isSearching, showsValues, change } = report;
-  const { show, makeKeepsake, shareText } = useAlbumActions(view);
-  const yearFilter = useGiftYearFilter(report);
-  const hasGifts = report.gifts.length > 0;
-  const isShowable = hasGifts && view.side !== 'meant';
+  const { choose, menu } = useDialogs();
+  const { view, isDated, isSearching, showsAmounts, change } = report;
+  const { makeKeepsake, shareText } = useAlbumActions();
+  const hasAlbum = report.gifts.length > 0 && view.side !== 'meant';
+
+  const chooseGrouping = async () => {
+    const options = GROUPINGS.map(value => ({
+      value,
+      label: t(`groupings.${value}`),
+      isSelected: value === view.grouping,
+    }));
+    change({ grouping: (await choose({ title: t('groupBy'), options })) ?? view.grouping });
+  };
 
   const openMenu = () =>
     menu(t(`sides.${view.side}`), [
-      hasGifts && {
-        label: t(`keepsake:make.${isShowable ? 'album' : 'wishes'}`),
+      hasAlbum && {
+        label: t('keepsake:make.album'),
         icon: 'book-open-page-variant-outline',
-        onPress: makeKeepsake,
+        onPress: () => makeKeepsake(view),
       },
-      isShowable && { label: t('common:share'), icon: 'share-variant-outline', onPress: shareText },
-      isDated && { label: t('menu.year'), icon: 'calendar-outline', onPress: yearFilter.ask },
+      hasAlbum && {
+        label: t('common:share'),
+        icon: 'share-variant-outline',
+        onPress: () => shareText(view),
+      },
+      isDated && {
+        label: t('groupBy'),
+        detail: t(`groupings.${view.grouping}`),
+        icon: 'format-list-group',
+        onPress: chooseGrouping,
+      },
       view.side === 'received' && {
         label: t('anniversaries.title'),
         icon: 'calendar-heart',
         onPress: () => navigation.navigate(ROUTES.anniversaries),
       },
       view.side !== 'given' && {
-        label: t(showsValues ? 'menu.hideValues' : 'menu.showValues'),
+        label: t(showsAmounts ? 'menu.hideAmounts' : 'menu.showAmounts'),
         icon: 'cash',
-        onPress: () => change({ showsValues: !showsValues }),
+        onPress: () => change({ showsAmounts: !showsAmounts }),
       },
     ]);
 
   return (
     <>
-      {isShowable && <IconAction icon="play-outline" label={t('show.title')} onPress={show} />}
       <SearchAction isSearching={isSearching} onChange={change} />
       <IconAction icon="dots-vertical" label={t('common:moreActions')} onPress={openMenu} />
     </>

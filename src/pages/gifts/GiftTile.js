@@ -15,14 +15,14 @@ import { pictureOf, usePieceTag } from '../shared';
 const NARROW_TILE = 105;
 
 /** A piece in a strip. Where the whole strip has no photo, it `isTextOnly`. */
-export const GiftTile = memo(({ gift, width, isTextOnly, grouping, showsValue }) => {
+export const GiftTile = memo(({ gift, width, isTextOnly, grouping, showsAmount }) => {
   const navigation = useNavigation();
   const styles = useStyles();
   const amount = useAmount();
   const { piece, date } = gift;
   const { tag, isTagUrgent } = usePieceTag(piece);
   const value =
-    showsValue && gift.isOwned && amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue');
+    showsAmount && gift.isOwned && amount(latestAppraisalOf(piece) ?? {}, 'appraisedValue');
   const showsDate = date && !(grouping === 'year' && date === gift.yearKey);
   const details = [
     grouping !== 'person' && describePeople(gift),
@@ -64,7 +64,7 @@ GiftTile.propTypes = {
   width: PropTypes.number.isRequired,
   isTextOnly: PropTypes.bool,
   grouping: PropTypes.string.isRequired,
-  showsValue: PropTypes.bool,
+  showsAmount: PropTypes.bool,
 };
 
 const useStyles = themedStyles(colors => ({

@@ -36,7 +36,7 @@ export const GiftsReport = () => {
   const tileProps = {
     tileWidth: layout.tileWidth,
     grouping,
-    showsValue: report.showsValues,
+    showsAmount: report.showsAmounts,
   };
 
   const renderRow = ({ item: { kind, section, gifts, placements } }) => {
@@ -47,7 +47,7 @@ export const GiftsReport = () => {
       return <GiftSectionHeading {...{ section, grouping }} onPress={openPerson} />;
     }
     // A lone tile would leave most of its line empty.
-    if (personKey && section.gifts.length === 1 && !report.showsValues) {
+    if (personKey && section.gifts.length === 1 && !report.showsAmounts) {
       return <StoryCard gift={gifts[0]} personKey={personKey} />;
     }
     return (
@@ -70,7 +70,7 @@ export const GiftsReport = () => {
         controls={<GiftControls report={report} />}
         rows={rows}
         renderRow={renderRow}
-        resetKey={[...Object.values(view), report.isSearching, report.showsValues].join()}
+        resetKey={[...Object.values(view), report.isSearching, report.showsAmounts].join()}
         empty={
           hasGifts ? (
             <NoMatches onClear={report.clearFilters} />

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -11,7 +11,6 @@ import { countGifts } from '../../records';
 import { selectPerson, selectPersonSections } from '../../selectors';
 import {
   ActionButton,
-  ButtonRow,
   EmptyState,
   GroupHeading,
   IconAction,
@@ -27,6 +26,8 @@ import { StoryCard } from './StoryCard';
 import { useAlbumActions } from './useAlbumActions';
 import { usePersonEditing } from './usePersonEditing';
 
+const isShowable = section => section.key !== 'meant';
+
 const rowsOf = (sections, firstSide) => [
   ...[...sections]
     .sort((a, b) => (b.key === firstSide) - (a.key === firstSide))
@@ -40,17 +41,27 @@ const PersonDetail = ({ person, side }) => {
   const { menu } = useDialogs();
   const guard = useEditGuard();
   const personKey = person.key;
-  const { rename, merge, split, likelyNames } = usePersonEditing(person);
-  const { show, makeKeepsake, shareText } = useAlbumActions({ personKey });
+  const { rename, merge, split, canSplit, likelyNames } = usePersonEditing(person);
+  const { showSlides, makeKeepsake, shareText } = useAlbumActions();
+  // Whoever is handed the slideshow closes it onto this page, which then hides what is private.
+  const [isPrivateFolded, setIsPrivateFolded] = useState(false);
   const sections = useSelector(state => selectPersonSections(state, personKey));
-  const rows = useMemo(() => rowsOf(sections, side), [sections, side]);
-  const hasAlbum = sections.some(({ key }) => key !== 'meant');
+  const rows = useMemo(
+    () => rowsOf(isPrivateFolded ? sections.filter(isShowable) : sections, side),
+    [sections, side, isPrivateFolded]
+  );
+  const hasPrivate = sections.some(
+    section =>
+      !isShowable(section) ||
+      (section.key === 'given' && section.gifts.some(gift => gift.piece.givenNote))
+  );
+  const hasAlbum = sections.some(isShowable);
   const isGiver = sections.some(({ key }) => key === 'received');
   const meantIds = sections.find(({ key }) => key === 'meant')?.gifts.map(gift => gift.piece.id);
 
   const openMenu = () =>
     menu(person.name, [
-      meantIds && {
+      meantIds && !isPrivateFolded && {
         label: t('menu.giveNow', { count: meantIds.length }),
         icon: 'gift-outline',
         onPress: guard(() =>
@@ -59,16 +70,43 @@ const PersonDetail = ({ person, side }) => {
       },
       { label: t('common:rename'), icon: 'pencil-outline', onPress: rename },
       { label: t('common:merge'), icon: 'call-merge', onPress: merge },
-      { label: t('people.split'), icon: 'call-split', onPress: split },
+      canSplit() && { label: t('people.split'), icon: 'call-split', onPress: split },
     ]);
 
+  const renderHeading = section => (
+    <GroupHeading
+      title={section.heading}
+      subtitle={countGifts(section.gifts)}
+      action={
+        isShowable(section) && (
+          <ActionButton
+            variant="plain"
+            title={t('show.title')}
+            label={t('show.ofSection', { heading: section.heading })}
+            onPress={() => {
+              setIsPrivateFolded(true);
+              showSlides({ personKey, side: section.key });
+            }}
+          />
+        )
+      }
+    />
+  );
+
   const renderRow = ({ item }) => {
-    if (item.kind === 'heading') {
-      return <GroupHeading title={item.section.heading} detail={countGifts(item.section.gifts)} />;
+    if (item.kind === 'heading') return renderHeading(item.section);
+    if (item.kind !== 'more') {
+      return <StoryCard gift={item} personKey={personKey} showsMessage={!isPrivateFolded} />;
     }
-    if (item.kind !== 'more') return <StoryCard gift={item} personKey={personKey} />;
     return (
       <View style={styles.more}>
+        {isPrivateFolded && hasPrivate && (
+          <ActionButton
+            variant="plain"
+            title={t('showPrivate')}
+            onPress={() => setIsPrivateFolded(false)}
+          />
+        )}
         <LastWornWith personKey={personKey} />
         {sections.length === 0 && <EmptyState icon="gift-outline" title={t('nobody')} />}
       </View>
@@ -78,13 +116,18 @@ const PersonDetail = ({ person, side }) => {
   return (
     <Page
       title={person.name}
+      footer={
+        hasAlbum && (
+          <ActionButton title={t('keepsake:make.album')} onPress={() => makeKeepsake({ personKey })} />
+        )
+      }
       actions={
         <>
           {hasAlbum && (
             <IconAction
               icon="share-variant-outline"
               label={t('common:share')}
-              onPress={shareText}
+              onPress={() => shareText({ personKey })}
             />
           )}
           <IconAction icon="dots-vertical" label={t('common:moreActions')} onPress={openMenu} />
@@ -93,13 +136,7 @@ const PersonDetail = ({ person, side }) => {
     >
       <RowList
         controls={
-          hasAlbum && (
-            <>
-              <ButtonRow>
-                <ActionButton variant="filled" icon="play" title={t('show.title')} onPress={show} />
-                <ActionButton title={t('keepsake:make.album')} onPress={makeKeepsake} />
-              </ButtonRow>
-              {isGiver && likelyNames && (
+          isGiver && likelyNames && (
                 <SectionCard>
                   <MenuRow
                     icon="account-multiple-outline"
@@ -109,8 +146,6 @@ const PersonDetail = ({ person, side }) => {
                     onPress={split}
                   />
                 </SectionCard>
-              )}
-            </>
           )
         }
         rows={rows}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, TOUCH_SIZE } from '../../globalStyles';
 import { useTextScale } from '../../hooks';
 import { countGifts, coverOf } from '../../records';
-import { AppText, Touchable } from '../../widgets';
+import { AppText, Glyph, Touchable } from '../../widgets';
 import { GiftTile } from './GiftTile';
 
 /** Small sections side by side, each a heading over all of its tiles. */
@@ -19,8 +19,9 @@ export const SharedLine = ({ placements, tileWidth, openerOf, ...tileProps }) =>
     const { heading, gifts } = section;
     return onPress ? (
       <Touchable label={`${heading} ${countGifts(gifts)}`} style={headingStyle} onPress={onPress}>
-        <AppText variant="heading" tone="accent" lines={2}>
+        <AppText variant="heading" lines={2}>
           {heading}
+          <Glyph name="chevron-right" size={16} tone="quiet" />
         </AppText>
       </Touchable>
     ) : (

@@ -62,9 +62,9 @@ export const Slide = memo(({ gift, width, height, isCurrent }) => {
         >
           {name}
         </AppText>
-        <AppText {...{ isCentered }} style={styles.caption}>
+{captionParts.length > 0 && (<AppText {...{ isCentered }} style={styles.caption}>
           {joinParts(...captionParts)}
-        </AppText>
+        </AppText>)}
         {!!story && (
           <AppText variant="name" {...{ isCentered }} style={[styles.light, styles.story]}>
             {t('quoted', { story })}
@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
   icon: { alignItems: 'center' },
   words: { gap: SPACE.small, padding: SPACE.large },
   light: { color: VIEWER_COLORS.text },
-  caption: { color: DARK_COLORS.accent },
+  caption: { color: DARK_COLORS.quiet },
   story: { marginTop: SPACE.medium, fontSize: scalable(19), lineHeight: scalable(27) },
 });

@@ -1,7 +1,8 @@
 import { useRoute } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlashMessageManager, hideMessage } from 'react-native-flash-message';
 import { useSelector } from 'react-redux';
 
 import { COLUMN_WIDTH, VIEWER_COLORS } from '../../globalStyles';
@@ -9,6 +10,14 @@ import { selectAlbum } from '../../selectors';
 import { LiveText } from '../../widgets';
 import { ViewerAction, ViewerFrame } from '../shared';
 import { Slide } from './Slide';
+
+/** A notice could tell the viewer something private, and its Undo would change the collection. */
+const useWithoutNotices = () =>
+  useEffect(() => {
+    hideMessage();
+    FlashMessageManager.setDisabled(true);
+    return () => FlashMessageManager.setDisabled(false);
+  }, []);
 
 /** An album as full-screen pages to swipe through. The buttons and arrow keys turn them too. */
 export const SlideshowPage = () => {
@@ -19,6 +28,7 @@ export const SlideshowPage = () => {
   const [layout, setLayout] = useState();
   const [reached, setReached] = useState(0);
   const list = useRef();
+  useWithoutNotices();
 
   const width = layout?.width || Math.min(screen.width, COLUMN_WIDTH);
   const height = layout?.height || screen.height;
@@ -31,8 +41,11 @@ export const SlideshowPage = () => {
     setReached(index + step);
     list.current.scrollToIndex({ index: index + step, animated: false });
   };
-  const onScroll = ({ nativeEvent }) =>
-    setReached(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)));
+  const onScroll = ({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+    // When the phone turns, the list reports its old offset in its new width before it is laid out.
+    const isResized = Math.abs(layoutMeasurement.width - width) > 1;
+    if (!isResized) setReached(Math.max(0, Math.round(contentOffset.x / width)));
+  };
   const turnButton = (step, icon, label) => (
     <ViewerAction
       {...{ icon, label }}
@@ -54,7 +67,11 @@ export const SlideshowPage = () => {
 
   return (
     <ViewerFrame header={header} onStep={turnBy}>
-      <FlatList
+      <View testID="slides" style={styles.rest} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
+<FlatList
+        // A new width gets a new list, which opens on the page that was in sight.
+        key={width}
+        initialScrollIndex={Math.max(0, index)}
         ref={list}
         horizontal
         pagingEnabled
@@ -69,9 +86,8 @@ export const SlideshowPage = () => {
         windowSize={3}
         scrollEventThrottle={32}
         onScroll={onScroll}
-        onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
         style={styles.rest}
-      />
+      /></View>
     </ViewerFrame>
   );
 };

@@ -7,8 +7,9 @@ import { useSelector } from 'react-redux';
 
 import { scalable, SPACE, themedStyles } from '../../globalStyles';
 import { formatDate } from '../../localization';
-import { coverOf, describeGift, describeOrigin } from '../../records';
-import { selectWear } from '../../selectors';
+import { coverOf, describeGift, describeOrigin, remadeIntoOf } from '../../records';
+import { selectTable, selectWear } from '../../selectors';
+import { yearOf } from '../../utilities';
 import { AppText, Photo, Touchable } from '../../widgets';
 import { ROUTES } from '../routes';
 import { listCardStyle, tagOf } from '../shared';
@@ -17,19 +18,21 @@ import { listCardStyle, tagOf } from '../shared';
 const NARROWEST_WORDS = 140;
 
 /** A piece on a person's page: its photo, how it came or went, its story, and where it is now. */
-export const StoryCard = memo(({ gift, personKey }) => {
+export const StoryCard = memo(({ gift, personKey, showsMessage }) => {
   const { t } = useTranslation('gifts');
   const navigation = useNavigation();
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const { piece, side } = gift;
   const lastWorn = useSelector(state => selectWear(state).get(piece.id)?.lastWorn);
+  const remadeName = useSelector(state => remadeIntoOf(piece, selectTable('jewelry')(state))?.name);
   const photoName = coverOf(piece);
 
   const describeFate = () => {
-    if (side === 'given') return piece.givenNote;
+    if (side === 'given') return showsMessage && piece.givenNote;
+    if (remadeName) return t('remadeInto', { name: remadeName });
     if (piece.status === 'given' && piece.givenTo) {
-      const year = piece.givenDate?.slice(0, 4);
+      const year = piece.givenDate && yearOf(piece.givenDate);
       return t(year ? 'givenOn.namedInYear' : 'givenOn.named', { name: piece.givenTo, year });
     }
     return tagOf(piece);
@@ -61,7 +64,7 @@ export const StoryCard = memo(({ gift, personKey }) => {
           </AppText>
         )}
         {[describeFate(), worn].filter(Boolean).map(line => (
-          <AppText key={line} variant="small" tone="accent">
+          <AppText key={line} variant="small">
             {line}
           </AppText>
         ))}
@@ -70,7 +73,7 @@ export const StoryCard = memo(({ gift, personKey }) => {
   );
 });
 
-StoryCard.propTypes = { gift: PropTypes.object.isRequired, personKey: PropTypes.string.isRequired };
+StoryCard.propTypes = { gift: PropTypes.object.isRequired, personKey: PropTypes.string.isRequired, showsMessage: PropTypes.bool };
 
 const useStyles = themedStyles(colors => ({
   card: listCardStyle(colors),

@@ -6,14 +6,14 @@ import { albumAsText } from '../../records';
 import { selectAlbum } from '../../selectors';
 import { ROUTES } from '../routes';
 
-/** The three ways to show or share an album. `source` is as `selectAlbum` takes it. */
-export const useAlbumActions = source => {
+/** The three ways to show or share an album. Each takes a `source`, as `selectAlbum` does. */
+export const useAlbumActions = () => {
   const navigation = useNavigation();
   const store = useStore();
   const share = useShare();
   return {
-    show: () => navigation.navigate(ROUTES.slideshow, { source }),
-    makeKeepsake: () => navigation.navigate(ROUTES.keepsake, { source }),
-    shareText: () => share({ message: albumAsText(selectAlbum(store.getState(), source)) }),
+    showSlides: source => navigation.navigate(ROUTES.slideshow, { source }),
+    makeKeepsake: source => navigation.navigate(ROUTES.keepsake, { source }),
+    shareText: source => share({ message: albumAsText(selectAlbum(store.getState(), source)) }),
   };
 };

@@ -8,7 +8,7 @@ export const useGiftYearFilter = ({ all, view: { year, query }, change }) => {
   const { t } = useTranslation('gifts');
   const countIn = value => findGifts(all, { year: value, query }).length;
   const filter = useFilter({
-    title: t('common:year'),
+    title: t(year ? 'common:year' : 'common:allYears'),
     anyLabel: t('common:allYears'),
     value: year,
     chosenLabel: yearFilterName(year),

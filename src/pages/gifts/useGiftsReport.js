@@ -8,7 +8,7 @@ const UNFILTERED = { query: '', year: undefined };
 
 /**
  * What the Gifts report shows. `view` is `{ side, grouping, year, query }`, and `change` alters any
- * of those, `isSearching` or `showsValues`.
+ * of those, `isSearching` or `showsAmounts`.
  */
 export const useGiftsReport = () => {
   const [state, setState] = useViewState('gifts', {
@@ -16,7 +16,7 @@ export const useGiftsReport = () => {
     grouping: 'person',
     ...UNFILTERED,
   });
-  const { side, year, query, isSearching, showsValues } = state;
+  const { side, year, query, isSearching, showsAmounts } = state;
   // A piece that is only meant for someone has no gift date or occasion to group by.
   const isDated = side !== 'meant';
   const grouping = isDated ? state.grouping : 'person';
@@ -29,7 +29,7 @@ export const useGiftsReport = () => {
   const change = changes => setState(current => ({ ...current, ...changes }));
 
   return {
-    ...{ view, isDated, isSearching, showsValues, all, gifts, sections, change },
+    ...{ view, isDated, isSearching, showsAmounts, all, gifts, sections, change },
     clearFilters: () => change(UNFILTERED),
     changeSide: next => change({ side: next, isSearching: false, ...UNFILTERED }),
   };

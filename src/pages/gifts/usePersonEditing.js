@@ -10,6 +10,7 @@ import { foldText, tidyLine } from '../../utilities';
 import { useDialogs } from '../../widgets';
 
 const ONE_NAME_FIELDS = ['givenTo', 'meantFor', 'soldTo', 'stays'];
+const SEVERAL_NAME_FIELDS = ['giftFrom', 'people'];
 
 const wordsOf = ({ key }) => key.split(/[\s.,:;]+/).filter(Boolean);
 
@@ -116,6 +117,7 @@ export const usePersonEditing = person => {
     rename: guard(rename),
     merge: guard(merge),
     split: guard(split),
+    canSplit: () => mentionsOf(person.key).some(([role]) => SEVERAL_NAME_FIELDS.includes(role)),
     likelyNames: likelyNamesIn(person.name),
   };
 };

@@ -14,9 +14,9 @@ export const bareNameOf = name =>
   name.replace(LEADING_WORDS, '').replace(/^(anonymous) gift$/i, '$1');
 
 /** "Inherited from Grandmother" or "A gift from Aunt and Uncle"; undefined for any other piece. */
-export const describeOrigin = piece => {
+export const describeOrigin = (piece, givers = giversOf(piece)) => {
   if (!isGift(piece)) return undefined;
-  const names = joinWithAnd(giversOf(piece).map(bareNameOf));
+  const names = joinWithAnd(givers.map(bareNameOf));
   const kind = isInherited(piece) ? 'inherited' : 'gift';
   return translate(`gifts:origin.${kind}.${names ? 'from' : 'alone'}`, { names });
 };

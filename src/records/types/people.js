@@ -57,8 +57,8 @@ export const withPersonReplaced = (record, isPerson, names) => {
   return { ...replaced, giftFrom, otherGivers: others.length > 0 ? others : undefined };
 };
 
-/** The names that one name may stand for: "Aunt and Uncle" gives both. */
+/** The names that one name may stand for: "Aunt and Uncle" gives both, and "Lee, Jr." is one. */
 export const splitName = name =>
   bareNameOf(name)
-    .split(/\s*(?:[,;&+/]|\sand\s)(?:\s*and\s)?\s*/i)
+    .split(/\s*(?:,(?!\s*(?:jr|sr|ii|iii|iv)\b)|[;&+/]|\sand\s)(?:\s*and\s)?\s*/i)
     .filter(Boolean);

@@ -1,85 +1,87 @@
-import { formatDate, translate } from '../../localization';
-import { albumPageOf, coverOf, describeGift, yearSpanOf } from '../../records';
+import { translate } from '../../localization';
+import { albumPageOf, coverOf, describeGift, privatePartsOf } from '../../records';
 import { foldText } from '../../utilities';
 import { htmlPage, isolatedParts, jpegImage, markup, MOST_PRINTED_PIECES } from '../printing';
+import { keepsakeCoverOf } from './keepsakeCover';
 import { KEEPSAKE_STYLE } from './keepsakeStyle';
+import { COVER, coverLayoutOf, pieceLayoutOf } from './pageLayout';
 
 const say = (key, params) => translate(`keepsake:${key}`, params);
 
 const PAGE_PHOTO = { shares: 6, largestSide: 1600 };
 const SMALL_PHOTO = { shares: 1, largestSide: 600 };
-const MOST_ON_COVER = 4;
-const CHARACTERS_PER_LINE = 68;
-const LONG_TITLE = 60;
 const MOST_PAGES_WITHOUT_PHOTO_OR_STORY = 3;
 
 const ORNAMENT = markup`<div class="ornament" role="presentation"><i></i><b></b><i></i></div>`;
 
-/** A longer story takes room from the photo, so that the two share a page. */
-const lengthClassOf = (story = '') => {
-  const lines = story
-    .split('\n')
-    .reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / CHARACTERS_PER_LINE)), 0);
-  if (lines <= 4) return 'brief';
-  return lines <= 12 ? 'medium' : 'long';
-};
+/** Each paragraph has its own direction, and the blank lines between paragraphs are kept. */
+const paragraphs = text =>
+  text.split('\n').map(line => (line.trim() ? markup`<p dir="auto">${line}</p>` : markup`<br>`));
 
-const paragraphs = text => text.split(/\n\s*\n/).map(part => markup`<p dir="auto">${part}</p>`);
+const partsLine = (className, parts) =>
+  parts.some(Boolean) && markup`<p class="${className}">${isolatedParts(parts)}</p>`;
 
-const piecePage = (gift, jpeg) => {
-  const { name, captionParts, story } = albumPageOf(gift);
-  return markup`<article class="page ${lengthClassOf(story)} ${jpeg ? 'pictured' : 'plain'}">
+const piecePage = page => {
+  const { name, captionParts, privateParts, story, jpeg } = page;
+  const { isBrief, isNameLong, photoHeight, top } = pieceLayoutOf(page);
+  return markup`<article class="page ${isBrief && 'brief'}" style="${jpeg ? `--height: ${photoHeight}mm` : `padding-top: ${top}mm`}">
 ${jpeg && markup`<table class="photo" role="presentation"><tr><td>${jpegImage(jpeg, name)}</td></tr></table>`}
-<h2 dir="auto">${name}</h2><p class="caption">${isolatedParts(captionParts)}</p>
+<div class="words"><h2 dir="auto" class="${isNameLong && 'lengthy'}">${name}</h2>
+${partsLine('caption', captionParts)}${partsLine('private', privateParts)}</div>
 ${story && markup`${ORNAMENT}<div class="story">${paragraphs(story)}</div>`}</article>`;
 };
 
-const listedPieces = ({ heading, personKey }, gifts, grouping) =>
-  markup`<table class="list"><thead><tr><th colspan="2"><h2 dir="auto">${heading}</h2></th></tr></thead>
-${gifts.map(
-  gift => markup`<tr><td>${isolatedParts([gift.piece.name])}</td>
-<td class="detail">${isolatedParts([describeGift(gift, { grouping, personKey })])}</td></tr>`
-)}</table>`;
+/** A section without a heading is the whole of a book that was made from the jewelry list. */
+const listedPieces = ({ heading, personKey }, gifts, grouping, pageOf) => {
+  const row = gift => {
+    const { name, captionParts, privateParts } = pageOf(gift);
+    const parts = heading ? [describeGift(gift, { grouping, personKey })] : captionParts;
+    return markup`<tr><td>${isolatedParts([name])}</td>
+<td class="detail">${partsLine('origin', parts)}${partsLine('private', privateParts)}</td></tr>`;
+  };
+  return markup`<table class="list"><thead><tr><th colspan="2"><h2 dir="auto">${heading ?? say('otherPieces')}</h2></th></tr></thead>
+${gifts.map(row)}</table>`;
+};
 
-const cover = ({ gifts }, { title, dedication }, jpegs) => {
-  const count = translate('common:pieces', { count: gifts.length });
+const coverPages = (cover, jpegs) => {
+  const { title, captionParts, dedication, notice } = cover;
+  const { titleSize, hasDedication, photoColumns, photoSide } = coverLayoutOf(cover, jpegs.length);
+  const photosStyle = `--side: ${photoSide}mm; width: ${photoColumns * (photoSide + COVER.photoGap) + 1}mm`;
   return markup`<table class="cover" role="presentation"><tr><td>
-${jpegs.length > 0 && markup`<div class="photos of-${jpegs.length}">${jpegs.map(jpeg => jpegImage(jpeg, ''))}</div>`}
-<h1 dir="auto" class="${title.length > LONG_TITLE && 'lengthy'}">${title}</h1>
-<p class="caption">${isolatedParts([count, yearSpanOf(gifts)])}</p>${ORNAMENT}
-${dedication && markup`<div class="dedication">${paragraphs(dedication)}</div>`}</td></tr></table>`;
+${jpegs.length > 0 && markup`<div class="photos" style="${photosStyle}">${jpegs.map(jpeg => jpegImage(jpeg, ''))}</div>`}
+<div class="words"><h1 dir="auto" style="font-size: ${titleSize}pt">${title}</h1>
+${partsLine('caption', captionParts)}${ORNAMENT}
+${hasDedication && markup`<div class="dedication">${paragraphs(dedication)}</div>`}
+${notice && markup`<p class="notice">${notice}</p>`}</div></td></tr></table>
+${dedication && !hasDedication && markup`<div class="dedication page">${paragraphs(dedication)}</div>`}`;
 };
 
 /** Many pieces with neither photo nor story would make empty pages, so they end the book as a list. */
-const albumBody = (album, words, { photoOf, coverJpegs }) => {
-  const hasNoPhotoOrStory = gift => !photoOf(gift) && !gift.piece.story;
-  const endsWithList =
-    album.gifts.filter(hasNoPhotoOrStory).length > MOST_PAGES_WITHOUT_PHOTO_OR_STORY;
-  const hasPage = gift => !(endsWithList && hasNoPhotoOrStory(gift));
+const albumBody = (album, cover, { pageOf, coverJpegs }) => {
+  const bare = new Set(
+ album.gifts.filter(gift => !pageOf(gift).jpeg && !gift.piece.story).map(gift => gift.piece));
+  const hasPage = gift => bare.size <= MOST_PAGES_WITHOUT_PHOTO_OR_STORY || !bare.has(gift.piece);
   const lists = album.sections
     .map(section => [section, section.gifts.filter(gift => !hasPage(gift))])
     .filter(([, gifts]) => gifts.length > 0)
-    .map(([section, gifts]) => listedPieces(section, gifts, album.grouping));
-  return markup`${cover(album, words, coverJpegs)}
-${album.gifts.filter(hasPage).map(gift => piecePage(gift, photoOf(gift)))}
+    .map(([section, gifts]) => listedPieces(section, gifts, album.grouping, pageOf));
+  return markup`${coverPages(cover, coverJpegs)}
+${album.gifts.filter(hasPage).map(pageOf).map(piecePage)}
 ${lists.length > 0 && markup`<section class="page">${lists}</section>`}`;
 };
 
-const meantForRow = (gift, jpeg) => {
-  const { name, captionParts, story } = albumPageOf(gift);
-  return markup`<tr><td class="thumbnail">${jpeg && jpegImage(jpeg, name)}</td>
-<td><h3 dir="auto">${name}</h3><p class="caption">${isolatedParts(captionParts)}</p>
-${story && paragraphs(story)}</td></tr>`;
-};
+const meantForRow = ({ name, captionParts, privateParts, story, jpeg }) =>
+  markup`<tr><td class="thumbnail">${jpeg && jpegImage(jpeg, name)}</td>
+<td><h3 dir="auto">${name}</h3>${partsLine('caption', captionParts)}${partsLine('private', privateParts)}
+${story && markup`<div class="story">${paragraphs(story)}</div>`}</td></tr>`;
 
-const meantForBody = ({ sections }, { title, dedication, today }, { photoOf }) =>
-  markup`<header><h1 dir="auto">${title}</h1>
-<p class="notice">${say('notAWill', { date: formatDate(today) })}</p>
+const meantForBody = ({ sections }, { title, dedication, notice }, { pageOf }) =>
+  markup`<header><h1 dir="auto">${title}</h1><p class="notice">${notice}</p>
 ${dedication && markup`<div class="dedication">${paragraphs(dedication)}</div>`}${ORNAMENT}</header>
 ${sections.map(
-  ({ heading, gifts }) => markup`<table class="wishes"><thead><tr><th colspan="2">
+  ({ heading, gifts }) => markup`<table class="meant-for"><thead><tr><th colspan="2">
 <h2 dir="auto">${say('forPerson', { name: heading })}</h2></th></tr></thead>
-${gifts.map(gift => meantForRow(gift, photoOf(gift)))}</table>`
+${gifts.map(pageOf).map(meantForRow)}</table>`
 )}`;
 
 /** Why no keepsake can be made of an album, as `{ key, params }`, or undefined. */
@@ -89,33 +91,42 @@ export const keepsakeRefusalOf = ({ gifts: { length: found } }) => {
   return { key: 'keepsake:refused.pieces', params: { found, limit: MOST_PRINTED_PIECES } };
 };
 
-const fileNameOf = ({ title, today }) =>
+const fileNameOf = (title, today) =>
   [...(foldText(title).match(/[a-z0-9]+/g) ?? ['keepsake']).slice(0, 6), today]
     .map(word => word.slice(0, 20))
     .join('-');
 
-/** An album as a document for `finishPage`. `words` are `{ title, dedication, today }`. */
-export const keepsakeDocument = (album, words) => {
-  const { isWishList, gifts } = album;
-  const pictured = gifts.filter(gift => coverOf(gift.piece));
-  const photoFor = size => gift => ({ ...size, fileName: coverOf(gift.piece) });
-  const photoByGift = new Map(
-    pictured.map(gift => [gift, photoFor(isWishList ? SMALL_PHOTO : PAGE_PHOTO)(gift)])
+/**
+ * An album as a document for `finishPage`. `options` are `{ title, dedication, today }`, and
+ * `{ includes, labels, people }` as `privatePartsOf` takes them.
+ */
+export const keepsakeDocument = (album, options) => {
+  const { isMeantForList, gifts } = album;
+  const cover = keepsakeCoverOf(album, options);
+  const size = isMeantForList ? SMALL_PHOTO : PAGE_PHOTO;
+  const photoByPiece = new Map(
+    gifts
+      .filter(gift => coverOf(gift.piece))
+      .map(gift => [gift.piece, { ...size, fileName: coverOf(gift.piece) }])
   );
-  const onCover = isWishList ? [] : pictured.slice(0, MOST_ON_COVER).map(photoFor(PAGE_PHOTO));
+  const onCover = isMeantForList ? [] : cover.photoNames.map(fileName => ({ ...size, fileName }));
 
   const toHtml = jpegOf => {
-    const pictures = {
-      photoOf: gift => (photoByGift.has(gift) ? jpegOf(photoByGift.get(gift)) : undefined),
+    const contents = {
+      pageOf: gift => ({
+        ...albumPageOf(gift),
+        privateParts: privatePartsOf(gift.piece, options),
+        jpeg: photoByPiece.has(gift.piece) && jpegOf(photoByPiece.get(gift.piece)),
+      }),
       coverJpegs: onCover.map(jpegOf).filter(Boolean),
     };
-    const body = (isWishList ? meantForBody : albumBody)(album, words, pictures);
-    return htmlPage({ title: words.title, style: KEEPSAKE_STYLE, body });
+    const body = (isMeantForList ? meantForBody : albumBody)(album, cover, contents);
+    return htmlPage({ title: cover.title, style: KEEPSAKE_STYLE, body });
   };
   return {
-    fileName: fileNameOf(words),
+    fileName: fileNameOf(cover.title, options.today),
     pieceCount: gifts.length,
-    photos: [...onCover, ...photoByGift.values()],
+    photos: [...onCover, ...photoByPiece.values()],
     tooLongKey: 'keepsake:refused.tooLong',
     toHtml,
   };
