@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
 import { aLabel, appraisedAt } from '../../test/support/records';
-import { albumAsText } from '../records';
+import { albumAsText, splitName } from '../records';
 import { selectAlbum } from '../selectors';
 import { KeepsakeActions } from './KeepsakeActions';
 
@@ -87,6 +87,83 @@ test('from the Meant for side it is a list of wishes by person, and no will', as
       'For Nana Tiara For Priya Brooch Inherited from Nana Sewn into a hem.'
   );
   expect((await htmlOf(MEANT)).match(/<img /g)).toHaveLength(1);
+});
+
+const FAMILY = { pieceIds: ['Ring', 'Brooch', 'Pendant', 'Locket', 'erased'] };
+const putFamily = () =>
+  app.put(
+    aPiece('Ring', {
+      ...{ purchaseStore: 'Atelier Nord', purchaseDate: '1985*', purchasePrice: 47110 },
+      ...{ story: 'My first pay.', locationId: 'Attic', meantFor: 'priya', notes: 'Code 4711' },
+    }),
+    aPiece('Studs', { status: 'remade', remadeIntoId: 'Pendant', giftFrom: 'Nana' }),
+    aPiece('Pendant', { remadeFromIds: ['Studs'], madeDate: '2021' }),
+    aPiece('Locket', { status: 'sold', locationId: 'Attic', meantFor: 'Priya', soldAmount: 47110 })
+  );
+
+test('a book of any pieces keeps their order, and says where each came from', async () => {
+  await putFamily();
+  expect(await textOf(FAMILY)).toMatch(
+    new RegExp(
+      '^My jewelry and its stories 4 pieces · 1985 to 2021 ' +
+        'Ring Bought at Atelier Nord · [Aa]bout 1985 My first pay. ' +
+        'Brooch Inherited from Nana · 1987 Sewn into a hem. Pendant Made from Studs · 2021 Locket$'
+    )
+  );
+});
+
+test('each switch adds its own detail to owned pieces, and only the second says it is no will', async () => {
+  await putFamily();
+  const kept = await textOf(FAMILY, { includes: { locations: true } });
+  expect(kept.match(/Kept in Attic/g)).toHaveLength(2);
+  expect(kept).not.toMatch(/Priya|will|471|410/i);
+  const meant = await textOf(FAMILY, { includes: { meantFor: true } });
+  expect(meant.match(/Meant for Priya/g)).toHaveLength(2);
+  expect(meant).toContain('This book is not a will');
+  expect(meant).not.toMatch(/Attic|471|410/);
+});
+
+test('a giver has one spelling, and is named once on a gift', async () => {
+  await app.put(
+    aPiece('A', { giftFrom: 'MOM' }),
+    aPiece('B', { giftFrom: 'mom', otherGivers: ['Lee, Jr.'] }),
+    aPiece('C', { giftFrom: 'Mom', giftKind: 'inherited' })
+  );
+  for (const source of [{ personKey: 'mom' }, RECEIVED, { pieceIds: ['A', 'B', 'C'] }]) {
+    const text = await textOf(source);
+    expect([...new Set(text.match(/mom/gi))]).toEqual(['Mom']);
+    expect(text).toContain('A gift from Mom and Lee, Jr.');
+  }
+  expect(splitName('Lee, Jr., Ann, and Ivan & Sr. Mary')).toEqual([
+    'Lee, Jr.',
+    'Ann',
+    'Ivan',
+    'Sr. Mary',
+  ]);
+});
+
+test('a gift that went back to its giver counts once, and so does one that was remade', async () => {
+  await app.put(
+    aPiece('Pin', {
+      giftFrom: 'Bo',
+      giftDate: '2001',
+      status: 'given',
+      givenTo: 'bo',
+      givenDate: '2009-05',
+    }),
+    aPiece('Studs', { giftFrom: 'Bo', status: 'remade', remadeIntoId: 'Pendant' }),
+    aPiece('Pendant', { remadeFromIds: ['Studs'] })
+  );
+  expect(await textOf({ personKey: 'bo' })).toBe(
+    'From Bo 2 pieces · 2001 Pin A gift from Bo · 2001 · Given back in 2009 Studs A gift from Bo'
+  );
+});
+
+test('a dedication keeps its blank lines, and gets its own page if the cover cannot hold it', async () => {
+  const short = await htmlOf(NANA, { dedication: 'For Mia\n\n\nLove' });
+  expect(short).toMatch(/For Mia<\/p><br><br><p dir="auto">Love.*<\/table>\s*<article/s);
+  const long = await htmlOf(NANA, { dedication: 'Mia\n'.repeat(30) });
+  expect(long).toMatch(/<\/table>\s*<div class="dedication page">/);
 });
 
 test('many pieces with neither photo nor story end the book as a list', async () => {

@@ -16,7 +16,9 @@ const IOS_PAGE = { padding: 40, bgColor: '#FFFFFF' };
 
 // Recent WebKit adds a page's own margin to that padding, and older WebKit ignores it.
 const withPrinterMargins = html =>
-  Platform.OS === 'ios' ? html.replace('</head>', '<style>@page { margin: 0; }</style></head>') : html;
+  Platform.OS === 'ios'
+    ? html.replace('</head>', '<style>@page { margin: 0; }</style></head>')
+    : html;
 
 // iOS never answers when its web view dies. Android gives up by itself after 30 seconds.
 const PATIENCE_MS = 120000;

@@ -43,7 +43,9 @@ const personSections = (sides, people, personKey) =>
       key: side,
       heading: say(`person.${side}`, { name: nameOf(people, personKey) }),
       personKey,
-      gifts: oldestFirst(giftsOfPerson(all, personKey)).map(gift => withCommonSpellings(gift, people)),
+      gifts: oldestFirst(giftsOfPerson(all, personKey)).map(gift =>
+        withCommonSpellings(gift, people)
+      ),
     }))
     .filter(({ gifts }) => gifts.length > 0);
 
@@ -59,7 +61,8 @@ const withReturnsJoined = sections => {
   const [received, given] = sections;
   const piecesOf = ({ gifts }) => new Set(gifts.map(gift => gift.piece));
   const [receivedPieces, givenPieces] = sections.map(piecesOf);
-  const markReturned = gift => (givenPieces.has(gift.piece) ? { ...gift, isGivenBack: true } : gift);
+  const markReturned = gift =>
+    givenPieces.has(gift.piece) ? { ...gift, isGivenBack: true } : gift;
   return [
     { ...received, gifts: received.gifts.map(markReturned) },
     { ...given, gifts: given.gifts.filter(gift => !receivedPieces.has(gift.piece)) },
@@ -68,7 +71,9 @@ const withReturnsJoined = sections => {
 
 const personAlbum = ({ sides: { received, given }, people }, { personKey, side }) => {
   const sections = withReturnsJoined(
-    personSections({ received, given }, people, personKey).filter(({ key }) => !side || key === side)
+    personSections({ received, given }, people, personKey).filter(
+      ({ key }) => !side || key === side
+    )
   );
   const name = nameOf(people, personKey);
   const title = sections.length === 1 ? sections[0].heading : say('albumTitle.both', { name });

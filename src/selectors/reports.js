@@ -1,7 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { gainOf, isForeignOnly, isPurchase } from '../records';
-import { compareAscending, compareDescending, foldText, groupInto, totalOf } from '../utilities';
+import { coverOf, foreignGainOf, gainOf, isForeignOnly, isPurchase } from '../records';
+import {
+  compareAscending,
+  compareDescending,
+  foldText,
+  groupInto,
+  memoizeByObject,
+  memoizeByValue,
+  totalOf,
+  yearOf,
+} from '../utilities';
 import { totalsOfEntries } from './inventory';
 import { selectTravelList, selectWishList } from './lists';
 import { selectLooks } from './looks';
@@ -16,7 +25,11 @@ export const yearsOfPurchases = entries =>
 /** Each of these is also a key of a piece's entry. */
 export const PURCHASE_GROUPINGS = ['store', 'month', 'year'];
 
-const purchaseGroupOf = (id, name, entries) => {
+/**
+ * The sums of one group of an index. A save replaces only the groups that it touches, so the others
+ * are not added up again.
+ */
+const sumsOf = memoizeByObject(entries => {
   const count = entries.length;
   let total = 0;
   let unknown = 0;
@@ -27,15 +40,40 @@ const purchaseGroupOf = (id, name, entries) => {
     else if (entries[at].isPriceForeign) foreign += 1;
     else unknown += 1;
   }
-  return { id, name, entries, total, unknown, foreign };
+  return { total, unknown, foreign };
+});
+
+const addUp = sums => {
+  let total = 0;
+  let unknown = 0;
+  let foreign = 0;
+  sums.forEach(sum => {
+    total += sum.total;
+    unknown += sum.unknown;
+    foreign += sum.foreign;
+  });
+  return { total, unknown, foreign };
 };
+
+const purchaseGroupOf = (id, name, entries, { total, unknown, foreign } = sumsOf(entries)) => ({
+  id,
+  name,
+  entries,
+  total,
+  unknown,
+  foreign,
+});
+
+const foldStore = memoizeByValue(foldText);
 
 /** A store's spellings make one group, under the commonest. Each is folded once, not per piece. */
 const storeGroupsOf = index => {
   const byUse = (a, b) => index.get(b).length - index.get(a).length || compareAscending(a, b);
-  return [...groupInto([...index.keys()], foldText)].map(([id, spellings]) => {
+  return [...groupInto([...index.keys()], foldStore)].map(([id, spellings]) => {
     const lists = spellings.sort(byUse).map(text => index.get(text));
-    return purchaseGroupOf(id, spellings[0], [].concat(...lists));
+    return lists.length === 1
+      ? purchaseGroupOf(id, spellings[0], lists[0])
+      : purchaseGroupOf(id, spellings[0], [].concat(...lists), addUp(lists.map(sumsOf)));
   });
 };
 
@@ -46,22 +84,13 @@ const storeGroupsOf = index => {
  */
 export const purchaseReport = (purchases, { grouping, year }) => {
   const boughtIn = when => indexBy(purchases, 'year').get(when) ?? [];
-  const index = year
-    ? groupInto(boughtIn(year), entry => entry[grouping])
-    : indexBy(purchases, grouping);
+  const index = indexBy(year ? boughtIn(year) : purchases, grouping);
   const groups =
     grouping === 'store'
       ? storeGroupsOf(index)
       : [...index.keys()].map(id => purchaseGroupOf(id, id, index.get(id)));
   groups.sort((a, b) => b.total - a.total || compareDescending(a.id, b.id));
-  const sumOf = key => groups.reduce((sum, group) => sum + group[key], 0);
-  return {
-    groups,
-    total: sumOf('total'),
-    unknown: sumOf('unknown'),
-    foreign: sumOf('foreign'),
-    undatedLeftOut: year ? boughtIn('').length : 0,
-  };
+  return { groups, ...addUp(groups), undatedLeftOut: year ? boughtIn('').length : 0 };
 };
 
 export const selectSales = selectEntriesBy(
@@ -69,53 +98,96 @@ export const selectSales = selectEntriesBy(
   piece => piece.status === 'sold'
 );
 
-const yearOfSale = ({ piece }) => piece.soldDate?.slice(0, 4) ?? '';
+const yearOfSale = ({ piece }) => yearOf(piece.soldDate ?? '');
 
 export const yearsOfSales = sales => [...new Set(sales.map(yearOfSale))].filter(Boolean);
 
+/** A sale's gain as `{ amount }`, with its `currency` where it is known only in a foreign one. */
+export const gainOfSale = piece => {
+  const amount = gainOf(piece);
+  return amount === undefined ? foreignGainOf(piece) : { amount };
+};
+
+/** One gain for each currency, the collection's first. */
+const addUpGains = gains =>
+  [...groupInto(gains, gain => gain.currency ?? '')]
+    .sort(([a], [b]) => compareAscending(a, b))
+    .map(([, group]) => ({ ...group[0], amount: totalOf(group, gain => gain.amount).total }));
+
 /**
  * The sales of one `year`, or of all. `received` is before fees, and leaves out the `unknown` and
- * `foreign` amounts. `gain` and the `fees` taken from it cover all but `unknownGains` of the sales.
+ * `foreign` amounts. `afterFees` is undefined unless there were fees and all are known. `gains`
+ * cover `countWithGain` of the sales.
  */
 export const salesReport = (sales, { year } = {}) => {
   const soldIn = when => sales.filter(entry => yearOfSale(entry) === when);
   const entries = year ? soldIn(year) : sales;
   const pieces = entries.map(({ piece }) => piece);
-  const received = totalOf(pieces, piece => piece.soldAmount);
+  const counted = pieces.filter(piece => piece.soldAmount !== undefined);
+  const received = totalOf(counted, piece => piece.soldAmount).total;
+  const fees = totalOf(counted, piece => piece.soldFees).total;
+  const areFeesKnown = !counted.some(piece => isForeignOnly(piece, 'soldFees'));
   const foreign = pieces.filter(piece => isForeignOnly(piece, 'soldAmount')).length;
-  const withGain = pieces.filter(piece => gainOf(piece) !== undefined);
+  const gains = pieces.map(gainOfSale).filter(Boolean);
   return {
     entries,
-    received: received.total,
-    unknown: received.unknown - foreign,
+    received,
+    unknown: pieces.length - counted.length - foreign,
     foreign,
-    gain: withGain.length > 0 ? totalOf(withGain, gainOf).total : undefined,
-    fees: totalOf(withGain, piece => piece.soldFees).total,
-    unknownGains: pieces.length - withGain.length,
+    afterFees: fees > 0 && areFeesKnown ? received - fees : undefined,
+    gains: addUpGains(gains),
+    countWithGain: gains.length,
     undatedLeftOut: year ? soldIn('').length : 0,
   };
 };
 
-/** The eight figures, and under `gaps` what each sum of money leaves out. */
+/** A sum of money is undefined where there are `entries` and none of them `hasAmount`. */
+const knownTotal = (total, entries, hasAmount) =>
+  entries.length === 0 || entries.some(hasAmount) ? total : undefined;
+
+const selectTotals = createSelector([selectEntries], entries => totalsOfEntries(entries));
+
+/** Money spent in all years, and what it leaves out. Purchases and Statistics both show this. */
+export const selectSpending = createSelector([selectEntries, selectTotals], (entries, totals) => ({
+  total: knownTotal(totals.paid, entries, entry => entry.price !== undefined),
+  gaps: { noPrice: totals.unpriced, foreign: totals.foreignPrices },
+}));
+
+const MOST_PICTURED = 5;
+
+/** The eight figures, under `gaps` what each sum of money leaves out, and a few pieces to picture. */
 export const selectStatistics = createSelector(
-  [selectEntries, selectSales, selectLooks, selectTravelList, selectWishList],
-  (entries, sales, looks, travelList, wishList) => {
-    const totals = totalsOfEntries(entries);
-    const { received, unknown, foreign } = salesReport(sales);
+  [
+    selectEntries,
+    selectTotals,
+    selectSpending,
+    selectSales,
+    selectLooks,
+    selectTravelList,
+    selectWishList,
+  ],
+  (entries, totals, spending, sales, looks, travelList, wishList) => {
+    const owned = indexBy(entries, 'status').get('owned') ?? [];
+    const { received, afterFees, unknown, foreign } = salesReport(sales);
     return {
       owned: totals.valued,
-      spent: totals.paid,
-      appraised: totals.appraised,
+      spent: spending.total,
+      appraised: knownTotal(totals.appraised, owned, entry => entry.value !== undefined),
       sold: sales.length,
-      received,
+      received: knownTotal(received, sales, ({ piece }) => piece.soldAmount !== undefined),
+      afterFees,
       looks: looks.length,
       travel: travelList.length,
       wishes: wishList.length,
       gaps: {
-        spent: { noPrice: totals.unpriced, foreign: totals.foreignPrices },
+        spent: spending.gaps,
         appraised: { noAppraisal: totals.unappraised, foreign: totals.foreignValues },
         received: { noAmount: unknown, foreign },
       },
+      pictured: owned
+        .filter(({ piece }) => coverOf(piece))
+        .slice(0, MOST_PICTURED)
+        .map(({ piece }) => piece),
     };
   }
 );

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { showMessage } from 'react-native-flash-message';
 
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
@@ -20,7 +21,12 @@ const open = async (...more) => {
       }),
       aPiece('Beads', { giftFrom: 'Grandmother', giftKind: 'inherited' }),
       aPiece('Brooch', { giftFrom: 'Gran', giftDate: '1987', status: 'sold' }),
-      aPiece('Locket', { status: 'given', givenTo: 'grandmother ', givenDate: '2020' }),
+      aPiece('Locket', {
+        status: 'given',
+        givenTo: 'grandmother ',
+        givenDate: '2020',
+        givenNote: 'With love',
+      }),
       aPiece('Tiara', { meantFor: 'Grandmother' }),
       aLook('Gala', '2026-12-31', ['Pearls']),
       ...more,
@@ -36,15 +42,15 @@ test('the report opens on people, and keeps values, years and search out of the 
   expect(await control(/^Grandmother 2 gifts · one is 19 years old this month/)).toBeOnTheScreen();
   expect(await control(/Brooch.*Sold/)).toBeOnTheScreen();
   expect(screen.queryByText(PRIVATE)).toBeNull();
-  await tap('More actions', 'Show values');
+  await tap('More actions', 'Show amounts');
   expect(await control(/^Pearls.*\$1,850/)).toBeOnTheScreen();
 
-  await tap('More actions', 'Choose a year', 'Undated');
+  await tap('All years', 'Undated');
   expect(await text('Leaves out 2 gifts with a date.')).toBeOnTheScreen();
   await tap('Year: Undated', '2008');
   expect(await text('Leaves out 1 undated gift.')).toBeOnTheScreen();
 
-  await tap(/^Group by/, 'Occasion', 'Search');
+  await tap('More actions', /^Group by/, 'Occasion', 'Search');
   await fill({ Search: 'pearl' });
   await tap('More actions', 'Share');
   expect(phone.shared.map(({ message }) => message)).toEqual([
@@ -54,17 +60,17 @@ test('the report opens on people, and keeps values, years and search out of the 
   await tap('More actions', 'This month in other years');
   expect(await control(/Pearls.*19 years/)).toBeOnTheScreen();
 
-  await tap('Back', 'Meant for');
+  await tap('Back', 'Received', 'Meant for');
   expect(await control(/^Niece 1 piece/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Show')).toBeNull();
+  expect(screen.queryByLabelText('Slideshow')).toBeNull();
   await tap(/^Grandmother 1 piece/);
   await heading('From Grandmother');
   expect(screen.getAllByText(/^(Meant for|From|To) Grandmother$/)[0]).toHaveTextContent(/^Meant/);
-  await tap('Back', 'More actions', 'Make a list of wishes');
+  await tap('Back', 'Print who gets what');
   expect(await text(/not a will/)).toBeOnTheScreen();
 });
 
-test('a person’s page leads to Show and a keepsake, which tell nothing private', async () => {
+test('a person’s page leads to a slideshow and a keepsake, which tell nothing private', async () => {
   const convert = installPdfMaker();
   await open();
   await tap(/^Grandmother/);
@@ -74,14 +80,23 @@ test('a person’s page leads to Show and a keepsake, which tell nothing private
   expect(await control(/Pearls.*She fastened them.*Last worn Dec 31, 2026/)).toBeOnTheScreen();
   expect(await control(/^Beads Inherited$/)).toBeOnTheScreen();
 
-  await tap('Show');
+  await tap('Slideshow: From Grandmother');
   expect(await text('A gift from Grandmother · Wedding · 2008')).toBeOnTheScreen();
   expect(screen.queryByText(PRIVATE)).toBeNull();
   await tap('Next piece');
   expect(await text('Inherited from Grandmother')).toBeOnTheScreen();
-  expect(await text('2 of 3')).toBeOnTheScreen();
+  expect(await text('2 of 2')).toBeOnTheScreen();
 
-  await tap('Close', 'Make a keepsake');
+  await tap('Close');
+  await control('Show private details');
+  expect(screen.queryByText(/Meant for|Tiara|With love/)).toBeNull();
+  await tap('Slideshow: To Grandmother');
+  expect(await text('1 of 1')).toBeOnTheScreen();
+  await tap('Close', 'Show private details');
+  expect(await text('With love')).toBeOnTheScreen();
+  expect(await heading('Meant for Grandmother')).toBeOnTheScreen();
+
+  await tap('Make a keepsake');
   await fill({ Dedication: 'For Mia' });
   await tap('Back', 'Keep editing', 'Share or print PDF');
   await control('Share or print PDF');
@@ -117,7 +132,7 @@ test('merging always asks and counts what changes, and the page follows the pers
 test('the Gift switch alone makes a gift, which can become an inheritance from two people', async () => {
   await openApp();
   await tap('Reports', 'Gifts');
-  expect(await text(/switch on Gift/)).toBeOnTheScreen();
+  expect(await text(/switch on “Gift/)).toBeOnTheScreen();
   await tap('Jewelry', 'Add jewelry', 'Gift or inherited');
   await fill({ Name: 'Pin' });
   await tap('Save', 'Reports');
@@ -136,12 +151,67 @@ test('what is meant for someone is given to them in one form', async () => {
   await openApp({
     records: ['A', 'B', 'C'].map(id => aPiece(id, { meantFor: id === 'B' ? 'niece' : 'Niece' })),
   });
-  await tap('Reports', 'Gifts', 'Meant for', /^Niece 3 pieces/);
+  await tap('Reports', 'Gifts', 'Received', 'Meant for', /^Niece 3 pieces/);
   expect(screen.queryByText('Make a keepsake')).toBeNull();
-  await tap('More actions', 'Give the 3 pieces now');
+  await tap('More actions');
+  await control('Rename');
+  expect(screen.queryByText(/^Split/)).toBeNull();
+  await tap('Give the 3 pieces now');
   await fill({ Occasion: 'Wedding' });
   await tap('Save');
   expect(await heading('To Niece')).toBeOnTheScreen();
   expect(screen.getAllByText(/^Wedding · /)).toHaveLength(3);
   expect(screen.queryByText('Meant for Niece')).toBeNull();
+});
+
+test('a slideshow shows no notice, and keeps its page when the phone turns', async () => {
+  await open();
+  await tap(/^Gran 1 gift/, 'More actions', 'Rename');
+  await fill({ Name: 'Nana' });
+  await tap('Save');
+  await control('Undo');
+  await tap('Back', 'Slideshow');
+  await text('1 of 3');
+  await act(async () => showMessage({ message: 'Synced' }));
+  expect(screen.queryByText(/Undo|Synced/)).toBeNull();
+
+  const layOut = width =>
+    fireEvent(screen.getByTestId('slides'), 'layout', {
+      nativeEvent: { layout: { width, height: 300 } },
+    });
+  const scroll = (x, width) =>
+    fireEvent.scroll(screen.getByTestId('slides').children[0], {
+      nativeEvent: {
+        contentOffset: { x },
+        layoutMeasurement: { width },
+        contentSize: { width: 3 * width },
+      },
+    });
+  await layOut(390);
+  await scroll(780, 390);
+  await text('3 of 3');
+  await scroll(330, 840);
+  await layOut(840);
+  expect(await text('3 of 3')).toBeOnTheScreen();
+  expect(await heading('Beads')).toBeOnTheScreen();
+});
+
+test('a remade gift stays with its giver, and "Lee, Jr." is typed as one giver', async () => {
+  await openApp({
+    records: [
+      aPiece('Studs', { giftFrom: 'Bo', status: 'remade', remadeIntoId: 'Pendant' }),
+      aPiece('Pendant', { remadeFromIds: ['Studs'] }),
+    ],
+  });
+  await tap(
+    'Reports',
+    'Gifts',
+    /^Bo 1 gift/,
+    /^Studs.*Remade into Pendant/,
+    'Edit',
+    'Add another giver'
+  );
+  for (const typed of ['Lee,', 'J', 'Jr', 'Lee, Jr.']) await fill({ 'Other givers': typed });
+  await tap('Save', 'Back');
+  expect(await control(/^Studs with Lee, Jr\. Remade/)).toBeOnTheScreen();
 });

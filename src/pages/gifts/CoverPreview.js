@@ -3,13 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 
 import { themedStyles } from '../../globalStyles';
-import {
-  COVER,
-  coverLayoutOf,
-  KEEPSAKE_COLORS,
-  KEEPSAKE_FONTS,
-  PAGE_LAYOUT,
-} from '../../transfer';
+import { COVER, coverLayoutOf, KEEPSAKE_COLORS, KEEPSAKE_FONTS, PAGE_LAYOUT } from '../../transfer';
 import { joinParts } from '../../utilities';
 import { Photo } from '../../widgets';
 
@@ -34,7 +28,10 @@ export const CoverPreview = ({ cover }) => {
   const { t } = useTranslation('keepsake');
   const styles = useStyles();
   const { title, captionParts, dedication, notice, photoNames } = cover;
-  const { titleSize, hasDedication, photoColumns, photoSide } = coverLayoutOf(cover, photoNames.length);
+  const { titleSize, hasDedication, photoColumns, photoSide } = coverLayoutOf(
+    cover,
+    photoNames.length
+  );
   const line = (text, style) => (
     <Text allowFontScaling={false} style={style}>
       {text}
@@ -45,7 +42,12 @@ export const CoverPreview = ({ cover }) => {
     <View role="group" aria-label={t('preview')} style={styles.paper}>
       <View style={styles.frame}>
         {photoNames.length > 0 && (
-          <View style={[styles.photos, { width: scaled(photoColumns * (photoSide + COVER.photoGap) + 1) }]}>
+          <View
+            style={[
+              styles.photos,
+              { width: scaled(photoColumns * (photoSide + COVER.photoGap) + 1) },
+            ]}
+          >
             {photoNames.map(name => (
               <Photo key={name} name={name} side={scaled(photoSide)} style={styles.photo} />
             ))}
@@ -89,7 +91,11 @@ const useStyles = themedStyles(colors => ({
     justifyContent: 'center',
     marginBottom: scaled(PAGE_LAYOUT.spaceBelowPhotos),
   },
-  photo: { margin: scaled(COVER.photoGap / 2), borderRadius: 0, backgroundColor: KEEPSAKE_COLORS.paper },
+  photo: {
+    margin: scaled(COVER.photoGap / 2),
+    borderRadius: 0,
+    backgroundColor: KEEPSAKE_COLORS.paper,
+  },
   caption: { ...typeOf(COVER.captionSize, 'accent'), marginTop: scaled(4) },
   ornament: {
     height: scaled(PAGE_LAYOUT.ornamentHeight),
@@ -97,7 +103,11 @@ const useStyles = themedStyles(colors => ({
     alignItems: 'center',
     gap: scaled(2.5),
   },
-  rule: { width: scaled(14), height: StyleSheet.hairlineWidth, backgroundColor: KEEPSAKE_COLORS.rule },
+  rule: {
+    width: scaled(14),
+    height: StyleSheet.hairlineWidth,
+    backgroundColor: KEEPSAKE_COLORS.rule,
+  },
   diamond: {
     width: scaled(2),
     height: scaled(2),

@@ -39,7 +39,8 @@ export const KeepsakePage = () => {
 
   if (refusal) {
     const reason = t(refusal.key, refusal.params);
-    const texts = album.gifts.length > 0 ? { title: t('tooMany'), message: reason } : { title: reason };
+    const texts =
+      album.gifts.length > 0 ? { title: t('tooMany'), message: reason } : { title: reason };
     return (
       <Page title={t(`title.${kind}`)}>
         <EmptyState icon="book-open-page-variant-outline" {...texts} />
@@ -48,7 +49,8 @@ export const KeepsakePage = () => {
   }
 
   const cover = kind === 'album' && keepsakeCoverOf(album, { ...words, includes, today });
-  const isOverleaf = cover.dedication && !coverLayoutOf(cover, cover.photoNames.length).hasDedication;
+  const isOverleaf =
+    cover.dedication && !coverLayoutOf(cover, cover.photoNames.length).hasDedication;
   const inputFor = key => ({
     value: words[key],
     readOnly: isBusy,

@@ -61,13 +61,14 @@ const PersonDetail = ({ person, side }) => {
 
   const openMenu = () =>
     menu(person.name, [
-      meantIds && !isPrivateFolded && {
-        label: t('menu.giveNow', { count: meantIds.length }),
-        icon: 'gift-outline',
-        onPress: guard(() =>
-          navigation.navigate(ROUTES.statusForm, { ids: meantIds, status: 'given' })
-        ),
-      },
+      meantIds &&
+        !isPrivateFolded && {
+          label: t('menu.giveNow', { count: meantIds.length }),
+          icon: 'gift-outline',
+          onPress: guard(() =>
+            navigation.navigate(ROUTES.statusForm, { ids: meantIds, status: 'given' })
+          ),
+        },
       { label: t('common:rename'), icon: 'pencil-outline', onPress: rename },
       { label: t('common:merge'), icon: 'call-merge', onPress: merge },
       canSplit() && { label: t('people.split'), icon: 'call-split', onPress: split },
@@ -118,7 +119,10 @@ const PersonDetail = ({ person, side }) => {
       title={person.name}
       footer={
         hasAlbum && (
-          <ActionButton title={t('keepsake:make.album')} onPress={() => makeKeepsake({ personKey })} />
+          <ActionButton
+            title={t('keepsake:make.album')}
+            onPress={() => makeKeepsake({ personKey })}
+          />
         )
       }
       actions={
@@ -136,16 +140,17 @@ const PersonDetail = ({ person, side }) => {
     >
       <RowList
         controls={
-          isGiver && likelyNames && (
-                <SectionCard>
-                  <MenuRow
-                    icon="account-multiple-outline"
-                    title={t('people.splitOffer', { count: likelyNames.length })}
-                    detail={t('people.splitOfferHint')}
-                    endIcon="chevron-right"
-                    onPress={split}
-                  />
-                </SectionCard>
+          isGiver &&
+          likelyNames && (
+            <SectionCard>
+              <MenuRow
+                icon="account-multiple-outline"
+                title={t('people.splitOffer', { count: likelyNames.length })}
+                detail={t('people.splitOfferHint')}
+                endIcon="chevron-right"
+                onPress={split}
+              />
+            </SectionCard>
           )
         }
         rows={rows}

@@ -62,9 +62,11 @@ export const Slide = memo(({ gift, width, height, isCurrent }) => {
         >
           {name}
         </AppText>
-{captionParts.length > 0 && (<AppText {...{ isCentered }} style={styles.caption}>
-          {joinParts(...captionParts)}
-        </AppText>)}
+        {captionParts.length > 0 && (
+          <AppText {...{ isCentered }} style={styles.caption}>
+            {joinParts(...captionParts)}
+          </AppText>
+        )}
         {!!story && (
           <AppText variant="name" {...{ isCentered }} style={[styles.light, styles.story]}>
             {t('quoted', { story })}

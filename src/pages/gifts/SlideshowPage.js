@@ -67,27 +67,32 @@ export const SlideshowPage = () => {
 
   return (
     <ViewerFrame header={header} onStep={turnBy}>
-      <View testID="slides" style={styles.rest} onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}>
-<FlatList
-        // A new width gets a new list, which opens on the page that was in sight.
-        key={width}
-        initialScrollIndex={Math.max(0, index)}
-        ref={list}
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        data={gifts}
-        renderItem={({ item, index: at }) => (
-          <Slide gift={item} {...{ width, height }} isCurrent={at === index} />
-        )}
-        getItemLayout={(data, at) => ({ index: at, length: width, offset: width * at })}
-        // Each page holds a whole photo, so only its neighbours are kept drawn.
-        initialNumToRender={2}
-        windowSize={3}
-        scrollEventThrottle={32}
-        onScroll={onScroll}
+      <View
+        testID="slides"
         style={styles.rest}
-      /></View>
+        onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
+      >
+        <FlatList
+          // A new width gets a new list, which opens on the page that was in sight.
+          key={width}
+          initialScrollIndex={Math.max(0, index)}
+          ref={list}
+          horizontal
+          pagingEnabled
+          showsHorizontalScrollIndicator={false}
+          data={gifts}
+          renderItem={({ item, index: at }) => (
+            <Slide gift={item} {...{ width, height }} isCurrent={at === index} />
+          )}
+          getItemLayout={(data, at) => ({ index: at, length: width, offset: width * at })}
+          // Each page holds a whole photo, so only its neighbours are kept drawn.
+          initialNumToRender={2}
+          windowSize={3}
+          scrollEventThrottle={32}
+          onScroll={onScroll}
+          style={styles.rest}
+        />
+      </View>
     </ViewerFrame>
   );
 };

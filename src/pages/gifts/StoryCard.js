@@ -73,7 +73,11 @@ export const StoryCard = memo(({ gift, personKey, showsMessage }) => {
   );
 });
 
-StoryCard.propTypes = { gift: PropTypes.object.isRequired, personKey: PropTypes.string.isRequired, showsMessage: PropTypes.bool };
+StoryCard.propTypes = {
+  gift: PropTypes.object.isRequired,
+  personKey: PropTypes.string.isRequired,
+  showsMessage: PropTypes.bool,
+};
 
 const useStyles = themedStyles(colors => ({
   card: listCardStyle(colors),

@@ -10,6 +10,7 @@ import {
   PURCHASE_GROUPINGS,
   purchaseReport,
   selectPurchases,
+  selectSpending,
   yearsOfPurchases,
 } from '../../selectors';
 import { EmptyState, ItemRow, RowList, Segments } from '../../widgets';
@@ -19,7 +20,6 @@ import { EmptyYear } from './EmptyYear';
 import {
   describePurchaseGroup,
   hasKnownTotal,
-  leftOutNote,
   purchaseGroupTitle,
   undatedNote,
 } from './reportText';
@@ -34,12 +34,16 @@ export const PurchaseReport = () => {
   const [year, setYear] = useViewState('purchaseYear');
   const purchases = useSelector(selectPurchases);
   const yearFilter = useYearFilter(year, () => yearsOfPurchases(purchases), setYear);
-  const { groups, total, unknown, foreign, undatedLeftOut } = useMemo(
+  const { groups, total, undatedLeftOut } = useMemo(
     () => purchaseReport(purchases, { grouping, year }),
     [purchases, grouping, year]
   );
 
-  const isTotalKnown = groups.length === 0 || groups.some(hasKnownTotal);
+  // A year's rows say what each leaves out. All years also leave out the pieces with no purchase.
+  const spending = useSelector(selectSpending);
+  const isTotalKnown = year
+    ? groups.length === 0 || groups.some(hasKnownTotal)
+    : spending.total !== undefined;
 
   const renderRow = ({ item, index }) => (
     <ItemRow
@@ -65,7 +69,8 @@ export const PurchaseReport = () => {
           <ReportTotal
             label={t('statistics.spent')}
             figure={isTotalKnown ? money(total) : t('unknownTotal')}
-            notes={[leftOutNote({ noPrice: unknown, foreign }), undatedNote(undatedLeftOut)]}
+            gaps={year ? undefined : spending.gaps}
+            notes={[undatedNote(undatedLeftOut)]}
           >
             <FilterChip filter={yearFilter} />
           </ReportTotal>
@@ -100,6 +105,6 @@ const useStyles = themedStyles(colors => ({
     height: 4,
     marginTop: SPACE.small,
     borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.accent,
+    backgroundColor: colors.edge,
   },
 }));

@@ -3,16 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
 import { AppText } from '../../widgets';
+import { GapsLine } from './GapsLine';
 
-/** A report's headline figure beside its control, over `notes` that say what it leaves out. */
-export const ReportTotal = ({ label, figure, notes = [], children }) => (
+/** A report's headline figure beside its control, over its `gaps` and other `notes`. */
+export const ReportTotal = ({ label, figure, gaps = {}, notes = [], children }) => (
   <View>
     <View style={styles.line}>
       <View accessible style={styles.total}>
         <AppText variant="small" tone="quiet">
           {label}
         </AppText>
-        <AppText variant="display">{figure}</AppText>
+        <AppText variant="title">{figure}</AppText>
       </View>
       {children}
     </View>
@@ -21,12 +22,14 @@ export const ReportTotal = ({ label, figure, notes = [], children }) => (
         {note}
       </AppText>
     ))}
+    <GapsLine gaps={gaps} />
   </View>
 );
 
 ReportTotal.propTypes = {
   label: PropTypes.string.isRequired,
   figure: PropTypes.string.isRequired,
+  gaps: PropTypes.object,
   notes: PropTypes.array,
   children: PropTypes.node,
 };

@@ -1,84 +1,71 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { SPACE, TOUCH_SIZE } from '../../globalStyles';
 import { useMoney } from '../../hooks';
 import { formatNumber } from '../../localization';
 import { selectStatistics } from '../../selectors';
-import { AppText, EqualColumns, ScrollBody, SectionCard, Touchable } from '../../widgets';
-import { ROUTES } from '../routes';
-import { leftOutNote } from './reportText';
+import { EqualColumns, FigureCard, PhotoStrip, ScrollBody } from '../../widgets';
+import { pictureOf } from '../shared';
+import { MoneyCard } from './MoneyCard';
 
-/** For each kind of missing figure, the filters that list the pieces which lack it. */
-const FILTERS_BY_GAP = {
-  noPrice: { traits: ['noPrice'] },
-  noAppraisal: { traits: ['noAppraisal'], status: 'owned' },
-};
-
-/** The cards on each line. An amount has a line of its own, for its digits and its note. */
-const LINES = [
-  ['owned', 'sold'],
-  ['spent'],
-  ['appraised'],
-  ['received'],
-  ['looks', 'travel', 'wishes'],
-];
-const LEAST_CARD_WIDTH = 100;
+const PHOTO_COLUMNS = 5;
+const LEAST_COUNT_WIDTH = 80;
+// An amount must not break, so cards that hold a long one stack.
+const AMOUNT_WIDTH = { padding: 30, perCharacter: 12, least: 130 };
 
 export const Statistics = () => {
   const { t } = useTranslation('reports');
-  const navigation = useNavigation();
   const money = useMoney();
-  const { gaps, ...figures } = useSelector(selectStatistics);
+  const { gaps, afterFees, pictured, ...figures } = useSelector(selectStatistics);
+  const longestAmount = Math.max(...Object.keys(gaps).map(key => money(figures[key])?.length ?? 0));
+  const amountWidth = Math.max(
+    AMOUNT_WIDTH.least,
+    AMOUNT_WIDTH.padding + AMOUNT_WIDTH.perCharacter * longestAmount
+  );
 
-  const renderGap = ([gap, count]) => {
-    if (count === 0) return null;
-    const filters = FILTERS_BY_GAP[gap];
-    return filters ? (
-      <Touchable
-        key={gap}
-        style={styles.link}
-        onPress={() => navigation.navigate(ROUTES.pieceList, { filters })}
-      >
-        <AppText variant="small" tone="accent">
-          {t(`statistics.${gap}`, { count })}
-        </AppText>
-      </Touchable>
-    ) : (
-      <AppText key={gap} variant="small" tone="quiet">
-        {leftOutNote({ [gap]: count })}
-      </AppText>
-    );
-  };
-
-  const renderCard = key => {
-    const label = t(`statistics.${key}`);
-    const value = gaps[key] ? money(figures[key]) : formatNumber(figures[key]);
+  const countCard = (key, children) => {
+    const [label, value] = [t(`statistics.${key}`), formatNumber(figures[key])];
     return (
-      <SectionCard key={key} isPadded title={label}>
-        <View>
-          <View accessible role="group" aria-label={`${label}: ${value}`}>
-            <AppText variant="title">{value}</AppText>
-          </View>
-          {Object.entries(gaps[key] ?? {}).map(renderGap)}
-        </View>
-      </SectionCard>
+      <FigureCard accessible role="group" aria-label={`${label}: ${value}`} {...{ label, value }}>
+        {children}
+      </FigureCard>
     );
   };
+  const moneyCard = (key, caption) => (
+    <MoneyCard
+      label={t(`statistics.${key}`)}
+      total={figures[key]}
+      gaps={gaps[key]}
+      caption={caption}
+    />
+  );
 
   return (
     <ScrollBody>
-      {LINES.map(keys => (
-        <EqualColumns key={keys[0]} minWidth={LEAST_CARD_WIDTH}>
-          {keys.map(renderCard)}
-        </EqualColumns>
-      ))}
+      <EqualColumns minWidth={amountWidth}>
+        {countCard(
+          'owned',
+          pictured.length > 0 && (
+            <PhotoStrip pictures={pictured.map(pictureOf)} columns={PHOTO_COLUMNS} />
+          )
+        )}
+      </EqualColumns>
+      <EqualColumns minWidth={amountWidth}>
+        {moneyCard('spent')}
+        {moneyCard('appraised')}
+      </EqualColumns>
+      <EqualColumns minWidth={amountWidth}>
+        {countCard('sold')}
+        {moneyCard(
+          'received',
+          afterFees === undefined ? undefined : t('sold.afterFees', { amount: money(afterFees) })
+        )}
+      </EqualColumns>
+      <EqualColumns minWidth={LEAST_COUNT_WIDTH}>
+        {countCard('looks')}
+        {countCard('travel')}
+        {countCard('wishes')}
+      </EqualColumns>
     </ScrollBody>
   );
 };
-
-const styles = StyleSheet.create({
-  link: { minHeight: TOUCH_SIZE, justifyContent: 'center', marginVertical: -SPACE.medium },
-});

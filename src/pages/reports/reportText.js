@@ -1,4 +1,5 @@
 import { formatDate, translate } from '../../localization';
+import { totalsOfEntries } from '../../selectors';
 import { describeGaps } from '../shared';
 
 export const purchaseGroupTitle = ({ id, name }, grouping) => {
@@ -9,20 +10,18 @@ export const purchaseGroupTitle = ({ id, name }, grouping) => {
     : formatDate(id, 'longMonth');
 };
 
-export const describePurchaseGroup = ({ entries, unknown, foreign }) =>
-  [
-    translate('common:pieces', { count: entries.length }),
-    describeGaps({ noPrice: unknown, foreign }),
-  ]
+/** What the total of some purchases leaves out. A gift is not missing a price. */
+const purchaseGapsOf = ({ entries, unknown, foreign }) => ({
+  noPrice: unknown && totalsOfEntries(entries).unpriced,
+  foreign,
+});
+
+export const describePurchaseGroup = group =>
+  [translate('common:pieces', { count: group.entries.length }), describeGaps(purchaseGapsOf(group))]
     .filter(Boolean)
     .join(', ');
 
 /** A total of no amounts is unknown, not 0. */
 export const hasKnownTotal = ({ entries, unknown, foreign }) => unknown + foreign < entries.length;
-
-export const leftOutNote = counts => {
-  const gaps = describeGaps(counts);
-  return gaps && translate('reports:leftOut', { gaps });
-};
 
 export const undatedNote = count => count > 0 && translate('reports:undatedLeftOut', { count });

@@ -38,7 +38,10 @@ export const describePeople = gift => {
 const yearTextOf = date => date && formatDate(isAboutYear(date) ? date : yearOf(date));
 
 const describeReturn = ({ isGivenBack, piece }) =>
-  isGivenBack && say(piece.givenDate ? 'givenBack.inYear' : 'givenBack.alone', { year: yearTextOf(piece.givenDate) });
+  isGivenBack &&
+  say(piece.givenDate ? 'givenBack.inYear' : 'givenBack.alone', {
+    year: yearTextOf(piece.givenDate),
+  });
 
 /** A gift's people, occasion and date, without what its section's heading already says. */
 export const describeGift = (gift, { grouping, personKey } = {}) => {

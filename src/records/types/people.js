@@ -57,8 +57,20 @@ export const withPersonReplaced = (record, isPerson, names) => {
   return { ...replaced, giftFrom, otherGivers: others.length > 0 ? others : undefined };
 };
 
-/** The names that one name may stand for: "Aunt and Uncle" gives both, and "Lee, Jr." is one. */
+const SUFFIX = String.raw`\s*(?:jr|sr|ii|iii|iv)\.?\s*`;
+const ONLY_A_SUFFIX = new RegExp(`^${SUFFIX}$`, 'i');
+const COMMA_BETWEEN_NAMES = new RegExp(`,(?!${SUFFIX}(?:,|$))`, 'i');
+
+/** Whether the text is the end of a name, such as "Jr.", and not a name. */
+export const isNameSuffix = text => ONLY_A_SUFFIX.test(text);
+
+/** The text's parts between commas, untrimmed. "Lee, Jr." is one part. */
+export const splitAtCommas = text => text.split(COMMA_BETWEEN_NAMES);
+
+/** The names that one name may stand for: "Aunt and Uncle" gives both. */
 export const splitName = name =>
   bareNameOf(name)
-    .split(/\s*(?:,(?!\s*(?:jr|sr|ii|iii|iv)\b)|[;&+/]|\sand\s)(?:\s*and\s)?\s*/i)
+    .split(/[;&+/]|\sand\s/i)
+    .flatMap(splitAtCommas)
+    .map(part => part.trim())
     .filter(Boolean);

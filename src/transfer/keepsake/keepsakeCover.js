@@ -9,7 +9,10 @@ import { COVER } from './pageLayout';
  */
 export const keepsakeCoverOf = (album, { title = '', dedication = '', includes = {}, today }) => ({
   title: tidyLine(title) || album.title,
-  captionParts: [translate('common:pieces', { count: album.gifts.length }), yearSpanOf(album.gifts)],
+  captionParts: [
+    translate('common:pieces', { count: album.gifts.length }),
+    yearSpanOf(album.gifts),
+  ],
   dedication: tidyLines(dedication),
   notice:
     album.isMeantForList || includes.meantFor

@@ -59,7 +59,8 @@ ${dedication && !hasDedication && markup`<div class="dedication page">${paragrap
 /** Many pieces with neither photo nor story would make empty pages, so they end the book as a list. */
 const albumBody = (album, cover, { pageOf, coverJpegs }) => {
   const bare = new Set(
- album.gifts.filter(gift => !pageOf(gift).jpeg && !gift.piece.story).map(gift => gift.piece));
+    album.gifts.filter(gift => !pageOf(gift).jpeg && !gift.piece.story).map(gift => gift.piece)
+  );
   const hasPage = gift => bare.size <= MOST_PAGES_WITHOUT_PHOTO_OR_STORY || !bare.has(gift.piece);
   const lists = album.sections
     .map(section => [section, section.gifts.filter(gift => !hasPage(gift))])

@@ -103,7 +103,10 @@ export const pieceLayoutOf = ({ name, captionParts, privateParts, story }) => {
   const room = Math.floor(
     PAGE_LAYOUT.height -
       heightOfText(name, PIECE_SIZES[isNameLong ? 'longName' : 'name'], headingLineHeight) -
-      heightOfText([captionParts, privateParts].map(parts => parts.join(' · ')).join('\n'), PIECE_SIZES.caption) -
+      heightOfText(
+        [captionParts, privateParts].map(parts => parts.join(' · ')).join('\n'),
+        PIECE_SIZES.caption
+      ) -
       (story ? ornamentHeight : 0) -
       heightOfText(story, PIECE_SIZES[isBrief ? 'briefStory' : 'story']) -
       spaceBelowPhotos

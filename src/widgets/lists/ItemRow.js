@@ -21,7 +21,8 @@ const joinKeepingLast = parts => {
 /**
  * A zebra row: a picture, a title over a subtitle, and a figure or a tag. `picture` is
  * `{ name, icon }`, `below` spans the row, and `accessory` is a control of its own at the end.
- * `subtitle` may be a list of parts, whose last is always shown whole.
+ * `subtitle` may be a list of parts, whose last is always shown whole. A row that `isBrief` cuts each
+ * to one line.
  */
 export const ItemRow = ({
   index = 0,
@@ -35,6 +36,7 @@ export const ItemRow = ({
   isTagUrgent,
   isChecked,
   isInCard,
+  isBrief,
   accessory,
   below,
   children,
@@ -42,6 +44,7 @@ export const ItemRow = ({
 }) => {
   const styles = useStyles();
   const Main = props.onPress ? Touchable : View;
+  const lines = isBrief ? 1 : 2;
   const hasParts = Array.isArray(subtitle);
   const subtitleText = hasParts ? joinKeepingLast(subtitle) : subtitle;
   return (
@@ -60,11 +63,11 @@ export const ItemRow = ({
           />
         )}
         <View style={styles.words}>
-          <AppText variant="name" lines={2}>
+          <AppText variant="name" lines={lines}>
             {title}
           </AppText>
           {!!subtitleText && (
-            <AppText variant="small" tone="quiet" lines={hasParts ? undefined : 2}>
+            <AppText variant="small" tone="quiet" lines={hasParts ? undefined : lines}>
               {subtitleText}
             </AppText>
           )}
@@ -100,6 +103,7 @@ ItemRow.propTypes = {
   isTagUrgent: PropTypes.bool,
   isChecked: PropTypes.bool,
   isInCard: PropTypes.bool,
+  isBrief: PropTypes.bool,
   accessory: PropTypes.node,
   below: PropTypes.node,
   children: PropTypes.node,

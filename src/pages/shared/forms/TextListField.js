@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isNameSuffix, splitAtCommas } from '../../../records';
 import { foldText, groupInto, tidyLine } from '../../../utilities';
 import { Chip, ChipRow, IconAction, TextField } from '../../../widgets';
 import { FieldSuggestions } from './FieldSuggestions';
@@ -29,7 +30,12 @@ export const TextListField = ({ value, suggests, isSuggesting, onChange, ...prop
     );
   };
   const onType = next => {
-    const parts = next.split(',');
+    // The comma in "Lee, Jr." has already ended the name by the time that its suffix is typed.
+    if (names.length > 0 && isNameSuffix(next)) {
+      update(names.slice(0, -1), `${names.at(-1)}, ${next.trimStart()}`);
+      return;
+    }
+    const parts = splitAtCommas(next);
     add(parts.slice(0, -1), parts.at(-1).trimStart());
   };
   const remove = name =>
