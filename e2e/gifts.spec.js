@@ -1,7 +1,7 @@
 const { readFileSync } = require('node:fs');
 
 const { expect, takeDownload, test } = require('./support');
-const { openApp, shown, tap } = require('./support/app');
+const { fill, openApp, shown, tap } = require('./support/app');
 const { backupFileOf, drawRing, restoreBackup } = require('./support/backupFile');
 
 const GIFTS = Array.from({ length: 7 }, (_, at) => ({
@@ -25,7 +25,7 @@ const topsOfPhotos = async page => {
     .map(box => box.top);
 };
 
-test('the jewelry comes first, Show turns by a swipe, and a keepsake gives each piece a page', async ({
+test('the jewelry comes first, a slideshow turns by a swipe, and a keepsake gives each piece a page', async ({
   page,
   context,
 }) => {
@@ -38,7 +38,7 @@ test('the jewelry comes first, Show turns by a swipe, and a keepsake gives each 
   await expect.poll(async () => (await topsOfPhotos(page)).length).toBe(6);
   expect(Math.min(...(await topsOfPhotos(page)))).toBeLessThan(0.3 * 844);
 
-  await tap(page, /^Grandmother/, 'Show');
+  await tap(page, /^Grandmother/, /^Slideshow/);
   await expect(shown(page, '1 of 4')).toBeVisible();
   await page.keyboard.press('ArrowRight');
   await expect(page.getByRole('heading', { name: 'Ring 1' })).toBeInViewport({ ratio: 1 });
@@ -47,10 +47,22 @@ test('the jewelry comes first, Show turns by a swipe, and a keepsake gives each 
   await expect(shown(page, '3 of 4')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Ring 2' })).toBeInViewport({ ratio: 1 });
 
-  await tap(page, 'Close', 'Make a keepsake');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('heading', { name: 'Ring 2' })).toBeInViewport();
+  await expect(shown(page, '3 of 4')).toBeVisible();
+  await page.setViewportSize({ width: 390, height: 844 });
+  // The last page disables the button that has the focus.
+  await tap(page, 'Next piece');
+  await expect(shown(page, '4 of 4')).toBeVisible();
+  await page.keyboard.press('Escape');
+
+  await tap(page, 'Make a keepsake');
+  await fill(page, { Dedication: 'For Mia,\n\nwith love\n'.repeat(4) });
   const { path } = await takeDownload(page, () => tap(page, 'Download as a web page'));
   const keepsake = await context.newPage();
   await keepsake.setContent(readFileSync(path, 'utf8'));
-  const pdf = (await keepsake.pdf({ format: 'Letter' })).toString('latin1');
-  expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(5);
+  for (const format of ['Letter', 'A4']) {
+    const pdf = (await keepsake.pdf({ format })).toString('latin1');
+    expect(pdf.match(/\/Type \/Page\b/g)).toHaveLength(5);
+  }
 });

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
+import { strToU8, unzipSync } from 'fflate';
 
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
@@ -271,4 +272,45 @@ test.each([
   const key = `insurance:refused.${reason}`;
   expect(app.dispatch(InsuranceReportActions.preview()).refusal.key).toBe(key);
   await expect(make()).rejects.toMatchObject({ key });
+});
+
+test('a minimum goes by the appraisal, then the price, and keeps what is valued abroad', async () => {
+  const euros = { currency: 'EUR', amount: 1 };
+  await app.put(
+    aPiece('Appraised', { purchasePrice: 1, appraisals: [appraised(100000)] }),
+    aPiece('Bought', { purchasePrice: 100000 }),
+    aPiece('Abroad', { purchasePriceForeign: euros }),
+    aPiece('Fallen', { purchasePrice: 500000, appraisals: [appraised(99999)] }),
+    aPiece('Unknown')
+  );
+  const text = await textOf({ minimum: 100000 });
+  expect(text).toMatch(/worth \$1,000 or more. It leaves out 2 .* 1 Abroad .* 2 Appraised .* 3 Bought/);
+  expect(text).not.toMatch(/Fallen|Unknown/);
+});
+
+test('a claim without a number is for one piece, and says that it was lost at repair', async () => {
+  const stays = [{ id: 's', reason: 'repair', withWhom: 'Goldsmith', sentDate: '2026-01-02' }];
+  await app.put(
+    aPiece('Ring', { status: 'lost', lostDate: '2026-02-01', period: 'Victorian', stays }),
+    aPiece('Cuff', { status: 'lost' })
+  );
+  const text = await textOf({ claimPieceId: 'Ring' });
+  expect(text).toMatch(/Total appraised Not known .* Lost while at repair · Feb 1, 2026 .*Period Victorian/);
+  expect(text).not.toMatch(/Cuff|Goldsmith/);
+});
+
+test('papers that are pictures are printed within the size limit, and PDFs go in a zip', async () => {
+  const paper = fileName => ({ id: fileName, fileName, title: 'Receipt' });
+  const scans = Array.from({ length: 60 }, (_, at) => paper(`scan-${at}.jpg`));
+  await app.put(aPiece('Ring', { papers: [...scans, paper('a.pdf'), paper('gone.pdf')] }));
+  await app.device.photos.writeBytes('a.pdf', strToU8('%PDF-a'));
+  app.device.photos.scaledJpeg = async (name, side) => 'A'.repeat(side * side * 0.3);
+
+  const html = await htmlOf({ includes: { pictures: true } });
+  expect(html.match(/<section class="paper">/g)).toHaveLength(60);
+  expect(Buffer.byteLength(html)).toBeLessThan(15e6);
+  expect(await make({ includes: { pdfs: true } })).toEqual({ isDelivered: true, missingPhotos: 1 });
+  expect(unzipSync(readFileSync(app.device.shared.at(-1).path))).toEqual({
+    'piece-1-receipt-1.pdf': strToU8('%PDF-a'),
+  });
 });

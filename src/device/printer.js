@@ -4,6 +4,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 
 import { createQueue } from '../utilities';
 import { failAs } from './failAs';
+import { photoPath } from './photos/photoStore';
 import { claimScratchFolder, PRINTER_DRAFTS, removeLeftovers } from './scratch';
 import { openShareSheet } from './shareSheet';
 
@@ -48,11 +49,19 @@ const writePdf = async (path, options) => {
   }
 };
 
+/** Resolves to the paths of the copies. */
+const copyInto = async (folder, attachments) => {
+  for (const { fileName, name } of attachments) {
+    await RNFS.copyFile(photoPath(fileName), `${folder}/${name}`).catch(failAs('device:cannotWrite'));
+  }
+  return attachments.map(({ name }) => `${folder}/${name}`);
+};
+
 export const printer = {
   outputs: ['pdf'],
 
-  /** Makes a PDF and opens the share sheet, which can also print. Gives `false` on cancel. */
-  print: async ({ name, html }, { localeTag, mayHandOver }) => {
+  /** Makes a PDF and shares it with its `attachments`. The sheet can also print. Gives `false` on cancel. */
+  print: async ({ name, html, attachments = [] }, { localeTag, mayHandOver }) => {
     const folder = await claimScratchFolder();
     const path = `${folder.path}/${name}.pdf`;
     const paper = USES_LETTER.test(localeTag) ? LETTER : A4;
@@ -60,8 +69,10 @@ export const printer = {
     let isHandedOver = false;
     try {
       await inTurn(() => writePdf(path, options)).catch(failAs('insurance:cannotPrint'));
+      const copies = await copyInto(folder.path, attachments);
+      const shared = copies.length > 0 ? { paths: [path, ...copies] } : { path };
       isHandedOver =
-        (await mayHandOver()) && (await openShareSheet({ path, type: 'application/pdf' }));
+        (await mayHandOver()) && (await openShareSheet({ ...shared, type: 'application/pdf' }));
       return isHandedOver;
     } finally {
       // A receiver may read the file long after the sheet closes, so it stays until the next launch.

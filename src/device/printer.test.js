@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { phone } from '../../test/setup/phone';
 import { installPdfMaker } from '../../test/support/pdfMaker';
 import { files } from './files';
@@ -35,7 +37,16 @@ test.each([
   expect(convert.mock.calls[0][0]).toMatchObject({ width, height, bgColor: '#FFFFFF' });
 });
 
-test('leaves nothing when the sheet is dismissed, or she cancels while the PDF is made', async () => {
+test('a page has one margin: the padding on iOS, and its own on Android', async () => {
+  const convert = installPdfMaker();
+  const html = '<head><style>@page { margin: 18mm; }</style></head>';
+  await printer.print({ name: 'book', html }, { localeTag: 'en-US', mayHandOver: async () => true });
+  const [{ html: printed, padding }] = convert.mock.calls[0];
+  const margin = printed.match(/margin: \w+/g).at(-1);
+  expect([margin, padding]).toEqual([Platform.OS === 'ios' ? 'margin: 0' : 'margin: 18mm', 40]);
+});
+
+test('leaves nothing when the sheet is dismissed, or the user cancels while the PDF is made', async () => {
   installPdfMaker();
   phone.nextShare('cancelled');
   expect(await print()).toBe(false);

@@ -11,6 +11,7 @@ import {
   totalOf,
   yearOf,
 } from '../utilities';
+import { lacksPrice } from './findEntries';
 import { totalsOfEntries } from './inventory';
 import { selectTravelList, selectWishList } from './lists';
 import { selectLooks } from './looks';
@@ -150,7 +151,7 @@ const selectTotals = createSelector([selectEntries], entries => totalsOfEntries(
 /** Money spent in all years, and what it leaves out. Purchases and Statistics both show this. */
 export const selectSpending = createSelector([selectEntries, selectTotals], (entries, totals) => ({
   total: knownTotal(totals.paid, entries, entry => entry.price !== undefined),
-  gaps: { noPrice: totals.unpriced, foreign: totals.foreignPrices },
+  gaps: { noPrice: entries.filter(lacksPrice).length, foreign: totals.foreignPrices },
 }));
 
 const MOST_PICTURED = 5;

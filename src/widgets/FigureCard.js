@@ -11,12 +11,13 @@ export const FigureCard = ({ label, value, caption, tone, children, ...props }) 
   const Frame = props.onPress ? Touchable : View;
   return (
     <Frame style={styles.card} {...props}>
+      <View {...(!props.onPress && { accessible: true, role: 'group', 'aria-label': `${label}: ${value}` })} style={styles.figure}>
       <AppText variant="small" tone="quiet">
         {label}
       </AppText>
       <AppText variant="title" tone={tone}>
         {value}
-      </AppText>
+      </AppText></View>
       {!!caption && (
         <AppText variant="small" tone="quiet">
           {caption}
@@ -46,5 +47,6 @@ const useStyles = themedStyles(colors => ({
     borderRadius: CORNER_RADIUS,
     backgroundColor: colors.card,
   },
+  figure: { gap: 2 },
   below: { marginTop: SPACE.small },
 }));

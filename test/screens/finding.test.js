@@ -102,10 +102,10 @@ test('the reports say what their totals leave out, and keep her choices', async 
     await text('7 pieces · $1,600 spent · leaves out 1 in another currency')
   ).toBeOnTheScreen();
   await tap('Reports');
-  expect(await text('Leaves out 1 in another currency.')).toBeOnTheScreen();
+  expect(await control('2 without a price, 1 in another currency')).toBeOnTheScreen();
   await tap('All years', '2020', 'Month', 'Sold');
-  expect(await text('$115 gain in all')).toBeOnTheScreen();
-  expect(await control(/^Watch.*\$135 in fees \$900 \$115 gain$/)).toBeOnTheScreen();
+  expect(await text('$815 after fees · $115 gain')).toBeOnTheScreen();
+  expect(await control(/^Watch.*\$900 \$115 gain$/)).toBeOnTheScreen();
   await tap('All years', '2025');
   expect(await control(/^Locket.*\$50 Broke even$/)).toBeOnTheScreen();
   expect(screen.queryByText('Watch')).toBeNull();
@@ -116,8 +116,8 @@ test('the reports say what their totals leave out, and keep her choices', async 
     'Money spent': '$1,600',
     'Money received': '$950',
   });
-  expect(await control('5 pieces have no appraisal')).toBeOnTheScreen();
-  await tap(/have no price/);
+  expect(await control('5 not appraised')).toBeOnTheScreen();
+  await tap('2 without a price, 1 in another currency');
   expect(listed()).toEqual(['Cuff', 'Ring']);
 
   await tap('Back', 'Purchases', /^2020, month/, /^Watch/, 'More actions', 'Delete', 'Delete');

@@ -139,7 +139,7 @@ test('the Gift switch alone makes a gift, which can become an inheritance from t
   expect(await heading('Unknown giver')).toBeOnTheScreen();
 
   await tap('Pin', 'Edit', 'Inherited');
-  await fill({ 'Gift from': 'Aunt' });
+  await fill({ 'Inherited from': 'Aunt' });
   await tap('Add another giver');
   await fill({ 'Other givers': 'Uncle' });
   await tap('Save', 'Back');

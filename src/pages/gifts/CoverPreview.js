@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 
 import { themedStyles } from '../../globalStyles';
-import { COVER, coverLayoutOf, KEEPSAKE_COLORS, KEEPSAKE_FONTS, PAGE_LAYOUT } from '../../transfer';
+import { COVER_LAYOUT, coverLayoutOf, KEEPSAKE_COLORS, KEEPSAKE_FONTS, PAGE_LAYOUT } from '../../records';
 import { joinParts } from '../../utilities';
 import { Photo } from '../../widgets';
 
@@ -45,7 +45,7 @@ export const CoverPreview = ({ cover }) => {
           <View
             style={[
               styles.photos,
-              { width: scaled(photoColumns * (photoSide + COVER.photoGap) + 1) },
+              { width: scaled(photoColumns * (photoSide + COVER_LAYOUT.photoGap) + 1) },
             ]}
           >
             {photoNames.map(name => (
@@ -92,11 +92,11 @@ const useStyles = themedStyles(colors => ({
     marginBottom: scaled(PAGE_LAYOUT.spaceBelowPhotos),
   },
   photo: {
-    margin: scaled(COVER.photoGap / 2),
+    margin: scaled(COVER_LAYOUT.photoGap / 2),
     borderRadius: 0,
     backgroundColor: KEEPSAKE_COLORS.paper,
   },
-  caption: { ...typeOf(COVER.captionSize, 'accent'), marginTop: scaled(4) },
+  caption: { ...typeOf(COVER_LAYOUT.captionSize, 'accent'), marginTop: scaled(4) },
   ornament: {
     height: scaled(PAGE_LAYOUT.ornamentHeight),
     flexDirection: 'row',
@@ -114,6 +114,6 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: KEEPSAKE_COLORS.accent,
     transform: [{ rotate: '45deg' }],
   },
-  dedication: { ...typeOf(COVER.dedicationSize, 'ink'), fontStyle: 'italic' },
-  notice: { ...typeOf(COVER.noticeSize, 'quiet'), marginTop: scaled(4) },
+  dedication: { ...typeOf(COVER_LAYOUT.dedicationSize, 'ink'), fontStyle: 'italic' },
+  notice: { ...typeOf(COVER_LAYOUT.noticeSize, 'quiet'), marginTop: scaled(4) },
 }));

@@ -5,8 +5,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { KeepsakeActions } from '../../actions';
 import { useResumedDraft, useStoredDraft } from '../../hooks';
+import { coverLayoutOf, keepsakeCoverOf } from '../../records';
 import { selectAlbum, selectToday } from '../../selectors';
-import { coverLayoutOf, keepsakeCoverOf } from '../../transfer';
 import { AppText, EmptyState, ScrollBody, SectionCard, SwitchRow, TextField } from '../../widgets';
 import { Page, useLeaveGuard, usePrinting } from '../shared';
 import { CoverPreview } from './CoverPreview';

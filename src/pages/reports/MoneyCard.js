@@ -10,7 +10,7 @@ export const MoneyCard = ({ label, total, gaps, caption }) => {
   const { t } = useTranslation('reports');
   const value = useMoney()(total) ?? t('unknownTotal');
   return (
-    <FigureCard role="group" aria-label={`${label}: ${value}`} {...{ label, value, caption }}>
+    <FigureCard {...{ label, value, caption }}>
       {Object.values(gaps).some(Boolean) && <GapsLine gaps={gaps} />}
     </FigureCard>
   );

@@ -23,14 +23,11 @@ export const Statistics = () => {
     AMOUNT_WIDTH.padding + AMOUNT_WIDTH.perCharacter * longestAmount
   );
 
-  const countCard = (key, children) => {
-    const [label, value] = [t(`statistics.${key}`), formatNumber(figures[key])];
-    return (
-      <FigureCard accessible role="group" aria-label={`${label}: ${value}`} {...{ label, value }}>
-        {children}
-      </FigureCard>
-    );
-  };
+  const countCard = (key, children) => (
+    <FigureCard label={t(`statistics.${key}`)} value={formatNumber(figures[key])}>
+      {children}
+    </FigureCard>
+  );
   const moneyCard = (key, caption) => (
     <MoneyCard
       label={t(`statistics.${key}`)}

@@ -1,5 +1,5 @@
 import { formatDate, translate } from '../../localization';
-import { totalsOfEntries } from '../../selectors';
+import { lacksPrice } from '../../selectors';
 import { describeGaps } from '../shared';
 
 export const purchaseGroupTitle = ({ id, name }, grouping) => {
@@ -12,7 +12,7 @@ export const purchaseGroupTitle = ({ id, name }, grouping) => {
 
 /** What the total of some purchases leaves out. A gift is not missing a price. */
 const purchaseGapsOf = ({ entries, unknown, foreign }) => ({
-  noPrice: unknown && totalsOfEntries(entries).unpriced,
+  noPrice: unknown && entries.filter(lacksPrice).length,
   foreign,
 });
 

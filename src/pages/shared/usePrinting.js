@@ -10,7 +10,7 @@ import { TaskProgress } from './TaskProgress';
  * The `footer` of a page that makes a document: a button for each output of this device, or the
  * progress. `actionFor(output, task)` resolves as `PrintActions.deliver` does.
  */
-export const usePrinting = actionFor => {
+export const usePrinting = (actionFor, { isDisabled } = {}) => {
   const { t } = useTranslation('insurance');
   const dispatch = useDispatch();
   const task = useTask();
@@ -28,6 +28,7 @@ export const usePrinting = actionFor => {
         key={output}
         title={t(`outputs.${output}`)}
         variant={at === 0 ? 'filled' : 'outlined'}
+        isDisabled={isDisabled}
         onPress={() => make(output)}
       />
     ))

@@ -1,2 +1,3 @@
 export * from './reportDocument';
 export * from './reportSummary';
+export * from './reportPieces';

@@ -10,6 +10,7 @@ import {
   openStayOf,
   showValue,
   STAY_FIELDS,
+  stayAtDepartureOf,
 } from '../../records';
 import { memoizeByValue } from '../../utilities';
 import { appraisalOf, purchaseOf } from './reportSummary';
@@ -31,11 +32,18 @@ export const showPrice = (piece, context) =>
 export const showAppraisedValue = (piece, context) =>
   fieldTextsOf(appraisalOf(piece), context)('appraisedValue');
 
+/** "Lost while at repair", with who had the piece only if locations are included. */
+const describeLoss = (piece, { includes }) => {
+  const stay = piece.status === 'lost' && stayAtDepartureOf(piece);
+  const who = includes.locations && stay?.withWhom;
+  return stay && translate(`piece:stay.lost.${stay.reason}${who ? 'With' : ''}`, { who });
+};
+
 /** How the piece left the collection. The buyer or recipient is left out, for their privacy. */
 export const departureOf = (piece, context) => {
   if (piece.status === 'owned') return [];
   const show = fieldTextsOf(piece, context);
-  return [show('status'), show(`${piece.status}Date`), show('lostReference', 'reference')];
+  return [describeLoss(piece, context) || show('status'), show(`${piece.status}Date`), show('lostReference', 'reference')];
 };
 
 const describeGemstone = (gemstone, context) => {
@@ -79,6 +87,7 @@ export const factsOf = (piece, context) => {
     designer: [[show('designer')]],
     description: [[show('details')]],
     material: [[show('material')]],
+    period: [[show('period')]],
     gemstones: (piece.gemstones ?? []).map(gemstone => describeGemstone(gemstone, context)),
     measures: [
       [
@@ -93,7 +102,7 @@ export const factsOf = (piece, context) => {
     appraisal: [['appraisedValue', 'appraisalDate', 'appraiser'].map(key => showAppraisal(key))],
     papers: (piece.papers ?? []).map(paper => [paper.title]),
     out: stay ? [describeStay(stay, context)] : [],
-    [stay ? 'home' : 'location']: includes.locations ? [[labelName('location')]] : [],
+    [stay || piece.status !== 'owned' ? 'home' : 'location']: includes.locations ? [[labelName('location')]] : [],
     notes: includes.notes ? [[show('notes')]] : [],
   };
 

@@ -1,12 +1,15 @@
 import { formatDate, formatMoney, formatNumber, translate } from '../../localization';
-import { htmlPage, isolatedParts, jpegImage, markup } from '../printing';
+import { htmlPage, isolatedParts, jpegImage, markup, plainFileNameOf } from '../printing';
 import { departureOf, factsOf, showAppraisedValue, showPrice } from './pieceFacts';
+import { papersOf } from './reportPieces';
 import { REPORT_STYLE } from './reportStyle';
 import { summarizeReport } from './reportSummary';
 
 // A cover is printed larger than the other photos, so it gets a larger share of the page's bytes.
 const COVER = { shares: 3, largestSide: 1000 };
 const OTHER = { shares: 1, largestSide: 800 };
+// A paper must be legible.
+const PAPER = { shares: 9, largestSide: 2000 };
 
 const say = (key, params) => translate(`insurance:document.${key}`, params);
 
@@ -14,7 +17,10 @@ const statusName = status => translate(`fields:choices.status.${status}`);
 
 const amountColumn = text => markup`<td class="amount">${text || '–'}</td>`;
 
-const totalColumn = ({ total }, currency) => amountColumn(formatMoney(total, currency));
+/** A total of no amounts is not known, which is not 0. */
+const showTotal = ({ total, known }, currency) => known > 0 ? formatMoney(total, currency) : translate('reports:unknownTotal');
+
+const totalColumn = (sum, currency) => amountColumn(showTotal(sum, currency));
 
 const leftOutNote = ({ foreign }) => foreign > 0 && say('leavesOutForeign', { count: foreign });
 
@@ -29,10 +35,10 @@ const figures = ({ count, appraised, paid, byStatus }, currency) => markup`
     formatNumber(count),
     byStatus.length === 1 && statusName(byStatus[0].status)
   ),
-  figureTile(say('totalAppraised'), formatMoney(appraised.total, currency), leftOutNote(appraised)),
+  figureTile(say('totalAppraised'), showTotal(appraised, currency), leftOutNote(appraised)),
   figureTile(
     say('totalPaid'),
-    formatMoney(paid.total, currency),
+    showTotal(paid, currency),
     paid.unknown > 0 && say('withoutPrice', { count: paid.unknown }),
     leftOutNote(paid)
   ),
@@ -87,9 +93,40 @@ ${valueColumn(showAppraisedValue(piece, context))}</tr></table>
 <div class="others">${others.map(photoFigure)}</div></td></tr></table></article>`;
 };
 
-/** The report as a document for `finishPage`. `context` is `{ today, currency, labels, includes }`. */
+const paperPage = ({ number, piece, title }, jpeg) => markup`<section class="paper">
+<h2>${isolatedParts([say('paperOf', { number }), piece.name, title])}</h2>
+${jpeg ? jpegImage(jpeg, title) : markup`<p class="quiet">${say('missingPaper')}</p>`}</section>`;
+
+const heading = (kind, [{ lostReference }], { ownerName, policyNumber, today }) => {
+  const parties = [
+    ownerName,
+    policyNumber && say('policy', { value: policyNumber }),
+    kind === 'claim' && lostReference && say('reference', { value: lostReference }),
+  ];
+  return markup`<header><h1>${say(`title.${kind}`)}</h1>
+${parties.some(Boolean) && markup`<p class="parties">${isolatedParts(parties)}</p>`}
+<p class="quiet">${say('prepared', { date: formatDate(today) })}</p></header>`;
+};
+
+const minimumNote = ({ minimum, belowMinimum: count, currency }) =>
+  count > 0 &&
+  markup`<p class="basis quiet">${say('belowMinimum', { count, amount: formatMoney(minimum, currency) })}</p>`;
+
+/** A PDF is named after its piece's number in the report, and then numbered itself. */
+const attachmentOf = ({ fileName, title, number }, at) => ({
+  fileName,
+  name: `piece-${number}-${plainFileNameOf(title, 'paper')}-${at + 1}.pdf`,
+});
+
+/**
+ * The report as a document for `PrintActions.deliver`. `context` is `{ today, currency, labels,
+ * includes, isClaim, ownerName, policyNumber, minimum, belowMinimum }`.
+ */
 export const reportDocument = (pieces, context) => {
-  const { today, currency } = context;
+  const { today, currency, includes } = context;
+  const kind = context.isClaim ? 'claim' : 'insurance';
+  const pictures = includes.pictures ? papersOf(pieces, { arePdfs: false }) : [];
+  const papers = pictures.map(paper => ({ ...paper, ...PAPER }));
   const summary = summarizeReport(pieces);
   const photosByPiece = pieces.map(({ photos = [] }) =>
     photos.map((photo, at) => ({ ...photo, ...(at === 0 ? COVER : OTHER) }))
@@ -100,18 +137,19 @@ export const reportDocument = (pieces, context) => {
       const photos = photosByPiece[at].map(photo => ({ ...photo, jpeg: jpegOf(photo) }));
       return pieceEntry(piece, at + 1, photos, context);
     });
-    const body = markup`<header><h1>${say('title')}</h1>
-<p class="quiet">${say('prepared', { date: formatDate(today) })}</p></header>
-<main>${figures(summary, currency)}
+    const body = markup`${heading(kind, pieces, context)}
+<main>${figures(summary, currency)}${minimumNote(context)}
 ${summary.byStatus.length > 1 && statusTable(summary, currency)}
 ${schedule(pieces, summary, context)}
-<div class="pieces">${entries}</div></main>`;
-    return htmlPage({ title: say('fileTitle', { date: today }), style: REPORT_STYLE, body });
+<div class="pieces">${entries}</div>
+${papers.map(paper => paperPage(paper, jpegOf(paper)))}</main>`;
+    return htmlPage({ title: `${say(`title.${kind}`)} ${today}`, style: REPORT_STYLE, body });
   };
   return {
-    fileName: `insurance-report-${today}`,
+    fileName: `${kind}-report-${today}`,
     pieceCount: pieces.length,
-    photos: photosByPiece.flat(),
+    photos: [...photosByPiece.flat(), ...papers],
+    attachments: includes.pdfs ? papersOf(pieces, { arePdfs: true }).map(attachmentOf) : [],
     tooLongKey: 'insurance:refused.tooLong',
     toHtml,
   };

@@ -32,6 +32,7 @@ tr, figure { page-break-inside: avoid; }
 
 header { padding-bottom: 10pt; border-bottom: 2pt solid ${ACCENT}; }
 header p { margin-top: 4pt; font-size: 10.5pt; }
+.parties { font-weight: 700; }
 .figures td { padding: 12pt 12pt 12pt 0; border-bottom: 0.5pt solid ${RULE}; }
 .figure { font-size: 17pt; white-space: nowrap; }
 .basis { margin-top: 8pt; }
@@ -57,6 +58,9 @@ article { padding: 8pt 0 14pt; border-top: 1pt solid ${INK}; page-break-inside: 
 figure { margin: 0; }
 img { display: block; border: 0.5pt solid ${RULE}; }
 figcaption { font-size: 7.5pt; }
+.paper { page-break-before: always; }
+.paper h2 { margin-top: 0; }
+.paper img { max-width: 100%; max-height: 210mm; }
 .others figure { display: inline-block; width: 25%; padding: 6pt 6pt 0 0; vertical-align: top; }
 .others img { max-width: 100%; max-height: 29mm; }
 `;

@@ -26,7 +26,7 @@ export const purchaseOf = piece => ({ ...piece, purchasePrice: costOf(piece) });
 const totalIn = (records, key) => {
   const { total, unknown } = totalOf(records, record => record[key]);
   const foreign = records.filter(record => isForeignOnly(record, key)).length;
-  return { total, foreign, unknown: unknown - foreign };
+  return { total, known: records.length - unknown, foreign, unknown: unknown - foreign };
 };
 
 const totalAppraised = pieces => totalIn(pieces.map(appraisalOf), 'appraisedValue');

@@ -1,10 +1,7 @@
 import { translate } from '../../localization';
-import { albumPageOf, coverOf, describeGift, privatePartsOf } from '../../records';
-import { foldText } from '../../utilities';
-import { htmlPage, isolatedParts, jpegImage, markup, MOST_PRINTED_PIECES } from '../printing';
-import { keepsakeCoverOf } from './keepsakeCover';
+import { albumPageOf, COVER_LAYOUT, coverLayoutOf, coverOf, describeGift, keepsakeCoverOf, pieceLayoutOf, privatePartsOf } from '../../records';
+import { htmlPage, isolatedParts, jpegImage, markup, MOST_PRINTED_PIECES, plainFileNameOf } from '../printing';
 import { KEEPSAKE_STYLE } from './keepsakeStyle';
-import { COVER, coverLayoutOf, pieceLayoutOf } from './pageLayout';
 
 const say = (key, params) => translate(`keepsake:${key}`, params);
 
@@ -46,7 +43,7 @@ ${gifts.map(row)}</table>`;
 const coverPages = (cover, jpegs) => {
   const { title, captionParts, dedication, notice } = cover;
   const { titleSize, hasDedication, photoColumns, photoSide } = coverLayoutOf(cover, jpegs.length);
-  const photosStyle = `--side: ${photoSide}mm; width: ${photoColumns * (photoSide + COVER.photoGap) + 1}mm`;
+  const photosStyle = `--side: ${photoSide}mm; width: ${photoColumns * (photoSide + COVER_LAYOUT.photoGap) + 1}mm`;
   return markup`<table class="cover" role="presentation"><tr><td>
 ${jpegs.length > 0 && markup`<div class="photos" style="${photosStyle}">${jpegs.map(jpeg => jpegImage(jpeg, ''))}</div>`}
 <div class="words"><h1 dir="auto" style="font-size: ${titleSize}pt">${title}</h1>
@@ -92,11 +89,6 @@ export const keepsakeRefusalOf = ({ gifts: { length: found } }) => {
   return { key: 'keepsake:refused.pieces', params: { found, limit: MOST_PRINTED_PIECES } };
 };
 
-const fileNameOf = (title, today) =>
-  [...(foldText(title).match(/[a-z0-9]+/g) ?? ['keepsake']).slice(0, 6), today]
-    .map(word => word.slice(0, 20))
-    .join('-');
-
 /**
  * An album as a document for `finishPage`. `options` are `{ title, dedication, today }`, and
  * `{ includes, labels, people }` as `privatePartsOf` takes them.
@@ -125,7 +117,7 @@ export const keepsakeDocument = (album, options) => {
     return htmlPage({ title: cover.title, style: KEEPSAKE_STYLE, body });
   };
   return {
-    fileName: fileNameOf(cover.title, options.today),
+    fileName: `${plainFileNameOf(cover.title, 'keepsake')}-${options.today}`,
     pieceCount: gifts.length,
     photos: [...onCover, ...photoByPiece.values()],
     tooLongKey: 'keepsake:refused.tooLong',

@@ -1,19 +1,4 @@
-import { COVER, PAGE_LAYOUT, PIECE_SIZES } from './pageLayout';
-
-export const KEEPSAKE_COLORS = {
-  paper: '#ffffff',
-  ink: '#2b2724',
-  quiet: '#635d58',
-  accent: '#a8441f',
-  rule: '#cdb9a6',
-};
-
-/** The typeface that each platform prints in. */
-export const KEEPSAKE_FONTS = {
-  ios: 'Iowan Old Style',
-  android: 'serif',
-  web: "'Iowan Old Style', Palatino, Georgia, 'Noto Serif', serif",
-};
+import { COVER_LAYOUT, KEEPSAKE_COLORS, KEEPSAKE_FONTS, PAGE_LAYOUT, PIECE_SIZES } from '../../records';
 
 const { ink: INK, quiet: QUIET, accent: ACCENT, rule: RULE } = KEEPSAKE_COLORS;
 const SERIF = KEEPSAKE_FONTS.web;
@@ -51,13 +36,13 @@ th, td { padding: 0; }
 .ornament i { width: 14mm; border-top: 0.5pt solid ${RULE}; }
 .ornament b { width: 2mm; height: 2mm; margin: 0 2.5mm; border: 0.75pt solid ${ACCENT}; transform: rotate(45deg); }
 .words, .story, .dedication { max-width: ${PAGE_LAYOUT.textWidth}mm; margin: 0 auto; }
-.dedication { font-size: ${COVER.dedicationSize}pt; font-style: italic; text-align: center; }
+.dedication { font-size: ${COVER_LAYOUT.dedicationSize}pt; font-style: italic; text-align: center; }
 
 .cover { height: ${PAGE_LAYOUT.height}mm; border: 3pt double ${RULE}; }
 .cover td { text-align: center; vertical-align: middle; }
-.cover .caption { margin-top: 4mm; font-size: ${COVER.captionSize}pt; }
+.cover .caption { margin-top: 4mm; font-size: ${COVER_LAYOUT.captionSize}pt; }
 .photos { margin: 0 auto ${PAGE_LAYOUT.spaceBelowPhotos}mm; font-size: 0; line-height: 0; }
-.photos img { width: var(--side); height: var(--side); margin: ${COVER.photoGap / 2}mm; object-fit: contain; }
+.photos img { width: var(--side); height: var(--side); margin: ${COVER_LAYOUT.photoGap / 2}mm; object-fit: contain; }
 
 .page { page-break-before: always; }
 .dedication.page { padding-top: 25mm; }
@@ -78,7 +63,7 @@ article { text-align: center; }
 
 header { margin-bottom: 8mm; text-align: center; }
 header h1 { font-size: 28pt; }
-.notice { margin: 4mm 0; color: ${QUIET}; font-size: ${COVER.noticeSize}pt; }
+.notice { margin: 4mm 0; color: ${QUIET}; font-size: ${COVER_LAYOUT.noticeSize}pt; }
 .meant-for td { padding: 4mm 0; }
 .meant-for .thumbnail { width: 46mm; padding-right: 6mm; }
 .thumbnail img { display: block; max-width: 40mm; max-height: 40mm; margin: 0 auto; }

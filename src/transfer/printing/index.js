@@ -1,2 +1,3 @@
 export * from './finishPage';
 export * from './markup';
+export * from './plainFileName';

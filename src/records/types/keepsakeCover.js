@@ -1,7 +1,8 @@
 import { formatDate, translate } from '../../localization';
-import { coverOf, yearSpanOf } from '../../records';
 import { tidyLine, tidyLines } from '../../utilities';
-import { COVER } from './pageLayout';
+import { yearSpanOf } from './giftAlbum';
+import { COVER_LAYOUT } from './keepsakeLayout';
+import { coverOf } from './photos';
 
 /**
  * What the cover of a keepsake holds, for the printed page and for its preview. A keepsake that says
@@ -22,5 +23,5 @@ export const keepsakeCoverOf = (album, { title = '', dedication = '', includes =
       : undefined,
   photoNames: [...new Set(album.gifts.map(gift => coverOf(gift.piece)))]
     .filter(Boolean)
-    .slice(0, COVER.mostPhotos),
+    .slice(0, COVER_LAYOUT.mostPhotos),
 });

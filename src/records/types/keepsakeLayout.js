@@ -1,5 +1,21 @@
-// Lengths are in millimetres and type sizes in points. No text can be measured before it is printed,
-// so heights are estimated, and err on the tall side.
+// The look of a keepsake, which its printed pages and the preview of its cover share. Lengths are in
+// millimetres and type sizes in points. No text can be measured before it is printed, so heights are
+// estimated, and err on the tall side.
+
+export const KEEPSAKE_COLORS = {
+  paper: '#ffffff',
+  ink: '#2b2724',
+  quiet: '#635d58',
+  accent: '#a8441f',
+  rule: '#cdb9a6',
+};
+
+/** The typeface that each platform prints in. */
+export const KEEPSAKE_FONTS = {
+  ios: 'Iowan Old Style',
+  android: 'serif',
+  web: "'Iowan Old Style', Palatino, Georgia, 'Noto Serif', serif",
+};
 
 export const PAGE_LAYOUT = {
   // The printed area that US Letter and A4 share, also at the smaller scale at which iOS prints.
@@ -13,7 +29,7 @@ export const PAGE_LAYOUT = {
   mmPerPoint: 25.4 / 72,
 };
 
-export const COVER = {
+export const COVER_LAYOUT = {
   padding: 12,
   photoGap: 2,
   mostPhotos: 4,
@@ -67,19 +83,19 @@ export const coverLayoutOf = ({ title, dedication, notice }, photoCount) => {
   const titleSize = title.length > LONG_TITLE ? 20 : 34;
   const room =
     PAGE_LAYOUT.height -
-    2 * COVER.padding -
+    2 * COVER_LAYOUT.padding -
     spaceBelowPhotos -
     ornamentHeight -
     heightOfText(title, titleSize, headingLineHeight) -
-    heightOfText('\n', COVER.captionSize) -
-    heightOfText(notice && `\n${notice}`, COVER.noticeSize);
-  const dedicationHeight = heightOfText(dedication, COVER.dedicationSize);
+    heightOfText('\n', COVER_LAYOUT.captionSize) -
+    heightOfText(notice && `\n${notice}`, COVER_LAYOUT.noticeSize);
+  const dedicationHeight = heightOfText(dedication, COVER_LAYOUT.dedicationSize);
   const hasDedication = !!dedication && room - dedicationHeight >= SMALLEST_COVER_PHOTO;
   const forPhotos = room - (hasDedication ? dedicationHeight : 0);
 
-  const sideIn = rows => Math.floor(forPhotos / rows - COVER.photoGap);
-  const sideInOneRow = Math.min(sideIn(1), Math.floor(textWidth / photoCount - COVER.photoGap));
-  const hasTwoRows = photoCount === COVER.mostPhotos && sideIn(2) > sideInOneRow;
+  const sideIn = rows => Math.floor(forPhotos / rows - COVER_LAYOUT.photoGap);
+  const sideInOneRow = Math.min(sideIn(1), Math.floor(textWidth / photoCount - COVER_LAYOUT.photoGap));
+  const hasTwoRows = photoCount === COVER_LAYOUT.mostPhotos && sideIn(2) > sideInOneRow;
   return {
     titleSize,
     hasDedication,
