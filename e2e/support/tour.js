@@ -43,7 +43,7 @@ const STOPS = [
   ['purchase group', /^Mall Shop/],
   ['gifts', 'Back', 'Gifts'],
   ['person', /^Grandmother(?!’)/],
-  ['show', 'Show'],
+  ['slideshow', /^Slideshow/],
   ['keepsake', 'Close', 'Make a keepsake'],
   ['anniversaries', 'Back', 'Back', 'More actions', /^This month/],
   ['sold', 'Back', 'Sold'],

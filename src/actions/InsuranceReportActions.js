@@ -1,6 +1,12 @@
 import { currentLocale } from '../localization';
 import { isOwned, readField } from '../records';
-import { selectCurrency, selectLabels, selectLocal, selectPieces, selectRecord } from '../selectors';
+import {
+  selectCurrency,
+  selectLabels,
+  selectLocal,
+  selectPieces,
+  selectRecord,
+} from '../selectors';
 import { LOCAL_KEYS, storeBatch, todayOn } from '../store';
 import {
   papersOf,

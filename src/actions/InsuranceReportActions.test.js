@@ -105,7 +105,7 @@ test('mixed statuses are totalled apart, and nobody who has a piece now is named
     aPiece('c', { status: 'given', givenTo: 'Priya' })
   );
   const text = await textOf({ pieceIds: ['a', 'b', 'c'], includes: { givers: true } });
-  expect(text).toContain('Owned 1 $500 Sold 1 $900 Given away 1 $0');
+  expect(text).toContain('Owned 1 $500 Sold 1 $900 Given away 1 Not known');
   expect(text).not.toContain('Priya');
 });
 
@@ -217,7 +217,7 @@ test('foreign amounts show with their piece, and the totals say how many they le
   );
   const text = await textOf();
   expect(text).toContain(
-    'Total appraised $0 Leaves out 1 amount in another currency ' +
+    'Total appraised Not known Leaves out 1 amount in another currency ' +
       'Total paid $260 Leaves out 1 amount in another currency Without appraisal 1'
   );
   expect(text).toContain('1 a Owned €240 ($260) – 2 b Owned €50 €90');
@@ -284,7 +284,9 @@ test('a minimum goes by the appraisal, then the price, and keeps what is valued 
     aPiece('Unknown')
   );
   const text = await textOf({ minimum: 100000 });
-  expect(text).toMatch(/worth \$1,000 or more. It leaves out 2 .* 1 Abroad .* 2 Appraised .* 3 Bought/);
+  expect(text).toMatch(
+    /worth \$1,000 or more. It leaves out 2 .* 1 Abroad .* 2 Appraised .* 3 Bought/
+  );
   expect(text).not.toMatch(/Fallen|Unknown/);
 });
 
@@ -295,7 +297,9 @@ test('a claim without a number is for one piece, and says that it was lost at re
     aPiece('Cuff', { status: 'lost' })
   );
   const text = await textOf({ claimPieceId: 'Ring' });
-  expect(text).toMatch(/Total appraised Not known .* Lost while at repair · Feb 1, 2026 .*Period Victorian/);
+  expect(text).toMatch(
+    /Total appraised Not known .* Lost while at repair · Feb 1, 2026 .*Period Victorian/
+  );
   expect(text).not.toMatch(/Cuff|Goldsmith/);
 });
 

@@ -52,7 +52,9 @@ const writePdf = async (path, options) => {
 /** Resolves to the paths of the copies. */
 const copyInto = async (folder, attachments) => {
   for (const { fileName, name } of attachments) {
-    await RNFS.copyFile(photoPath(fileName), `${folder}/${name}`).catch(failAs('device:cannotWrite'));
+    await RNFS.copyFile(photoPath(fileName), `${folder}/${name}`).catch(
+      failAs('device:cannotWrite')
+    );
   }
   return attachments.map(({ name }) => `${folder}/${name}`);
 };

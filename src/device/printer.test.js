@@ -40,7 +40,10 @@ test.each([
 test('a page has one margin: the padding on iOS, and its own on Android', async () => {
   const convert = installPdfMaker();
   const html = '<head><style>@page { margin: 18mm; }</style></head>';
-  await printer.print({ name: 'book', html }, { localeTag: 'en-US', mayHandOver: async () => true });
+  await printer.print(
+    { name: 'book', html },
+    { localeTag: 'en-US', mayHandOver: async () => true }
+  );
   const [{ html: printed, padding }] = convert.mock.calls[0];
   const margin = printed.match(/margin: \w+/g).at(-1);
   expect([margin, padding]).toEqual([Platform.OS === 'ios' ? 'margin: 0' : 'margin: 18mm', 40]);

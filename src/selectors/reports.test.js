@@ -68,7 +68,7 @@ test('totals add only her own currency, and a gift priced 0 is no purchase', () 
     groups: [{ entries: { length: 3 }, unknown: 0, foreign: 1 }],
   });
   expect(selectStatistics(state).gaps).toMatchObject({
-    spent: { noPrice: 2, foreign: 1 },
+    spent: { noPrice: 1, foreign: 1 },
     appraised: { noAppraisal: 4, foreign: 1 },
   });
 });

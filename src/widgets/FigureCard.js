@@ -11,13 +11,21 @@ export const FigureCard = ({ label, value, caption, tone, children, ...props }) 
   const Frame = props.onPress ? Touchable : View;
   return (
     <Frame style={styles.card} {...props}>
-      <View {...(!props.onPress && { accessible: true, role: 'group', 'aria-label': `${label}: ${value}` })} style={styles.figure}>
-      <AppText variant="small" tone="quiet">
-        {label}
-      </AppText>
-      <AppText variant="title" tone={tone}>
-        {value}
-      </AppText></View>
+      <View
+        {...(!props.onPress && {
+          accessible: true,
+          role: 'group',
+          'aria-label': `${label}: ${value}`,
+        })}
+        style={styles.figure}
+      >
+        <AppText variant="small" tone="quiet">
+          {label}
+        </AppText>
+        <AppText variant="title" tone={tone}>
+          {value}
+        </AppText>
+      </View>
       {!!caption && (
         <AppText variant="small" tone="quiet">
           {caption}

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, Text, View } from 'react-native';
 
 import { themedStyles } from '../../globalStyles';
-import { COVER_LAYOUT, coverLayoutOf, KEEPSAKE_COLORS, KEEPSAKE_FONTS, PAGE_LAYOUT } from '../../records';
+import {
+  COVER_LAYOUT,
+  coverLayoutOf,
+  KEEPSAKE_COLORS,
+  KEEPSAKE_FONTS,
+  PAGE_LAYOUT,
+} from '../../records';
 import { joinParts } from '../../utilities';
 import { Photo } from '../../widgets';
 

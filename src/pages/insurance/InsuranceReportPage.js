@@ -68,8 +68,7 @@ export const InsuranceReportPage = () => {
     if (!claimPieceId) return t(pieceIds ? 'covers.chosen' : 'covers.owned');
     return t(claimNumber ? 'covers.claim' : 'covers.claimAlone', { claimNumber });
   };
-  const sumOf = ({ total, known }) =>
-    known > 0 ? money(total) : t('reports:unknownTotal');
+  const sumOf = ({ total, known }) => (known > 0 ? money(total) : t('reports:unknownTotal'));
   const foreign = appraised.foreign + paid.foreign;
   const notes = [
     appraised.unknown > 0 && t('withoutAppraisal', { count: appraised.unknown }),
@@ -113,7 +112,9 @@ export const InsuranceReportPage = () => {
             label={t('minimum.label')}
             inputMode="decimal"
             placeholder={t('optional')}
-            hint={belowMinimum > 0 ? t('minimum.leavesOut', { count: belowMinimum }) : t('minimum.hint')}
+            hint={
+              belowMinimum > 0 ? t('minimum.leavesOut', { count: belowMinimum }) : t('minimum.hint')
+            }
             error={reading.problem && describeProblem(reading)}
             value={minimumText}
             readOnly={isBusy}
@@ -126,7 +127,9 @@ export const InsuranceReportPage = () => {
             {pdfCount > 0 && renderSwitch('pdfs', { count: pdfCount })}
           </SectionCard>
         )}
-        <SectionCard title={t('private')}>{PRIVATE_DETAILS.map(key => renderSwitch(key))}</SectionCard>
+        <SectionCard title={t('private')}>
+          {PRIVATE_DETAILS.map(key => renderSwitch(key))}
+        </SectionCard>
       </ScrollBody>
     </Page>
   );

@@ -9,6 +9,7 @@ import { PIECE_ORDERS } from '../../selectors';
 import { IconAction, useDialogs } from '../../widgets';
 import { useAddFromPhotos } from '../photoQueue';
 import { ROUTES } from '../routes';
+import { albumMenuRows } from './albumMenuRows';
 
 /** `shownEntries` is a ref, so that a keystroke in the search does not render the header. */
 export const JewelryHeaderActions = memo(
@@ -44,6 +45,7 @@ export const JewelryHeaderActions = memo(
           icon: 'checkbox-multiple-marked-outline',
           onPress: () => setSelected(new Set()),
         },
+        ...albumMenuRows(navigation, pieceIds).map(row => ({ ...row, detail })),
         pieceIds.length > 0 && {
           label: t('insuranceReport'),
           detail,

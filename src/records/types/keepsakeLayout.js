@@ -94,7 +94,10 @@ export const coverLayoutOf = ({ title, dedication, notice }, photoCount) => {
   const forPhotos = room - (hasDedication ? dedicationHeight : 0);
 
   const sideIn = rows => Math.floor(forPhotos / rows - COVER_LAYOUT.photoGap);
-  const sideInOneRow = Math.min(sideIn(1), Math.floor(textWidth / photoCount - COVER_LAYOUT.photoGap));
+  const sideInOneRow = Math.min(
+    sideIn(1),
+    Math.floor(textWidth / photoCount - COVER_LAYOUT.photoGap)
+  );
   const hasTwoRows = photoCount === COVER_LAYOUT.mostPhotos && sideIn(2) > sideInOneRow;
   return {
     titleSize,

@@ -43,7 +43,11 @@ const describeLoss = (piece, { includes }) => {
 export const departureOf = (piece, context) => {
   if (piece.status === 'owned') return [];
   const show = fieldTextsOf(piece, context);
-  return [describeLoss(piece, context) || show('status'), show(`${piece.status}Date`), show('lostReference', 'reference')];
+  return [
+    describeLoss(piece, context) || show('status'),
+    show(`${piece.status}Date`),
+    show('lostReference', 'reference'),
+  ];
 };
 
 const describeGemstone = (gemstone, context) => {
@@ -102,7 +106,9 @@ export const factsOf = (piece, context) => {
     appraisal: [['appraisedValue', 'appraisalDate', 'appraiser'].map(key => showAppraisal(key))],
     papers: (piece.papers ?? []).map(paper => [paper.title]),
     out: stay ? [describeStay(stay, context)] : [],
-    [stay || piece.status !== 'owned' ? 'home' : 'location']: includes.locations ? [[labelName('location')]] : [],
+    [stay || piece.status !== 'owned' ? 'home' : 'location']: includes.locations
+      ? [[labelName('location')]]
+      : [],
     notes: includes.notes ? [[show('notes')]] : [],
   };
 

@@ -18,7 +18,8 @@ const statusName = status => translate(`fields:choices.status.${status}`);
 const amountColumn = text => markup`<td class="amount">${text || '–'}</td>`;
 
 /** A total of no amounts is not known, which is not 0. */
-const showTotal = ({ total, known }, currency) => known > 0 ? formatMoney(total, currency) : translate('reports:unknownTotal');
+const showTotal = ({ total, known }, currency) =>
+  known > 0 ? formatMoney(total, currency) : translate('reports:unknownTotal');
 
 const totalColumn = (sum, currency) => amountColumn(showTotal(sum, currency));
 

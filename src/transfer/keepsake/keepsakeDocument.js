@@ -1,6 +1,22 @@
 import { translate } from '../../localization';
-import { albumPageOf, COVER_LAYOUT, coverLayoutOf, coverOf, describeGift, keepsakeCoverOf, pieceLayoutOf, privatePartsOf } from '../../records';
-import { htmlPage, isolatedParts, jpegImage, markup, MOST_PRINTED_PIECES, plainFileNameOf } from '../printing';
+import {
+  albumPageOf,
+  COVER_LAYOUT,
+  coverLayoutOf,
+  coverOf,
+  describeGift,
+  keepsakeCoverOf,
+  pieceLayoutOf,
+  privatePartsOf,
+} from '../../records';
+import {
+  htmlPage,
+  isolatedParts,
+  jpegImage,
+  markup,
+  MOST_PRINTED_PIECES,
+  plainFileNameOf,
+} from '../printing';
 import { KEEPSAKE_STYLE } from './keepsakeStyle';
 
 const say = (key, params) => translate(`keepsake:${key}`, params);

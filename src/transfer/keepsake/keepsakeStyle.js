@@ -1,4 +1,10 @@
-import { COVER_LAYOUT, KEEPSAKE_COLORS, KEEPSAKE_FONTS, PAGE_LAYOUT, PIECE_SIZES } from '../../records';
+import {
+  COVER_LAYOUT,
+  KEEPSAKE_COLORS,
+  KEEPSAKE_FONTS,
+  PAGE_LAYOUT,
+  PIECE_SIZES,
+} from '../../records';
 
 const { ink: INK, quiet: QUIET, accent: ACCENT, rule: RULE } = KEEPSAKE_COLORS;
 const SERIF = KEEPSAKE_FONTS.web;

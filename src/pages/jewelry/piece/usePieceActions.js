@@ -74,7 +74,7 @@ export const usePieceActions = piece => {
     attachPaper: guard(attachPaper),
     setMeantFor: () => setMeantFor([id]),
     openPiece: otherId => navigation.push(ROUTES.piece, { id: otherId }),
-    makeClaim: () => navigation.push(ROUTES.insuranceReport, { pieceIds: [id] }),
+    makeClaim: () => navigation.push(ROUTES.insuranceReport, { claimPieceId: id }),
     openPerson: person => navigation.push(ROUTES.person, { personKey: foldText(person) }),
     mark: guard(status => navigation.push(ROUTES.statusForm, { ids: [id], status })),
     markOwned: guard(markOwned),
