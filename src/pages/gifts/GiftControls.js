@@ -72,6 +72,6 @@ export const GiftControls = ({ report }) => {
 GiftControls.propTypes = { report: PropTypes.object.isRequired };
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACE.small, marginVertical: -SPACE.small },
+  controls: { gap: SPACE.small, marginTop: -SPACE.small },
   action: { marginLeft: 'auto' },
 });

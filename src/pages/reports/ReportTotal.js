@@ -7,7 +7,7 @@ import { GapsLine } from './GapsLine';
 
 /** A report's headline figure beside its control, over its `gaps` and other `notes`. */
 export const ReportTotal = ({ label, figure, gaps = {}, notes = [], children }) => (
-  <View>
+  <View style={styles.frame}>
     <View style={styles.line}>
       <View accessible style={styles.total}>
         <AppText variant="small" tone="quiet">
@@ -35,6 +35,7 @@ ReportTotal.propTypes = {
 };
 
 const styles = StyleSheet.create({
+  frame: { gap: 2, paddingVertical: SPACE.small },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -62,14 +62,15 @@ const countLines = (paragraph, lineWidth) => {
   return lines;
 };
 
-const heightOfText = (text, size, lineHeight = PAGE_LAYOUT.lineHeight) => {
+const heightOfText = (text, size, { lineHeight = PAGE_LAYOUT.lineHeight, width = textWidth } = {}) => {
   if (!text) return 0;
   const lines = text
     .split('\n')
-    .reduce((sum, paragraph) => sum + countLines(paragraph, textWidth / (size * mmPerPoint)), 0);
+    .reduce((sum, paragraph) => sum + countLines(paragraph, width / (size * mmPerPoint)), 0);
   return lines * size * lineHeight * mmPerPoint;
 };
 
+const AS_HEADING = { lineHeight: headingLineHeight };
 const LONG_TITLE = 60;
 const SMALLEST_COVER_PHOTO = 30;
 const LARGEST_COVER_PHOTO = [0, 104, 66, 44, 52];
@@ -86,7 +87,7 @@ export const coverLayoutOf = ({ title, dedication, notice }, photoCount) => {
     2 * COVER_LAYOUT.padding -
     spaceBelowPhotos -
     ornamentHeight -
-    heightOfText(title, titleSize, headingLineHeight) -
+    heightOfText(title, titleSize, AS_HEADING) -
     heightOfText('\n', COVER_LAYOUT.captionSize) -
     heightOfText(notice && `\n${notice}`, COVER_LAYOUT.noticeSize);
   const dedicationHeight = heightOfText(dedication, COVER_LAYOUT.dedicationSize);
@@ -107,36 +108,44 @@ export const coverLayoutOf = ({ title, dedication, notice }, photoCount) => {
   };
 };
 
-export const PIECE_SIZES = { name: 24, longName: 19, caption: 12, story: 12, briefStory: 13.5 };
+export const PIECE_LAYOUT = {
+  nameSize: 24,
+  longNameSize: 19,
+  captionSize: 12,
+  stories: {
+    brief: { size: 13.5, width: textWidth, mostHeight: 30 },
+    medium: { size: 12, width: textWidth, mostHeight: 90 },
+    long: { size: 10.5, width: 156, mostHeight: Infinity },
+  },
+};
+
 const LONG_NAME = 44;
-const TALLEST_BRIEF_STORY = 30;
-const PHOTO_HEIGHTS = { least: 55, overSeveralPages: 120, most: 150 };
+const PHOTO_HEIGHTS = { least: 48, overSeveralPages: 135, most: 150 };
 
 /**
- * How a piece's page is laid out. A longer story takes room from the photo, so that the two share a
- * page. `top` is the space above the name where there is no photo.
+ * How a piece's page is laid out. A longer story gets smaller type and takes room from the photo, so
+ * that the two share a page. `top` is the space above the name where there is no photo.
  */
 export const pieceLayoutOf = ({ name, captionParts, privateParts, story }) => {
-  const isBrief = heightOfText(story, PIECE_SIZES.briefStory) <= TALLEST_BRIEF_STORY;
+  const { nameSize, longNameSize, captionSize, stories } = PIECE_LAYOUT;
+  const heightOfStory = ({ size, width }) => heightOfText(story, size, { width });
+  const [storyLength, storyType] = Object.entries(stories).find(
+    ([, type]) => heightOfStory(type) <= type.mostHeight
+  );
   const isNameLong = name.length > LONG_NAME;
+  const captions = [captionParts, privateParts].map(parts => parts.join(' · ')).join('\n');
   const room = Math.floor(
     PAGE_LAYOUT.height -
-      heightOfText(name, PIECE_SIZES[isNameLong ? 'longName' : 'name'], headingLineHeight) -
-      heightOfText(
-        [captionParts, privateParts].map(parts => parts.join(' · ')).join('\n'),
-        PIECE_SIZES.caption
-      ) -
-      (story ? ornamentHeight : 0) -
-      heightOfText(story, PIECE_SIZES[isBrief ? 'briefStory' : 'story']) -
-      spaceBelowPhotos
+      spaceBelowPhotos -
+      heightOfText(name, isNameLong ? longNameSize : nameSize, AS_HEADING) -
+      heightOfText(captions, captionSize) -
+      (story ? ornamentHeight + heightOfStory(storyType) : 0)
   );
+  const { least, overSeveralPages, most } = PHOTO_HEIGHTS;
   return {
-    isBrief,
+    storyLength,
     isNameLong,
-    photoHeight:
-      room < PHOTO_HEIGHTS.least
-        ? PHOTO_HEIGHTS.overSeveralPages
-        : Math.min(room, PHOTO_HEIGHTS.most),
+    photoHeight: room < least ? overSeveralPages : Math.min(room, most),
     top: Math.max(0, Math.floor(room * 0.4)),
   };
 };

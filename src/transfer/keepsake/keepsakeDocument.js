@@ -36,8 +36,8 @@ const partsLine = (className, parts) =>
 
 const piecePage = page => {
   const { name, captionParts, privateParts, story, jpeg } = page;
-  const { isBrief, isNameLong, photoHeight, top } = pieceLayoutOf(page);
-  return markup`<article class="page ${isBrief && 'brief'}" style="${jpeg ? `--height: ${photoHeight}mm` : `padding-top: ${top}mm`}">
+  const { storyLength, isNameLong, photoHeight, top } = pieceLayoutOf(page);
+  return markup`<article class="page ${storyLength}" style="${jpeg ? `--height: ${photoHeight}mm` : `padding-top: ${top}mm`}">
 ${jpeg && markup`<table class="photo" role="presentation"><tr><td>${jpegImage(jpeg, name)}</td></tr></table>`}
 <div class="words"><h2 dir="auto" class="${isNameLong && 'lengthy'}">${name}</h2>
 ${partsLine('caption', captionParts)}${partsLine('private', privateParts)}</div>
