@@ -44,7 +44,7 @@ test('switching off a filled section asks, and then its price no longer counts',
   await tap(/^Ring/, 'Edit', 'Purchase', 'Cancel');
   expect(screen.getByDisplayValue('5')).toBeOnTheScreen();
   await tap('Purchase', 'Clear', 'Save', 'Back');
-  expect(await statistics()).toMatchObject({ 'Money spent': '$0' });
+  expect(await statistics()).toMatchObject({ 'Money spent': 'Not known' });
 });
 
 test('"Save and add another" keeps the location and store, and suggests what was used', async () => {

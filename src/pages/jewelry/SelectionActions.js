@@ -10,6 +10,7 @@ import { selectRecord } from '../../selectors';
 import { ActionButton, ButtonRow, useBackButton, useDialogs } from '../../widgets';
 import { ROUTES } from '../routes';
 import { useDeleteHint, useMeantFor, useSetLabel } from '../shared';
+import { albumMenuRows } from './albumMenuRows';
 
 const idsOf = pieces => pieces.map(({ id }) => id);
 
@@ -109,6 +110,7 @@ export const SelectionActions = ({ pieces, onDone }) => {
         icon: 'alert-outline',
         onPress: () => openForm(ROUTES.statusForm, owned, { status: 'lost' }),
       }),
+      ...albumMenuRows(navigation, idsOf(pieces)),
       {
         label: t('insuranceReport'),
         icon: 'file-document-outline',
