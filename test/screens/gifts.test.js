@@ -234,5 +234,5 @@ test('the jewelry list makes a family book, whose words survive a restart', asyn
   expect(await text(/This book is not a will/)).toBeOnTheScreen();
   await tap('Share or print PDF');
   await control('Share or print PDF');
-  expect(convert.mock.calls[0][0].html).toMatch(/For you all.*Meant for Mia.*My first pay/s);
+  expect(convert.mock.lastCall[0].html).toMatch(/For you all.*Meant for Mia.*My first pay/s);
 });

@@ -100,7 +100,8 @@ const useStyles = themedStyles(colors => ({
   photo: {
     margin: scaled(COVER_LAYOUT.photoGap / 2),
     borderRadius: 0,
- borderWidth: StyleSheet.hairlineWidth, borderColor: KEEPSAKE_COLORS.rule,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: KEEPSAKE_COLORS.rule,
     backgroundColor: KEEPSAKE_COLORS.paper,
   },
   caption: { ...typeOf(COVER_LAYOUT.captionSize, 'accent'), marginTop: scaled(4) },

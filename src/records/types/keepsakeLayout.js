@@ -62,7 +62,11 @@ const countLines = (paragraph, lineWidth) => {
   return lines;
 };
 
-const heightOfText = (text, size, { lineHeight = PAGE_LAYOUT.lineHeight, width = textWidth } = {}) => {
+const heightOfText = (
+  text,
+  size,
+  { lineHeight = PAGE_LAYOUT.lineHeight, width = textWidth } = {}
+) => {
   if (!text) return 0;
   const lines = text
     .split('\n')

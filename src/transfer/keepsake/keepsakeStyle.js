@@ -9,7 +9,9 @@ import {
 const { ink: INK, quiet: QUIET, accent: ACCENT, rule: RULE } = KEEPSAKE_COLORS;
 const SERIF = KEEPSAKE_FONTS.web;
 const STORY_RULES = Object.entries(PIECE_LAYOUT.stories).map(
-([length, { size, width }]) => `.${length} .story { max-width: ${width}mm; font-size: ${size}pt; }`);
+  ([length, { size, width }]) =>
+    `.${length} .story { max-width: ${width}mm; font-size: ${size}pt; }`
+);
 
 /**
  * Heights are fixed, to fit both US Letter and A4: iOS prints without a page-sized viewport. Lines
