@@ -28,6 +28,8 @@ export * from './types/giftWords';
 export * from './types/history';
 export * from './types/historyConflicts';
 export * from './types/jewelry';
+export * from './types/keepsakeCover';
+export * from './types/keepsakeLayout';
 export * from './types/label';
 export * from './types/look';
 export * from './types/lookConflicts';

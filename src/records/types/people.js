@@ -74,5 +74,3 @@ export const splitName = name =>
     .flatMap(splitAtCommas)
     .map(part => part.trim())
     .filter(Boolean);
-export * from './keepsakeCover';
-export * from './keepsakeLayout';
