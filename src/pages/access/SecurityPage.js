@@ -38,13 +38,12 @@ export const SecurityPage = () => {
     <Page title={t('security.title')}>
       <ScrollBody>
         <AppText tone="quiet">{t(hasPassword ? 'security.on' : 'security.off')}</AppText>
-        <SectionCard title={t('security.password')}>
+        <SectionCard>
           {!hasPassword && row('set', 'lock-plus-outline')}
           {hasPassword && row('change', 'lock-reset')}
           {hasPassword && row('remove', 'lock-open-variant-outline')}
-        </SectionCard>
-        <SectionCard>
           <SwitchRow
+            icon="fingerprint"
             title={t('biometrics.title')}
             isOn={usesBiometrics}
             isDisabled={!!obstacle && !usesBiometrics}
