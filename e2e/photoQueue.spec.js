@@ -8,8 +8,7 @@ const asFile = (name, bytes) => ({ name, mimeType: 'image/jpeg', buffer: Buffer.
 // Bytes after a JPEG's end are ignored, and make it another picture.
 const asPicture = (name, jpeg) =>
   asFile(name, Buffer.concat([Buffer.from(jpeg), Buffer.from(name)]));
-const addFromPhotos = (page, files) =>
-  chooseFile(page, () => control(page, 'Add from photos').first().click(), files);
+const addFromPhotos = (page, files) => chooseFile(page, () => tap(page, 'Add from photos'), files);
 
 /** Counts every tap from now on, across reloads. */
 const countTaps = async page => {
@@ -49,7 +48,7 @@ test('30 photos become 30 named pieces in at most 33 taps, a restart included', 
   }
   await expect(shown(page, 'You have 30 new pieces.')).toBeVisible();
   await tap(page, 'Done');
-  await expect(page.getByText(/^30 pieces/)).toBeVisible();
+  await expect(page.getByPlaceholder('Search 30 pieces')).toBeVisible();
   expect(taps.count).toBeLessThanOrEqual(33);
 });
 
@@ -71,6 +70,7 @@ test('250 photos named in an imported sheet reach their pieces in at most 5 taps
 
   const dot = await page.screenshot({ type: 'jpeg', clip: { x: 0, y: 0, width: 20, height: 20 } });
   const taps = await countTaps(page);
+  await tap(page, 'List actions');
   await addFromPhotos(
     page,
     count(250).map(number => asPicture(`DSC${number}.jpg`, dot))

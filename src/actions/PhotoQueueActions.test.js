@@ -12,7 +12,7 @@ import {
   selectPieces,
   selectWaitingPhotos,
 } from '../selectors';
-import { storeBatch } from '../store';
+import { addReleasedPicture, storeBatch } from '../store';
 import {
   DeletedActions,
   DeviceActions,
@@ -115,6 +115,14 @@ test('giving up on a form’s photos removes those that nothing else uses', asyn
   controller.abort();
   expect((await taking).fileNames).toEqual([]);
   expect(phone.files()).toEqual([`caches/originals/${queued}`, `documents/photos/${queued}`]);
+});
+
+test('the pictures of an import that the app did not finish go, unless a piece has them', async () => {
+  const add = subject => app.dispatch(addReleasedPicture(phone.picture(20, 20, { subject })));
+  const [kept] = [await add('ruby'), await add('opal')];
+  await app.put(aPiece('ruby', { photos: [{ id: kept, fileName: kept }] }));
+  await launch();
+  expect(await app.device.photos.list()).toEqual([kept]);
 });
 
 test('no more than two pictures are decoded at once', async () => {

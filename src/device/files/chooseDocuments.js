@@ -36,6 +36,10 @@ const TYPES = {
   picture: [types.images],
 };
 
+// Asked to import pictures, Android shows its photo picker, which has a limit and hides names. On
+// iOS 'open' would give the user's own file, which `keepLocalCopy` then moves.
+const modeFor = kind => (Platform.OS === 'android' && kind === 'picture' ? 'open' : 'import');
+
 export const noneOnCancel = error => {
   if (error.code === errorCodes.OPERATION_CANCELED) return [];
   throw error;
@@ -43,7 +47,7 @@ export const noneOnCancel = error => {
 
 /** The system's file chooser. Gives `{ uri, name, size }` for each file, and none on cancel. */
 export const chooseDocuments = (kind, { isMultiple = false } = {}) =>
-  pick({ type: TYPES[kind], allowMultiSelection: isMultiple })
+  pick({ type: TYPES[kind], allowMultiSelection: isMultiple, mode: modeFor(kind) })
     .catch(noneOnCancel)
     .catch(failAs('device:cannotRead'));
 

@@ -2,26 +2,16 @@ import { UserError } from '../../utilities';
 import { flags } from '../flags';
 import { hashing } from '../hashing';
 import { cropPicture, CROPS_SINGLE_PHOTOS } from './cropPicture';
-import { limitTries } from './limitTries';
 import { originals } from './originals';
 import { checkStoredName, newPhotoName, PAPER_PICTURE, PHOTO, photoNameOf } from './photoRules';
 import { photoStore } from './photoStore';
 import { clearPickerFiles, PHOTO_SOURCES, pickPictures, recoverPicture } from './pickPictures';
+import { createTryLimit } from './tryLimit';
 
 // Set while the camera or the cropper is in front, as Android may end the app behind either.
 const INTERRUPTED = 'photoInProgress';
 
 const limitsFor = ({ isPaper } = {}) => (isPaper ? PAPER_PICTURE : PHOTO);
-
-/** A stored photo is never written again, as its copy in the cloud is known by its checksum. */
-const storeOriginal = async (name, options) => {
-  if (!(await photoStore.has(checkStoredName(name)))) {
-    const picture = await originals.find(name);
-    if (!picture) throw new UserError('device:originalGone');
-    await limitTries(name, () => photoStore.writePicture(name, picture, limitsFor(options)));
-  }
-  originals.noteStored(name);
-};
 
 const release = name => originals.release(checkStoredName(name));
 
@@ -49,7 +39,18 @@ const crop = async name => {
 export const createIntake = () => {
   // The launch's clean-up may still be running when the user picks. A later one, for Reset, spares nothing.
   let pickedSinceLaunch = new Set();
+  const limitTries = createTryLimit();
   let unclaimed = flags.read(INTERRUPTED).catch(() => null);
+
+  /** A stored photo is never written again, as its copy in the cloud is known by its checksum. */
+  const storeOriginal = async (name, options) => {
+    if (!(await photoStore.has(checkStoredName(name)))) {
+      const picture = await originals.find(name);
+      if (!picture) throw new UserError('device:originalGone');
+      await limitTries(name, () => photoStore.writePicture(name, picture, limitsFor(options)));
+    }
+    originals.noteStored(name);
+  };
 
   const whileRecoverable = async (note, work) => {
     await flags.write(INTERRUPTED, note).catch(() => {});

@@ -148,6 +148,20 @@ test('bytes become a photo like any other', async () => {
 });
 
 describe('when the app is ended', () => {
+  test('twice by decoding a picture, that picture is refused, and no other', async () => {
+    phone.nextPhotos([{ subject: 'ends the app' }, {}]);
+    const [huge, sound] = await photos.pick('library', { isMultiple: true });
+    for (const tries of [1, 2]) {
+      photos.storeOriginal(huge.fileName);
+      while ((await device.flags.read(`unfinishedDecodings:${huge.fileName}`)) !== tries)
+        await wait(1);
+      launch();
+    }
+    await expect(photos.storeOriginal(huge.fileName)).rejects.toThrow('pictureTooLarge');
+    await photos.storeOriginal(sound.fileName);
+    expect(await photos.list()).toEqual([sound.fileName]);
+  });
+
   test('behind the cropper, the photo comes back whole, and once', async () => {
     phone.nextPhoto({ crop: 'open' });
     capture('camera').catch(() => {});

@@ -93,13 +93,21 @@ const chooseWhereToSave = async options => {
 };
 
 const RNDocumentPicker = {
-  pick: async ({ allowMultiSelection }) => {
+  pick: async ({ allowMultiSelection, mode, type }) => {
+    if (IS_IOS && mode === 'open') throw new Error('keepLocalCopy would move the original');
+    // Android's photo picker takes over an import of pictures, and gives numbers as their names.
+    const hidesNames = !IS_IOS && mode !== 'open' && type.every(one => one.startsWith('image/'));
     const files = state.answers.documents.shift();
     if (!files) throw nativeError('OPERATION_CANCELED');
-    return files.slice(0, allowMultiSelection ? undefined : 1).map(file => {
+    return files.slice(0, allowMultiSelection ? undefined : 1).map((file, at) => {
       const uri = `content://documents/${randomUUID()}`;
       pickedByUri.set(uri, file);
-      return { uri, name: file.name, size: file.bytes.length, nativeType: null };
+      return {
+        uri,
+        name: hidesNames ? `100000${at}.jpg` : file.name,
+        size: file.bytes.length,
+        nativeType: null,
+      };
     });
   },
   keepLocalCopy: async ({ files: [{ uri: sourceUri, fileName }] }) => {

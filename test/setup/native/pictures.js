@@ -99,20 +99,27 @@ const RNCImageCropPicker = {
   },
 };
 
-// Android's editor copies the position into every JPEG, unless our patch has removed that.
-const editorCopiesPosition = () =>
-  !IS_IOS &&
+const androidEditorHas = code =>
   fs
     .readFileSync(
       require.resolve('../../../node_modules/@react-native-community/image-editor/android/src/main/java/com/reactnativecommunity/imageeditor/ImageEditorModuleImpl.kt'),
       'utf8'
     )
-    .includes('for (attribute in EXIF_ATTRIBUTES)');
+    .includes(code);
+
+// Without our patch, Android's editor copies the position into every JPEG, and gives no codes.
+const editorCopiesPosition = () => !IS_IOS && androidEditorHas('copyExif(reactContext');
+const writeFailureCode = () => {
+  if (IS_IOS) return '101';
+  return androidEditorHas('E_CANNOT_WRITE') ? 'E_CANNOT_WRITE' : 'EUNSPECIFIED';
+};
 
 const RNCImageEditor = {
   cropImage: async (uri, { size, displaySize = size }) => {
     measure(uri);
-    if (takeWriteFailure('picture')) throw nativeError(IS_IOS ? '101' : 'E_CANNOT_WRITE');
+    if (takeWriteFailure('picture')) throw nativeError(writeFailureCode());
+    // An app that the system ends for its memory never gets an answer.
+    if (fs.readFileSync(fileURLToPath(uri)).includes('ends the app')) return new Promise(() => {});
     const withPosition = holdsPosition(uri) && editorCopiesPosition();
     return savePicture(
       folders.caches,
