@@ -19,6 +19,7 @@ export const LiveText = ({ frameStyle, children, ...props }) => {
   }, [words]);
 
   return (
+    // eslint-disable-next-line no-restricted-syntax -- iOS is served above
     <View aria-live="polite" collapsable={false} style={frameStyle}>
       <AppText {...props}>{words}</AppText>
     </View>

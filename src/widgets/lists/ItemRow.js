@@ -51,7 +51,12 @@ export const ItemRow = ({
     <View style={[styles.row, index % 2 === 1 && styles.striped, isChecked && styles.checked]}>
       <Main
         {...checkboxRole(isChecked)}
-        style={[styles.main, isInCard && styles.inCard, accessory && styles.beforeAccessory]}
+        style={[
+          styles.main,
+          isInCard && styles.inCard,
+          accessory && styles.beforeAccessory,
+          !picture && styles.low,
+        ]}
         {...props}
       >
         {isChecked !== undefined && <CheckMark isChecked={isChecked} />}
@@ -111,11 +116,18 @@ ItemRow.propTypes = {
 };
 
 const useStyles = themedStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    backgroundColor: colors.card,
+  },
   striped: { backgroundColor: colors.stripe },
   checked: { backgroundColor: colors.accentWash },
+  // A wide accessory drops below the row, rather than squeeze the name.
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '62%',
     minHeight: ROW_HEIGHT,
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -126,11 +138,12 @@ const useStyles = themedStyles(colors => ({
     paddingVertical: (ROW_HEIGHT - THUMBNAIL_SIZE) / 2,
   },
   inCard: { minHeight: THUMBNAIL_SIZE, paddingHorizontal: SPACE.regular },
-  beforeAccessory: { paddingRight: 0 },
+  low: { minHeight: THUMBNAIL_SIZE },
+  beforeAccessory: { paddingRight: SPACE.small },
   // With large text the figure drops below the name, rather than squeeze it.
-  words: { flexGrow: 1, flexBasis: '30%' },
+  words: { flexGrow: 1, flexBasis: '36%' },
   end: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
   below: { width: '100%' },
   caption: { textAlign: 'right' },
-  accessory: { flexDirection: 'row', paddingRight: SPACE.medium },
+  accessory: { flexDirection: 'row', marginLeft: 'auto', paddingRight: SPACE.medium },
 }));
