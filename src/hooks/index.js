@@ -15,3 +15,4 @@ export * from './useSharedForm';
 export * from './useStoredDraft';
 export * from './useSyncSchedule';
 export * from './useTask';
+export { useWarmUp } from './useWarmUp';

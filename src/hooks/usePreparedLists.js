@@ -2,37 +2,40 @@ import { useEffect } from 'react';
 import { useStore } from 'react-redux';
 
 import { StartupActions } from '../actions';
-import { prepareSearch, selectJewelryView } from '../selectors';
+import { selectJewelryView, warmUpJewelryList } from '../selectors';
+import { startWarmUp } from './useWarmUp';
 
 const AFTER_FIRST_PAINT_MS = 500;
 
 /**
- * Shortly after each change, stores the first page of the list for the next launch. It also fills
- * the search and sorting caches in idle time, so that the first keystroke is fast.
+ * Shortly after each change, stores the first page of the list for the next launch. It also warms
+ * the list up, which is real work only after a launch or a change to many pieces.
  */
 export const usePreparedLists = () => {
   const store = useStore();
   useEffect(() => {
     let timer;
     let prepared;
-    const runSlice = slices => {
-      if (!slices.next().done) timer = setTimeout(runSlice, 0, slices);
+    let stopWarmUp;
+    const stop = () => {
+      clearTimeout(timer);
+      stopWarmUp?.();
     };
     const prepare = () => {
       const state = store.getState();
       const view = selectJewelryView(state);
       if (state.records === prepared?.records && view === prepared.view) return;
       prepared = { records: state.records, view };
-      clearTimeout(timer);
+      stop();
       timer = setTimeout(() => {
         store.dispatch(StartupActions.noteFirstPage());
-        runSlice(prepareSearch(state));
+        stopWarmUp = startWarmUp(warmUpJewelryList(state));
       }, AFTER_FIRST_PAINT_MS);
     };
     prepare();
     const unsubscribe = store.subscribe(prepare);
     return () => {
-      clearTimeout(timer);
+      stop();
       unsubscribe();
     };
   }, [store]);

@@ -32,8 +32,7 @@ const entryOf = memoizeByObject(piece => {
     isValueForeign: !!appraisal && isForeignOnly(appraisal, 'appraisedValue'),
     isGift: isGift(piece),
     nameKey: '',
-    indexedIn: undefined,
-    foundBy: 0,
+    indexNumber: 0,
   };
 });
 

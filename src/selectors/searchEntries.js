@@ -7,7 +7,7 @@ const YEAR = /^\d{4}$/;
 
 const wordIndex = createWordIndex(entry => searchableTextOf(entry.piece));
 
-/** Indexes up to `limit` of these entries ahead of a search, and says whether all are done. */
+/** Indexes some of the entries of a list of this length, ahead of a search. */
 export const indexWordsOf = wordIndex.add;
 
 const searchTextOfLabel = memoizeByObject(label => toSearchText(label.name));
@@ -33,13 +33,15 @@ const entriesInRelation = (entries, [word], nameTerm = [' ']) => {
  */
 export const searchEntries = (entries, candidates, query, labels) => {
   const terms = searchTermsOf(query);
-  if (terms.length > 0) wordIndex.add(entries);
   const withTerm = (found, term, nextTerm) =>
-    wordIndex.find(found, term, [
-      ...groupsUnderLabels(entries, term, labels),
-      (nextTerm && entriesInRelation(found, term, nextTerm)) || [],
-      (YEAR.test(term[0]) && indexBy(entries, yearsOfEntry).get(term[0])) || [],
-    ]);
+    wordIndex.find(entries, term, {
+      candidates: found,
+      others: [
+        ...groupsUnderLabels(entries, term, labels),
+        (nextTerm && entriesInRelation(found, term, nextTerm)) || [],
+        (YEAR.test(term[0]) && indexBy(entries, yearsOfEntry).get(term[0])) || [],
+      ],
+    });
   // The last word goes first, so that "from" looks only at the pieces that name the person.
   const withAll = some =>
     some.reduceRight((found, term, at) => withTerm(found, term, some[at + 1]), candidates);

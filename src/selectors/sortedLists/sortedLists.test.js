@@ -51,13 +51,13 @@ test('through any history, each version of a list answers as plain filter and so
           const groupOf = value => [value, plain.filter(item => valuesOf(item).includes(value))];
           expect(indexBy(list, field)).toEqual(new Map(plain.flatMap(valuesOf).map(groupOf)));
         });
-        search.add(list, 2);
-        search.add(list);
+        search.add(list.slice(0, 2), list.length);
         const reds = indexBy(list, 'color').get('red') ?? [];
         searchTermsOf(query).forEach(term => {
           const has = item => hasTerm(toSearchText(item.text), term);
           expect(search.find(list, term)).toEqual(plain.filter(has));
-          expect(search.find(list, term, [reds])).toEqual(
+          expect(search.find(list, term, { candidates: reds })).toEqual(reds.filter(has));
+          expect(search.find(list, term, { others: [reds] })).toEqual(
             plain.filter(item => has(item) || item.color === 'red')
           );
         });

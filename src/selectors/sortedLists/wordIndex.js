@@ -1,6 +1,6 @@
 import { hasTerm, isWordTerm, splitAtSpaces, toSearchText } from '../../utilities';
 
-/* eslint-disable no-param-reassign -- items carry the index's marks, which is quicker than a Set */
+/* eslint-disable no-param-reassign -- an item carries its number, which is quicker than a Map */
 
 const WORD_STARTS = / [^ ]{1,2}/g;
 // Edited items leave their earlier versions behind, so the index starts again once it is this many
@@ -10,85 +10,102 @@ const MOST_GROWTH = 3;
 /**
  * One index of words for every list of items that have a `textOf(item)`. It does not depend on a
  * list's order, and adds an item when it first meets it, so a sort costs nothing and a save one item.
- * Each word is folded once, however many items have it. Items need `indexedIn` and `foundBy` keys.
+ * Each word is folded once, however many items have it. The index sets an item's `indexNumber`.
  */
 export const createWordIndex = textOf => {
-  let index;
+  // Numbers are never reused, so one below `firstNumber` is from before the index started again.
+  let firstNumber = 1;
+  let itemCount = 0;
   let longestList = 0;
-  let lastSearch = 0;
+  let words;
+  let wordsByStart;
+  // For each indexed list, one more than each item's position in it, by the item's slot.
+  let positionsByList;
 
   const startAgain = () => {
-    index = { words: new Map(), wordsByStart: new Map(), lists: new WeakSet(), itemCount: 0 };
+    firstNumber += itemCount;
+    itemCount = 0;
+    [words, wordsByStart, positionsByList] = [new Map(), new Map(), new WeakMap()];
   };
   startAgain();
 
   const addWord = typed => {
-    const word = { searchText: toSearchText(typed), items: [] };
-    index.words.set(typed, word);
+    const word = { searchText: toSearchText(typed), slots: [] };
+    words.set(typed, word);
     word.searchText.match(WORD_STARTS)?.forEach(start => {
-      const group = index.wordsByStart.get(start);
+      const group = wordsByStart.get(start);
       if (group) group.push(word);
-      else index.wordsByStart.set(start, [word]);
+      else wordsByStart.set(start, [word]);
     });
     return word;
   };
 
   const addItem = item => {
-    const { words } = index;
+    const slot = itemCount;
     const typedWords = splitAtSpaces(textOf(item));
-    for (let at = 0; at < typedWords.length; at += 1) {
-      (words.get(typedWords[at]) ?? addWord(typedWords[at])).items.push(item);
+    for (let at = typedWords.length - 1; at >= 0; at -= 1) {
+      const { slots } = words.get(typedWords[at]) ?? addWord(typedWords[at]);
+      slots[slots.length] = slot;
     }
-    item.indexedIn = index.lists;
-    index.itemCount += 1;
+    item.indexNumber = firstNumber + slot;
+    itemCount += 1;
   };
 
-  /** Adds up to `limit` of a list's new items, and says whether the whole list is now indexed. */
-  const add = (list, limit = Infinity) => {
-    if (index.lists.has(list)) return true;
-    longestList = Math.max(longestList, list.length);
-    if (index.itemCount > MOST_GROWTH * longestList) startAgain();
-    const { lists } = index;
-    let added = 0;
-    for (let at = 0; at < list.length; at += 1) {
-      if (list[at].indexedIn !== lists) {
-        if (added === limit) return false;
-        addItem(list[at]);
-        added += 1;
-      }
+  /** Adds the new ones among some items of a list of this length, ahead of a search. */
+  const add = (items, listLength) => {
+    longestList = Math.max(longestList, listLength);
+    if (itemCount > MOST_GROWTH * longestList) startAgain();
+    for (let at = 0; at < items.length; at += 1) {
+      if (!(items[at].indexNumber >= firstNumber)) addItem(items[at]);
     }
-    lists.add(list);
-    return true;
+  };
+
+  const positionsIn = list => {
+    if (!positionsByList.has(list)) {
+      add(list, list.length);
+      const positions = new Int32Array(itemCount);
+      for (let at = 0; at < list.length; at += 1) {
+        positions[list[at].indexNumber - firstNumber] = at + 1;
+      }
+      positionsByList.set(list, positions);
+    }
+    return positionsByList.get(list);
   };
 
   const wordsThatMayHave = term => {
-    if (!isWordTerm(term)) return [[...index.words.values()]];
+    if (!isWordTerm(term)) return [[...words.values()]];
     const start = term[0].slice(0, 3);
-    if (start.length === 3) return [index.wordsByStart.get(start) ?? []];
-    return [...index.wordsByStart].filter(([key]) => key.startsWith(start)).map(([, all]) => all);
+    if (start.length === 3) return [wordsByStart.get(start) ?? []];
+    return [...wordsByStart].filter(([key]) => key.startsWith(start)).map(([, group]) => group);
   };
 
-  const mark = items => {
-    for (let at = 0; at < items.length; at += 1) items[at].foundBy = lastSearch;
-  };
-
-  /** Those of an indexed list's items that have the term, or are in one of the lists `others`. */
-  const find = (list, term, others = []) => {
-    lastSearch += 1;
-    others.forEach(mark);
-    wordsThatMayHave(term).forEach(words =>
-      words.forEach(word => hasTerm(word.searchText, term) && mark(word.items))
+  /**
+   * Those of `candidates` that have the term, or are in one of the lists `others`. The candidates and
+   * the others are parts of `list`, and the result is in its order.
+   */
+  const find = (list, term, { candidates = list, others = [] } = {}) => {
+    const positions = positionsIn(list);
+    const groups = others.map(items => items.map(item => item.indexNumber - firstNumber));
+    wordsThatMayHave(term).forEach(group =>
+      group.forEach(word => hasTerm(word.searchText, term) && groups.push(word.slots))
     );
-    const search = lastSearch;
+    const isFound = new Uint8Array(list.length + 1);
+    groups.forEach(slots => {
+      for (let at = slots.length - 1; at >= 0; at -= 1) isFound[positions[slots[at]] ?? 0] = 1;
+    });
+    if (candidates !== list) {
+      return candidates.filter(item => isFound[positions[item.indexNumber - firstNumber]]);
+    }
+    // The engine's own search steps over the items that were not found.
     const found = [];
-    for (let at = 0; at < list.length; at += 1) {
-      if (list[at].foundBy === search) found.push(list[at]);
+    for (let at = isFound.indexOf(1, 1); at > 0; at = isFound.indexOf(1, at + 1)) {
+      found[found.length] = list[at - 1];
     }
     return found;
   };
 
   /** Every indexed word, as one search text. */
-  const vocabulary = () => Array.from(index.words.values(), word => word.searchText).join('');
+  const vocabulary = () => Array.from(words.values(), word => word.searchText).join('');
 
   return { add, find, vocabulary };
 };

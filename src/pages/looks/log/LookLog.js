@@ -3,7 +3,7 @@ import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useOnSaved } from '../../../hooks';
+import { useOnSaved, useWarmUp } from '../../../hooks';
 import {
   correctedLookQueryOf,
   findLooks,
@@ -11,6 +11,7 @@ import {
   selectPlans,
   selectTable,
   selectToday,
+  warmUpLookSearch,
 } from '../../../selectors';
 import { AppText, EmptyState, SearchField } from '../../../widgets';
 import { NoMatches, SearchAction, ViewActions } from '../../shared';
@@ -41,6 +42,7 @@ export const LookLog = () => {
   const hasLooks = allPlans.length + allLooks.length > 0;
   const clearSearch = () => setSearch(NO_SEARCH);
   useScrollToTop(list);
+  useWarmUp(warmUpLookSearch, isSearching);
 
   // A look that the user saves must be visible, so a search that would hide it is cleared.
   useOnSaved('look', ({ savedIds }, state) => {
