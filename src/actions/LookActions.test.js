@@ -121,6 +121,12 @@ describe('the form', () => {
     expect(daysLogged()).toEqual([dateWorn]);
   });
 
+  test('edits a look that was logged a time zone ahead', async () => {
+    await start(aLook('early', '2027-01-07', ['ring']));
+    await save(app.find('look', 'early'), { name: 'Flight' });
+    expect(app.find('look', 'early')).toMatchObject({ name: 'Flight', dateWorn: '2027-01-07' });
+  });
+
   test('edits an overdue plan, and leaves one day on a plan that was confirmed meanwhile', async () => {
     await start(aPlan('party', '2027-01-03', ['ring']));
     await save(app.find('look', 'party'), { people: ['Ana', 'ana '] });

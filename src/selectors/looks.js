@@ -1,4 +1,4 @@
-import { findInTable, isAtHomeOn, isOwned, pieceIdsOf } from '../records';
+import { findInTable, isAtHomeOn, pieceIdsOf } from '../records';
 import {
   compareDescending,
   foldText,
@@ -57,11 +57,11 @@ export const looksWithPerson = (looks, personKey) =>
 
 const MOST_RECENT_LOOKS = 6;
 
-/** The latest looks that could be worn again on a day, each set of pieces once. */
+/** The latest looks that could be logged again on a past day, each set of pieces once. */
 export const selectLooksToRepeat = (state, day) => {
   const today = selectToday(state);
-  const isOffered = piece =>
-    day > today ? isOwned(piece) : !piece.deleted && isAtHomeOn(piece, day, today);
+  if (day > today) return [];
+  const isOffered = piece => !piece.deleted && isAtHomeOn(piece, day, today);
   const pieceTable = selectTable('jewelry')(state);
   const byPieces = new Map();
   for (const look of selectLooks(state)) {

@@ -2,9 +2,8 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { formatDate } from '../../localization';
 import { looksWithPiece, selectLooks, selectPlans } from '../../selectors';
-import { FactRow, SectionCard } from '../../widgets';
+import { SectionCard } from '../../widgets';
 import { LatestLooks } from './LatestLooks';
 
 const MOST_SHOWN = 3;
@@ -24,7 +23,6 @@ export const PieceLooks = ({ pieceId }) => {
       )}
       {looks.length > 0 && (
         <SectionCard title={t('title')}>
-          <FactRow label={t('lastWorn')} value={formatDate(looks[0].dateWorn)} />
           <LatestLooks looks={looks} most={MOST_SHOWN} params={{ pieceId }} />
         </SectionCard>
       )}

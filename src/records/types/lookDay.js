@@ -7,13 +7,14 @@ export const readLookDay = (text, today) =>
 
 /**
  * Why a form's day does not suit its field, if so: a date worn is never in the future, and a plan is
- * not typed into the past. A plan whose day has passed may keep it.
+ * not typed into the past. A look may keep the day that it has, whatever today has become.
  */
 export const problemOfLookDay = (key, { values, opened }, today) => {
   if (!values[key].trim()) return 'noDay';
   const day = readLookDay(values[key], today);
+  if (day === opened?.[key]) return undefined;
   if (key === 'dateWorn') return day > today ? 'futureDate' : undefined;
-  return day < today && day !== opened?.plannedFor ? 'pastPlan' : undefined;
+  return day < today ? 'pastPlan' : undefined;
 };
 
 /** Which of its two day fields a look's form is using. */

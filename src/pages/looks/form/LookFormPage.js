@@ -60,7 +60,7 @@ export const LookFormPage = () => {
         title={t(`${isPlan ? 'plan.' : ''}${id ? 'edit' : 'new'}`)}
         form={form}
         save={typed => LookActions.save(typed, ask)}
-        savedMessage={t('common:saved')}
+        savedMessage={t('saved', { name: name.trim() })}
       >
         <PhotosField form={form} isSingle />
         <FormFields form={form} layout={LAYOUTS.name} />

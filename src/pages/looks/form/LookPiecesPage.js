@@ -11,7 +11,7 @@ import { LookPicker } from './LookPicker';
 
 /** Picks the pieces of a stored look, without its form. Done saves them. */
 const StoredLookPicker = ({ look }) => {
-  const { t } = useTranslation();
+  const { t } = useTranslation('looks');
   const runAsking = useLookTask();
   const [openedIds] = useState(pieceIdsOf(look));
   const { selected, toggle, isDirty, leave } = usePickedIds(openedIds);
@@ -22,7 +22,7 @@ const StoredLookPicker = ({ look }) => {
       removed: openedIds.filter(id => !selected.has(id)),
     };
     const actionFor = ask => LookActions.addAndRemovePieces(look.id, change, ask);
-    const noticeOf = stored => stored.length > 0 && t('saved');
+    const noticeOf = stored => stored.length > 0 && t('saved', { name: look.name });
     if (!isDirty || (await runAsking(actionFor, noticeOf))) leave();
   };
 

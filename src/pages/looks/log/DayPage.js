@@ -5,12 +5,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 
 import { useEditGuard } from '../../../hooks';
 import { formatDate } from '../../../localization';
-import {
-  selectLooksByDay,
-  selectLooksToRepeat,
-  selectPlansByDay,
-  selectToday,
-} from '../../../selectors';
+import { selectLooksByDay, selectLooksToRepeat, selectPlansByDay } from '../../../selectors';
 import { ActionButton, AddButton, EmptyState, ScrollBody, SectionCard } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { Page } from '../../shared';
@@ -25,7 +20,6 @@ const EmptyDay = ({ day, onAdd }) => {
   const navigation = useNavigation();
   const wearAgain = useWearAgain();
   const recent = useSelector(state => selectLooksToRepeat(state, day), shallowEqual);
-  const isLater = day > useSelector(selectToday);
   const addButton = <ActionButton icon="plus" title={t('add')} onPress={onAdd} />;
   const repeat = async look => {
     if ((await wearAgain(look, [day])) && navigation.isFocused()) navigation.goBack();
@@ -34,7 +28,7 @@ const EmptyDay = ({ day, onAdd }) => {
   return recent.length > 0 ? (
     <ScrollBody>
       {addButton}
-      <SectionCard title={t(isLater ? 'plan.recent' : 'recent')}>
+      <SectionCard title={t('recent')}>
         {recent.map((look, index) => (
           <LookRow key={look.id} look={look} index={index} onPress={() => repeat(look)} />
         ))}

@@ -18,15 +18,39 @@ import { PlanQuestion } from './PlanQuestion';
 import { usePlanActions } from './usePlanActions';
 import { useWhereabouts } from './useWhereabouts';
 
-/** The body of a plan's page: which pieces are unavailable, where the rest are, and what to add. */
+/** Which of a plan's pieces are unavailable now, and where the rest are. */
+const PiecesToFetch = ({ pieces }) => {
+  const { t } = useTranslation('looks');
+  const { places, out, gone } = useWhereabouts(pieces);
+  return (
+    <>
+      <PiecesCard title={t('plan.goneTitle')} pieces={gone} />
+      <PiecesCard title={t('plan.outTitle')} pieces={out} />
+      {places.map(({ location, pieces: kept }) => (
+        <PiecesCard
+          key={location?.id ?? ''}
+          title={
+            location ? t('plan.fetchFrom', { location: location.name }) : t('piece:noLocation')
+          }
+          pieces={kept}
+          isLocationShown={false}
+        />
+      ))}
+    </>
+  );
+};
+
+PiecesToFetch.propTypes = { pieces: PropTypes.array.isRequired };
+
+/** The body of a plan's page. Once its day has passed, there is nothing left to fetch. */
 export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
   const { t } = useTranslation('looks');
   const navigation = useNavigation();
   const guard = useEditGuard();
   const runAsking = useLookTask();
-  const isDue = isPlanDue(plan, useSelector(selectToday));
+  const today = useSelector(selectToday);
+  const isDue = isPlanDue(plan, today);
   const { move } = usePlanActions(plan);
-  const { places, out, gone } = useWhereabouts(pieces);
   const addGift = guard(gift =>
     runAsking(
       ask => LookActions.addAndRemovePieces(plan.id, { added: [gift.id] }, ask),
@@ -47,18 +71,11 @@ export const PlanDetails = ({ plan, pieces, onChoosePieces }) => {
         />
         {!isDue && <ActionButton title={t('plan.move')} onPress={move} />}
       </ButtonRow>
-      <PiecesCard title={t('plan.goneTitle')} pieces={gone} />
-      <PiecesCard title={t('plan.outTitle')} pieces={out} />
-      {places.map(({ location, pieces: kept }) => (
-        <PiecesCard
-          key={location?.id ?? ''}
-          title={
-            location ? t('plan.fetchFrom', { location: location.name }) : t('piece:noLocation')
-          }
-          pieces={kept}
-          isLocationShown={false}
-        />
-      ))}
+      {plan.plannedFor < today ? (
+        <PiecesCard title={t('common:pieces', { count: pieces.length })} pieces={pieces} />
+      ) : (
+        <PiecesToFetch pieces={pieces} />
+      )}
       <GiftOffers
         people={plan.people}
         chosenIds={pieceIdsOf(plan)}

@@ -39,7 +39,7 @@ export const conflictQuestionOf = (conflicts, today) => {
   };
 
   return {
-    title: t(areAllOut ? 'isBack' : 'didWear', { count }),
+    title: t(areAllOut ? 'isBack' : 'shouldStay', { count }),
     message: lines.join('\n'),
     options: [
       ...(out.length > 0 ? [back] : []),
