@@ -30,6 +30,9 @@ export const yearOf = date => date.slice(0, 4);
 /** `YYYY-MM`, or the year alone for a date that has no month. */
 export const monthOf = date => (isAboutYear(date) ? yearOf(date) : date.slice(0, 7));
 
+/** The month in which a calendar shows a date: January for one that has no month. */
+export const firstMonthOf = date => `${monthOf(date)}-01`.slice(0, 7);
+
 /** The day on the user's wall calendar at that instant. */
 export const localDayOf = instant => moment(instant).format(DAY_FORMAT);
 

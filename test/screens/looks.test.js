@@ -184,8 +184,10 @@ test('a plan’s draft from 2.0.0 resumes, and a past day makes it a look in one
   };
   await openApp({ today: '2027-01-06', local: { draft } });
   expect(await screen.findByLabelText('Planned for')).toHaveDisplayValue('01/09/2027');
-  await fill({ 'Planned for': '1988' });
-  await tap('Log it for 1988', 'Save', 'Looks');
+  await fill({ 'Planned for': 'about 1988' });
+  await tap(/^Log it for about 1988/i, 'Pick a date');
+  await control('Friday, January 1, 1988');
+  await tap('Cancel', 'Save', 'Looks');
   await seeAll('1988, month unknown', 'Opera');
 });
 

@@ -12,10 +12,10 @@ import { PhotoBanner } from '../shared';
 
 const MOST_SHOWN = 9;
 
-/** Lines are as full as they can be, and pieces are smaller under the look's own photo. */
+/** Lines are about equally full, and pieces are smaller under the look's own photo. */
 const columnsFor = (count, hasOwnPhoto) => {
-  if (hasOwnPhoto) return count <= 3 ? 3 : 4;
-  return count <= 2 || count === 4 ? 2 : 3;
+  const [fewest, most] = hasOwnPhoto ? [3, 5] : [2, 3];
+  return Math.max(fewest, Math.ceil(count / Math.ceil(count / most)));
 };
 
 /** The top of a look's page: its own photo, then those of its pieces, whole and side by side. */

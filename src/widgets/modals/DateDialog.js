@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { firstMonthOf } from '../../utilities';
 import { ActionButton } from '../ActionButton';
 import { MonthGrid } from '../MonthGrid';
 import { DialogFrame } from './DialogFrame';
@@ -12,7 +13,7 @@ import { DialogFrame } from './DialogFrame';
  */
 export const DateDialog = ({ title, date, today, isRough, mayBeFuture, onAnswer, onDismiss }) => {
   const { t } = useTranslation();
-  const [month, setMonth] = useState(`${date ?? today}-01`.slice(0, 7));
+  const [month, setMonth] = useState(firstMonthOf(date ?? today));
   return (
     <DialogFrame
       title={title}

@@ -13,7 +13,7 @@ import {
   selectRecord,
   selectToday,
 } from '../../../selectors';
-import { monthOf, yearOf } from '../../../utilities';
+import { firstMonthOf, monthOf } from '../../../utilities';
 import { AppText, MonthGrid } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { useViewState } from '../../shared';
@@ -46,8 +46,7 @@ export const LookCalendar = () => {
       .filter(look => !look.deleted)
       .map(look => monthOf(dayOfLook(look)));
     if (months.length === 0 || months.some(saved => month.startsWith(saved))) return;
-    const [first] = months.sort();
-    setMonth(first === yearOf(first) ? `${first}-01` : first);
+    setMonth(firstMonthOf(months.sort()[0]));
   });
 
   const startLook = guard(day => navigation.navigate(ROUTES.lookForm, { day }));

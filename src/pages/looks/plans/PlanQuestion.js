@@ -25,8 +25,8 @@ export const PlanQuestion = ({ plan, isMain, onDropped, style }) => {
       <AppText variant="name">{t('plan.question')}</AppText>
       <View style={styles.buttons}>
         {button('yes', confirm, { variant: isMain ? 'filled' : 'outlined' })}
-        {button('move', move, { variant: 'plain' })}
-        {button('drop', drop, { variant: 'plain' })}
+        {button('move', move, { variant: 'plain', isFlush: true })}
+        {button('drop', drop, { variant: 'plain', isFlush: true })}
       </View>
     </View>
   );

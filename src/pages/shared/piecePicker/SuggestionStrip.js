@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'react-redux';
 
-import { CORNER_RADIUS, SPACE, themedStyles, TOUCH_SIZE } from '../../../globalStyles';
+import { CORNER_RADIUS, scalable, SPACE, themedStyles, TOUCH_SIZE } from '../../../globalStyles';
 import { translate } from '../../../localization';
 import { selectPiecesThatGoWith, selectRecord } from '../../../selectors';
 import { joinParts } from '../../../utilities';
@@ -114,7 +114,7 @@ SuggestionStrip.propTypes = {
 };
 
 const useStyles = themedStyles(colors => ({
-  strip: { height: TOUCH_SIZE, flexGrow: 0, marginHorizontal: -SPACE.large },
+  strip: { height: scalable(TOUCH_SIZE), flexGrow: 0, marginHorizontal: -SPACE.large },
   line: { gap: SPACE.small, paddingHorizontal: SPACE.large },
   hint: { justifyContent: 'center', paddingHorizontal: SPACE.large },
   suggestion: {
@@ -126,6 +126,6 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
   },
   checked: { borderColor: colors.accent, backgroundColor: colors.accentWash },
-  words: { maxWidth: 130, paddingHorizontal: SPACE.medium },
+  words: { maxWidth: scalable(130), paddingHorizontal: SPACE.medium },
   check: { top: 2, left: 2 },
 }));
