@@ -176,6 +176,56 @@ test('damage that only a write meets is mended then, and the write is kept', asy
   expect(reopened.select(selectDamage)).toMatchObject({ mended: [] });
 });
 
+test('damage that a save meets loses nothing that was in memory', async () => {
+  let harm;
+  const app = await launchAfter(tools => {
+    harm = tools;
+  });
+  await app.close();
+  // The page is wrecked under a store that has already read it.
+  let isHarmed = false;
+  const device = {
+    ...app.device,
+    openDatabase: async () => {
+      const connection = await app.device.openDatabase();
+      const transaction = work => {
+        if (!isHarmed) return connection.transaction(work);
+        isHarmed = false;
+        return Promise.reject(new Error('database disk image is malformed'));
+      };
+      return { ...connection, transaction };
+    },
+  };
+  const running = await launchOn(device);
+  harm.wreckPageOf('"Piece 500"');
+  isHarmed = true;
+  await running.put(aPiece('new'));
+  const reopened = await running.relaunch();
+  expect([pieceCount(reopened), reopened.select(selectIsLocked)]).toEqual([PIECES + 1, true]);
+  expect(reopened.select(selectDamage)).toMatchObject({ lost: {}, mended: [] });
+});
+
+test('a value that damage bent into another leaves both values on both devices', async () => {
+  const { a, b } = await startPair();
+  await a.put(aPiece('ring', { serialNumber: 'No. 4381' }));
+  await syncInTurn(a, b);
+  await a.close();
+  const path = join(a.device.folder, 'jewelry.db');
+  fs.writeFileSync(
+    path,
+    fs.readFileSync(path, 'latin1').replaceAll('No. 4381', 'No. 4181'),
+    'latin1'
+  );
+  const app = await launchOn(a.device);
+  await app.put({ type: 'jewelry', id: 'ring', size: '6' });
+  for (const each of [b, app, b, app]) await each.dispatch(SyncActions.run());
+  const serialsOn = phone => {
+    const copies = phone.select(selectConflicts).map(({ record }) => record);
+    return [phone.find('jewelry', 'ring'), ...copies].map(({ serialNumber }) => serialNumber);
+  };
+  expect([serialsOn(app), serialsOn(b)]).toEqual(Array(2).fill(['No. 4181', 'No. 4381']));
+});
+
 test('sync brings back what damage took, also from this phone’s own file, and spreads none of it', async () => {
   const { a, b } = await startPair();
   await a.put(aPiece('ring', { name: 'Halo ring' }));

@@ -1,6 +1,7 @@
-import { RecordActions, SettingActions, SyncActions } from '../../src/actions';
+import { ConflictActions, RecordActions, SettingActions, SyncActions } from '../../src/actions';
 import { JEWELRY_FIELDS, showValue } from '../../src/records';
 import { selectCurrency, selectShowContext } from '../../src/selectors';
+import { backUp, restore } from '../support/backups';
 import { aPiece } from '../support/headlessApp';
 import { withSheets } from '../support/spreadsheets';
 import { createMemoryCloud } from './memoryCloud';
@@ -148,6 +149,64 @@ test('a correction to the currency that an amount was typed in takes that amount
     purchasePrice: 23000,
     purchasePriceForeign: dollars(25000),
   });
+});
+
+describe('a foreign amount, when the currency is corrected', () => {
+  const correct = async (...codes) => {
+    for (const code of codes) {
+      await inDollars.dispatch(SettingActions.setCurrency(code));
+      await meet();
+    }
+  };
+
+  beforeEach(async () => {
+    await inDollars.put({ ...aWish('tiara'), priceForeign: euros(25000) });
+    await meet();
+  });
+
+  test('counts while its currency is the collection’s, and is foreign again afterwards', async () => {
+    await correct('EUR');
+    expectOnBoth({ currency: 'EUR', ring: 25000, wish: 25000 });
+    await correct('GBP');
+    expectOnBoth({ currency: 'GBP', ring: 25000, wish: euros(25000) });
+    await correct('EUR', 'USD');
+    expectOnBoth({ currency: 'USD', ring: 25000, wish: euros(25000) });
+  });
+
+  test('keeps its currency in a row, and with what it came to', async () => {
+    const appraisals = [{ id: 'a', appraisedValue: 26100, appraisedValueForeign: euros(24000) }];
+    await inDollars.put(aPiece('ring', { appraisals }));
+    await correct('EUR', 'GBP', 'USD');
+    expect(inYen.find('jewelry', 'ring').appraisals).toMatchObject(appraisals);
+  });
+
+  test('keeps its currency if another device entered it meanwhile, or a backup brings it', async () => {
+    await inYen.put({ ...aWish('comb'), priceForeign: euros(9000) });
+    const backup = await backUp(inYen);
+    await inDollars.dispatch(SettingActions.setCurrency('EUR'));
+    await restore(inDollars, backup);
+    await correct('EUR', 'USD');
+    [inDollars, inYen].forEach(app => {
+      const { price, priceForeign } = app.find('wishItem', 'comb');
+      expect([price, priceForeign, app.conflicts()]).toEqual([undefined, euros(9000), []]);
+    });
+  });
+
+  test.each(['a correction', 'Undo'])(
+    'keeps its currency in a conflict copy after %s',
+    async way => {
+      await inDollars.put({ type: 'wishItem', id: 'tiara', priceForeign: euros(26000) });
+      await inYen.put({ type: 'wishItem', id: 'tiara', priceForeign: euros(27000) });
+      await meet();
+      const { changes } = await inDollars.dispatch(SettingActions.setCurrency('EUR'));
+      await inDollars.dispatch(
+        way === 'Undo' ? RecordActions.undo(changes) : SettingActions.setCurrency('USD')
+      );
+      await inDollars.dispatch(ConflictActions.restore(inDollars.conflicts()));
+      await meet();
+      expectOnBoth({ currency: 'USD', ring: 25000, wish: euros(26000) });
+    }
+  );
 });
 
 test('a foreign amount is not relabelled by a phone whose region has its currency', async () => {

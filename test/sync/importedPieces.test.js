@@ -1,8 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
-import { JewelryActions, LabelActions, LookActions, RecordActions } from '../../src/actions';
+import {
+  ConflictActions,
+  JewelryActions,
+  LabelActions,
+  LookActions,
+  RecordActions,
+} from '../../src/actions';
 import { cellsOf } from '../../src/records';
-import { selectKeptUndo, selectLabels, selectPieces } from '../../src/selectors';
+import {
+  selectImportedConflicts,
+  selectKeptUndo,
+  selectLabels,
+  selectPieces,
+} from '../../src/selectors';
 import { backUp, restore } from '../support/backups';
 import { aPiece } from '../support/headlessApp';
 import { aLabel, aLook, formOver } from '../support/records';
@@ -86,6 +97,76 @@ describe('a new phone that has imported A’s export', () => {
     await STEPS.sync();
     expect([fresh.find('jewelry', RING).locationId, a.conflicts()]).toEqual(['Safe', []]);
   });
+});
+
+describe('the rows of an imported piece', () => {
+  const RUBY = { id: 'ruby', type: 'Ruby', count: 2 };
+  const ringOn = app => app.find('jewelry', RING);
+  const editStones = (app, change) =>
+    app.put({ type: 'jewelry', id: RING, gemstones: change(ringOn(app).gemstones) });
+  const copiedStones = () => a.conflicts().flatMap(({ record }) => record.gemstones);
+
+  test.each([
+    ['a carat', { carat: 1.5 }, []],
+    ['its stone', { type: 'Garnet' }, [{ id: 'ruby', type: 'Ruby' }]],
+  ])('are the real rows, also after %s is edited', async (_, edited, copied) => {
+    await editStones(fresh, ([row]) => [{ ...row, ...edited }]);
+    await STEPS.sync();
+    expect([ringOn(a).gemstones, copiedStones()]).toEqual([[{ ...RUBY, ...edited }], copied]);
+    expect([ringOn(fresh), ringOn(a).appraisals.length]).toEqual([ringOn(a), 1]);
+  });
+
+  test.each(['real', 'imported'])('stay removed from the %s piece, with a copy', async side => {
+    await editStones(side === 'real' ? a : fresh, () => undefined);
+    await syncInTurn(a, fresh, a);
+    expect([ringOn(a).gemstones, ringOn(fresh).gemstones]).toEqual([undefined, undefined]);
+    expect(copiedStones()).toMatchObject([{ type: 'Ruby', count: 2 }]);
+  });
+
+  test('are added only where the real piece has none like them', async () => {
+    const [id, opal] = [randomUUID(), { id: 'opal', type: 'Opal', count: 1 }];
+    const appraisals = [{ id: 'old', appraisedValue: 100, appraisalDate: '2020' }];
+    await a.put(aPiece(id, { name: 'Pin', gemstones: [RUBY, opal], appraisals }));
+    await fresh.importSheet(
+      `ID,Name,Gemstones,Appraised value,Appraisal date\n${id},Pin,Opal; ruby×2 0.5; Ruby,9,2024\n`
+    );
+    await syncInTurn(a, fresh, a);
+    expect(a.find('jewelry', id)).toMatchObject({
+      gemstones: [{ ...RUBY, carat: 0.5 }, opal, { type: 'Ruby', count: 1 }],
+      appraisals: [{ appraisalDate: '2020' }, { appraisalDate: '2024' }],
+    });
+  });
+
+  test('agree between two imports of one sheet, as do its fingerprints', async () => {
+    const sheet = 'Name,Gemstones,Appraised value\nPin,Ruby; Ruby×2; Opal,90\n';
+    await a.importSheet(sheet);
+    await fresh.importSheet(sheet);
+    await syncInTurn(a, fresh, a);
+    const pins = a.select(selectPieces).filter(({ name }) => name === 'Pin');
+    expect(pins.map(pin => [pin.gemstones.length, pin.appraisals.length])).toEqual([[3, 1]]);
+    expect(a.conflicts()).toEqual([]);
+  });
+});
+
+test('imported values that lose are kept, and can all be taken at once and undone', async () => {
+  await a.put(
+    aPiece(CUFF, { name: 'Silver cuff', story: undefined }),
+    aPiece(RING, { name: 'Ring', gemstones: [{ id: 'ruby', type: 'Ruby', count: 3 }] })
+  );
+  await syncInTurn(a, fresh, a);
+  const valuesOn = app => {
+    const [{ name, story }, { gemstones }] = [CUFF, RING].map(id => app.find('jewelry', id));
+    return [name, story, gemstones[0].count, app.select(selectImportedConflicts).length];
+  };
+  expect(valuesOn(a)).toEqual(['Silver cuff', undefined, 3, 3]);
+  const changes = await a.dispatch(ConflictActions.restore(a.select(selectImportedConflicts)));
+  await syncInTurn(a, fresh);
+  expect(valuesOn(fresh)).toEqual(['Cuff', 'From Wien', 2, 0]);
+  await a.dispatch(RecordActions.undo(changes));
+  expect([valuesOn(a).slice(0, 3), a.conflicts().length]).toEqual([
+    ['Silver cuff', undefined, 3],
+    3,
+  ]);
 });
 
 test('Undo after a restart spares what has been edited or worn, and its labels', async () => {

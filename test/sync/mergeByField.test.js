@@ -202,7 +202,7 @@ test('nothing malformed can be committed, stamped or not', async () => {
   expect((await a.relaunch()).store.getState().records).toEqual(before);
 });
 
-describe('a device that still writes format 1', () => {
+describe('a file that was left in format 1', () => {
   test('displaces no edit of a later format', async () => {
     const old = createFormat1Device(account, () => a.device.time);
     old.put(aPiece('cuff'));
@@ -219,6 +219,23 @@ describe('a device that still writes format 1', () => {
       notes: 'Old phone',
     });
     expect(copiesOn(a)).toEqual([]);
+  });
+
+  test('leaves a later sale and photos in place, though its note is later still', async () => {
+    const old = createFormat1Device(account, () => a.device.time);
+    old.put(aPiece('cuff', { serialNumber: '12' }));
+    old.sync();
+    await a.sync();
+    const sale = { status: 'sold', soldAmount: 90000, photos: [photo('a'), photo('b')] };
+    await a.put(aPiece('cuff', sale));
+    a.device.time += 1000;
+    old.put(aPiece('cuff', { notes: 'Old phone', serialNumber: undefined }));
+    old.sync();
+    await meet();
+    expect(b.find('jewelry', 'cuff')).toMatchObject({ ...sale, notes: 'Old phone' });
+    expect(b.find('jewelry', 'cuff').serialNumber).toBeUndefined();
+    // Format 1 does not say which fields its edit wrote, so its status is kept as a copy.
+    expect(copiesOn(b)).toEqual([['status', 'owned']]);
   });
 
   test('deletes nothing by undoing an import, however often its file is read', async () => {

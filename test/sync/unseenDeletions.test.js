@@ -26,7 +26,8 @@ const ringOn = app => app.find('jewelry', 'ring');
 const editRing = (app, fields) => app.put({ type: 'jewelry', id: 'ring', ...fields });
 const removeRing = () => a.dispatch(RecordActions.remove('jewelry', 'ring'));
 const eraseOnA = record => a.dispatch(DeletedActions.eraseNow([record]));
-const shownOn = app => app.select(selectShownConflicts).map(({ cell, record }) => [cell, record.id]);
+const shownOn = app =>
+  app.select(selectShownConflicts).map(({ cell, record }) => [cell, record.id]);
 
 beforeEach(async () => {
   ({ a, b } = await startPair());

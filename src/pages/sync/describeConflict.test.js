@@ -1,7 +1,7 @@
 import { aPiece, startHeadlessApp } from '../../../test/support/headlessApp';
 import { copyOfCell, newTravelItem } from '../../records';
 import { selectShowContext } from '../../selectors';
-import { describeConflict } from './describeConflict';
+import { describeConflict, describeDeletionConflict } from './describeConflict';
 
 let app;
 
@@ -46,5 +46,29 @@ test('a photo is shown, and a travel item goes by its piece’s name', () => {
     title: 'Ruby ring',
     kind: 'Travel list',
     sides: [{ text: 'No' }, { text: 'Yes' }],
+  });
+});
+
+test('a field of a row names its list and shows its row, unless that has been removed', async () => {
+  const ruby = { id: 'g', type: 'Ruby', count: 2 };
+  const describeCount = () =>
+    describeCopy('gemstones/g/count', { gemstones: [{ ...ruby, count: 3 }] });
+  expect(describeCount()).toMatchObject({ row: { text: 'Removed' }, isRowRemoved: true });
+  await app.put(aPiece('ring', { gemstones: [ruby] }));
+  expect(describeCount()).toMatchObject({
+    field: 'Gemstones · Count',
+    row: { text: 'Stone: Ruby, Count: 2' },
+    sides: [{ text: '2' }, { text: '3' }],
+  });
+});
+
+test('a deletion names the fields of the edit that it missed', async () => {
+  const photos = [{ id: 'p', fileName: 'a.jpg' }];
+  await app.put(aPiece('ring', { notes: 'New', photos, lastSeenDate: '2026-01-01' }));
+  const copy = { ...copyOfCell(app.find('jewelry', 'ring'), 'notes'), cell: 'deleted' };
+  await app.put({ type: 'jewelry', id: 'ring', deleted: true });
+  expect(describeDeletionConflict(copy, app.find)).toMatchObject({
+    fate: 'deleted',
+    fields: 'Name, Notes, Photos',
   });
 });

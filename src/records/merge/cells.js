@@ -22,7 +22,7 @@ const layoutOf = memoizeByObject(fields => {
   fields.forEach(field => {
     const name = cellNameOf(field);
     const list = FIELD_KINDS[field.kind].isList ? field : undefined;
-    const part = byName.get(name) ?? { name, fields: [], list };
+    const part = byName.get(name) ?? { name, fields: [], list, isOrder: !!list };
     part.fields.push(field);
     byName.set(name, part);
     storedKeysOf(field).forEach(key => byKey.set(key, part));
@@ -35,12 +35,12 @@ const layoutOf = memoizeByObject(fields => {
  * cell of a `list` is its order (`isOrder`), a row (`isRow`), or the `part` of the row at `rowName`.
  */
 export const describeCell = (type, name) => {
+  const { byName } = layoutOf(FIELDS_BY_TYPE[type]);
+  if (byName.has(name)) return byName.get(name);
   const [first, rowKey, part] = name.split('/');
-  const { fields = NO_FIELDS, list } = layoutOf(FIELDS_BY_TYPE[type]).byName.get(first) ?? {};
+  const { fields = NO_FIELDS, list } = byName.get(first) ?? {};
   if (!list) return { fields };
-  if (part === undefined) {
-    return { fields, list, isOrder: rowKey === undefined, isRow: rowKey !== undefined };
-  }
+  if (part === undefined) return { fields, list, isRow: true };
   const partFields = layoutOf(list.fields ?? NO_FIELDS).byName.get(part)?.fields ?? NO_FIELDS;
   return { fields: partFields, list, rowKey, rowName: `${first}/${rowKey}`, part };
 };
@@ -70,6 +70,12 @@ export const rowsByKey = (list, rows = []) => {
   return found;
 };
 
+const addToCell = (cells, name, key, value) => {
+  const cell = cells.get(name) ?? {};
+  cell[key] = value;
+  cells.set(name, cell);
+};
+
 /** The fields of a row that have a value, as a map by the last part of their cell's name. */
 export const partsOfRow = (list, row) => {
   const parts = new Map();
@@ -77,8 +83,7 @@ export const partsOfRow = (list, row) => {
   const { byKey } = layoutOf(list.fields);
   Object.keys(row).forEach(key => {
     if (key === 'id' || row[key] === undefined) return;
-    const name = byKey.get(key)?.name ?? key;
-    parts.set(name, { ...parts.get(name), [key]: row[key] });
+    addToCell(parts, byKey.get(key)?.name ?? key, key, row[key]);
   });
   return parts;
 };
@@ -94,7 +99,7 @@ export const cellsOf = (record, keys = contentKeysOf(record)) => {
     if (record[key] === undefined) return;
     const { name = key, list } = byKey.get(key) ?? {};
     if (!list) {
-      cells.set(name, { ...cells.get(name), [key]: record[key] });
+      addToCell(cells, name, key, record[key]);
       return;
     }
     const rows = rowsByKey(list, record[key]);

@@ -11,24 +11,27 @@ import { baseOf, compareStamps, coversStamp, isEdit, isWeak } from './stamps';
 
 const pairedListsOf = memoizeByValue(type => FIELDS_BY_TYPE[type].filter(field => field.pairedBy));
 
-const pairingValueOf = (list, row) => foldText(row[list.pairedBy] ?? '');
+/** A sheet repeats a few stones and dates thousands of times. */
+const hashOfValue = memoizeByValue(text => hashOfText(foldText(text)));
+
+const pairingValueOf = (list, row) => hashOfValue(row[list.pairedBy] ?? '');
 
 /** The id that an import gives each row: its pairing value, and its place among rows with that value. */
 const contentIdsOf = (list, rows = []) => {
-  const hashes = rows.map(row => hashOfText(pairingValueOf(list, row)));
-  return hashes.map(
-    (hash, at) => `${hash}-${hashes.slice(0, at).filter(other => other === hash).length + 1}`
-  );
+  const counts = new Map();
+  return rows.map(row => {
+    const value = pairingValueOf(list, row);
+    counts.set(value, (counts.get(value) ?? 0) + 1);
+    return `${value}-${counts.get(value)}`;
+  });
 };
 
 /** The record's paired lists with ids from their content, so that two imports of a sheet agree. */
 export const listsWithContentIds = record => {
-  let lists;
+  const lists = {};
   pairedListsOf(record.type).forEach(list => {
     const rows = record[list.key];
-    if (!rows) return;
-    const ids = contentIdsOf(list, rows);
-    lists = { ...lists, [list.key]: rows.map((row, at) => ({ ...row, id: ids[at] })) };
+    if (rows) lists[list.key] = contentIdsOf(list, rows).map((id, at) => ({ ...rows[at], id }));
   });
   return lists;
 };

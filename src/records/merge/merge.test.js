@@ -125,6 +125,16 @@ test('a restore deletes nothing, and brings an erased piece back for good', () =
   expect(meet(back, asPurged(binned)).record).toMatchObject({ deleted: false, name: 'Ring' });
 });
 
+test('under one stamp, a value beats a blank and a second value is kept as a copy', () => {
+  const bent = { ...onA, name: 'Gold rinf', photos: undefined };
+  const { record, copies } = meet(onA, edit(bent, 'a', 900, { size: '6' }));
+  expect([record.photos, record.size]).toEqual([first.photos, '6']);
+  expect([record.name, ...copies.map(({ name }) => name)].sort()).toEqual([
+    'Gold rinf',
+    'Gold ring',
+  ]);
+});
+
 test('a default replaces nothing and is never a conflict', () => {
   const [dollars, euros] = ['USD', 'EUR'].map(currency =>
     asDefault({ type: 'setting', id: 'currency', currency })

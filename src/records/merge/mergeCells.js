@@ -51,6 +51,7 @@ const isUnseen = (winner, loser) => {
 };
 
 const mergeField = (name, [mine, theirs], { type, find, onLoss }) => {
+  if (isSameValue(mine.stamp, theirs.stamp) && isSameValue(mine.value, theirs.value)) return mine;
   const description = describeCell(type, name);
   const [winner, loser] = winnerFirst(mine, theirs, description);
   if (!isUnseen(winner, loser)) return winner;
@@ -95,17 +96,19 @@ const mergeRow = (name, sides, context) => {
 const hasSeenAllOf = (a, b) => coversAll(a.version.seen, b.version.seen);
 
 /**
- * The higher order wins, and rows that only the other side lists follow it. Under one stamp the side
- * that has seen the other wins, so that reading an old file again moves no row.
+ * The later reordering wins, and rows that only the other side lists follow it. Failing that, the
+ * side that has seen the other wins, so that reading an old file again moves no row.
  */
 const mergeOrder = (name, [mine, theirs], { cells }) => {
   const isThere = key => cells.get(`${name}/${key}`)?.value !== undefined;
   const join = (first, second) =>
     [...new Set([...(first.value ?? []), ...(second.value ?? [])])].filter(isThere);
   const [ifMine, ifTheirs] = [join(mine, theirs), join(theirs, mine)];
+  const byStamp = compareStamps(mine.stamp, theirs.stamp);
   const order =
-    compareStamps(mine.stamp, theirs.stamp) ||
+    ((isEdit(mine.stamp) || isEdit(theirs.stamp)) && byStamp) ||
     hasSeenAllOf(mine, theirs) - hasSeenAllOf(theirs, mine) ||
+    byStamp ||
     compareValues(ifMine, ifTheirs);
   return order >= 0 ? { ...mine, value: ifMine } : { ...theirs, value: ifTheirs };
 };
