@@ -32,7 +32,7 @@ const undoPlan = (state, undoData) => {
 
 /** Undoing the restore of a conflict copy makes its value a copy again. */
 const copiesOfChosen = changes =>
-  changes.flatMap(({ after, copiedCell, copiedCells = copiedCell ? [copiedCell] : [] }) =>
+  changes.flatMap(({ after, copiedCells = [] }) =>
     [...new Set(copiedCells)].map(cell => copyOfCell(after, cell))
   );
 

@@ -13,7 +13,7 @@ const LIST_KINDS = ['rows', 'references', 'textList'];
 const keyOf = ({ type, id }) => `${type}/${id}`;
 
 /** Undo could leave a tick on a travel item's bare tombstone, which made it malformed. */
-export const mendFormat1Record = record => {
+const mendFormat1Record = record => {
   if (record?.type !== 'travelItem' || !record.deleted || record.jewelryId) return record;
   const { packed, addedAt, ...tombstone } = record;
   return tombstone;

@@ -56,8 +56,6 @@ export const withCopiesChosen = (copies, find) =>
     return group.some(isDeletionCopy) ? asUndeleted(chosen) : chosen;
   });
 
-export const withConflictCopy = (record, copy) => withCopiesChosen([copy], () => record)[0];
-
 /** Whether two values of a cell differ in a way that is worth showing to the user. */
 export const differsInSubstance = (type, cell, a, b, find = () => undefined) => {
   const description = describeCell(type, cell);
