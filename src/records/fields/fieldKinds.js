@@ -31,7 +31,10 @@ import {
   typedCurrencyKeyOf,
 } from './money';
 
-export const isId = value => typeof value === 'string' && /^[\w.:-]{1,100}$/.test(value);
+const NOT_IN_AN_ID = /[^\w.:-]/;
+
+export const isId = value =>
+  typeof value === 'string' && value !== '' && value.length <= 100 && !NOT_IN_AN_ID.test(value);
 
 const isText = value => typeof value === 'string';
 const isObject = value => !!value && typeof value === 'object' && !Array.isArray(value);
@@ -116,7 +119,7 @@ const shapeOf = memoizeByObject(fields => {
   const checks = new Map();
   fields.forEach(field => {
     const { isValid } = FIELD_KINDS[field.kind];
-    checks.set(field.key, value => isValid(value, field));
+    checks.set(field.key, isValid.length > 1 ? value => isValid(value, field) : isValid);
     if (field.kind !== 'money') return;
     checks.set(foreignKeyOf(field.key), isForeignAmount);
     checks.set(typedCurrencyKeyOf(field.key), isCurrencyCode);
@@ -130,8 +133,16 @@ const shapeOf = memoizeByObject(fields => {
  */
 export const hasShapeOf = (fields, record) => {
   const { checks, required } = shapeOf(fields);
-  const isValid = key => record[key] === undefined || (checks.get(key)?.(record[key]) ?? true);
-  return Object.keys(record).every(isValid) && required.every(key => record[key] !== undefined);
+  const keys = Object.keys(record);
+  for (let at = 0; at < keys.length; at += 1) {
+    const isValid = checks.get(keys[at]);
+    const value = isValid && record[keys[at]];
+    if (value !== undefined && !isValid(value)) return false;
+  }
+  for (let at = 0; at < required.length; at += 1) {
+    if (record[required[at]] === undefined) return false;
+  }
+  return true;
 };
 
 /** Those of `fields` that can name a stored file, by themselves or in their rows. */

@@ -1,4 +1,5 @@
 import { translate } from '../../localization';
+import { memoizeByValue } from '../../utilities';
 import { hasShapeOf, isId } from '../fields/fieldKinds';
 import { JEWELRY_FIELDS } from './jewelry';
 import { LABEL_FIELDS, LOCATION_FIELDS, piecesClearedOf } from './label';
@@ -90,7 +91,9 @@ export const idsInUse = (tables, type) => {
 
 const LAST_INSTANT = 8e15;
 const isInstant = value => Number.isInteger(value) && value >= 0 && value < LAST_INSTANT;
-const isWriter = value => value === '' || isId(value);
+// A collection has few writers, and every record and stamp names one.
+const isWriterText = memoizeByValue(value => value === '' || isId(value));
+const isWriter = value => typeof value === 'string' && isWriterText(value);
 const isMapOf = (value, isValid) =>
   !!value && typeof value === 'object' && Object.values(value).every(isValid);
 
@@ -121,10 +124,13 @@ const PHOTO_AND_PAPER_FIELDS = [PHOTOS_FIELD, PAPERS_FIELD];
 /** Photos and papers are checked on every type of record, even one whose fields do not list them. */
 export const hasSoundFiles = record => hasShapeOf(PHOTO_AND_PAPER_FIELDS, record);
 
-const hasSoundContent = record => {
-  const { fields, isComplete } = RECORD_RULES[record.type];
-  return hasShapeOf(fields, record) && (isComplete?.(record) ?? true) && hasSoundFiles(record);
-};
+const CHECKED_FIELDS_BY_TYPE = Object.fromEntries(
+  RECORD_TYPES.map(type => [type, [...PHOTO_AND_PAPER_FIELDS, ...FIELDS_BY_TYPE[type]]])
+);
+
+const hasSoundContent = record =>
+  hasShapeOf(CHECKED_FIELDS_BY_TYPE[record.type], record) &&
+  (RECORD_RULES[record.type].isComplete?.(record) ?? true);
 
 /** Whether a record is safe to store and show. Fields that this version does not know pass. */
 export const isWellFormed = record =>
