@@ -173,3 +173,10 @@ test('a draft of a past repair that version 2.0.0 stored is saved as one', async
   await tap('Save', /^Ring/);
   expect(await control(/^Repaired by Mall Shop 1999 \$45/)).toBeOnTheScreen();
 });
+
+test('the form that gives several pieces away shows them', async () => {
+  await openApp({ records: [aPiece('Ring'), aPiece('Cuff')] });
+  await tap('List actions', 'Select pieces', 'Select all', 'More actions', 'Mark given away');
+  await screen.findByLabelText('Given to');
+  ['Ring', 'Cuff'].forEach(name => expect(screen.getByText(name)).toBeOnTheScreen());
+});

@@ -4,30 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../../globalStyles';
-import { useIsTextLarge } from '../../../hooks';
 import { ActionButton, AppText, Photo } from '../../../widgets';
 import { pictureOf } from '../../shared';
 
-const FIRST_SHOWN = 8;
+const FIRST_SHOWN = 5;
 const MORE_SHOWN = 40;
 const PHOTO_SIDE = 56;
+const SMALL_PHOTO_SIDE = 44;
 
 const SeveralPieces = memo(({ pieces }) => {
   const { t } = useTranslation('piece');
   const [shownCount, setShownCount] = useState(FIRST_SHOWN);
-  const width = useIsTextLarge() ? '50%' : '25%';
   return (
-    <View>
-      <View style={styles.tiles}>
-        {pieces.slice(0, shownCount).map(piece => (
-          <View key={piece.id} style={[styles.tile, { width }]}>
-            <Photo isSquare {...pictureOf(piece)} />
-            <AppText variant="small" lines={2}>
-              {piece.name}
-            </AppText>
-          </View>
-        ))}
-      </View>
+    <View style={styles.list}>
+      {pieces.slice(0, shownCount).map(piece => (
+        <View key={piece.id} style={styles.row}>
+          <Photo side={SMALL_PHOTO_SIDE} {...pictureOf(piece)} />
+          <AppText lines={2} style={styles.name}>
+            {piece.name}
+          </AppText>
+        </View>
+      ))}
       {pieces.length > shownCount && (
         <ActionButton
           variant="plain"
@@ -48,7 +45,7 @@ export const FormSubject = ({ pieces, hints = [] }) => {
   const isOne = pieces.length === 1;
   return (
     <>
-      <View style={styles.heading}>
+      <View style={styles.row}>
         {isOne && <Photo side={PHOTO_SIDE} {...pictureOf(pieces[0])} />}
         <AppText variant="figure" style={styles.name}>
           {isOne ? pieces[0].name : t('pieces', { count: pieces.length })}
@@ -63,8 +60,7 @@ export const FormSubject = ({ pieces, hints = [] }) => {
 FormSubject.propTypes = { pieces: PropTypes.array.isRequired, hints: PropTypes.array };
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.regular },
+  list: { gap: SPACE.small },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.regular },
   name: { flex: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.small },
-  tile: { padding: SPACE.small, gap: 2 },
 });
