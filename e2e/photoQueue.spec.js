@@ -39,6 +39,7 @@ test('30 photos become 30 named pieces in at most 33 taps, a restart included', 
     if (number === 3) {
       await expectAccessible(page, 'photo queue');
       await expectToFit(page, 'photo queue');
+      await expect(control(page, 'Photo 2, added')).toBeVisible();
       await page.reload();
       await tap(page, '28 photos are waiting for a name');
     }

@@ -1,9 +1,11 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { PhotoQueueActions } from '../../actions';
+import { SPACE } from '../../globalStyles';
 import { useTask } from '../../hooks';
 import { selectLabels } from '../../selectors';
 import { Chip, ChipRow } from '../../widgets';
@@ -29,7 +31,7 @@ export const CarriedLabels = memo(({ photoId, categoryId, shownCategoryIds, loca
   };
 
   return (
-    <>
+    <View style={styles.rows}>
       <ChipRow role="group" aria-label={t('common:labels.category.one')}>
         {shown.map(id => (
           <Chip
@@ -54,7 +56,7 @@ export const CarriedLabels = memo(({ photoId, categoryId, shownCategoryIds, loca
           onPress={() => choose('location', locationId, setLocation)}
         />
       </ChipRow>
-    </>
+    </View>
   );
 });
 
@@ -64,3 +66,5 @@ CarriedLabels.propTypes = {
   shownCategoryIds: PropTypes.array.isRequired,
   locationId: PropTypes.string,
 };
+
+const styles = StyleSheet.create({ rows: { paddingBottom: SPACE.medium } });

@@ -147,6 +147,6 @@ NamingStep.propTypes = {
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1 },
-  below: { gap: SPACE.medium, paddingHorizontal: SPACE.large, paddingTop: SPACE.medium },
+  below: { gap: SPACE.regular, paddingHorizontal: SPACE.large, paddingTop: SPACE.regular },
   outcome: { paddingVertical: SPACE.large },
 });

@@ -1,18 +1,26 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { CORNER_RADIUS, SPACE, themedStyles } from '../../globalStyles';
+import { findPhoto } from '../../records';
+import { selectPhotoQueue } from '../../selectors';
 import { CheckBadge, Photo, Touchable } from '../../widgets';
 
 const SHOWN_BEHIND = 2;
 
-const stateOf = photo => (photo.pieceId && 'filed') || (photo.isDropped && 'dropped') || 'waiting';
+/** A photo counts as filed only once its piece is stored. */
+const stateOf = (photo, storedQueue) => {
+  if (photo.pieceId) return findPhoto(storedQueue, photo.id)?.pieceId ? 'filed' : 'saving';
+  return photo.isDropped ? 'dropped' : 'waiting';
+};
 
 /** The photos around the one at `index`, those that are done ticked. A tap goes to one. */
 export const QueueStrip = ({ photos, index, onChoose }) => {
   const { t } = useTranslation('photoQueue');
   const styles = useStyles();
+  const storedQueue = useSelector(selectPhotoQueue);
   // Six tiles are too small for a thumb on the narrowest phones.
   const places = useWindowDimensions().width < 360 ? 5 : 6;
   const first = Math.max(0, Math.min(index - SHOWN_BEHIND, photos.length - places));
@@ -22,10 +30,11 @@ export const QueueStrip = ({ photos, index, onChoose }) => {
       {Array.from({ length: places }, (_, place) => first + place).map(at => {
         const photo = photos[at];
         if (!photo) return <View key={at} style={styles.tile} />;
+        const state = stateOf(photo, storedQueue);
         return (
           <Touchable
             key={photo.id}
-            label={t(`tile.${stateOf(photo)}`, { number: at + 1 })}
+            label={t(`tile.${state}`, { number: at + 1 })}
             aria-current={at === index}
             // iOS does not read `aria-current`.
             accessibilityState={{ selected: at === index }}
@@ -39,7 +48,7 @@ export const QueueStrip = ({ photos, index, onChoose }) => {
               style={styles.photo}
             />
             {at === index && <View style={styles.outline} />}
-            {!!photo.pieceId && <CheckBadge style={styles.badge} />}
+            {state === 'filed' && <CheckBadge style={styles.badge} />}
           </Touchable>
         );
       })}
