@@ -61,7 +61,7 @@ test('the first page is what the whole list shows, and taps and typing wait for 
   await tap('List actions');
   expect(screen.queryByText('Select pieces')).toBeNull();
   await readRest();
-  await text('For the 70 pieces shown');
+  await control(/^Insurance report For the 70 pieces shown/);
   await tap('Cancel');
   expect(firstPage.length).toBeGreaterThan(15);
   expect(listText().slice(0, firstPage.length)).toEqual(firstPage);

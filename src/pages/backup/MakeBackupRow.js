@@ -8,7 +8,7 @@ import { useFeedback, useTask } from '../../hooks';
 import { formatInstant } from '../../localization';
 import { selectLastBackupAt } from '../../selectors';
 import { UserError } from '../../utilities';
-import { MenuRow } from '../../widgets';
+import { AppText, MenuRow } from '../../widgets';
 import { TaskProgress } from '../shared';
 
 const shortfallOf = made => {
@@ -34,23 +34,20 @@ export const MakeBackupRow = () => {
 
   return (
     <>
-      <MenuRow
-        icon="archive-arrow-down-outline"
-        title={t('backUp')}
-        label={t('backUp')}
-        detail={status}
-        accessibilityHint={status}
-        onPress={backUp}
-      />
-      {task.isBusy && (
-        <View style={styles.progress}>
+      <MenuRow icon="archive-arrow-down-outline" title={t('backUp')} onPress={backUp} />
+      <View style={styles.status}>
+        {task.isBusy ? (
           <TaskProgress task={task} label={t('writing')} />
-        </View>
-      )}
+        ) : (
+          <AppText variant="small" tone="quiet">
+            {status}
+          </AppText>
+        )}
+      </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  progress: { gap: SPACE.medium, paddingHorizontal: SPACE.regular, paddingBottom: SPACE.medium },
+  status: { gap: SPACE.medium, paddingHorizontal: SPACE.regular, paddingBottom: SPACE.regular },
 });
