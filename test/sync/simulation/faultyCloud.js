@@ -8,28 +8,40 @@ const fail = () => {
 /**
  * A memory cloud that misbehaves while `weather.isStormy`: calls fail, uploads are dropped, cut
  * short or kept without an answer, and files are not there yet. `weather.uploads` collects every
- * upload for replays, and `weather.meanwhile` runs in the middle of some calls.
+ * state file for replays. `meanwhile()` runs in the middle of some calls, and `onUpload(name, text)`
+ * before each upload of text.
  */
-export const createFaultyCloud = (account, random, weather) => {
+export const createFaultyCloud = ({ account, random, weather }, { meanwhile, onUpload }) => {
   const cloud = createMemoryCloud(account);
   const sound = { ...cloud };
   const strikes = odds => weather.isStormy && random.chance(odds);
 
+  const read = call => async path => {
+    if (strikes(0.08)) await meanwhile();
+    if (strikes(0.03)) fail();
+    return strikes(0.06) ? null : sound[call](path);
+  };
+  const write = async (call, path, content) => {
+    if (strikes(0.12)) await meanwhile();
+    if (strikes(0.05)) fail();
+    if (strikes(0.05)) return;
+    await sound[call](
+      path,
+      strikes(0.05) ? content.slice(0, random.below(content.length)) : content
+    );
+    if (strikes(0.04)) fail();
+  };
+
   return Object.assign(cloud, {
-    list: async folder => (strikes(0.04) ? fail() : sound.list(folder)),
-    remove: async name => (strikes(0.2) ? fail() : sound.remove(name)),
-    readText: async name => {
-      if (strikes(0.1)) await weather.meanwhile();
-      if (strikes(0.04)) fail();
-      return strikes(0.08) ? null : sound.readText(name);
-    },
-    writeText: async (name, text) => {
-      if (strikes(0.15)) await weather.meanwhile();
-      if (strikes(0.08)) fail();
+    list: async folder => (strikes(0.03) ? fail() : sound.list(folder)),
+    remove: async name => (strikes(0.15) ? fail() : sound.remove(name)),
+    readText: read('readText'),
+    readBytes: read('readBytes'),
+    writeBytes: (path, bytes) => write('writeBytes', path, bytes),
+    writeText: (name, text) => {
+      onUpload(name, text);
       if (cloud.isOnline) weather.uploads.push([name, text]);
-      if (strikes(0.1)) return;
-      await sound.writeText(name, strikes(0.08) ? text.slice(0, random.below(text.length)) : text);
-      if (strikes(0.05)) fail();
+      return write('writeText', name, text);
     },
   });
 };

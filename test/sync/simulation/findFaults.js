@@ -1,122 +1,142 @@
-import { baseOf, cellsOf, coversAll, isPurged, recordKeyOf } from '../../../src/records';
-import { selectAllRecords } from '../../../src/selectors';
-import { readStateFile, writerOf } from '../../../src/sync';
+import { fileNamesOf, isPurged, LABEL_TYPES, recordKeyOf } from '../../../src/records';
+import { selectAllRecords, selectLocal } from '../../../src/selectors';
 import { groupInto, isSameValue } from '../../../src/utilities';
-import { cellOf } from './ledger';
+import { judgeRecord } from './judgeRecord';
 
-const placeOf = ({ id, cell }) => `${id} ${cell}`;
+const WORD = /word\d+x/g;
 
-const endingOf = app => ({
-  records: Object.fromEntries(app.select(selectAllRecords).map(each => [recordKeyOf(each), each])),
-  conflicts: Object.fromEntries(app.conflicts().map(copy => [copy.id, copy])),
-});
+const keyOfCopy = ({ record }) => recordKeyOf(record);
+const wordsIn = value => JSON.stringify(value ?? null).match(WORD) ?? [];
 
-const findDivergence = apps => {
-  const [first, ...others] = apps.map(endingOf);
-  return ['records', 'conflicts'].flatMap(part =>
-    others
-      .flatMap(other =>
-        Object.keys({ ...first[part], ...other[part] }).filter(
-          key => !isSameValue(first[part][key], other[part][key])
-        )
-      )
+const endingOf = ({ app }) =>
+  new Map([
+    ...app.select(selectAllRecords).map(record => [recordKeyOf(record), record]),
+    ...app.conflicts().map(({ id, record }) => [`copy ${id}`, record]),
+  ]);
+
+const findDivergence = phones => {
+  const [first, ...others] = phones.map(endingOf);
+  return others.flatMap(other =>
+    [...first.keys(), ...other.keys()]
+      .filter(key => !isSameValue(first.get(key), other.get(key)))
       .map(key => `diverged: ${key}`)
   );
 };
 
-/** Whether every other write to the cell is one that this write knowingly followed. */
-const isUnrivalled = (write, writes) => {
-  const followed = new Set([write]);
-  for (const each of followed) {
-    const earlier = writes.find(({ name }) => name === each.over?.name);
-    if (earlier) followed.add(earlier);
-  }
-  return followed.size === writes.length;
+/** Two labels that ever had one name count as one, so a piece's move between them is no loss. */
+const twinTestOf = entries => {
+  const names = entries.filter(({ place }) => place === 'name');
+  const namesOf = key => names.filter(entry => entry.key === key).map(({ value }) => value?.name);
+  return (field, value, writes) => {
+    if (!field?.labelType || !value) return false;
+    const keyOf = each => `${field.labelType}/${each?.[field.key]}`;
+    const own = namesOf(keyOf(value));
+    return writes.some(
+      other =>
+        keyOf(other.value) !== keyOf(value) &&
+        namesOf(keyOf(other.value)).some(name => own.includes(name))
+    );
+  };
 };
 
-/** An edit of an imported piece loses to the real one's creation if a wrong clock dated that later. */
-const isBeforeCreation = (write, piece) =>
-  write.isOnImport && !!piece && write.stamp[0] <= baseOf(piece)[0];
+/** The words that only erased records had are on no phone, and in no file of the cloud. */
+const findErasedWords = ({ phones, account, ledger }) => {
+  const [{ app }] = phones;
+  const isGone = ({ key }) => {
+    const record = app.find(...key.split('/'));
+    return !!record && isPurged(record);
+  };
+  const kept = new Set(
+    ledger.entries.flatMap(entry => (isGone(entry) ? [] : wordsIn(entry.value)))
+  );
+  const erased = ledger.entries
+    .filter(isGone)
+    .filter(({ key }) => !LABEL_TYPES.includes(key.split('/')[0]))
+    .flatMap(({ value }) => wordsIn(value))
+    .filter(word => !kept.has(word));
+  if (erased.length === 0) return [];
 
-const judgeCell = (writes, app, ledger) => {
-  const [{ id, cell }] = writes;
-  const piece = app.find('jewelry', id);
-  const ending = piece && !isPurged(piece) ? cellOf(piece, cell) : { value: 'gone' };
-  const isHere = each => placeOf(each) === placeOf({ id, cell });
-  const copies = app.conflicts().filter(copy => isHere({ id: copy.record.id, cell: copy.cell }));
-  const kept = [ending.value, ...copies.map(copy => cellsOf(copy.record).get(cell))];
-  const givenUp = [
-    ...writes.flatMap(write => write.over ?? []),
-    ...ledger.settled.concat(ledger.cleared).filter(isHere),
+  // A stored file's name is no content. It stays in the notes of what is yet to be removed.
+  const isIn = text => word => new RegExp(`${word}(?!\\.)`).test(text);
+  const cloudText = [...account.values()].filter(each => typeof each === 'string').join();
+  const phoneText = JSON.stringify(
+    phones.map(phone => [[...endingOf(phone).values()], phone.app.store.getState().local])
+  );
+  return [
+    ...erased.filter(isIn(cloudText)).map(word => `erased ${word} is in the cloud`),
+    ...erased.filter(isIn(phoneText)).map(word => `erased ${word} is on a phone`),
   ];
-  const isRewritten = ledger.rewrittenIds.has(id);
+};
 
-  return writes.flatMap(write => {
-    const isItsValue = value => isSameValue(value, write.value);
-    if (write.mayBeLost || write.isErased) return [];
-    if (ending.name === write.over?.name && !isRewritten && !ledger.erasedIds.has(id)) {
-      return `rolled back: ${write.name}`;
-    }
-    if (isItsValue(ending.value) || givenUp.some(({ name }) => name === write.name)) return [];
-    const mayBeCopy = isRewritten || isBeforeCreation(write, piece);
-    if (!mayBeCopy && isUnrivalled(write, writes)) return `not on the piece: ${write.name}`;
-    // A deletion that loses leaves the piece, and one that wins leaves it in Recently deleted.
-    const isSafe = cell === 'deleted' || kept.some(isItsValue);
-    return isSafe || givenUp.some(({ value }) => isItsValue(value)) ? [] : `lost: ${write.name}`;
+/** A file that a record names is on every phone, unless it was given up and no phone still has it. */
+const findMissingFiles = ({ phones, files, ledger }, record) => {
+  const entries = ledger.entries.filter(({ key }) => key === recordKeyOf(record));
+  const wasGivenUp = name => {
+    const rows = entries.filter(({ value }) => value?.fileName === name).map(({ row }) => row);
+    const removes = ({ kind, isRow, row, value }) =>
+      kind === 'erasure' || (isRow && !value && rows.includes(row));
+    return files.mayBeLost.has(name) || entries.some(removes);
+  };
+  return fileNamesOf(record).flatMap(name => {
+    const holders = phones.filter(({ parts }) => parts.files.has(name)).length;
+    const isRight = holders === phones.length || (holders === 0 && wasGivenUp(name));
+    return isRight ? [] : `lacks its file ${name}`;
   });
 };
 
-const judgePiece = async (writes, apps) => {
-  const [{ id }] = writes;
-  const piece = apps[0].find('jewelry', id);
-  const standing = writes.filter(write => !write.mayBeLost && !write.isErased);
-  if (standing.length === 0 || !piece) return [];
-  const faults = [];
-  if (piece.deleted && !writes.some(write => write.cell === 'deleted' && write.value)) {
-    faults.push(`removed though nobody deleted it: ${id}`);
-  }
-  const location = piece.locationId && apps[0].find('location', piece.locationId);
-  if (location?.deleted && !isPurged(location)) faults.push(`in a deleted location: ${id}`);
+/** Judges the end of a history by the ledger of what the owner did. */
+export const findFaults = world => {
+  const { phones, ledger, copies } = world;
+  const [{ app, known }] = phones;
+  // What only a reset phone knew is gone with it.
+  const entries = ledger.entries.filter(entry => known.has(entry));
+  const settled = entries.flatMap(({ copy }) => copy ?? []);
+  const [entriesByKey, allEntriesByKey] = [entries, ledger.entries].map(list =>
+    groupInto(list, ({ key }) => key)
+  );
+  const copiesByKey = groupInto([...app.conflicts(), ...settled], keyOfCopy);
+  const everCopiedByKey = groupInto([...copies.values()], keyOfCopy);
+  const areTwins = twinTestOf(ledger.entries);
 
-  const added = standing.filter(write => !write.over?.value).map(write => write.value?.fileName);
-  const removed = writes.map(write => write.over?.value?.fileName);
-  for (const app of apps) {
-    const files = await app.device.photos.list();
-    piece.photos
-      ?.map(photo => photo.fileName)
-      .filter(name => added.includes(name) && !removed.includes(name) && !files.includes(name))
-      .forEach(name => faults.push(`file missing: ${name}`));
+  const faults = [...findDivergence(phones), ...findErasedWords(world)];
+  entriesByKey.forEach((own, key) => {
+    const record = app.find(...key.split('/'));
+    const found = record
+      ? judgeRecord(record, own, {
+          copies: copiesByKey.get(key) ?? [],
+          everCopied: everCopiedByKey.get(key) ?? [],
+          everWritten: allEntriesByKey.get(key).filter(({ place }) => place),
+          areTwins,
+        }).concat(findMissingFiles(world, record))
+      : ['is missing'];
+    const location = record?.locationId && app.find('location', record.locationId);
+    if (location?.deleted && !isPurged(location)) found.push('is in a deleted location');
+    faults.push(...found.map(fault => `${key} ${fault}`));
+  });
+  if (app.conflicts().some(({ id }) => settled.some(copy => copy.id === id))) {
+    faults.push('a settled copy is back');
   }
+  const isStuck = ({ app: each }) =>
+    each.report().outcome !== 'done' || each.report().isFileWaiting;
+  if (phones.some(isStuck)) faults.push('sync is stuck');
   return faults;
 };
 
-/** Judges the end of a history by the ledger of what she meant, and not by the merge's own rules. */
-export const findFaults = async (apps, ledger) => {
-  const faults = findDivergence(apps);
-  groupInto(ledger.writes, placeOf).forEach(writes =>
-    faults.push(...judgeCell(writes, apps[0], ledger))
-  );
-  for (const writes of groupInto(ledger.writes, write => write.id).values()) {
-    faults.push(...(await judgePiece(writes, apps)));
-  }
-  const settledIds = ledger.settled.filter(each => !each.mayBeLost).map(each => each.copyId);
-  if (apps[0].conflicts().some(({ id }) => settledIds.includes(id))) faults.push('copy is back');
-  return [...new Set(faults)];
-};
-
-/** A device that says it is synced must have all that the cloud has, and the cloud all of its own. */
-export const findFalseClaims = async app => {
+/** A phone that says it is synced has merged every file, and its own files hold all that it has. */
+export const findFalseClaims = ({ app }, { account }) => {
   if (app.phase() !== 'done') return [];
-  const inCloud = [];
-  for (const [name, text] of app.cloud.account) {
-    const file = writerOf(name) && (await readStateFile(name, text, app.device.hashing.sha256));
-    inCloud.push(...(file?.records ?? []));
-  }
-  const versions = groupInto(inCloud, recordKeyOf);
-  const isSent = record => versions.get(recordKeyOf(record))?.some(v => isSameValue(v, record));
-  const isRead = ({ type, id, seen }) => coversAll(app.find(type, id)?.seen ?? {}, seen);
+  const ownPrefix = `state_${app.select(selectLocal, 'deviceId')}_`;
+  const { whole } = app.select(selectLocal, 'syncCursor');
+  const names = [...account.keys()].filter(name => name.startsWith('state_'));
+  const sent = names
+    .filter(name => name.startsWith(ownPrefix))
+    .flatMap(name => account.get(name).split('\n'))
+    .flatMap(line => JSON.parse(line).records ?? []);
+  const versions = groupInto(sent, recordKeyOf);
+  const isSent = record =>
+    versions.get(recordKeyOf(record))?.some(each => isSameValue(each, record));
   return [
     ...(app.select(selectAllRecords).every(isSent) ? [] : ['said synced with an edit unsent']),
-    ...(inCloud.every(isRead) ? [] : ['said synced with an edit unread']),
+    ...(names.every(name => whole.includes(name)) ? [] : ['said synced with a file unread']),
   ];
 };

@@ -1,56 +1,158 @@
-import { baseOf, cellsOf, coversStamp, isWeak, stampOfCell } from '../../../src/records';
+import { isPurged, recordKeyOf } from '../../../src/records';
+import { selectAllRecords, selectDeviceId, selectLocal } from '../../../src/selectors';
+import { isSameValue } from '../../../src/utilities';
+import { describePlace, placesOf } from './places';
 
-/** What a device shows in one cell of a piece. The stamp serves only to name that write. */
-export const cellOf = (piece, cell) => {
-  const value = cellsOf(piece).get(cell);
-  const stamp = stampOfCell(piece, cell, value);
-  return { id: piece.id, cell, value, stamp, name: `${piece.id} ${cell} ${stamp}` };
+const NOTHING = new Map();
+
+const hasContent = record => !!record && !isPurged(record);
+
+const isMoved = (before = [], after = []) =>
+  before.filter(key => after.includes(key)).some((key, at) => key !== after[at]);
+
+/** The places that differ. A removed row is one place, and so is a row that is added at the end. */
+export const changedPlaces = (before, after) => {
+  const [was, now] = [hasContent(before) ? placesOf(before) : NOTHING, placesOf(after)];
+  return [...new Set([...was.keys(), ...now.keys()])].filter(place => {
+    if (isSameValue(was.get(place), now.get(place))) return false;
+    const { row, isRow, isOrder } = describePlace(after.type, place);
+    if (isOrder) return isMoved(was.get(place), now.get(place));
+    return !row || isRow || now.has(row);
+  });
 };
 
+/** Where a merge and an edit come in one step, only the new stamp tells which places were edited. */
+const stampedPlaces = (record, deviceId) => {
+  const names = Object.entries(record.stamps ?? {})
+    .filter(([, [time, id]]) => id === deviceId && time === record.seen[deviceId])
+    .map(([name]) => name);
+  const isInNamedRow = place => names.includes(describePlace(record.type, place).row);
+  return [...new Set([...names, ...[...placesOf(record).keys()].filter(isInNamedRow)])];
+};
+
+const recordKeysIn = text =>
+  new Set(
+    text
+      .split('\n')
+      .flatMap(line => JSON.parse(line).records ?? [])
+      .map(recordKeyOf)
+  );
+
 /**
- * What the owner meant to do, which the end of a history is judged by. Each of `writes` is a cell
- * as she left it, and the one that she knew she was writing `over`.
+ * What the owner did, and what each phone knew when she did it. Knowledge follows the files that a
+ * phone sends and merges, so the ledger needs none of the merge's rules to say what was seen.
+ *
+ * Each of `entries` has the `key` of its record, the entries that its phone `knew`, and a `kind`:
+ * - 'edit', 'creation' or 'import': a `value` was written in a `place` at a `time`;
+ * - 'clearing': deleting a label blanked that place;
+ * - 'erasure': the entries that it `covers` were given up;
+ * - 'settling': a conflict `copy` was chosen or dismissed.
  */
 export const createLedger = () => {
-  const ledger = {
-    writes: [],
-    /** The conflict copies that she restored or dismissed. */
-    settled: [],
-    /** The cells that she emptied by deleting a location, as they were. */
-    cleared: [],
-    /** Pieces that were written whole again, which may push any edit into a conflict copy. */
-    rewrittenIds: new Set(),
-    erasedIds: new Set(),
+  const entries = [];
+  const knowledgeInFile = new Map();
 
-    noteWrite: (phone, before, after, cell, over = before && cellOf(before, cell)) => {
-      const write = { ...cellOf(after, cell), over, isOnImport: isWeak(baseOf(after)) };
-      if (before && write.name === cellOf(before, cell).name) return;
-      ledger.writes.push(write);
-      phone.unsent.push(write);
-    },
-
-    noteCreation: (phone, piece) =>
-      ['deleted', ...cellsOf(piece).keys()]
-        .filter(cell => cell !== 'photos')
-        .forEach(cell => ledger.noteWrite(phone, undefined, piece, cell)),
-
-    noteSettled: (phone, { id, cell, record }) => {
-      const entry = { copyId: id, id: record.id, cell, value: cellsOf(record).get(cell) };
-      ledger.settled.push(entry);
-      phone.unsent.push(entry);
-    },
-
-    /** She gave up the writes to this piece that `times` covers. */
-    noteErased: (id, times) => {
-      ledger.erasedIds.add(id);
-      ledger.writes
-        .filter(write => write.id === id && coversStamp(times, write.stamp))
-        .forEach(write => Object.assign(write, { isErased: true }));
-    },
-
-    /** A reset gives up what the device had not sent. */
-    noteReset: phone =>
-      phone.unsent.splice(0).forEach(entry => Object.assign(entry, { mayBeLost: true })),
+  const add = (phone, added) => {
+    entries.push(...added);
+    Object.assign(phone, { known: new Set([...phone.known, ...added]) });
+    return added;
   };
-  return ledger;
+
+  /** A row that comes back takes its place in the list again, and its blank fields too. */
+  const placesOfReturningRows = (phone, after, places) => {
+    const earlier = [...phone.known].filter(({ key }) => key === recordKeyOf(after));
+    return places.flatMap(place => {
+      const { isRow, list } = describePlace(after.type, place);
+      const own = isRow && placesOf(after).has(place) && earlier.filter(({ row }) => row === place);
+      return own?.length > 0 ? [list.key, ...own.map(entry => entry.place)] : [];
+    });
+  };
+
+  const writesTo = (phone, before, after, step) => {
+    const deviceId = phone.app.select(selectDeviceId);
+    const key = recordKeyOf(after);
+    const isNew = !step.isMerging && !hasContent(before);
+    // The first amount fixes the currency without changing it.
+    const isStampNeeded = step.isMerging || (!isNew && after.type === 'setting');
+    const changed = isStampNeeded ? stampedPlaces(after, deviceId) : changedPlaces(before, after);
+    const returning = isNew || step.isMerging ? [] : placesOfReturningRows(phone, after, changed);
+    // Making a record anew also undoes its deletion.
+    const places = new Set([...changed, ...returning, ...(isNew && before ? ['deleted'] : [])]);
+    const kindOf = ({ field }, value) => {
+      if (isNew) return step.isImport ? 'import' : 'creation';
+      return step.clearsLabel && field?.labelType && !value ? 'clearing' : 'edit';
+    };
+    return [...(places.size > 0 ? places : ['nothing'])].map(place => {
+      const [description, value] = [describePlace(after.type, place), placesOf(after).get(place)];
+      return {
+        ...description,
+        key,
+        place,
+        value,
+        kind: kindOf(description, value),
+        time: [after.seen[deviceId], deviceId],
+        isDirect: step.target === key && !step.isMerging,
+        knew: step.knewAt?.(key, place) ?? phone.known,
+      };
+    });
+  };
+
+  return {
+    entries,
+
+    /**
+     * Notes what this phone has written since the last call, and gives those entries. `step` says
+     * what was done: its `target` record, and whether it `isImport`, `isMerging` or `clearsLabel`.
+     * An Undo gives the entries that it `undoes`, and a form what it `knewAt(key, place)`.
+     */
+    observe: (phone, step = {}) => {
+      const deviceId = phone.app.select(selectDeviceId);
+      const added = phone.app.select(selectAllRecords).flatMap(after => {
+        const key = recordKeyOf(after);
+        const before = phone.shown.get(key);
+        if (before === after) return [];
+        phone.shown.set(key, after);
+        if (after.seen[deviceId] > (before?.seen[deviceId] ?? 0)) {
+          return writesTo(phone, before, after, step);
+        }
+        if (step.isMerging || isSameValue(before?.erased, after.erased)) return [];
+        const covers = (step.undoes ?? [...phone.known]).filter(entry => entry.key === key);
+        return { key, kind: 'erasure', covers, knew: phone.known };
+      });
+      return added.length > 0 ? add(phone, added) : added;
+    },
+
+    noteSettling: (phone, copy) =>
+      add(phone, [{ key: recordKeyOf(copy.record), kind: 'settling', copy, knew: phone.known }]),
+
+    noteUpload: (phone, name, text) => {
+      if (!name.startsWith('state_')) return;
+      const keys = recordKeysIn(text);
+      const isInFile = ({ key, kind, copy }) =>
+        kind === 'settling' ? text.includes(copy.id) : keys.has(key);
+      knowledgeInFile.set(name, [...phone.known].filter(isInFile));
+    },
+
+    /** The phone now knows all that is in the files which it has merged. */
+    noteMergedFiles: phone => {
+      const names = phone.app.select(selectLocal, 'syncCursor')?.whole ?? [];
+      const news = names.flatMap(name => knowledgeInFile.get(name) ?? []);
+      if (news.every(entry => phone.known.has(entry))) return;
+      Object.assign(phone, { known: new Set([...phone.known, ...news]) });
+    },
+
+    /** A restore takes from its backup only the records that it merges, and deletes nothing. */
+    noteRestored: (phone, knownInBackup) => {
+      const isTaken = ({ key, kind, time, place, value, covers }) => {
+        const record = phone.app.find(...key.split('/'));
+        if (!record) return false;
+        if (kind === 'settling') return true;
+        const isIn = (times, [at, deviceId]) => at <= times?.[deviceId];
+        if (covers) return covers.every(each => !each.time || isIn(record.erased, each.time));
+        return isIn(record.seen, time) && !(place === 'deleted' && value && !record.deleted);
+      };
+      const known = new Set([...phone.known, ...[...knownInBackup].filter(isTaken)]);
+      Object.assign(phone, { known });
+    },
+  };
 };

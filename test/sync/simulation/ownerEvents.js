@@ -1,187 +1,198 @@
-import { ConflictActions, DeletedActions, LabelActions, RecordActions } from '../../../src/actions';
-import { isPurged, isUndone, PIECE_FORM_FIELDS, withStatus } from '../../../src/records';
-import { selectKeptUndo, selectLabels, selectPieces, selectTable } from '../../../src/selectors';
+import {
+  ConflictActions,
+  DeletedActions,
+  LabelActions,
+  RecordActions,
+  SettingActions,
+} from '../../../src/actions';
+import { currentLocale } from '../../../src/localization';
+import {
+  FIELDS_BY_TYPE,
+  isKeptWhenDeleted,
+  isPurged,
+  isWellFormed,
+  LABEL_TYPES,
+  RECORD_TYPES,
+  recordKeyOf,
+  toFormValues,
+} from '../../../src/records';
+import { selectAllRecords, selectKeptUndo } from '../../../src/selectors';
 import { commitEdits, saveForm } from '../../../src/store';
-import { pickKeys } from '../../../src/utilities';
-import { aPiece } from '../../support/headlessApp';
-import { formOver } from '../../support/records';
-import { cellOf } from './ledger';
+import { isSameValue } from '../../../src/utilities';
+import { withSheets } from '../../support/spreadsheets';
+import { changedPlaces } from './ledger';
+import { describePlace, placesOf } from './places';
+import { createRandomEdits, liveOn } from './randomEdits';
 
-const MOST_PIECES = 4;
-const TEXT_KEYS = ['notes', 'designer', 'size', 'story'];
-const SHEET_ROWS = ['row1', 'row2'].map(id => aPiece(id, { notes: 'From the sheet' }));
+const MOST_OF_A_TYPE = 2;
+const FORM_TYPES = RECORD_TYPES.filter(isKeptWhenDeleted);
+const TYPES_BY_WEIGHT = [
+  ...RECORD_TYPES,
+  ...FORM_TYPES,
+  ...Array(9).fill('jewelry'),
+  'look',
+  'look',
+];
+const HAND_KEPT_SHEET =
+  'Name,Location,Price,Notes\nSheet ring,Sheet safe,120,From the sheet\nSheet pin,,80,Also listed';
 
-const pieceOn = (phone, id) => phone.app.find('jewelry', id);
+const isOnForm = field => !field.isBookkeeping;
+const isSound = record =>
+  isWellFormed({ createdAt: 1, updatedAt: 1, updatedBy: 'a', seen: {}, deleted: false, ...record });
 
 const binnedOn = phone =>
-  phone.app.select(selectTable('jewelry')).rows.filter(piece => piece.deleted && !isPurged(piece));
+  phone.app.select(selectAllRecords).filter(record => record.deleted && !isPurged(record));
+
+/** What a record shows in a place, or in the whole row that the place is in. */
+const shownAround = (record, place) => {
+  const { row = place, isRow } = describePlace(record.type, place);
+  const isAround = ([name]) => name === place || (isRow && name.startsWith(`${row}/`));
+  return [placesOf(record).has(row), Object.fromEntries([...placesOf(record)].filter(isAround))];
+};
 
 /** The things that the owner does to her collection on one phone, each noted in the ledger. */
-export const createOwnerEvents = ({ random, ledger, phones, newWord }) => {
-  let created = 0;
-  const pickPiece = phone => random.pick(phone.app.select(selectPieces));
+export const createOwnerEvents = world => {
+  const { random, ledger, phones, faults } = world;
+  const { newRecord, edited } = createRandomEdits(world);
 
-  /** Runs an action that is meant to write these `[piece id, cell]`, and offers its Undo. */
-  const write = async (phone, action, places) => {
-    const befores = places.map(([id]) => pieceOn(phone, id));
-    const changes = await phone.app.dispatch(action);
-    places.forEach(([id, cell], at) =>
-      ledger.noteWrite(phone, befores[at], pieceOn(phone, id), cell)
-    );
-    const written = places.map(([id, cell]) => cellOf(pieceOn(phone, id), cell));
-    phone.undos.push({ changes, written });
+  const pickLive = (phone, types = TYPES_BY_WEIGHT) =>
+    random.pick(liveOn(phone, random.pick(types)));
+
+  /** Runs an action, offers its Undo, and resolves to what it wrote. */
+  const act = async (phone, action, step) => {
+    const result = await phone.app.dispatch(action);
+    const written = ledger.observe(phone, step);
+    const changes = result?.changes ?? result;
+    if (Array.isArray(changes) && changes.length > 0) phone.undos.push({ changes, written });
+    return written;
   };
-  const change = (phone, piece, cell) =>
-    write(
+  const save = (phone, record) =>
+    isSound(record) &&
+    act(
       phone,
-      commitEdits(() => [piece]),
-      [[piece.id, cell]]
+      commitEdits(() => [record]),
+      { target: recordKeyOf(record) }
     );
 
-  const takePhoto = async phone => {
-    const id = newWord();
-    await phone.app.device.photos.writeBytes(`${id}.jpg`, Uint8Array.of(1));
-    return { id, fileName: `${id}.jpg` };
-  };
-
-  const create = async phone => {
-    created += 1;
-    const changes = await phone.app.put(aPiece(`piece${created}`, { notes: newWord() }));
-    ledger.noteCreation(phone, changes[0].after);
-    phone.undos.push({ changes, written: [], made: changes[0].after });
-  };
-
-  const edits = {
-    text: (phone, piece) => {
-      const key = random.pick(TEXT_KEYS);
-      return change(phone, { ...piece, [key]: newWord() }, key);
-    },
-    sell: (phone, piece) =>
-      change(phone, withStatus(piece, 'sold', { soldTo: newWord() }), 'status'),
-    addPhoto: async (phone, piece) => {
-      const photo = await takePhoto(phone);
-      const photos = [...(piece.photos ?? []), photo];
-      await change(phone, { ...piece, photos }, `photos/${photo.id}`);
-    },
-    removePhoto: (phone, piece) => {
-      const photo = random.pick(piece.photos ?? []);
-      const photos = piece.photos?.filter(other => other !== photo);
-      return photo && change(phone, { ...piece, photos }, `photos/${photo.id}`);
-    },
-    reorderPhotos: (phone, piece) =>
-      phone.app.put({ ...piece, photos: piece.photos?.toReversed() }),
-    move: async (phone, piece) => {
-      const { list } = phone.app.select(selectLabels).location;
-      const name = (random.chance(0.7) && random.pick(list)?.name) || newWord();
-      const { id } = await phone.app.dispatch(LabelActions.create('location', name));
-      await change(phone, { ...piece, locationId: id }, 'locationId');
-    },
-  };
-  const editKinds = [edits.text, edits.text, edits.addPhoto, ...Object.values(edits)];
-
-  const openForm = (phone, piece) =>
-    Object.assign(phone, { form: { piece, ...formOver(piece, {}) } });
+  /** Whatever was `written` must be in a field or a row that was `meant`, or follow from that. */
+  const expectOnly = (what, written, meant) =>
+    written
+      .filter(
+        ({ kind, field, isOrder, isBookkeeping }) =>
+          kind === 'edit' && field && !isOrder && !isBookkeeping
+      )
+      .filter(
+        ({ key, place, row }) =>
+          !meant.some(each => each.key === key && (row ? each.row === row : each.place === place))
+      )
+      .forEach(({ key, place }) => faults.push(`${what} also wrote ${key} ${place}`));
 
   const saveOpenForm = async phone => {
-    const { piece: shown, id, opened } = phone.form;
+    const { record: shown, known } = phone.form;
     Object.assign(phone, { form: undefined });
-    const [key, photo] = [random.pick(TEXT_KEYS), await takePhoto(phone)];
-    const values = { ...opened, [key]: newWord(), photos: [...opened.photos, photo] };
-    const before = pieceOn(phone, id);
-    const finish = piece => [{ status: 'owned', ...piece }];
-    await phone.app.dispatch(
-      saveForm('jewelry', PIECE_FORM_FIELDS, { id, opened, values }, finish)
+    const { type, id } = shown;
+    const [key, typed, current] = [
+      recordKeyOf(shown),
+      edited(shown, phone, isOnForm),
+      phone.app.find(type, id),
+    ];
+    if (!isSound(typed)) return;
+    const fields = FIELDS_BY_TYPE[type].filter(isOnForm);
+    const [opened, values] = [shown, typed].map(each =>
+      toFormValues(fields, each, currentLocale())
     );
-    const after = pieceOn(phone, id);
-    if (isPurged(before)) {
-      ledger.rewrittenIds.add(id);
-      [key, `photos/${photo.id}`].forEach(cell => ledger.noteWrite(phone, undefined, after, cell));
-      return;
-    }
-    const over = cellOf(shown[key] === before[key] ? before : shown, key);
-    ledger.noteWrite(phone, before, after, key, over);
-    [`photos/${photo.id}`, 'deleted'].forEach(cell => ledger.noteWrite(phone, before, after, cell));
+    // What arrived while the form was open is unseen, unless the form showed the same.
+    const knewAt = (writtenKey, place) =>
+      writtenKey === key &&
+      place !== 'deleted' &&
+      !isSameValue(shownAround(shown, place), shownAround(current, place))
+        ? known
+        : undefined;
+    const action = saveForm(type, fields, { id, opened, values }, record =>
+      isSound(record) ? [record] : []
+    );
+    const written = await act(phone, action, { target: key, knewAt });
+    const meant = changedPlaces(shown, typed).map(place => ({
+      key,
+      place,
+      ...describePlace(type, place),
+    }));
+    expectOnly('a form', written, meant);
   };
 
   return {
     edit: phone => {
-      const piece = pickPiece(phone);
-      const isNew = !piece || (created < MOST_PIECES && random.chance(0.3));
-      return isNew ? create(phone) : random.pick(editKinds)(phone, piece);
+      const type = random.pick(TYPES_BY_WEIGHT);
+      const live = liveOn(phone, type);
+      const mayAdd =
+        type !== 'setting' && (type !== 'travelItem' || liveOn(phone, 'jewelry').length > 0);
+      const isNew = live.length === 0 || (live.length < MOST_OF_A_TYPE && random.chance(0.15));
+      if (isNew) return mayAdd && save(phone, newRecord(type, phone));
+      // The first and the last are enough of the many built-in categories.
+      const record = type === 'category' ? random.pick([live[0], live.at(-1)]) : random.pick(live);
+      return save(phone, edited(record, phone));
     },
 
     useForm: phone => {
       if (phone.form) return saveOpenForm(phone);
-      const piece = pickPiece(phone);
-      return piece && openForm(phone, piece);
+      const record = pickLive(phone, ['jewelry', ...FORM_TYPES]);
+      return record && Object.assign(phone, { form: { record, known: phone.known } });
     },
 
     remove: phone => {
-      const piece = pickPiece(phone);
-      return piece && change(phone, { ...piece, deleted: true }, 'deleted');
+      const record = pickLive(phone, ['jewelry', 'travelItem', ...FORM_TYPES]);
+      const step = record && { target: recordKeyOf(record) };
+      return record && act(phone, RecordActions.remove(record.type, record.id), step);
+    },
+
+    removeLabel: phone => {
+      const label = pickLive(phone, ['location', ...LABEL_TYPES]);
+      return label && act(phone, LabelActions.remove(label.type, label.id), { clearsLabel: true });
     },
 
     bringBack: phone => {
-      const piece = random.pick(binnedOn(phone));
-      return piece && change(phone, { ...piece, deleted: false }, 'deleted');
+      const record = random.pick(binnedOn(phone).filter(({ type }) => isKeptWhenDeleted(type)));
+      return record && act(phone, DeletedActions.bringBack([record]));
     },
 
-    erase: async phone => {
-      const piece = random.pick(binnedOn(phone));
-      if (!piece) return;
-      ledger.noteErased(piece.id, piece.seen);
-      await phone.app.dispatch(DeletedActions.eraseNow([piece]));
+    erase: phone => {
+      const record = random.pick(binnedOn(phone).filter(({ type }) => isKeptWhenDeleted(type)));
+      return record && act(phone, DeletedActions.eraseNow([record]));
     },
 
-    /** It is meant to clear that location from its pieces, and to displace no other. */
-    removeLocation: async phone => {
-      const label = random.pick(phone.app.select(selectLabels).location.list);
-      if (!label) return;
-      const pieces = phone.app
-        .select(selectTable('jewelry'))
-        .rows.filter(piece => label.ids.includes(piece.locationId));
-      ledger.cleared.push(...pieces.map(piece => cellOf(piece, 'locationId')));
-      const changes = await phone.app.dispatch(LabelActions.remove('location', label.id));
-      const written = pieces.map(({ id }) => cellOf(pieceOn(phone, id), 'locationId'));
-      phone.undos.push({ changes, written });
-    },
-
-    /** Any earlier change, however long ago. It is meant to touch only what that change left. */
+    /** One of the last changes, however long ago. */
     undo: async phone => {
-      const [{ changes, written, made } = {}] = phone.undos.splice(-1 - random.below(3), 1);
-      if (!changes) return;
-      const isUntouched = ({ id, cell, name }) =>
-        !isPurged(pieceOn(phone, id)) && cellOf(pieceOn(phone, id), cell).name === name;
-      const places = written.filter(isUntouched).map(({ id, cell }) => [id, cell]);
-      if (made) ledger.noteErased(made.id, made.seen);
-      await write(phone, RecordActions.undo(changes), places);
-      phone.undos.pop();
+      const [undone] = phone.undos.splice(-1 - random.below(3), 1);
+      if (!undone) return;
+      await phone.app.dispatch(RecordActions.undo(undone.changes));
+      const written = ledger.observe(phone, { undoes: undone.written, clearsLabel: false });
+      expectOnly('an Undo', written, undone.written);
     },
 
-    /** The same hand-kept sheet on any phone, or another phone's export. */
-    importSheet: phone => {
-      const exported = random
-        .pick(phones)
-        .app.select(selectPieces)
-        .map(piece => aPiece(piece.id, pickKeys(piece, TEXT_KEYS)));
-      const rows = (random.chance(0.5) ? SHEET_ROWS : exported).filter(
-        ({ id }) => !pieceOn(phone, id) || isUndone(pieceOn(phone, id))
-      );
-      return phone.app.dispatch(commitEdits(() => rows, { isImport: true, keepUndo: {} }));
+    /** The same hand-kept sheet on any phone, or any phone's export. */
+    importSheet: async phone => {
+      const source = random.pick(phones);
+      const isExport = random.chance(0.6) && liveOn(source, 'jewelry').length > 0;
+      const sheet = isExport ? await withSheets(source.app).exportText() : HAND_KEPT_SHEET;
+      await withSheets(phone.app).importSheet(sheet);
+      const written = ledger.observe(phone, { isImport: true });
+      if (written.length > 0) Object.assign(phone, { imported: written });
     },
 
-    undoImport: phone =>
-      phone.app.select(selectKeptUndo) && phone.app.dispatch(RecordActions.undoKept()),
+    undoImport: async phone => {
+      if (!phone.app.select(selectKeptUndo)) return;
+      await phone.app.dispatch(RecordActions.undoKept());
+      ledger.observe(phone, { undoes: phone.imported });
+    },
+
+    correctCurrency: phone =>
+      random.chance(0.2) && act(phone, SettingActions.setCurrency(random.pick(['USD', 'CHF']))),
 
     settle: async phone => {
       const copy = random.pick(phone.app.conflicts());
       if (!copy) return;
-      ledger.noteSettled(phone, copy);
-      const { type, id } = copy.record;
-      const isChosen = random.chance(0.5);
-      if (isChosen && type === 'jewelry') {
-        await write(phone, ConflictActions.restore([copy]), [[id, copy.cell]]);
-      } else await phone.app.dispatch(ConflictActions.dismiss([copy]));
+      ledger.noteSettling(phone, copy);
+      await act(phone, random.pick([ConflictActions.restore, ConflictActions.dismiss])([copy]));
     },
   };
 };

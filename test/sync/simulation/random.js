@@ -1,16 +1,21 @@
-import { createHash } from 'node:crypto';
-
+/** A seeded xorshift generator, which is far cheaper than hashing for each draw. */
 export const createRandom = seed => {
-  let draws = 0;
+  let state = Math.imul(seed + 1, 2654435761) || 1;
+  /* eslint-disable no-bitwise -- The generator is defined by its shifts. */
   const next = () => {
-    draws += 1;
-    return createHash('sha256').update(`${seed}/${draws}`).digest();
+    state ^= state << 13;
+    state ^= state >>> 17;
+    state ^= state << 5;
+    return state >>> 0;
   };
-  const below = limit => next().readUInt32BE() % limit;
+  /* eslint-enable no-bitwise */
+  const below = limit => Math.floor((next() / 2 ** 32) * limit);
+  const hex = () => next().toString(16).padStart(8, '0');
   return {
     below,
     chance: odds => below(1000) < odds * 1000,
     pick: items => (items.length > 0 ? items[below(items.length)] : undefined),
-    id: () => next().toString('hex', 0, 8),
+    /** Shaped like a UUID, as the importer trusts only such ids. */
+    id: () => `${hex()}-0000-4000-8000-0000${hex()}`,
   };
 };
