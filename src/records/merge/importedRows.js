@@ -16,9 +16,6 @@ const hashOfValue = memoizeByValue(text => hashOfText(foldText(text)));
 
 const pairingValueOf = (list, row) => hashOfValue(row[list.pairedBy] ?? '');
 
-// Pairing values are stone types and dates, which repeat from piece to piece.
-const hashOfValue = memoizeByValue(text => hashOfText(foldText(text)));
-
 /** The id that an import gives each row: its pairing value, and its place among rows with that value. */
 const contentIdsOf = (list, rows = []) => {
   const counts = new Map();
