@@ -38,7 +38,7 @@ test('23 pieces marked stolen give a report of just those, whose total equals th
   await expect(shown(page, 'Lost or stolen').first()).toBeVisible();
   await page.reload();
 
-  await tap(page, /^Status/, 'Lost or stolen', 'List actions', /^Insurance report/);
+  await tap(page, /^Status/, /^Lost or stolen/, 'List actions', /^Insurance report/);
   await expect(shown(page, '$27,738')).toBeVisible();
   const { name, path } = await takeDownload(page, () => tap(page, 'Download as a web page'));
   expect(name).toMatch(/^insurance-report-\d{4}-\d\d-\d\d\.html$/);
@@ -51,7 +51,7 @@ test('23 pieces marked stolen give a report of just those, whose total equals th
       .map(piece => piece.name)
       .sort()
   );
-  await expect(report.locator('.figure')).toHaveText(['23', '$27,738', '$0', '0']);
+  await expect(report.locator('.figure')).toHaveText(['23', '$27,738', 'Not known', '0']);
   await expect(report.getByText('Lost or stolen · Dec 2, 2025 · Reference PD-4471')).toHaveCount(
     23
   );

@@ -157,6 +157,7 @@ test('what is meant for someone is given to them in one form', async () => {
   await control('Rename');
   expect(screen.queryByText(/^Split/)).toBeNull();
   await tap('Give the 3 pieces now');
+  expect(await text('C')).toBeOnTheScreen();
   await fill({ Occasion: 'Wedding' });
   await tap('Save');
   expect(await heading('To Niece')).toBeOnTheScreen();
@@ -225,7 +226,8 @@ test('the jewelry list makes a family book, whose words survive a restart', asyn
   });
   await tap('List actions', /^Slideshow/);
   expect(await text('Bought at Atelier')).toBeOnTheScreen();
-  await tap('Close', 'List actions', /^Make a keepsake/);
+  await tap('Close', 'List actions', 'Select pieces', 'Select all', 'More actions');
+  await tap('Make a keepsake');
   await fill({ Dedication: 'For you all' });
   await settle(500);
   await relaunch();

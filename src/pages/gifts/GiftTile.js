@@ -50,7 +50,7 @@ export const GiftTile = memo(({ gift, width, isTextOnly, grouping, showsAmount }
       ))}
       {!!tag && gift.side !== 'given' && (
         <View style={isTextOnly ? styles.tagBelow : styles.tagOnPhoto}>
-          <Tag lines={1} isUrgent={isTagUrgent}>
+          <Tag lines={2} isUrgent={isTagUrgent}>
             {tag}
           </Tag>
         </View>
@@ -76,7 +76,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.panel,
   },
   labelName: { flexGrow: 1, marginBottom: SPACE.small },
-  narrowName: { fontSize: scalable(13), lineHeight: scalable(17) },
+  narrowName: { fontSize: scalable(12), lineHeight: scalable(16) },
   tagOnPhoto: {
     position: 'absolute',
     justifyContent: 'flex-end',

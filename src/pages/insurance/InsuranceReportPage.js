@@ -65,6 +65,7 @@ export const InsuranceReportPage = () => {
   }
 
   const describeCover = () => {
+    if (belowMinimum > 0) return t('covers.fromMinimum');
     if (!claimPieceId) return t(pieceIds ? 'covers.chosen' : 'covers.owned');
     return t(claimNumber ? 'covers.claim' : 'covers.claimAlone', { claimNumber });
   };

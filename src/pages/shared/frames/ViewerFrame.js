@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,7 +15,7 @@ export const ViewerAction = props => (
 /** A dark, full-screen page with a `header` after Close. The arrow keys call `onStep` with 1 or -1. */
 export const ViewerFrame = ({ header, footer, onStep, children }) => {
   const { t } = useTranslation();
-  const { goBack } = useNavigation();
+  const { goBack, isFocused } = useNavigation();
   const page = useKeyboardFocus();
   const { top, bottom } = useSafeAreaInsets();
   const keys = { Escape: goBack, ArrowLeft: () => onStep(-1), ArrowRight: () => onStep(1) };
@@ -23,6 +24,17 @@ export const ViewerFrame = ({ header, footer, onStep, children }) => {
     event.preventDefault();
     keys[event.key]();
   };
+
+  // A browser moves the focus to its body when the focused button is disabled, as on the last page.
+  const onKeyDownInBody = useEffectEvent(event => {
+    if (event.target === event.currentTarget && isFocused()) onKeyDown(event);
+  });
+  useEffect(() => {
+    const body = globalThis.document?.body;
+    const listener = event => onKeyDownInBody(event);
+    body?.addEventListener('keydown', listener);
+    return () => body?.removeEventListener('keydown', listener);
+  }, []);
 
   return (
     <View
