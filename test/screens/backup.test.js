@@ -123,3 +123,14 @@ test('after an import on a new phone, asks once which side is newer', async () =
   await tap('Spreadsheet', 'Restore', 'Jewelry', /^Halo ring/);
   await text('New note');
 });
+
+test('Erase now also removes the copy of a file that was handed over', async () => {
+  await openApp({
+    records: [aPiece('ring', { name: 'Ring' }), aPiece('pin', { name: 'Pin', deleted: true })],
+  });
+  await tapInMore('Export CSV');
+  await waitFor(() => expect(phone.shared).toHaveLength(1));
+  expect(phone.files()).toHaveLength(1);
+  await tap(/^Recently deleted/, 'Erase Pin now', 'Erase now');
+  await waitFor(() => expect(phone.files()).toEqual([]));
+});

@@ -22,10 +22,12 @@ const findEndRecord = async file => {
   const view = viewOf(tail);
   for (let at = length - END_RECORD.length; at >= 0; at -= 1) {
     // A photo's bytes can match the signature by chance, so the lengths must fit the file too.
+    const offset = view.getUint32(at + END_RECORD.directoryOffset, true);
+    const size = view.getUint32(at + END_RECORD.directorySize, true);
     const isEnd =
       view.getUint32(at, true) === END_RECORD.signature &&
       at + END_RECORD.length + view.getUint16(at + END_RECORD.commentLength, true) <= length &&
-      view.getUint32(at + END_RECORD.directorySize, true) < file.size;
+      (offset === SEE_ZIP64 || offset + size <= file.size - length + at);
     if (isEnd) return viewOf(tail.subarray(at));
   }
   const isZip = strFromU8(await file.read(0, 2), true) === 'PK';
