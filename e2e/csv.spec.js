@@ -50,13 +50,7 @@ test('the preview is corrected by keyboard', async ({ page }) => {
   await importFile(page, fileOf('Objet;Date;Prix\nBague;03/04/2020;1.234,56'));
   await expect(page.getByRole('alert')).toContainText('Every piece needs a name');
   const press = name => control(page, name).press('Enter');
-  for (const name of [
-    'Objet: Add to Notes',
-    'Name',
-    'Prix: Add to Notes',
-    'Price',
-    'Apr 3, 2020',
-  ]) {
+  for (const name of ['Objet (“Bague”) · suggested', 'Price', 'Apr 3, 2020']) {
     await press(name);
   }
   await expect(shown(page, '$1,234.56').first()).toBeVisible();

@@ -1,5 +1,5 @@
 import { waitUntilUnlocked } from '../authentication';
-import { currencySetting, hasAmount, isUndone } from '../records';
+import { currencySetting, hasAmount, IMPORT_ANSWERS_SETTING_ID } from '../records';
 import {
   selectAllRecords,
   selectCurrency,
@@ -7,12 +7,13 @@ import {
   selectLabels,
   selectPieces,
   selectRecord,
+  selectTables,
 } from '../selectors';
 import { addReleasedPicture, commitEdits, removeUnusedFiles, todayOn } from '../store';
-import { planImport, readSheet, storePictures, writeCsv } from '../transfer';
-import { isSameValue, UserError } from '../utilities';
+import { importedRecordsOf, planImport, readSheet, storePictures, writeCsv } from '../transfer';
+import { UserError } from '../utilities';
 
-export { decideRows } from '../transfer';
+export { AS_NEW, decideRows, matchIdOf, MEANINGS } from '../transfer';
 
 /** A file may set the currency only where the user has not, and no amount would be relabelled. */
 const canChangeCurrency = (state, locale) =>
@@ -27,7 +28,7 @@ const pickSheet =
     if (!file) return null;
     try {
       onPicked?.(file);
-      return await readSheet(file);
+      return await readSheet(file, { currency: selectCurrency(getState()) });
     } finally {
       await file.close();
     }
@@ -35,11 +36,12 @@ const pickSheet =
 
 /** Resolves to the plan that the preview shows and `importPlan` stores. */
 const previewSheet =
-  (file, answers = {}, { isStale } = {}) =>
+  (file, choices = {}, { isStale, onProgress } = {}) =>
   (dispatch, getState, { device }) => {
     const state = getState();
-    return planImport(file, answers, {
+    return planImport(file, choices, {
       isStale,
+      onProgress,
       now: device.now(),
       today: todayOn(device),
       locale: device.locale,
@@ -48,44 +50,23 @@ const previewSheet =
       labels: selectLabels(state),
       currency: selectCurrency(state),
       canChangeCurrency: canChangeCurrency(state, device.locale),
-      pieces: selectPieces(state),
+      storedAnswers: selectRecord(state, 'setting', IMPORT_ANSWERS_SETTING_ID)?.importAnswers,
+      pieces: selectTables(state).jewelry.rows,
       findPiece: id => selectRecord(state, 'jewelry', id),
     });
   };
 
-/** Sync may have run since the preview. A piece that has arrived meanwhile is left alone. */
-const piecesToAdd = (state, plan, photosByRow, newId) =>
-  plan.added.flatMap(row => {
-    const photos = photosByRow.get(row);
-    const piece = photos ? { ...row.piece, photos } : row.piece;
-    const stored = selectRecord(state, 'jewelry', piece.id);
-    // The user may add a row although its piece already exists, and it then gets a new id.
-    if (row.kind === 'copy' || (stored && row.kind !== 'new')) return { ...piece, id: newId() };
-    return !stored || isUndone(stored) ? piece : [];
-  });
+const changesPhotos = (row, plan) =>
+  row.changes.some(change => change.fact === 'photos' && plan.isAccepted(change));
 
-/** A piece is updated only if the affected fields are still as the preview showed them. */
-const piecesToUpdate = (state, plan, photosByRow) =>
-  plan.updated.flatMap(row => {
-    const current = selectRecord(state, 'jewelry', row.stored.id);
-    const isAsShown = ['deleted', 'status', ...Object.keys(row.changes)].every(key =>
-      isSameValue(current[key], row.stored[key])
-    );
-    return isAsShown
-      ? { ...current, ...row.changes, photos: current.photos ?? photosByRow.get(row) }
-      : [];
-  });
-
-const commitImport = (plan, photosByRow, device, onProgress) =>
+const commitImport = (plan, photoNamesByRow, device, onProgress) =>
   commitEdits(
-    state => {
-      const pieces = piecesToAdd(state, plan, photosByRow, device.randomId).concat(
-        piecesToUpdate(state, plan, photosByRow)
-      );
-      if (pieces.length === 0) return [];
-      if (plan.currency === selectCurrency(state)) return plan.labels.concat(pieces);
+    (state, { newId }) => {
+      const find = (type, id) => selectRecord(state, type, id);
+      const records = importedRecordsOf(plan, { find, photoNamesByRow, newId });
+      if (records.length === 0 || plan.currency === selectCurrency(state)) return records;
       if (!canChangeCurrency(state, device.locale)) throw new UserError('csv:currencyChanged');
-      return plan.labels.concat(pieces, currencySetting(plan.currency));
+      return records.concat(currencySetting(plan.currency));
     },
     {
       isImport: true,
@@ -94,28 +75,40 @@ const commitImport = (plan, photosByRow, device, onProgress) =>
     }
   );
 
+/** A piece of which only the memory of its row changed does not count as updated. */
+const countsOf = (changes, { updated }) => {
+  const pieces = changes.filter(({ after }) => after.type === 'jewelry');
+  const updatedIds = new Set(updated.map(({ stored }) => stored.id));
+  return {
+    addedCount: pieces.filter(({ before }) => !before || before.deleted).length,
+    updatedCount: pieces.filter(({ after }) => updatedIds.has(after.id)).length,
+  };
+};
+
 /**
  * Stores a workbook's pictures, and then the plan in one transaction. Resolves to the `changes` for
- * Undo, and the rows whose `unreadablePictures` were skipped.
+ * Undo, their counts, and the rows whose `unreadablePictures` were skipped.
  */
 const importPlan =
   (plan, { signal, onProgress } = {}) =>
   async (dispatch, getState, { device }) => {
-    const rows = plan.added.concat(plan.updated).filter(({ pictures }) => pictures);
+    const rows = plan.added
+      .concat(plan.updated.filter(row => changesPhotos(row, plan)))
+      .filter(({ pictures }) => pictures);
     const fileNames = [];
     const addPicture = async bytes => {
       fileNames.push(await dispatch(addReleasedPicture(bytes)));
       return fileNames.at(-1);
     };
     try {
-      const { photosByRow, unreadablePictures } = await storePictures(rows, addPicture, {
+      const { photoNamesByRow, unreadablePictures } = await storePictures(rows, addPicture, {
         signal,
         onProgress,
       });
       const changes = await dispatch(
-        commitImport(plan, photosByRow, device, rows.length > 0 ? undefined : onProgress)
+        commitImport(plan, photoNamesByRow, device, rows.length > 0 ? undefined : onProgress)
       );
-      return { changes, unreadablePictures };
+      return { changes, unreadablePictures, ...countsOf(changes, plan) };
     } finally {
       await dispatch(removeUnusedFiles(fileNames));
     }

@@ -47,9 +47,8 @@ describe('import', () => {
   test('the example needs no correction, and survives a restart in the order of the file', async () => {
     const plan = await app.importSheet(EXAMPLE);
     expect(plan.problems).toEqual([]);
-    expect(
-      plan.columns.filter(({ target, guesses }) => target === 'toNotes' || guesses[0])
-    ).toEqual([]);
+    expect(plan.columns.filter(({ target }) => target === 'toNotes')).toEqual([]);
+    expect(plan.questions).toEqual([]);
     const pieces = (await app.relaunch()).select(selectPieces);
     expect(pieces.filter(isWellFormed)).toHaveLength(15);
     expect(totalOf(pieces, one => one.purchasePrice)).toEqual({ total: 560450, unknown: 7 });

@@ -1,6 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { CURRENCY_SETTING_ID, fileNamesOfAll, finderOf, findInTable } from '../records';
+import {
+  CURRENCY_SETTING_ID,
+  fileNamesInUndo,
+  fileNamesOfAll,
+  finderOf,
+  findInTable,
+} from '../records';
 import { LOCAL_KEYS } from '../store/localKeys';
 
 export const selectTables = state => state.records;
@@ -55,14 +61,18 @@ export const selectShowContext = createSelector(
   (tables, currency) => ({ currency, find: finderOf(tables) })
 );
 
-/** The files that a record, a tombstone, a conflict copy, a draft or the photo queue still names. */
+/** The files that a record, a tombstone, a conflict copy, a draft, the photo queue or an Undo names. */
 export const selectFileNamesInUse = createSelector(
   [
     selectAllRecords,
     selectConflicts,
     selectDraft,
     state => selectLocal(state, LOCAL_KEYS.photoQueue),
+    selectKeptUndo,
   ],
-  (records, conflicts, draft, queue) =>
-    new Set(fileNamesOfAll(records.concat(draft?.values ?? [], queue ?? []), conflicts))
+  (records, conflicts, draft, queue, undo) =>
+    new Set([
+      ...fileNamesOfAll(records.concat(draft?.values ?? [], queue ?? []), conflicts),
+      ...(undo ? fileNamesInUndo(undo) : []),
+    ])
 );

@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { CsvActions, decideRows } from '../../src/actions';
+import { foldText } from '../../src/utilities';
 import { startHeadlessApp } from './headlessApp';
 import { createNodeDevice } from './nodeDevice';
 
@@ -13,13 +14,45 @@ export const withSheets = app => {
     writeFileSync(device.nextPick, content);
     return app.dispatch(CsvActions.pickSheet());
   };
-  /** `fates` is by row number, and `updatesAll` takes every changed row. */
-  const preview = async (content, { fates, updatesAll, ...answers } = {}) => {
-    const plan = await app.dispatch(CsvActions.previewSheet(await pick(content), answers));
-    const fateOf = row => fates?.[row.number] ?? (updatesAll && 'update');
+  const planFor = async (file, { sheets, answers: byId, say = {}, takesProposals }) => {
+    let answers = { ...byId };
+    for (;;) {
+      const plan = await app.dispatch(CsvActions.previewSheet(file, { sheets, answers }));
+      const answerTo = ({ kind, heading, cells, row, proposal }) =>
+        (kind === 'value' ? undefined : say[heading]) ??
+        say[cells[0]?.split(' · ')[0]] ??
+        say[row?.number] ??
+        say[kind] ??
+        (takesProposals ? proposal : undefined);
+      const columns = plan.tables.flatMap(table => table.columns);
+      const next = Object.assign(
+        {},
+        ...plan.questions
+          .filter(question => question.options.includes(answerTo(question)))
+          .map(question => question.answersFor(answerTo(question))),
+        answers
+      );
+      if (Object.keys(next).length === Object.keys(answers).length) return { ...plan, columns };
+      answers = next;
+    }
+  };
+  /**
+   * `say` answers the questions about a heading, a cell, a row's number or a kind, and `targets` sets
+   * columns by heading. `ticks` is by row number, and `updatesAll` ticks every change.
+   */
+  const preview = async (content, { ticks = {}, updatesAll, targets = {}, ...choices } = {}) => {
+    const chosen = Object.entries(targets).map(([heading, to]) => [
+      `column/${foldText(heading)}`,
+      to,
+    ]);
+    const answers = { ...Object.fromEntries(chosen), ...choices.answers };
+    const plan = await planFor(await pick(content), { ...choices, answers });
+    const ticked = plan.rows.flatMap(row => [
+      [row.id, ticks[row.number]],
+      ...(row.changes ?? []).map(({ id }) => [id, ticks[row.number] ?? updatesAll]),
+    ]);
     return {
-      ...decideRows(plan, Object.fromEntries(plan.rows.map(row => [row.id, fateOf(row)]))),
-      columns: plan.tables.flatMap(table => table.columns),
+      ...decideRows(plan, Object.fromEntries(ticked)),
       placesOf: kind => plan.rows.filter(row => row.kind === kind).map(row => row.place),
     };
   };

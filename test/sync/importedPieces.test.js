@@ -28,7 +28,11 @@ let fresh;
 let exported;
 
 const contentOn = app =>
-  Object.fromEntries(app.select(selectPieces).map(piece => [piece.id, cellsOf(piece)]));
+  Object.fromEntries(
+    app
+      .select(selectPieces)
+      .map(piece => [piece.id, cellsOf({ ...piece, sheetFingerprints: undefined })])
+  );
 const locationsOn = app => app.select(selectLabels).location.list.map(({ name }) => name);
 
 const STEPS = {

@@ -7,14 +7,14 @@ import { ChipChoice, RowList } from '../../widgets';
 import { PreviewRow } from './PreviewRow';
 import { useRowProps } from './useRowProps';
 
-const FILTERS = ['new', 'changed', 'known', 'other'];
+const FILTERS = ['new', 'changed', 'unsure', 'known', 'deleted', 'other'];
 
 const filterOf = ({ kind }) => (FILTERS.includes(kind) ? kind : 'other');
 
 /** Every row of the chosen sheets, or those of one kind. */
-export const AllRows = ({ plan, filter, onFilter, onFate }) => {
+export const AllRows = ({ plan, filter, onFilter, onTick, onAnswer }) => {
   const { t } = useTranslation('csv');
-  const propsOf = useRowProps(plan, onFate);
+  const propsOf = useRowProps(plan, { onTick, onAnswer });
   const rowsByFilter = useMemo(() => groupInto(plan.rows, filterOf), [plan.rows]);
   const shown = rowsByFilter.has(filter) ? filter : 'all';
   const rowsOf = name => rowsByFilter.get(name) ?? plan.rows;
@@ -46,5 +46,6 @@ AllRows.propTypes = {
   plan: PropTypes.object.isRequired,
   filter: PropTypes.string.isRequired,
   onFilter: PropTypes.func.isRequired,
-  onFate: PropTypes.func.isRequired,
+  onTick: PropTypes.func.isRequired,
+  onAnswer: PropTypes.func.isRequired,
 };

@@ -8,22 +8,24 @@ import { useRowProps } from './useRowProps';
 
 const PIECES_SHOWN = 5;
 
-/** The pieces that are here with other values, what would change, and the offer to update them. */
-export const ChangedPieces = ({ plan, onFate, onSeeAll }) => {
+/** The pieces whose rows have changed, with a tick for each value. */
+export const ChangedPieces = ({ plan, onTick, onAnswer, onSeeAll }) => {
   const { t } = useTranslation('csv');
-  const propsOf = useRowProps(plan, onFate);
+  const propsOf = useRowProps(plan, { onTick, onAnswer });
   const changed = useMemo(() => plan.rows.filter(({ kind }) => kind === 'changed'), [plan.rows]);
   const count = changed.length;
   if (count === 0) return null;
+  const changes = changed.flatMap(row => row.changes);
 
   return (
     <SectionCard title={t('changed.title', { count })}>
-      <SwitchRow
-        title={t('changed.update', { count })}
-        detail={t('changed.hint')}
-        isOn={plan.updated.length === count}
-        onChange={isOn => onFate(changed, isOn ? 'update' : 'skip')}
-      />
+      {changes.length > 1 && (
+        <SwitchRow
+          title={t('changed.takeAll')}
+          isOn={changes.every(plan.isAccepted)}
+          onChange={isOn => onTick(changes, isOn)}
+        />
+      )}
       {changed.slice(0, PIECES_SHOWN).map((row, index) => (
         <PreviewRow key={row.id} isInCard index={index} {...propsOf(row)} />
       ))}
@@ -41,6 +43,7 @@ export const ChangedPieces = ({ plan, onFate, onSeeAll }) => {
 
 ChangedPieces.propTypes = {
   plan: PropTypes.object.isRequired,
-  onFate: PropTypes.func.isRequired,
+  onTick: PropTypes.func.isRequired,
+  onAnswer: PropTypes.func.isRequired,
   onSeeAll: PropTypes.func.isRequired,
 };

@@ -9,9 +9,9 @@ import { useRowProps } from './useRowProps';
 const PIECES_SHOWN = 3;
 
 /** The first new pieces as they will be saved, and the way to all the rows. */
-export const FirstPieces = ({ plan, onFate, onSeeAll }) => {
+export const FirstPieces = ({ plan, onTick, onAnswer, onSeeAll }) => {
   const { t } = useTranslation('csv');
-  const propsOf = useRowProps(plan, onFate);
+  const propsOf = useRowProps(plan, { onTick, onAnswer });
   const first = useMemo(
     () => plan.rows.filter(({ kind }) => kind === 'new').slice(0, PIECES_SHOWN),
     [plan.rows]
@@ -35,6 +35,7 @@ export const FirstPieces = ({ plan, onFate, onSeeAll }) => {
 
 FirstPieces.propTypes = {
   plan: PropTypes.object.isRequired,
-  onFate: PropTypes.func.isRequired,
+  onTick: PropTypes.func.isRequired,
+  onAnswer: PropTypes.func.isRequired,
   onSeeAll: PropTypes.func.isRequired,
 };

@@ -6,17 +6,17 @@ import { useMoney } from '../../hooks';
 import { formatNumber } from '../../localization';
 import { appraisedValueOf, costOf, isGift, isOwned, STATUSES } from '../../records';
 import { groupInto, totalOf } from '../../utilities';
-import { AppText, FigureStrip } from '../../widgets';
+import { FigureStrip } from '../../widgets';
 
 const knownTotalOf = (pieces, amountOf) => {
   const { total, unknown } = totalOf(pieces, amountOf);
   return unknown < pieces.length ? total : undefined;
 };
 
-const outcomeOf = ({ pieces, added, updated }) => ({
+const outcomeOf = ({ pieces, added }) => ({
   byStatus: groupInto(pieces, piece => piece.status),
   gifts: pieces.filter(isGift).length,
-  photos: added.concat(updated).reduce((sum, row) => sum + (row.pictures?.length ?? 0), 0),
+  photos: added.reduce((sum, row) => sum + (row.pictures?.length ?? 0), 0),
   paid: knownTotalOf(pieces, costOf),
   // As everywhere in the app, only owned pieces count towards the totals.
   appraised: knownTotalOf(pieces.filter(isOwned), appraisedValueOf),
@@ -43,22 +43,19 @@ export const ImportOutcome = ({ plan }) => {
     counted(status, byStatus.get(status)?.length ?? 0);
 
   return (
-    <>
-      <AppText tone="quiet">{plan.fileName}</AppText>
-      {plan.pieces.length > 0 && (
-        <>
-          <FigureStrip figures={[...STATUSES.map(ofStatus), counted('gifts', gifts)]} />
-          <FigureStrip
-            figures={[
-              summed('paid', paid),
-              summed('appraised', appraised),
-              photos > 0 && counted('photos', photos),
-              plan.problems.length > 0 && counted('problems', plan.problems.length, 'bad'),
-            ]}
-          />
-        </>
-      )}
-    </>
+    plan.pieces.length > 0 && (
+      <>
+        <FigureStrip figures={[...STATUSES.map(ofStatus), counted('gifts', gifts)]} />
+        <FigureStrip
+          figures={[
+            summed('paid', paid),
+            summed('appraised', appraised),
+            photos > 0 && counted('photos', photos),
+            plan.problems.length > 0 && counted('problems', plan.problems.length, 'bad'),
+          ]}
+        />
+      </>
+    )
   );
 };
 

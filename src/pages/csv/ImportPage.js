@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,42 +7,31 @@ import { CsvActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
 import { useEditGuard, useKeepOpenAfterUnlock, useTask } from '../../hooks';
 import { joinParts } from '../../utilities';
-import { ActionButton, Progress, ScrollBody, Segments } from '../../widgets';
+import { AppText, Progress, ScrollBody, Segments } from '../../widgets';
 import { ROUTES } from '../routes';
 import { Page, TaskProgress, useLeaveGuard } from '../shared';
 import { AllRows } from './AllRows';
 import { ChangedPieces } from './ChangedPieces';
 import { FirstPieces } from './FirstPieces';
 import { listPlaces } from './excerpts';
-import { ImportGuesses } from './ImportGuesses';
+import { ImportButton } from './ImportButton';
 import { ImportOutcome } from './ImportOutcome';
 import { ImportProblems } from './ImportProblems';
+import { ImportQuestions } from './ImportQuestions';
 import { ImportRemarks } from './ImportRemarks';
 import { SheetChoice } from './SheetChoice';
 import { SheetColumns } from './SheetColumns';
+import { SheetPictures } from './SheetPictures';
 import { usePlan } from './usePlan';
 
 const VIEWS = ['summary', 'rows'];
 
-const offerOf = ({ added, updated }, t) => {
-  if (updated.length === 0) {
-    return added.length > 0 ? t('import', { count: added.length }) : t('nothingToImport');
-  }
-  return added.length > 0
-    ? t('importAndUpdate', { added: added.length, updated: updated.length })
-    : t('update', { count: updated.length });
-};
-
-const noticeOf = ({ changes, unreadablePictures }, t) => {
-  const pieces = changes.filter(({ after }) => after.type === 'jewelry');
-  const updated = pieces.filter(({ before }) => before && !before.deleted).length;
-  const added = pieces.length - updated;
-  return joinParts(
-    (added > 0 || updated === 0) && t('imported', { count: added }),
-    updated > 0 && t('updated', { count: updated }),
+const noticeOf = ({ addedCount, updatedCount, unreadablePictures }, t) => joinParts(
+    addedCount > 0 && t('imported', { count: addedCount }),
+    updatedCount > 0 && t('updated', { count: updatedCount }),
+    addedCount + updatedCount === 0 && t('updatedNothing'),
     unreadablePictures.length > 0 && t('unreadablePictures', listPlaces(unreadablePictures))
   );
-};
 
 /** Shows what a sheet would add or change, lets the user correct it, and imports it. */
 export const ImportPage = () => {
@@ -53,16 +42,23 @@ export const ImportPage = () => {
   const task = useTask();
   const [view, setView] = useState('summary');
   const [filter, setFilter] = useState('all');
-  const [answers, setAnswers] = useState({});
-  const [fates, setFates] = useState({});
-  const { plan, isCurrent } = usePlan(file, answers, fates);
+  const [choices, setChoices] = useState({ answers: {} });
+  const [ticks, setTicks] = useState({});
+  const button = useRef();
+  const onProgress = useCallback(fraction => button.current?.(fraction), []);
+  const { plan, isCurrent } = usePlan(file, choices, ticks, onProgress);
   useKeepOpenAfterUnlock();
-  const leave = useLeaveGuard(Object.keys({ ...answers, ...fates }).length > 0);
+  const leave = useLeaveGuard(
+    !!choices.sheets || Object.keys({ ...choices.answers, ...ticks }).length > 0
+  );
 
-  const answer = kind => given =>
-    setAnswers(earlier => ({ ...earlier, [kind]: { ...earlier[kind], ...given } }));
-  const setFate = (rows, fate) =>
-    setFates(earlier => ({ ...earlier, ...Object.fromEntries(rows.map(({ id }) => [id, fate])) }));
+  const onAnswer = given =>
+    setChoices(earlier => ({ ...earlier, answers: { ...earlier.answers, ...given } }));
+  const onTick = (items, isTicked) =>
+    setTicks(earlier => ({
+      ...earlier,
+      ...Object.fromEntries(items.map(({ id }) => [id, isTicked])),
+    }));
   const showRows = shown => {
     setFilter(shown);
     setView('rows');
@@ -80,10 +76,9 @@ export const ImportPage = () => {
   const footer = task.isBusy ? (
     <TaskProgress label={t('importing')} task={task} />
   ) : (
-    <ActionButton
-      variant="filled"
-      title={isCurrent ? offerOf(plan, t) : t('checking')}
-      isDisabled={!isCurrent || plan.added.length + plan.updated.length === 0}
+    <ImportButton
+      ref={button}
+      plan={isCurrent ? plan : undefined}
       onPress={() => guard(onImport)()}
     />
   );
@@ -100,32 +95,36 @@ export const ImportPage = () => {
         />
         {!plan && <Progress label={t('reading', { name: file.fileName })} />}
       </View>
-      {plan && view === 'rows' && (
-        <AllRows plan={plan} filter={filter} onFilter={setFilter} onFate={setFate} />
-      )}
-      {plan && view === 'summary' && (
-        <ScrollBody>
-          <ImportOutcome plan={plan} />
-          <ImportRemarks plan={plan} />
-          <SheetChoice
-            sheets={file.sheets}
-            chosen={answers.sheets ?? plan.chosenSheets}
-            onChange={sheets => setAnswers(earlier => ({ ...earlier, sheets }))}
-          />
-          <ImportGuesses plan={plan} flips={answers.flips} onFlip={answer('flips')} />
-          <ChangedPieces plan={plan} onFate={setFate} onSeeAll={showRows} />
-          <FirstPieces plan={plan} onFate={setFate} onSeeAll={showRows} />
-          <ImportProblems problems={plan.problems} />
-          {plan.tables.map(table => (
-            <SheetColumns
-              key={table.id}
-              {...{ plan, table }}
-              chosen={answers.targets}
-              onChoose={answer('targets')}
+      <SheetPictures picturesByName={plan?.picturesByName}>
+        {plan && view === 'rows' && (
+          <AllRows {...{ plan, filter, onTick, onAnswer }} onFilter={setFilter} />
+        )}
+        {plan && view === 'summary' && (
+          <ScrollBody>
+            <AppText tone="quiet">{plan.fileName}</AppText>
+            <SheetChoice
+              sheets={file.sheets}
+              chosen={choices.sheets ?? plan.chosenSheets}
+              onChange={sheets => setChoices(earlier => ({ ...earlier, sheets }))}
             />
-          ))}
-        </ScrollBody>
-      )}
+            <ImportQuestions
+              {...{ plan, onAnswer }}
+              answers={choices.answers}
+              notices={[file, ...plan.chosenSheets.map(at => file.sheets[at])].flatMap(
+                ({ notices = [] }) => notices
+              )}
+            />
+            <ImportOutcome plan={plan} />
+            <ImportRemarks plan={plan} />
+            <ChangedPieces {...{ plan, onTick, onAnswer }} onSeeAll={showRows} />
+            <FirstPieces {...{ plan, onTick, onAnswer }} onSeeAll={showRows} />
+            <ImportProblems problems={plan.problems} />
+            {plan.tables.map(table => (
+              <SheetColumns key={table.id} {...{ plan, table, onAnswer }} />
+            ))}
+          </ScrollBody>
+        )}
+      </SheetPictures>
     </Page>
   );
 };

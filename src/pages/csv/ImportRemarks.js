@@ -13,8 +13,15 @@ import { listPlaces } from './excerpts';
 
 /** The sentence for rows of each kind that are left out. Changed rows have a card of their own. */
 const REMARK_BY_KIND = {
-  ...{ known: 'known', copy: 'known', nameless: 'nameless', wish: 'wish', new: 'unticked' },
-  ...{ title: 'summary', total: 'summary', section: 'summary' },
+  ...{
+    known: 'known',
+    copy: 'known',
+    nameless: 'nameless',
+    wish: 'wish',
+    new: 'unticked',
+    deleted: 'deleted',
+  },
+  ...{ unsure: 'unsure', title: 'summary', total: 'summary', section: 'summary' },
 };
 
 const countForeign = pieces =>
@@ -30,11 +37,12 @@ const countForeign = pieces =>
 const remarksOn = (plan, ownCurrency, t) => {
   const { rows, pieces, tables, currency } = plan;
   const skipped = groupInto(
-    rows.filter(row => plan.fateOf(row) === 'skip'),
+    rows.filter(row => !plan.isTaken(row)),
     row => REMARK_BY_KIND[row.kind]
   );
   const isAllKnown =
-    skipped.has('known') && !rows.some(({ kind }) => ['new', 'changed'].includes(kind));
+    skipped.has('known') &&
+    !rows.some(({ kind }) => ['new', 'changed', 'unsure', 'deleted'].includes(kind));
   const onRows = remark =>
     skipped.has(remark) &&
     t(`remarks.${remark}`, listPlaces(skipped.get(remark).map(({ place }) => place)));
@@ -43,7 +51,7 @@ const remarksOn = (plan, ownCurrency, t) => {
   return [
     tables.length === 0 && t('remarks.noSheet'),
     isAllKnown && pieces.length === 0 ? t('remarks.allKnown') : onRows('known'),
-    ...['nameless', 'summary', 'wish', 'unticked'].map(onRows),
+    ...['unsure', 'deleted', 'nameless', 'summary', 'wish', 'unticked'].map(onRows),
     ...tables
       .filter(({ headingRow, hasKnownHeading }) => headingRow && !hasKnownHeading)
       .slice(0, 1)
@@ -52,10 +60,8 @@ const remarksOn = (plan, ownCurrency, t) => {
       currency !== ownCurrency &&
       t('remarks.newCurrency', { from: ownCurrency, to: currency }),
     onCount('foreign', countForeign(pieces)),
-    onCount('picturesInCells', plan.picturesInCells),
     tables.every(({ hasNameColumn }) => hasNameColumn) &&
       onCount('picturesOffRows', plan.picturesOffRows),
-    plan.hasUnreadPictures && t('remarks.picturesInOtherFormat'),
   ].filter(Boolean);
 };
 

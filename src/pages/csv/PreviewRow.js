@@ -5,61 +5,65 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../globalStyles';
 import { isGift } from '../../records';
 import { joinParts } from '../../utilities';
-import { ActionButton, AppText, checkboxRole, FactRow, IconAction, ItemRow } from '../../widgets';
+import { ActionButton, checkboxRole, FactRow, IconAction, ItemRow } from '../../widgets';
 import { tagOf } from '../shared';
+import { RowChange } from './RowChange';
+
+const stateOf = (row, isTaken) => {
+  if (row.stored || isTaken === (row.kind === 'new')) return `rows.kinds.${row.kind}`;
+  return isTaken ? 'rows.added' : 'rows.leftOut';
+};
 
 /** One row of the sheet, with a tick to take or leave it. A tap shows every field of its piece. */
-export const PreviewRow = ({ row, fate, text, isOpen, onOpen, onFate, ...props }) => {
+export const PreviewRow = ({ row, plan, text, isOpen, onOpen, onTick, onMatch, ...props }) => {
   const { t } = useTranslation('csv');
-  const { piece, kind, place, pictures } = row;
+  const { piece, kind, place, photoNames, changes = [] } = row;
   const title = text.titleOf(row);
-  const isTaken = fate !== 'skip';
-  const showsChanges = kind === 'changed' && fate !== 'add';
-  const isAgainstItsKind = kind === 'new' ? fate === 'skip' : fate === 'add';
-  const fateWhenTicked = kind === 'changed' ? 'update' : 'add';
+  const isTaken = plan.isTaken(row);
+  const isChanged = kind === 'changed';
 
   return (
     <View>
       <ItemRow
         {...props}
         title={title}
+        picture={photoNames && { name: photoNames[0] }}
         subtitle={joinParts(
           t('rows.place', { place }),
-          isAgainstItsKind ? t(`rows.fates.${fate}`) : t(`rows.kinds.${kind}`),
+          t(stateOf(row, isTaken)),
           piece && isGift(piece) && t('rows.gift'),
-          piece && pictures && t('rows.photos', { count: pictures.length })
+          photoNames?.length > 1 && t('rows.photos', { count: photoNames.length })
         )}
         {...(piece && {
-          figure: showsChanges ? undefined : text.priceOf(piece),
-          tag: showsChanges ? undefined : tagOf(piece),
+          figure: isChanged ? undefined : text.priceOf(piece),
+          tag: isChanged ? undefined : tagOf(piece),
           'aria-expanded': isOpen,
           onPress: () => onOpen(isOpen ? undefined : row.id),
-          accessory: (
+          accessory: !row.stored && (
             <IconAction
               {...checkboxRole(isTaken)}
               icon={isTaken ? 'checkbox-marked' : 'checkbox-blank-outline'}
               tone={isTaken ? 'accent' : 'quiet'}
-              label={t(showsChanges ? 'rows.update' : 'rows.include', { place, title })}
-              onPress={() => onFate([row], isTaken ? 'skip' : fateWhenTicked)}
+              label={t('rows.include', { place, title })}
+              onPress={() => onTick([row], !isTaken)}
             />
           ),
         })}
-      >
-        {showsChanges &&
-          text.changesOf(row).map(change => (
-            <AppText key={change} variant="small">
-              {change}
-            </AppText>
-          ))}
-      </ItemRow>
+      />
+      {changes.map(change => (
+        <RowChange
+          key={change.id}
+          {...{ change, onTick }}
+          text={text.changeOf(row, change)}
+          isAccepted={plan.isAccepted(change)}
+        />
+      ))}
       {isOpen && (
         <View style={styles.facts}>
           {text.factsOf(piece).map(({ label, value }) => (
             <FactRow key={label} label={label} value={value} />
           ))}
-          {showsChanges && (
-            <ActionButton title={t('rows.addAsNew')} onPress={() => onFate([row], 'add')} />
-          )}
+          {!!onMatch && <ActionButton title={t('rows.whichPiece')} onPress={() => onMatch(row)} />}
         </View>
       )}
     </View>
@@ -68,11 +72,12 @@ export const PreviewRow = ({ row, fate, text, isOpen, onOpen, onFate, ...props }
 
 PreviewRow.propTypes = {
   row: PropTypes.object.isRequired,
-  fate: PropTypes.oneOf(['add', 'update', 'skip']).isRequired,
+  plan: PropTypes.object.isRequired,
   text: PropTypes.object.isRequired,
   isOpen: PropTypes.bool.isRequired,
   onOpen: PropTypes.func.isRequired,
-  onFate: PropTypes.func.isRequired,
+  onTick: PropTypes.func.isRequired,
+  onMatch: PropTypes.func,
 };
 
 const styles = StyleSheet.create({

@@ -2,39 +2,54 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MEANINGS } from '../../actions';
 import { SPACE } from '../../globalStyles';
 import { joinParts } from '../../utilities';
-import { PickField, SectionCard, SwitchRow, useDialogs } from '../../widgets';
+import { ActionButton, PickField, SectionCard, SwitchRow, useDialogs } from '../../widgets';
 import { excerptOf } from './excerpts';
+import { targetOptionsOf, useChooseTarget } from './useChooseTarget';
 import { useSheetCellText } from './useSheetCellText';
 
 /** Each column with a value from it and what it becomes. A tap picks something else. */
-export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
+export const SheetColumns = ({ plan, table, onAnswer }) => {
   const { t } = useTranslation('csv');
   const dialogs = useDialogs();
+  const chooseTarget = useChooseTarget(plan);
   const sheetCellText = useSheetCellText();
-  const { toNotes, leftOut, fields } = plan.targets;
-  const options = [
-    { value: toNotes, label: t('columns.toNotes') },
-    { value: leftOut, label: t('columns.leftOut') },
-    ...fields.map(({ key, label }) => ({ value: key, label })),
-  ];
-  const columns = table.columns.map(column =>
-    chosen[column.id] ? { ...column, target: chosen[column.id], otherTargets: [] } : column
-  );
-  const isField = target => target !== toNotes && target !== leftOut;
-  const unmatched = columns.filter(({ target }) => !isField(target));
-  const allTo = (some, target) => Object.fromEntries(some.map(({ id }) => [id, target]));
+  const { toNotes, leftOut } = plan.targets;
+  const options = targetOptionsOf(plan, t);
+  const unmatched = table.columns.filter(({ target }) => [toNotes, leftOut].includes(target));
 
   const onPick = async column => {
-    const target = await dialogs.choose({
-      title: t('columns.pick', { heading: excerptOf(column.heading) }),
-      options: options.map(option => ({ ...option, isSelected: option.value === column.target })),
+    const target = await chooseTarget(column.heading, column.target);
+    if (target) onAnswer(column.answersFor(target));
+  };
+  const onSwitchUnmatched = isOn =>
+    onAnswer(Object.assign(...unmatched.map(one => one.answersFor(isOn ? toNotes : leftOut))));
+
+  const onOpenValues = async ({ heading, values }) => {
+    const id = await dialogs.choose({
+      title: t('columns.values', { heading: excerptOf(heading) }),
+      message: t('columns.valuesHint'),
+      options: values.map(value => ({
+        value: value.id,
+        label: sheetCellText(value.cell),
+        detail: MEANINGS.includes(value.answer)
+          ? t(`questions.meanings.${value.answer}`)
+          : undefined,
+      })),
     });
-    if (!target) return;
-    // A field takes one column, so the one that had it goes to Notes.
-    const displaced = columns.filter(other => isField(target) && other.target === target);
-    onChoose({ ...allTo(displaced, toNotes), [column.id]: target });
+    const value = values.find(one => one.id === id);
+    if (!value) return;
+    const meaning = await dialogs.choose({
+      title: t('questions.cell', { heading: excerptOf(heading), cell: sheetCellText(value.cell) }),
+      options: [...MEANINGS, toNotes].map(one => ({
+        value: one,
+        label: t(`questions.meanings.${one}`),
+        isSelected: one === value.answer,
+      })),
+    });
+    if (meaning) onAnswer({ [id]: meaning });
   };
 
   const labelOf = target => options.find(({ value }) => value === target).label;
@@ -57,18 +72,29 @@ export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
         <SwitchRow
           title={t('columns.allToNotes')}
           isOn={unmatched.some(({ target }) => target === toNotes)}
-          onChange={isOn => onChoose(allTo(unmatched, isOn ? toNotes : leftOut))}
+          onChange={onSwitchUnmatched}
         />
       )}
       <View style={styles.columns}>
-        {columns.map(column => (
-          <PickField
-            key={column.id}
-            label={excerptOf(column.heading)}
-            text={textOf(column)}
-            hint={t('columns.sample', { sample: sheetCellText(column.sample) })}
-            onPress={() => onPick(column)}
-          />
+        {table.columns.map(column => (
+          <View key={column.id}>
+            <PickField
+              label={excerptOf(column.heading)}
+              text={textOf(column)}
+              hint={t('columns.sample', { sample: sheetCellText(column.sample) })}
+              onPress={() => onPick(column)}
+            />
+            {column.values.length > 0 && (
+              <View style={styles.values}>
+                <ActionButton
+                  isFlush
+                  variant="plain"
+                  title={t('columns.values', { heading: excerptOf(column.heading) })}
+                  onPress={() => onOpenValues(column)}
+                />
+              </View>
+            )}
+          </View>
         ))}
       </View>
     </SectionCard>
@@ -78,8 +104,10 @@ export const SheetColumns = ({ plan, table, chosen = {}, onChoose }) => {
 SheetColumns.propTypes = {
   plan: PropTypes.object.isRequired,
   table: PropTypes.object.isRequired,
-  chosen: PropTypes.object,
-  onChoose: PropTypes.func.isRequired,
+  onAnswer: PropTypes.func.isRequired,
 };
 
-const styles = StyleSheet.create({ columns: { gap: SPACE.large, padding: SPACE.medium } });
+const styles = StyleSheet.create({
+  columns: { gap: SPACE.regular, padding: SPACE.regular },
+  values: { alignItems: 'flex-start' },
+});

@@ -11,7 +11,8 @@ const BYTES_READ_AT_ONCE = 200000;
 const WORKBOOK_BYTES_READ_AT_ONCE = 20000;
 
 const takesTime = ({ name, size }) =>
-  size > (/\.(?:xlsx|ods)$/i.test(name) ? WORKBOOK_BYTES_READ_AT_ONCE : BYTES_READ_AT_ONCE);
+  size >
+  (/\.(?:xlsx?|ods|numbers)$/i.test(name) ? WORKBOOK_BYTES_READ_AT_ONCE : BYTES_READ_AT_ONCE);
 
 /** Returns a function that opens the file chooser, and then the preview. */
 export const useCsvImport = () => {

@@ -1,9 +1,10 @@
-import { groupInto, memoizeByValue } from '../../utilities';
+import { groupInto, isStoredFileName, memoizeByValue } from '../../utilities';
 import { changedCells, describeCell, valueOfCell, withCells } from './cells';
 import { highestStampIn } from './cellStamps';
 import { isCreation } from './edits';
 import { LABEL_TYPES } from '../types/label';
 import { hasAmount, idsInUse, RECORD_RULES } from '../types/recordTypes';
+import { CURRENCY_SETTING_ID } from '../types/setting';
 import { asDeleted, compareTimes, erasedUpTo, isPurged } from './stamps';
 import { findInTable, putInTables } from '../table';
 
@@ -29,6 +30,13 @@ export const undoOf = changes => ({
   deviceId: changes[0]?.after.updatedBy,
   steps: changes.map(stepOf),
 });
+
+/** The files that an Undo would put back, such as a photo that an import replaced. */
+export const fileNamesInUndo = ({ steps }) =>
+  steps
+    .flatMap(({ cells = [] }) => cells)
+    .flatMap(({ value }) => (value && typeof value === 'object' ? Object.values(value) : value))
+    .filter(isStoredFileName);
 
 /** Writes back the cells that nobody has written since. */
 const revertEdit = (current, { at, cells, orders }) => {
@@ -77,8 +85,17 @@ export const planUndo = (storedTables, { deviceId, steps }) => {
   let tables = storedTables;
   const plans = UNDO_ORDER.filter(type => stepsByType.has(type)).flatMap(type => {
     // The currency that an import set is kept if any amount remains, as undoing it would relabel that.
-    if (type === 'setting' && steps.some(step => !step.cells) && hasAnyAmount(tables)) return [];
-    const plan = undoSteps(tables, type, stepsByType.get(type), deviceId);
+    const isKept = ({ id }) =>
+      type === 'setting' &&
+      id === CURRENCY_SETTING_ID &&
+      steps.some(step => !step.cells) &&
+      hasAnyAmount(tables);
+    const plan = undoSteps(
+      tables,
+      type,
+      stepsByType.get(type).filter(step => !isKept(step)),
+      deviceId
+    );
     tables = putInTables(tables, plan.edits.concat(plan.erasures));
     return plan;
   });

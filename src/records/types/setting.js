@@ -4,9 +4,18 @@ export const SETTING_FIELDS = [
   CURRENCY_FIELD,
   // The currencies of collections that were merged into this one, whose amounts stay foreign.
   { key: 'foreignCurrencies', kind: 'textList', isBookkeeping: true },
+  // The user's answers to an import's questions. A row's id is the hash of its question.
+  {
+    key: 'importAnswers',
+    kind: 'rows',
+    fields: [{ key: 'answer', kind: 'text' }],
+    isBookkeeping: true,
+  },
 ];
 
 export const CURRENCY_SETTING_ID = 'currency';
+
+export const IMPORT_ANSWERS_SETTING_ID = 'importAnswers';
 
 export const currencySetting = currency => ({ type: 'setting', id: CURRENCY_SETTING_ID, currency });
 

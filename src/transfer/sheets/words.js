@@ -31,6 +31,3 @@ export const answerIn = (cell, isAsked) => {
 };
 
 export const isFormulaError = cell => cell[0] === '#' && /^#(?:[A-Z/]+0?[!?]|N\/A|#+)$/.test(cell);
-
-/** "Gifted" may mean that the user received the piece, or gave it away. */
-export const isEitherGift = isOneOf('eitherGift');

@@ -2,7 +2,7 @@ import { FIELD_KINDS, isId, LABEL_FIELDS } from '../../../records';
 import { currenciesOfMark, foldText, hundredthsToText, memoizeByObject } from '../../../utilities';
 import { isPieceId } from '../plan/rowIds';
 import { answerIn } from '../words';
-import { readDateCell } from './dateCells';
+import { readDateCell, writeDateCell } from './dateCells';
 import { readGemstones, readStoneField, writeGemstones, writeStoneField } from './gemstoneText';
 import { itemsOf, unescapeItem, writeList } from './listText';
 import { isUnit, MEASURES, readMeasureCell } from './measureCells';
@@ -59,7 +59,7 @@ const readLengthUnit = cell => ({
 });
 
 const TEXT = { read: readAsTyped, write: String, isText: true };
-const DATE = { read: readDateCell, write: String, isUnguarded: true, isDate: true };
+const DATE = { read: readDateCell, write: writeDateCell, isUnguarded: true, isDate: true };
 const AMOUNT = { read: numberReader(2, readMoneyCell), isUnguarded: true, hasDecimals: true };
 const NO_COLUMN = { hasNoColumn: true };
 
@@ -127,7 +127,7 @@ const CELL_KINDS = {
 
 /** People write these choices in many more ways than their labels. */
 const READERS_BY_KEY = {
-  status: (cell, field, context) => readStatus(cell, context),
+  status: readStatus,
   giftKind: readGiftKind,
   lengthUnit: readLengthUnit,
 };

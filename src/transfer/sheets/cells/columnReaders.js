@@ -1,11 +1,22 @@
 import { currenciesOfMark, memoizeByValue } from '../../../utilities';
 import { createCellReader } from './cellReaders';
-import { currenciesOfHeading } from '../columns/currencies';
+import { currenciesOfHeading, currencyOfSign } from '../columns/currencies';
 import { MEASURES } from './measureCells';
 import { meansNothing } from '../words';
 
 const withUnitColumn = (read, unitIndex) => (cell, cells) =>
   read(cells[unitIndex] && /\d$/.test(cell) ? `${cell} ${cells[unitIndex]}` : cell);
+
+/** Reads each amount in the currency that the user says its sign stands for. */
+const withSignsAsked = (field, context) => {
+  const readerFor = memoizeByValue(code =>
+    createCellReader(field, { ...context, stated: code && [code] })
+  );
+  return cell => {
+    const result = readerFor(undefined)(cell);
+    return result.foreign ? readerFor(currencyOfSign(cell, context))(cell) : result;
+  };
+};
 
 const moneyReader = (field, { index, heading }, currencyIndex, context) => {
   const { currency, titleCurrencies, width } = context;
@@ -13,7 +24,10 @@ const moneyReader = (field, { index, heading }, currencyIndex, context) => {
     const stated =
       currenciesOfHeading(heading, currency) ?? currenciesOfMark(currencyCell, currency);
     const read = createCellReader(field, { ...context, stated: stated ?? titleCurrencies });
-    if (stated || !currencyCell || meansNothing(currencyCell)) return read;
+    if (stated) return read;
+    if (!currencyCell || meansNothing(currencyCell)) {
+      return titleCurrencies ? read : withSignsAsked(field, context);
+    }
     // An amount in an unknown currency must not be taken for one in the collection's.
     return cell => (read(cell).value ? { problem: 'unknownCurrency' } : read(cell));
   });

@@ -1,4 +1,11 @@
-import { DAY_MS, isCalendarText, isWholeDate, readDate } from '../../../utilities';
+import {
+  DAY_MS,
+  isAboutYear,
+  isCalendarText,
+  isWholeDate,
+  readDate,
+  yearOf,
+} from '../../../utilities';
 
 const LONGEST_TIMESTAMP = 80;
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
@@ -39,6 +46,8 @@ const calendarTextOf = (cell, order, today) => {
   const spelt = text.replace(WITHOUT_SEPARATORS, '$1-$2-$3').replace(/^(\d{4})\.0+$/, '$1');
   return readDate(spelt, order, today);
 };
+
+export const writeDateCell = date => (isAboutYear(date) ? `about ${yearOf(date)}` : date);
 
 /** Reads by `dateOrder` alone. A form would also try the other order, but a column has only one. */
 export const readDateCell = (cell, { kind }, { dateOrder, today, isOwnExport }) => {

@@ -43,6 +43,9 @@ export const isUnit = word => Object.values(MEASURES).some(({ units }) => units.
 export const unitOfHeading = (key, words) =>
   words.filter(word => MEASURES[key]?.units.has(word)).pop();
 
+/** A spreadsheet that writes decimals with a comma reads an exported 3.125 as 3125. */
+export const mayHaveLostMark = cell => /^[1-9]\d{3,5}$/.test(cell);
+
 const readAmount = (text, decimalMark) => {
   const [, whole = 0, above, below] = WITH_FRACTION.exec(text) ?? [];
   if (Number(above) < Number(below)) return { value: Number(whole) + above / below };
@@ -53,14 +56,15 @@ const readAmount = (text, decimalMark) => {
 };
 
 /** Reads "3.2 g" or `7½"`; a bare number is in `unit`. A length also gives its stored `unit`. */
-export const readMeasureCell = (cell, key, { decimalMark, unit }) => {
+export const readMeasureCell = (cell, key, { decimalMark, unit, lostMark }) => {
   const text = plainDigits(cell.replace(/[¼-¾⅛-⅞]/, ' $&').replace('″', '"')).trim();
   const match = text.length <= LONGEST_MEASURE && NUMBER_THEN_UNIT.exec(text);
   if (!match) return { problem: 'notNumber' };
   const unitName = match[2].toLowerCase() || unit;
   const conversion = unitName ? MEASURES[key]?.units.get(unitName) : { factor: 1 };
   if (!conversion) return { problem: 'notUnit' };
-  const amount = readAmount(match[1], decimalMark);
+  const hasLostMark = lostMark === 'thousandths' && mayHaveLostMark(cell);
+  const amount = hasLostMark ? { value: cell / 1000 } : readAmount(match[1], decimalMark);
   if (amount.value === undefined) return amount;
   const value = Math.round(amount.value * conversion.factor * 1000) / 1000;
   if (value >= 1e9) return { problem: 'tooLarge' };

@@ -12,6 +12,17 @@ export const spellOutNumber = cell =>
     ? String(Number(Number(cell.replace(',', '.')).toPrecision(12)))
     : undefined;
 
+const SHORT_AMOUNT = /^([$£€¥₹]?) ?(\d{1,4}(?:\.\d\d?)?) ?(k|万|lakhs?|p)(円?)$/i;
+const FACTORS = { k: 1000, 万: 10000, lakh: 100000, lakhs: 100000 };
+
+/** Spells out £2.4k, 3.3万 and 50p. Without a sign, 18k is gold. */
+const spellOutShortAmount = cell => {
+  const [, sign, number, word, after] = SHORT_AMOUNT.exec(cell) ?? [];
+  if (word === 'p') return !sign && /^\d\d?$/.test(number) ? `£${number / 100}` : undefined;
+  const factor = FACTORS[word?.toLowerCase()];
+  return factor && (sign || factor > 1000) ? sign + Math.round(number * factor) + after : undefined;
+};
+
 /** A workbook's formula may give any number of decimals, so they are rounded to `count`. */
 export const withDecimals = (text, count) =>
   text.replace(/\d+\.\d+/, digits =>
@@ -19,12 +30,17 @@ export const withDecimals = (text, count) =>
   );
 
 /** Gives `{ value }` in the collection's currency, `{ foreign }`, `{ problem }` or, for `$ -`, `{}`. */
-export const readMoneyCell = (cell, { decimalMark, currency, stated }) => {
+export const readMoneyCell = (cell, { decimalMark, hasSeveralSigns, currency, stated }) => {
   if (PLAIN_AMOUNT.test(cell) && (!stated || stated.includes(currency))) {
     return { value: Math.round(cell * 100) };
   }
   const [, after, before] = SIGN_AND_DASH.exec(cell) ?? [];
   if ((after ?? before) && currenciesOfMark(after ?? before, currency)) return {};
-  const spelt = spellOutNumber(cell);
-  return parseAmount(spelt ?? cell, { decimalMark: spelt ? '.' : decimalMark, currency, stated });
+  const spelt = spellOutNumber(cell) ?? spellOutShortAmount(cell);
+  if (spelt) return parseAmount(spelt, { decimalMark: '.', currency, stated });
+  const result = parseAmount(cell, { decimalMark, currency, stated });
+  // Each currency in a column is written in its own way, as in $1,250 beside €89,90.
+  return result.problem === 'tooPrecise' && hasSeveralSigns
+    ? parseAmount(cell, { decimalMark: decimalMark === '.' ? ',' : '.', currency, stated })
+    : result;
 };

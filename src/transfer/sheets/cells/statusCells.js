@@ -2,7 +2,7 @@ import { translate } from '../../../localization';
 import { STATUSES } from '../../../records';
 import { memoizeByValue } from '../../../utilities';
 import { headingKeyOf } from '../columns/headingKeys';
-import { answerIn, isEitherGift, isOneOf, WORDS } from '../words';
+import { answerIn, isOneOf, WORDS } from '../words';
 
 // These cells give `{ topic, answer }`, such as `{ topic: 'sold', answer: true }`, and no value.
 // A row's status and kind of gift are worked out from all such cells together.
@@ -17,6 +17,9 @@ export const ANSWER_TOPICS = {
   isLost: 'lost',
 };
 
+/** This topic stops the row's other cells from implying that the piece has left. */
+const UNCLEAR = { topic: 'unclear', answer: true };
+
 const [isStillOwned, isNotGift] = ['stillOwned', 'notGift'].map(isOneOf);
 
 const choicesByWord = memoizeByValue(key => {
@@ -28,27 +31,21 @@ const choicesByWord = memoizeByValue(key => {
   );
 });
 
+/** A cell with a figure or a question mark says more than the choice, so the user is asked. */
+const choiceIn = (key, cell) => !/[\d?]/.test(cell) && choicesByWord(key).get(headingKeyOf(cell));
+
 export const readGiftKind = cell => {
-  const kind = choicesByWord('giftKind').get(headingKeyOf(cell));
-  if (kind) return { topic: kind, answer: true, isNoted: /\d/.test(cell) };
+  const kind = choiceIn('giftKind', cell);
+  if (kind) return { topic: kind, answer: true };
   return isNotGift(cell) ? { topic: 'gift', answer: false } : { problem: 'notChoice' };
 };
 
-/**
- * An unreadable status has the topic `unclear`, which stops the row's other cells from implying a
- * sale. `meaning` is the key of the yes-or-no column that the user said "Gifted" stands for.
- */
-export const readStatus = (cell, { meaning } = {}) => {
-  if (isEitherGift(cell)) {
-    const topic = ANSWER_TOPICS[meaning];
-    return topic ? { topic, answer: true } : { topic: 'unclear', answer: true, isNoted: true };
-  }
-  // "Lost?" is not taken as lost. "Sold 2019" also goes to Notes, so that its year is kept.
-  const status = !cell.includes('?') && choicesByWord('status').get(headingKeyOf(cell));
-  if (status) return { topic: status, answer: true, isNoted: /\d/.test(cell) };
+export const readStatus = cell => {
+  const status = choiceIn('status', cell);
+  if (status) return { topic: status, answer: true };
   if (isStillOwned(cell)) return { topic: 'owned', answer: true, isNoted: true };
   const asGift = readGiftKind(cell);
-  return asGift.problem ? { ...asGift, topic: 'unclear', answer: true } : asGift;
+  return asGift.problem ? { ...asGift, ...UNCLEAR } : asGift;
 };
 
 /** Reads a cell under a yes-or-no heading such as "Sold?". */
@@ -59,6 +56,5 @@ export const readAnswer = (cell, { topic }) => {
     return { topic, answer, isNoted: named.topic === topic && named.isNoted };
   }
   // A word such as "Listed" leaves the status unclear. A date or an amount does not.
-  const isUnclear = STATUSES.includes(topic) && !/\d/.test(cell);
-  return { problem: 'notAnswer', ...(isUnclear && { topic: 'unclear', answer: true }) };
+  return { problem: 'notAnswer', ...(STATUSES.includes(topic) && !/\d/.test(cell) && UNCLEAR) };
 };

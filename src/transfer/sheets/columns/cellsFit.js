@@ -1,6 +1,7 @@
 import { createCellReader } from '../cells/cellReaders';
 import { isDateField } from './columns';
 import { isFigure } from '../tables/findHeadings';
+import { hintIn, startsWithYes } from '../questions/meaningsInWords';
 import { isPieceId } from '../plan/rowIds';
 
 const ANY_CONTEXT = { decimalMark: '.', labelIdOf: String };
@@ -18,6 +19,10 @@ const isWordy = field =>
 
 const isRightSort = (cell, { problem }, field) => {
   if (isWordy(field) && isFigure(cell)) return false;
+  // The user is asked about these cells, so they do not count against their column.
+  if (field.key === 'status') return !isFigure(cell);
+  if (field.kind === 'answer' && (startsWithYes(cell) || hintIn(cell))) return true;
+  if (field.kind === 'money' && !field.topic && hintIn(cell)) return true;
   // A mistyped date is still a date, whereas 2400 is no year.
   if (isDateField(field) && /^(?:\d{1,4}[./-]){2}\d{2,4}$/.test(cell)) return true;
   return !problem || MINOR_PROBLEMS.includes(problem);

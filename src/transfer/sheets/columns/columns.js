@@ -29,7 +29,8 @@ const columnsOf = field => {
       }));
     return [{ key: field.key, kind: 'gemstones' }, ...ofStones];
   }
-  if (field.key === 'sheetPhotoName') return [{ ...field, isImportOnly: true }];
+  if (field.key === 'sheetPhotoName')
+    return [{ ...field, isImportOnly: true, takesSeveralColumns: true }];
   return field.isBookkeeping || field.isLink || cellKindOf(field).hasNoColumn ? [] : [field];
 };
 

@@ -1,13 +1,17 @@
+import { foldText } from '../../../utilities';
+import { columnQuestionIdOf, questionAboutUnmatched } from '../questions/columnQuestions';
+import { hintIn, startsWithYes } from '../questions/meaningsInWords';
 import { shareThatFits } from './cellsFit';
-import { FIELD_BY_KEY, headingOf, isDateField, SHEET_FIELDS, TO_NOTES } from './columns';
+import { FIELD_BY_KEY, headingOf, isDateField, LEFT_OUT, SHEET_FIELDS, TO_NOTES } from './columns';
 import { currenciesOfHeading } from './currencies';
 import { headingKeyOf } from './headingKeys';
-import { HEADING_KEYS, isAgeKey, isArrivalKey, looseFieldsOf } from './headings';
+import { HEADING_KEYS, isAgeKey, isArrivalKey, isNameHeading, looseFieldsOf } from './headings';
 import { isPieceId } from '../plan/rowIds';
-import { answerIn, meansNothing } from '../words';
+import { answerIn, meansNothing, patternOf } from '../words';
 
 const SAMPLE_SIZE = 40;
 const MOST = 0.5;
+const [NUMBERING, HARMLESS_YES] = ['numberingHeading', 'harmlessYesHeading'].map(patternOf);
 
 /** "Sold" over yes and no is an answer, before it is anything else. */
 const FIELDS_IN_TURN = [
@@ -42,6 +46,14 @@ const likeliestFirst = currency => (a, b) =>
 const holdsCodes = ({ samples }) =>
   samples.every(cell => /^[a-z]{1,4}[ ./#-]?\d+[a-z]?$/i.test(cell));
 
+/** 1, 2, 3 or E-101, E-102. Under a heading such as "No." they need not follow one another. */
+const numbersRows = ({ heading, samples }) => {
+  const numbers = samples.map(cell => Number(/^[a-z]{0,4}[ ./#-]?(\d{1,7})\.?$/i.exec(cell)?.[1]));
+  if (numbers.some(Number.isNaN)) return false;
+  const isCounting = numbers.length > 2 && numbers.every((one, at) => one === numbers[0] + at);
+  return isCounting || NUMBERING.test(foldText(heading));
+};
+
 /** Nobody who keeps a sheet today bought anything before 1940. */
 const holdsAges = ({ key, samples }) =>
   isAgeKey(key) && samples.some(cell => /^1\d{3}$/.test(cell) && cell < 1940);
@@ -66,7 +78,9 @@ export const isExportedTable = ({ headings, rows }) => {
 
 /** What the steps share: how well a column fits a field, and what is still to be matched. */
 const startMatching = (columns, tableKeys, context) => ({
+  columns,
   tableKeys,
+  isMostlyUnknown: context.isMostlyUnknown,
   currency: context.currency,
   fit: (column, field) => shareThatFits(column, field, context),
   isFree: field => !columns.some(column => column.target === field.key),
@@ -75,8 +89,8 @@ const startMatching = (columns, tableKeys, context) => ({
 
 /** Leaves the choice among these fields to the user. Until there is an answer, it is `harmless`. */
 const ask = (column, fields, harmless = TO_NOTES) => {
-  column.options = [...fields.map(({ key }) => key), TO_NOTES];
-  column.target = column.options.includes(column.answer) ? column.answer : harmless;
+  column.question = { fields };
+  column.target = harmless;
 };
 
 const matchExported = (column, { isFree }) => {
@@ -99,7 +113,8 @@ const rivalOf = (column, field, { fit, isFree }) =>
 const matchByHeading = (isEnough, matching) => {
   const { currency, fit, isFree, undecided } = matching;
   FIELDS_IN_TURN.forEach(field => {
-    if (!isFree(field) || (field.part === 'stones' && isFree(FIELD_BY_KEY.gemstones))) return;
+    if (!isFree(field) && !field.takesSeveralColumns) return;
+    if (field.part === 'stones' && isFree(FIELD_BY_KEY.gemstones)) return;
     const fitting = HEADING_KEYS.get(field)
       .flatMap(key =>
         undecided()
@@ -110,7 +125,9 @@ const matchByHeading = (isEnough, matching) => {
     const isDoubtful = candidate =>
       field.key === 'name' ? holdsCodes(candidate) : rivalOf(candidate, field, matching);
     const column = fitting.find(candidate => !isDoubtful(candidate)) ?? fitting[0];
-    if (column) column.target = field.key;
+    (field.takesSeveralColumns ? fitting : [column].filter(Boolean)).forEach(one => {
+      one.target = field.key;
+    });
   });
 };
 
@@ -133,7 +150,7 @@ const askAmountOrDate = (column, matching) => {
  * Gives a column its `readings`. Where a row does not choose among them, the `usual` one is taken
  * unasked, or else the `likeliest` until the user answers.
  */
-const matchLoosely = (column, { tableKeys, fit, isFree }) => {
+const matchLoosely = (column, { columns, tableKeys, fit, isFree }) => {
   const { purchaseDate, fineness, material } = FIELD_BY_KEY;
   const isRepeated = tableKeys.indexOf(column.key) !== tableKeys.lastIndexOf(column.key);
   const proposed = looseFieldsOf(column.key);
@@ -142,7 +159,14 @@ const matchLoosely = (column, { tableKeys, fit, isFree }) => {
     isRepeated && proposed.some(isDateField) ? SHEET_FIELDS.filter(isDateField) : proposed;
   const readings = fields.filter(field => isFree(field) && fit(column, field) > 0);
   const answers = readings.filter(field => field.kind === 'answer' && fit(column, field) >= MOST);
-  const values = readings.filter(({ kind }) => kind !== 'answer');
+  // The only date in a row is the day that the piece came, even if it has left since.
+  const isArrival =
+    readings.includes(purchaseDate) &&
+    !isRepeated &&
+    !columns.some(other => other !== column && other.readings?.includes(purchaseDate));
+  const values = readings.filter(
+    ({ kind, topic }) => kind !== 'answer' && !(isArrival && topic && topic !== 'gift')
+  );
 
   if (answers.length > 0) ask(column, answers);
   else if (values.length > 0 && (isRepeated || holdsAges(column))) ask(column, values);
@@ -156,58 +180,127 @@ const matchLoosely = (column, { tableKeys, fit, isFree }) => {
   }
 };
 
-/** Names as `misfit` the field that the heading proposed in vain, so that the preview can say so. */
-const sendToNotes = (column, { fit, isFree }) => {
-  const isAnswers = column.samples.every(
-    cell => meansNothing(cell) || answerIn(cell, true) !== undefined
+/** "Value 2019" beside "Value 2024", and "Price (GBP)" beside "Price (USD)", need no question. */
+const isOtherVersion = (column, { columns }) =>
+  columns.some(
+    other =>
+      other.key === column.key &&
+      other.heading !== column.heading &&
+      FIELD_BY_KEY[other.target] &&
+      (yearOf(other) !== yearOf(column) || !!currenciesOfHeading(column.heading))
   );
-  column.target = TO_NOTES;
+
+/**
+ * The rest go to Notes, and are asked about if they may matter. `misfit` is the field that a heading
+ * proposed in vain, so that the preview can say so.
+ */
+const sendToNotes = (column, matching) => {
+  const { fit, isFree } = matching;
   const proposed = fieldsProposedBy(column);
+  const yesOrNo = proposed.find(field => field.kind === 'answer' && isFree(field));
+  // Under "Sold", any word may mean yes.
+  if (yesOrNo) {
+    column.target = yesOrNo.key;
+    return;
+  }
+  column.target = TO_NOTES;
+  column.numbersRows = numbersRows(column);
+  const isAnswers = column.samples.every(
+    cell => meansNothing(cell) || startsWithYes(cell) || answerIn(cell, true) !== undefined
+  );
+  column.holdsUnknownYes = isAnswers && proposed.length === 0 && !HARMLESS_YES.test(column.key);
+  if (isAnswers || isOtherVersion(column, matching)) return;
+  const isMostlyUnknown = matching.isMostlyUnknown && proposed.length === 0;
+  column.question = questionAboutUnmatched(column, { ...matching, isMostlyUnknown });
   column.misfit =
-    !isAnswers &&
+    !column.question &&
+    !column.samples.some(cell => hintIn(cell)) &&
     proposed.every(field => fit(column, field) < MOST) &&
     proposed.find(field => isFree(field) && field.key !== 'id');
 };
 
+/** An answer from this preview is taken as it is. An earlier one must fit this sheet's cells. */
+const takeAnswers = ({ columns, fit, isFree }, { givenAnswerOf, answerOf }) => {
+  [givenAnswerOf, answerOf].forEach(lookUp =>
+    columns.forEach(column => {
+      const answer = !column.target && lookUp(columnQuestionIdOf(column));
+      const field = FIELD_BY_KEY[answer];
+      const isRemembered = lookUp === answerOf;
+      const isTaken = field
+        ? (isFree(field) || field.takesSeveralColumns) && (!isRemembered || fit(column, field) > 0)
+        : [TO_NOTES, LEFT_OUT].includes(answer);
+      if (!isTaken) return;
+      const isNumbering = answer === TO_NOTES && numbersRows(column);
+      Object.assign(column, {
+        target: answer,
+        isCertain: true,
+        isRemembered,
+        numbersRows: isNumbering,
+      });
+    })
+  );
+};
+
 /* eslint-enable no-param-reassign */
 
-/**
- * A heading proposes, and the cells must agree. Gives the table's columns that hold anything, with:
- * - `target`: a field's key, `TO_NOTES` or `LEFT_OUT`, and `options` where the user is to be asked;
- * - or else `readings`: the fields that a loose heading may mean, which each row chooses among.
- * `answers` holds the user's `targets` by column id, and `flips` by question id.
- */
-export const matchColumns = (table, answers, context) => {
-  const tableKeys = table.headings.map(headingKeyOf);
-  const columns = table.headings
-    .map((heading, index) => {
-      const id = table.firstColumnId + index;
-      const target = answers.targets?.[id];
-      const answer = answers.flips?.[`${id}.meaning`];
-      const samples = samplesOf(table.rows, index);
-      return {
-        id,
-        index,
-        heading,
-        key: tableKeys[index],
-        samples,
-        target,
-        isCertain: !!target,
-        answer,
-      };
-    })
-    .filter(({ samples }) => samples.length > 0);
+const matchAll = (unmatched, tableKeys, context, questions) => {
+  const columns = unmatched.map(column => ({ ...column }));
   const matching = startMatching(columns, tableKeys, context);
-
+  if (questions) takeAnswers(matching, questions);
   if (context.isOwnExport) matching.undecided().forEach(column => matchExported(column, matching));
   matchByHeading(mostFit, matching);
   matchByHeading(someFit, matching);
   columns.forEach(column => askAmountOrDate(column, matching));
   matching.undecided().forEach(column => matchLoosely(column, matching));
   matching.undecided().forEach(column => sendToNotes(column, matching));
+  return columns;
+};
 
-  return columns.map(column => ({
-    ...column,
-    field: FIELD_BY_KEY[column.target] ?? column.readings?.[0],
-  }));
+/**
+ * A heading proposes, and the cells must agree. Gives the table's `columns` that hold anything, with:
+ * - `target`: a field's key, `TO_NOTES` or `LEFT_OUT`, and a `question` where the user is to be asked;
+ * - or else `readings`: the fields that a loose heading may mean, which each row chooses among.
+ * A table `lacksName` if no heading proposes one. Its `emptyColumns` have the `fields` that they may
+ * have held at an earlier import.
+ */
+export const matchColumns = (table, context) => {
+  const tableKeys = table.headings.map(headingKeyOf);
+  const folded = table.headings.map(heading => foldText(heading.slice(0, 200)));
+  const all = table.headings.map((heading, index) => {
+    const repeats = folded.slice(0, index).filter(other => other === folded[index]).length;
+    const id = repeats > 0 ? `${folded[index]} #${repeats + 1}` : folded[index];
+    const samples = samplesOf(table.rows, index);
+    const hasFewValues = samples.length < SAMPLE_SIZE;
+    return { id, index, heading, key: tableKeys[index], samples, hasFewValues };
+  });
+  const unmatched = all.filter(({ samples }) => samples.length > 0);
+  const isMostlyUnknown =
+    !table.headings.some(isNameHeading) || table.knownHeadings < Math.min(5, unmatched.length / 2);
+  const match = questions =>
+    matchAll(unmatched, tableKeys, { ...context, isMostlyUnknown }, questions);
+
+  const answered = match(context.questions);
+  // A question stays on the page once it is answered, so the questions are those asked without answers.
+  const hasAnswers = unmatched.some(one => context.questions.answerOf(columnQuestionIdOf(one)));
+  const unanswered = hasAnswers ? match() : answered;
+  const fieldsOfEmpty = column => {
+    const field = FIELD_BY_KEY[context.questions.answerOf(columnQuestionIdOf(column))];
+    return field ? [field] : [...fieldsProposedBy(column), ...looseFieldsOf(column.key)];
+  };
+  return {
+    emptyColumns: all
+      .filter(({ samples }) => samples.length === 0)
+      .map(column => ({ ...column, fields: fieldsOfEmpty(column) })),
+    lacksName: !unanswered.some(({ target }) => target === 'name'),
+    columns: answered.map((column, at) => ({
+      ...column,
+      field: FIELD_BY_KEY[column.target] ?? column.readings?.[0],
+      holdsUnknownYes: unanswered[at].holdsUnknownYes,
+      question: column.readings
+        ? undefined
+        : (unanswered[at].question ??
+          column.question ??
+          (column.isRemembered ? { fields: [] } : undefined)),
+    })),
+  };
 };

@@ -1,10 +1,9 @@
-import { readDate, readDigits } from '../../../utilities';
-import { isDateField, TO_NOTES } from './columns';
+import { currencyMarksOf, readDate, readDigits } from '../../../utilities';
+import { isDateField } from './columns';
 import { cellKindOf } from '../cells/cellKinds';
 import { dateTextOf, isEmptyDate } from '../cells/dateCells';
 import { wordsOfHeading } from './headingKeys';
-import { MEASURES, unitOfHeading } from '../cells/measureCells';
-import { isEitherGift } from '../words';
+import { mayHaveLostMark, MEASURES, unitOfHeading } from '../cells/measureCells';
 
 const EITHER_MARK = /^[^\d.,]*(?:[a-z]\. ?)?[1-9]\d{0,2}([.,])\d{3}\D*$/i;
 const DIGITS = /\d(?:[\d.,'’ ]{0,40}\d)?/;
@@ -49,24 +48,25 @@ const provedIn = (rows, columns, provedBy) => {
 const findCell = (rows, { index }, isSought) =>
   rows.find(cells => cells[index] && isSought(cells[index], cells))?.[index];
 
-const inferDecimalMark = (rows, column, columns, { locale, numberTexts }) => {
+const inferDecimalMark = (rows, column, columns, { locale, numberTexts, isOwnExport }) => {
   // Any number but one like 1,234 reads the same by either mark.
   const example = findCell(rows, column, cell => EITHER_MARK.test(cell) && !numberTexts?.has(cell));
   if (!example) return { value: '.' };
   // A workbook's number says nothing of how its author types one.
   const provedBy = cell => !numberTexts?.has(cell) && markProvedBy(cell);
   const proved = provedIn(rows, [column], provedBy);
+  const mark = EITHER_MARK.exec(example)[1];
+  // No jewel weighs a thousand grams, so in a measure the mark is never taken for thousands unasked.
+  if (column.field.kind === 'measure') {
+    const isSure = proved.length === 1 ? proved[0] === mark : isOwnExport && proved.length === 0;
+    return isSure ? { value: mark } : { value: mark, example, options: ['.', ','] };
+  }
   if (proved.length === 1) return { value: proved[0] };
-  // No price has three decimals, and no jewel is a thousand centimetres long.
-  const isDot = (EITHER_MARK.exec(example)[1] === '.') === (column.field.kind === 'measure');
   const value = proved[0] ?? provedIn(rows, columns.filter(isNumeric), provedBy)[0];
-  const likeliest = value ?? (isDot ? '.' : ',');
+  // No price has three decimals.
+  const likeliest = value ?? (mark === '.' ? ',' : '.');
   // Thousands written as the user's region writes them are not worth a question.
-  const isPlain =
-    proved.length === 0 &&
-    column.field.kind !== 'measure' &&
-    likeliest === locale.decimalMark &&
-    likeliest !== EITHER_MARK.exec(example)[1];
+  const isPlain = proved.length === 0 && likeliest === locale.decimalMark && likeliest !== mark;
   return isPlain ? { value: likeliest } : { value: likeliest, example, options: ['.', ','] };
 };
 
@@ -122,22 +122,31 @@ const inferUnit = (rows, column, columns, locale) => {
   return { value: locale.lengthUnit, example, options: example && ['cm', 'in', 'mm'] };
 };
 
-const inferMeaningOfGifted = (rows, column) => {
-  const example = findCell(rows, column, isEitherGift);
-  return { value: TO_NOTES, example, options: example && ['isGift', 'isGiven', TO_NOTES] };
+const inferLostMark = (rows, column, { isOwnExport }) => {
+  const example = isOwnExport && findCell(rows, column, mayHaveLostMark);
+  return example ? { value: 'whole', example, options: ['thousandths', 'whole'] } : {};
+};
+
+const inferSigns = (rows, column) => {
+  const signsOf = cell => currencyMarksOf(cell).join();
+  const example = findCell(rows, column, cell => EITHER_MARK.test(cell));
+  return {
+    value:
+      !!example &&
+      !!findCell(rows, column, cell => /\d/.test(cell) && signsOf(cell) !== signsOf(example)),
+  };
 };
 
 /**
- * How a column writes its values, inferred from all of them: `{ decimalMark, dateOrder, unit,
- * meaning }`, as far as they apply.
- * Each is `{ value }`, with `example` and `options` where it had to be guessed.
+ * How a column writes its values, inferred from all of them: its decimal mark, date order, unit and
+ * so on, as far as they apply. Each is `{ value }`, with `example` and `options` where it is a guess.
  */
-export const inferNotation = (rows, column, columns, { locale, numberTexts }) => {
-  if (isDated(column)) return { dateOrder: inferDateOrder(rows, column, columns, locale) };
-  if (column.field.key === 'status') return { meaning: inferMeaningOfGifted(rows, column) };
+export const inferNotation = (rows, column, columns, context) => {
+  if (isDated(column)) return { dateOrder: inferDateOrder(rows, column, columns, context.locale) };
   if (!isNumeric(column)) return {};
-  const decimalMark = inferDecimalMark(rows, column, columns, { locale, numberTexts });
-  return MEASURES[column.field.key]
-    ? { decimalMark, unit: inferUnit(rows, column, columns, locale) }
-    : { decimalMark };
+  const decimalMark = inferDecimalMark(rows, column, columns, context);
+  if (!MEASURES[column.field.key])
+    return { decimalMark, hasSeveralSigns: inferSigns(rows, column) };
+  const unit = inferUnit(rows, column, columns, context.locale);
+  return { decimalMark, unit, lostMark: inferLostMark(rows, column, context) };
 };

@@ -1,13 +1,5 @@
 import { labelKeyOf, LABEL_TYPES } from '../../../records';
 
-/** What becomes of a row: `add`, `update` or `skip`. Only a new row is imported unasked. */
-const fateOf = (row, fates) => {
-  const fate = fates[row.id];
-  if (fate === 'skip' || (fate === 'add' && row.piece)) return fate;
-  if (row.kind === 'changed' && fate === 'update') return fate;
-  return row.kind === 'new' ? 'add' : 'skip';
-};
-
 const labelsUsedBy = (records, newLabels) => {
   if (newLabels.length === 0) return [];
   const used = new Set();
@@ -16,30 +8,34 @@ const labelsUsedBy = (records, newLabels) => {
 };
 
 /**
- * Applies the user's `fates`, by row id, to a plan without reading the sheet again. Adds
- * `fateOf(row)`, the `added` and `updated` rows, the `pieces` and `labels` to create, and the
- * `problems` in those rows.
+ * Applies the user's `ticks`, by the id of a row or of a change, without reading the sheet again. Adds
+ * `isTaken(row)` and `isAccepted(change)`, the `added` and `updated` rows, those whose changes are all
+ * `declined`, the `pieces` and `labels` to create, and the `problems` in those rows.
  */
-export const decideRows = (plan, fates = {}) => {
-  const added = plan.rows.filter(row => fateOf(row, fates) === 'add');
-  const updated = plan.rows.filter(row => fateOf(row, fates) === 'update');
+export const decideRows = (plan, ticks = {}) => {
+  const isAccepted = change => ticks[change.id] ?? change.isTicked;
+  const isTaken = row =>
+    row.stored
+      ? !!row.changes?.some(isAccepted)
+      : !!row.piece && (ticks[row.id] ?? row.kind === 'new');
+  const taken = plan.rows.filter(isTaken);
+  const added = taken.filter(row => !row.stored);
+  const updated = taken.filter(row => row.stored);
   const pieces = added.map(({ piece }) => piece);
-  const problems = plan.rows
-    .filter(row => row.problems?.length > 0 && fateOf(row, fates) !== 'skip')
-    .flatMap(row =>
-      row.problems.map(problem => ({
-        row: row.place,
-        heading: row.table.headings[problem.column],
-        ...problem,
-      }))
-    );
+  const updates = updated.map(({ stored, changes }) =>
+    changes.filter(isAccepted).reduce((piece, { applyTo }) => applyTo(piece), stored)
+  );
+  const problems = taken.flatMap(row =>
+    row.problems.map(problem => ({
+      row: row.place,
+      heading: row.table.headings[problem.column],
+      ...problem,
+    }))
+  );
   return {
     ...plan,
-    fateOf: row => fateOf(row, fates),
-    added,
-    updated,
-    pieces,
-    problems,
-    labels: labelsUsedBy(pieces.concat(updated.map(({ changes }) => changes)), plan.newLabels),
+    ...{ isTaken, isAccepted, added, updated, pieces, problems },
+    declined: plan.rows.filter(row => row.kind === 'changed' && !isTaken(row)),
+    labels: labelsUsedBy(pieces.concat(updates), plan.newLabels),
   };
 };

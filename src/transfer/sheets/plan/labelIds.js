@@ -6,6 +6,7 @@ import { foldText } from '../../../utilities';
  */
 export const createLabelIds = (labels, newId) => {
   const createdByName = new Map();
+  const createdById = new Map();
   const find = (type, folded) =>
     labels[type].byFoldedName.get(folded) ?? createdByName.get(`${type} ${folded}`);
 
@@ -18,7 +19,9 @@ export const createLabelIds = (labels, newId) => {
     if (known) return known.id;
     const label = { type, id: newId(), name };
     createdByName.set(`${type} ${folded}`, label);
+    createdById.set(label.id, label);
     return label.id;
   };
-  return { labelIdOf, created: () => [...createdByName.values()] };
+  const labelNameOf = (type, id) => (labels[type].byId.get(id) ?? createdById.get(id))?.name;
+  return { labelIdOf, labelNameOf, created: () => [...createdByName.values()] };
 };

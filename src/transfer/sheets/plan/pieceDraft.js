@@ -40,7 +40,7 @@ const isGoldOf = ({ material }, fineness) =>
 export const allows = ({ piece, ruledOut }, field, { value }) => {
   if (field.part === 'stones') return !!piece.gemstones;
   if (field.kind === 'fineness') return isGoldOf(piece, value);
-  if (ruledOut.includes(field.topic)) return false;
+  if (ruledOut.includes(field.topic) || piece[field.key] !== undefined) return false;
   return !isStatus(field.topic) || (piece.status ?? field.topic) === field.topic;
 };
 
@@ -80,6 +80,10 @@ const putInField = (piece, field, { value, foreign, unit }) => {
   const holder = field.part === 'appraisal' ? piece.appraisals[0] : piece;
   const ownKey = (field.moneyField ?? field).key;
   const key = foreign ? foreignKeyOf(ownKey) : ownKey;
+  if (field.takesSeveralColumns && holder[key]) {
+    holder[key] += `; ${value}`;
+    return undefined;
+  }
   // The unit that a length was written in outranks the unit column.
   if (holder[key] !== undefined) return key === 'lengthUnit' ? undefined : { problem: 'twoValues' };
   holder[key] = foreign ?? value;
@@ -93,7 +97,7 @@ export const putValue = (draft, field, result) => {
   const { topic } = field;
   const hasValue = result.value !== undefined || !!result.foreign;
   // A buyer, or the year of a sale, says that the piece was sold. A bare 0 does not.
-  const implies = result.value || result.foreign || result.problem === 'notWholeDate';
+  const implies = result.value || result.foreign;
   if (isStatus(topic) && implies && allows(draft, field, result)) piece.status = topic;
   if (result.problem) return result;
   if (!hasValue) return undefined;

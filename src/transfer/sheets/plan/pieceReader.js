@@ -1,9 +1,11 @@
 import { isGift, NAME_FIELD, STATUSES } from '../../../records';
 import { clipText, memoizeByValue, tidyLine, tidyLines } from '../../../utilities';
 import { createColumnReader } from '../cells/columnReaders';
-import { FIELD_BY_KEY, isDateField, LEFT_OUT } from '../columns/columns';
+import { FIELD_BY_KEY, isDateField, LEFT_OUT, TO_NOTES } from '../columns/columns';
 import { withoutHtml } from '../cells/htmlText';
 import { allows, putValue, startDraft, supports } from './pieceDraft';
+import { DEPARTURES } from '../questions/meaningsInWords';
+import { createMeaningReader } from '../questions/valueQuestions';
 import { meansNothing, patternOf } from '../words';
 
 const INHERITED_HEADING = patternOf('inheritedHeading');
@@ -27,20 +29,37 @@ const readingOrderOf = ({ field, readings }) => {
 
 const isEmpty = result => result.value === undefined && !result.foreign && !result.problem;
 
-/** A cell that states a status has done its work by now, and may only need a remark. */
-const remarkOnStatement = (draft, { topic, answer }) => {
-  if (!STATUSES.includes(topic)) return undefined;
-  if (draft.isContradicted && answer) return { problem: 'twoStatuses' };
-  return topic === 'owned' && !answer && !draft.piece.status ? { problem: 'notOwned' } : undefined;
+/** Whether a piece is what a cell or title in doubt may say of it, or has left in another way. */
+const needsNoQuestion = (piece, { proposal, isDeparture }) =>
+  isDeparture
+    ? DEPARTURES.includes(piece.status)
+    : (proposal === 'gift' && isGift(piece)) || (!!proposal && proposal === piece.giftKind);
+
+const statementOf = ({ topic }) => ({ topic, answer: true });
+
+/**
+ * What a row says of its status and of being a gift. What the user has answered about a cell outranks
+ * the row's other cells, unless they plainly say how the piece left. A title ranks below them all.
+ */
+const statementsOf = (plain, meanings, titles) => {
+  if (meanings.length + titles.length === 0) return plain;
+  const isDeparture = ({ topic }) => DEPARTURES.includes(topic);
+  const answered = meanings.filter(({ topic }) => topic).map(statementOf);
+  const departure = [...plain, ...answered].find(one => one.answer && isDeparture(one));
+  const own = answered.includes(departure)
+    ? [departure, ...plain.filter(({ topic }) => ['gift', 'inherited'].includes(topic))]
+    : plain;
+  const isOutranked = title =>
+    own.some(
+      ({ topic, answer }) =>
+        topic === title.topic || (answer && STATUSES.includes(topic) && isDeparture(title))
+    );
+  return [
+    ...own,
+    ...answered.filter(one => !isDeparture(one)),
+    ...titles.filter(title => title.topic && !isOutranked(title)).map(statementOf),
+  ];
 };
-
-/** A row's own cell outranks what the title above it says. */
-const outranks = ({ topic, answer }, { topics }) =>
-  topics.includes(topic) ||
-  (answer && STATUSES.includes(topic) && topics.some(one => STATUSES.includes(one)));
-
-const isOfTopic = (piece, topic) =>
-  topic === 'gift' ? isGift(piece) : [piece.status, piece.giftKind].includes(topic);
 
 const fillPlainly = (draft, step, result) => {
   const failure = putValue(draft, step.field, result);
@@ -67,62 +86,99 @@ const fillLoosely = (draft, step, cell, cells) => {
   const named = key => open.find(({ field }) => field.key === key);
   let reading = supported.length === 1 ? supported[0] : named(step.usual?.key);
   if (!reading && open.length > 0) {
-    step.onDoubt(cell);
-    reading = named(step.answer ?? step.likeliest?.key);
+    reading = named(step.askWhichField(cell));
   }
   if (!reading) return ONLY_NOTED;
-  step.onUse(reading.field);
+  step.usedKeys.add(reading.field.key);
   return putValue(draft, reading.field, reading.result);
 };
 
-/**
- * Returns a function from a row's cells, and the meaning of the title above it, to `{ piece,
- * problems, extraNotes }`. What cannot be stored in a field joins the piece's Notes as `extraNotes`.
- * `findings` gathers, by loose column, the fields that were `used` and an `example` of a cell in doubt.
- */
-export const createPieceReader = (columns, context, findings) => {
-  const indexOf = key => columns.find(({ target }) => target === key)?.index;
-  const stepOf = column => {
-    const { field, readings, heading } = column;
-    const label = tidyLine(heading);
-    const finding = { used: new Set() };
-    if (readings) findings.set(column.id, finding);
-    return {
-      ...column,
-      reads: (readings ?? (field ? [field] : [])).map(one =>
-        createColumnReader(one, column, indexOf, context)
-      ),
-      isOfInheritance: field?.topic === 'gift' && INHERITED_HEADING.test(heading),
-      mayState: !readings && !!field && (!!field.topic || field === FIELD_BY_KEY.status),
-      noteOf: memoizeByValue(cell =>
-        !field && meansNothing(cell) ? '' : `${label}: ${tidyLines(context.unguard(cell))}`
-      ),
-      onUse: used => finding.used.add(used.key),
-      onDoubt: cell => {
-        finding.example ??= cell;
-      },
-    };
+/** A line of Notes starts with its column's heading, and any further lines of the cell are indented. */
+const noteLineOf = (heading, text) => `${heading}: ${tidyLines(text).replace(/\n/g, '\n  ')}`;
+
+const stepOf = (column, indexOf, context) => {
+  const { field, readings, heading } = column;
+  const reads = (readings ?? (field ? [field] : [])).map(one =>
+    createColumnReader(one, column, indexOf, context)
+  );
+  const question = readings && {
+    ...{ id: `doubt/${column.id}`, kind: 'rowsOfColumn', heading },
+    options: [...readings.map(({ key }) => key), TO_NOTES],
+    harmless: column.likeliest?.key ?? TO_NOTES,
   };
+  const mayState = !readings && !!field && (!!field.topic || field === FIELD_BY_KEY.status);
+  const hasMeanings = column.hasFewValues || mayState || !context.isOwnExport;
+  return {
+    ...column,
+    reads,
+    mayState,
+    meaningOf:
+      hasMeanings && createMeaningReader(column, cell => reads[0]?.(cell, []) ?? {}, context),
+    askWhichField: cell => context.questions.ask({ ...question, cells: [cell] }),
+    isOfInheritance: field?.topic === 'gift' && INHERITED_HEADING.test(heading),
+    noteOf: memoizeByValue(cell =>
+      !field && meansNothing(cell) ? '' : noteLineOf(tidyLine(heading), context.unguard(cell))
+    ),
+  };
+};
+
+/* eslint-disable no-param-reassign -- A piece is filled in place: a copy for each cell is too slow. */
+
+/** Adds what the user's answers about cells and titles give, and gives those that the row leaves open. */
+const finishMeanings = ({ piece }, meanings, context) => {
+  const isByAnswer = meanings.some(({ topic }) => topic);
+  return meanings.filter(meaning => {
+    const { topic, details, categoryName, isAboutCategory } = meaning;
+    const isSo = topic && [piece.status, piece.giftKind].includes(topic);
+    if (isSo)
+      Object.keys(details).forEach(key =>
+        Object.assign(piece, { [key]: piece[key] ?? details[key] })
+      );
+    const isOpen = isAboutCategory
+      ? !piece.categoryId
+      : isByAnswer || !needsNoQuestion(piece, meaning);
+    if (categoryName) piece.categoryId ??= context.labelIdOf('category', categoryName);
+    return isOpen && meaning.ask;
+  });
+};
+
+/* eslint-enable no-param-reassign */
+
+/**
+ * Returns a function from a row's cells, the meanings of the titles above it, and its cells' links
+ * and comments, to `{ piece, problems, hasStatus, doubts }`. Each doubt has an `ask()`.
+ * What cannot be stored in a field joins the piece's Notes.
+ */
+export const createPieceReader = (columns, context) => {
+  const indexOf = key => columns.find(({ target }) => target === key)?.index;
   const steps = columns
     .filter(({ target }) => target !== LEFT_OUT)
     .sort((a, b) => readingOrderOf(a) - readingOrderOf(b) || a.index - b.index)
-    .map(stepOf);
-  const statingSteps = steps.filter(({ mayState }) => mayState);
+    .map(column => stepOf(column, indexOf, context));
+  const tellingSteps = steps.filter(({ meaningOf }) => meaningOf);
 
-  return (cells, title) => {
-    const statements = [];
-    for (const step of statingSteps) {
-      const result = cells[step.index] && step.reads[0](cells[step.index], cells);
-      if (result?.topic) statements.push({ ...result, step });
+  return (cells, titles, remarks) => {
+    const plain = [];
+    const meanings = [];
+    const forNotes = new Map();
+    for (let at = 0; at < tellingSteps.length; at += 1) {
+      const step = tellingSteps[at];
+      const cell = cells[step.index];
+      const meaning = cell && step.meaningOf(cell);
+      const result = cell && step.mayState && !meaning.topic && step.reads[0](cell, cells);
+      if (result?.topic) plain.push({ ...result, step });
+      if (meaning?.ask) meanings.push(meaning);
+      if (meaning?.isForNotes) forNotes.set(step, meaning);
     }
-    const heedsTitle = !!title?.topics && !statements.some(one => outranks(one, title));
-    if (heedsTitle && title.topic)
-      statements.push({ topic: title.topic, answer: true, isNoted: true });
-    const draft = startDraft(statements);
+    const draft = startDraft(statementsOf(plain, meanings, titles));
     const { piece } = draft;
     const problems = [];
-    const extraNotes = [];
+    const noteLines = [];
     let longName;
+
+    // Under "From", a relative is simply the giver once the row has said that this is a gift.
+    const isOnlyNoted = step =>
+      forNotes.has(step) && !(step.readings && isGift(piece) && !forNotes.get(step).topic);
 
     const keepInNotes = (step, { problem, params }) => {
       const cell = cells[step.index];
@@ -132,8 +188,7 @@ export const createPieceReader = (columns, context, findings) => {
         problems.push({ column: step.index, cell, problem: 'longName', params });
         return;
       }
-      const text = step.noteOf(cell);
-      if (text) extraNotes.push({ column: step.index, text });
+      noteLines[step.index] = step.noteOf(cell);
       if (problem) problems.push({ column: step.index, cell, problem, params });
     };
 
@@ -141,28 +196,33 @@ export const createPieceReader = (columns, context, findings) => {
       const step = steps[at];
       const cell = cells[step.index];
       let failure;
-      if (cell && step.readings) failure = fillLoosely(draft, step, cell, cells);
-      else if (cell && step.field) failure = fillPlainly(draft, step, step.reads[0](cell, cells));
-      else if (cell) failure = ONLY_NOTED;
+      if (cell && (!step.field || isOnlyNoted(step))) failure = ONLY_NOTED;
+      else if (cell && step.readings) failure = fillLoosely(draft, step, cell, cells);
+      else if (cell) failure = fillPlainly(draft, step, step.reads[0](cell, cells));
       if (failure) keepInNotes(step, failure);
     }
-    statements.forEach(statement => {
-      const remark = !statement.isNoted && remarkOnStatement(draft, statement);
-      if (remark) keepInNotes(statement.step, remark);
+    if (draft.isContradicted) {
+      plain
+        .filter(({ topic, answer }) => answer && STATUSES.includes(topic))
+        .forEach(({ step }) => keepInNotes(step, { problem: 'twoStatuses' }));
+    }
+    let doubts;
+    if (meanings.length + titles.length > 0) {
+      doubts = finishMeanings(draft, [...meanings, ...titles], context);
+      noteLines.push(...titles.map(title => !needsNoQuestion(piece, title) && title.note));
+    }
+
+    remarks?.forEach(({ column, text }) => {
+      const heading = context.headings[column] ?? context.headings.at(-1);
+      noteLines.push(noteLineOf(tidyLine(heading), text));
     });
 
-    if (heedsTitle && (title.topic || !title.topics.some(topic => isOfTopic(piece, topic)))) {
-      title.onDoubt();
-      if (!title.topic) extraNotes.push({ column: context.width, text: title.note });
-    }
-
-    const { notes: ownNotes, status: statedStatus } = piece;
+    const hasStatus =
+      !!piece.status || plain.some(({ topic, answer }) => !answer && DEPARTURES.includes(topic));
     piece.status ??= 'owned';
     if (longName) piece.details = joinLines(longName, piece.details);
-    if (extraNotes.length > 0) {
-      extraNotes.sort((a, b) => a.column - b.column);
-      piece.notes = joinLines(ownNotes, extraNotes.map(({ text }) => text).join('\n'));
-    }
-    return { piece, problems, extraNotes, ownNotes, hasStatus: !!statedStatus };
+    const extraNotes = noteLines.filter(Boolean).join('\n');
+    if (extraNotes) piece.notes = joinLines(piece.notes, extraNotes);
+    return { piece, problems, hasStatus, doubts };
   };
 };

@@ -1,33 +1,19 @@
-import { isUndone } from '../../../records';
-import { inChunks, letScreenDraw } from '../../../utilities';
-import { headingOf, LEFT_OUT, ROWS_PER_SLICE, SHEET_FIELDS, TO_NOTES } from '../columns/columns';
+import { headingOf, LEFT_OUT, SHEET_FIELDS, TO_NOTES } from '../columns/columns';
 import { currenciesOfTitles, currencyOfTables } from '../columns/currencies';
+import { describeColumns, interpretTable } from '../columns/interpretTable';
+import { createTableMemory } from '../memory/sheetMemory';
+import { createQuestions } from '../questions/questions';
+import { chooseSheets, sheetAnswerIdOf } from './chooseSheets';
+import { compareRows, namePictures } from './compareRows';
 import { decideRows } from './decideRows';
-import { findKnownPieces } from './findKnownPieces';
-import { isNameHeading } from '../columns/headings';
 import { createLabelIds } from './labelIds';
-import { changesFor, fieldsChangedBy } from './pieceChanges';
 import { readRows } from './readRows';
-import { createRowIds, nextIdAfter } from './rowIds';
-import { describeColumn, interpretTable } from '../columns/interpretTable';
-import { createTitles } from '../tables/titles';
+import { createRowIds } from './rowIds';
 
 const TARGETS = {
   toNotes: TO_NOTES,
   leftOut: LEFT_OUT,
   fields: SHEET_FIELDS.map(field => ({ key: field.key, label: headingOf(field) })),
-};
-
-// More than a table can have, so that a column keeps its id whichever sheets are chosen.
-const COLUMN_IDS_PER_TABLE = 1000;
-
-/** The first sheet with a column of names and other headings that we know, or the nearest to it. */
-const likeliestSheetIn = sheets => {
-  const scores = sheets.map(
-    ({ tables: [{ headings, knownHeadings }] }) =>
-      Math.min(knownHeadings, 3) + (headings.some(isNameHeading) ? 3 : 0)
-  );
-  return scores.indexOf(Math.max(...scores));
 };
 
 const tablesOf = (sheets, currency) =>
@@ -42,43 +28,11 @@ const tablesOf = (sheets, currency) =>
         titleCurrencies,
       }));
     })
-    .map((table, at) => ({ ...table, firstColumnId: at * COLUMN_IDS_PER_TABLE }));
+    .map((table, at) => ({ ...table, id: at }));
 
 const hasNameColumn = ({ columns }) => columns.some(({ target }) => target === 'name');
 
-/** A row whose piece was deleted becomes a new piece. An id whose import was undone is free again. */
-const livingIdFor = (id, context) => {
-  const stored = context.findPiece(id);
-  return stored?.deleted && !isUndone(stored)
-    ? livingIdFor(nextIdAfter(id, context.sha256), context)
-    : id;
-};
-
 /* eslint-disable no-param-reassign -- Rows are completed in place: there may be 50,000 of them. */
-
-/** Gives each row that is a piece its `kind`: `new`, or `known` or `changed` with its `stored` piece. */
-const compareWithCollection = async (rows, context) => {
-  const named = rows.filter(({ piece }) => piece);
-  named.forEach(({ piece }, at) => {
-    piece.id = livingIdFor(piece.id, context);
-    // Newest first is then the file's order.
-    piece.createdAt = context.now - at;
-  });
-  const pieceRows = named.filter(({ kind }) => !kind);
-  const known = await findKnownPieces(pieceRows, context);
-  for (const slice of inChunks(pieceRows, ROWS_PER_SLICE)) {
-    slice.forEach(row => {
-      row.stored = known.get(row);
-      row.kind = 'new';
-      if (!row.stored) return;
-      row.changes = changesFor(row.stored, row, context);
-      row.changedFields = Object.keys(row.changes).length > 0 ? fieldsChangedBy(row.changes) : [];
-      if (row.stored.photos) row.pictures = undefined;
-      row.kind = row.changedFields.length > 0 || row.pictures ? 'changed' : 'known';
-    });
-    if (known.size > ROWS_PER_SLICE) await letScreenDraw();
-  }
-};
 
 /** The rows of the chosen sheets in their order, each with an `id` and the `place` that people see. */
 const arrangeRows = (rows, sheets, chosen) => {
@@ -89,8 +43,8 @@ const arrangeRows = (rows, sheets, chosen) => {
     (a, b) => a.table.sheetIndex - b.table.sheetIndex || a.number - b.number
   );
   all.forEach(row => {
-    const { sheetIndex, firstColumnId } = row.table;
-    row.id = `${sheetIndex}.${firstColumnId}.${row.number}`;
+    const { sheetIndex, id } = row.table;
+    row.id = `${sheetIndex}.${id}.${row.number}`;
     row.place = chosen.length > 1 ? `${row.number} (${sheets[sheetIndex].name})` : row.number;
   });
   return all;
@@ -98,58 +52,89 @@ const arrangeRows = (rows, sheets, chosen) => {
 
 /* eslint-enable no-param-reassign */
 
-/**
- * Works out what importing a file would store, and stores nothing. `answers` holds the user's
- * corrections: the `sheets` to read, `targets` by column id and `flips` by a guess's id. Resolves to
- * null once `context.isStale()` says that nobody is waiting any more.
- */
-export const planImport = async ({ fileName, sheets }, answers, context) => {
-  const chosenSheets = answers.sheets ?? [likeliestSheetIn(sheets)];
-  const tables = [];
-  for (const table of tablesOf(sheets, context.currency).filter(({ sheetIndex }) =>
-    chosenSheets.includes(sheetIndex)
-  )) {
-    tables.push(await interpretTable(table, answers, context));
-  }
-  const currency = context.canChangeCurrency
-    ? currencyOfTables(tables, context.currency)
-    : context.currency;
+const headingsIdOf = ({ columns }) => `headings/${columns.map(({ id }) => id).sort()}`;
 
-  const { labelIdOf, created } = createLabelIds(context.labels, context.newId);
-  const rowContext = { ...context, currency, labelIdOf, rowIdOf: createRowIds(context.sha256) };
-  const findings = new Map();
-  const titles = createTitles(answers.flips);
-  let rows = [];
-  for (const table of tables.filter(hasNameColumn)) {
-    const read = await readRows(table, rowContext, findings, titles.meaningOf);
-    if (!read) return null;
-    rows = rows.concat(read);
-  }
-  const picturesOnRows = rows.reduce(
-    (sum, row) => sum + ((row.piece && row.pictures?.length) || 0),
+/** Earlier answers are settled for the sheet that they were about. For another they are only defaults. */
+const questionsToShow = (questions, tables, rows) => {
+  const isSameSheet =
+    rows.some(({ stored }) => stored) ||
+    tables.every(table => questions.answerOf(headingsIdOf(table)));
+  return questions.list().map(one => ({ ...one, isSettled: one.isRemembered && isSameSheet }));
+};
+
+const answersToRemember = (questions, tables, sheets, chosenSheets) => {
+  const answers = [
+    ...[...questions.answersToRemember()].filter(([id]) => !id.startsWith('match/')),
+    ...(sheets.length > 1 ? sheets : []).map((sheet, at) => [
+      sheetAnswerIdOf(sheet),
+      chosenSheets.includes(at) ? 'yes' : 'no',
+    ]),
+  ];
+  return answers.length > 0
+    ? answers.concat(tables.map(table => [headingsIdOf(table), 'yes']))
+    : [];
+};
+
+/**
+ * Works out what importing a file would store, and stores nothing. `choices` holds the `sheets` that
+ * the user chose and the `answers` by question id. Resolves to null once `isStale()` says that nobody
+ * is waiting any more.
+ */
+export const planImport = async ({ fileName, sheets }, choices, given) => {
+  const questions = createQuestions(choices.answers ?? {}, given.storedAnswers);
+  const chosenSheets = choices.sheets ?? chooseSheets(sheets, { ...given, questions });
+  const { labelIdOf, labelNameOf, created } = createLabelIds(given.labels, given.newId);
+  const chosenTables = tablesOf(sheets, given.currency).filter(({ sheetIndex }) =>
+    chosenSheets.includes(sheetIndex)
+  );
+  // A row with pictures counts twice, since its pictures are read in a pass of their own.
+  const steps = chosenTables.reduce(
+    (sum, { rows }) => sum + rows.length + rows.filter(row => row.pictures).length,
     0
   );
-  await compareWithCollection(rows, context);
+  let stepsDone = 0;
+  const onRowsRead = count => {
+    stepsDone += count;
+    given.onProgress?.(stepsDone / steps);
+  };
+  const context = { ...given, questions, chosenSheets, labelIdOf, onRowsRead };
+  context.rowIdOf = createRowIds(context.sha256);
 
-  const sumOf = key => chosenSheets.reduce((sum, at) => sum + (sheets[at][key] ?? 0), 0);
+  const tables = [];
+  for (const table of chosenTables) {
+    const interpreted = await interpretTable(table, context);
+    tables.push({ ...interpreted, memory: createTableMemory(interpreted, labelNameOf) });
+  }
+  if (context.canChangeCurrency) context.currency = currencyOfTables(tables, context);
+
+  let readRowsSoFar = [];
+  for (const table of tables.filter(hasNameColumn)) {
+    const read = await readRows(table, context);
+    if (!read) return null;
+    readRowsSoFar = readRowsSoFar.concat(read);
+  }
+  const rows = arrangeRows(readRowsSoFar, sheets, chosenSheets);
+  const picturesByName = await namePictures(rows, context);
+  await compareRows(rows, context);
+
+  const sumOf = (items, countOf) => items.reduce((sum, item) => sum + (countOf(item) ?? 0), 0);
   return decideRows({
-    fileName,
-    currency,
-    chosenSheets,
+    ...{ fileName, chosenSheets, rows, picturesByName },
+    currency: context.currency,
     targets: TARGETS,
     tables: tables.map(table => ({
-      id: table.firstColumnId,
+      id: table.id,
       sheetName: table.sheetName,
       headingRow: table.headingRow,
       hasKnownHeading: table.knownHeadings > 0,
       hasNameColumn: hasNameColumn(table),
-      columns: table.columns.map(column => describeColumn(column, findings.get(column.id))),
+      columns: describeColumns(table, questions),
     })),
-    titleGuesses: titles.guesses(),
-    rows: arrangeRows(rows, sheets, chosenSheets),
+    questions: questionsToShow(questions, tables, rows),
+    answersToRemember: answersToRemember(questions, tables, sheets, chosenSheets),
     newLabels: created(),
-    hasUnreadPictures: !!sheets[0].hasUnreadPictures,
-    picturesInCells: sumOf('picturesInCells'),
-    picturesOffRows: sumOf('pictureCount') - picturesOnRows,
+    picturesOffRows:
+      sumOf(chosenSheets, at => sheets[at].pictureCount) -
+      sumOf(rows, row => row.piece && row.pictures?.length),
   });
 };

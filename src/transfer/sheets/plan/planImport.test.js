@@ -16,7 +16,7 @@ const previewColumn = (heading, cells, answers) =>
   app.preview([`Name|${heading}`, ...cells.map(cell => `Ring|${cell}`)].join('\n'), answers);
 const valuesOf = (plan, key) => plan.pieces.map(piece => piece[key]);
 const targetsOf = plan => plan.columns.map(column => column.target).join(' ');
-const guessesOf = plan => plan.columns.flatMap(column => column.guesses);
+const guessesOf = plan => plan.questions;
 const pieceOf = async content => (await app.preview(content)).pieces[0];
 
 describe('matching columns', () => {
@@ -53,7 +53,7 @@ describe('matching columns', () => {
       tables: [{ hasNameColumn: false }],
       pieces: [],
     });
-    const { pieces } = await app.preview(content, { targets: { 0: 'leftOut', 1: 'name' } });
+    const { pieces } = await app.preview(content, { targets: { carat: 'leftOut', cut: 'name' } });
     expect(pieces).toMatchObject([{ name: 'Ideal', purchasePrice: 32600 }]);
     expect(pieces[0].notes).toBeUndefined();
   });
@@ -78,15 +78,17 @@ describe('dates', () => {
 
   test('an impossible date decides nothing', async () => {
     const plan = await previewColumn('Bought', ['31/02/2020', '03/04/2020']);
-    expect(guessesOf(plan)).toMatchObject([{ value: 'MDY', example: '03/04/2020' }]);
+    expect(guessesOf(plan)).toMatchObject([{ value: 'MDY', cells: ['03/04/2020'] }]);
   });
 
   test('where both orders fit, the choice is shown and can be flipped', async () => {
     const plan = await previewColumn('Bought', ['03/04/2020']);
     expect(valuesOf(plan, 'purchaseDate')).toEqual(['2020-03-04']);
     const [guess] = guessesOf(plan);
-    expect(guess).toMatchObject({ value: 'MDY', example: '03/04/2020', options: ['DMY', 'MDY'] });
-    const flipped = await previewColumn('Bought', ['03/04/2020'], { flips: { [guess.id]: 'DMY' } });
+    expect(guess).toMatchObject({ value: 'MDY', cells: ['03/04/2020'], options: ['DMY', 'MDY'] });
+    const flipped = await previewColumn('Bought', ['03/04/2020'], {
+      answers: guess.answersFor('DMY'),
+    });
     expect(valuesOf(flipped, 'purchaseDate')).toEqual(['2020-04-03']);
   });
 

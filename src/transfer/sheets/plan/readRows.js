@@ -2,8 +2,9 @@ import { letScreenDraw, memoizeByValue } from '../../../utilities';
 import { FIELD_BY_KEY, headingOf, ROWS_PER_SLICE } from '../columns/columns';
 import { createPieceReader } from './pieceReader';
 import { isPieceId } from './rowIds';
-import { createSummaryTest } from '../tables/summaryRows';
-import { isWishList } from '../tables/titles';
+import { createRowJudge } from '../questions/rowQuestions';
+import { isWishList, meaningOfTitle } from '../questions/titleQuestions';
+import { joinContinuedRows } from '../tables/continuedRows';
 import { wordsIn } from '../words';
 
 // Spelt out in each case, as every cell is looked up.
@@ -35,52 +36,50 @@ const withoutDittos = (cells, above) =>
  * Reads each of an interpreted table's rows. One that is no piece has the `kind` of `total`, `section`,
  * `wish`, `nameless` or `copy`. Resolves to undefined once `context.isStale()`.
  */
-export const readRows = async (table, context, findings, meaningOfTitle) => {
-  const { columns, rows, width, isOwnExport, unguard, numberTexts, titleCurrencies } = table;
+export const readRows = async (table, planContext) => {
+  const { columns, width, isOwnExport, unguard, numberTexts, titleCurrencies } = table;
   const indexOf = key => columns.find(({ target }) => target === key)?.index;
   const [nameIndex, idIndex, statusIndex] = ['name', 'id', 'status'].map(indexOf);
-  const labelIdOf = (type, name) => context.labelIdOf(type, name, { allowsSingular: !isOwnExport });
-  const readPiece = createPieceReader(
-    columns,
-    {
-      today: context.today,
-      currency: context.currency,
-      width,
-      isOwnExport,
-      unguard,
-      numberTexts,
-      titleCurrencies,
-      labelIdOf,
-    },
-    findings
-  );
-  const summaryKindOf = createSummaryTest(table, nameIndex);
+  const rows = joinContinuedRows(table, nameIndex);
+  const context = {
+    ...planContext,
+    headings: table.headings,
+    ...{ width, isOwnExport, unguard, numberTexts, titleCurrencies },
+    labelIdOf: (type, name) => planContext.labelIdOf(type, name, { allowsSingular: !isOwnExport }),
+  };
+  const readPiece = createPieceReader(columns, context);
+  const judgeRow = createRowJudge({ rows, columns }, nameIndex, context);
   const misfits = new Map(
     columns.filter(({ misfit }) => misfit).map(({ index, misfit }) => [index, misfit])
   );
 
-  const tableTitle = meaningOfTitle(table.title) ?? meaningOfTitle(table.sheetName);
+  const tableTitles = [
+    meaningOfTitle(table.title, false, context),
+    meaningOfTitle(table.sheetName, context.chosenSheets.length > 1, context),
+  ].filter(Boolean);
   const isWishStatus = memoizeByValue(isWishList);
-  let title = tableTitle;
+  let titles = tableTitles;
   let above;
 
-  const kindOf = (row, piece) => {
-    const kind = summaryKindOf(row, piece);
-    if (kind === 'section') title = meaningOfTitle(piece.name) ?? tableTitle;
-    const isWish = title?.isWish || isWishStatus(row.cells[statusIndex] ?? '');
+  const kindOf = (row, piece, next) => {
+    const { kind, title } = judgeRow(row, piece, next);
+    if (title) titles = [title, ...tableTitles];
+    const isWish = titles.some(one => one.isWish) || isWishStatus(row.cells[statusIndex] ?? '');
     return kind ?? (isWish ? 'wish' : undefined);
   };
 
-  const readRow = row => {
+  const readRow = (row, next) => {
     const { cells } = row;
     const isExported = isPieceId(cells[idIndex]);
     above = isExported ? cells : withoutDittos(withMergedCells(row, columns), above);
-    const read = readPiece(above, title);
-    const summaryKind = isExported ? undefined : kindOf(row, read.piece);
+    const read = readPiece(above, titles, row.notes);
+    const summaryKind = isExported ? undefined : kindOf(row, read.piece, next);
     if (!read.piece.name) return { ...row, table, kind: summaryKind ?? 'nameless' };
+    if (!summaryKind) read.doubts?.forEach(({ ask }) => ask());
 
-    const { id, isCopy } = context.rowIdOf(cells, cells[idIndex]);
+    const { id, isCopy } = context.rowIdOf(row.firstCells ?? cells, cells[idIndex]);
     read.piece.id = id;
+    read.hasOwnId = isExported && id === cells[idIndex].toLowerCase();
     if (cells[width])
       read.problems.unshift({ column: width, cell: cells[width], problem: 'extraCell' });
     // A column that did not fit is one problem, named at its first cell.
@@ -96,10 +95,11 @@ export const readRows = async (table, context, findings, meaningOfTitle) => {
   const result = [];
   for (let at = 0; at < rows.length; at += 1) {
     if (at > 0 && at % ROWS_PER_SLICE === 0) {
+      context.onRowsRead(ROWS_PER_SLICE);
       await letScreenDraw();
       if (context.isStale?.()) return undefined;
     }
-    result.push(readRow(rows[at]));
+    result.push(readRow(rows[at], rows[at + 1]));
   }
   return result;
 };

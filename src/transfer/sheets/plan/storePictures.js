@@ -1,4 +1,3 @@
-import { withPhotoRows } from '../../../records';
 import { letScreenDraw } from '../../../utilities';
 import { stopIfCancelled } from '../../stopIfCancelled';
 
@@ -14,11 +13,11 @@ const storePicture = async (picture, addPicture) => {
 };
 
 /**
- * Makes photos of the pictures over these rows, one at a time. Resolves to `photosByRow`, and the
+ * Makes photos of the pictures over these rows, one at a time. Resolves to `photoNamesByRow`, and the
  * places of the rows with `unreadablePictures`.
  */
 export const storePictures = async (rows, addPicture, { signal, onProgress }) => {
-  const photosByRow = new Map();
+  const photoNamesByRow = new Map();
   const unreadablePictures = [];
   for (const [at, row] of rows.entries()) {
     const fileNames = [];
@@ -26,11 +25,11 @@ export const storePictures = async (rows, addPicture, { signal, onProgress }) =>
       const fileName = await storePicture(picture, addPicture);
       if (fileName) fileNames.push(fileName);
     }
-    if (fileNames.length > 0) photosByRow.set(row, withPhotoRows([], fileNames));
+    if (fileNames.length > 0) photoNamesByRow.set(row, fileNames);
     if (fileNames.length < row.pictures.length) unreadablePictures.push(row.place);
     onProgress?.((at + 1) / rows.length);
     await letScreenDraw();
     stopIfCancelled(signal);
   }
-  return { photosByRow, unreadablePictures };
+  return { photoNamesByRow, unreadablePictures };
 };

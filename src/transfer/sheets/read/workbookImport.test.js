@@ -5,8 +5,8 @@ import { strToU8 } from 'fflate';
 import { createPicture, sizeOfPicture } from '../../../../test/setup/picture';
 import { startSheetApp } from '../../../../test/support/spreadsheets';
 import { workbookOf } from '../../../../test/support/workbooks';
-import { CsvActions } from '../../../actions';
-import { selectPieces } from '../../../selectors';
+import { CsvActions, RecordActions } from '../../../actions';
+import { selectFileNamesInUse, selectPieces } from '../../../selectors';
 
 /** One workbook, as LibreOffice Calc saved it in each format. */
 const fixture = type =>
@@ -73,7 +73,69 @@ test('the same workbook in another format is already here', async () => {
   expect((await app.preview(fixture('xlsx'))).placesOf('known')).toHaveLength(5);
 });
 
+test('links and comments go to Notes', async () => {
+  const rows = [
+    ['Name', 'Price'],
+    ['Cuff', 40],
+  ];
+  const extras = { links: { A2: 'https://example.com/cuff' }, comments: { B2: 'On sale' } };
+  const { pieces } = await app.preview(workbookOf([{ rows, ...extras }]));
+  expect(pieces[0].notes).toBe('Name: https://example.com/cuff\nPrice: On sale');
+});
+
+test('a name merged over several rows is one piece, with all of their stones and pictures', async () => {
+  const rows = [
+    ['Name', 'Stone', 'Carat', 'Setting'],
+    ['Halo', 'Ruby', 0.8, 'Claw'],
+    [undefined, 'Diamond', 0.2, 'Pavé'],
+    ['Pin', 'Opal'],
+  ];
+  await app.importSheet(workbookOf([{ rows, merges: ['A2:A3'], pictures: [pictureAt(2)] }]));
+  expect(app.select(selectPieces)).toMatchObject([
+    {
+      gemstones: [
+        { type: 'Ruby', carat: 0.8 },
+        { type: 'Diamond', carat: 0.2 },
+      ],
+      notes: 'Setting: Claw\nSetting: Pavé',
+      photos: [{}],
+    },
+    { name: 'Pin' },
+  ]);
+});
+
+test('tabs named after categories are all read, and offered as categories', async () => {
+  const tabOf = (name, piece) => ({
+    name,
+    rows: [
+      ['Name', 'Price'],
+      [piece, 5],
+    ],
+  });
+  const plan = await app.preview(workbookOf([tabOf('Rings', 'Halo'), tabOf('Watches', 'Tank')]));
+  expect(plan.pieces.map(piece => piece.categoryId)).toEqual([
+    'built-in-rings',
+    'built-in-watches',
+  ]);
+  expect(plan.questions.map(({ cells }) => cells[0])).toEqual(['Rings', 'Watches']);
+});
+
 describe('pictures', () => {
+  test('one that was replaced in the sheet is replaced in its piece, and a late Undo restores it', async () => {
+    const withWidth = width =>
+      boxOf([['Name'], ['Pin']], [pictureAt(1, createPicture({ width, height: 10 }))]);
+    const photosNow = () => app.select(selectPieces)[0].photos;
+    await app.importSheet(withWidth(20));
+    const [first] = photosNow();
+    expect((await app.importSheet(withWidth(30))).updatedCount).toBe(1);
+    expect(photosNow().map(({ fileName }) => fileName === first.fileName)).toEqual([false]);
+
+    app = await app.relaunch();
+    expect(app.select(selectFileNamesInUse)).toContain(first.fileName);
+    await app.dispatch(RecordActions.undoKept());
+    expect(photosNow()).toEqual([first]);
+  });
+
   const widthsOf = piece =>
     Promise.all(
       (piece.photos ?? []).map(

@@ -121,7 +121,8 @@ const splitBlocks = table => {
     const inside = cells => cells.map((cell, column) => (isInside(column) ? cell : ''));
     const rows = table.rows.map(row => {
       const pictures = row.pictures?.filter(({ column }) => isInside(column));
-      return { ...row, cells: inside(row.cells), pictures: pictures?.[0] && pictures };
+      const notes = row.notes?.filter(({ column }) => isInside(column));
+      return { ...row, cells: inside(row.cells), pictures: pictures?.[0] && pictures, notes };
     });
     return {
       ...table,

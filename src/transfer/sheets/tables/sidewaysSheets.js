@@ -20,11 +20,13 @@ export const withHeadingsOnTop = rows => {
   if (!isSideways(rows)) return rows;
   const width = Math.max(...rows.map(({ cells }) => cells.length));
   const turn = column => {
-    const pictures = rows.flatMap((row, at) =>
-      (row.pictures ?? []).filter(one => one.column === column).map(one => ({ ...one, column: at }))
+    const [pictures, notes] = ['pictures', 'notes'].map(key =>
+      rows.flatMap((row, at) =>
+        (row[key] ?? []).filter(one => one.column === column).map(one => ({ ...one, column: at }))
+      )
     );
     const cells = rows.map(row => row.cells[column] ?? '');
-    return { number: column + 1, cells, pictures: pictures[0] && pictures };
+    return { number: column + 1, cells, pictures: pictures[0] && pictures, notes };
   };
   return Array.from({ length: width }, (_, column) => turn(column)).filter(({ cells }) =>
     cells.some(Boolean)

@@ -1,0 +1,82 @@
+import { FIELD_KINDS, foreignKeyOf, STATUSES } from '../../../records';
+import { parseAmount, parseDate } from '../../../utilities';
+import { patternOf, WORDS } from '../words';
+
+export const DEPARTURES = STATUSES.filter(status => status !== 'owned');
+
+/** What a value or a title can say of a piece. */
+export const MEANINGS = [...DEPARTURES, 'gift', 'inherited'];
+
+const HINTS = Object.entries(WORDS.hintPatterns).map(([meaning, source]) => ({
+  proposal: MEANINGS.includes(meaning) ? meaning : undefined,
+  pattern: new RegExp(source, 'i'),
+}));
+const ANY_HINT = new RegExp(Object.values(WORDS.hintPatterns).join('|'), 'i');
+const [NOT_YET, GIVER, YES] = ['notYet', 'giver', 'leadingYes'].map(patternOf);
+const LONGEST_SEARCHED = 300;
+
+/**
+ * Whether words may say that a piece has left or was a gift: undefined if not, or else `{ proposal }`,
+ * which is blank for a word such as "Gifted". In a cell that names a source, a relative is a giver.
+ */
+export const hintIn = (cell, { isSource } = {}) => {
+  const text = cell.slice(0, LONGEST_SEARCHED);
+  if (!ANY_HINT.test(text)) return isSource && GIVER.test(text) ? { proposal: 'gift' } : undefined;
+  return HINTS.find(({ pattern }) => {
+    const at = text.search(pattern);
+    return at >= 0 && !NOT_YET.test(text.slice(0, at));
+  });
+};
+
+/** "Yes - from Mom", "Oui" and "○". */
+export const startsWithYes = cell => YES.test(cell);
+
+const DETAIL_KEYS = {
+  sold: { person: 'soldTo', date: 'soldDate', amount: 'soldAmount' },
+  given: { person: 'givenTo', date: 'givenDate' },
+  lost: { date: 'lostDate' },
+  remade: { date: 'remadeDate' },
+  gift: { person: 'giftFrom', date: 'giftDate' },
+  inherited: { person: 'giftFrom', date: 'giftDate' },
+};
+
+const AMOUNT =
+  /[$£€¥₹] ?\d(?:[\d.,]*\d)?|(?<![\d./-])\d(?:[\d.,]*\d)? ?(?:[€£$円](?! ?\d)|yen|kr|euros?)/i;
+const AMOUNT_AFTER_FOR = /(?<=\bfor )\d(?:[\d.,]*\d)?(?![\d/])/i;
+const DATE =
+  /\d{1,4}[./-]\d\d?[./-]\d{2,4}|(?:\b(?:\d\d? )?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.? )?\b(?:19|20)\d\d\b/i;
+const [BEFORE_GIVER, BEFORE_TAKER, AFTER_PERSON] = [
+  'beforeGiver',
+  'beforeTaker',
+  'afterPerson',
+].map(patternOf);
+
+const personIn = (text, key, mayBeWholeCell) => {
+  const lead = (key === 'giftFrom' ? BEFORE_GIVER : BEFORE_TAKER).exec(text);
+  const isWholeCell = mayBeWholeCell && !hintIn(text) && !startsWithYes(text);
+  if (!lead && !isWholeCell) return undefined;
+  const [words] = text.slice(lead ? lead.index + lead[0].length : 0).split(AFTER_PERSON);
+  return FIELD_KINDS.text.read(words, {}).value;
+};
+
+/** The fields that words such as "Sold to Ann, $250 (2021)" give, once their meaning is known. */
+export const detailsIn = (cell, meaning, { locale, today, currency, mayBePerson }) => {
+  const keys = DETAIL_KEYS[meaning];
+  let rest = cell.slice(0, LONGEST_SEARCHED);
+  const take = pattern => {
+    const found = pattern.exec(rest)?.[0];
+    if (found) rest = rest.replace(pattern, ';');
+    return found;
+  };
+  const signed = take(AMOUNT);
+  const date = take(DATE);
+  const amountText = signed ?? take(AMOUNT_AFTER_FOR);
+  const amount = amountText && parseAmount(amountText, { ...locale, currency });
+  const entries = [
+    [keys.person, personIn(rest, keys.person, mayBePerson)],
+    [keys.date, date && parseDate(date, locale.dateOrder, today).value],
+    [keys.amount, amount?.value],
+    [keys.amount && foreignKeyOf(keys.amount), amount?.foreign],
+  ];
+  return Object.fromEntries(entries.filter(([key, value]) => key && value !== undefined));
+};

@@ -1,0 +1,142 @@
+import { categoryProposedBy } from '../../../records';
+import { foldText, joinParts } from '../../../utilities';
+import { LEFT_OUT } from '../columns/columns';
+import { countFilled, isFigure } from '../tables/findHeadings';
+import { patternOf } from '../words';
+import { hintIn } from './meaningsInWords';
+import {
+  AS_CATEGORY,
+  isCapitals,
+  isWishList,
+  meaningsOfTitle,
+  namesCategory,
+  titleWith,
+} from './titleQuestions';
+
+export const AS_PIECE = 'piece';
+
+const [TOTAL, TOTAL_WORD, ONE_JEWEL, NO_PIECE] = ['totals', 'totalWord', 'oneJewel', 'noPiece'].map(
+  patternOf
+);
+const EXAMPLE = patternOf('example');
+const NO_SUMS = [0, 0, 0];
+const PIECE = {};
+
+const amountsOf = piece => [
+  piece.purchasePrice ?? 0,
+  piece.appraisals?.[0].appraisedValue ?? 0,
+  piece.soldAmount ?? 0,
+];
+
+const plus = (sums, amounts) => sums.map((sum, at) => sum + amounts[at]);
+
+const isLone = row => countFilled(row.cells) === 1 && !row.pictures;
+
+/**
+ * Returns a function that is called with each of a table's rows in turn, its piece and the next row.
+ * For a row that is no piece it gives its `kind`, and for a heading the `title` of the rows below.
+ * Only a row that says "Total" or sums its column by formula is left out without a question.
+ */
+export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
+  const moneyIndexes = columns.filter(({ field }) => field?.kind === 'money').map(one => one.index);
+  const saysTotal = ({ cells, sumColumns }) =>
+    sumColumns?.some(index => moneyIndexes.includes(index)) ||
+    TOTAL.test(cells[nameIndex] || cells.find(Boolean));
+  const hasOnlyFigures = ({ cells }) =>
+    cells.every(
+      (cell, index) =>
+        !cell || index === nameIndex || isFigure(cell) || moneyIndexes.includes(index)
+    );
+  const isUsual = isSo => {
+    const sample = rows.slice(0, 200);
+    return sample.filter(isSo).length * 2 > sample.length;
+  };
+  const [isListOfNames, isListOfFigures] = [isLone, hasOnlyFigures].map(isUsual);
+  const isInCapitals = isUsual(({ cells }) => isCapitals(cells[nameIndex] ?? ''));
+  const namesJewel = name =>
+    ONE_JEWEL.test(name) ||
+    (name.includes(' ') && !!categoryProposedBy(name, context.labels.category));
+
+  let [ofSection, ofTable, countInSection] = [NO_SUMS, NO_SUMS, 0];
+  let lastTotal;
+  let isBelowTotal = false;
+
+  const ask = (row, name, reason, question) =>
+    context.questions.ask({
+      id: `row/${foldText(name)}`,
+      kind: reason,
+      cells: [joinParts(...row.cells)],
+      options: [AS_PIECE, LEFT_OUT],
+      ...question,
+    });
+
+  const judgeLoneName = (row, name) => {
+    if (isWishList(name)) return { kind: 'section', title: { isWish: true } };
+    const isMarked = (isCapitals(name) && !isInCapitals) || NO_PIECE.test(name);
+    if (!isMarked && ONE_JEWEL.test(name)) return PIECE;
+    const hint = hintIn(name);
+    const isCategory = namesCategory(name, context.labels) && row !== rows.at(-1);
+    const isHeading = isMarked || isCategory || !!hint || row.isAboveHeadings;
+    if (!isHeading && isListOfNames) return PIECE;
+    const answer = ask(row, name, 'loneName', {
+      options: [AS_PIECE, ...meaningsOfTitle(hint), LEFT_OUT],
+      harmless: (isCategory && AS_CATEGORY) || (isHeading ? LEFT_OUT : AS_PIECE),
+      proposal: hint?.proposal,
+    });
+    return answer === AS_PIECE
+      ? PIECE
+      : { kind: 'section', title: titleWith(name, answer, context) };
+  };
+
+  /** Why a row may be no piece, and whether it is one until the user answers. */
+  const doubtAbout = (row, name, amounts, next) => {
+    if (EXAMPLE.test(name)) return { reason: 'example' };
+    const isSum =
+      countInSection !== 1 &&
+      amounts.some((amount, at) => amount > 0 && [ofSection[at], ofTable[at]].includes(amount));
+    if (TOTAL_WORD.test(name) && (isSum || hasOnlyFigures(row))) {
+      return { reason: 'total', isPiece: !isSum && namesJewel(name) };
+    }
+    const isLast = !next;
+    // In a list of only names and prices, a price in the middle may well be the sum of two others.
+    const standsOut = () =>
+      hasOnlyFigures(row) &&
+      !namesJewel(name) &&
+      (isLast || next.number > row.number + 1 || isLone(next) || !isListOfFigures);
+    if (isSum && (isLast || standsOut())) return { reason: 'total', isPiece: !standsOut() };
+    if (isBelowTotal && !namesJewel(name)) {
+      const isPiece = countFilled(row.cells) > 3;
+      return { reason: 'belowTotal', isPiece, groupId: `belowTotal/${isPiece}` };
+    }
+    // A total that was typed, and not kept up to date, is still the largest figure.
+    const isLarge = amounts.some((amount, at) => amount > 0 && amount * 2 > ofTable[at]);
+    return isLast && isLarge && !isListOfFigures && hasOnlyFigures(row) && !namesJewel(name)
+      ? { reason: 'total', isPiece: true }
+      : undefined;
+  };
+
+  const judge = (row, { name }, amounts, next) => {
+    if (saysTotal(row)) return { kind: 'total' };
+    if (!name) return PIECE;
+    if (isLone(row)) return judgeLoneName(row, name);
+    const { reason, isPiece, groupId } = doubtAbout(row, name, amounts, next) ?? {};
+    const harmless = isPiece ? AS_PIECE : LEFT_OUT;
+    if (!reason || ask(row, name, reason, { groupId, harmless }) === AS_PIECE) return PIECE;
+    return { kind: reason === 'total' ? 'total' : 'section' };
+  };
+
+  return (row, piece, next) => {
+    const amounts = amountsOf(piece);
+    const verdict = judge(row, piece, amounts, next);
+    if (verdict.kind === 'total') {
+      lastTotal ??= [...rows].reverse().find(saysTotal) ?? row;
+      isBelowTotal = row.number >= lastTotal.number;
+    }
+    if (verdict.kind) [ofSection, countInSection] = [NO_SUMS, 0];
+    else if (piece.name) {
+      [ofSection, ofTable] = [plus(ofSection, amounts), plus(ofTable, amounts)];
+      countInSection += 1;
+    }
+    return verdict;
+  };
+};

@@ -1,0 +1,76 @@
+import { translate } from '../../../localization';
+import { foldText, tidyLine } from '../../../utilities';
+import { LEFT_OUT } from '../columns/columns';
+import { wordsOfHeading } from '../columns/headingKeys';
+import { isOneOf } from '../words';
+import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
+
+export const AS_CATEGORY = 'category';
+
+const [isFiller, isWishWord] = ['titleFillers', 'wishes'].map(isOneOf);
+const DECORATION = /^[-=*#[\s]+|[-=*#\]:\s]+$/g;
+
+export const isWishList = title =>
+  isWishWord(
+    wordsOfHeading(title)
+      .filter(word => !isFiller(word))
+      .join(' ')
+  );
+
+export const isCapitals = text => text === text.toUpperCase() && text !== text.toLowerCase();
+
+/** "== RINGS ==" names the category "Rings". */
+const categoryNameOf = title => {
+  const name = tidyLine(title.slice(0, 200)).replace(DECORATION, '');
+  return isCapitals(name) ? name[0] + name.slice(1).toLowerCase() : name;
+};
+
+export const namesCategory = (title, labels) =>
+  labels.category.byFoldedName.has(foldText(categoryNameOf(title)));
+
+/** The options for what a title says of the pieces under it. */
+export const meaningsOfTitle = hint => {
+  if (!hint) return [AS_CATEGORY];
+  return hint.proposal ? [hint.proposal] : MEANINGS;
+};
+
+/**
+ * What a title gives the pieces under it, by the user's `answer`: a `categoryName`, or a `topic` with
+ * its `details`. Until a title such as "Sold items" is confirmed, it gives only a `note`.
+ */
+export const titleWith = (text, answer, context) => {
+  if (answer === AS_CATEGORY) return { categoryName: categoryNameOf(text) };
+  const topic = MEANINGS.includes(answer) ? answer : undefined;
+  const hint = hintIn(text);
+  if (!topic && !hint) return {};
+  const proposal = topic ?? hint.proposal;
+  return {
+    topic,
+    proposal,
+    isDeparture: DEPARTURES.includes(proposal),
+    details: topic && detailsIn(text, topic, context),
+    note: !topic && `${translate('csv:listedUnder')}: ${tidyLine(text)}`,
+  };
+};
+
+/**
+ * The meaning of a tab's name, or of the title over a table's headings, with `ask()` for the rows to
+ * call if they do not say the same themselves. Any name may be a category if `isOneOfSeveral`.
+ */
+export const meaningOfTitle = (text, isOneOfSeveral, context) => {
+  if (!text) return undefined;
+  if (isWishList(text)) return { isWish: true };
+  const hint = hintIn(text);
+  const isCategory = !hint && namesCategory(text, context.labels);
+  if (!hint && !isCategory && !isOneOfSeveral) return undefined;
+  const id = `title/${foldText(text)}`;
+  const options = [...meaningsOfTitle(hint), LEFT_OUT];
+  const harmless = isCategory ? AS_CATEGORY : LEFT_OUT;
+  const { answerOf, ask } = context.questions;
+  return {
+    ...titleWith(text, options.includes(answerOf(id)) ? answerOf(id) : harmless, context),
+    isAboutCategory: !hint,
+    ask: () =>
+      ask({ id, kind: 'aboutTitle', cells: [text], options, harmless, proposal: hint?.proposal }),
+  };
+};
