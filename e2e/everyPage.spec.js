@@ -45,18 +45,18 @@ test('a piece is added, filed, opened and deleted by keyboard alone', async ({ p
   await press('Add jewelry');
   await tabTo(page.getByRole('textbox', { name: 'Name' }));
   await page.keyboard.type('Opal ring');
-  await press('Category: Choose');
+  await press('Category: Rings');
   await expect(page.getByRole('dialog')).toBeFocused();
   await page.keyboard.press('Escape');
-  await expect(control(page, 'Category: Choose')).toBeFocused();
-  await press('Category: Choose');
-  await press('Rings', 'Space');
+  await expect(control(page, 'Category: Rings')).toBeFocused();
+  await press('Category: Rings');
+  await press('Pendants', 'Space');
   await press('Gift or inherited', 'Space');
   await expect(control(page, 'Gift or inherited')).toBeChecked();
   await press('Save');
 
   await press(/^Opal ring/);
-  await expect(shown(page, 'Rings')).toBeVisible();
+  await expect(shown(page, 'Pendants')).toBeVisible();
   await press('More actions');
   await press('Delete');
   await press('Delete');
