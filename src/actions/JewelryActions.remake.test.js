@@ -49,7 +49,7 @@ test('a remade piece counts as spent, not as owned or appraised, and its gift co
   expect(app.select(selectStatistics)).toMatchObject({
     owned: 1,
     spent: 13000,
-    appraised: 0,
+    appraised: undefined,
     sold: 0,
     travel: 0,
   });

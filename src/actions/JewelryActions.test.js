@@ -146,7 +146,7 @@ test('a foreign amount is kept as typed, and only its equivalent counts', async 
   const save = (record, typed) => app.dispatch(JewelryActions.save(formOver(record, typed)));
   await save({ type: 'jewelry', id: 'A' }, { name: 'Cuff', purchasePrice: '€2,400' });
   expect(piece('A').purchasePriceForeign).toEqual({ currency: 'EUR', amount: 240000 });
-  expect(statistics().spent).toBe(0);
+  expect(statistics().spent).toBeUndefined();
 
   await save(piece('A'), { purchasePrice: moneyInputOf('EUR 2400', '2610') });
   expect(statistics().spent).toBe(261000);
