@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { SPACE } from '../../globalStyles';
-import { isDeletionCopy, isKeptWhenDeleted } from '../../records';
+import { isDeletionCopy, isImportedCopy, isKeptWhenDeleted } from '../../records';
 import { selectShownConflicts, selectSyncProvider } from '../../selectors';
 import { AppText, RowList } from '../../widgets';
 import { Page } from '../shared';
@@ -13,20 +13,22 @@ import { ImportedConflicts } from './ImportedConflicts';
 import { SyncButtons } from './SyncButtons';
 import { SyncSummary } from './SyncSummary';
 
-const renderConflict = ({ item }) => {
-  const isContested = isDeletionCopy(item) && isKeptWhenDeleted(item.record.type);
-  const Card = isContested ? DeletionConflictCard : ConflictCard;
-  return (
-    <View style={styles.card}>
-      <Card conflict={item} />
-    </View>
-  );
-};
-
 export const SyncPage = () => {
   const { t } = useTranslation('sync');
   const conflicts = useSelector(selectShownConflicts);
   const provider = useSelector(selectSyncProvider);
+  const firstImported = conflicts.find(isImportedCopy);
+
+  const renderConflict = ({ item }) => {
+    const isContested = isDeletionCopy(item) && isKeptWhenDeleted(item.record.type);
+    const Card = isContested ? DeletionConflictCard : ConflictCard;
+    return (
+      <View style={styles.card}>
+        {item === firstImported && <ImportedConflicts />}
+        <Card conflict={item} />
+      </View>
+    );
+  };
 
   return (
     <Page title={t('title')}>
@@ -39,15 +41,14 @@ export const SyncPage = () => {
               {t('about', { context: provider })}
             </AppText>
             {conflicts.length > 0 && (
-              <>
+              <View style={styles.heading}>
                 <AppText role="heading" aria-level={2} variant="heading">
                   {t('conflicts.title', { count: conflicts.length })}
                 </AppText>
                 <AppText variant="small" tone="quiet">
                   {t('conflicts.about')}
                 </AppText>
-                <ImportedConflicts />
-              </>
+              </View>
             )}
           </>
         }
@@ -59,5 +60,6 @@ export const SyncPage = () => {
 };
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACE.large, paddingBottom: SPACE.regular },
+  heading: { gap: SPACE.small, paddingVertical: SPACE.small },
+  card: { gap: SPACE.regular, paddingHorizontal: SPACE.large, paddingBottom: SPACE.regular },
 });

@@ -61,13 +61,25 @@ const withRowFieldsStamped = (record, found) => {
   return stamps;
 };
 
+/**
+ * Deleting a label cleared it under the stamp of its value. If that was the base, a merge dropped the
+ * stamp, and format 3 would take the blank as never written and let an old file refill it.
+ */
+const stampsOfClearedLabels = record => {
+  const { base, seen } = record;
+  if (!base || base[2] || Object.keys(seen).length < 2) return {};
+  const blank = FORMAT_2_FIELDS[record.type].filter(
+    ({ key, labelType }) => labelType && !record[key]
+  );
+  return Object.fromEntries(blank.map(({ key }) => [key, base]));
+};
+
 const upgradeRecord = record => {
   const base = upgradeBase(record);
   if (base === record.base && !record.stamps) return record;
-  const renamed = Object.entries(record.stamps ?? {}).map(([name, stamp]) => [
-    upgradeCellName(name),
-    upgradeStamp(stamp, record.base),
-  ]);
+  const renamed = Object.entries({ ...stampsOfClearedLabels(record), ...record.stamps }).map(
+    ([name, stamp]) => [upgradeCellName(name), upgradeStamp(stamp, record.base)]
+  );
   const stamps = withRowFieldsStamped(record, Object.fromEntries(renamed));
   // A record that was made again after its erasure must still outrank that deletion.
   if (record.erased && !record.deleted && base?.[2] === 'whole')

@@ -4,7 +4,7 @@ import { hashOfText } from '../formats/hashOfText';
 import { FIELDS_BY_TYPE } from '../types/recordTypes';
 import { rowsByKey } from './cells';
 import { stampOfCell, unseenStampIn } from './cellStamps';
-import { baseOf, compareStamps, coversStamp, isEdit, isWeak } from './stamps';
+import { baseOf, compareStamps, coversStamp, isEdit, isNeverWritten, isWeak } from './stamps';
 
 // A spreadsheet has no ids for a piece's gemstones and appraisals. A list's `pairedBy` names the field
 // by which an imported row is known to be one of the real piece's rows.
@@ -69,10 +69,10 @@ const PAIRING_TESTS = [
 const pairRows = (list, ownRows, version, other) => {
   const otherRows = describeRows(other, list);
   const isIn = (rows, { key }) => rows.some(each => each.key === key);
-  const imported = ownRows.filter(
-    own =>
-      isWeak(own.stamp) && !isIn(otherRows, own) && unseenStampIn(version, own.name, other.seen)
-  );
+  // A row that `other` has already paired or removed is paired again only to pass on new edits.
+  const isOpen = ({ name }) =>
+    isNeverWritten(stampOfCell(other, name)) || unseenStampIn(version, name, other.seen);
+  const imported = ownRows.filter(own => isWeak(own.stamp) && !isIn(otherRows, own) && isOpen(own));
   let unpaired = otherRows.filter(real => !isIn(ownRows, real) && !version.stamps?.[real.name]);
   const pairs = new Map();
   PAIRING_TESTS.forEach(isPair =>
