@@ -16,6 +16,7 @@ import {
   withoutDeletion,
 } from '../../records';
 import { isSameValue, mapInSlices } from '../../utilities';
+import { moveImportsToIncomingIds } from '../sheets';
 import { acceptOffers, offersOf } from './restoreOffers';
 
 /** In an app without pieces, the backup replaces the untouched built-in categories and currency. */
@@ -59,8 +60,8 @@ const mergeInto = (planned, records) => {
 };
 
 /** Whether the copy holds a value that came here from a spreadsheet, and that the backup replaces. */
-const isDisplacedImport = (copy, tables) => {
-  const local = isImportedCopy(copy) && findInTable(tables[copy.record.type], copy.record.id);
+const isDisplacedImport = (copy, findOwn) => {
+  const local = isImportedCopy(copy) && findOwn(copy.record.type, copy.record.id);
   return !!local && isSameValue(valueOfCell(local, copy.cell), valueOfCell(copy.record, copy.cell));
 };
 
@@ -94,6 +95,9 @@ export const planRestore = async (backup, here, choices = {}) => {
   const undeleteLabels = () =>
     planned.add(labelsReturning(tables, planned.list(), saved.records, stamp));
   planned.add(defaults.concat(aligned.batch.records));
+  const moved = await moveImportsToIncomingIds(tables, find, saved.records);
+  const findOwn = finderOf(tables, moved);
+  planned.add(moved);
   const madeCopies = await mergeInto(planned, saved.records);
   undeleteLabels();
 
@@ -110,7 +114,7 @@ export const planRestore = async (backup, here, choices = {}) => {
 
   const distinct = new Map([...saved.conflicts, ...madeCopies].map(copy => [copy.id, copy]));
   const copies = newConflicts([...distinct.values()], { ...here, find });
-  const displaced = new Set(copies.filter(copy => isDisplacedImport(copy, tables)));
+  const displaced = new Set(copies.filter(copy => isDisplacedImport(copy, findOwn)));
   if (newerSide === 'sheet') {
     const chosen = withCopiesChosen([...displaced], find);
     planned.add(chosen.map(record => stampRecord(record, find(record.type, record.id), stamp)));

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { backUp, restore } from '../../../../test/support/backups';
 import { aPiece } from '../../../../test/support/headlessApp';
 import { startSheetApp } from '../../../../test/support/spreadsheets';
 import { CsvActions, matchIdOf, RecordActions } from '../../../actions';
@@ -240,6 +241,24 @@ describe('the memory of an import', () => {
     });
     expect(named('Band')).toMatchObject({ purchasePrice: 9900, size: '7' });
   });
+
+  test.each([
+    ['sheet', 9600],
+    ['backup', 9500],
+  ])(
+    'a row edited between two phones’ imports is one piece after a restore (%s)',
+    async (newerSide, price) => {
+      await app.importSheet(SHEET);
+      await app.put({ ...named('Band'), story: 'From the fair' });
+      const [bytes, { id }] = [await backUp(app), named('Band')];
+      app = await startSheetApp();
+      app.device.time += 60000;
+      await app.importSheet(SHEET.replace('95', '96'));
+      await restore(app, bytes, { newerSide });
+      expect(app.select(selectPieces)).toHaveLength(3);
+      expect(named('Band')).toMatchObject({ id, story: 'From the fair', purchasePrice: price });
+    }
+  );
 
   test('a row whose piece was deleted is offered unticked', async () => {
     await app.importSheet(SHEET);

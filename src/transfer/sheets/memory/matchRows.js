@@ -1,21 +1,12 @@
 import { baseOf, isPurged, isUndone } from '../../../records';
 import { groupInto, inChunks, letScreenDraw } from '../../../utilities';
 import { ROWS_PER_SLICE } from '../columns/columns';
-import { nextIdAfter } from '../plan/rowIds';
 import { bareNameOf, isTelling, resemblanceOf, serialOf } from './resemblance';
 import { memoryOf } from './sheetMemory';
 
 // Bounds the work where thousands of pieces share a name or a price.
 const MOST_COMPARED = 20;
 const MOST_OFFERED = 3;
-
-/** The stored pieces under a row's id and the ids that follow it, which is empty for a new row. */
-export const piecesUnderId = (id, context) => {
-  const stored = context.findPiece(id);
-  return stored && !isUndone(stored)
-    ? [stored, ...piecesUnderId(nextIdAfter(id, context.sha256), context)]
-    : [];
-};
 
 /** What a row or piece is looked up by. A name with a slip in it still has its start or its end. */
 const searchKeysOf = (piece, prints, numberFact) => {
@@ -126,9 +117,9 @@ const pairBestFirst = (pairs, rows, matches) => {
  * the piece that its ID names, that was read from the same cells, or else that clearly shares most
  * with it. The piece may be a deleted one. No piece is taken twice.
  */
-export const matchRows = async (rows, context) => {
+export const matchRows = async (rows, stored, piecesUnderId) => {
   const matches = new Map();
-  const free = new Set(context.pieces.filter(piece => !isUndone(piece)));
+  const free = new Set(stored.filter(piece => !isUndone(piece)));
   const rowsLeft = () => (free.size > 0 ? rows.filter(row => !matches.has(row)) : []);
   const pairWith = pieceOf =>
     rowsLeft().forEach(row => {
@@ -136,7 +127,7 @@ export const matchRows = async (rows, context) => {
       if (free.delete(piece)) matches.set(row, { piece });
     });
   const underItsId = isWanted => row =>
-    piecesUnderId(row.piece.id, context).find(piece => free.has(piece) && isWanted(piece, row));
+    piecesUnderId(row.piece.id).find(piece => free.has(piece) && isWanted(piece, row));
 
   pairWith(underItsId((piece, row) => row.hasOwnId && !piece.deleted));
   // Each list is taken from its end, so the deleted pieces go first.

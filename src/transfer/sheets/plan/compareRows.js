@@ -1,6 +1,7 @@
+import { isUndone } from '../../../records';
 import { contentNameOf, inChunks, letScreenDraw } from '../../../utilities';
 import { ROWS_PER_SLICE } from '../columns/columns';
-import { matchRows, piecesUnderId } from '../memory/matchRows';
+import { matchRows } from '../memory/matchRows';
 import { changesFor } from '../memory/rowChanges';
 import { nextIdAfter } from './rowIds';
 
@@ -58,6 +59,14 @@ const withAnswers = (matches, rows, { questions, findPiece }) => {
     answered.get(row) ?? (named.has(matches.get(row)?.piece?.id) ? {} : matches.get(row));
 };
 
+/** The stored pieces under a row's id and the ids that follow it, which is empty for a new row. */
+const piecesUnderId = (id, context) => {
+  const stored = context.findPiece(id);
+  return stored && !isUndone(stored)
+    ? [stored, ...piecesUnderId(nextIdAfter(id, context.sha256), context)]
+    : [];
+};
+
 /** A new piece never takes the id of a stored one. An id whose import was undone is free again. */
 const freeIdFor = (id, context) => {
   const last = piecesUnderId(id, context).at(-1);
@@ -81,7 +90,8 @@ const compareRow = (row, { piece: stored, candidates }, today) => {
 export const compareRows = async (rows, context) => {
   const named = rows.filter(({ piece }) => piece);
   const pieceRows = named.filter(({ kind }) => !kind);
-  const matchOf = withAnswers(await matchRows(pieceRows, context), pieceRows, context);
+  const matches = await matchRows(pieceRows, context.pieces, id => piecesUnderId(id, context));
+  const matchOf = withAnswers(matches, pieceRows, context);
   for (const slice of inChunks(pieceRows, ROWS_PER_SLICE)) {
     slice.forEach(row => Object.assign(row, compareRow(row, matchOf(row) ?? {}, context.today)));
     if (context.pieces.length > ROWS_PER_SLICE) await letScreenDraw();
