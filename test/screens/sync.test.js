@@ -11,7 +11,7 @@ import { currencySetting } from '../../src/records';
 import { commitEdits } from '../../src/store';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
-import { control, fill, openApp, tap, text } from '../support/screenApp';
+import { closeScreens, control, fill, openApp, tap, text } from '../support/screenApp';
 import { startSyncedApp } from '../sync/syncedApp';
 
 const IS_IOS = Platform.OS === 'ios';
@@ -184,6 +184,38 @@ test('a changed account gets nothing until she agrees', async () => {
 });
 
 if (!IS_IOS) {
+  const renameAndLeaveByBack = async () => {
+    const other = await syncOtherPhone(aPiece('ring', { name: 'Ruby ring' }));
+    const relaunch = await openApp();
+    await expectSynced();
+    await tap(/Ruby ring/, 'Edit');
+    await fill({ Name: 'Garnet ring' });
+    await tap('Save');
+    await control('Edit');
+    act(phone.leave);
+    return { other, relaunch };
+  };
+
+  const expectRenamedOn = other =>
+    waitFor(async () => {
+      await other.sync();
+      expect(other.find('jewelry', 'ring').name).toBe('Garnet ring');
+    });
+
+  test('leaving by Back, which ends the screens up to Android 11, still sends the edit', async () => {
+    const { other } = await renameAndLeaveByBack();
+    await closeScreens();
+    await expectRenamedOn(other);
+  });
+
+  test('opening the app again during that sync loses nothing', async () => {
+    const { other, relaunch } = await renameAndLeaveByBack();
+    await relaunch();
+    act(phone.comeBack);
+    await text('Garnet ring');
+    await expectRenamedOn(other);
+  });
+
   test('a full Drive is named as such', async () => {
     google.drive.refuse(/POST .upload/, 403, 'storageQuotaExceeded');
     await openApp();

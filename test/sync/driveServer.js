@@ -45,14 +45,14 @@ export const startDriveServer = async () => {
     },
     add: ({ name, parents = ['appDataFolder'], mimeType }, content = Buffer.alloc(0)) => {
       nextId += 1;
-      drive.files.push({ id: `id${nextId}`, name, parents, mimeType, content });
+      const createdTime = new Date(nextId * 1000).toISOString();
+      drive.files.push({ id: `id${nextId}`, name, parents, mimeType, createdTime, content });
       return { id: `id${nextId}` };
     },
   };
 
   const list = query => {
     const found = drive.files.filter(file => matches(file, query.get('q') ?? ''));
-    if (query.get('orderBy') === 'createdTime') found.sort((a, b) => a.id.slice(2) - b.id.slice(2));
     drive.listRequests += 1;
     const start = Number(query.get('pageToken'));
     const end = start + pageSizeFor(query);
@@ -69,6 +69,8 @@ export const startDriveServer = async () => {
     if (refusal) return errorAnswer(refusal.status, refusal.reason);
 
     const id = /\/files\/(.+)$/.exec(pathname)?.[1];
+    // Drive's documentation warns that this sort can time out in a large folder.
+    if (searchParams.get('orderBy')?.includes('createdTime')) return errorAnswer(504, 'timeout');
     if (!id && method === 'GET') return [200, list(searchParams)];
     if (!id && pathname.startsWith('/upload')) return [200, drive.add(...splitMultipart(body))];
     if (!id) return [200, drive.add(JSON.parse(body))];
@@ -88,7 +90,9 @@ export const startDriveServer = async () => {
     const body = await buffer(request);
     drive.beforeAnswer();
     const [status, content] = answer(request, body);
-    response.writeHead(status).end(Buffer.isBuffer(content) ? content : JSON.stringify(content));
+    response
+      .writeHead(status)
+      .end(Buffer.isBuffer(content) ? content : JSON.stringify(content, null, 2));
   });
   await new Promise(resolve => {
     server.listen(0, '127.0.0.1', resolve);

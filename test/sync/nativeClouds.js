@@ -84,9 +84,13 @@ NativeModules.RNGoogleSignin = {
 const transfer = async (kind, address, options) => {
   const response = await fetch(address, options);
   const body = Buffer.from(await response.arrayBuffer());
-  return response.ok
-    ? body
-    : refuse('ERR_NETWORK_ERROR', `${kind} error for path ${address}: HTTP ${response.status}: `);
+  if (response.ok) return body;
+  // The patch adds the answer's body to a failed upload alone.
+  const details = kind === 'Upload' ? ` ${body}` : '';
+  return refuse(
+    'ERR_NETWORK_ERROR',
+    `${kind} error for path ${address}: HTTP ${response.status}: ${details}`
+  );
 };
 
 NativeModules.CloudStorageLocalFileSystem = {

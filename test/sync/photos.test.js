@@ -1,8 +1,11 @@
 import { ConflictActions, RecordActions, StartupActions } from '../../src/actions';
-import { selectNextCycle, selectPhotoArrivals } from '../../src/selectors';
+import { selectNextCycle, selectPhotoArrivals, selectPieces } from '../../src/selectors';
 import { storeBatch } from '../../src/store';
 import { DAY_MS, UserError } from '../../src/utilities';
+import { createPicture } from '../setup/picture';
 import { aPiece } from '../support/headlessApp';
+import { withSheets } from '../support/spreadsheets';
+import { workbookOf } from '../support/workbooks';
 import { interruptNext, startPair, syncInTurn } from './syncedApp';
 
 const BYTES = Uint8Array.of(255, 216, 1, 2, 3);
@@ -136,6 +139,27 @@ test('of two cloud files with one name, the lower checksum stays', async () => {
   passDays(1);
   await syncInTurn(a, b, a);
   expect([cloudPhotos(), a.phase(), b.phase()]).toEqual([[both[0]], 'done', 'done']);
+});
+
+test('two devices that import one workbook with 50 pictures get no copies, and 50 files', async () => {
+  const numbers = Array.from({ length: 50 }, (_, at) => at + 1);
+  const rows = [['Name', 'Photo'], ...numbers.map(at => [`Ring ${at}`])];
+  const pictures = numbers.map(row => ({
+    bytes: createPicture({ width: 400, height: 300, subject: `ring ${row}` }),
+    row,
+    column: 1,
+  }));
+  const workbook = workbookOf([{ rows, pictures }]);
+  b.device.time += 1000;
+  for (const app of [a, b]) await withSheets(app).importSheet(workbook);
+  await syncInTurn(a, b, a, b);
+
+  for (const app of [a, b]) {
+    expect(app.select(selectPieces).map(({ photos }) => photos.length)).toEqual(Array(50).fill(1));
+    expect([app.conflicts(), app.phase()]).toEqual([[], 'done']);
+    expect(await app.device.photos.list()).toHaveLength(50);
+  }
+  expect(cloudPhotos()).toHaveLength(50);
 });
 
 test('a photo that is taken off a piece leaves the cloud, though nothing else changes', async () => {

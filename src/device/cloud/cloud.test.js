@@ -154,6 +154,8 @@ const testDrive = () => {
     [/GET .*files\//, 500, 'backendError', 'failed', 'could not be reached'],
     [/POST .upload/, 403, 'storageQuotaExceeded', 'failed', 'Google Drive is full'],
     [/PATCH/, 403, 'storageQuotaExceeded', 'failed', 'Google Drive is full'],
+    [/PATCH/, 403, 'userRateLimitExceeded', 'failed', 'could not be reached'],
+    [/PATCH/, 403, 'insufficientPermissions', 'off', 'Sign in'],
     [/PATCH/, 401, 'authError', 'off', 'Sign in'],
   ])('%s refused with %i %s is named, and passes', async (test, status, reason, phase, words) => {
     google.drive.refuse(test, status, reason);

@@ -16,16 +16,14 @@ const answerIn = error => {
   const { status, json } = error.details ?? error;
   return {
     status: status ?? Number(/HTTP (\d{3})/.exec(error.message)?.[1]),
-    reason: json?.error?.errors?.[0]?.reason,
+    reason: json?.error?.errors?.[0]?.reason ?? /"reason":\s*"(\w+)"/.exec(error.message)?.[1],
   };
 };
 
 const problemOf = error => {
   const { status, reason } = answerIn(error);
   if (status === 401 || reason === 'insufficientPermissions') return 'signedOut';
-  // A refused photo upload comes without its reason.
-  const isRefusedUpload = status === 403 && error.message.startsWith('Upload error');
-  return reason === 'storageQuotaExceeded' || isRefusedUpload ? 'driveFull' : 'unreachable';
+  return reason === 'storageQuotaExceeded' ? 'driveFull' : 'unreachable';
 };
 
 const hasGranted = () => !!GoogleSignin.getCurrentUser()?.scopes.includes(APP_DATA_ACCESS);
