@@ -89,7 +89,7 @@ const isNeeded = (copy, all) => {
 const judgeDeletion = (record, { all, isErased, copies }) => {
   const deletions = all.filter(isDeletion);
   if (deletions.length === 0) return 'is deleted, though nobody deleted it';
-  // An edit that lost its place to a later one is in a copy of that place instead.
+  // An edit that lost its place or its row is in a copy of that instead.
   const isOutdone = write =>
     all.some(
       other =>
@@ -97,6 +97,7 @@ const judgeDeletion = (record, { all, isErased, copies }) => {
     );
   const isMissed = write =>
     !isOutdone(write) &&
+    !all.some(other => other !== write && isRemoval(other) && other.row === write.row) &&
     write.isDirect &&
     !write.isBookkeeping &&
     !write.isOrder &&

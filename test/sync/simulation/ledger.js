@@ -22,9 +22,9 @@ export const changedPlaces = (before, after) => {
 };
 
 /** Where a merge and an edit come in one step, only the new stamp tells which places were edited. */
-const stampedPlaces = (record, deviceId) => {
+const stampedPlaces = (before, record, deviceId) => {
   const names = Object.entries(record.stamps ?? {})
-    .filter(([, [time, id]]) => id === deviceId && time === record.seen[deviceId])
+    .filter(([, [time, id]]) => id === deviceId && time > (before?.seen[deviceId] ?? 0))
     .map(([name]) => name);
   const isInNamedRow = place => names.includes(describePlace(record.type, place).row);
   return [...new Set([...names, ...[...placesOf(record).keys()].filter(isInNamedRow)])];
@@ -74,7 +74,9 @@ export const createLedger = () => {
     const isNew = !step.isMerging && !hasContent(before);
     // The first amount fixes the currency without changing it.
     const isStampNeeded = step.isMerging || (!isNew && after.type === 'setting');
-    const changed = isStampNeeded ? stampedPlaces(after, deviceId) : changedPlaces(before, after);
+    const changed = isStampNeeded
+      ? stampedPlaces(before, after, deviceId)
+      : changedPlaces(before, after);
     const returning = isNew || step.isMerging ? [] : placesOfReturningRows(phone, after, changed);
     // Making a record anew also undoes its deletion.
     const places = new Set([...changed, ...returning, ...(isNew && before ? ['deleted'] : [])]);
@@ -84,13 +86,16 @@ export const createLedger = () => {
     };
     return [...(places.size > 0 ? places : ['nothing'])].map(place => {
       const [description, value] = [describePlace(after.type, place), placesOf(after).get(place)];
+      const ownStamp = step.isMerging
+        ? (after.stamps?.[place] ?? after.stamps?.[description.row])
+        : null;
       return {
         ...description,
         key,
         place,
         value,
         kind: kindOf(description, value),
-        time: [after.seen[deviceId], deviceId],
+        time: [ownStamp?.[0] ?? after.seen[deviceId], deviceId],
         isDirect: step.target === key && !step.isMerging,
         knew: step.knewAt?.(key, place) ?? phone.known,
       };
