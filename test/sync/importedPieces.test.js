@@ -7,13 +7,14 @@ import {
   LookActions,
   RecordActions,
 } from '../../src/actions';
-import { cellsOf } from '../../src/records';
+import { cellsOf, IMPORT_ANSWERS_SETTING_ID } from '../../src/records';
 import {
   selectImportedConflicts,
   selectKeptUndo,
   selectLabels,
   selectPieces,
 } from '../../src/selectors';
+import { commitEdits } from '../../src/store';
 import { backUp, restore } from '../support/backups';
 import { aPiece } from '../support/headlessApp';
 import { aLabel, aLook, formOver } from '../support/records';
@@ -171,6 +172,31 @@ test('imported values that lose are kept, and can all be taken at once and undon
     ['Silver cuff', undefined, 3],
     3,
   ]);
+});
+
+test('answers that two devices remember merge one by one, with no copy, and Undo takes them back', async () => {
+  const answersOn = app => app.find('setting', IMPORT_ANSWERS_SETTING_ID).importAnswers;
+  const remember = (app, answers) => {
+    const importAnswers = Object.entries(answers).map(([id, answer]) => ({ id, answer }));
+    const setting = { type: 'setting', id: IMPORT_ANSWERS_SETTING_ID, importAnswers };
+    const edits = [setting, aPiece(randomUUID(), { purchasePrice: 100 })];
+    return app.dispatch(commitEdits(() => edits, { isImport: true, keepUndo: {} }));
+  };
+  const expectOnBoth = async answers => {
+    await syncInTurn(a, fresh, a);
+    [a, fresh].forEach(app => {
+      const found = Object.fromEntries(answersOn(app).map(({ id, answer }) => [id, answer]));
+      expect([found, app.conflicts()]).toEqual([answers, []]);
+    });
+  };
+  await remember(a, { cost: 'price', worth: 'appraisal' });
+  await remember(fresh, { cost: 'notes', box: 'location' });
+  const merged = { cost: 'price', worth: 'appraisal', box: 'location' };
+  await expectOnBoth(merged);
+  await remember(fresh, { ...merged, cost: 'notes' });
+  await expectOnBoth({ ...merged, cost: 'notes' });
+  await STEPS.undo();
+  await expectOnBoth(merged);
 });
 
 test('Undo after a restart spares what has been edited or worn, and its labels', async () => {
