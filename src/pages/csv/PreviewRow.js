@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { SPACE } from '../../globalStyles';
+import { SPACE, themedStyles } from '../../globalStyles';
 import { isGift } from '../../records';
 import { joinParts } from '../../utilities';
 import { ActionButton, checkboxRole, FactRow, IconAction, ItemRow } from '../../widgets';
@@ -15,17 +15,29 @@ const stateOf = (row, isTaken) => {
 };
 
 /** One row of the sheet, with a tick to take or leave it. A tap shows every field of its piece. */
-export const PreviewRow = ({ row, plan, text, isOpen, onOpen, onTick, onMatch, ...props }) => {
+export const PreviewRow = ({
+  row,
+  index,
+  plan,
+  text,
+  isOpen,
+  onOpen,
+  onTick,
+  onMatch,
+  ...props
+}) => {
   const { t } = useTranslation('csv');
+  const styles = useStyles();
   const { piece, kind, place, photoNames, changes = [] } = row;
   const title = text.titleOf(row);
   const isTaken = plan.isTaken(row);
   const isChanged = kind === 'changed';
 
   return (
-    <View>
+    <View style={index % 2 === 1 && styles.striped}>
       <ItemRow
         {...props}
+        index={index}
         title={title}
         picture={photoNames && { name: photoNames[0] }}
         subtitle={joinParts(
@@ -72,6 +84,7 @@ export const PreviewRow = ({ row, plan, text, isOpen, onOpen, onTick, onMatch, .
 
 PreviewRow.propTypes = {
   row: PropTypes.object.isRequired,
+  index: PropTypes.number.isRequired,
   plan: PropTypes.object.isRequired,
   text: PropTypes.object.isRequired,
   isOpen: PropTypes.bool.isRequired,
@@ -80,6 +93,7 @@ PreviewRow.propTypes = {
   onMatch: PropTypes.func,
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(colors => ({
+  striped: { backgroundColor: colors.stripe },
   facts: { paddingHorizontal: SPACE.small, paddingBottom: SPACE.small },
-});
+}));

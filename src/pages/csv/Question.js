@@ -2,8 +2,9 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MEANINGS } from '../../actions';
 import { SPACE } from '../../globalStyles';
-import { AppText, ChipChoice } from '../../widgets';
+import { AppText, ChipChoice, useDialogs } from '../../widgets';
 import { useChooseTarget } from './useChooseTarget';
 
 const OTHER = 'other';
@@ -11,6 +12,7 @@ const OTHER = 'other';
 /** One question, the cells that it is about, and its options. */
 export const Question = ({ question, plan, text, answers, onAnswer }) => {
   const { t } = useTranslation('csv');
+  const dialogs = useDialogs();
   const chooseTarget = useChooseTarget(plan);
   const { kind, heading, options, proposal, values, answersFor } = question;
   const wording = text.wordingOf(question);
@@ -23,11 +25,27 @@ export const Question = ({ question, plan, text, answers, onAnswer }) => {
     const label = text.labelOf(question, option);
     return option === proposal && option !== value ? t('questions.proposed', { label }) : label;
   };
-  const chips = options.map(option => ({ value: option, label: labelOf(option) }));
-  if (kind === 'column') chips.push({ value: OTHER, label: t('questions.other') });
+  // A value with a proposal shows only its likely meanings, and the rest are under Other.
+  const isShortened = kind === 'value' && !!proposal;
+  const isShown = option =>
+    !isShortened || !MEANINGS.includes(option) || [proposal, value].includes(option);
+  const chips = options.filter(isShown).map(option => ({ value: option, label: labelOf(option) }));
+  if (isShortened || kind === 'column') chips.push({ value: OTHER, label: t('questions.other') });
+
+  const chooseOther = () =>
+    isShortened
+      ? dialogs.choose({
+          title: wording,
+          options: options.map(one => ({
+            value: one,
+            label: labelOf(one),
+            isSelected: one === value,
+          })),
+        })
+      : chooseTarget(heading, value);
 
   const onChange = async option => {
-    const answer = option === OTHER ? await chooseTarget(heading, value) : option;
+    const answer = option === OTHER ? await chooseOther() : option;
     if (answer) onAnswer(answersFor(answer));
   };
 

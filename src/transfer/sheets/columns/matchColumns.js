@@ -208,7 +208,10 @@ const sendToNotes = (column, matching) => {
   const isAnswers = column.samples.every(
     cell => meansNothing(cell) || startsWithYes(cell) || answerIn(cell, true) !== undefined
   );
-  column.holdsUnknownYes = isAnswers && proposed.length === 0 && !HARMLESS_YES.test(column.key);
+  // A column of only ones is a quantity.
+  const isOnes = column.samples.join() === '1';
+  column.holdsYesOrNo =
+    isAnswers && !isOnes && proposed.length === 0 && !HARMLESS_YES.test(column.key);
   if (isAnswers || isOtherVersion(column, matching)) return;
   const isMostlyUnknown = matching.isMostlyUnknown && proposed.length === 0;
   column.question = questionAboutUnmatched(column, { ...matching, isMostlyUnknown });
@@ -295,7 +298,7 @@ export const matchColumns = (table, context) => {
     columns: answered.map((column, at) => ({
       ...column,
       field: FIELD_BY_KEY[column.target] ?? column.readings?.[0],
-      holdsUnknownYes: unanswered[at].holdsUnknownYes,
+      holdsYesOrNo: unanswered[at].holdsYesOrNo,
       question: column.readings
         ? undefined
         : (unanswered[at].question ??

@@ -51,4 +51,6 @@ export const RELEASED_HEADINGS = {
   appraisedValueForeign: 'Appraised value in another currency',
   soldAmountForeign: 'Sold amount in another currency',
   soldFeesForeign: 'Fees in another currency',
+  period: 'Period',
+  remadeDate: 'Remade date',
 };

@@ -52,7 +52,8 @@ const fieldsByCells = (column, { fit, isMostlyUnknown }) => {
     return isMostlyUnknown ? [FIELD_BY_KEY[measure]] : undefined;
   }
   const isAmounts =
-    fitsAs(AMOUNT_FIELDS[0]) &&
+    (fitsAs(AMOUNT_FIELDS[0]) ||
+      figures.filter(cell => /[$£€¥₹]/.test(cell)).length * 2 > column.samples.length) &&
     !figures.every(cell => /^\d$|^0\d/.test(cell)) &&
     !NOT_MONEY.test(foldText(column.heading));
   if (isDates || isAmounts)
@@ -79,21 +80,31 @@ export const answersForTarget = (columns, column, target) => {
   ]);
 };
 
-const askForName = (columns, questions) => {
-  const wordy = columns.filter(({ samples }) => !samples.every(isFigure));
-  const candidates = wordy.length > 0 ? wordy : columns;
+const MOST_NAMES_OFFERED = 4;
+
+/** The columns whose cells are words and mostly differ. Any other can be chosen under Columns. */
+const likelyNameColumnsOf = columns => {
+  const most = Math.max(...columns.map(({ samples }) => samples.length));
+  return columns
+    .filter(({ samples }) => samples.length * 1.5 >= most && samples.some(cell => !/\d/.test(cell)))
+    .filter(
+      ({ question }) => !question?.fields.some(one => one.kind === 'money' || isDateField(one))
+    )
+    .slice(0, MOST_NAMES_OFFERED);
+};
+
+const askForName = (columns, likely, questions) => {
   const named = columns.find(({ target }) => target === 'name');
-  const isOfNames = ({ samples, question }) =>
-    !question?.fields.some(field => field.kind === 'money' || isDateField(field)) &&
-    samples.some(cell => !/\d/.test(cell));
-  const most = Math.max(...candidates.map(({ samples }) => samples.length));
+  const candidates = columns.filter(
+    one => likely.length === 0 || likely.includes(one) || one === named
+  );
   questions.ask({
-    id: `name/${candidates.map(({ id }) => id)}`,
+    id: `name/${columns.map(({ id }) => id)}`,
     kind: 'name',
     options: candidates.map(({ id }) => id),
     columns: candidates,
     harmless: named?.id,
-    proposal: candidates.find(one => isOfNames(one) && one.samples.length * 1.5 >= most)?.id,
+    proposal: likely[0]?.id,
     isAnswered: !!named,
     isRemembered: !!named?.isRemembered,
     isDerived: true,
@@ -108,9 +119,11 @@ const askForName = (columns, questions) => {
 
 /** Asks which column holds the names if `lacksName`, and about each column that has a `question`. */
 export const askAboutColumns = (columns, lacksName, questions) => {
-  if (lacksName) askForName(columns, questions);
+  const likely = lacksName ? likelyNameColumnsOf(columns) : [];
+  if (lacksName) askForName(columns, likely, questions);
+  const ofNames = lacksName && (columns.find(({ target }) => target === 'name') ?? likely[0]);
   columns
-    .filter(column => column.question && !(lacksName && column.target === 'name'))
+    .filter(column => column.question && column !== ofNames)
     .forEach(column => {
       const { fields, proposal } = column.question;
       questions.ask({

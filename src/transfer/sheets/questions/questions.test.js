@@ -162,6 +162,11 @@ describe('a value that may mean that a piece has left, or was a gift', () => {
     expect(statusesOf(await preview(lines, { say: { x: 'sold' } }))).toBe('sold owned');
   });
 
+  test('and so is a no', async () => {
+    const lines = ['Item,Price,In my possession', 'A,5,Yes', 'B,6,No'];
+    expect(statusesOf(await preview(lines, { say: { No: 'lost' } }))).toBe('owned lost');
+  });
+
   test('any column of few values can be given meanings unasked', async () => {
     const lines = ['Item,Price,Colour code', 'A,5,red', 'B,6,green'];
     const { questions, columns } = await preview(lines);
@@ -188,10 +193,10 @@ describe('a row that may be no piece', () => {
     expect((await preview(lines, { say: { belowTotal: 'piece' } })).pieces).toHaveLength(4);
   });
 
-  test('a last price that is the sum of the others is asked about', async () => {
+  test('a last price that is the sum of the others is asked about, unless it is plainly a jewel’s', async () => {
     const top = ['Item,Price', 'A,100', 'B,200', 'C,300'];
     const plan = await preview([...top, 'Jade bangle,600']);
-    expect([paidIn(plan), askedIn(plan)]).toEqual([1200, ['Jade bangle · 600']]);
+    expect([paidIn(plan), askedIn(plan)]).toEqual([1200, []]);
     expect(paidIn(await preview([...top, 'Omega,600']))).toBe(600);
     expect(paidIn(await preview([...top, 'Omega,600'], { say: { total: 'piece' } }))).toBe(1200);
   });
@@ -217,6 +222,14 @@ describe('a row that may be no piece', () => {
       ['Corals', 'Tiaras', undefined],
       ['Halo', 'Tiaras', undefined],
       ['Heart', undefined, 'Cy'],
+    ]);
+  });
+
+  test('a heading may stand outside the column of names', async () => {
+    const lines = ['Ref,Item,Price', 'a,Halo,5', 'SOLD,,', 'b,Heart,6'];
+    expect([await preview(lines), await confirmed(lines)].map(statusesOf)).toEqual([
+      'owned owned',
+      'owned sold',
     ]);
   });
 

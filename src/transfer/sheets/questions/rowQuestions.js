@@ -8,6 +8,7 @@ import {
   AS_CATEGORY,
   isCapitals,
   isWishList,
+  meaningOfTitle,
   meaningsOfTitle,
   namesCategory,
   titleWith,
@@ -88,6 +89,12 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
       : { kind: 'section', title: titleWith(name, answer, context) };
   };
 
+  /** A heading may also stand in another column than the names. */
+  const judgeLoneCell = text => {
+    const title = !isFigure(text) && meaningOfTitle(text, isCapitals(text), context);
+    return title ? { kind: 'section', title } : PIECE;
+  };
+
   /** Why a row may be no piece, and whether it is one until the user answers. */
   const doubtAbout = (row, name, amounts, next) => {
     if (EXAMPLE.test(name)) return { reason: 'example' };
@@ -103,7 +110,9 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
       hasOnlyFigures(row) &&
       !namesJewel(name) &&
       (isLast || next.number > row.number + 1 || isLone(next) || !isListOfFigures);
-    if (isSum && (isLast || standsOut())) return { reason: 'total', isPiece: !standsOut() };
+    if (isSum && !ONE_JEWEL.test(name) && (isLast || standsOut())) {
+      return { reason: 'total', isPiece: !standsOut() };
+    }
     if (isBelowTotal && !namesJewel(name)) {
       const isPiece = countFilled(row.cells) > 3;
       return { reason: 'belowTotal', isPiece, groupId: `belowTotal/${isPiece}` };
@@ -117,7 +126,7 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
 
   const judge = (row, { name }, amounts, next) => {
     if (saysTotal(row)) return { kind: 'total' };
-    if (!name) return PIECE;
+    if (!name) return isLone(row) ? judgeLoneCell(row.cells.find(Boolean)) : PIECE;
     if (isLone(row)) return judgeLoneName(row, name);
     const { reason, isPiece, groupId } = doubtAbout(row, name, amounts, next) ?? {};
     const harmless = isPiece ? AS_PIECE : LEFT_OUT;

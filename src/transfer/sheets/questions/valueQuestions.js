@@ -1,6 +1,7 @@
 import { foldText, memoizeByValue } from '../../../utilities';
 import { TO_NOTES } from '../columns/columns';
-import { DEPARTURES, detailsIn, hintIn, MEANINGS, startsWithYes } from './meaningsInWords';
+import { meansNothing } from '../words';
+import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
 
 /** The answer for a value that is only what its column says, such as a shop called "Lost & Found". */
 export const AS_WRITTEN = 'asWritten';
@@ -21,7 +22,8 @@ const statesStatus = field =>
 /** Gives `{ proposal }` for a cell that may mean that its piece has left or was a gift. */
 const doubtAbout = (column, cell, { problem, topic, answer }) => {
   const { field } = column;
-  if (!field) return hintIn(cell) ?? (column.holdsUnknownYes && startsWithYes(cell) && {});
+  // Under a heading such as "In my possession", it is the no that counts.
+  if (!field) return hintIn(cell) ?? (column.holdsYesOrNo && !meansNothing(cell) && {});
   if (topic === 'owned' && !answer) return { isDeparture: true };
   if (statesStatus(field)) {
     const named =
