@@ -78,11 +78,14 @@ export const stampRecord = (record, previous, stamp) => {
   }
   const names = changedCells(previous, record);
   if (names.length === 0) return previous;
-  const implied = [
-    ...cellsOfReturningRows(record, previous, names),
-    ...importedCellsRemovedBy(record, previous),
-  ];
-  return stampCells(record, previous, names.concat(implied), stamp);
+  const written = names.concat(cellsOfReturningRows(record, previous, names));
+  const next = stampCells(record, previous, written, stamp);
+  importedCellsRemovedBy(record, previous)
+    .filter(name => !names.includes(name))
+    .forEach(name => {
+      next.stamps[name] = [next.updatedAt, next.updatedBy, INDIRECT];
+    });
+  return next;
 };
 
 /**

@@ -4,7 +4,7 @@ import { hashOfText } from '../formats/hashOfText';
 import { FIELDS_BY_TYPE } from '../types/recordTypes';
 import { rowsByKey } from './cells';
 import { stampOfCell, unseenStampIn } from './cellStamps';
-import { baseOf, compareStamps, coversStamp, isEdit, isNeverWritten, isWeak } from './stamps';
+import { baseOf, compareStamps, coversStamp, isNeverWritten, isWeak } from './stamps';
 
 // A spreadsheet has no ids for a piece's gemstones and appraisals. A list's `pairedBy` names the field
 // by which an imported row is known to be one of the real piece's rows.
@@ -104,10 +104,13 @@ const withListPaired = (version, other, list) => {
   });
   // Removing a row from an imported piece removes the real row that it stood for.
   unpaired.forEach(real => {
-    const removal = version.stamps?.[`${list.key}/${real.contentId}`];
-    const isRemoved = removal && !ownRows.some(own => own.key === real.contentId);
-    const isFirstMeeting = isRemoved && !coversStamp(other.seen, removal);
-    if (isFirstMeeting && isEdit(removal) && isWeak(baseOf(version))) stamps[real.name] = removal;
+    const name = `${list.key}/${real.contentId}`;
+    const removal = version.stamps?.[name];
+    // A marked stamp is not that of a row which the piece had. If `other` has a stamp for the imported
+    // row too, it has dealt with that row itself.
+    const isRemoved = removal && !removal[2] && !ownRows.some(own => own.name === name);
+    const isNews = isRemoved && !other.stamps?.[name] && !coversStamp(other.seen, removal);
+    if (isNews && isWeak(baseOf(version))) stamps[real.name] = removal;
   });
   const rows = ownRows.map(own => ({ ...own.row, id: pairs.get(own)?.key ?? own.row.id }));
   return { ...version, stamps, ...(pairs.size > 0 && { [list.key]: rows }) };

@@ -135,6 +135,17 @@ test('under one stamp, a value beats a blank and a second value is kept as a cop
   ]);
 });
 
+test('adding and removing a row on an imported piece takes away no row of another device', () => {
+  const [here, there] = ['a', 'b'].map(deviceId => edit(undefined, deviceId, 100, {}, true));
+  const appraisal = id => [{ id, appraisedValue: 5 }];
+  const added = edit(here, 'a', 300, { appraisals: appraisal('mine') });
+  const removed = edit(added, 'a', 400, { appraisals: undefined });
+  expect(meet(removed, edit(there, 'b', 200, { appraisals: appraisal('theirs') }))).toMatchObject({
+    record: { appraisals: appraisal('theirs') },
+    copies: [],
+  });
+});
+
 test('a default replaces nothing and is never a conflict', () => {
   const [dollars, euros] = ['USD', 'EUR'].map(currency =>
     asDefault({ type: 'setting', id: 'currency', currency })
