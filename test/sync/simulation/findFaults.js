@@ -132,11 +132,13 @@ export const findFalseClaims = ({ app }, { account }) => {
     .filter(name => name.startsWith(ownPrefix))
     .flatMap(name => account.get(name).split('\n'))
     .flatMap(line => JSON.parse(line).records ?? []);
+  const isErasedHere = record => !isPurged(record) && isPurged(app.find(record.type, record.id));
   const versions = groupInto(sent, recordKeyOf);
   const isSent = record =>
     versions.get(recordKeyOf(record))?.some(each => isSameValue(each, record));
   return [
     ...(app.select(selectAllRecords).every(isSent) ? [] : ['said synced with an edit unsent']),
+    ...(sent.some(isErasedHere) ? ['said synced with erased content in its files'] : []),
     ...(names.every(name => whole.includes(name)) ? [] : ['said synced with a file unread']),
   ];
 };
