@@ -13,9 +13,11 @@ export const noteSync = (ledger, phone) => {
 };
 
 /** Runs a cycle. Asked about two currencies, the owner says that both were meant as hers. */
-export const syncPhone = async ({ ledger }, phone) => {
+export const syncPhone = async (world, phone) => {
+  const { ledger, faults } = world;
   await phone.app.sync();
   noteSync(ledger, phone);
+  faults.push(...findFalseClaims(phone, world));
   const clash = phone.app.report().currencyClash;
   if (!clash) return;
   await phone.app.dispatch(
@@ -32,7 +34,6 @@ export const createDeviceEvents = world => {
     sync: async phone => {
       Object.assign(phone.app.cloud, { isOnline: now() >= phone.awayUntil });
       await syncPhone(world, phone);
-      faults.push(...findFalseClaims(phone, world));
     },
 
     goAway: phone => Object.assign(phone, { awayUntil: now() + random.below(61) * DAY_MS }),

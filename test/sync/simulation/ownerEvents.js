@@ -41,7 +41,9 @@ const isSound = record =>
   isWellFormed({ createdAt: 1, updatedAt: 1, updatedBy: 'a', seen: {}, deleted: false, ...record });
 
 const binnedOn = phone =>
-  phone.app.select(selectAllRecords).filter(record => record.deleted && !isPurged(record));
+  phone.app
+    .select(selectAllRecords)
+    .filter(record => record.deleted && !isPurged(record) && isKeptWhenDeleted(record.type));
 
 /** What a record shows in a place, or in the whole row that the place is in. */
 const shownAround = (record, place) => {
@@ -53,7 +55,7 @@ const shownAround = (record, place) => {
 /** The things that the owner does to her collection on one phone, each noted in the ledger. */
 export const createOwnerEvents = world => {
   const { random, ledger, phones, faults } = world;
-  const { newRecord, edited } = createRandomEdits(world);
+  const { newRecord, edited, pickField } = createRandomEdits(world);
 
   const pickLive = (phone, types = TYPES_BY_WEIGHT) =>
     random.pick(liveOn(phone, random.pick(types)));
@@ -120,6 +122,12 @@ export const createOwnerEvents = world => {
     expectOnly('a form', written, meant);
   };
 
+  const remove = phone => {
+    const record = pickLive(phone, ['jewelry', 'travelItem', ...FORM_TYPES]);
+    const step = record && { target: recordKeyOf(record) };
+    return record && act(phone, RecordActions.remove(record.type, record.id), step);
+  };
+
   return {
     edit: phone => {
       const type = random.pick(TYPES_BY_WEIGHT);
@@ -133,17 +141,27 @@ export const createOwnerEvents = world => {
       return save(phone, edited(record, phone));
     },
 
+    /** The same field of one record on every phone that has it. */
+    editEverywhere: async phone => {
+      const { type, id } = pickLive(phone, FORM_TYPES) ?? {};
+      const field = type && pickField(type);
+      for (const each of field ? phones : []) {
+        const record = each.app.find(type, id);
+        if (record && !record.deleted)
+          await save(
+            each,
+            edited(record, each, other => other === field)
+          );
+      }
+    },
+
     useForm: phone => {
       if (phone.form) return saveOpenForm(phone);
       const record = pickLive(phone, ['jewelry', ...FORM_TYPES]);
       return record && Object.assign(phone, { form: { record, known: phone.known } });
     },
 
-    remove: phone => {
-      const record = pickLive(phone, ['jewelry', 'travelItem', ...FORM_TYPES]);
-      const step = record && { target: recordKeyOf(record) };
-      return record && act(phone, RecordActions.remove(record.type, record.id), step);
-    },
+    remove,
 
     removeLabel: phone => {
       const label = pickLive(phone, ['location', ...LABEL_TYPES]);
@@ -151,12 +169,13 @@ export const createOwnerEvents = world => {
     },
 
     bringBack: phone => {
-      const record = random.pick(binnedOn(phone).filter(({ type }) => isKeptWhenDeleted(type)));
+      const record = random.pick(binnedOn(phone));
       return record && act(phone, DeletedActions.bringBack([record]));
     },
 
-    erase: phone => {
-      const record = random.pick(binnedOn(phone).filter(({ type }) => isKeptWhenDeleted(type)));
+    erase: async phone => {
+      if (binnedOn(phone).length === 0 && random.chance(0.5)) await remove(phone);
+      const record = random.pick(binnedOn(phone));
       return record && act(phone, DeletedActions.eraseNow([record]));
     },
 

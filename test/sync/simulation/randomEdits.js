@@ -62,7 +62,10 @@ export const createRandomEdits = ({ random, seed, files }) => {
       fields.flatMap(field => {
         const isFilled = field.isRequired || random.chance(odds);
         const value = isFilled ? valueOf(field, phone) : undefined;
-        if (isList(field)) return [[field.key, value && [value]]];
+        if (isList(field)) {
+          const rows = value && [value, valueOf(field, phone), valueOf(field, phone)];
+          return [[field.key, rows && [...new Set(rows)]]];
+        }
         if (field.kind !== 'money') return [[field.key, value]];
         const isForeign = isFilled && random.chance(0.2);
         const foreign = isForeign ? { currency: 'GBP', amount: valueOf(field) } : undefined;
@@ -82,7 +85,10 @@ export const createRandomEdits = ({ random, seed, files }) => {
     const row = random.pick(rows);
     const add = () => [...new Set([...rows, valueOf(list, phone) ?? []].flat())];
     const remove = () => rows.filter(each => each !== row);
-    const moveFirst = () => [rows.at(-1), ...rows.slice(0, -1)];
+    const moveFirst = () => {
+      const moved = random.pick(rows.slice(1));
+      return [moved, ...rows.filter(each => each !== moved)];
+    };
     const change = () => {
       const part = random.pick(
         withFirstRequired(list.fields).filter(({ key }) => key !== 'fileName')
@@ -94,7 +100,7 @@ export const createRandomEdits = ({ random, seed, files }) => {
       add,
       ...(row ? [remove] : []),
       ...(row && list.fields ? [change, change] : []),
-      ...(rows.length > 1 ? [moveFirst, moveFirst] : [add]),
+      ...(rows.length > 1 ? Array(3).fill(moveFirst) : [add]),
     ];
     return random.pick(choices)();
   };
@@ -116,7 +122,7 @@ export const createRandomEdits = ({ random, seed, files }) => {
   );
 
   return {
-    word,
+    pickField: type => random.pick(fieldsInPlay[type]),
 
     newRecord: (type, phone) => {
       const isNeeded = field => field.isRequired || field.cell === 'day';

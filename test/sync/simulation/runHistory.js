@@ -54,7 +54,8 @@ const weighted = (owner, device) => [
   ...Object.values(owner),
   ...Object.values(device),
   ...Array(15).fill(device.sync),
-  ...Array(24).fill(owner.edit),
+  ...Array(17).fill(owner.edit),
+  ...Array(3).fill(owner.editEverywhere),
   ...Array(3).fill(owner.useForm),
   ...[device.launch, owner.undo, owner.remove, owner.erase],
 ];
