@@ -43,7 +43,8 @@ const FramedButton = memoWithHandlers(
 
 /**
  * Buttons are outlined, but for the one main action of a page. A `plain` one is only its words, and
- * is light enough to stand in every row. With `isFlush` those words reach its sides.
+ * is light enough to stand in every row. With `isFlush` those words reach its sides. One that
+ * `isInHeader` keeps its size with large text, as the title beside it does.
  */
 export const ActionButton = ({
   title,
@@ -51,6 +52,7 @@ export const ActionButton = ({
   icon,
   variant = 'outlined',
   isFlush,
+  isInHeader,
   style,
   ...props
 }) => {
@@ -61,7 +63,13 @@ export const ActionButton = ({
   return (
     <Touchable label={label} style={[styles.plain, !isFlush && styles.padded, style]} {...props}>
       {icon && <Glyph name={icon} size={16} tone="accent" />}
-      <AppText variant="name" tone="accent" isCentered style={styles.title}>
+      <AppText
+        variant="name"
+        tone="accent"
+        isCentered
+        allowFontScaling={!isInHeader}
+        style={isInHeader ? styles.headerTitle : styles.title}
+      >
         {title}
       </AppText>
     </Touchable>
@@ -76,6 +84,7 @@ ActionButton.propTypes = {
   isDisabled: PropTypes.bool,
   isRepeatable: PropTypes.bool,
   isFlush: PropTypes.bool,
+  isInHeader: PropTypes.bool,
   onPress: PropTypes.func.isRequired,
   style: PropTypes.any,
 };
@@ -103,5 +112,6 @@ const useStyles = themedStyles(colors => ({
   },
   padded: { paddingHorizontal: SPACE.medium },
   title: { flexShrink: 1 },
+  headerTitle: { fontSize: 17, lineHeight: 22 },
   unusedLabel: { display: 'none' },
 }));

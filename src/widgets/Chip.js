@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { createContext, use } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import { CORNER_RADIUS, SMALL_TOUCH_SIZE, themedStyles, TYPE_SCALE } from '../globalStyles';
@@ -12,6 +13,9 @@ import { useWebAria } from './useWebAria';
 // A chip looks lower than it is to the touch.
 const UNSEEN_MARGIN = 5;
 export const CHIP_GAP = 8;
+const NARROW_PHONE_WIDTH = 350;
+
+const IsCompactContext = createContext(false);
 
 /**
  * A small button for a filter or a suggestion. With `onClear` it gains a cross of its own. As a radio
@@ -31,6 +35,8 @@ export const Chip = memoWithHandlers(
   }) => {
     const styles = useStyles();
     const press = usePress();
+    const isCompact = use(IsCompactContext);
+    const hasCaret = hasMenu && !onClear && !isCompact;
     const isCheckable = role !== 'button';
     const view = useWebAria(isCheckable ? [{ role, 'aria-checked': !!isActive }] : []);
     const tone = isActive ? 'accent' : 'text';
@@ -58,11 +64,13 @@ export const Chip = memoWithHandlers(
           textStyle={[
             styles.title,
             isActive && styles.activeTitle,
-            onClear ? styles.beforeCross : hasMenu && styles.withCaret,
+            isCompact && styles.compactTitle,
+            onClear && styles.beforeCross,
+            hasCaret && styles.withCaret,
           ]}
         >
           {isolateRightToLeft(title)}
-          {hasMenu && !onClear && <Glyph name="menu-down" size={14} tone={tone} />}
+          {hasCaret && <Glyph name="menu-down" size={14} tone={tone} />}
         </PaperChip>
       </View>
     );
@@ -82,6 +90,13 @@ Chip.propTypes = {
 };
 
 export const ChipRow = props => <View style={useStyles().row} {...props} />;
+
+/** A row of filters. On a narrow phone its chips lose their carets, and so keep to one line. */
+export const FilterRow = props => (
+  <IsCompactContext value={useWindowDimensions().width < NARROW_PHONE_WIDTH}>
+    <ChipRow {...props} />
+  </IsCompactContext>
+);
 
 const useStyles = themedStyles(colors => ({
   row: {
@@ -114,6 +129,7 @@ const useStyles = themedStyles(colors => ({
     color: colors.text,
   },
   activeTitle: { color: colors.accent },
+  compactTitle: { marginLeft: 8, marginRight: 8 },
   beforeCross: { marginRight: 0 },
   withCaret: { marginRight: 5 },
   cross: {

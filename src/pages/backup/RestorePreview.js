@@ -32,7 +32,7 @@ export const RestorePreview = ({ backup, preview, question, ...props }) => {
       </AppText>
       <FigureStrip
         figures={Object.entries(holds).map(([kind, count]) => ({
-          label: t(`kinds.${kind}`),
+          label: t(`kinds.${kind}`, { count }),
           value: formatNumber(count),
         }))}
       />

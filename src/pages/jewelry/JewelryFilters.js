@@ -13,7 +13,7 @@ import {
   selectToday,
 } from '../../selectors';
 import { foldText } from '../../utilities';
-import { Chip, ChipRow, useDialogs } from '../../widgets';
+import { Chip, FilterRow, useDialogs } from '../../widgets';
 import { FilterChip, useFilter, useLabelFilter } from '../shared';
 
 // These are offered even where no piece has them.
@@ -142,7 +142,7 @@ export const JewelryFilters = memo(({ filters, onChange }) => {
     ]);
 
   return (
-    <ChipRow>
+    <FilterRow>
       <FilterChip filter={status} />
       <FilterChip filter={category} />
       <FilterChip filter={location} />
@@ -160,7 +160,7 @@ export const JewelryFilters = memo(({ filters, onChange }) => {
           clearLabel={t('common:clearFilter', { name: t(`traits.${trait}`) })}
         />
       ))}
-    </ChipRow>
+    </FilterRow>
   );
 });
 

@@ -11,6 +11,7 @@ import { ActionButton, ButtonRow, useBackButton, useDialogs } from '../../widget
 import { ROUTES } from '../routes';
 import { useDeleteHint, useMeantFor, useSetLabel } from '../shared';
 import { albumMenuRows } from './albumMenuRows';
+import { EVENT_ICONS } from './piece/eventIcons';
 
 const idsOf = pieces => pieces.map(({ id }) => id);
 
@@ -87,7 +88,7 @@ export const SelectionActions = ({ pieces, onDone }) => {
       },
       rowFor(atHome, {
         label: t('piece:stay.sendOut'),
-        icon: 'account-arrow-right-outline',
+        icon: EVENT_ICONS.lent,
         onPress: () => openForm(ROUTES.stayForm, atHome),
       }),
       rowFor(owned, {
@@ -97,17 +98,17 @@ export const SelectionActions = ({ pieces, onDone }) => {
       }),
       rowFor(owned, {
         label: t('piece:mark.given'),
-        icon: 'gift-outline',
+        icon: EVENT_ICONS.given,
         onPress: () => openForm(ROUTES.statusForm, owned, { status: 'given' }),
       }),
       rowFor(owned, {
         label: t('piece:remake.action'),
-        icon: 'autorenew',
+        icon: EVENT_ICONS.remade,
         onPress: () => openForm(ROUTES.pieceForm, owned, { remakeIds: idsOf(owned) }),
       }),
       rowFor(owned, {
         label: t('piece:mark.lost'),
-        icon: 'alert-outline',
+        icon: EVENT_ICONS.lost,
         onPress: () => openForm(ROUTES.statusForm, owned, { status: 'lost' }),
       }),
       ...albumMenuRows(navigation, idsOf(pieces)),

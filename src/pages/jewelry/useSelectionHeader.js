@@ -21,6 +21,7 @@ export const useSelectionHeader = ({ selected, setSelected }, { all, entries }) 
     leading: <IconAction icon="close" label={t('selection.stop')} onPress={stop} />,
     actions: (
       <ActionButton
+        isInHeader
         variant="plain"
         title={t(isAll ? 'selection.none' : 'selection.all')}
         onPress={isAll ? () => setSelected(new Set()) : tickShown}

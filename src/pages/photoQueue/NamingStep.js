@@ -98,6 +98,7 @@ export const NamingStep = ({ queue, photo, onChoose, onAddMore }) => {
           <>
             <ActionButton
               isRepeatable
+              isInHeader
               variant="plain"
               title={t('skip')}
               onPress={stepWith(PhotoQueueActions.skip)}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { CORNER_RADIUS, themedStyles } from '../../globalStyles';
+import { CORNER_RADIUS, SPACE, themedStyles } from '../../globalStyles';
 import { selectWaitingPhotos } from '../../selectors';
 import { MenuRow } from '../../widgets';
 import { useAddFromPhotos } from './useAddFromPhotos';
@@ -17,6 +17,7 @@ export const WaitingPhotosLine = () => {
   return (
     <View style={styles.line}>
       <MenuRow
+        isBare
         icon="image-multiple-outline"
         title={t('waiting', { count })}
         endIcon="chevron-right"
@@ -27,5 +28,5 @@ export const WaitingPhotosLine = () => {
 };
 
 const useStyles = themedStyles(colors => ({
-  line: { borderRadius: CORNER_RADIUS, backgroundColor: colors.panel },
+  line: { marginBottom: SPACE.small, borderRadius: CORNER_RADIUS, backgroundColor: colors.panel },
 }));

@@ -34,7 +34,7 @@ export const SyncPage = () => {
     <Page title={t('title')}>
       <RowList
         controls={
-          <>
+          <View style={styles.summary}>
             <SyncSummary />
             <SyncButtons />
             <AppText variant="small" tone="quiet">
@@ -50,7 +50,7 @@ export const SyncPage = () => {
                 </AppText>
               </View>
             )}
-          </>
+          </View>
         }
         rows={conflicts}
         renderRow={renderConflict}
@@ -60,6 +60,7 @@ export const SyncPage = () => {
 };
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACE.small, paddingVertical: SPACE.small },
+  summary: { gap: SPACE.regular, paddingVertical: SPACE.regular - SPACE.small },
+  heading: { gap: SPACE.small },
   card: { gap: SPACE.regular, paddingHorizontal: SPACE.large, paddingBottom: SPACE.regular },
 });

@@ -68,11 +68,16 @@ export const ItemRow = ({
           />
         )}
         <View style={styles.words}>
-          <AppText variant="name" lines={lines}>
+          <AppText variant="name" lines={lines} style={styles.line}>
             {title}
           </AppText>
           {!!subtitleText && (
-            <AppText variant="small" tone="quiet" lines={hasParts ? undefined : lines}>
+            <AppText
+              variant="small"
+              tone="quiet"
+              lines={hasParts ? undefined : lines}
+              style={styles.line}
+            >
               {subtitleText}
             </AppText>
           )}
@@ -142,6 +147,8 @@ const useStyles = themedStyles(colors => ({
   beforeAccessory: { paddingRight: SPACE.small },
   // With large text the figure drops below the name, rather than squeeze it.
   words: { flexGrow: 1, flexBasis: '36%' },
+  // A right-to-left name stays beside its picture, like the others.
+  line: { textAlign: 'left' },
   end: { maxWidth: '100%', marginLeft: 'auto', alignItems: 'flex-end' },
   below: { width: '100%' },
   caption: { textAlign: 'right' },

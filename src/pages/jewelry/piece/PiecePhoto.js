@@ -26,9 +26,7 @@ const AddPhoto = ({ pieceId, name }) => {
   return (
     <Touchable isDisabled={isTaking} style={styles.offer} onPress={guard(add)}>
       <Glyph name="camera-plus-outline" size={32} tone="accent" />
-      <AppText variant="control" tone="accent">
-        {t('photos.add')}
-      </AppText>
+      <AppText tone="accent">{t('photos.add')}</AppText>
     </Touchable>
   );
 };

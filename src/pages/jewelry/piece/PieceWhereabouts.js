@@ -142,7 +142,7 @@ export const PieceWhereabouts = ({ piece, remadeInto, actions }) => {
       {!!piece.meantFor && (
         <StatusLine
           isSecond
-          icon="heart-outline"
+          icon="account-heart-outline"
           title={t('meantFor', { who: piece.meantFor })}
           onPress={() => actions.openPerson(piece.meantFor)}
           action={t('giveNow')}

@@ -18,7 +18,8 @@ export const usePieceMenu = (piece, actions) => {
       : MARKED_STATUSES.filter(status => status !== piece.status);
     return menu(piece.name, [
       item('set.link', 'link-variant', actions.editSet),
-      isOwned(piece) && item('fields:labels.meantFor', 'heart-outline', actions.setMeantFor),
+      isOwned(piece) &&
+        item('fields:labels.meantFor', 'account-heart-outline', actions.setMeantFor),
       item('duplicate', 'content-copy', actions.duplicate),
       isOwned(piece) && item('remake.action', EVENT_ICONS.remade, actions.remake),
       ...otherStatuses.map(status =>

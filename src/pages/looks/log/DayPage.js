@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 
@@ -49,10 +50,13 @@ export const DayPage = () => {
   const navigation = useNavigation();
   const guard = useEditGuard();
   const { day } = useRoute().params;
-  const rows = useLookRows(
+  const allRows = useLookRows(
     useSelector(selectPlansByDay).get(day) ?? NONE,
     useSelector(selectLooksByDay).get(day) ?? NONE
   );
+  // The page's title names the day, so a month heading would only repeat it.
+  const hasPlans = allRows[0]?.kind === 'plans';
+  const rows = useMemo(() => (hasPlans ? allRows : allRows.slice(1)), [allRows, hasPlans]);
   const onAdd = guard(() => navigation.push(ROUTES.lookForm, { day }));
 
   return (

@@ -54,7 +54,7 @@ export const FormField = memo(
     const textProps = {
       ...{ ref: input, label, value, error, onChange },
       isRequired: field.isRequired && field.whenBlank === undefined,
-      autoFocus: path === 'name' && !value,
+      autoFocus: field.isRequired && field.kind === 'text' && path === field.key && !value,
       onFocus: () => onFocus(path),
     };
     if (field.kind === 'money') return <MoneyField {...textProps} />;

@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '../../../widgets';
+import { Chip, FilterRow } from '../../../widgets';
 import { FilterChip } from '../filters/FilterChip';
 import { useLabelFilter } from '../filters/useFilter';
 
@@ -12,7 +12,7 @@ export const PickerFilters = memo(({ filters, onChange }) => {
   const location = useLabelFilter('location', filters.location, id => onChange({ location: id }));
   const isNotWornLately = !!filters.isNotWornLately;
   return (
-    <ChipRow>
+    <FilterRow>
       <FilterChip filter={category} />
       <FilterChip filter={location} />
       <Chip
@@ -21,7 +21,7 @@ export const PickerFilters = memo(({ filters, onChange }) => {
         title={t('picker.notLately')}
         onPress={() => onChange({ isNotWornLately: !isNotWornLately })}
       />
-    </ChipRow>
+    </FilterRow>
   );
 });
 
