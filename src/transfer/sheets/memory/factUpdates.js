@@ -22,7 +22,11 @@ const gemstonesAfter = ({ gemstones: stored = [] }, read) => {
   return read?.map((stone, index) => {
     const at = unpaired.findIndex(({ type }) => foldText(type) === foldText(stone.type));
     const [same] = at < 0 ? [] : unpaired.splice(at, 1);
-    return { ...same, ...stone, id: same?.id ?? hashOfText(`${stone.type} ${index}`) };
+    return {
+      ...same,
+      ...stone,
+      id: same?.id ?? hashOfText(`${stone.type} ${index} ${stored.map(({ id }) => id)}`),
+    };
   });
 };
 

@@ -1,5 +1,5 @@
 import { foreignKeyOf, hashOfText, JEWELRY_FIELDS, latestAppraisalOf } from '../../../records';
-import { foldText, memoizeByValue } from '../../../utilities';
+import { foldText, memoizeByObject, memoizeByValue } from '../../../utilities';
 import { FIELD_BY_KEY } from '../columns/columns';
 
 // A fact is something that a sheet can say of a piece: a field, or one line of its Notes. A row is
@@ -22,7 +22,7 @@ const FACT_BY_STORED_KEY = new Map(
 
 const NOTE_PREFIX = 'note ';
 
-export const factOfNoteLine = heading => NOTE_PREFIX + heading;
+export const factOfNoteLine = heading => NOTE_PREFIX + heading.toLowerCase();
 
 export const isNoteLine = fact => fact.startsWith(NOTE_PREFIX);
 
@@ -33,12 +33,16 @@ export const factOfField = ({ key, part, kind, moneyField }) => {
   return kind === 'fineness' ? 'material' : FACT_BY_STORED_KEY.get(moneyField?.key ?? key);
 };
 
+const startsWithHeading = (line, heading) =>
+  line.startsWith(': ', heading.length) &&
+  line.slice(0, heading.length).toLowerCase() === heading.toLowerCase();
+
 /** Divides Notes into the lines under each of these headings, and the rest under `notes`. */
 export const partsOfNotes = (notes, headings) => {
   const parts = new Map();
   let fact;
   notes?.split('\n').forEach(line => {
-    const heading = line.includes(': ') && headings.find(one => line.startsWith(`${one}: `));
+    const heading = line.includes(': ') && headings.find(one => startsWithHeading(line, one));
     if (heading) fact = factOfNoteLine(heading);
     else if (!fact || !line.startsWith('  ')) fact = 'notes';
     parts.set(fact, parts.has(fact) ? `${parts.get(fact)}\n${line}` : line);
@@ -79,33 +83,51 @@ const valueOfFact = (field, piece, labelNameOf) => {
 
 const comparerOf = fact => {
   const field = FACT_FIELDS.get(fact);
-  if (!field || fact === 'notes') return comparableNotes;
+  if (!field) return line => comparableNotes(line.slice(fact.length - NOTE_PREFIX.length));
+  if (fact === 'notes') return comparableNotes;
   if (field.labelType) return foldText;
   return field.kind === 'text' ? comparableText : String;
 };
 
+const printerOf = fact => {
+  const comparable = comparerOf(fact);
+  const print = value => hashOfText(`${fact}\n${comparable(value)}`).slice(-6);
+  const { labelType, suggests, choices } = FACT_FIELDS.get(fact) ?? {};
+  // Remembering a fingerprint pays only where many pieces share a few values.
+  return labelType || suggests || choices ? memoizeByValue(print) : print;
+};
+
 /**
- * Returns a function that gives the fingerprint of each of a piece's facts, as a map. Fingerprints are
- * stored, so the way that they are made may never change.
+ * Returns a function that calls `onPrint(fingerprint, fact)` for each fact that a piece has.
+ * Fingerprints are stored, so the way that they are made may never change.
  */
 export const createFingerprinter = (headings, labelNameOf) => {
-  const printerOf = memoizeByValue(fact => {
-    const comparable = comparerOf(fact);
-    return memoizeByValue(value => hashOfText(`${fact}\n${comparable(value)}`).slice(-6));
-  });
-  return piece => {
-    const prints = new Map();
-    Object.keys(piece).forEach(key => {
-      const fact = FACT_BY_STORED_KEY.get(key);
-      if (!fact || fact === 'notes') return;
-      const value = valueOfFact(FACT_FIELDS.get(fact), piece, labelNameOf);
-      if (value !== undefined) prints.set(fact, printerOf(fact)(value));
-    });
-    if (piece.notes) {
-      partsOfNotes(piece.notes, headings).forEach((text, fact) => {
-        if (text.trim()) prints.set(fact, printerOf(fact)(text));
-      });
+  const printerFor = memoizeByValue(printerOf);
+  const stepsByKey = new Map(
+    [...FACT_BY_STORED_KEY]
+      .filter(([key]) => key !== 'notes')
+      .map(([key, fact]) => [key, { fact, field: FACT_FIELDS.get(fact), print: printerFor(fact) }])
+  );
+  return (piece, onPrint) => {
+    for (const key of Object.keys(piece)) {
+      const step = stepsByKey.get(key);
+      // An amount has two keys, and is printed at the first that it uses.
+      const isDue =
+        step && piece[key] !== undefined && (key === step.fact || piece[step.fact] === undefined);
+      const value = isDue ? valueOfFact(step.field, piece, labelNameOf) : undefined;
+      if (value !== undefined) onPrint(step.print(value), step.fact);
     }
-    return prints;
+    if (!piece.notes) return;
+    partsOfNotes(piece.notes, headings).forEach((text, fact) => {
+      if (text.trim()) onPrint(printerFor(fact)(text), fact);
+    });
   };
 };
+
+/** Makes of a fingerprinter a function that gives a map by fact, once for each piece or row. */
+export const printsBy = forEachPrint =>
+  memoizeByObject(source => {
+    const prints = new Map();
+    forEachPrint(source, (print, fact) => prints.set(fact, print));
+    return prints;
+  });

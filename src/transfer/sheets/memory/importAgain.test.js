@@ -17,7 +17,7 @@ const named = name => app.select(selectPieces).find(piece => piece.name === name
 
 test('a sheet that was only saved again is already here', async () => {
   await app.importSheet('Name,Price,Purchase date,Fee\nBand,95.00,2021-03-14,5.00\nBand,80.50,,');
-  const plan = await app.preview('Name;Price;Purchase date;Fee\nBand;80,5;;\nBand;95;3/14/2021;5');
+  const plan = await app.preview('NAME;PRICE;Purchase date;FEE\nBand;80,5;;\nBand;95;3/14/2021;5');
   expect(kindsOf(plan)).toBe('known known');
 });
 
@@ -88,7 +88,7 @@ describe('a changed row', () => {
       ['gemstones', true],
       ['purchasePrice', true],
       ['appraisals', true],
-      ['note Era', true],
+      ['note era', true],
       ['notes', false],
     ]);
   });
@@ -160,6 +160,14 @@ describe('the memory of an import', () => {
     await app.dispatch(RecordActions.undo(plan.changes));
     await app.importSheet(edited, { updatesAll: true });
     expect(named('Band').purchasePrice).toBe(9600);
+  });
+
+  test('a cell that was blank fills its field, also after an update of the same piece', async () => {
+    const sheetOf = cells => `Name,Price,Sold?,Sold for\nBand,95,${cells}\nPin,5,No,`;
+    for (const cells of ['No,', 'Yes,', 'Yes,120']) {
+      await app.importSheet(sheetOf(cells));
+    }
+    expect(named('Band')).toMatchObject({ status: 'sold', soldAmount: 12000 });
   });
 
   test('Yes to No brings a piece back, and No to Yes ends a consignment', async () => {

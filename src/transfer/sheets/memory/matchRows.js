@@ -140,7 +140,7 @@ export const matchRows = async (rows, stored, piecesUnderId) => {
     for (const slice of inChunks(rowsLeft(), ROWS_PER_SLICE)) {
       slice.forEach(row => {
         const piece = byMemory.get(row.table.memory.textFor(row))?.pop();
-        if (free.delete(piece)) matches.set(row, { piece });
+        if (free.delete(piece)) matches.set(row, { piece, isAsRemembered: true });
       });
       if (rows.length > ROWS_PER_SLICE) await letScreenDraw();
     }

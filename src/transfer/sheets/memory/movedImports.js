@@ -1,13 +1,12 @@
 import { baseOf, erasedUpTo, idsInUse, isWeak } from '../../../records';
-import { memoizeByObject } from '../../../utilities';
-import { createFingerprinter } from './facts';
+import { createFingerprinter, printsBy } from './facts';
 import { matchRows } from './matchRows';
 import { memoryOf } from './sheetMemory';
 
 /** Lets imported pieces stand in for their sheet's rows. Their slots are found from what they remember. */
 const rowsStandingFor = pieces => {
   // Labels have other ids on another device, so they are not compared.
-  const printsOfPiece = memoizeByObject(createFingerprinter([], () => undefined));
+  const printsOfPiece = printsBy(createFingerprinter([], () => undefined));
   const slots = new Map();
   pieces.forEach(piece => {
     const slotByPrint = new Map([...memoryOf(piece)].map(([slot, print]) => [print, slot]));

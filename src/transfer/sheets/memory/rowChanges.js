@@ -30,8 +30,10 @@ export const changesFor = (stored, row, today) => {
   const isEdited = fact => {
     if (earlierOf(fact)) return earlierOf(fact) !== now.get(fact);
     const hasValue = now.has(fact) && (fact !== 'status' || stored.status !== 'owned');
-    // A new line overwrites nothing in Notes, and a new picture no photo.
-    if ((isNoteLine(fact) && !hasValue) || fact === 'photos') return false;
+    // A new line overwrites nothing in Notes.
+    if (isNoteLine(fact) && !hasValue) return false;
+    // The cell was blank at the last import, so any value that the field has came from elsewhere.
+    if (earlierOf('name')) return hasValue;
     return isWrittenInApp(stored, FACT_FIELDS.get(fact) ?? FACT_FIELDS.get('notes'), hasValue);
   };
 

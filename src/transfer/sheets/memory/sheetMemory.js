@@ -2,7 +2,7 @@ import { translate } from '../../../localization';
 import { hashOfText, STATUSES } from '../../../records';
 import { memoizeByObject, memoizeByValue, tidyLine } from '../../../utilities';
 import { LEFT_OUT } from '../columns/columns';
-import { createFingerprinter, factOfField, factOfNoteLine } from './facts';
+import { createFingerprinter, factOfField, factOfNoteLine, printsBy } from './facts';
 
 // A piece's `sheetFingerprints` lists what imports have read of it. Each entry is a slot of four
 // characters, which stands for a fact under a heading, and then that fact's fingerprint.
@@ -50,31 +50,32 @@ export const createTableMemory = ({ columns, emptyColumns, headings }, labelName
   const slotOf = memoizeByValue(fact =>
     hashOfText(`${fact}\n${headingByFact.get(fact) ?? ''}`).slice(-SLOT_LENGTH)
   );
-  const fingerprintsOf = createFingerprinter(headingsOfNotes, labelNameOf);
+  const forEachPrint = createFingerprinter(headingsOfNotes, labelNameOf);
   const numbering = columns.find(({ numbersRows }) => numbersRows);
   const headedFacts = [...headingByFact.keys(), 'photos'];
 
-  const printsOfRow = memoizeByObject(({ piece, hasStatus, photoNames }) => {
+  const forEachPrintOfRow = ({ piece, hasStatus, photoNames }, onPrint) => {
     const photos = photoNames?.map(fileName => ({ fileName }));
-    const prints = fingerprintsOf(photos ? { ...piece, photos } : piece);
-    if (!hasStatus) prints.delete('status');
-    return prints;
-  });
+    forEachPrint(photos ? { ...piece, photos } : piece, (print, fact) => {
+      if (hasStatus || fact !== 'status') onPrint(print, fact);
+    });
+  };
+  const printsOfRow = printsBy(forEachPrintOfRow);
 
   /** A row's fingerprints as its piece stores them. Those of other sheets' headings stay. */
   const textFor = (row, stored) => {
     const entries = [];
-    printsOfRow(row).forEach((print, fact) => entries.push(slotOf(fact) + print));
-    if (stored) {
-      const own = new Set([...headedFacts, ...printsOfRow(row).keys(), 'status'].map(slotOf));
-      memoryOf(stored).forEach((print, slot) => own.has(slot) || entries.push(slot + print));
-    }
+    forEachPrintOfRow(row, (print, fact) => entries.push(slotOf(fact) + print));
+    const text = entries.sort().join(' ');
+    if (!stored?.sheetFingerprints || text === stored.sheetFingerprints) return text;
+    const own = new Set([...headedFacts, ...printsOfRow(row).keys(), 'status'].map(slotOf));
+    memoryOf(stored).forEach((print, slot) => own.has(slot) || entries.push(slot + print));
     return entries.sort().join(' ');
   };
 
   return {
-    ...{ headingsOfNotes, headedFacts, slotOf, printsOfRow, textFor, fingerprintsOf },
-    printsOfPiece: memoizeByObject(fingerprintsOf),
+    ...{ headingsOfNotes, headedFacts, slotOf, printsOfRow, textFor },
+    printsOfPiece: printsBy(forEachPrint),
     numberFact: numbering && factOfNoteLine(tidyLine(numbering.heading)),
     isCounter: !!numbering?.samples.every(cell => /^\d+\.?$/.test(cell)),
   };

@@ -73,11 +73,12 @@ const freeIdFor = (id, context) => {
   return last ? nextIdAfter(last.id, context.sha256) : id;
 };
 
-const compareRow = (row, { piece: stored, candidates }, today) => {
+const compareRow = (row, { piece: stored, candidates, isAsRemembered }, today) => {
   if (candidates) return { kind: 'unsure' };
   if (!stored || stored.deleted) return { kind: stored ? 'deleted' : 'new' };
-  const remembered = row.table.memory.textFor(row, stored);
-  if (remembered === stored.sheetFingerprints) return { kind: 'known', stored };
+  const isAsBefore = () => row.table.memory.textFor(row, stored) === stored.sheetFingerprints;
+  const isUnchanged = isAsRemembered || (!!stored.sheetFingerprints && isAsBefore());
+  if (isUnchanged) return { kind: 'known', stored };
   const changes = changesFor(stored, row, today);
   const hasStaleMemory = changes.length > 0 || !!stored.sheetFingerprints;
   return { kind: changes.length > 0 ? 'changed' : 'known', stored, changes, hasStaleMemory };

@@ -107,7 +107,8 @@ const stepOf = (column, indexOf, context) => {
     harmless: column.likeliest?.key ?? TO_NOTES,
   };
   const mayState = !readings && !!field && (!!field.topic || field === FIELD_BY_KEY.status);
-  const hasMeanings = column.hasFewValues || mayState || !context.isOwnExport;
+  const hasMeanings =
+    !context.isOwnExport || mayState || (column.hasFewValues && context.questions.hasAnswers);
   return {
     ...column,
     reads,
@@ -160,7 +161,7 @@ export const createPieceReader = (columns, context) => {
   return (cells, titles, remarks) => {
     const plain = [];
     const meanings = [];
-    const forNotes = new Map();
+    let forNotes;
     for (let at = 0; at < tellingSteps.length; at += 1) {
       const step = tellingSteps[at];
       const cell = cells[step.index];
@@ -168,7 +169,7 @@ export const createPieceReader = (columns, context) => {
       const result = cell && step.mayState && !meaning.topic && step.reads[0](cell, cells);
       if (result?.topic) plain.push({ ...result, step });
       if (meaning?.ask) meanings.push(meaning);
-      if (meaning?.isForNotes) forNotes.set(step, meaning);
+      if (meaning?.isForNotes) forNotes = (forNotes ?? new Map()).set(step, meaning);
     }
     const draft = startDraft(statementsOf(plain, meanings, titles));
     const { piece } = draft;
@@ -178,7 +179,7 @@ export const createPieceReader = (columns, context) => {
 
     // Under "From", a relative is simply the giver once the row has said that this is a gift.
     const isOnlyNoted = step =>
-      forNotes.has(step) && !(step.readings && isGift(piece) && !forNotes.get(step).topic);
+      !!forNotes?.has(step) && !(step.readings && isGift(piece) && !forNotes.get(step).topic);
 
     const keepInNotes = (step, { problem, params }) => {
       const cell = cells[step.index];

@@ -54,6 +54,7 @@ export const createQuestions = (given, stored = []) => {
 
   return {
     ask,
+    hasAnswers: remembered.size + Object.keys(given).length > 0,
     givenAnswerOf: id => given[id],
     answerOf: id => given[id] ?? rememberedAnswerOf(id),
     list: () => [...groups.values()],
