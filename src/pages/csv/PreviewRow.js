@@ -34,7 +34,7 @@ export const PreviewRow = ({
   const isChanged = kind === 'changed';
 
   return (
-    <View style={index % 2 === 1 && styles.striped}>
+    <View style={index % 2 === 1 ? styles.striped : styles.plain}>
       <ItemRow
         {...props}
         index={index}
@@ -75,7 +75,13 @@ export const PreviewRow = ({
           {text.factsOf(piece).map(({ label, value }) => (
             <FactRow key={label} label={label} value={value} />
           ))}
-          {!!onMatch && <ActionButton title={t('rows.whichPiece')} onPress={() => onMatch(row)} />}
+          {!!onMatch && (
+            <ActionButton
+              variant="plain"
+              title={t('rows.whichPiece')}
+              onPress={() => onMatch(row)}
+            />
+          )}
         </View>
       )}
     </View>
@@ -94,6 +100,7 @@ PreviewRow.propTypes = {
 };
 
 const useStyles = themedStyles(colors => ({
+  plain: { backgroundColor: colors.card },
   striped: { backgroundColor: colors.stripe },
   facts: { paddingHorizontal: SPACE.small, paddingBottom: SPACE.small },
 }));
