@@ -34,7 +34,8 @@ const recordKeysIn = text =>
   new Set(
     text
       .split('\n')
-      .flatMap(line => JSON.parse(line).records ?? [])
+      .filter(line => line.startsWith('{"records"'))
+      .flatMap(line => JSON.parse(line).records)
       .map(recordKeyOf)
   );
 
@@ -112,7 +113,10 @@ export const createLedger = () => {
      */
     observe: (phone, step = {}) => {
       const deviceId = phone.app.select(selectDeviceId);
-      const added = phone.app.select(selectAllRecords).flatMap(after => {
+      const records = phone.app.select(selectAllRecords);
+      if (records === phone.observed) return [];
+      Object.assign(phone, { observed: records });
+      const added = records.flatMap(after => {
         const key = recordKeyOf(after);
         const before = phone.shown.get(key);
         if (before === after) return [];
@@ -141,6 +145,8 @@ export const createLedger = () => {
     /** The phone now knows all that is in the files which it has merged. */
     noteMergedFiles: phone => {
       const names = phone.app.select(selectLocal, 'syncCursor')?.whole ?? [];
+      if (names === phone.mergedNames) return;
+      Object.assign(phone, { mergedNames: names });
       const news = names.flatMap(name => knowledgeInFile.get(name) ?? []);
       if (news.every(entry => phone.known.has(entry))) return;
       Object.assign(phone, { known: new Set([...phone.known, ...news]) });

@@ -10,7 +10,7 @@ const storeIn = map => ({
 
 /**
  * The parts of a Node device that a history uses most, kept in memory: real SQLite, which outlives
- * each launch until `discard()`, the photos and the flags.
+ * each launch until `discard()`, the photos, the flags and the device id.
  */
 export const createMemoryParts = () => {
   const database = new Database(':memory:');
@@ -20,6 +20,7 @@ export const createMemoryParts = () => {
     if (!statements.has(sql)) statements.set(sql, database.prepare(sql));
     return statements.get(sql).all(params);
   };
+  const unbackedUp = storeIn(new Map());
   const files = new Map();
   const { read, write, remove } = storeIn(files);
   return {
@@ -27,6 +28,10 @@ export const createMemoryParts = () => {
     overrides: {
       openSqlite: () => connectionOver({ all, close: () => {} }),
       flags: storeIn(new Map()),
+      installation: {
+        readId: () => unbackedUp.read('id'),
+        writeId: id => unbackedUp.write('id', id),
+      },
     },
     photos: { list: async () => [...files.keys()], readBytes: read, writeBytes: write, remove },
     discard: () => {
