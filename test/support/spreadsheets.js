@@ -14,11 +14,13 @@ export const withSheets = app => {
     writeFileSync(device.nextPick, content);
     return app.dispatch(CsvActions.pickSheet());
   };
-  const planFor = async (file, { sheets, answers: byId, say = {}, takesProposals }) => {
+  const planFor = async (file, { sheets, answers: byId, say = {}, takesProposals, oneByOne }) => {
     let answers = { ...byId };
     for (;;) {
       const plan = await app.dispatch(CsvActions.previewSheet(file, { sheets, answers }));
-      const answerTo = ({ kind, heading, cells, row, proposal }) =>
+      const namesPart = ({ cells, rowText }) => say[(rowText ?? cells[0]).split(' · ')[0]];
+      const answerTo = ({ kind, heading, cells, row, proposal, rowText }) =>
+        say[rowText?.split(' · ')[0]] ??
         (kind === 'value' ? undefined : say[heading]) ??
         say[cells[0]?.split(' · ')[0]] ??
         say[row?.number] ??
@@ -28,6 +30,7 @@ export const withSheets = app => {
       const next = Object.assign(
         {},
         ...plan.questions
+          .flatMap(one => (oneByOne && one.parts?.some(namesPart) ? one.parts : one))
           .filter(question => question.options.includes(answerTo(question)))
           .map(question => question.answersFor(answerTo(question))),
         answers
@@ -38,7 +41,8 @@ export const withSheets = app => {
   };
   /**
    * `say` answers the questions about a heading, a cell, a row's number or a kind, and `targets` sets
-   * columns by heading. `ticks` is by row number, and `updatesAll` ticks every change.
+   * columns by heading. With `oneByOne` it answers a question's parts, by cell or by a piece's name.
+   * `ticks` is by row number, and `updatesAll` ticks every change.
    */
   const preview = async (content, { ticks = {}, updatesAll, targets = {}, ...choices } = {}) => {
     const chosen = Object.entries(targets).map(([heading, to]) => [

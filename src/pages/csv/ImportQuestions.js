@@ -17,8 +17,9 @@ const SHOWN_PER_TAP = 25;
 const GROUPS = {
   columns: ['name', 'column', 'rowsOfColumn'],
   notation: ['dateOrder', 'decimalMark', 'unit', 'lostMark', 'sign'],
-  values: ['value'],
+  values: ['value', 'otherWords'],
   rows: ['aboutTitle', 'loneName', 'total', 'belowTotal', 'example'],
+  figures: ['amountInWords', 'sale', 'yearInWords'],
   matches: ['match'],
 };
 
@@ -30,7 +31,11 @@ const answersOfAll = (questions, answerOf) =>
 const QuestionGroup = ({ group, questions, onAnswer, ...props }) => {
   const { t } = useTranslation('csv');
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const more = Math.min(SHOWN_PER_TAP, questions.length - shown);
+  const [splitByKey, setSplitByKey] = useState({});
+  // A question whose parts have different answers has no value of its own.
+  const isSplit = ({ key, parts, value }) => !!parts && (!!splitByKey[key] || !value);
+  const listed = questions.flatMap(one => (isSplit(one) ? [one, ...one.parts] : one));
+  const more = Math.min(SHOWN_PER_TAP, listed.length - shown);
   const answerAll = answerOf => onAnswer(answersOfAll(questions, answerOf));
 
   return (
@@ -47,8 +52,14 @@ const QuestionGroup = ({ group, questions, onAnswer, ...props }) => {
           />
         </>
       )}
-      {questions.slice(0, shown).map(question => (
-        <Question key={question.key} {...{ question, onAnswer }} {...props} />
+      {listed.slice(0, shown).map(question => (
+        <Question
+          key={question.key}
+          isSplit={isSplit(question)}
+          onSplit={isOn => setSplitByKey({ ...splitByKey, [question.key]: isOn })}
+          {...{ question, onAnswer }}
+          {...props}
+        />
       ))}
       {more > 0 && (
         <ActionButton

@@ -2,19 +2,28 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MEANINGS } from '../../actions';
 import { SPACE } from '../../globalStyles';
 import { AppText, ChipChoice, useDialogs } from '../../widgets';
 import { useChooseTarget } from './useChooseTarget';
 
 const OTHER = 'other';
+const ONE_BY_ONE = 'oneByOne';
 
-/** One question, the cells that it is about, and its options. */
-export const Question = ({ question, plan, text, answers, onAnswer }) => {
+/** One question, the cells that it is about, and its options. `onSplit` shows or hides its parts. */
+export const Question = ({ question, plan, text, answers, isSplit, onSplit, onAnswer }) => {
   const { t } = useTranslation('csv');
   const dialogs = useDialogs();
   const chooseTarget = useChooseTarget(plan);
-  const { kind, heading, options, proposal, values, answersFor } = question;
+  const {
+    kind,
+    heading,
+    options,
+    rareOptions = [],
+    proposal,
+    values,
+    parts,
+    answersFor,
+  } = question;
   const wording = text.wordingOf(question);
   const cells = text.cellsOf(question);
   // The chosen option shows at once, while the sheet is read again.
@@ -25,12 +34,11 @@ export const Question = ({ question, plan, text, answers, onAnswer }) => {
     const label = text.labelOf(question, option);
     return option === proposal && option !== value ? t('questions.proposed', { label }) : label;
   };
-  // A value with a proposal shows only its likely meanings, and the rest are under Other.
-  const isShortened = kind === 'value' && !!proposal;
-  const isShown = option =>
-    !isShortened || !MEANINGS.includes(option) || [proposal, value].includes(option);
+  const isShortened = rareOptions.length > 0;
+  const isShown = option => option === value || !rareOptions.includes(option);
   const chips = options.filter(isShown).map(option => ({ value: option, label: labelOf(option) }));
   if (isShortened || kind === 'column') chips.push({ value: OTHER, label: t('questions.other') });
+  if (parts) chips.push({ value: ONE_BY_ONE, label: t('questions.oneByOne') });
 
   const chooseOther = () =>
     isShortened
@@ -45,12 +53,14 @@ export const Question = ({ question, plan, text, answers, onAnswer }) => {
       : chooseTarget(heading, value);
 
   const onChange = async option => {
+    if (parts) onSplit(option === ONE_BY_ONE);
+    if (option === ONE_BY_ONE) return;
     const answer = option === OTHER ? await chooseOther() : option;
     if (answer) onAnswer(answersFor(answer));
   };
 
   return (
-    <View style={styles.question}>
+    <View style={[styles.question, question.isPart && styles.part]}>
       <View>
         <AppText variant="name">{wording}</AppText>
         {!!cells && (
@@ -59,7 +69,12 @@ export const Question = ({ question, plan, text, answers, onAnswer }) => {
           </AppText>
         )}
       </View>
-      <ChipChoice label={wording} value={value} options={chips} onChange={onChange} />
+      <ChipChoice
+        label={wording}
+        value={isSplit ? ONE_BY_ONE : value}
+        options={chips}
+        onChange={onChange}
+      />
     </View>
   );
 };
@@ -69,7 +84,12 @@ Question.propTypes = {
   plan: PropTypes.object.isRequired,
   text: PropTypes.object.isRequired,
   answers: PropTypes.object.isRequired,
+  isSplit: PropTypes.bool.isRequired,
+  onSplit: PropTypes.func.isRequired,
   onAnswer: PropTypes.func.isRequired,
 };
 
-const styles = StyleSheet.create({ question: { gap: SPACE.small } });
+const styles = StyleSheet.create({
+  question: { gap: SPACE.small },
+  part: { paddingStart: SPACE.large },
+});

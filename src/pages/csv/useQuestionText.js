@@ -9,7 +9,15 @@ import { excerptOf } from './excerpts';
 import { useRowText } from './useRowText';
 import { useSheetCellText } from './useSheetCellText';
 
-const KINDS_THAT_LIST_CELLS = ['column', 'rowsOfColumn', 'sign', 'total', 'belowTotal', 'example'];
+const KINDS_THAT_LIST_CELLS = [
+  'column',
+  'rowsOfColumn',
+  'sign',
+  'sale',
+  'total',
+  'belowTotal',
+  'example',
+];
 
 /** Puts a plan's questions into words. Where it can, an option shows what it makes of a cell. */
 export const useQuestionText = plan => {
@@ -20,6 +28,13 @@ export const useQuestionText = plan => {
   const fieldLabelOf = key => plan.targets.fields.find(field => field.key === key)?.label;
   const targetLabelOf = option => fieldLabelOf(option) ?? t(`columns.${option}`);
   const rowLabelOf = option => t(`questions.ofRows.${option}`);
+  const meaningLabelOf = (option, { field }) =>
+    t(`questions.meanings.${option}`, { field: fieldLabelOf(field?.key) });
+  const figureLabelOf = (option, { figures, options, count }) => {
+    if (option === plan.targets.toNotes) return t('questions.positions.toNotes');
+    if (count === 1) return sheetCellText(figures[options.indexOf(option)]);
+    return t(`questions.positions.${figures.length === 1 ? 'only' : option}`);
+  };
 
   const LABELS = {
     name: (option, { columns }) => {
@@ -31,8 +46,11 @@ export const useQuestionText = plan => {
     },
     column: targetLabelOf,
     rowsOfColumn: targetLabelOf,
-    value: (option, { field }) =>
-      t(`questions.meanings.${option}`, { field: fieldLabelOf(field?.key) }),
+    value: meaningLabelOf,
+    otherWords: meaningLabelOf,
+    amountInWords: figureLabelOf,
+    yearInWords: figureLabelOf,
+    sale: figureLabelOf,
     aboutTitle: option => rowLabelOf(option === plan.targets.leftOut ? 'nothing' : option),
     sign: option => option,
     unit: (unit, { cells }) => t('questions.measure', { number: cells[0], unit }),
@@ -49,19 +67,20 @@ export const useQuestionText = plan => {
     match: option => (option === AS_NEW ? t('rows.asNew') : rowText.summaryOfId(option)),
   };
 
-  const wordingOf = ({ kind, heading = '', cells: [cell = ''], values, row }) =>
+  const wordingOf = ({ kind, heading = '', cells: [cell = ''], count, row }) =>
     t([`questions.${kind}`, 'questions.cell'], {
       heading: excerptOf(heading),
       cell: (kind === 'dateOrder' ? excerptOf : sheetCellText)(cell),
-      count: values.size,
+      count,
       place: row?.place,
     });
 
-  const cellsOf = ({ kind, cells, values, row }) => {
+  const cellsOf = ({ kind, cells, count, row, rowText: ofRow }) => {
+    if (ofRow) return sheetCellText(ofRow);
     if (row) return sheetCellText(joinParts(...row.cells));
-    if (!KINDS_THAT_LIST_CELLS.includes(kind) && values.size === 1) return undefined;
+    if (!KINDS_THAT_LIST_CELLS.includes(kind) && count === 1) return undefined;
     const quoted = cells.map(cell => t('questions.quoted', { cell: sheetCellText(cell) }));
-    const more = values.size - cells.length;
+    const more = count - cells.length;
     return [...quoted, ...(more > 0 ? [t('questions.more', { count: more })] : [])].join(', ');
   };
 

@@ -1,10 +1,13 @@
 import { createCellReader } from '../cells/cellReaders';
+import { amountsIn } from '../cells/figuresInWords';
 import { isDateField } from './columns';
 import { isFigure } from '../tables/findHeadings';
 import { hintIn, startsWithYes } from '../questions/meaningsInWords';
 import { isPieceId } from '../plan/rowIds';
 
 const ANY_CONTEXT = { decimalMark: '.', labelIdOf: String };
+
+const LONGEST_ROUGH_AMOUNT = 24;
 
 /** A cell with one of these problems is still the right sort of thing for its field. */
 const MINOR_PROBLEMS = [
@@ -17,12 +20,18 @@ const isWordy = field =>
   ['name', 'categoryId', 'gemstones'].includes(field.key) ||
   ['person', 'store', 'designer', 'appraiser', 'occasion'].includes(field.suggests);
 
-const isRightSort = (cell, { problem }, field) => {
+/** "about £45" and "200-300", but not a sentence that mentions an amount. */
+const isRoughAmount = (cell, currency) =>
+  cell.length <= LONGEST_ROUGH_AMOUNT &&
+  amountsIn(cell, currency).some(({ hasSign }) => hasSign || !/[^\d\s.,~?+–-]/.test(cell));
+
+const isRightSort = (cell, { problem }, field, currency) => {
   if (isWordy(field) && isFigure(cell)) return false;
   // The user is asked about these cells, so they do not count against their column.
   if (field.key === 'status') return !isFigure(cell);
   if (field.kind === 'answer' && (startsWithYes(cell) || hintIn(cell))) return true;
   if (field.kind === 'money' && !field.topic && hintIn(cell)) return true;
+  if (problem === 'notMoney' && isRoughAmount(cell, currency)) return true;
   // A mistyped date is still a date, whereas 2400 is no year.
   if (isDateField(field) && /^(?:\d{1,4}[./-]){2}\d{2,4}$/.test(cell)) return true;
   return !problem || MINOR_PROBLEMS.includes(problem);
@@ -45,7 +54,8 @@ const shareByOrder = (column, field, context) => {
   if (telling.length === 0)
     return field.topic || results.every(([, { isAside }]) => !isAside) ? 1 : 0;
   return (
-    telling.filter(([cell, result]) => isRightSort(cell, result, field)).length / telling.length
+    telling.filter(([cell, result]) => isRightSort(cell, result, field, context.currency)).length /
+    telling.length
   );
 };
 

@@ -8,6 +8,8 @@ const keysIn = list => list?.split(', ').map(headingKeyOf) ?? [];
 
 const LOOSE_KEYS = SHEET_FIELDS.map(field => [field, keysIn(WORDS.looseHeadings[field.key])]);
 
+export const looseKeysOf = field => LOOSE_KEYS.find(([other]) => other === field)[1];
+
 /** The fields that a heading such as "From" may mean. The rest of each row says which. */
 export const looseFieldsOf = key =>
   LOOSE_KEYS.filter(([, keys]) => keys.includes(key)).map(([field]) => field);

@@ -1,6 +1,6 @@
 import { foldText } from '../../../utilities';
 import { columnQuestionIdOf, questionAboutUnmatched } from '../questions/columnQuestions';
-import { hintIn, startsWithYes } from '../questions/meaningsInWords';
+import { DEPARTURES, hintIn, startsWithYes } from '../questions/meaningsInWords';
 import { shareThatFits } from './cellsFit';
 import { FIELD_BY_KEY, headingOf, isDateField, LEFT_OUT, SHEET_FIELDS, TO_NOTES } from './columns';
 import { currenciesOfHeading } from './currencies';
@@ -146,6 +146,13 @@ const askAmountOrDate = (column, matching) => {
   ask(column, [date, amount], holdsYears(column) && !date.topic ? date.key : TO_NOTES);
 };
 
+/** Right after "Sold for" or "Given to", a bare "Date" may well be that of the sale or the gift. */
+const departureDateBeside = (column, columns) => {
+  const { topic } = FIELD_BY_KEY[columns[columns.indexOf(column) - 1]?.target] ?? {};
+  const isDeparture = DEPARTURES.includes(topic) && isAgeKey(column.key);
+  return isDeparture && SHEET_FIELDS.find(field => field.topic === topic && isDateField(field));
+};
+
 /**
  * Gives a column its `readings`. Where a row does not choose among them, the `usual` one is taken
  * unasked, or else the `likeliest` until the user answers.
@@ -167,8 +174,11 @@ const matchLoosely = (column, { columns, tableKeys, fit, isFree }) => {
   const values = readings.filter(
     ({ kind, topic }) => kind !== 'answer' && !(isArrival && topic && topic !== 'gift')
   );
+  const departureDate = readings.includes(purchaseDate) && departureDateBeside(column, columns);
 
   if (answers.length > 0) ask(column, answers);
+  else if (departureDate && isArrival && isFree(departureDate))
+    ask(column, [purchaseDate, departureDate]);
   else if (values.length > 0 && (isRepeated || holdsAges(column))) ask(column, values);
   else if (values.length > 0) {
     column.readings = values;
@@ -263,6 +273,7 @@ const matchAll = (unmatched, tableKeys, context, questions) => {
  * A heading proposes, and the cells must agree. Gives the table's `columns` that hold anything, with:
  * - `target`: a field's key, `TO_NOTES` or `LEFT_OUT`, and a `question` where the user is to be asked;
  * - or else `readings`: the fields that a loose heading may mean, which each row chooses among.
+ * A column `isInOtherWords` if few of its table's headings are known, as in another language.
  * A table `lacksName` if no heading proposes one. Its `emptyColumns` have the `fields` that they may
  * have held at an earlier import.
  */
@@ -277,8 +288,8 @@ export const matchColumns = (table, context) => {
     return { id, index, heading, key: tableKeys[index], samples, hasFewValues };
   });
   const unmatched = all.filter(({ samples }) => samples.length > 0);
-  const isMostlyUnknown =
-    !table.headings.some(isNameHeading) || table.knownHeadings < Math.min(5, unmatched.length / 2);
+  const isInOtherWords = table.knownHeadings < Math.min(5, unmatched.length / 2);
+  const isMostlyUnknown = isInOtherWords || !table.headings.some(isNameHeading);
   const match = questions =>
     matchAll(unmatched, tableKeys, { ...context, isMostlyUnknown }, questions);
 
@@ -299,6 +310,7 @@ export const matchColumns = (table, context) => {
       ...column,
       field: FIELD_BY_KEY[column.target] ?? column.readings?.[0],
       holdsYesOrNo: unanswered[at].holdsYesOrNo,
+      isInOtherWords,
       question: column.readings
         ? undefined
         : (unanswered[at].question ??

@@ -311,7 +311,7 @@ describe('rows that are no pieces', () => {
 
   test('wishes', async () => {
     expect(await kindsOf('Item,Price', 'Band,30', '', 'Wish list', 'Item,Cost', 'Tiara,900')).toBe(
-      'new section wish'
+      'new title wish'
     );
     expect(await kindsOf('Item,Status', 'Band,Owned', 'Tiara,Wishlist')).toBe('new wish');
   });

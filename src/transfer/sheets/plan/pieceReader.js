@@ -1,9 +1,10 @@
-import { isGift, NAME_FIELD, STATUSES } from '../../../records';
+import { isGift, labelKeyOf, NAME_FIELD, STATUSES } from '../../../records';
 import { clipText, memoizeByValue, tidyLine, tidyLines } from '../../../utilities';
 import { createColumnReader } from '../cells/columnReaders';
 import { FIELD_BY_KEY, isDateField, LEFT_OUT, TO_NOTES } from '../columns/columns';
 import { withoutHtml } from '../cells/htmlText';
 import { allows, putValue, startDraft, supports } from './pieceDraft';
+import { doubtAboutSale, withFiguresAsked } from '../questions/figureQuestions';
 import { DEPARTURES } from '../questions/meaningsInWords';
 import { createMeaningReader } from '../questions/valueQuestions';
 import { meansNothing, patternOf } from '../words';
@@ -35,6 +36,8 @@ const needsNoQuestion = (piece, { proposal, isDeparture }) =>
     ? DEPARTURES.includes(piece.status)
     : (proposal === 'gift' && isGift(piece)) || (!!proposal && proposal === piece.giftKind);
 
+const lacksSoldAmount = piece => piece.soldAmount === undefined && !piece.soldAmountForeign;
+
 const statementOf = ({ topic }) => ({ topic, answer: true });
 
 /**
@@ -44,7 +47,11 @@ const statementOf = ({ topic }) => ({ topic, answer: true });
 const statementsOf = (plain, meanings, titles) => {
   if (meanings.length + titles.length === 0) return plain;
   const isDeparture = ({ topic }) => DEPARTURES.includes(topic);
-  const answered = meanings.filter(({ topic }) => topic).map(statementOf);
+  // "Gave to Ann" says more of its row than the answer for every "No" under "Still have".
+  const answered = meanings
+    .filter(({ topic }) => topic)
+    .sort((a, b) => !!b.proposal - !!a.proposal)
+    .map(statementOf);
   const departure = [...plain, ...answered].find(one => one.answer && isDeparture(one));
   const own = answered.includes(departure)
     ? [departure, ...plain.filter(({ topic }) => ['gift', 'inherited'].includes(topic))]
@@ -61,12 +68,14 @@ const statementsOf = (plain, meanings, titles) => {
   ];
 };
 
+const ifNoted = result => (result.isNoted ? result : undefined);
+
 const fillPlainly = (draft, step, result) => {
   const failure = putValue(draft, step.field, result);
   if (!failure && step.isOfInheritance && result.value) {
     Object.assign(draft.piece, { giftKind: 'inherited' });
   }
-  return failure ?? (result.isNoted ? result : undefined);
+  return failure ?? ifNoted(result);
 };
 
 /**
@@ -88,9 +97,9 @@ const fillLoosely = (draft, step, cell, cells) => {
   if (!reading && open.length > 0) {
     reading = named(step.askWhichField(cell));
   }
-  if (!reading) return ONLY_NOTED;
+  if (!reading) return { ...ONLY_NOTED, ask: sound[0].result.ask };
   step.usedKeys.add(reading.field.key);
-  return putValue(draft, reading.field, reading.result);
+  return putValue(draft, reading.field, reading.result) ?? ifNoted(reading.result);
 };
 
 /** A line of Notes starts with its column's heading, and any further lines of the cell are indented. */
@@ -98,9 +107,12 @@ const noteLineOf = (heading, text) => `${heading}: ${tidyLines(text).replace(/\n
 
 const stepOf = (column, indexOf, context) => {
   const { field, readings, heading } = column;
-  const reads = (readings ?? (field ? [field] : [])).map(one =>
-    createColumnReader(one, column, indexOf, context)
-  );
+  const reads = (readings ?? (field ? [field] : [])).map(one => {
+    const read = createColumnReader(one, column, indexOf, context);
+    return one.kind === 'money' || isDateField(one)
+      ? withFiguresAsked(read, column, context)
+      : read;
+  });
   const question = readings && {
     ...{ id: `doubt/${column.id}`, kind: 'rowsOfColumn', heading },
     options: [...readings.map(({ key }) => key), TO_NOTES],
@@ -114,7 +126,8 @@ const stepOf = (column, indexOf, context) => {
     reads,
     mayState,
     meaningOf:
-      hasMeanings && createMeaningReader(column, cell => reads[0]?.(cell, []) ?? {}, context),
+      hasMeanings &&
+      createMeaningReader(column, cell => reads[0]?.(cell, []) ?? {}, indexOf('name'), context),
     askWhichField: cell => context.questions.ask({ ...question, cells: [cell] }),
     isOfInheritance: field?.topic === 'gift' && INHERITED_HEADING.test(heading),
     noteOf: memoizeByValue(cell =>
@@ -129,7 +142,7 @@ const stepOf = (column, indexOf, context) => {
 const finishMeanings = ({ piece }, meanings, context) => {
   const isByAnswer = meanings.some(({ topic }) => topic);
   return meanings.filter(meaning => {
-    const { topic, details, categoryName, isAboutCategory } = meaning;
+    const { topic, details, label, isAboutCategory } = meaning;
     const isSo = topic && [piece.status, piece.giftKind].includes(topic);
     if (isSo)
       Object.keys(details).forEach(key =>
@@ -138,7 +151,7 @@ const finishMeanings = ({ piece }, meanings, context) => {
     const isOpen = isAboutCategory
       ? !piece.categoryId
       : isByAnswer || !needsNoQuestion(piece, meaning);
-    if (categoryName) piece.categoryId ??= context.labelIdOf('category', categoryName);
+    if (label) piece[labelKeyOf(label.type)] ??= context.labelIdOf(label.type, label.name);
     return isOpen && meaning.ask;
   });
 };
@@ -156,6 +169,7 @@ export const createPieceReader = (columns, context) => {
     .filter(({ target }) => target !== LEFT_OUT)
     .sort((a, b) => readingOrderOf(a) - readingOrderOf(b) || a.index - b.index)
     .map(column => stepOf(column, indexOf, context));
+  const remarkSteps = steps.filter(({ field }) => field?.kind !== 'money' && !isDateField(field));
   const tellingSteps = steps.filter(({ meaningOf }) => meaningOf);
 
   return (cells, titles, remarks) => {
@@ -165,7 +179,7 @@ export const createPieceReader = (columns, context) => {
     for (let at = 0; at < tellingSteps.length; at += 1) {
       const step = tellingSteps[at];
       const cell = cells[step.index];
-      const meaning = cell && step.meaningOf(cell);
+      const meaning = cell && step.meaningOf(cell, cells);
       const result = cell && step.mayState && !meaning.topic && step.reads[0](cell, cells);
       if (result?.topic) plain.push({ ...result, step });
       if (meaning?.ask) meanings.push(meaning);
@@ -176,13 +190,15 @@ export const createPieceReader = (columns, context) => {
     const problems = [];
     const noteLines = [];
     let longName;
+    const doubts = [];
 
     // Under "From", a relative is simply the giver once the row has said that this is a gift.
     const isOnlyNoted = step =>
       !!forNotes?.has(step) && !(step.readings && isGift(piece) && !forNotes.get(step).topic);
 
-    const keepInNotes = (step, { problem, params }) => {
+    const keepInNotes = (step, { problem, params, ask }) => {
       const cell = cells[step.index];
+      if (ask) doubts.push({ ask });
       if (step.field === FIELD_BY_KEY.name && problem === 'tooLong') {
         longName = tidyLine(withoutHtml(context.unguard(cell)));
         piece.name = clipText(longName, NAME_FIELD.maxLength);
@@ -207,10 +223,22 @@ export const createPieceReader = (columns, context) => {
         .filter(({ topic, answer }) => answer && STATUSES.includes(topic))
         .forEach(({ step }) => keepInNotes(step, { problem: 'twoStatuses' }));
     }
-    let doubts;
     if (meanings.length + titles.length > 0) {
-      doubts = finishMeanings(draft, [...meanings, ...titles], context);
+      doubts.push(...finishMeanings(draft, [...meanings, ...titles], context));
       noteLines.push(...titles.map(title => !needsNoQuestion(piece, title) && title.note));
+    }
+
+    if (piece.status === 'sold' && !context.isOwnExport && lacksSoldAmount(piece)) {
+      const said = remarkSteps.filter(
+        step => step.field?.kind === 'longText' || noteLines[step.index]
+      );
+      const sale = doubtAboutSale(
+        piece.name,
+        said.map(({ index }) => cells[index] ?? ''),
+        context
+      );
+      if (sale) doubts.push(sale);
+      Object.assign(piece, sale?.details);
     }
 
     remarks?.forEach(({ column, text }) => {

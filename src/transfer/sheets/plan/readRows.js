@@ -54,7 +54,7 @@ export const readRows = async (table, planContext) => {
   );
 
   const tableTitles = [
-    meaningOfTitle(table.title, false, context),
+    meaningOfTitle(table.title, table.isOneOfSeveral, context),
     meaningOfTitle(table.sheetName, context.chosenSheets.length > 1, context),
   ].filter(Boolean);
   const isWishStatus = memoizeByValue(isWishList);

@@ -2,7 +2,7 @@ import { foldText } from '../../../utilities';
 import { unitOfHeading } from '../cells/measureCells';
 import { FIELD_BY_KEY, isDateField, TO_NOTES } from '../columns/columns';
 import { wordsOfHeading } from '../columns/headingKeys';
-import { HEADING_KEYS } from '../columns/headings';
+import { HEADING_KEYS, looseKeysOf } from '../columns/headings';
 import { isFigure } from '../tables/findHeadings';
 import { patternOf } from '../words';
 
@@ -27,7 +27,7 @@ const proposalFor = (column, fields) => {
   const lengthOfMatch = field =>
     Math.max(
       0,
-      ...HEADING_KEYS.get(field)
+      ...[...HEADING_KEYS.get(field), ...looseKeysOf(field)]
         .map(key => key.split(' '))
         .filter(own => own.every(word => words.includes(word)))
         .map(own => own.length)
@@ -52,8 +52,7 @@ const fieldsByCells = (column, { fit, isMostlyUnknown }) => {
     return isMostlyUnknown ? [FIELD_BY_KEY[measure]] : undefined;
   }
   const isAmounts =
-    (fitsAs(AMOUNT_FIELDS[0]) ||
-      figures.filter(cell => /[$£€¥₹]/.test(cell)).length * 2 > column.samples.length) &&
+    fitsAs(AMOUNT_FIELDS[0]) &&
     !figures.every(cell => /^\d$|^0\d/.test(cell)) &&
     !NOT_MONEY.test(foldText(column.heading));
   if (isDates || isAmounts)

@@ -1,5 +1,7 @@
 import { FIELD_KINDS, foreignKeyOf, STATUSES } from '../../../records';
-import { parseAmount, parseDate } from '../../../utilities';
+import { parseDate } from '../../../utilities';
+import { amountsIn } from '../cells/figuresInWords';
+import { readMoneyCell } from '../cells/numberCells';
 import { patternOf, WORDS } from '../words';
 
 export const DEPARTURES = STATUSES.filter(status => status !== 'owned');
@@ -32,7 +34,7 @@ export const hintIn = (cell, { isSource } = {}) => {
 export const startsWithYes = cell => YES.test(cell);
 
 const DETAIL_KEYS = {
-  sold: { person: 'soldTo', date: 'soldDate', amount: 'soldAmount' },
+  sold: { person: 'soldTo', date: 'soldDate' },
   given: { person: 'givenTo', date: 'givenDate' },
   lost: { date: 'lostDate' },
   remade: { date: 'remadeDate' },
@@ -40,8 +42,6 @@ const DETAIL_KEYS = {
   inherited: { person: 'giftFrom', date: 'giftDate' },
 };
 
-const AMOUNT =
-  /[$£€¥₹] ?\d(?:[\d.,]*\d)?|(?<![\d./-])\d(?:[\d.,]*\d)? ?(?:[€£$円](?! ?\d)|yen|kr|euros?)/i;
 const AMOUNT_AFTER_FOR = /(?<=\bfor )\d(?:[\d.,]*\d)?(?![\d/])/i;
 const DATE =
   /\d{1,4}[./-]\d\d?[./-]\d{2,4}|(?:\b(?:\d\d? )?(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\.? )?\b(?:19|20)\d\d\b/i;
@@ -59,24 +59,42 @@ const personIn = (text, key, mayBeWholeCell) => {
   return FIELD_KINDS.text.read(words, {}).value;
 };
 
-/** The fields that words such as "Sold to Ann, $250 (2021)" give, once their meaning is known. */
-export const detailsIn = (cell, meaning, { locale, today, currency, mayBePerson }) => {
+const withoutBlanks = entries =>
+  Object.fromEntries(entries.filter(([key, value]) => key && value !== undefined));
+
+/** The fields that the text of a sale's amount gives. */
+export const amountOfSale = (text, { locale, currency }) => {
+  const { value, foreign } = readMoneyCell(text, { ...locale, currency, hasSeveralSigns: true });
+  return withoutBlanks([
+    ['soldAmount', value],
+    [foreignKeyOf('soldAmount'), foreign],
+  ]);
+};
+
+/**
+ * The fields that words such as "Sold to Ann, $250 (2021)" give, once their meaning is known. Of
+ * several amounts none is taken, since one may be the price that was paid.
+ */
+export const detailsIn = (cell, meaning, context) => {
+  const { locale, today, currency, mayBePerson } = context;
   const keys = DETAIL_KEYS[meaning];
-  let rest = cell.slice(0, LONGEST_SEARCHED);
+  const signed = amountsIn(cell, currency).filter(({ hasSign }) => hasSign);
+  let rest = signed.reduce(
+    (text, { written }) => text.replace(written, ';'),
+    cell.slice(0, LONGEST_SEARCHED)
+  );
   const take = pattern => {
     const found = pattern.exec(rest)?.[0];
     if (found) rest = rest.replace(pattern, ';');
     return found;
   };
-  const signed = take(AMOUNT);
   const date = take(DATE);
-  const amountText = signed ?? take(AMOUNT_AFTER_FOR);
-  const amount = amountText && parseAmount(amountText, { ...locale, currency });
-  const entries = [
-    [keys.person, personIn(rest, keys.person, mayBePerson)],
-    [keys.date, date && parseDate(date, locale.dateOrder, today).value],
-    [keys.amount, amount?.value],
-    [keys.amount && foreignKeyOf(keys.amount), amount?.foreign],
-  ];
-  return Object.fromEntries(entries.filter(([key, value]) => key && value !== undefined));
+  const amount = signed.length > 0 ? signed.length === 1 && signed[0].text : take(AMOUNT_AFTER_FOR);
+  return {
+    ...withoutBlanks([
+      [keys.person, personIn(rest, keys.person, mayBePerson)],
+      [keys.date, date && parseDate(date, locale.dateOrder, today).value],
+    ]),
+    ...(meaning === 'sold' && amount && amountOfSale(amount, context)),
+  };
 };

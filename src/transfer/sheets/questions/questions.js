@@ -5,6 +5,18 @@ const CELLS_SHOWN = 3;
 /** The id under which an answer is stored. A question's own id holds the user's text. */
 export const storedIdOf = id => hashOfText(id);
 
+const toPart = ([id, { question, ...part }]) => ({
+  ...{ ...question, ...part, key: id, count: 1, isPart: true },
+  values: new Map([[id, part.value]]),
+  answersFor: answer => ({ [id]: answer }),
+});
+
+const toListed = ({ ids, partsById, ofGroup, ...group }) => ({
+  ...group,
+  count: ids.size,
+  ...(partsById.size > 1 && { ...ofGroup, parts: [...partsById].map(toPart) }),
+});
+
 /**
  * Gathers the questions of one import. `given` holds the answers of this preview by question id, and
  * `stored` those of earlier imports, as the setting's rows.
@@ -12,6 +24,10 @@ export const storedIdOf = id => hashOfText(id);
  * `ask` notes a question and gives its answer, which is `harmless` until the user has chosen one of
  * its `options`. Questions with one `groupId` are shown and answered as one. One that
  * `isDerived` is answered through other ids, or holds for this preview only, and is not remembered.
+ *
+ * A group is listed with its `count` of different questions and, if there are several, with `parts` to
+ * answer one by one and with what `ofGroup` overrides. A question asked `inRow`, as `{ id, text }`, has
+ * a part for each row, whose answer outranks that for all of them.
  */
 export const createQuestions = (given, stored = []) => {
   const remembered = new Map(stored.map(({ id, answer }) => [id, answer]));
@@ -19,10 +35,15 @@ export const createQuestions = (given, stored = []) => {
   const rememberedAnswerOf = id =>
     remembered.size > 0 ? remembered.get(storedIdOf(id)) : undefined;
 
-  const ask = ({ id, groupId = id, cells = [], harmless, ...question }) => {
-    const [now, earlier] = [given[id], rememberedAnswerOf(id)].map(answer =>
-      question.options.includes(answer) ? answer : undefined
+  const answersTo = (id, options) =>
+    [given[id], rememberedAnswerOf(id)].map(answer =>
+      options.includes(answer) ? answer : undefined
     );
+
+  const ask = ({ id: ownId, groupId = ownId, cells = [], harmless, inRow, ...question }) => {
+    const isRowAnswered = !!inRow && answersTo(inRow.id, question.options).some(Boolean);
+    const id = isRowAnswered ? inRow.id : ownId;
+    const [now, earlier] = answersTo(id, question.options);
     const value = now ?? earlier ?? harmless;
     const key = `${groupId} ${earlier}`;
     if (!groups.has(key)) {
@@ -30,25 +51,31 @@ export const createQuestions = (given, stored = []) => {
       groups.set(key, {
         answersFor: answer => Object.fromEntries([...values.keys()].map(one => [one, answer])),
         isRemembered: !!earlier,
-        isAnswered: !!(now ?? earlier),
-        ...{ ...question, key, value, values, cells: [] },
+        ...{ ...question, key, value, values, cells: [], ids: new Set(), partsById: new Map() },
       });
     }
     const group = groups.get(key);
-    if (!group.values.has(id))
+    if (!group.ids.has(ownId))
       group.cells.push(...cells.slice(0, CELLS_SHOWN - group.cells.length));
     if (group.value !== value) group.value = undefined;
+    group.isAnswered ||= question.isAnswered ?? !!(now ?? earlier);
+    group.hasRowAnswers ||= isRowAnswered;
+    group.ids.add(ownId);
     group.values.set(id, value);
+    group.partsById.set(inRow?.id ?? id, { question, cells, value, rowText: inRow?.text });
     return value;
   };
 
-  /** Importing accepts what the preview showed, but an ignored proposal is asked about again. */
+  /**
+   * Importing accepts what the preview showed, but an ignored proposal is asked about again. So is a
+   * value that was answered row by row, when another row has it.
+   */
   const answersToRemember = () => {
     const accepted = [...groups.values()]
-      .filter(
-        ({ value, proposal, isDerived }) => value && !isDerived && (!proposal || proposal === value)
-      )
-      .flatMap(({ values }) => [...values]);
+      .filter(({ isDerived, hasRowAnswers }) => !isDerived && !hasRowAnswers)
+      .flatMap(({ values, proposal }) =>
+        [...values].filter(([, value]) => value && (!proposal || proposal === value))
+      );
     return new Map([...accepted, ...Object.entries(given)]);
   };
 
@@ -57,7 +84,7 @@ export const createQuestions = (given, stored = []) => {
     hasAnswers: remembered.size + Object.keys(given).length > 0,
     givenAnswerOf: id => given[id],
     answerOf: id => given[id] ?? rememberedAnswerOf(id),
-    list: () => [...groups.values()],
+    list: () => [...groups.values()].map(toListed),
     answersToRemember,
   };
 };

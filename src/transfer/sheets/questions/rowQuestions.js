@@ -6,10 +6,10 @@ import { patternOf } from '../words';
 import { hintIn } from './meaningsInWords';
 import {
   AS_CATEGORY,
+  choicesForTitle,
   isCapitals,
   isWishList,
   meaningOfTitle,
-  meaningsOfTitle,
   namesCategory,
   titleWith,
 } from './titleQuestions';
@@ -71,18 +71,21 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
       ...question,
     });
 
+  const followsTotal = () => !!lastTotal && countInSection === 0;
+
   const judgeLoneName = (row, name) => {
     if (isWishList(name)) return { kind: 'section', title: { isWish: true } };
     const isMarked = (isCapitals(name) && !isInCapitals) || NO_PIECE.test(name);
     if (!isMarked && ONE_JEWEL.test(name)) return PIECE;
     const hint = hintIn(name);
     const isCategory = namesCategory(name, context.labels) && row !== rows.at(-1);
-    const isHeading = isMarked || isCategory || !!hint || row.isAboveHeadings;
+    const isHeading = isMarked || isCategory || !!hint || row.isAboveHeadings || followsTotal();
     if (!isHeading && isListOfNames) return PIECE;
+    const choices = choicesForTitle(hint);
     const answer = ask(row, name, 'loneName', {
-      options: [AS_PIECE, ...meaningsOfTitle(hint), LEFT_OUT],
+      ...choices,
+      options: [AS_PIECE, ...choices.options],
       harmless: (isCategory && AS_CATEGORY) || (isHeading ? LEFT_OUT : AS_PIECE),
-      proposal: hint?.proposal,
     });
     return answer === AS_PIECE
       ? PIECE
@@ -91,7 +94,7 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
 
   /** A heading may also stand in another column than the names. */
   const judgeLoneCell = text => {
-    const title = !isFigure(text) && meaningOfTitle(text, isCapitals(text), context);
+    const title = !isFigure(text) && meaningOfTitle(text, true, context);
     return title ? { kind: 'section', title } : PIECE;
   };
 

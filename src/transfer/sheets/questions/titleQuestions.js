@@ -6,6 +6,7 @@ import { isOneOf } from '../words';
 import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
 
 export const AS_CATEGORY = 'category';
+const LABEL_TYPES = [AS_CATEGORY, 'location'];
 
 const [isFiller, isWishWord] = ['titleFillers', 'wishes'].map(isOneOf);
 const DECORATION = /^[-=*#[\s]+|[-=*#\]:\s]+$/g;
@@ -20,26 +21,28 @@ export const isWishList = title =>
 export const isCapitals = text => text === text.toUpperCase() && text !== text.toLowerCase();
 
 /** "== RINGS ==" names the category "Rings". */
-const categoryNameOf = title => {
+const labelNameOf = title => {
   const name = tidyLine(title.slice(0, 200)).replace(DECORATION, '');
   return isCapitals(name) ? name[0] + name.slice(1).toLowerCase() : name;
 };
 
 export const namesCategory = (title, labels) =>
-  labels.category.byFoldedName.has(foldText(categoryNameOf(title)));
+  labels.category.byFoldedName.has(foldText(labelNameOf(title)));
 
-/** The options for what a title says of the pieces under it. */
-export const meaningsOfTitle = hint => {
-  if (!hint) return [AS_CATEGORY];
-  return hint.proposal ? [hint.proposal] : MEANINGS;
+/** What a title can say of the pieces under it. It may be in any words, so every option is there. */
+export const choicesForTitle = hint => {
+  const options = [...LABEL_TYPES, ...MEANINGS, LEFT_OUT];
+  const likely = hint ? [hint.proposal ?? MEANINGS].flat() : LABEL_TYPES;
+  const rareOptions = options.filter(option => option !== LEFT_OUT && !likely.includes(option));
+  return { options, rareOptions, proposal: hint?.proposal };
 };
 
 /**
- * What a title gives the pieces under it, by the user's `answer`: a `categoryName`, or a `topic` with
- * its `details`. Until a title such as "Sold items" is confirmed, it gives only a `note`.
+ * What a title gives the pieces under it, by the user's `answer`: a `label`, or a `topic` with its
+ * `details`. Until a title such as "Sold items" is confirmed, it gives only a `note`.
  */
 export const titleWith = (text, answer, context) => {
-  if (answer === AS_CATEGORY) return { categoryName: categoryNameOf(text) };
+  if (LABEL_TYPES.includes(answer)) return { label: { type: answer, name: labelNameOf(text) } };
   const topic = MEANINGS.includes(answer) ? answer : undefined;
   const hint = hintIn(text);
   if (!topic && !hint) return {};
@@ -55,7 +58,7 @@ export const titleWith = (text, answer, context) => {
 
 /**
  * The meaning of a tab's name, or of the title over a table's headings, with `ask()` for the rows to
- * call if they do not say the same themselves. Any name may be a category if `isOneOfSeveral`.
+ * call if they do not say the same themselves. Any name is asked about if `isOneOfSeveral`.
  */
 export const meaningOfTitle = (text, isOneOfSeveral, context) => {
   if (!text) return undefined;
@@ -64,13 +67,12 @@ export const meaningOfTitle = (text, isOneOfSeveral, context) => {
   const isCategory = !hint && namesCategory(text, context.labels);
   if (!hint && !isCategory && !isOneOfSeveral) return undefined;
   const id = `title/${foldText(text)}`;
-  const options = [...meaningsOfTitle(hint), LEFT_OUT];
+  const choices = choicesForTitle(hint);
   const harmless = isCategory ? AS_CATEGORY : LEFT_OUT;
   const { answerOf, ask } = context.questions;
   return {
-    ...titleWith(text, options.includes(answerOf(id)) ? answerOf(id) : harmless, context),
-    isAboutCategory: !hint,
-    ask: () =>
-      ask({ id, kind: 'aboutTitle', cells: [text], options, harmless, proposal: hint?.proposal }),
+    ...titleWith(text, choices.options.includes(answerOf(id)) ? answerOf(id) : harmless, context),
+    isAboutCategory: isCategory,
+    ask: () => ask({ id, kind: 'aboutTitle', cells: [text], harmless, ...choices }),
   };
 };

@@ -1,5 +1,6 @@
-import { foldText, memoizeByValue } from '../../../utilities';
+import { foldText, joinParts, memoizeByValue } from '../../../utilities';
 import { TO_NOTES } from '../columns/columns';
+import { isFigure } from '../tables/findHeadings';
 import { meansNothing } from '../words';
 import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
 
@@ -9,7 +10,9 @@ export const AS_WRITTEN = 'asWritten';
 const FIELDS_OF_SOURCES = ['purchaseStore', 'designer'];
 const FIELDS_OF_PLACES = ['purchaseStore', 'locationId'];
 const OTHER_FIELDS_WITH_HINTS = ['name', 'locationId', 'categoryId', 'collectionId'];
+const FIELDS_WITH_REMARKS = [...FIELDS_OF_PLACES, 'notes', 'story'];
 const MOST_ASKED_SINGLY = 12;
+const MOST_OFFERED_IN_OTHER_WORDS = 300;
 const NO_MEANING = {};
 
 export const valueQuestionIdOf = (column, cell) => `value/${column.id}/${foldText(cell)}`;
@@ -38,43 +41,95 @@ const doubtAbout = (column, cell, { problem, topic, answer }) => {
   return (mayHint || problem) && hintIn(cell, { isSource });
 };
 
+/** No word in a language that the patterns lack raises a doubt, so every remark is offered. */
+const mayTellInOtherWords = ({ field, isInOtherWords, samples }, cell, { problem }) => {
+  if (!isInOtherWords || isFigure(cell) || meansNothing(cell)) return false;
+  const holdsWords = field
+    ? FIELDS_WITH_REMARKS.includes(field.key)
+    : samples.some(sample => !/\d/.test(sample));
+  return /\d/.test(cell) && !field
+    ? holdsWords && cell.includes(' ')
+    : holdsWords || problem === 'notMoney';
+};
+
 /**
- * Returns a function that says what a column's cell means for its piece's status, or that it was a
- * gift. For most cells it gives `{}`, and otherwise:
+ * Returns a function that names a row for a question about one of its cells. Rows with one name are
+ * told apart by their order, so that an answer outlasts edits to their other cells.
+ */
+const createRowNamer = nameIndex => {
+  const counts = new Map();
+  return (valueId, cells) => {
+    const id = `${valueId}/${foldText(cells[nameIndex] ?? '')}`;
+    counts.set(id, (counts.get(id) ?? 0) + 1);
+    const remark = cells.reduce(
+      (longest, cell, index) =>
+        index !== nameIndex && cell?.length > longest.length ? cell : longest,
+      ''
+    );
+    return { id: `${id}/${counts.get(id)}`, text: joinParts(cells[nameIndex], remark) };
+  };
+};
+
+/**
+ * Returns a function that says, once for each row, what a column's cell means for its piece's status,
+ * or that it was a gift. For most cells it gives `{}`, and otherwise:
  * - `topic` and `details`, once the user has said what the cell means;
  * - `isForNotes`, if the cell must not fill its column's field;
  * - `proposal` and `ask()`, if the cell is in doubt. Its row may make the question needless.
  */
-export const createMeaningReader = (column, read, context) => {
+export const createMeaningReader = (column, read, nameIndex, context) => {
   const { questions, isOwnExport } = context;
   const { field, heading } = column;
   const isPlace = FIELDS_OF_PLACES.includes(field?.key);
   const staysInField = isFreeText(field) || (!!field?.topic && !statesStatus(field));
-  const options = [...MEANINGS, ...(isPlace ? [AS_WRITTEN] : []), TO_NOTES];
-  let askedSingly = 0;
+  const mayBePerson = field?.kind === 'answer' || FIELDS_OF_SOURCES.includes(field?.key);
+  const nameRow = createRowNamer(nameIndex);
+  let [askedSingly, offered] = [0, 0];
 
-  return memoizeByValue(cell => {
-    const result = read(cell);
-    const doubt = (!isOwnExport || statesStatus(field)) && doubtAbout(column, cell, result);
-    if (!doubt && !column.hasFewValues) return NO_MEANING;
+  const questionAbout = (cell, doubt, isOffered) => {
     const id = valueQuestionIdOf(column, cell);
-    const answer = questions.answerOf(id);
-    const topic = MEANINGS.includes(answer) ? answer : undefined;
-    if (!doubt && !topic) return NO_MEANING;
-
-    const { proposal, isDeparture = DEPARTURES.includes(proposal) } = doubt || {};
+    const question = { id, kind: 'value', heading, field, cells: [cell], harmless: TO_NOTES };
+    if (isOffered) {
+      const ofGroup = { kind: 'otherWords', options: [TO_NOTES] };
+      return { ...question, groupId: ofGroup.kind, options: [...MEANINGS, TO_NOTES], ofGroup };
+    }
+    const { proposal } = doubt || {};
     if (!proposal) askedSingly += 1;
     const group = proposal ?? (askedSingly > MOST_ASKED_SINGLY ? 'others' : id);
-    const question = { id, groupId: `${column.id}/${group}`, kind: 'value', heading, options };
-    const isUnfit = !!result.problem || statesStatus(field);
-    const mayBePerson = field?.kind === 'answer' || FIELDS_OF_SOURCES.includes(field?.key);
     return {
-      topic,
-      details: topic && detailsIn(cell, topic, { ...context, mayBePerson }),
-      isForNotes: !staysInField && answer !== AS_WRITTEN && (!!topic || isPlace || isUnfit),
-      proposal,
-      isDeparture,
-      ask: () => questions.ask({ ...question, cells: [cell], proposal, harmless: TO_NOTES, field }),
+      ...{ ...question, proposal, groupId: `${column.id}/${group}` },
+      options: [...MEANINGS, ...(isPlace ? [AS_WRITTEN] : []), TO_NOTES],
+      rareOptions: proposal && MEANINGS.filter(meaning => meaning !== proposal),
     };
+  };
+
+  const readerOfCell = memoizeByValue(cell => {
+    const result = read(cell);
+    const doubt = (!isOwnExport || statesStatus(field)) && doubtAbout(column, cell, result);
+    const isOffered =
+      !doubt && offered < MOST_OFFERED_IN_OTHER_WORDS && mayTellInOtherWords(column, cell, result);
+    if (isOffered) offered += 1;
+    const isAnswered = () => MEANINGS.includes(questions.answerOf(valueQuestionIdOf(column, cell)));
+    if (!doubt && !isOffered && !(column.hasFewValues && isAnswered())) return undefined;
+
+    const question = questionAbout(cell, doubt, isOffered);
+    const { proposal, isDeparture = DEPARTURES.includes(proposal) } = doubt || {};
+    const isUnfit = !isOffered && (isPlace || !!result.problem || statesStatus(field));
+    const meaningBy = inRow => {
+      const answer = (inRow && questions.answerOf(inRow.id)) ?? questions.answerOf(question.id);
+      const topic = MEANINGS.includes(answer) ? answer : undefined;
+      return {
+        ...{ topic, proposal, isDeparture },
+        details: topic && detailsIn(cell, topic, { ...context, mayBePerson }),
+        isForNotes: !staysInField && answer !== AS_WRITTEN && (!!topic || isUnfit),
+        ask: () => questions.ask({ ...question, inRow }),
+      };
+    };
+    // "No" under "Still have", or "Gone", may mean sold in one row and lost in the next.
+    if (doubt && !proposal) return cells => meaningBy(nameRow(question.id, cells));
+    const meaning = meaningBy();
+    return () => meaning;
   });
+
+  return (cell, cells) => readerOfCell(cell)?.(cells) ?? NO_MEANING;
 };

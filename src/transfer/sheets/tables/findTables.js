@@ -98,6 +98,16 @@ const createHeadingTest = () => {
   };
 };
 
+/** Headings in any language are known by sharing most of their words with the headings above. */
+const resemblesHeadings = (cells, headings) => {
+  const shared = cells.filter((cell, index) => cell && cell === headings[index]);
+  return (
+    shared.length > 1 &&
+    shared.length * 2 >= countFilled(cells) &&
+    !cells.some(cell => cell && isFigure(cell))
+  );
+};
+
 /** The columns at which the same headings begin again, as in Item, Price, Item, Price. */
 const startsOfBlocks = headings => {
   const keys = headings.map(headingKeyOf);
@@ -154,7 +164,8 @@ const finishTable = ({ written, rows, ...table }) => {
  * Divides a sheet's rows, none of them empty, into `tables` and `otherRows`: titles, ruled
  * lines and repeated headings. In a table:
  * - `headings` has a name for every column, and `headingRow` is absent where the sheet has none;
- * - `title` is the lone cell above the headings, if any;
+ * - `title` is the lone cell above the headings, if any, and `isOneOfSeveral` if tables follow
+ *   one another;
  * - a row with more than `width` filled cells runs past the headings.
  */
 export const findTables = rows => {
@@ -172,7 +183,7 @@ export const findTables = rows => {
     const row = rows[at];
     const table = tables.at(-1);
     const isRepeat = repeatsHeadings(row.cells);
-    if (!table || isRepeat || headsTable(row.cells)) {
+    if (!table || isRepeat || headsTable(row.cells) || resemblesHeadings(row.cells, headingCells)) {
       const above = table?.rows.at(-1);
       const { written, last, takesUpper } = headingsAt(rows, at);
       const titleRow = rows[at - (takesUpper ? 2 : 1)];
@@ -180,6 +191,16 @@ export const findTables = rows => {
       if (hasTitle) titleRow.isAboveHeadings = true;
       const title = hasTitle ? titleRow.cells.find(Boolean) : undefined;
       if (takesUpper) (above === rows[at - 1] ? table.rows : otherRows).pop();
+      // After an empty row, a lone cell is the new table's title and no piece of the one above.
+      const [beforeTitle, lastRow] = table?.rows.slice(-2) ?? [];
+      if (
+        hasTitle &&
+        !isRepeat &&
+        lastRow === titleRow &&
+        lastRow.number > beforeTitle.number + 1
+      ) {
+        otherRows.push(table.rows.pop());
+      }
       if (!isRepeat) tables.push({ title, written, headingRow: row.number, rows: [] });
       if (isRepeat) otherRows.push(row);
       headingCells = row.cells;
@@ -191,7 +212,7 @@ export const findTables = rows => {
     tables: tables
       .flatMap(splitBlocks)
       .filter(table => table.rows.length > 0)
-      .map(finishTable),
+      .map(table => finishTable({ ...table, isOneOfSeveral: tables.length > 1 })),
     otherRows,
   };
 };

@@ -1,0 +1,163 @@
+import { startSheetApp } from '../../../../test/support/spreadsheets';
+import { appraisedValueOf } from '../../../records';
+
+let app;
+beforeEach(async () => {
+  app = await startSheetApp();
+});
+afterEach(() => app.close());
+
+const preview = (lines, choices) => app.preview(lines.join('\n'), choices);
+const valuesOf = (plan, key) => plan.pieces.map(piece => piece[key]);
+const statusesOf = plan => valuesOf(plan, 'status').join(' ');
+const openIn = plan => plan.questions.filter(({ isSettled }) => !isSettled);
+const kindsIn = plan => openIn(plan).map(({ kind }) => kind);
+
+describe('a figure among words', () => {
+  const LINES = [
+    'Item,Price,Bought on,Value',
+    'Beads,about $45,Xmas 2015,$200-300',
+    'Band,~18,2019-03-14,$400-500',
+    'Cuff,$100,2020-01-20,$150-200',
+    'Total,about $163,,',
+  ];
+
+  test('is asked about, and changes no total meanwhile', async () => {
+    const plan = await preview(LINES);
+    expect(plan.questions.map(({ cells }) => cells)).toEqual([
+      ['about $45', '~18'],
+      ['Xmas 2015'],
+      ['$200-300', '$400-500', '$150-200'],
+    ]);
+    expect(valuesOf(plan, 'purchasePrice')).toEqual([undefined, undefined, 10000]);
+  });
+
+  test('fills its field once chosen, and its words stay in Notes', async () => {
+    const plan = await preview(LINES, { takesProposals: true, say: { Value: 'second' } });
+    expect(valuesOf(plan, 'purchasePrice')).toEqual([4500, 1800, 10000]);
+    expect(plan.pieces.map(appraisedValueOf)).toEqual([30000, 50000, 20000]);
+    expect(plan.problems).toEqual([]);
+    expect(plan.pieces[0]).toMatchObject({
+      purchaseDate: '2015',
+      notes: 'Price: about $45\nBought on: Xmas 2015\nValue: $200-300',
+    });
+  });
+
+  test('may be what a sold piece went for', async () => {
+    const lines = [
+      'Item,Status,Notes',
+      'Watch,Sold,"Auction, June 2021, got $2,750"',
+      'Chain,Sold,"cost $100, went for $260"',
+      'Band,Owned,Resized for $40',
+    ];
+    const none = [undefined, undefined, undefined];
+    expect(valuesOf(await preview(lines), 'soldAmount')).toEqual(none);
+    const plan = await preview(lines, { say: { Watch: 'first', Chain: 'second' } });
+    expect(valuesOf(plan, 'soldAmount')).toEqual([275000, 26000, undefined]);
+  });
+
+  test('is read with any sign from a confirmed sale, unless it has a rival', async () => {
+    const lines = ['Item,Kept in', 'Kada,"sold 2023 - USD 1,400"', 'Band,Paid $90 sold $60'];
+    const plan = await preview(lines, { takesProposals: true });
+    expect(valuesOf(plan, 'soldAmount')).toEqual([140000, undefined]);
+    expect(kindsIn(plan)).toEqual(['value', 'sale']);
+  });
+});
+
+describe('one question about several cells', () => {
+  test('can be answered cell by cell', async () => {
+    const lines = ['Item,Notes', 'Studs,Stolen in May', 'Hoops,Replace the pair that was stolen'];
+    const plan = await preview(lines, { oneByOne: true, say: { 'Stolen in May': 'lost' } });
+    expect([statusesOf(plan), plan.questions.length]).toEqual(['lost owned', 1]);
+  });
+
+  const LINES = ['Item,Still have,Price', 'Band,No,10', 'Anklet,No,25', 'Cuff,Yes,40'];
+  const BY_ROW = { oneByOne: true, say: { Band: 'sold', Anklet: 'lost' } };
+
+  test('can be answered row by row, where one value stands for different things', async () => {
+    expect(statusesOf(await preview(LINES, BY_ROW))).toBe('sold lost owned');
+  });
+
+  test('is then asked again only about another row', async () => {
+    await app.importSheet(LINES.join('\n'), BY_ROW);
+    const edited = LINES.map(line => line.replace('10', '12'));
+    const again = await preview(edited);
+    expect(openIn(again)).toEqual([]);
+    expect(again.updated.map(({ changes }) => changes.map(({ fact }) => fact))).toEqual([
+      ['purchasePrice'],
+    ]);
+    expect(kindsIn(await preview([...edited, 'Pin,No,5']))).toEqual(['value']);
+  });
+});
+
+describe('a sheet in another language', () => {
+  const targets = { Koru: 'name', Hinta: 'purchasePrice' };
+
+  test('has every remark offered in one question, and none leaves its field unasked', async () => {
+    const lines = ['Koru;Hinta;Liike;Huom', 'Sormus;120;Tori;annettu Liisalle', 'Ketju;;lahja;'];
+    const choices = { targets: { ...targets, Liike: 'purchaseStore' } };
+    const plan = await preview(lines, choices);
+    const { parts } = plan.questions.find(({ kind }) => kind === 'otherWords');
+    expect(parts.map(({ cells }) => cells[0])).toEqual(['Tori', 'annettu Liisalle', 'lahja']);
+    expect(valuesOf(plan, 'purchaseStore')).toEqual(['Tori', 'lahja']);
+
+    const say = { 'annettu Liisalle': 'given', lahja: 'gift' };
+    expect((await preview(lines, { ...choices, oneByOne: true, say })).pieces).toMatchObject([
+      { status: 'given', purchaseStore: 'Tori' },
+      { status: 'owned', giftKind: 'gift' },
+    ]);
+  });
+
+  test('has its second table found, and its title asked about', async () => {
+    const lines = [
+      'Koru;Hinta;Arvo',
+      'Sormus;120;300',
+      ';;',
+      'Myyty;;',
+      'Koru;Hinta;Saatu',
+      'Ketju;80;55',
+    ];
+    const say = { Arvo: 'appraisedValue', Saatu: 'soldAmount', Myyty: 'sold' };
+    const plan = await preview(lines, { targets, say });
+    expect(plan.pieces.map(appraisedValueOf)).toEqual([30000, undefined]);
+    expect(plan.pieces[1]).toMatchObject({ status: 'sold', soldAmount: 5500 });
+  });
+});
+
+test('a heading in any words can be a location, or say that its pieces have left', async () => {
+  const lines = ['Item,Price', 'Bank vault,', 'Kada,90', 'Hoops,20', 'Not with us now,', 'Nath,35'];
+  const plan = await preview(lines, {
+    say: { 'Bank vault': 'location', 'Not with us now': 'given' },
+  });
+  expect(statusesOf(plan)).toBe('owned owned given');
+  const [vault] = plan.labels;
+  expect([vault.name, ...valuesOf(plan, 'locationId')]).toEqual([
+    'Bank vault',
+    vault.id,
+    vault.id,
+    undefined,
+  ]);
+});
+
+test('a lone remark under a total is left out until the user says otherwise', async () => {
+  const plan = await preview([
+    'Item,Price',
+    'Kada,90',
+    'Nath,35',
+    'Total,125',
+    'The key is in the desk,',
+  ]);
+  expect([valuesOf(plan, 'name'), kindsIn(plan)]).toEqual([['Kada', 'Nath'], ['loneName']]);
+});
+
+test('a bare "Date" right after the amount of a sale is asked about', async () => {
+  const lines = ['Item,Paid,Sold for,Date', 'Cuff,90,120,2022-04-20'];
+  expect(valuesOf(await preview(lines), 'purchaseDate')).toEqual([undefined]);
+  const plan = await preview(lines, { say: { Date: 'soldDate' } });
+  expect(valuesOf(plan, 'soldDate')).toEqual(['2022-04-20']);
+});
+
+test('"Where it came from" is not proposed as a location', async () => {
+  const plan = await preview(['What it is,Where it came from', 'Band,High Street', 'Cuff,Fair']);
+  expect(plan.questions.find(({ kind }) => kind === 'column').proposal).toBeUndefined();
+});
