@@ -66,7 +66,11 @@ export const createDeviceEvents = world => {
       const { bytes, known } = random.pick(backups) ?? {};
       if (!bytes) return;
       const { dispatch, select, find } = phone.app;
-      const live = select(selectAllRecords).filter(record => !record.deleted);
+      // An app without pieces takes the backup's built-in categories in place of its untouched ones.
+      const isEmpty = !select(selectAllRecords).some(({ type }) => type === 'jewelry');
+      const live = select(selectAllRecords).filter(
+        ({ deleted, updatedAt }) => !deleted && !(isEmpty && updatedAt === 0)
+      );
       const { backup, preview } = await dispatch(BackupActions.inspect(fileOf(bytes)));
       if (preview.currencyClash) return;
       const bringBack = preview.offers.filter(() => random.chance(0.4)).map(({ key }) => key);
