@@ -24,7 +24,7 @@ export const MenuRow = ({
     <Touchable style={[styles.row, !isBare && styles.lined]} {...props}>
       {icon && <Glyph name={icon} tone={tone ?? 'accent'} />}
       <View style={styles.words}>
-        <AppText variant="name" tone={tone}>
+        <AppText variant="name" tone={tone} style={styles.title}>
           {title}
         </AppText>
         {!!detail && (
@@ -68,4 +68,5 @@ const useStyles = themedStyles(colors => ({
   },
   lined: lineAbove(colors),
   words: { flex: 1 },
+  title: { textAlign: 'left' },
 }));

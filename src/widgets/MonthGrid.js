@@ -61,7 +61,7 @@ export const MonthGrid = ({
 
   const renderDay = day => {
     const mark = markOf?.(day);
-    const isFilled = day === selectedDay;
+    const isSelected = day === selectedDay;
     return (
       <Touchable
         key={day}
@@ -72,16 +72,18 @@ export const MonthGrid = ({
         style={[
           styles.dayColumn,
           styles.day,
+          !markOf && styles.dayWithoutPicture,
           day === today && styles.today,
+          isSelected && styles.selected,
           mark?.isTentative && styles.tentative,
         ]}
       >
         {mark?.isTentative ? <View style={styles.faded}>{mark.picture}</View> : mark?.picture}
         <AppText
-          variant="small"
-          tone={isFilled ? 'onAccent' : 'text'}
+          variant={markOf ? 'small' : 'body'}
+          tone={isSelected ? 'accent' : 'text'}
           maxFontSizeMultiplier={1.5}
-          style={[styles.number, mark && styles.numberOnPicture, isFilled && styles.filledNumber]}
+          style={[markOf && styles.number, mark && styles.numberOnPicture]}
         >
           {Number(day.slice(8))}
         </AppText>
@@ -172,11 +174,12 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
+  dayWithoutPicture: { alignItems: 'center', justifyContent: 'center' },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   today: { borderColor: colors.accent },
   tentative: { borderStyle: 'dashed', borderColor: colors.accent },
   faded: { flex: 1, opacity: 0.45 },
   tick: { right: 2, bottom: 2 },
   number: { position: 'absolute', paddingHorizontal: 3, borderBottomRightRadius: CORNER_RADIUS },
   numberOnPicture: { backgroundColor: colors.card },
-  filledNumber: { backgroundColor: colors.accent },
 }));

@@ -217,6 +217,20 @@ test('a remade gift stays with its giver, and "Lee, Jr." is typed as one giver',
   expect(await control(/^Studs with Lee, Jr\. Remade/)).toBeOnTheScreen();
 });
 
+test('a gift that left says whether it went back or on, in one spelling of each name', async () => {
+  const given = givenTo => ({ giftFrom: 'Mom', status: 'given', givenTo, givenDate: '2020' });
+  await openApp({
+    records: [
+      aPiece('Studs', given('MOM')),
+      aPiece('Cuff', given('ann')),
+      ...['Pin', 'Clip'].map(name => aPiece(name, { giftFrom: 'Ann' })),
+    ],
+  });
+  await tap('Reports', 'Gifts', /^Mom/);
+  expect(await text('Given back in 2020')).toBeOnTheScreen();
+  expect(await text('Given on to Ann in 2020')).toBeOnTheScreen();
+});
+
 test('the jewelry list makes a family book, whose words survive a restart', async () => {
   const convert = installPdfMaker();
   const relaunch = await openApp({

@@ -64,7 +64,7 @@ const PersonDetail = ({ person, side }) => {
       meantIds &&
         !isPrivateFolded && {
           label: t('menu.giveNow', { count: meantIds.length }),
-          icon: 'gift-outline',
+          icon: 'hand-heart-outline',
           onPress: guard(() =>
             navigation.navigate(ROUTES.statusForm, { ids: meantIds, status: 'given' })
           ),

@@ -7,9 +7,9 @@ import { useSelector } from 'react-redux';
 
 import { scalable, SPACE, themedStyles } from '../../globalStyles';
 import { formatDate } from '../../localization';
-import { coverOf, describeGift, describeOrigin, remadeIntoOf } from '../../records';
-import { selectTable, selectWear } from '../../selectors';
-import { yearOf } from '../../utilities';
+import { coverOf, describeGift, describeOrigin, describeReturn, remadeIntoOf } from '../../records';
+import { selectPeople, selectTable, selectWear } from '../../selectors';
+import { foldText, yearOf } from '../../utilities';
 import { AppText, Photo, Touchable } from '../../widgets';
 import { ROUTES } from '../routes';
 import { listCardStyle, tagOf } from '../shared';
@@ -25,17 +25,22 @@ export const StoryCard = memo(({ gift, personKey, showsMessage }) => {
   const { fontScale } = useWindowDimensions();
   const { piece, side } = gift;
   const lastWorn = useSelector(state => selectWear(state).get(piece.id)?.lastWorn);
-  const remadeName = useSelector(state => remadeIntoOf(piece, selectTable('jewelry')(state))?.name);
+  const recipientKey = piece.status === 'given' && foldText(piece.givenTo ?? '');
+  // This is the name of whoever has it now, or of the piece that it became.
+  const nextName = useSelector(state =>
+    recipientKey
+      ? selectPeople(state).get(recipientKey)?.name
+      : remadeIntoOf(piece, selectTable('jewelry')(state))?.name
+  );
   const photoName = coverOf(piece);
 
   const describeFate = () => {
     if (side === 'given') return showsMessage && piece.givenNote;
-    if (remadeName) return t('remadeInto', { name: remadeName });
-    if (piece.status === 'given' && piece.givenTo) {
-      const year = piece.givenDate && yearOf(piece.givenDate);
-      return t(year ? 'givenOn.namedInYear' : 'givenOn.named', { name: piece.givenTo, year });
-    }
-    return tagOf(piece);
+    if (!nextName) return tagOf(piece);
+    if (!recipientKey) return t('remadeInto', { name: nextName });
+    if (recipientKey === personKey) return describeReturn({ piece, isGivenBack: true });
+    const year = piece.givenDate && yearOf(piece.givenDate);
+    return t(year ? 'givenOn.namedInYear' : 'givenOn.named', { name: nextName, year });
   };
   const detail =
     side === 'meant'

@@ -79,7 +79,7 @@ export const useLabelEditing = type => {
         count > 0 &&
           type === 'location' && {
             label: t('labels.check'),
-            icon: 'checkbox-marked-circle-outline',
+            icon: 'clipboard-check-outline',
             onPress: guard(() =>
               navigation.navigate(ROUTES.locationCheck, { locationId: label.id })
             ),

@@ -37,7 +37,8 @@ export const describePeople = gift => {
 /** The year alone, which keeps its "about". */
 const yearTextOf = date => date && formatDate(isAboutYear(date) ? date : yearOf(date));
 
-const describeReturn = ({ isGivenBack, piece }) =>
+/** Says that a gift went back to its giver, if it `isGivenBack`. */
+export const describeReturn = ({ isGivenBack, piece }) =>
   isGivenBack &&
   say(piece.givenDate ? 'givenBack.inYear' : 'givenBack.alone', {
     year: yearTextOf(piece.givenDate),

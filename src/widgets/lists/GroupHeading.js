@@ -12,7 +12,11 @@ export const GroupHeading = ({ title, subtitle, detail, action, onPress }) => {
   return (
     <Frame style={[styles.heading, !!action && styles.withAction]} {...(onPress && { onPress })}>
       <View style={styles.words}>
-        <AppText {...(!onPress && { role: 'heading', 'aria-level': 2 })} variant="heading">
+        <AppText
+          {...(!onPress && { role: 'heading', 'aria-level': 2 })}
+          variant="heading"
+          style={styles.title}
+        >
           {title}
         </AppText>
         {!!subtitle && (
@@ -51,6 +55,7 @@ const styles = StyleSheet.create({
     columnGap: SPACE.small,
     paddingHorizontal: SPACE.large,
   },
+  title: { textAlign: 'left' },
   withAction: { paddingRight: SPACE.large - SPACE.medium },
   words: { flexGrow: 1, flexBasis: '40%', paddingVertical: SPACE.small },
 });

@@ -40,7 +40,7 @@ PlanQuestion.propTypes = {
 };
 
 const useStyles = themedStyles(colors => ({
-  question: { gap: SPACE.small, padding: SPACE.medium, backgroundColor: colors.panel },
+  question: { gap: SPACE.medium, padding: SPACE.medium, backgroundColor: colors.panel },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.small },
   button: { flexGrow: 1 },
 }));

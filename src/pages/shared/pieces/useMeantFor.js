@@ -41,7 +41,11 @@ export const useMeantFor = () => {
     });
     if (name === undefined) return false;
 
-    const notice = t(name ? 'meantFor.set' : 'meantFor.cleared', { count, name });
+    const notice = t(name ? 'meantFor.set' : 'meantFor.cleared', {
+      count,
+      name,
+      piece: owned[0].name,
+    });
     const { isDone, problems, error } = await run(PersonActions.setMeantFor(ids, name), { notice });
     if (problems) notify(error);
     return !!isDone;
