@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
+import { memoizeByValue } from '../utilities';
 import backup from './en/backup.json';
 import common from './en/common.json';
 import csv from './en/csv.json';
@@ -62,5 +63,16 @@ i18n.init({
   },
 });
 
+/** i18next takes long to look a text up, and a text without parameters never changes. */
+const rememberingPlainTexts = t => {
+  const plainText = memoizeByValue(key => t(key));
+  return (key, params) => (params || Array.isArray(key) ? t(key, params) : plainText(key));
+};
+
+// `useTranslation` asks for its `t` here, so all components of one namespace share what it remembers.
+const { getFixedT } = i18n;
+const sharedT = memoizeByValue(json => rememberingPlainTexts(getFixedT(...JSON.parse(json))));
+i18n.getFixedT = (...scope) => sharedT(JSON.stringify(scope));
+
 /** For code outside components, which use `useTranslation`. */
-export const translate = (key, params) => i18n.t(key, params);
+export const translate = rememberingPlainTexts(i18n.t);

@@ -1,4 +1,4 @@
-import { memoizeByObject } from '../utilities';
+import { isSameValue, memoizeByObject } from '../utilities';
 import { findEntries, searchThatShows } from './findEntries';
 import { correctedQueryOf } from './searchEntries';
 import { indexBy } from './sortedLists';
@@ -44,9 +44,16 @@ export const listEntries = (all, { query, filters: { status, ...filters } }, con
  * The search nearest to this one that shows newly `added` entries, and the `addedId` of the first that it
  * shows. The status changes only if none of them has it.
  */
-export const searchThatReveals = (added, { query, filters: { status, ...filters } }, context) => {
+export const searchThatReveals = (added, current, context) => {
+  const { status, ...filters } = current.filters;
   const newStatus = withStatusOf(added, status).length > 0 ? status : added[0].status;
   const shown = withStatusOf(added, newStatus);
-  const search = searchThatShows(shown, { query, filters }, context);
-  return { ...search, filters: { ...search.filters, status: newStatus }, addedId: shown[0].id };
+  const search = searchThatShows(shown, { query: current.query, filters }, context);
+  const newFilters = { ...search.filters, status: newStatus };
+  return {
+    query: search.query,
+    // Unchanged filters stay one object, so that their chips do not render again.
+    filters: isSameValue(newFilters, current.filters) ? current.filters : newFilters,
+    addedId: shown[0].id,
+  };
 };

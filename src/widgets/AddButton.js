@@ -1,16 +1,17 @@
 import { ADD_BUTTON_SIZE, CORNER_RADIUS, SPACE, themedStyles } from '../globalStyles';
 import { Glyph } from './Glyph';
+import { memoWithHandlers } from './memoWithHandlers';
 import { Touchable } from './Touchable';
 
 /** The "+" that floats over a list. */
-export const AddButton = props => {
+export const AddButton = memoWithHandlers(props => {
   const styles = useStyles();
   return (
     <Touchable style={styles.button} {...props}>
       <Glyph name="plus" size={28} tone="onAccent" />
     </Touchable>
   );
-};
+});
 
 const useStyles = themedStyles(colors => ({
   button: {

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../globalStyles';
 import { useGridColumns } from '../../hooks';
 import { NOT_OWNED } from '../../selectors';
-import { ActionButton, EmptyState, RowList, SearchField } from '../../widgets';
+import { ActionButton, EmptyState, RowList, RowStripe, SearchField } from '../../widgets';
 import { LocationCheckLink } from '../locationCheck';
 import { WaitingPhotosLine } from '../photoQueue';
 import { ROUTES } from '../routes';
@@ -36,10 +36,9 @@ export const JewelryList = memo(({ list, selected, onToggle }) => {
   const openNotOwned = () =>
     navigation.push(ROUTES.pieceList, { filters: { ...filters, status: NOT_OWNED } });
 
-  const renderRow = ({ item, index }) => (
+  const renderPiece = item => (
     <JewelryRow
       piece={item.piece}
-      index={index % 2}
       isTile={isGrid}
       location={labels.location.byId.get(item.locationId)?.name}
       today={today}
@@ -50,6 +49,14 @@ export const JewelryList = memo(({ list, selected, onToggle }) => {
       onLongPress={onToggle}
     />
   );
+  const renderRow = ({ item, index }) =>
+    isGrid ? (
+      renderPiece(item)
+    ) : (
+      <RowStripe index={index} isChecked={selected?.has(item.id)}>
+        {renderPiece(item)}
+      </RowStripe>
+    );
 
   return (
     <RowList

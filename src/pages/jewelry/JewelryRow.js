@@ -1,15 +1,15 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
 
-import { GridTile, ItemRow } from '../../widgets';
+import { GridTile, RowBody } from '../../widgets';
 import { pictureOf, tagPropsOf } from '../shared';
 
 /**
- * A piece in the jewelry list, as a row or a tile. It reads nothing from the store, so that a list
+ * A piece in the jewelry list, as a row's body or a tile. It reads nothing from the store, so that a list
  * of them is quick to draw. `onPress` and `onLongPress` get the piece's id.
  */
 export const JewelryRow = memo(
-  ({ piece, index, isTile, location, today, figure, caption, isChecked, onPress, onLongPress }) => {
+  ({ piece, isTile, location, today, figure, caption, isChecked, onPress, onLongPress }) => {
     const props = {
       picture: pictureOf(piece),
       title: piece.name,
@@ -21,14 +21,13 @@ export const JewelryRow = memo(
     return isTile ? (
       <GridTile {...props} caption={figure} />
     ) : (
-      <ItemRow {...props} {...{ index, figure, caption }} subtitle={[piece.designer, location]} />
+      <RowBody {...props} {...{ figure, caption }} subtitle={[piece.designer, location]} />
     );
   }
 );
 
 JewelryRow.propTypes = {
   piece: PropTypes.object.isRequired,
-  index: PropTypes.number,
   isTile: PropTypes.bool,
   location: PropTypes.string,
   today: PropTypes.string.isRequired,

@@ -26,6 +26,13 @@ const hasOtherFilter = ({ traits, status, ...choices }, labels) =>
     LABEL_TYPES.includes(key) && value !== NO_LABEL ? labels[key].byId.has(value) : !!value
   );
 
+/** It stops once all are found, and a new piece is usually the first. */
+const entriesWithIds = (entries, ids) => {
+  const found = [];
+  entries.some(entry => ids.has(entry.id) && found.push(entry) === ids.size);
+  return found;
+};
+
 /**
  * What the jewelry list shows. The order and view are remembered across launches, and so is a status
  * that the user chooses, unless the list opened with `firstFilters` of its own. Any part of the search
@@ -47,7 +54,7 @@ export const useJewelryList = firstFilters => {
 
   useOnSaved('jewelry', ({ addedIds }, state) => {
     if (addedIds.size === 0) return;
-    const added = PIECE_ORDERS[view.order](state).filter(({ id }) => addedIds.has(id));
+    const added = entriesWithIds(PIECE_ORDERS[view.order](state), addedIds);
     const context = { labels: selectLabels(state), today: selectToday(state) };
     if (added.length > 0) setSearch(current => searchThatReveals(added, current, context));
   });

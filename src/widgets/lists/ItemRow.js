@@ -18,14 +18,29 @@ const joinKeepingLast = parts => {
   return joinParts(...leading, shown.at(-1));
 };
 
+/** The zebra stripe behind a row. A row that only moves can change it and keep its `RowBody`. */
+export const RowStripe = ({ index = 0, isChecked, children }) => {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, index % 2 === 1 && styles.striped, isChecked && styles.checked]}>
+      {children}
+    </View>
+  );
+};
+
+RowStripe.propTypes = {
+  index: PropTypes.number,
+  isChecked: PropTypes.bool,
+  children: PropTypes.node,
+};
+
 /**
- * A zebra row: a picture, a title over a subtitle, and a figure or a tag. `picture` is
+ * What a row shows: a picture, a title over a subtitle, and a figure or a tag. `picture` is
  * `{ name, icon }`, `below` spans the row, and `accessory` is a control of its own at the end.
  * `subtitle` may be a list of parts, whose last is always shown whole. A row that `isBrief` cuts each
  * to one line.
  */
-export const ItemRow = ({
-  index = 0,
+export const RowBody = ({
   picture,
   title,
   subtitle,
@@ -48,7 +63,7 @@ export const ItemRow = ({
   const hasParts = Array.isArray(subtitle);
   const subtitleText = hasParts ? joinKeepingLast(subtitle) : subtitle;
   return (
-    <View style={[styles.row, index % 2 === 1 && styles.striped, isChecked && styles.checked]}>
+    <>
       <Main
         {...checkboxRole(isChecked)}
         style={[
@@ -97,12 +112,11 @@ export const ItemRow = ({
         {!!below && <View style={styles.below}>{below}</View>}
       </Main>
       {!!accessory && <View style={styles.accessory}>{accessory}</View>}
-    </View>
+    </>
   );
 };
 
-ItemRow.propTypes = {
-  index: PropTypes.number,
+RowBody.propTypes = {
   picture: PropTypes.shape({ name: PropTypes.string, icon: PropTypes.string }),
   title: PropTypes.string.isRequired,
   subtitle: PropTypes.oneOfType([PropTypes.string, PropTypes.array]),
@@ -119,6 +133,15 @@ ItemRow.propTypes = {
   children: PropTypes.node,
   onPress: PropTypes.func,
 };
+
+/** A zebra row. Takes the props of `RowBody`. */
+export const ItemRow = ({ index, ...props }) => (
+  <RowStripe index={index} isChecked={props.isChecked}>
+    <RowBody {...props} />
+  </RowStripe>
+);
+
+ItemRow.propTypes = { index: PropTypes.number, isChecked: PropTypes.bool };
 
 const useStyles = themedStyles(colors => ({
   row: {

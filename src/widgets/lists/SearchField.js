@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InputBox } from '../forms/InputBox';
@@ -7,7 +8,7 @@ import { IconAction } from '../IconAction';
 import { AT_ONCE, WhenReadyContext } from '../usePress';
 
 /** Not Paper's Searchbar, whose magnifier and idle cross are dead buttons to a screen reader. */
-export const SearchField = ({ label, value, onChange, ...props }) => {
+export const SearchField = memo(({ label, value, onChange, ...props }) => {
   const { t } = useTranslation();
   return (
     <InputBox
@@ -28,7 +29,7 @@ export const SearchField = ({ label, value, onChange, ...props }) => {
       {...props}
     />
   );
-};
+});
 
 SearchField.propTypes = {
   label: PropTypes.string,

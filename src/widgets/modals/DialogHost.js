@@ -1,5 +1,12 @@
 import PropTypes from 'prop-types';
-import { createContext, use, useEffect, useImperativeHandle, useState } from 'react';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useState,
+} from 'react';
 import { Keyboard } from 'react-native';
 
 import { Inert } from '../Inert';
@@ -65,10 +72,12 @@ export const DialogHost = ({ ref, children }) => {
   useEffect(() => {
     if (!open) dialogs.returnFocus();
   }, [open, dialogs]);
+  // Making the page inert restyles all of it, so that follows the dialog. The scrim already stops taps.
+  const isCovered = useDeferredValue(!!open) && !!open;
 
   return (
     <DialogContext value={dialogs}>
-      <Inert isInert={!!open}>{children}</Inert>
+      <Inert isInert={isCovered}>{children}</Inert>
       {open && (
         <open.Dialog
           key={open.key}

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'react-redux';
@@ -61,8 +61,7 @@ const useSuggestions = (selected, tappedId) => {
   return next;
 };
 
-/** The pieces that go with those `selected`, in a line whose height never changes. */
-export const SuggestionStrip = ({ selected, onToggle }) => {
+const Suggestions = memo(({ selected, onToggle }) => {
   const { t } = useTranslation('looks');
   const styles = useStyles();
   const store = useStore();
@@ -106,12 +105,22 @@ export const SuggestionStrip = ({ selected, onToggle }) => {
       ))}
     </ScrollView>
   );
-};
+});
 
-SuggestionStrip.propTypes = {
+Suggestions.propTypes = {
   selected: PropTypes.instanceOf(Set).isRequired,
   onToggle: PropTypes.func.isRequired,
 };
+
+/**
+ * The pieces that go with those `selected`, in a line whose height never changes. It is drawn just
+ * after the tick that changes it.
+ */
+export const SuggestionStrip = ({ selected, onToggle }) => (
+  <Suggestions selected={useDeferredValue(selected)} onToggle={onToggle} />
+);
+
+SuggestionStrip.propTypes = Suggestions.propTypes;
 
 const useStyles = themedStyles(colors => ({
   strip: { height: scalable(TOUCH_SIZE), flexGrow: 0, marginHorizontal: -SPACE.large },
