@@ -1,5 +1,5 @@
 /** @alsoOnAndroid */
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
@@ -59,6 +59,19 @@ describe('import', () => {
     await tap('Undo last import', 'Undo import');
     await text('Removed 1 piece · Took back 1 update');
     expect(screen.queryByText('Undo last import')).toBeNull();
+  });
+
+  test('takes a guessed price, and a different answer for each row that shares a value', async () => {
+    await openApp();
+    await importFile('Item,Still have,Price\nBand,No,about $45\nAnklet,No,20\nCuff,Yes,5');
+    await tap('$45 · suggested');
+    await text('$70');
+    await tap('One by one');
+    fireEvent.press(within(screen.getByLabelText('Anklet · No')).getByLabelText('Lost'));
+    await settle(50);
+    await tap('Import 3 pieces');
+    await text('Imported 3 pieces');
+    expect([rows().queryByText('Anklet'), !!rows().queryByText('Band')]).toEqual([null, true]);
   });
 
   test('is refused with the fix, then corrected, and outlasts a failed write', async () => {

@@ -67,16 +67,26 @@ export const useQuestionText = plan => {
     match: option => (option === AS_NEW ? t('rows.asNew') : rowText.summaryOfId(option)),
   };
 
-  const wordingOf = ({ kind, heading = '', cells: [cell = ''], count, row }) =>
-    t([`questions.${kind}`, 'questions.cell'], {
+  const wordingOf = ({
+    kind,
+    heading = '',
+    cells: [cell = ''],
+    count,
+    row,
+    isPart,
+    rowText: ofRow,
+  }) => {
+    // The question above a part has said what is asked.
+    if (isPart && ofRow) return sheetCellText(ofRow);
+    return t([`questions.${isPart && kind === 'value' ? 'part' : kind}`, 'questions.cell'], {
       heading: excerptOf(heading),
       cell: (kind === 'dateOrder' ? excerptOf : sheetCellText)(cell),
       count,
       place: row?.place,
     });
+  };
 
-  const cellsOf = ({ kind, cells, count, row, rowText: ofRow }) => {
-    if (ofRow) return sheetCellText(ofRow);
+  const cellsOf = ({ kind, cells, count, row }) => {
     if (row) return sheetCellText(joinParts(...row.cells));
     if (!KINDS_THAT_LIST_CELLS.includes(kind) && count === 1) return undefined;
     const quoted = cells.map(cell => t('questions.quoted', { cell: sheetCellText(cell) }));

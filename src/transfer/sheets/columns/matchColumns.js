@@ -269,11 +269,19 @@ const matchAll = (unmatched, tableKeys, context, questions) => {
   return columns;
 };
 
+/** A sheet with no status column that writes "sold" or "gift" in passing has other words for it too. */
+const tellsInRemarks = columns =>
+  !columns.some(({ target }) => target === 'status') &&
+  columns.some(
+    ({ target, samples }) =>
+      FIELD_BY_KEY[target]?.kind !== 'answer' && samples.some(cell => hintIn(cell))
+  );
+
 /**
  * A heading proposes, and the cells must agree. Gives the table's `columns` that hold anything, with:
  * - `target`: a field's key, `TO_NOTES` or `LEFT_OUT`, and a `question` where the user is to be asked;
  * - or else `readings`: the fields that a loose heading may mean, which each row chooses among.
- * A column `isInOtherWords` if few of its table's headings are known, as in another language.
+ * A column `hasUnknownWords` if its table may say what has left in words that no pattern knows.
  * A table `lacksName` if no heading proposes one. Its `emptyColumns` have the `fields` that they may
  * have held at an earlier import.
  */
@@ -297,6 +305,7 @@ export const matchColumns = (table, context) => {
   // A question stays on the page once it is answered, so the questions are those asked without answers.
   const hasAnswers = unmatched.some(one => context.questions.answerOf(columnQuestionIdOf(one)));
   const unanswered = hasAnswers ? match() : answered;
+  const hasUnknownWords = isInOtherWords || tellsInRemarks(unanswered);
   const fieldsOfEmpty = column => {
     const field = FIELD_BY_KEY[context.questions.answerOf(columnQuestionIdOf(column))];
     return field ? [field] : [...fieldsProposedBy(column), ...looseFieldsOf(column.key)];
@@ -310,7 +319,7 @@ export const matchColumns = (table, context) => {
       ...column,
       field: FIELD_BY_KEY[column.target] ?? column.readings?.[0],
       holdsYesOrNo: unanswered[at].holdsYesOrNo,
-      isInOtherWords,
+      hasUnknownWords,
       question: column.readings
         ? undefined
         : (unanswered[at].question ??

@@ -86,6 +86,7 @@ const likelyNameColumnsOf = columns => {
   const most = Math.max(...columns.map(({ samples }) => samples.length));
   return columns
     .filter(({ samples }) => samples.length * 1.5 >= most && samples.some(cell => !/\d/.test(cell)))
+    .filter(({ samples }) => samples.filter(isFigure).length * 2 < samples.length)
     .filter(
       ({ question }) => !question?.fields.some(one => one.kind === 'money' || isDateField(one))
     )

@@ -124,6 +124,30 @@ describe('a sheet in another language', () => {
   });
 });
 
+test('a sheet that says "gift" in passing has its other remarks offered too', async () => {
+  const lines = [
+    'Item,Price,Where,Story',
+    'Cross,gift,Desk,',
+    'Jade,from Mrs. Chen,Desk,',
+    'Chain,500,cash for gold $150,',
+    'Band,75,,not seen since the move',
+  ];
+  const say = { 'cash for gold $150': 'sold', 'not seen since the move': 'lost' };
+  expect(
+    (await preview(lines, { takesProposals: true, oneByOne: true, say })).pieces
+  ).toMatchObject([
+    { giftKind: 'gift' },
+    { giftKind: 'gift', giftFrom: 'Mrs. Chen' },
+    { status: 'sold', soldAmount: 15000 },
+    { status: 'lost' },
+  ]);
+});
+
+test('row numbers with a heading among them are not proposed as the names', async () => {
+  const plan = await preview(['N.;Oggetto', 'CASSAFORTE;', '1;Anello', '2;Spilla', '3;Fede']);
+  expect(plan.questions[0]).toMatchObject({ kind: 'name', proposal: 'oggetto' });
+});
+
 test('a heading in any words can be a location, or say that its pieces have left', async () => {
   const lines = ['Item,Price', 'Bank vault,', 'Kada,90', 'Hoops,20', 'Not with us now,', 'Nath,35'];
   const plan = await preview(lines, {

@@ -1,4 +1,4 @@
-import { foldText, joinParts, memoizeByValue } from '../../../utilities';
+import { foldText, joinParts, memoizeByValue, splitAmount } from '../../../utilities';
 import { TO_NOTES } from '../columns/columns';
 import { isFigure } from '../tables/findHeadings';
 import { meansNothing } from '../words';
@@ -19,6 +19,8 @@ export const valueQuestionIdOf = (column, cell) => `value/${column.id}/${foldTex
 
 const isFreeText = field => field?.key === 'name' || field?.kind === 'longText';
 
+const isAmount = cell => !splitAmount(cell).problem;
+
 const statesStatus = field =>
   field?.kind === 'answer' || ['status', 'giftKind'].includes(field?.key);
 
@@ -36,20 +38,18 @@ const doubtAbout = (column, cell, { problem, topic, answer }) => {
   if (DEPARTURES.includes(field.topic) && !column.readings) {
     return problem && problem !== 'onlyPlanned' && { proposal: field.topic };
   }
-  const isSource = FIELDS_OF_SOURCES.includes(field.key);
+  // "From Mrs Chen" may stand in place of a price.
+  const isSource =
+    FIELDS_OF_SOURCES.includes(field.key) || (!!problem && field.key === 'purchasePrice');
   const mayHint = isSource || isFreeText(field) || OTHER_FIELDS_WITH_HINTS.includes(field.key);
   return (mayHint || problem) && hintIn(cell, { isSource });
 };
 
-/** No word in a language that the patterns lack raises a doubt, so every remark is offered. */
-const mayTellInOtherWords = ({ field, isInOtherWords, samples }, cell, { problem }) => {
-  if (!isInOtherWords || isFigure(cell) || meansNothing(cell)) return false;
-  const holdsWords = field
-    ? FIELDS_WITH_REMARKS.includes(field.key)
-    : samples.some(sample => !/\d/.test(sample));
-  return /\d/.test(cell) && !field
-    ? holdsWords && cell.includes(' ')
-    : holdsWords || problem === 'notMoney';
+/** Where a sheet has words that the patterns lack, any remark may tell, and each is offered. */
+const mayTellInOtherWords = ({ field, hasUnknownWords, samples }, cell, { problem }) => {
+  if (!hasUnknownWords || isFigure(cell) || meansNothing(cell)) return false;
+  if (field) return FIELDS_WITH_REMARKS.includes(field.key) || problem === 'notMoney';
+  return samples.some(sample => !/\d/.test(sample)) && !isAmount(cell);
 };
 
 /**
