@@ -77,7 +77,14 @@ const useStyles = themedStyles(colors => ({
     borderColor: colors.line,
   },
   // As in the system's own bars, the title leaves room for the buttons at any text size.
-  title: { flex: 1, minWidth: 0, marginLeft: SPACE.small, fontSize: 23, lineHeight: 25 },
+  title: {
+    flex: 1,
+    minWidth: 0,
+    marginLeft: SPACE.small,
+    fontSize: 23,
+    lineHeight: 27,
+    textAlign: 'left',
+  },
   spacer: { flex: 1 },
   loneTitle: { marginLeft: SPACE.medium },
   body: { flex: 1, backgroundColor: colors.ground },

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { Children } from 'react';
 import { View } from 'react-native';
 import { Card } from 'react-native-paper';
 
@@ -7,7 +8,8 @@ import { AppText } from './AppText';
 
 /**
  * A card. Its tinted strip holds `title` and a plain button as `action`, or any `header`. With
- * neither it is a group of rows. `isPadded` suits loose content.
+ * neither it is a group of rows. A title with nothing under it is a plain row. `isPadded` suits
+ * loose content.
  */
 export const SectionCard = ({ title, action, header, isPadded, children }) => {
   const styles = useStyles();
@@ -16,7 +18,7 @@ export const SectionCard = ({ title, action, header, isPadded, children }) => {
       <View style={styles.clip}>
         {header && <View style={styles.strip}>{header}</View>}
         {title && (
-          <View style={[styles.strip, styles.titleRow]}>
+          <View style={[Children.count(children) > 0 && styles.strip, styles.titleRow]}>
             <AppText role="heading" aria-level={2} variant="name" style={styles.title}>
               {title}
             </AppText>
