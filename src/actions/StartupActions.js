@@ -2,9 +2,11 @@ import { isWellFormedConflict } from '../records';
 import {
   firstPageNoteOf,
   isFirstPageCurrent,
+  prepareEntries,
   selectDraft,
   selectHasPassword,
   selectHasUnseenDamage,
+  selectIsOpening,
 } from '../selectors';
 import {
   batchStored,
@@ -89,6 +91,8 @@ const load =
           const contents = await database.load();
           const added = await planAdditions(contents, device);
           const records = contents.records.concat(added.records);
+          // A malformed piece must not stop the launch. It is mended once the store is filled.
+          if (selectIsOpening(getState())) await prepareEntries(records).catch(() => {});
           dispatch(
             fillStore({ ...contents, records, local: { ...contents.local, ...added.local } })
           );
