@@ -2,6 +2,7 @@ import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
 import { isPurged } from '../records';
 import { selectRecentlyDeleted } from '../selectors';
+import { DROP_DRAFT, storeBatch } from '../store';
 import { DAY_MS } from '../utilities';
 import { DeletedActions, DraftActions, StartupActions } from '.';
 
@@ -52,6 +53,16 @@ test('after 30 days a deleted piece loses its content, and the files that nothin
   expect(listed()).toEqual([]);
   expect(isPurged(app.find('jewelry', 'A'))).toBe(true);
   expect(await storedPhotos()).toEqual(['draft', 'shared']);
+});
+
+test('a form keeps the photo of a piece that it has set aside, also after the next is saved', async () => {
+  await storePhotos('unsaved');
+  const draft = { values: {}, setAside: [{ id: 'A', values: withPhotos('unsaved') }] };
+  await app.dispatch(DraftActions.keep(draft));
+  await app.dispatch(storeBatch(DROP_DRAFT));
+  await app.dispatch(DraftActions.keep(draft));
+  await launchAfter(0);
+  expect(await storedPhotos()).toEqual(['unsaved']);
 });
 
 test('a file goes at the launch after a record lets go of it, and never otherwise', async () => {

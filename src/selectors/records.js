@@ -61,6 +61,10 @@ export const selectShowContext = createSelector(
   (tables, currency) => ({ currency, find: finderOf(tables) })
 );
 
+/** The values of a draft, and of the records that its form has set aside and not yet saved. */
+const valuesInDraft = draft =>
+  [draft, ...(draft?.setAside ?? [])].flatMap(one => one?.values ?? []);
+
 /** The files that a record, a tombstone, a conflict copy, a draft, the photo queue or an Undo names. */
 export const selectFileNamesInUse = createSelector(
   [
@@ -72,7 +76,7 @@ export const selectFileNamesInUse = createSelector(
   ],
   (records, conflicts, draft, queue, undo) =>
     new Set([
-      ...fileNamesOfAll(records.concat(draft?.values ?? [], queue ?? []), conflicts),
+      ...fileNamesOfAll(records.concat(valuesInDraft(draft), queue ?? []), conflicts),
       ...(undo ? fileNamesInUndo(undo) : []),
     ])
 );
