@@ -140,7 +140,6 @@ test('no more than two pictures are decoded at once', async () => {
 
 test('quick steps move on at once, and a failed one comes back last, with its name', async () => {
   const [ruby, opal, back, skipped, jade] = await pick({}, {}, {}, {}, {});
-  phone.failNextWrite('database');
   const steps = [
     id => Queue.saveAsPiece(id, 'Ruby ring'),
     id => Queue.saveAsPiece(id, 'Opal pin'),
@@ -148,6 +147,8 @@ test('quick steps move on at once, and a failed one comes back last, with its na
     Queue.skip,
   ].map(actionFor => app.dispatch(actionFor(shownId())));
   expect([shownId(), pieces(), app.select(selectLastPieceName)]).toEqual([jade, [], 'Opal pin']);
+  // The second name is written ahead of the first piece, whose write is the one to fail.
+  app.dispatch(storeBatch(() => phone.failNextWrite('database')));
 
   await expect(steps[0]).rejects.toThrow();
   await Promise.all(steps.slice(1));
@@ -155,6 +156,21 @@ test('quick steps move on at once, and a failed one comes back last, with its na
   expect(pieces().map(photoNamesOf)).toEqual([[opal, back].map(fileOf)]);
   await app.dispatch(Queue.saveAsPiece(jade, 'Jade cuff'));
   expect(app.select(selectCurrentPhoto)).toMatchObject({ id: ruby, typedName: 'Ruby ring' });
+});
+
+test('a name that waits behind a slow picture is there after the app is ended', async () => {
+  const [ready] = await pick({});
+  app.device.photos.storeOriginal = () => new Promise(() => {});
+  phone.nextPhotos([{}]);
+  await app.dispatch(Queue.add('library'));
+  app.dispatch(Queue.saveAsPiece(waiting()[1], 'Ruby ring'));
+  app.dispatch(Queue.saveAsPiece(ready, 'Opal pin'));
+  await app.dispatch(storeBatch(null));
+
+  await launch();
+  const names = app.select(selectWaitingPhotos).map(photo => photo.typedName);
+  expect(names).toEqual(['Opal pin', 'Ruby ring']);
+  await app.dispatch(preparePhotos());
 });
 
 test('a picture that cannot be stored on a full disk stays in the queue', async () => {

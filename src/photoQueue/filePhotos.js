@@ -10,6 +10,7 @@ import {
   withStepTaken,
 } from '../records';
 import {
+  selectIsSavingPhotos,
   selectLabels,
   selectPhotoQueue,
   selectQueuedPieceName,
@@ -68,8 +69,8 @@ const filePhoto = (photoId, outcome, pieceIn) => (dispatch, getState) => {
   };
   const keepTypedName = async () =>
     outcome.typedName && dispatch(keepName(photoId, outcome.typedName)).catch(() => {});
-  // Preparing takes a while, and the app may be ended meanwhile.
-  if (!photo.isReady) keepTypedName();
+  // Preparing and the earlier steps take a while, and the app may be ended meanwhile.
+  if (!photo.isReady || selectIsSavingPhotos(getState())) keepTypedName();
   const store = () =>
     dispatch(storeFiling(step, pieceIn)).catch(async error => {
       await keepTypedName();
