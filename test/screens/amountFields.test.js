@@ -5,12 +5,13 @@ import { fill, openApp, tap } from '../support/screenApp';
 
 const euros = amount => ({ currency: 'EUR', amount });
 
-test('retyping a foreign price keeps what it was in dollars', async () => {
+test('retyping a foreign price, with or without its sign, keeps what it was in dollars', async () => {
   const price = { purchasePrice: 261000, purchasePriceForeign: euros(240000) };
   await openApp({ records: [aPiece('ring', { name: 'Ring', ...price })] });
   await tap(/^Ring/, 'Edit');
-  await fill({ Price: '' });
-  await fill({ Price: '2450' });
+  for (const Price of ['', '2450']) await fill({ Price });
+  expect(screen.getByLabelText('Price in USD')).toHaveDisplayValue('2610');
+  for (const Price of ['', '€', '€2460', '€', '', '2450', '2450 €']) await fill({ Price });
   await tap('Save');
   await screen.findAllByText(/€2,450/);
   await screen.findAllByText(/\$2,610/);

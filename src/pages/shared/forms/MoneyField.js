@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -48,17 +48,22 @@ export const MoneyField = ({ label, value, onChange, ...props }) => {
   const typed = picked ? text.replace(`${picked} `, '') : text;
   const currency = foreign ?? picked ?? ownCurrency;
 
-  const change = (nextTyped, nextPicked, nextOwnText) => {
+  // Retyping an amount with its sign hides the conversion for a moment. A hidden amount must not
+  // count, so it leaves the form, and returns with its currency.
+  const ownTextsByCurrency = useRef({});
+
+  const change = (nextTyped, nextPicked) => {
     const code = currencyMarksOf(nextTyped).length > 0 ? undefined : nextPicked;
     const nextText = code && nextTyped.trim() ? `${code} ${nextTyped}` : nextTyped;
+    const nextForeign = foreignCurrencyOf(nextText, ownCurrency) ?? code;
+    ownTextsByCurrency.current[currency] = ownText;
     setPicked(code);
-    // The conversion outlasts the retyping of the amount, unless its input is no longer shown.
-    onChange(moneyInputOf(nextText, (code || nextText.trim()) && nextOwnText));
+    onChange(moneyInputOf(nextText, nextForeign && ownTextsByCurrency.current[nextForeign]));
   };
   const pickCurrency = async () => {
     const code = await chooseCurrency({ title: t('money.currency'), current: currency });
     if (!code || code === currency) return;
-    change(withoutCurrencyMarks(typed), code === ownCurrency ? undefined : code, '');
+    change(withoutCurrencyMarks(typed), code === ownCurrency ? undefined : code);
   };
 
   return (
@@ -67,7 +72,7 @@ export const MoneyField = ({ label, value, onChange, ...props }) => {
         {...props}
         label={label}
         value={typed}
-        onChange={next => change(next, picked, ownText)}
+        onChange={next => change(next, picked)}
         accessory={
           <Touchable
             label={t('money.currencyOf', { label, currency })}
