@@ -22,8 +22,12 @@ const DRAW_EVERY_MS = 20;
 // Every `findBy` and `waitFor` gets this limit, which only a failing test reaches.
 configure({ asyncUtilTimeout: isWholeRun ? 60000 : 6000 });
 
-// Only the latest connection counts. An app that was left may still write to one that never answers.
-let writes = { underWay: 0 };
+// Only this test's latest connection counts. An app that was left may still write to one that never
+// answers.
+let writes;
+beforeEach(() => {
+  writes = { underWay: 0 };
+});
 
 const countingWrites = device => ({
   ...device,
