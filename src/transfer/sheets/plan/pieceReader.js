@@ -150,7 +150,7 @@ const finishMeanings = ({ piece }, meanings, context) => {
       );
     const isOpen = isAboutCategory
       ? !piece.categoryId
-      : isByAnswer || !needsNoQuestion(piece, meaning);
+      : !!topic || (isByAnswer && !!meaning.proposal) || !needsNoQuestion(piece, meaning);
     if (label) piece[labelKeyOf(label.type)] ??= context.labelIdOf(label.type, label.name);
     return isOpen && meaning.ask;
   });

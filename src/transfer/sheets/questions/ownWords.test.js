@@ -78,6 +78,12 @@ describe('one question about several cells', () => {
     expect(statusesOf(await preview(LINES, BY_ROW))).toBe('sold lost owned');
   });
 
+  test('leaves out a row whose other cell has been answered', async () => {
+    const lines = ['Item,Still have,Notes', 'Band,No,sold to Ann', 'Anklet,No,'];
+    const { questions } = await preview(lines, { takesProposals: true });
+    expect(questions.find(({ heading }) => heading === 'Still have').parts).toBeUndefined();
+  });
+
   test('is then asked again only about another row', async () => {
     await app.importSheet(LINES.join('\n'), BY_ROW);
     const edited = LINES.map(line => line.replace('10', '12'));

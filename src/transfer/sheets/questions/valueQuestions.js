@@ -46,9 +46,9 @@ const doubtAbout = (column, cell, { problem, topic, answer }) => {
 };
 
 /** Where a sheet has words that the patterns lack, any remark may tell, and each is offered. */
-const mayTellInOtherWords = ({ field, hasUnknownWords, samples }, cell, { problem }) => {
+const mayTellInOtherWords = ({ field, hasUnknownWords, samples }, cell, { problem, ask }) => {
   if (!hasUnknownWords || isFigure(cell) || meansNothing(cell)) return false;
-  if (field) return FIELDS_WITH_REMARKS.includes(field.key) || problem === 'notMoney';
+  if (field) return FIELDS_WITH_REMARKS.includes(field.key) || (problem === 'notMoney' && !ask);
   return samples.some(sample => !/\d/.test(sample)) && !isAmount(cell);
 };
 
