@@ -33,7 +33,11 @@ export const PageFrame = ({
               variant="title"
               lines={2}
               allowFontScaling={false}
-              style={[styles.title, !leading && styles.loneTitle]}
+              style={[
+                styles.title,
+                title.length > HEADER_CHARACTERS && styles.longTitle,
+                !leading && styles.loneTitle,
+              ]}
             >
               {title}
             </AppText>
@@ -85,6 +89,7 @@ const useStyles = themedStyles(colors => ({
     lineHeight: 27,
     textAlign: 'left',
   },
+  longTitle: { fontSize: 18, lineHeight: 22 },
   spacer: { flex: 1 },
   loneTitle: { marginLeft: SPACE.medium },
   body: { flex: 1, backgroundColor: colors.ground },
