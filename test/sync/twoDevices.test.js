@@ -157,6 +157,30 @@ test('an edit that an erasure had not seen waits in Recently deleted', async () 
   expect(a.find('jewelry', 'ring')).toMatchObject({ deleted: true, notes: 'Unseen' });
 });
 
+test('an edit that an erasure had not seen is asked about, though a later one was erased', async () => {
+  const third = await startSyncedApp(createMemoryCloud(account));
+  await third.sync();
+  await third.put(aPiece('ring', { size: '7' }));
+  passDays(1);
+  await writeNotes(b, 'Later');
+  await syncInTurn(b);
+  // The third device has both edits when it meets the deletion, so its question names the later.
+  third.cloud.account = new Map(account);
+  await third.sync();
+  a.cloud.account = new Map([...account].filter(([name]) => !filesOf(b).includes(name)));
+  await a.dispatch(RecordActions.remove('jewelry', 'ring'));
+  await a.sync();
+  filesOf(a).forEach(name =>
+    [account, third.cloud.account].forEach(each => each.set(name, a.cloud.account.get(name)))
+  );
+  await syncInTurn(third, b);
+  await erase(b);
+  [a, third].forEach(app => Object.assign(app.cloud, { account }));
+  await syncInTurn(b, third, a, b);
+  expect(a.find('jewelry', 'ring')).toMatchObject({ deleted: true, size: '7' });
+  expect(a.conflicts().map(({ cell }) => cell)).toEqual(['deleted']);
+});
+
 test('a lost device’s file leaves the cloud after 30 days, and what she erased stays erased', async () => {
   await b.put(aPiece('cuff'));
   await syncInTurn(b, a);

@@ -65,6 +65,18 @@ const lossByDeletion = versions => {
   return stamp && { stamp, version };
 };
 
+/**
+ * The same, of a deleted version that outlives an erasure which is news to it. The copy that it had may have gone with
+ * another device's edit, which the erasure did cover.
+ */
+const lossByErasure = (version, erased) => {
+  const deletionStamp = deletionStampOf(version);
+  const isKnownDeletion = !!deletionStamp && coversStamp(erased, deletionStamp);
+  const isNews = !isSameValue(version.erased, erased);
+  const stamp = isNews && isKnownDeletion && unseenEditIn(version, erased);
+  return stamp && { stamp, version };
+};
+
 /** Merges a version that has content with an erased one, which can add only its deletion. */
 const mergeWithErased = (history, version, deletionStamp) => {
   const cells = mergeCells([version, version], {});
@@ -93,7 +105,10 @@ const mergeVersions = (local, incoming, find) => {
         mergeCells(paired(), { find, onLoss: (name, cell) => losses.set(name, cell) })
       )
     : mergeWithErased(history, first, deletionStamp);
-  const loss = record.deleted && isKeptWhenDeleted(record.type) && lossByDeletion(versions);
+  const loss =
+    record.deleted &&
+    isKeptWhenDeleted(record.type) &&
+    (lossByDeletion(versions) || (!second && lossByErasure(first, history.erased)));
   if (loss && !isErased(loss.version)) losses.set(DELETED_CELL, loss);
 
   const conflicts = [...losses].map(([name, { stamp, value, version }]) => ({

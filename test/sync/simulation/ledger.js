@@ -1,7 +1,7 @@
 import { isPurged, recordKeyOf } from '../../../src/records';
 import { selectAllRecords, selectDeviceId, selectLocal } from '../../../src/selectors';
 import { isSameValue } from '../../../src/utilities';
-import { describePlace, placesOf } from './places';
+import { describePlace, groupOf, placesOf } from './places';
 
 const NOTHING = new Map();
 
@@ -65,7 +65,9 @@ export const createLedger = () => {
     return places.flatMap(place => {
       const { isRow, list } = describePlace(after.type, place);
       const own = isRow && placesOf(after).has(place) && earlier.filter(({ row }) => row === place);
-      return own?.length > 0 ? [list.key, ...own.map(entry => entry.place)] : [];
+      return own?.length > 0
+        ? [list.key, ...(list.fields ?? []).map(part => `${place}/${groupOf(part)}`)]
+        : [];
     });
   };
 
