@@ -2,7 +2,7 @@ import { backUp, restore } from '../../test/support/backups';
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
 import { withSheets } from '../../test/support/spreadsheets';
-import { selectConflicts } from '../selectors';
+import { selectConflicts, selectPieces } from '../selectors';
 import { SettingActions } from '.';
 
 const NOON = Date.UTC(2026, 2, 14, 12);
@@ -95,4 +95,14 @@ test('the preview says that a backup changes the currency', async () => {
     changesAnything: true,
     currencyChange: { from: 'USD', to: 'EUR', isMislabelled: true, hasAmounts: true },
   });
+});
+
+test('the preview does not count as added a piece or a location that a sheet has brought', async () => {
+  const sheetWith = price => `Name,Price,Store,Location\nCuff,${price},Mall,Safe\nPin,5,Fair,Safe`;
+  const [old, fresh] = [await start(NOON), await start(NOON + 5000)];
+  await old.importSheet(sheetWith(80));
+  await fresh.importSheet(sheetWith(90));
+  const { added } = await restore(fresh, await backUp(old));
+  expect(added).toMatchObject({ jewelry: 0, location: 0 });
+  expect(fresh.select(selectPieces)).toHaveLength(2);
 });

@@ -72,7 +72,8 @@ const isDisplacedImport = (copy, findOwn) => {
  * - `offers` of what was deleted or cleared since, of which `bringBack` lists the keys accepted;
  * - `displacedImports`, the values from a spreadsheet that differ in the backup. No stamp says which is
  *   newer, so they stay as conflict copies unless `newerSide` is `sheet` or `backup`;
- * - `addedCopies`, the other conflict copies.
+ * - `addedCopies`, the other conflict copies;
+ * - `find` for the merged records, and `findOwn` for this device's, under the ids that the backup has.
  *
  * If the backup is in another currency and the user has to say what that means, it resolves to
  * `{ clash }` alone until it is called with a `currencyAnswer`.
@@ -130,6 +131,7 @@ export const planRestore = async (backup, here, choices = {}) => {
     displacedImports: [...displaced],
     offers,
     find,
+    findOwn,
   };
 };
 

@@ -4,14 +4,14 @@ import {
   CURRENCY_SETTING_ID,
   currencyChangeFrom,
   fileNamesInFields,
-  finderOf,
   fileNamesOfAll,
   hasAmount,
   isKeptWhenDeleted,
+  LABEL_TYPES,
   RECORD_TYPES,
   recordKeyOf,
 } from '../../records';
-import { mapInSlices, memoizeByValue } from '../../utilities';
+import { foldText, mapInSlices, memoizeByValue } from '../../utilities';
 import { planRestore } from './restorePlan';
 
 const countByType = (records, types) =>
@@ -21,6 +21,12 @@ const countByType = (records, types) =>
       records.filter(record => record.type === type && !record.deleted).length,
     ])
   );
+
+/** Labels of one name act as one, so a second adds nothing that the user would see. */
+const hasNamesakeIn = (tables, { type, name, deleted }) =>
+  LABEL_TYPES.includes(type) &&
+  !deleted &&
+  tables[type].rows.some(own => !own.deleted && foldText(own.name) === foldText(name));
 
 const countFiles = (backup, names) => {
   const papers = names.filter(name => backup.folderOfFile(name) === 'papers').length;
@@ -67,12 +73,12 @@ export const previewRestore = async (backup, here, storedFiles) => {
     displacedImports,
     offers,
     find: findMerged,
+    findOwn: find,
   } = clash
     ? await planRestore(backup, here, { currencyAnswer: { currency: clash.here } })
     : firstPlan;
   const files = filesToRestore(backup, here, batch, storedFiles);
   const waitingPhotos = photosToQueue(backup, here, batch, storedFiles).length;
-  const find = finderOf(here.tables, []);
   const isLiveHere = ({ type, id }) => find(type, id)?.deleted === false;
   // Some records differ only in their stamps.
   const changed = await mapInSlices(batch.records, slice =>
@@ -96,7 +102,7 @@ export const previewRestore = async (backup, here, storedFiles) => {
     },
     added: {
       ...countByType(
-        changed.filter(record => !isLiveHere(record)),
+        changed.filter(record => !isLiveHere(record) && !hasNamesakeIn(here.tables, record)),
         RECORD_TYPES.filter(canBringBack)
       ),
       ...countFiles(backup, files),
