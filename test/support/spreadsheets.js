@@ -30,7 +30,7 @@ export const withSheets = app => {
       const next = Object.assign(
         {},
         ...plan.questions
-          .flatMap(one => (oneByOne && one.parts?.some(namesPart) ? one.parts : one))
+          .flatMap(one => (oneByOne && one.listParts?.().some(namesPart) ? one.listParts() : one))
           .filter(question => question.options.includes(answerTo(question)))
           .map(question => question.answersFor(answerTo(question))),
         answers

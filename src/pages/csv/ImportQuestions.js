@@ -33,8 +33,8 @@ const QuestionGroup = ({ group, questions, onAnswer, ...props }) => {
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const [splitByKey, setSplitByKey] = useState({});
   // A question whose parts have different answers has no value of its own.
-  const isSplit = ({ key, parts, value }) => !!parts && (!!splitByKey[key] || !value);
-  const listed = questions.flatMap(one => (isSplit(one) ? [one, ...one.parts] : one));
+  const isSplit = ({ key, listParts, value }) => !!listParts && (!!splitByKey[key] || !value);
+  const listed = questions.flatMap(one => (isSplit(one) ? [one, ...one.listParts()] : one));
   const more = Math.min(SHOWN_PER_TAP, listed.length - shown);
   const answerAll = answerOf => onAnswer(answersOfAll(questions, answerOf));
 

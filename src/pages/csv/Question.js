@@ -21,7 +21,7 @@ export const Question = ({ question, plan, text, answers, isSplit, onSplit, onAn
     rareOptions = [],
     proposal,
     values,
-    parts,
+    listParts,
     answersFor,
   } = question;
   const wording = text.wordingOf(question);
@@ -38,7 +38,7 @@ export const Question = ({ question, plan, text, answers, isSplit, onSplit, onAn
   const isShown = option => option === value || !rareOptions.includes(option);
   const chips = options.filter(isShown).map(option => ({ value: option, label: labelOf(option) }));
   if (isShortened || kind === 'column') chips.push({ value: OTHER, label: t('questions.other') });
-  if (parts) chips.push({ value: ONE_BY_ONE, label: t('questions.oneByOne') });
+  if (listParts) chips.push({ value: ONE_BY_ONE, label: t('questions.oneByOne') });
 
   const chooseOther = () =>
     isShortened
@@ -53,7 +53,7 @@ export const Question = ({ question, plan, text, answers, isSplit, onSplit, onAn
       : chooseTarget(heading, value);
 
   const onChange = async option => {
-    if (parts) onSplit(option === ONE_BY_ONE);
+    if (listParts) onSplit(option === ONE_BY_ONE);
     if (option === ONE_BY_ONE) return;
     const answer = option === OTHER ? await chooseOther() : option;
     if (answer) onAnswer(answersFor(answer));

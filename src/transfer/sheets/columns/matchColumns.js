@@ -269,9 +269,11 @@ const matchAll = (unmatched, tableKeys, context, questions) => {
   return columns;
 };
 
-/** A sheet with no status column that writes "sold" or "gift" in passing has other words for it too. */
+/** A sheet with no column for what has left, that says "sold" or "gift" in passing, has other words too. */
 const tellsInRemarks = columns =>
-  !columns.some(({ target }) => target === 'status') &&
+  !columns.some(
+    ({ target }) => target === 'status' || DEPARTURES.includes(FIELD_BY_KEY[target]?.topic)
+  ) &&
   columns.some(
     ({ target, samples }) =>
       FIELD_BY_KEY[target]?.kind !== 'answer' && samples.some(cell => hintIn(cell))

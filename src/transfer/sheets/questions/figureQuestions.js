@@ -30,7 +30,7 @@ export const withFiguresAsked = (read, column, { currency, questions }) => {
   const choiceFor = memoizeByValue(kind =>
     memoizeByValue(cell => {
       // Such a cell is asked about as a value, and its amount is not the column's.
-      if (hintIn(cell) || startsWithYes(cell)) return undefined;
+      if (hintIn(cell) || startsWithYes(cell)) return false;
       const figures =
         kind === 'yearInWords' ? yearsIn(cell) : amountsIn(cell, currency).map(({ text }) => text);
       const question = {

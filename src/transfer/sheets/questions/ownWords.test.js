@@ -81,7 +81,7 @@ describe('one question about several cells', () => {
   test('leaves out a row whose other cell has been answered', async () => {
     const lines = ['Item,Still have,Notes', 'Band,No,sold to Ann', 'Anklet,No,'];
     const { questions } = await preview(lines, { takesProposals: true });
-    expect(questions.find(({ heading }) => heading === 'Still have').parts).toBeUndefined();
+    expect(questions.find(({ heading }) => heading === 'Still have').listParts).toBeUndefined();
   });
 
   test('is then asked again only about another row', async () => {
@@ -103,7 +103,7 @@ describe('a sheet in another language', () => {
     const lines = ['Koru;Hinta;Liike;Huom', 'Sormus;120;Tori;annettu Liisalle', 'Ketju;;lahja;'];
     const choices = { targets: { ...targets, Liike: 'purchaseStore' } };
     const plan = await preview(lines, choices);
-    const { parts } = plan.questions.find(({ kind }) => kind === 'otherWords');
+    const parts = plan.questions.find(({ kind }) => kind === 'otherWords').listParts();
     expect(parts.map(({ cells }) => cells[0])).toEqual(['Tori', 'annettu Liisalle', 'lahja']);
     expect(valuesOf(plan, 'purchaseStore')).toEqual(['Tori', 'lahja']);
 

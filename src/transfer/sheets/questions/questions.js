@@ -5,16 +5,17 @@ const CELLS_SHOWN = 3;
 /** The id under which an answer is stored. A question's own id holds the user's text. */
 export const storedIdOf = id => hashOfText(id);
 
-const toPart = ([id, { question, ...part }]) => ({
-  ...{ ...question, ...part, key: id, count: 1, isPart: true },
-  values: new Map([[id, part.value]]),
+const toPart = ([id, { question, value, inRow }]) => ({
+  ...{ ...question, value, key: id, count: 1, isPart: true, rowText: inRow?.text },
+  values: new Map([[id, value]]),
   answersFor: answer => ({ [id]: answer }),
 });
 
+// There may be a part for every row, so they are made only when they are shown.
 const toListed = ({ ids, partsById, ofGroup, ...group }) => ({
   ...group,
   count: ids.size,
-  ...(partsById.size > 1 && { ...ofGroup, parts: [...partsById].map(toPart) }),
+  ...(partsById.size > 1 && { ...ofGroup, listParts: () => [...partsById].map(toPart) }),
 });
 
 /**
@@ -25,8 +26,8 @@ const toListed = ({ ids, partsById, ofGroup, ...group }) => ({
  * its `options`. Questions with one `groupId` are shown and answered as one. One that
  * `isDerived` is answered through other ids, or holds for this preview only, and is not remembered.
  *
- * A group is listed with its `count` of different questions and, if there are several, with `parts` to
- * answer one by one and with what `ofGroup` overrides. A question asked `inRow`, as `{ id, text }`, has
+ * A group is listed with its `count` of different questions and, if there are several, with `listParts()`
+ * to answer them one by one and with what `ofGroup` overrides. A question asked `inRow`, as `{ id, text }`, has
  * a part for each row, whose answer outranks that for all of them.
  */
 export const createQuestions = (given, stored = []) => {
@@ -40,7 +41,8 @@ export const createQuestions = (given, stored = []) => {
       options.includes(answer) ? answer : undefined
     );
 
-  const ask = ({ id: ownId, groupId = ownId, cells = [], harmless, inRow, ...question }) => {
+  const ask = (question, inRow) => {
+    const { id: ownId, groupId = ownId, cells = [], harmless } = question;
     const isRowAnswered = !!inRow && answersTo(inRow.id, question.options).some(Boolean);
     const id = isRowAnswered ? inRow.id : ownId;
     const [now, earlier] = answersTo(id, question.options);
@@ -62,7 +64,7 @@ export const createQuestions = (given, stored = []) => {
     group.hasRowAnswers ||= isRowAnswered;
     group.ids.add(ownId);
     group.values.set(id, value);
-    group.partsById.set(inRow?.id ?? id, { question, cells, value, rowText: inRow?.text });
+    group.partsById.set(inRow?.id ?? id, { question, value, inRow });
     return value;
   };
 

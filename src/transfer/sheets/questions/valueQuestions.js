@@ -14,6 +14,7 @@ const FIELDS_WITH_REMARKS = [...FIELDS_OF_PLACES, 'notes', 'story'];
 const MOST_ASKED_SINGLY = 12;
 const MOST_OFFERED_IN_OTHER_WORDS = 300;
 const NO_MEANING = {};
+const giveNoMeaning = () => NO_MEANING;
 
 export const valueQuestionIdOf = (column, cell) => `value/${column.id}/${foldText(cell)}`;
 
@@ -110,7 +111,7 @@ export const createMeaningReader = (column, read, nameIndex, context) => {
       !doubt && offered < MOST_OFFERED_IN_OTHER_WORDS && mayTellInOtherWords(column, cell, result);
     if (isOffered) offered += 1;
     const isAnswered = () => MEANINGS.includes(questions.answerOf(valueQuestionIdOf(column, cell)));
-    if (!doubt && !isOffered && !(column.hasFewValues && isAnswered())) return undefined;
+    if (!doubt && !isOffered && !(column.hasFewValues && isAnswered())) return giveNoMeaning;
 
     const question = questionAbout(cell, doubt, isOffered);
     const { proposal, isDeparture = DEPARTURES.includes(proposal) } = doubt || {};
@@ -119,10 +120,12 @@ export const createMeaningReader = (column, read, nameIndex, context) => {
       const answer = (inRow && questions.answerOf(inRow.id)) ?? questions.answerOf(question.id);
       const topic = MEANINGS.includes(answer) ? answer : undefined;
       return {
-        ...{ topic, proposal, isDeparture },
+        topic,
+        proposal,
+        isDeparture,
         details: topic && detailsIn(cell, topic, { ...context, mayBePerson }),
         isForNotes: !staysInField && answer !== AS_WRITTEN && (!!topic || isUnfit),
-        ask: () => questions.ask({ ...question, inRow }),
+        ask: () => questions.ask(question, inRow),
       };
     };
     // "No" under "Still have", or "Gone", may mean sold in one row and lost in the next.
@@ -131,5 +134,5 @@ export const createMeaningReader = (column, read, nameIndex, context) => {
     return () => meaning;
   });
 
-  return (cell, cells) => readerOfCell(cell)?.(cells) ?? NO_MEANING;
+  return (cell, cells) => readerOfCell(cell)(cells);
 };
