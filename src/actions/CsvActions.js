@@ -10,7 +10,14 @@ import {
   selectTables,
 } from '../selectors';
 import { addReleasedPicture, commitEdits, removeUnusedFiles, todayOn } from '../store';
-import { importedRecordsOf, planImport, readSheet, storePictures, writeCsv } from '../transfer';
+import {
+  fingerprintNewRows,
+  importedRecordsOf,
+  planImport,
+  readSheet,
+  storePictures,
+  writeCsv,
+} from '../transfer';
 import { UserError } from '../utilities';
 
 export { AS_NEW, decideRows, matchIdOf, MEANINGS } from '../transfer';
@@ -105,6 +112,7 @@ const importPlan =
         signal,
         onProgress,
       });
+      await fingerprintNewRows(plan);
       const changes = await dispatch(
         commitImport(plan, photoNamesByRow, device, rows.length > 0 ? undefined : onProgress)
       );

@@ -19,12 +19,12 @@ import {
   selectRecord,
   selectTables,
 } from '../selectors';
-import { UserError } from '../utilities';
-import { storeBatch } from './storeBatch';
+import { mapInSlices, UserError } from '../utilities';
+import { RECORDS_PER_SLICE, storeBatch } from './storeBatch';
 import { todayOn } from './today';
 
 /** Stamps the edits, and the records that change with them. Gives each as `{ before, after }`. */
-const stampEdits = (state, edits, stamp) => {
+const stampEdits = async (state, edits, stamp) => {
   const changes = new Map();
   const change = (record, stampWith) => {
     const before = selectRecord(state, record.type, record.id);
@@ -34,7 +34,8 @@ const stampEdits = (state, edits, stamp) => {
   const afters = () => [...changes.values()].map(({ after }) => after);
   const tables = selectTables(state);
 
-  edits.forEach(record => change(record, stampRecord));
+  const stampSlice = slice => slice.forEach(record => change(record, stampRecord));
+  await mapInSlices(edits, stampSlice, RECORDS_PER_SLICE);
   afters()
     .flatMap(after => RECORD_RULES[after.type].changesWith?.(after, tables) ?? [])
     .forEach(record => changes.has(recordKeyOf(record)) || change(record, stampSideEffect));
@@ -71,7 +72,7 @@ export const commitEdits =
   (build, { local, isImport, isIndirect, keepUndo, onProgress } = {}) =>
   async (dispatch, getState, { device }) => {
     let changes;
-    const buildBatch = state => {
+    const buildBatch = async state => {
       const now = device.now();
       if (!selectCanEdit(state, now)) {
         dispatch(entitlementSlice.actions.editRefused());
@@ -84,7 +85,7 @@ export const commitEdits =
         records: unstamped = [],
         ...rest
       } = Array.isArray(built) ? { edits: built } : built;
-      changes = stampEdits(state, edits, stamp);
+      changes = await stampEdits(state, edits, stamp);
       const stamped = changes.map(({ after }) => after);
       const records = [...stamped, ...currencyFixedBy(state, stamped, stamp), ...unstamped];
       const undo = keepUndo && changes.length > 0 && { ...keepUndo, ...undoOf(changes) };

@@ -2,7 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 
 import { isWellFormed } from '../records';
 import { selectCollection } from '../selectors';
-import { UserError } from '../utilities';
+import { mapInSlices, UserError } from '../utilities';
 import { withErasures } from './erasures';
 import { isLocalKey } from './localKeys';
 import { withReleasedFiles } from './releasedFiles';
@@ -10,11 +10,19 @@ import { withUnsyncedChanges } from './unsyncedChanges';
 
 export const batchStored = createAction('Records/stored');
 
-const checkAndComplete = (state, batch, { isRepair }) => {
+/** How many records are stamped or checked between two frames. */
+export const RECORDS_PER_SLICE = 1000;
+
+const checkAndComplete = async (state, batch, { isRepair }) => {
   const undeclared = Object.keys(batch.local ?? {}).find(key => !isLocalKey(key));
   if (undeclared) throw new Error(`The local key ${undeclared} is not declared`);
   if (isRepair) return batch;
-  if (batch.records?.every(isWellFormed) === false) throw new UserError('sync:malformed');
+  const areSound = await mapInSlices(
+    batch.records ?? [],
+    slice => slice.every(isWellFormed),
+    RECORDS_PER_SLICE
+  );
+  if (areSound.includes(false)) throw new UserError('sync:malformed');
   return batch.replacesEverything ? batch : withReleasedFiles(state, withErasures(state, batch));
 };
 
@@ -43,7 +51,7 @@ export const storeBatch =
       const built =
         typeof batchOrBuild === 'function' ? await batchOrBuild(getState()) : batchOrBuild;
       if (!built) return null;
-      const completed = checkAndComplete(getState(), built, { isRepair });
+      const completed = await checkAndComplete(getState(), built, { isRepair });
       const batch = withUnsyncedChanges(getState(), completed);
       const contentsInMemory = () => ({ ...selectCollection(getState()), local: getState().local });
       // eslint-disable-next-line no-restricted-properties -- This is the one place that may write.

@@ -11,9 +11,9 @@ export const wait = milliseconds =>
 export const letScreenDraw = () => wait(0);
 
 /** Joins the lists that `mapSlice` gives for short slices of `items`, and draws between slices. */
-export const mapInSlices = async (items, mapSlice) => {
+export const mapInSlices = async (items, mapSlice, sliceLength = ITEMS_PER_SLICE) => {
   const results = [];
-  for (const slice of inChunks(items, ITEMS_PER_SLICE)) {
+  for (const slice of inChunks(items, sliceLength)) {
     if (results.length > 0) await letScreenDraw();
     results.push(mapSlice(slice));
   }

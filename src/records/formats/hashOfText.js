@@ -9,9 +9,11 @@ const hashWith = (text, seed, factor) => {
   return (hash >>> 0).toString(36).padStart(7, '0');
 };
 
+/** The second half of `hashOfText`, for half the work. */
+export const shortHashOfText = text => hashWith(text, 0x9e3779b9, 0x297a2d39);
+
 /**
  * Fourteen letters and digits that stand for a text where the text itself must not be stored. Stored
  * cell names and ids are made with it, so its results may never change.
  */
-export const hashOfText = text =>
-  hashWith(text, 0x811c9dc5, 0x2c1b3c6d) + hashWith(text, 0x9e3779b9, 0x297a2d39);
+export const hashOfText = text => hashWith(text, 0x811c9dc5, 0x2c1b3c6d) + shortHashOfText(text);

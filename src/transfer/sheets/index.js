@@ -1,6 +1,6 @@
 export { AS_NEW, matchIdOf } from './plan/compareRows';
 export { decideRows } from './plan/decideRows';
-export { importedRecordsOf } from './plan/importedRecords';
+export { fingerprintNewRows, importedRecordsOf } from './plan/importedRecords';
 export { moveImportsToIncomingIds } from './memory/movedImports';
 export { planImport } from './plan/planImport';
 export { MEANINGS } from './questions/meaningsInWords';

@@ -1,4 +1,4 @@
-import { foreignKeyOf, hashOfText, JEWELRY_FIELDS, latestAppraisalOf } from '../../../records';
+import { foreignKeyOf, shortHashOfText, JEWELRY_FIELDS, latestAppraisalOf } from '../../../records';
 import { foldText, memoizeByObject, memoizeByValue } from '../../../utilities';
 import { FIELD_BY_KEY } from '../columns/columns';
 
@@ -91,10 +91,10 @@ const comparerOf = fact => {
 
 const printerOf = fact => {
   const comparable = comparerOf(fact);
-  const print = value => hashOfText(`${fact}\n${comparable(value)}`).slice(-6);
-  const { labelType, suggests, choices } = FACT_FIELDS.get(fact) ?? {};
+  const print = value => shortHashOfText(`${fact}\n${comparable(value)}`).slice(-6);
+  const { labelType, suggests, choices, kind } = FACT_FIELDS.get(fact) ?? {};
   // Remembering a fingerprint pays only where many pieces share a few values.
-  return labelType || suggests || choices ? memoizeByValue(print) : print;
+  return labelType || suggests || choices || kind === 'roughDate' ? memoizeByValue(print) : print;
 };
 
 /**

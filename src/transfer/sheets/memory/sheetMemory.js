@@ -1,5 +1,5 @@
 import { translate } from '../../../localization';
-import { hashOfText, STATUSES } from '../../../records';
+import { shortHashOfText, STATUSES } from '../../../records';
 import { memoizeByObject, memoizeByValue, tidyLine } from '../../../utilities';
 import { LEFT_OUT } from '../columns/columns';
 import { createFingerprinter, factOfField, factOfNoteLine, printsBy } from './facts';
@@ -48,7 +48,7 @@ export const createTableMemory = ({ columns, emptyColumns, headings }, labelName
     .sort((a, b) => a.index - b.index);
   if (ofStatus) headingByFact.set('status', ofStatus.id);
   const slotOf = memoizeByValue(fact =>
-    hashOfText(`${fact}\n${headingByFact.get(fact) ?? ''}`).slice(-SLOT_LENGTH)
+    shortHashOfText(`${fact}\n${headingByFact.get(fact) ?? ''}`).slice(-SLOT_LENGTH)
   );
   const forEachPrint = createFingerprinter(headingsOfNotes, labelNameOf);
   const numbering = columns.find(({ numbersRows }) => numbersRows);

@@ -1,11 +1,16 @@
 import { IMPORT_ANSWERS_SETTING_ID, isUndone, withPhotoRows } from '../../../records';
-import { isSameValue } from '../../../utilities';
+import { isSameValue, mapInSlices, memoizeByObject } from '../../../utilities';
 import { storedIdOf } from '../questions/questions';
+
+const fingerprintsOf = memoizeByObject(row => row.table.memory.textFor(row));
+
+/** Resolves to the fingerprints of a plan's new rows. Making them first keeps the commit short. */
+export const fingerprintNewRows = plan => mapInSlices(plan.added, rows => rows.map(fingerprintsOf));
 
 /** Sync may have run since the preview. A piece that has arrived meanwhile is left alone. */
 const piecesToAdd = (plan, { find, photoNamesByRow, newId }) =>
   plan.added.flatMap(row => {
-    const piece = { ...row.piece, sheetFingerprints: row.table.memory.textFor(row) };
+    const piece = { ...row.piece, sheetFingerprints: fingerprintsOf(row) };
     if (photoNamesByRow.has(row)) piece.photos = withPhotoRows([], photoNamesByRow.get(row));
     if (row.kind === 'copy') return { ...piece, id: newId() };
     const stored = find('jewelry', piece.id);
