@@ -1,5 +1,6 @@
 import {
   asDeleted,
+  cellsOf,
   copiesInNewCurrency,
   copyOfCell,
   isPurged,
@@ -16,6 +17,7 @@ import {
   selectTables,
 } from '../selectors';
 import { changeByIds, commitEdits } from '../store';
+import { isSameValue } from '../utilities';
 
 const newId =
   () =>
@@ -49,6 +51,13 @@ const undo = changes =>
     return { ...plan, keptConflicts: copies };
   });
 
+const shownCellsOf = piece =>
+  Object.fromEntries(cellsOf({ ...piece, sheetFingerprints: undefined }));
+
+/** A declined change alters only what the piece remembers of its row. */
+const isChangeToPiece = ({ before, after }) =>
+  after.type === 'jewelry' && !isSameValue(shownCellsOf(before), shownCellsOf(after));
+
 /**
  * Takes back the commit that was made with `keepUndo`, however long ago. Resolves to how many of
  * the pieces that it made are `removed` and `spared`, and how many others are `reverted`.
@@ -65,7 +74,7 @@ const undoKept = () => async (dispatch, getState) => {
   return {
     removed: removed.length,
     spared: made.length - removed.length,
-    reverted: changes.filter(({ after }) => after.type === 'jewelry').length,
+    reverted: changes.filter(isChangeToPiece).length,
   };
 };
 

@@ -347,6 +347,12 @@ test('a deleted piece can be imported again at once, as a new one, and only once
   expect(app.find('jewelry', pieces[0].id).deleted).toBe(true);
 });
 
+test('Undo does not count a declined change as an update', async () => {
+  await app.importSheet('Name,Price\nBand,95\nCuff,7');
+  await app.importSheet('Name,Price\nBand,99\nCuff,8', { ticks: { 3: false } });
+  expect(await app.dispatch(RecordActions.undoKept())).toMatchObject({ reverted: 1 });
+});
+
 test('the last import is undone after a restart, sparing a piece edited since', async () => {
   await app.importSheet('Name,Price\nBand,95');
   await app.importSheet('Name,Price\nBand,99\nPin,5\nCuff,7', { say: { 2: named('Band').id } });
