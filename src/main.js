@@ -7,7 +7,7 @@ import { RecoveryActions, StartupActions, SyncActions } from './actions';
 import { createDevice } from './device';
 import { createErrorLog } from './errorLog';
 import { launch } from './launch';
-import { i18n } from './localization';
+import { i18nForScreens } from './localization';
 import { Root } from './navigation';
 import { ErrorBoundary, ErrorPage, StartupProblemPage } from './pages';
 import { wait } from './utilities';
@@ -82,7 +82,7 @@ export const App = ({ makeDevice = createDevice, services }) => {
   const logRenderError = thrown => errorLog.add('page', thrown);
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nextProvider i18n={i18nForScreens}>
       <AppFrame>
         {store && (
           <Provider store={store}>

@@ -69,10 +69,16 @@ const rememberingPlainTexts = t => {
   return (key, params) => (params || Array.isArray(key) ? t(key, params) : plainText(key));
 };
 
-// `useTranslation` asks for its `t` here, so all components of one namespace share what it remembers.
-const { getFixedT } = i18n;
-const sharedT = memoizeByValue(json => rememberingPlainTexts(getFixedT(...JSON.parse(json))));
-i18n.getFixedT = (...scope) => sharedT(JSON.stringify(scope));
+const sharedT = memoizeByValue(json => rememberingPlainTexts(i18n.getFixedT(...JSON.parse(json))));
+
+/**
+ * What `useTranslation` works with. It copies this object's own properties for each component, so
+ * the rest are inherited. Components of one namespace share a `t`, and every text is in the bundle.
+ */
+export const i18nForScreens = Object.assign(Object.create(i18n), {
+  getFixedT: (...scope) => sharedT(JSON.stringify(scope)),
+  hasLoadedNamespace: () => true,
+});
 
 /** For code outside components, which use `useTranslation`. */
 export const translate = rememberingPlainTexts(i18n.t);

@@ -14,9 +14,12 @@ export const useFocusReturn = isShown => {
   const lastFocused = useRef();
   useEffect(() => {
     const element = lastFocused.current;
-    if (isShown && element && isFocusLost() && !wouldRaiseKeyboard(element)) {
-      element.focus({ preventScroll: true });
-    }
+    if (!isShown || !element) return undefined;
+    // Focusing lays the page out, so it waits until the page has caught up with the store.
+    const timer = setTimeout(() => {
+      if (isFocusLost() && !wouldRaiseKeyboard(element)) element.focus({ preventScroll: true });
+    });
+    return () => clearTimeout(timer);
   }, [isShown]);
   return event => {
     lastFocused.current = event.target;

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
-import { Text } from 'react-native';
 
 import { themedStyles, TYPE_SCALE } from '../globalStyles';
+import { drawText } from './bareViews';
 import { isolateRightToLeft } from './isolateRightToLeft';
 
 const TONES = ['text', 'quiet', 'accent', 'good', 'bad', 'onAccent', 'onStrong'];
@@ -13,15 +13,12 @@ const asDrawn = child => (typeof child === 'string' ? isolateRightToLeft(child) 
 export const AppText = memo(
   ({ variant = 'body', tone = 'text', lines, isCentered, style, children, ...props }) => {
     const styles = useStyles();
-    return (
-      <Text
-        numberOfLines={lines}
-        style={[styles[variant], styles[tone], isCentered && styles.centered, style]}
-        {...props}
-      >
-        {Array.isArray(children) ? children.map(asDrawn) : asDrawn(children)}
-      </Text>
-    );
+    return drawText({
+      numberOfLines: lines,
+      style: [styles[variant], styles[tone], isCentered && styles.centered, style],
+      ...props,
+      children: Array.isArray(children) ? children.map(asDrawn) : asDrawn(children),
+    });
   }
 );
 

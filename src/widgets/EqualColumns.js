@@ -1,20 +1,21 @@
 import PropTypes from 'prop-types';
 import { Children, cloneElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { scalable, SPACE } from '../globalStyles';
+import { Box } from './bareViews';
 
 /** Children side by side in equal widths. They stack where one would be narrower than `minWidth`. */
 export const EqualColumns = ({ minWidth, children }) => {
   const flexBasis = scalable(minWidth * useWindowDimensions().fontScale);
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       {Children.toArray(children).map(child => (
-        <View key={child.key} style={[styles.column, { flexBasis }]}>
+        <Box key={child.key} style={[styles.column, { flexBasis }]}>
           {child}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 };
 

@@ -1,14 +1,14 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
 
 import { lineAbove, SPACE, themedStyles } from '../globalStyles';
 import { AppText } from './AppText';
+import { Box } from './bareViews';
 
 /** A label and its value. With `isNamed` the label is the point of the row. A long value drops to a line of its own. */
 export const FactRow = ({ label, value, isNamed }) => {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <AppText
         variant={isNamed ? 'name' : 'small'}
         tone={isNamed ? 'text' : 'quiet'}
@@ -19,7 +19,7 @@ export const FactRow = ({ label, value, isNamed }) => {
       <AppText selectable style={styles.text}>
         {value}
       </AppText>
-    </View>
+    </Box>
   );
 };
 

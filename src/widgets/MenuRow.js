@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
 
 import { lineAbove, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { AppText } from './AppText';
+import { Box } from './bareViews';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
@@ -23,7 +23,7 @@ export const MenuRow = ({
   return (
     <Touchable style={[styles.row, !isBare && styles.lined]} {...props}>
       {icon && <Glyph name={icon} tone={tone ?? 'accent'} />}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <AppText variant="name" tone={tone} style={styles.title}>
           {title}
         </AppText>
@@ -32,7 +32,7 @@ export const MenuRow = ({
             {detail}
           </AppText>
         )}
-      </View>
+      </Box>
       {!!value && <AppText tone="quiet">{value}</AppText>}
       {!!actionText && (
         <AppText variant="name" tone="accent">

@@ -1,13 +1,13 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CORNER_RADIUS, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { currentLocale, formatDate } from '../localization';
 import { addMonths, monthOf, weeksOf } from '../utilities';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
+import { Box } from './bareViews';
 import { Glyph } from './Glyph';
 import { IconAction } from './IconAction';
 import { checkboxRole, CheckBadge } from './lists/CheckMark';
@@ -78,7 +78,7 @@ export const MonthGrid = ({
           mark?.isTentative && styles.tentative,
         ]}
       >
-        {mark?.isTentative ? <View style={styles.faded}>{mark.picture}</View> : mark?.picture}
+        {mark?.isTentative ? <Box style={styles.faded}>{mark.picture}</Box> : mark?.picture}
         <AppText
           variant={markOf ? 'small' : 'body'}
           tone={isSelected ? 'accent' : 'text'}
@@ -93,8 +93,8 @@ export const MonthGrid = ({
   };
 
   return (
-    <View style={styles.grid}>
-      <View style={styles.head}>
+    <Box style={styles.grid}>
+      <Box style={styles.head}>
         {stepper('chevron-left', 'previousMonth', addMonths(month, -1))}
         <Touchable
           label={t('calendar.chooseMonth', { month: formatDate(month) })}
@@ -107,8 +107,8 @@ export const MonthGrid = ({
           <Glyph name="menu-down" />
         </Touchable>
         {stepper('chevron-right', 'nextMonth', addMonths(month, 1))}
-      </View>
-      <View aria-hidden style={styles.week}>
+      </Box>
+      <Box aria-hidden style={styles.week}>
         {weeks[1].map(day => (
           <AppText
             key={day}
@@ -121,13 +121,13 @@ export const MonthGrid = ({
             {formatDate(day, 'weekday')}
           </AppText>
         ))}
-      </View>
+      </Box>
       {weeks.map(week => (
-        <View key={week.find(Boolean)} style={styles.week}>
+        <Box key={week.find(Boolean)} style={styles.week}>
           {COLUMNS.map(column =>
-            week[column] ? renderDay(week[column]) : <View key={column} style={styles.blank} />
+            week[column] ? renderDay(week[column]) : <Box key={column} style={styles.blank} />
           )}
-        </View>
+        </Box>
       ))}
       {onPickPeriod && (
         <ActionButton
@@ -136,7 +136,7 @@ export const MonthGrid = ({
           onPress={() => onPickPeriod(month)}
         />
       )}
-    </View>
+    </Box>
   );
 };
 

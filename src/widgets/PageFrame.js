@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE, themedStyles } from '../globalStyles';
 import { AppText } from './AppText';
+import { Box } from './bareViews';
 
 /** About how much of a title the header shows on a small phone. */
 export const HEADER_CHARACTERS = 26;
@@ -21,10 +22,10 @@ export const PageFrame = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.page, !isAboveTabs && { paddingBottom: insets.bottom }]}>
-      <View style={{ height: insets.top }} />
+    <Box style={[styles.page, !isAboveTabs && { paddingBottom: insets.bottom }]}>
+      <Box style={{ height: insets.top }} />
       {!!(title || leading || actions) && (
-        <View style={styles.header}>
+        <Box style={styles.header}>
           {leading}
           {title ? (
             <AppText
@@ -42,12 +43,12 @@ export const PageFrame = ({
               {title}
             </AppText>
           ) : (
-            <View style={styles.spacer} />
+            <Box style={styles.spacer} />
           )}
           {actions}
-        </View>
+        </Box>
       )}
-      <View style={styles.body}>{children}</View>
+      <Box style={styles.body}>{children}</Box>
       {!!footer && (
         <View
           onLayout={event => onFooterHeight?.(event.nativeEvent.layout.height)}
@@ -56,7 +57,7 @@ export const PageFrame = ({
           {footer}
         </View>
       )}
-    </View>
+    </Box>
   );
 };
 

@@ -1,10 +1,10 @@
 import PropTypes from 'prop-types';
 import { Children } from 'react';
-import { View } from 'react-native';
 import { Card } from 'react-native-paper';
 
 import { CORNER_RADIUS, SPACE, themedStyles } from '../globalStyles';
 import { AppText } from './AppText';
+import { Box } from './bareViews';
 
 /**
  * A card. Its tinted strip holds `title` and a plain button as `action`, or any `header`. With
@@ -15,18 +15,18 @@ export const SectionCard = ({ title, action, header, isPadded, children }) => {
   const styles = useStyles();
   return (
     <Card mode="contained" style={styles.card}>
-      <View style={styles.clip}>
-        {header && <View style={styles.strip}>{header}</View>}
+      <Box style={styles.clip}>
+        {header && <Box style={styles.strip}>{header}</Box>}
         {title && (
-          <View style={[Children.count(children) > 0 && styles.strip, styles.titleRow]}>
+          <Box style={[Children.count(children) > 0 && styles.strip, styles.titleRow]}>
             <AppText role="heading" aria-level={2} variant="name" style={styles.title}>
               {title}
             </AppText>
             {action}
-          </View>
+          </Box>
         )}
-        {!!children && <View style={isPadded && styles.padded}>{children}</View>}
-      </View>
+        {!!children && <Box style={isPadded && styles.padded}>{children}</Box>}
+      </Box>
     </Card>
   );
 };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { lineAbove, SPACE, themedStyles, TOUCH_SIZE } from '../globalStyles';
 import { AppText } from './AppText';
+import { Box } from './bareViews';
 import { Glyph } from './Glyph';
 import { Touchable } from './Touchable';
 
@@ -13,14 +14,14 @@ export const TimelineRow = ({ icon, title, detail, figure, onPress }) => {
   return (
     <Frame accessible style={styles.row} {...(onPress && { onPress })}>
       <Glyph name={icon} size={20} tone="quiet" />
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <AppText>{title}</AppText>
         {!!detail && (
           <AppText variant="small" tone="quiet">
             {detail}
           </AppText>
         )}
-      </View>
+      </Box>
       {!!figure && <AppText variant="control">{figure}</AppText>}
       {onPress && !figure && <Glyph name="chevron-right" size={20} tone="quiet" />}
     </Frame>

@@ -2,6 +2,7 @@ export * from './ActionButton';
 export * from './AddButton';
 export * from './AppFrame';
 export * from './AppText';
+export { Box } from './bareViews';
 export * from './BelowFold';
 export * from './Chip';
 export * from './ChipChoice';

@@ -1,9 +1,8 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
 
 import { SPACE, themedStyles, TOUCH_SIZE } from '../../globalStyles';
 import { coverOf, isOwned, isPlan, photographedIn } from '../../records';
-import { AppText, Photo, PhotoStrip, Tag, Touchable } from '../../widgets';
+import { AppText, Box, Photo, PhotoStrip, Tag, Touchable } from '../../widgets';
 import { listCardStyle, pictureOf } from '../shared';
 import { namesOfPieces } from './lookText';
 
@@ -35,7 +34,7 @@ export const CardFrame = ({ look, pieces, title, facts, warning, action, footer,
     );
 
   return (
-    <View style={[styles.card, isPlan(look) && styles.plan]}>
+    <Box style={[styles.card, isPlan(look) && styles.plan]}>
       <Touchable
         aria-hidden
         tabIndex={-1}
@@ -48,12 +47,12 @@ export const CardFrame = ({ look, pieces, title, facts, warning, action, footer,
           <Photo {...pictureOf(photographed[0] ?? pieces[0] ?? look)} side={LONE_PICTURE_SIDE} />
         )}
         {extra > 0 && (
-          <View style={styles.extra}>
+          <Box style={styles.extra}>
             <Tag>{`+${extra}`}</Tag>
-          </View>
+          </Box>
         )}
       </Touchable>
-      <View style={styles.body}>
+      <Box style={styles.body}>
         <Touchable accessibilityHint={namesOfPieces(pieces)} onPress={open} style={styles.words}>
           <AppText variant="name" lines={2}>
             {title}
@@ -63,9 +62,9 @@ export const CardFrame = ({ look, pieces, title, facts, warning, action, footer,
           {line(warning, 'bad')}
         </Touchable>
         {action}
-      </View>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
-    </View>
+      </Box>
+      {!!footer && <Box style={styles.footer}>{footer}</Box>}
+    </Box>
   );
 };
 

@@ -1,12 +1,13 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
 import { AppText } from '../AppText';
+import { Box } from '../bareViews';
 
 /** A label above a control, and its error or hint below. */
 export const FieldFrame = ({ label, error, hint, children }) => (
-  <View style={styles.field}>
+  <Box style={styles.field}>
     <AppText aria-hidden variant="small" tone="quiet">
       {label}
     </AppText>
@@ -21,7 +22,7 @@ export const FieldFrame = ({ label, error, hint, children }) => (
         {hint}
       </AppText>
     )}
-  </View>
+  </Box>
 );
 
 FieldFrame.propTypes = {

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 
 import {
@@ -10,6 +10,7 @@ import {
   TYPE_SCALE,
   useColors,
 } from '../../globalStyles';
+import { Box } from '../bareViews';
 
 const ANY_TEXT_SIZE = 0;
 
@@ -20,7 +21,7 @@ export const InputBox = ({ leading, accessory, placeholder, onChange, ...props }
   // Paper fixes the input's height and font size, and measures it for the label. Large text needs
   // neither, and measuring would lay out and render every field twice.
   const renderInput = ({ style, onLayout, ...input }) => (
-    <View style={[styles.row, leading && styles.withLeading]}>
+    <Box style={[styles.row, leading && styles.withLeading]}>
       {leading}
       <TextInput
         {...input}
@@ -33,7 +34,7 @@ export const InputBox = ({ leading, accessory, placeholder, onChange, ...props }
         ]}
       />
       {accessory}
-    </View>
+    </Box>
   );
   return (
     <PaperTextInput

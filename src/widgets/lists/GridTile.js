@@ -1,8 +1,9 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
 import { AppText } from '../AppText';
+import { Box } from '../bareViews';
 import { Photo } from '../photos';
 import { Touchable } from '../Touchable';
 import { CheckBadge, checkboxRole } from './CheckMark';
@@ -20,11 +21,11 @@ export const GridTile = ({ picture, title, caption, tag, isTagUrgent, isChecked,
       </AppText>
     )}
     {!!tag && (
-      <View style={styles.overPhoto}>
+      <Box style={styles.overPhoto}>
         <Tag lines={1} isUrgent={isTagUrgent}>
           {tag}
         </Tag>
-      </View>
+      </Box>
     )}
     {isChecked && <CheckBadge style={styles.check} />}
   </Touchable>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE, TOUCH_SIZE } from '../../globalStyles';
 import { AppText } from '../AppText';
+import { Box } from '../bareViews';
 import { Glyph } from '../Glyph';
 import { Touchable } from '../Touchable';
 
@@ -11,7 +12,7 @@ export const GroupHeading = ({ title, subtitle, detail, action, onPress }) => {
   const Frame = onPress ? Touchable : View;
   return (
     <Frame style={[styles.heading, !!action && styles.withAction]} {...(onPress && { onPress })}>
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <AppText
           {...(!onPress && { role: 'heading', 'aria-level': 2 })}
           variant="heading"
@@ -24,7 +25,7 @@ export const GroupHeading = ({ title, subtitle, detail, action, onPress }) => {
             {subtitle}
           </AppText>
         )}
-      </View>
+      </Box>
       {!!detail && (
         <AppText variant="control" tone="quiet">
           {detail}

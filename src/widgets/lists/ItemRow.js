@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ROW_HEIGHT, SPACE, themedStyles, THUMBNAIL_SIZE } from '../../globalStyles';
 import { clipText, joinParts } from '../../utilities';
 import { AppText } from '../AppText';
+import { Box } from '../bareViews';
 import { Photo } from '../photos';
 import { Touchable } from '../Touchable';
 import { checkboxRole, CheckMark } from './CheckMark';
@@ -22,9 +23,9 @@ const joinKeepingLast = parts => {
 export const RowStripe = ({ index = 0, isChecked, children }) => {
   const styles = useStyles();
   return (
-    <View style={[styles.row, index % 2 === 1 && styles.striped, isChecked && styles.checked]}>
+    <Box style={[styles.row, index % 2 === 1 && styles.striped, isChecked && styles.checked]}>
       {children}
-    </View>
+    </Box>
   );
 };
 
@@ -82,7 +83,7 @@ export const RowBody = ({
             side={isInCard || accessory ? SMALL_PICTURE_SIZE : THUMBNAIL_SIZE}
           />
         )}
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <AppText variant="name" lines={lines} style={styles.line}>
             {title}
           </AppText>
@@ -97,9 +98,9 @@ export const RowBody = ({
             </AppText>
           )}
           {children}
-        </View>
+        </Box>
         {!!(tag || figure || caption) && (
-          <View style={styles.end}>
+          <Box style={styles.end}>
             {!!tag && <Tag isUrgent={isTagUrgent}>{tag}</Tag>}
             {!!figure && <AppText variant="control">{figure}</AppText>}
             {!!caption && (
@@ -107,11 +108,11 @@ export const RowBody = ({
                 {caption}
               </AppText>
             )}
-          </View>
+          </Box>
         )}
-        {!!below && <View style={styles.below}>{below}</View>}
+        {!!below && <Box style={styles.below}>{below}</Box>}
       </Main>
-      {!!accessory && <View style={styles.accessory}>{accessory}</View>}
+      {!!accessory && <Box style={styles.accessory}>{accessory}</Box>}
     </>
   );
 };

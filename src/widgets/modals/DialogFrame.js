@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER_RADIUS, NO_OUTLINE, SPACE, themedStyles } from '../../globalStyles';
 import { AppText } from '../AppText';
+import { Box } from '../bareViews';
 import { useBackButton } from '../back';
 import { ButtonRow } from '../EqualColumns';
 import { useKeyboardFocus } from '../useKeyboardFocus';
@@ -16,7 +17,7 @@ export const DialogFrame = ({ title, message, pinned, buttons, onDismiss, childr
   useBackButton(onDismiss);
 
   return (
-    <View style={[styles.overlay, { paddingTop: insets.top + SPACE.large }]}>
+    <Box style={[styles.overlay, { paddingTop: insets.top + SPACE.large }]}>
       <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
       <View
         ref={sheet}
@@ -28,12 +29,12 @@ export const DialogFrame = ({ title, message, pinned, buttons, onDismiss, childr
         onKeyDownCapture={event => event.key === 'Escape' && onDismiss()}
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
-        <View style={styles.title}>
+        <Box style={styles.title}>
           <AppText role="heading" aria-level={2} variant="figure" lines={3}>
             {title}
           </AppText>
-        </View>
-        {!!pinned && <View style={styles.pinned}>{pinned}</View>}
+        </Box>
+        {!!pinned && <Box style={styles.pinned}>{pinned}</Box>}
         <ScrollView
           tabIndex={children ? undefined : 0}
           keyboardShouldPersistTaps="handled"
@@ -42,11 +43,11 @@ export const DialogFrame = ({ title, message, pinned, buttons, onDismiss, childr
           {!!message && <AppText style={styles.message}>{message}</AppText>}
           {children}
         </ScrollView>
-        <View style={styles.buttons}>
+        <Box style={styles.buttons}>
           <ButtonRow>{buttons}</ButtonRow>
-        </View>
+        </Box>
       </View>
-    </View>
+    </Box>
   );
 };
 

@@ -56,9 +56,12 @@ const createDialogs = setOpen => {
       const options = items.filter(Boolean).map((item, value) => ({ ...item, value }));
       return options[await choose({ title, options })]?.onPress();
     },
-    // In a browser, the keyboard's focus goes back to the control that opened the dialog.
+    // In a browser, the keyboard's focus goes back to the control that opened the dialog, unless the
+    // answer has put it elsewhere.
     returnFocus: () => {
-      opener?.focus({ preventScroll: true });
+      if (opener && !opener.ownerDocument.body.matches(':focus-within')) {
+        opener.focus({ preventScroll: true });
+      }
       opener = null;
     },
   };
@@ -69,15 +72,16 @@ export const DialogHost = ({ ref, children }) => {
   const [open, setOpen] = useState(null);
   const [dialogs] = useState(() => createDialogs(setOpen));
   useImperativeHandle(ref, () => dialogs);
+  // Making the page inert and moving the focus each restyle it, so both follow the frame that the
+  // user waits for. The scrim already stops taps.
+  const wasOpen = useDeferredValue(!!open);
   useEffect(() => {
-    if (!open) dialogs.returnFocus();
-  }, [open, dialogs]);
-  // Making the page inert restyles all of it, so that follows the dialog. The scrim already stops taps.
-  const isCovered = useDeferredValue(!!open) && !!open;
+    if (!open && !wasOpen) dialogs.returnFocus();
+  }, [open, wasOpen, dialogs]);
 
   return (
     <DialogContext value={dialogs}>
-      <Inert isInert={isCovered}>{children}</Inert>
+      <Inert isInert={!!open && wasOpen}>{children}</Inert>
       {open && (
         <open.Dialog
           key={open.key}

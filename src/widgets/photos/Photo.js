@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
 
 import { CORNER_RADIUS, themedStyles } from '../../globalStyles';
+import { Box } from '../bareViews';
 import { Glyph } from '../Glyph';
 import { FramedImage } from './FramedImage';
 import { usePhotoAddress } from './photoSource';
@@ -18,7 +18,7 @@ export const Photo = memo(
     const [brokenAddress, setBrokenAddress] = useState(null);
     const isMissing = address === null || address === brokenAddress;
     return (
-      <View
+      <Box
         aria-hidden
         style={[
           styles.frame,
@@ -37,7 +37,7 @@ export const Photo = memo(
         {!isMissing && !!address && (
           <FramedImage address={address} fit={fit} onError={() => setBrokenAddress(address)} />
         )}
-      </View>
+      </Box>
     );
   }
 );

@@ -1,7 +1,8 @@
 import PropTypes from 'prop-types';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../globalStyles';
+import { Box } from '../bareViews';
 import { Photo } from './Photo';
 
 /**
@@ -12,15 +13,15 @@ export const PhotoStrip = ({ pictures, columns }) => {
   const photographed = pictures.filter(picture => picture.name);
   const shown = photographed.length > 0 ? photographed : pictures;
   return (
-    <View style={styles.strip}>
+    <Box style={styles.strip}>
       {Array.from({ length: columns }, (_, at) => (
-        <View key={at} style={styles.cell}>
+        <Box key={at} style={styles.cell}>
           {shown[at] && (
             <Photo isSquare name={shown[at].name} icon={shown[at].icon} iconSize={120 / columns} />
           )}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 };
 

@@ -1,5 +1,7 @@
 import { createContext, use, useEffect, useState } from 'react';
 
+import { letScreenDraw } from '../../utilities';
+
 /** Holds `{ locate(name, size) }`. A new value makes every photo look for its file again. */
 export const PhotoSourceContext = createContext(null);
 
@@ -11,8 +13,9 @@ export const usePhotoAddress = (name, size) => {
   useEffect(() => {
     if (!name) return undefined;
     let isWanted = true;
-    source
-      .locate(name, size)
+    // The words are shown first, and a row that is replaced at once asks for nothing.
+    letScreenDraw()
+      .then(() => isWanted && source.locate(name, size))
       .catch(() => null)
       .then(address => isWanted && setFound({ name, address }));
     return () => {
