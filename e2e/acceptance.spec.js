@@ -20,7 +20,7 @@ test('acceptance check 1: a fresh install is empty, and its statistics are all z
 }) => {
   await expect(shown(page, 'No jewelry yet — add your first piece.')).toBeVisible();
   const figures = Object.values(await statistics(page));
-  expect(figures).toEqual(['0', '0', '$0', '$0', '$0', '0', '0', '0']);
+  expect(figures).toEqual(['0', '$0', '$0', '0', '$0', '0', '0', '0']);
 });
 
 test('acceptance check 2: a new ring is listed, and reported under its store', async ({ page }) => {

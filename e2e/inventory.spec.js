@@ -138,7 +138,7 @@ for (const timezoneId of ['Pacific/Auckland', 'Pacific/Honolulu']) {
       await fill(page, { 'Gift occasion': 'Luck' });
       await tap(page, 'Save');
       await expect(shown(page, 'Jan 1, 2024 · Luck')).toBeVisible();
-      await tap(page, 'Back', 'Reports', 'Gifts', /^Group by/, 'Year');
+      await tap(page, 'Back', 'Reports', 'Gifts', 'More actions', /^Group by/, 'Year');
       await expect(page.getByRole('heading', { level: 2 })).toHaveText(['2024', '1927']);
     });
   });

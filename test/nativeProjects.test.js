@@ -3,7 +3,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { displayName, name } from '../app.json';
-import { dependencies, version } from '../package.json';
+import { packages } from '../package-lock.json';
+import { version } from '../package.json';
 
 const pathOf = path => join(__dirname, '..', path);
 const read = path => readFileSync(pathOf(path), 'utf8');
@@ -61,9 +62,9 @@ test('both phones have the native module and the task that JavaScript asks for',
   expect(read(`${ANDROID}/AndroidManifest.xml`)).toMatch(/WAKE_LOCK[^]*\.KeepRunningService/);
 });
 
-test.each(readdirSync(pathOf('patches')))('%s is for the pinned version, and applied', file => {
+test.each(readdirSync(pathOf('patches')))('%s is for the locked version, and applied', file => {
   const [, library, patchedVersion] = /^(.*)\+(.*)\.patch$/.exec(file);
-  expect(dependencies[library.replace('+', '/')]).toBe(patchedVersion);
+  expect(packages[`node_modules/${library.replace('+', '/')}`].version).toBe(patchedVersion);
 
   const diffs = read(`patches/${file}`)
     .split(/^diff --git .*\n/m)

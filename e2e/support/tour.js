@@ -74,7 +74,7 @@ exports.tour = async (page, backup, visit) => {
     () => tap(page, 'Import CSV or Excel'),
     require.resolve('../../examples/collection.csv')
   );
-  await control(page, 'Import 8 pieces').waitFor();
+  await control(page, 'They are all new').waitFor();
   await visit('import');
   await tap(page, 'Rows');
   await visit('import rows');
