@@ -11,9 +11,18 @@ const metro = require(transformerPath);
 
 const SHARED_FOLDER = join(__dirname, '../../build/compiled');
 
+// Metro puts in the platform for these two properties and for nothing else.
+const ASKS_FOR_PLATFORM = /\bPlatform\b[^]*\.\s*(OS|select)\b/;
+
+const withoutSourceMap = result => ({
+  ...result,
+  output: result.output.map(part => ({ ...part, data: { ...part.data, map: [] } })),
+});
+
 const transform = async (config, root, path, source, options) => {
-  const compile = () => metro.transform(config, root, path, source, options);
-  if (options.type === 'asset' || /\bPlatform\b/.test(source)) return compile();
+  const compile = async () =>
+    withoutSourceMap(await metro.transform(config, root, path, source, options));
+  if (options.type === 'asset' || ASKS_FOR_PLATFORM.test(source)) return compile();
 
   const file = join(SHARED_FOLDER, createHash('sha1').update(path).digest('hex'));
   if (existsSync(file)) return JSON.parse(readFileSync(file, 'utf8'));
