@@ -27,6 +27,7 @@ export * from './StripRow';
 export * from './SwitchRow';
 export * from './TimelineRow';
 export * from './Touchable';
+export * from './useAnnouncement';
 export * from './useKeyboardFocus';
 export { WhenReadyContext } from './usePress';
 export * from './back';

@@ -3,13 +3,16 @@ const { backupFileOf, restoreBackup } = require('../backupFile');
 const { drawPiece } = require('./drawings');
 const { DRAWINGS, RECORDS } = require('./records');
 
-/** The backup file of a small made-up collection, with any further `records` and `drawings`. */
-const showcaseBackup = async (page, { records = [], drawings } = {}) => {
+/**
+ * The backup file of a small made-up collection, with any further `records` and `drawings`.
+ * `finish` may change the whole list of records.
+ */
+const showcaseBackup = async (page, { records = [], drawings, finish = all => all } = {}) => {
   const photos = {};
   for (const [id, drawing] of Object.entries({ ...DRAWINGS, ...drawings })) {
     photos[`${id}.jpg`] = await drawPiece(page, drawing);
   }
-  return backupFileOf([...RECORDS, ...records], photos);
+  return backupFileOf(finish([...RECORDS, ...records]), photos);
 };
 
 /** Opens the app on the showcase and any `more`, on 6 January 2027. Resolves to its backup file. */

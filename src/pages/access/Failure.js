@@ -1,14 +1,9 @@
 import PropTypes from 'prop-types';
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 
-import { AppText } from '../../widgets';
+import { AppText, useAnnouncement } from '../../widgets';
 
 export const Failure = ({ message }) => {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <AppText role="alert" tone="bad">

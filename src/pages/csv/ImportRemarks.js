@@ -8,7 +8,7 @@ import { SPACE } from '../../globalStyles';
 import { isForeignOnly } from '../../records';
 import { selectCurrency } from '../../selectors';
 import { groupInto } from '../../utilities';
-import { AppText, Glyph } from '../../widgets';
+import { AppText, Glyph, useAnnouncement } from '../../widgets';
 import { listPlaces } from './excerpts';
 
 /** The sentence for rows of each kind that are left out. Changed rows have a card of their own. */
@@ -70,10 +70,12 @@ export const ImportRemarks = ({ plan }) => {
   const { t } = useTranslation('csv');
   const currency = useSelector(selectCurrency);
   const remarks = useMemo(() => remarksOn(plan, currency, t), [plan, currency, t]);
+  const lacksNames = plan.tables.some(({ hasNameColumn }) => !hasNameColumn);
+  useAnnouncement(lacksNames && t('remarks.noNameColumn'));
 
   return (
     <>
-      {plan.tables.some(({ hasNameColumn }) => !hasNameColumn) && (
+      {lacksNames && (
         <View role="alert" style={styles.remark}>
           <Glyph name="alert-circle-outline" size={20} tone="bad" />
           <AppText tone="bad" style={styles.words}>

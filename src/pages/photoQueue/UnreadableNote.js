@@ -7,7 +7,7 @@ import { SPACE, themedStyles } from '../../globalStyles';
 import { useTask } from '../../hooks';
 import { selectPhotoQueue } from '../../selectors';
 import { groupInto } from '../../utilities';
-import { AppText, Glyph, IconAction } from '../../widgets';
+import { AppText, Glyph, IconAction, useAnnouncement } from '../../widgets';
 
 /** Names the pictures that were skipped, and why, until the user dismisses it. */
 export const UnreadableNote = () => {
@@ -15,21 +15,26 @@ export const UnreadableNote = () => {
   const styles = useStyles();
   const { run } = useTask();
   const unreadable = useSelector(state => selectPhotoQueue(state).unreadable);
-  if (unreadable.length === 0) return null;
 
   const nameOf = ({ originalName, typedName }) =>
     `${originalName || t('unreadable.unnamed')}${typedName ? ` (${typedName})` : ''}`;
+  const sentences = [...groupInto(unreadable, ({ problem }) => problem)].map(
+    ([problem, pictures]) =>
+      t(problem.replace('device:', 'unreadable.'), {
+        count: pictures.length,
+        names: pictures.map(nameOf).join(', '),
+      })
+  );
+  useAnnouncement(sentences.join(' '));
+  if (sentences.length === 0) return null;
 
   return (
     <View role="status" style={styles.note}>
       <Glyph name="alert-circle-outline" tone="bad" />
       <ScrollView tabIndex={0} style={styles.words}>
-        {[...groupInto(unreadable, ({ problem }) => problem)].map(([problem, pictures]) => (
-          <AppText key={problem} variant="small">
-            {t(problem.replace('device:', 'unreadable.'), {
-              count: pictures.length,
-              names: pictures.map(nameOf).join(', '),
-            })}
+        {sentences.map(sentence => (
+          <AppText key={sentence} variant="small">
+            {sentence}
           </AppText>
         ))}
       </ScrollView>

@@ -7,6 +7,7 @@ import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
 import { SearchField } from '../lists';
 import { MenuRow } from '../MenuRow';
+import { useAnnouncement } from '../useAnnouncement';
 import { DialogFrame } from './DialogFrame';
 
 const FEW_OPTIONS = 12;
@@ -24,6 +25,7 @@ export const ChoiceDialog = ({ options, create, message, onAnswer, onDismiss, ..
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [error, setError] = useState();
+  useAnnouncement(error);
   const typed = foldText(query);
   const matches = filterByQuery(options, query, searchTextOf);
   const named = options.find(option => typed && foldedLabelOf(option) === typed);

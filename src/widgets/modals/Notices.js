@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { createContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,13 +10,12 @@ import { AppText } from '../AppText';
 import { Glyph } from '../Glyph';
 import { IconAction } from '../IconAction';
 import { Touchable } from '../Touchable';
+import { useAnnouncement } from '../useAnnouncement';
 
 const Notice = ({ message: { message, isProblem, onUndo } }) => {
   const { t } = useTranslation();
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View
