@@ -149,6 +149,11 @@ test('a sheet that says "gift" in passing has its other remarks offered too', as
   ]);
 });
 
+test('a piece whose cells repeat their headings starts no table', async () => {
+  const plan = await preview(['Item,Gift,Sold', 'Band,,', 'Cuff,Gift,Sold', 'Pin,,']);
+  expect(statusesOf(plan)).toBe('owned sold owned');
+});
+
 test('row numbers with a heading among them are not proposed as the names', async () => {
   const plan = await preview(['N.;Oggetto', 'CASSAFORTE;', '1;Anello', '2;Spilla', '3;Fede']);
   expect(plan.questions[0]).toMatchObject({ kind: 'name', proposal: 'oggetto' });

@@ -98,14 +98,15 @@ const createHeadingTest = () => {
   };
 };
 
-/** Headings in any language are known by sharing most of their words with the headings above. */
+/**
+ * Headings in any language are known by sharing half of their words with the headings above. The first
+ * must be one of them, since a piece's row may well say "Sold" under "Sold".
+ */
 const resemblesHeadings = (cells, headings) => {
+  const first = cells.findIndex(Boolean);
+  if (cells[first] !== headings[first] || cells.some(cell => cell && isFigure(cell))) return false;
   const shared = cells.filter((cell, index) => cell && cell === headings[index]);
-  return (
-    shared.length > 1 &&
-    shared.length * 2 >= countFilled(cells) &&
-    !cells.some(cell => cell && isFigure(cell))
-  );
+  return shared.length > 1 && shared.length * 2 >= countFilled(cells);
 };
 
 /** The columns at which the same headings begin again, as in Item, Price, Item, Price. */
