@@ -12,15 +12,23 @@ export const findInTable = (table, id) => {
   return position === undefined ? undefined : table.rows[position];
 };
 
+// For each version of a table's rows, the version before it and the positions at which they differ.
+const lastChanges = new WeakMap();
+
+/** The positions that were written, if `rows` is the version straight after `earlierRows`. */
+export const positionsWrittenSince = (earlierRows, rows) => lastChanges.get(rows)?.get(earlierRows);
+
 export const putInTable = (table, records) => {
   const rows = table.rows.slice();
   const isLatest = rows.length > 0 && table.positions.size === rows.length;
   const positions = isLatest ? table.positions : new Map(rows.map(({ id }, at) => [id, at]));
-  records.forEach(record => {
-    const position = positions.get(record.id);
-    if (position === undefined) positions.set(record.id, rows.push(record) - 1);
-    else rows[position] = record;
+  const written = records.map(record => {
+    const position = positions.get(record.id) ?? rows.length;
+    if (position === rows.length) positions.set(record.id, position);
+    rows[position] = record;
+    return position;
   });
+  lastChanges.set(rows, new WeakMap([[table.rows, written]]));
   return { rows, positions };
 };
 

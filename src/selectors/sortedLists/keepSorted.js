@@ -1,10 +1,13 @@
+import { positionsWrittenSince } from '../../records';
 import { memoizeByObject } from '../../utilities';
 import { withItemsChanged } from './indexedLists';
 
 const MOST_INSERTIONS = 50;
 
-/** Where two versions of a table differ. It stops at one more than is worth moving. */
+/** Where two versions of a table differ. A search stops at one more than is worth moving. */
 const changedPositions = (rows, lastRows) => {
+  const written = positionsWrittenSince(lastRows, rows);
+  if (written) return written.length > MOST_INSERTIONS ? written : [...new Set(written)];
   const changed = [];
   for (let at = rows.length - 1; at >= 0; at -= 1) {
     if (rows[at] !== lastRows[at] && changed.push(at) > MOST_INSERTIONS) break;
@@ -20,11 +23,14 @@ const changedPositions = (rows, lastRows) => {
 export const keepSorted = (itemOf, compare) => {
   let lastRows = [];
   let sorted = [];
-  const itemsOf = records =>
-    records
-      .filter(record => record && !record.deleted)
-      .map(itemOf)
-      .filter(Boolean);
+  const itemsOf = records => {
+    const items = [];
+    for (let at = 0; at < records.length; at += 1) {
+      const item = records[at] && !records[at].deleted && itemOf(records[at]);
+      if (item) items[items.length] = item;
+    }
+    return items;
+  };
 
   const sort = memoizeByObject(rows => {
     const changed = changedPositions(rows, lastRows);

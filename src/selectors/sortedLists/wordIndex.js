@@ -49,23 +49,29 @@ export const createWordIndex = textOf => {
     }
     item.indexNumber = firstNumber + slot;
     itemCount += 1;
+    return slot;
+  };
+
+  const limitGrowth = listLength => {
+    longestList = Math.max(longestList, listLength);
+    if (itemCount > MOST_GROWTH * longestList) startAgain();
   };
 
   /** Adds the new ones among some items of a list of this length, ahead of a search. */
   const add = (items, listLength) => {
-    longestList = Math.max(longestList, listLength);
-    if (itemCount > MOST_GROWTH * longestList) startAgain();
-    for (let at = 0; at < items.length; at += 1) {
-      if (!(items[at].indexNumber >= firstNumber)) addItem(items[at]);
-    }
+    limitGrowth(listLength);
+    items.forEach(item => item.indexNumber >= firstNumber || addItem(item));
   };
 
   const positionsIn = list => {
     if (!positionsByList.has(list)) {
-      add(list, list.length);
-      const positions = new Int32Array(itemCount);
-      for (let at = 0; at < list.length; at += 1) {
-        positions[list[at].indexNumber - firstNumber] = at + 1;
+      limitGrowth(list.length);
+      // There is room for every item to be new.
+      const positions = new Int32Array(itemCount + list.length);
+      const first = firstNumber;
+      for (let at = list.length - 1; at >= 0; at -= 1) {
+        const slot = list[at].indexNumber - first;
+        positions[slot >= 0 ? slot : addItem(list[at])] = at + 1;
       }
       positionsByList.set(list, positions);
     }
