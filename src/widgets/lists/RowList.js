@@ -98,6 +98,7 @@ export const RowList = ({
             {footer}
           </>
         }
+        ListFooterComponentStyle={styles.footer}
         initialScrollIndex={firstIndex}
         maxItemsInRecyclePool={SPARE_ROWS * columns}
         overrideProps={firstDraw}
@@ -154,6 +155,8 @@ const styles = StyleSheet.create({
   controls: { gap: SPACE.small, paddingHorizontal: SPACE.large, paddingVertical: SPACE.small },
   belowPinned: { paddingTop: 0 },
   gap: { height: SPACE.medium },
+  // A browser would keep the footer still as rows replace its room, and so scroll to the end.
+  footer: { ...Platform.select({ web: { overflowAnchor: 'none' } }) },
   content: { paddingBottom },
   // Tiles have a small margin of their own.
   grid: { paddingBottom, paddingHorizontal: SPACE.large - SPACE.small },

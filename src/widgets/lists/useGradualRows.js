@@ -11,8 +11,6 @@ const MORE_ROWS = 300;
 const REST_AFTER_MS = 600;
 // More rows are added when the window comes this near to the last one.
 const END_MARGIN = 3000;
-// A browser would keep the room still as rows are added above it, and so scroll on by itself.
-const NO_ANCHOR = Platform.select({ web: { overflowAnchor: 'none' } });
 
 const firstStage = resetKey => ({ resetKey, reach: 0, count: FIRST_ROWS });
 
@@ -62,6 +60,6 @@ export const useGradualRows = (rows, { resetKey, heightPerItem, isWhole }) => {
     );
   };
 
-  const room = roomHeight > 0 ? <View style={[NO_ANCHOR, { height: roomHeight }]} /> : null;
+  const room = roomHeight > 0 ? <View style={{ height: roomHeight }} /> : null;
   return { data, drawDistance: reach, onScroll, room };
 };
