@@ -15,7 +15,8 @@ export const noteSync = (ledger, phone) => {
 /** Runs a cycle. Asked about two currencies, the owner says that both were meant as hers. */
 export const syncPhone = async (world, phone) => {
   const { ledger, faults } = world;
-  await phone.app.sync();
+  const stopWatching = ledger.watchCycle(phone);
+  await phone.app.sync().finally(stopWatching);
   noteSync(ledger, phone);
   faults.push(...findFalseClaims(phone, world));
   const clash = phone.app.report().currencyClash;

@@ -35,14 +35,16 @@ const judgeValue = (writes, ending, { all, isErased, copies, areTwins }) => {
   const candidates = standing(writes);
   const isShown = ({ value }) => isSameValue(value, ending);
 
-  // She gave up a value if she wrote over it, whichever phone's write of it she saw.
-  const givenUp = writes.filter(write => !candidates.includes(write));
+  // The owner gave up a value by writing over it or removing its row, whichever write of it was seen.
+  const givenUp = writes.filter(
+    write => !candidates.includes(write) || removals.some(removal => removal.knew.has(write))
+  );
   const isKept = write =>
     isShown(write) ||
     givenUp.some(({ value }) => isSameValue(value, write.value)) ||
     areTwins(field, write.value, writes) ||
     copies.some(copy => isCopyOf(copy, write)) ||
-    removals.some(removal => !write.value || removal.knew.has(write));
+    (!write.value && removals.length > 0);
   const mustBeKept = write =>
     !isErased(write) && (isEdit(write) || write.value) && !isBookkeeping && place !== 'deleted';
   const lost = candidates.filter(mustBeKept).find(write => !isKept(write));

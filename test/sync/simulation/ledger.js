@@ -7,6 +7,8 @@ const NOTHING = new Map();
 
 const hasContent = record => !!record && !isPurged(record);
 
+const isIn = (times, [at, deviceId]) => at <= times?.[deviceId];
+
 const isMoved = (before = [], after = []) =>
   before.filter(key => after.includes(key)).some((key, at) => key !== after[at]);
 
@@ -52,6 +54,7 @@ const recordKeysIn = text =>
 export const createLedger = () => {
   const entries = [];
   const knowledgeInFile = new Map();
+  const seenAtWrite = new Map();
 
   const add = (phone, added) => {
     entries.push(...added);
@@ -69,6 +72,16 @@ export const createLedger = () => {
         ? [list.key, ...(list.fields ?? []).map(part => `${place}/${groupOf(part)}`)]
         : [];
     });
+  };
+
+  /** An edit that sync made after one file did not know what the cycle's later files brought. */
+  const knownInCycleAt = (phone, after, time) => {
+    const key = recordKeyOf(after);
+    const seen = seenAtWrite.get(`${key}/${time}`);
+    if (!seen) return phone.known;
+    const cameLater = entry =>
+      entry.key === key && entry.time && isIn(after.seen, entry.time) && !isIn(seen, entry.time);
+    return new Set([...phone.known].filter(entry => !cameLater(entry)));
   };
 
   const writesTo = (phone, before, after, step) => {
@@ -92,15 +105,18 @@ export const createLedger = () => {
       const ownStamp = step.isMerging
         ? (after.stamps?.[place] ?? after.stamps?.[description.row])
         : null;
+      const time = [ownStamp?.[0] ?? after.seen[deviceId], deviceId];
       return {
         ...description,
         key,
         place,
         value,
         kind: kindOf(description, value),
-        time: [ownStamp?.[0] ?? after.seen[deviceId], deviceId],
+        time,
         isDirect: step.target === key && !step.isMerging,
-        knew: step.knewAt?.(key, place) ?? phone.known,
+        knew: step.isMerging
+          ? knownInCycleAt(phone, after, time)
+          : (step.knewAt?.(key, place) ?? phone.known),
       };
     });
   };
@@ -133,6 +149,18 @@ export const createLedger = () => {
       return added.length > 0 ? add(phone, added) : added;
     },
 
+    /** Follows each commit of a cycle, until the function that it returns is called. */
+    watchCycle: phone => {
+      const deviceId = phone.app.select(selectDeviceId);
+      return phone.app.store.subscribe(() =>
+        phone.app.select(selectAllRecords).forEach(record => {
+          if (record.updatedBy !== deviceId) return;
+          const write = `${recordKeyOf(record)}/${[record.updatedAt, deviceId]}`;
+          if (!seenAtWrite.has(write)) seenAtWrite.set(write, record.seen);
+        })
+      );
+    },
+
     noteSettling: (phone, copy) =>
       add(phone, [{ key: recordKeyOf(copy.record), kind: 'settling', copy, knew: phone.known }]),
 
@@ -160,7 +188,6 @@ export const createLedger = () => {
         const record = phone.app.find(...key.split('/'));
         if (!record) return false;
         if (kind === 'settling') return true;
-        const isIn = (times, [at, deviceId]) => at <= times?.[deviceId];
         if (covers) return covers.every(each => !each.time || isIn(record.erased, each.time));
         return isIn(record.seen, time) && !(place === 'deleted' && value && !record.deleted);
       };
