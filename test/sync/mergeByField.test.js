@@ -234,8 +234,20 @@ describe('a file that was left in format 1', () => {
     await meet();
     expect(b.find('jewelry', 'cuff')).toMatchObject({ ...sale, notes: 'Old phone' });
     expect(b.find('jewelry', 'cuff').serialNumber).toBeUndefined();
-    // Format 1 does not say which fields its edit wrote, so its status is kept as a copy.
-    expect(copiesOn(b)).toEqual([['status', 'owned']]);
+    expect(copiesOn(b)).toEqual([]);
+  });
+
+  test('keeps its own gift as a copy beside a later sale', async () => {
+    const old = createFormat1Device(account, () => a.device.time);
+    old.put(aPiece('cuff'));
+    old.sync();
+    await a.sync();
+    await a.put(aPiece('cuff', { status: 'sold' }));
+    old.put(aPiece('cuff', { status: 'given' }));
+    old.sync();
+    await meet();
+    expect(b.find('jewelry', 'cuff').status).toBe('sold');
+    expect(copiesOn(b)).toEqual([['status', 'given']]);
   });
 
   test('deletes nothing by undoing an import, however often its file is read', async () => {

@@ -4,12 +4,14 @@ import { cellsOf, contentOfCells, describeCell, keysOfBoth, partsOfRow, rowOfPar
 import { impliedStamp, stampOfCell, unseenStampIn } from './cellStamps';
 import { differsInSubstance } from './conflicts';
 import {
+  baseOf,
   compareStamps,
   coversAll,
   coversStamp,
   isEdit,
   isNeverWritten,
   latestStampOf,
+  WHOLE,
 } from './stamps';
 
 // Here a cell of one version is `{ value, stamp, version }`.
@@ -40,6 +42,10 @@ const winnerFirst = (a, b, description) => {
   return order >= 0 ? [a, b] : [b, a];
 };
 
+/** Format 1 wrote this status with every edit of an owned piece, as it wrote every blank. */
+const isOwnedByFormat1 = ({ value, stamp, version }) =>
+  !isEdit(stamp) && baseOf(version)[2] === WHOLE && isSameValue(value, { status: 'owned' });
+
 /** Whether the losing cell holds something that the winner's side has never shown. */
 const isUnseen = (winner, loser) => {
   if (isNeverWritten(loser.stamp)) return false;
@@ -47,6 +53,7 @@ const isUnseen = (winner, loser) => {
   if (compareStamps(winner.stamp, loser.stamp) === 0) return !!winner.value && !!loser.value;
   // Only an edit makes a blank worth keeping.
   if (loser.value === undefined && !isEdit(loser.stamp)) return false;
+  if (isEdit(winner.stamp) && isOwnedByFormat1(loser)) return false;
   return !coversStamp(winner.version.seen, loser.stamp);
 };
 
