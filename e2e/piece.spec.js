@@ -35,7 +35,7 @@ test('a repair, a foreign price and a paper are all there after a restart', asyn
   page = await profile.restart();
   await expect(page.getByPlaceholder('Search 300 pieces')).toBeVisible();
   await tap(page, /^Piece 0.*At repair/, 'It’s back');
-  await expect(control(page, /^Repaired by Mall Shop/)).toBeVisible();
+  await expect(control(page, /^Sent to Mall Shop for repair/)).toBeVisible();
   await expect(page.getByText(/€2,400/)).toBeVisible();
   await expect(control(page, 'Receipt')).toBeVisible();
 });

@@ -27,7 +27,9 @@ test('a piece goes out, comes back with a cost, is consigned, and is sold less i
   await tap('Save', /^At repair with Mall Shop Due/, 'It’s back, with a cost or note');
   await fill({ Cost: '45', Note: 'New clasp' });
   await tap('Save');
-  expect(await control(/^Repaired by Mall Shop Jan 6, 2027 · New clasp \$45/)).toBeOnTheScreen();
+  expect(
+    await control(/^Sent to Mall Shop for repair Jan 6, 2027 · New clasp \$45/)
+  ).toBeOnTheScreen();
 
   await tap('Add to history', 'Loan, repair or consignment', 'Consignment');
   await fill({ 'With whom': 'Dealer' });
@@ -121,7 +123,9 @@ test('a piece that is lost at repair says so, and a loan over another is questio
   await tap('Save anyway', 'More actions', 'Mark lost or stolen', 'Save');
   expect(await text('Lost while at repair with Mall Shop')).toBeOnTheScreen();
   expect(await control('Make a claim report')).toBeOnTheScreen();
-  expect(screen.queryByText(/Repaired by|Last kept/)).toBeNull();
+  expect(screen.queryByText(/Last kept/)).toBeNull();
+  await tap('I have it again', 'I have it again');
+  expect(await control(/^Sent to Mall Shop for repair/)).toBeOnTheScreen();
 });
 
 test('History marks the appraisal that counts, and offers to date an undated one', async () => {

@@ -15,7 +15,7 @@ export const useEventWords = (piece, { remadeInto, originals }) => {
     if (kind === 'received') return describeOrigin(piece);
     if (kind === 'note') return source.note;
     if (lostDuring) return describeStay(lostDuring, 'stay.lost');
-    // Only a piece that came back from a repair is known to have been repaired.
+    // No wording says that a repair was done, as a piece that was lost there and found is back too.
     if (stay) return describeStay(stay, endedBy === 'return' ? 'history' : 'stay.now');
     const names = { remade: remadeInto?.name, made: originals.map(({ name }) => name).join(', ') };
     const other = who ?? names[kind];
