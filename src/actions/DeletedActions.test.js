@@ -2,9 +2,9 @@ import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
 import { isPurged } from '../records';
 import { selectRecentlyDeleted } from '../selectors';
-import { DROP_DRAFT, storeBatch } from '../store';
+import { commitEdits, DROP_DRAFT, storeBatch } from '../store';
 import { DAY_MS } from '../utilities';
-import { DeletedActions, DraftActions, StartupActions } from '.';
+import { DeletedActions, DraftActions, RecordActions, ResetActions, StartupActions } from '.';
 
 const YEAR = 365;
 
@@ -161,4 +161,41 @@ test('erasing a piece erases the wish that it fulfilled, and their photo', async
   });
   await app.dispatch(DeletedActions.eraseNow(app.select(selectRecentlyDeleted)));
   expect([isPurged(app.find('wishItem', 'wish')), await storedPhotos()]).toEqual([true, []]);
+});
+
+describe('a removed photo whose Undo is on offer', () => {
+  let changes;
+  beforeEach(async () => {
+    await storePhotos('same');
+    await app.put(aPiece('A', withPhotos('same')));
+    changes = await app.dispatch(commitEdits(() => [aPiece('A')]));
+    app.dispatch(RecordActions.holdFilesForUndo(changes));
+  });
+  const discardInForm = () => app.dispatch(DraftActions.close('PieceForm', ['same.jpg']));
+
+  test('outlives the same picture being discarded in a form, or erased with another piece', async () => {
+    await discardInForm();
+    await app.put(aPiece('B', withPhotos('same')));
+    await remove('B');
+    await app.dispatch(DeletedActions.eraseNow([app.find('jewelry', 'B')]));
+    await app.dispatch(RecordActions.undo(changes));
+    expect(app.find('jewelry', 'A')).toMatchObject(withPhotos('same'));
+    expect(await storedPhotos()).toEqual(['same']);
+  });
+
+  test.each([
+    ['the next launch', () => launchAfter(0)],
+    ['a Reset', () => app.dispatch(ResetActions.wipe())],
+    [
+      'a discard after the next notice',
+      () => {
+        app.dispatch(RecordActions.holdFilesForUndo([]));
+        return discardInForm();
+      },
+    ],
+  ])('goes with %s', async (_, end) => {
+    await discardInForm();
+    await end();
+    expect(await storedPhotos()).toEqual([]);
+  });
 });

@@ -16,7 +16,7 @@ import {
   selectRecord,
   selectTables,
 } from '../selectors';
-import { changeByIds, commitEdits } from '../store';
+import { changeByIds, commitEdits, holdFilesForUndo } from '../store';
 import { isSameValue } from '../utilities';
 
 const newId =
@@ -78,4 +78,4 @@ const undoKept = () => async (dispatch, getState) => {
   };
 };
 
-export const RecordActions = { newId, remove, undo, undoKept };
+export const RecordActions = { holdFilesForUndo, newId, remove, undo, undoKept };

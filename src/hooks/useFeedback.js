@@ -18,6 +18,7 @@ export const useFeedback = () => {
   return useMemo(() => {
     const notify = (message, changes) => {
       const canUndo = Array.isArray(changes) && changes.length > 0;
+      dispatch(RecordActions.holdFilesForUndo(canUndo ? changes : []));
       const onUndo = () =>
         dispatch(RecordActions.undo(changes)).then(undoChanges => {
           announceSave(undoChanges);

@@ -7,6 +7,7 @@ import { PhotoNamingReducer } from './PhotoNamingReducer';
 import { RecordsReducer } from './RecordsReducer';
 import { SyncStatusReducer } from './SyncStatusReducer';
 import { TodayReducer } from './TodayReducer';
+import { UndoFilesReducer } from './UndoFilesReducer';
 
 export const reducers = {
   records: RecordsReducer,
@@ -18,4 +19,5 @@ export const reducers = {
   lock: LockReducer,
   sync: SyncStatusReducer,
   photoNaming: PhotoNamingReducer,
+  undoFiles: UndoFilesReducer,
 };

@@ -1,6 +1,26 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import { fileNamesOf } from '../records';
 import { selectFileNamesInUse } from '../selectors';
 import { releasedFilesWith, selectReleasedFiles } from './releasedFiles';
 import { storeBatch } from './storeBatch';
+
+export const undoFilesHeld = createAction('Files/heldForUndo');
+
+const fileNamesDroppedBy = ({ before, after }) =>
+  before ? fileNamesOf(before).filter(name => !fileNamesOf(after).includes(name)) : [];
+
+/**
+ * Keeps the files that undoing these changes would put back, in place of those kept before. The
+ * same picture has the same file everywhere, so discarding it on another page would remove it.
+ */
+export const holdFilesForUndo = changes => (dispatch, getState) => {
+  const names = changes.flatMap(fileNamesDroppedBy);
+  if (names.length > 0 || getState().undoFiles.length > 0) dispatch(undoFilesHeld(names));
+};
+
+const isNeeded = (state, name) =>
+  selectFileNamesInUse(state).has(name) || state.undoFiles.includes(name);
 
 /**
  * Removes each of these files that is unused. It checks one at a time, as a save may come between.
@@ -9,7 +29,7 @@ export const removeUnusedFiles =
   names =>
   async (dispatch, getState, { device }) => {
     for (const name of names) {
-      if (!selectFileNamesInUse(getState()).has(name)) await device.photos.remove(name);
+      if (!isNeeded(getState(), name)) await device.photos.remove(name);
     }
   };
 
