@@ -60,12 +60,12 @@ test('the list keeps her place after a page and in the grid, Tab follows its ord
   await openApp(page);
   await importSheet(
     page,
-    sheetOf([['Name'], ...Array.from({ length: 200 }, (_, at) => [`Bead ${at}`])]),
-    200
+    sheetOf([['Name'], ...Array.from({ length: 600 }, (_, at) => [`Bead ${at}`])]),
+    600
   );
   const list = page.getByTestId('rows');
-  await list.evaluate(element => Object.assign(element, { scrollTop: 84 * 100 }).scrollTop);
-  await tap(page, 'Bead 102', 'Edit');
+  await list.evaluate(element => Object.assign(element, { scrollTop: 84 * 400 }).scrollTop);
+  await tap(page, 'Bead 402', 'Edit');
   await fill(page, { Name: 'Blue bead' });
   await tap(page, 'Save');
   await expect(control(page, 'Edit')).toBeVisible();
