@@ -8,6 +8,9 @@ const port = process.env.E2E_PORT || '4621';
 const baseURL = `http://127.0.0.1:${port}`;
 const waitLimit = isWholeRun ? 90_000 : 15_000;
 
+// A test's page closes before V8's optimizing and its further threads have paid for themselves.
+const SHORT_LIVED_PAGES = '--js-flags=--no-turbofan --liftoff-only --single-threaded-gc';
+
 module.exports = defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.js',
@@ -28,7 +31,7 @@ module.exports = defineConfig({
     hasTouch: true,
     actionTimeout: waitLimit,
     screenshot: 'only-on-failure',
-    launchOptions: launchOptions(),
+    launchOptions: launchOptions([SHORT_LIVED_PAGES]),
   },
   webServer: { command: 'npm run web', env: { PORT: port }, url: baseURL, timeout: 240_000 },
 });

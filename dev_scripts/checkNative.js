@@ -25,6 +25,7 @@ const reactNative = (command, options = {}) =>
   run(process.execPath, [
     // Babel makes much short-lived garbage, which a larger young generation collects less often.
     '--max-semi-space-size=64',
+    '--single-threaded-gc',
     join(ROOT, 'node_modules/react-native/cli.js'),
     command,
     ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]),

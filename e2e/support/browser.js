@@ -66,7 +66,7 @@ const findBrowser = () => {
 };
 
 /** For Playwright's `launch`: the installed browser, with none of its own online services. */
-exports.launchOptions = () => ({
+exports.launchOptions = (moreArgs = []) => ({
   executablePath: findBrowser(),
   args: [
     '--disable-gpu',
@@ -75,5 +75,6 @@ exports.launchOptions = () => ({
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
+    ...moreArgs,
   ],
 });

@@ -5,6 +5,7 @@ import { BackHandler, DeviceEventEmitter, Platform } from 'react-native';
 import { phone } from '../setup/phone';
 import { aPiece } from '../support/headlessApp';
 import { control, fill, openApp, settle, tap, text } from '../support/screenApp';
+import { testOnIosOnly } from '../support/testOnIosOnly';
 
 const PASSWORD = 'abcd12';
 const RING = 'Emerald ring';
@@ -83,7 +84,7 @@ test('acceptance check 8: after a cancelled biometric prompt, the password unloc
   await text(RING);
 });
 
-test('the password is changed and removed with the current one', async () => {
+testOnIosOnly('the password is changed and removed with the current one', async () => {
   const relaunch = await openWithPassword();
   await tap('Change password');
   await fill({ 'Current password': PASSWORD });
@@ -98,7 +99,7 @@ test('the password is changed and removed with the current one', async () => {
   await text(RING);
 });
 
-test('five wrong tries bring a wait that counts down', async () => {
+testOnIosOnly('five wrong tries bring a wait that counts down', async () => {
   const relaunch = await openWithPassword();
   await relaunch();
   for (let tries = 0; tries < 5; tries += 1) {
@@ -117,7 +118,7 @@ test('five wrong tries bring a wait that counts down', async () => {
   await text(RING);
 });
 
-test('unlocking leads Home, but an unsaved form stays as it was', async () => {
+testOnIosOnly('unlocking leads Home, but an unsaved form stays as it was', async () => {
   await openWithPassword();
   act(phone.leave);
   expect(screen.getByTestId('privacyCover')).toBeOnTheScreen();

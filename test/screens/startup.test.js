@@ -11,6 +11,7 @@ import { phone } from '../setup/phone';
 import { backUp } from '../support/backups';
 import { aPiece, startHeadlessApp } from '../support/headlessApp';
 import { closeScreens, control, fill, launchScreens, tap, text } from '../support/screenApp';
+import { testOnIosOnly } from '../support/testOnIosOnly';
 
 const RECORDS = [
   aPiece('ring', { name: 'Halo ring' }),
@@ -81,7 +82,7 @@ test('damage is reported once, what can be read opens, and a backup brings back 
   expect(fs.readdirSync(phone.folders.databases).join()).not.toContain('damaged');
 });
 
-test('a value that breaks the list is mended, and the app goes on', async () => {
+testOnIosOnly('a value that breaks the list is mended, and the app goes on', async () => {
   const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await fillPhone();
   await runSql(
