@@ -224,6 +224,8 @@ if (!IS_IOS) {
   test('leaving by Back, which ends the screens up to Android 11, still sends the edit', async () => {
     const { other } = await renameAndLeaveByBack();
     await closeScreens();
+    await waitFor(() => expect(phone.backgroundTasks.size).toBe(0));
+    phone.letOtherTimersRun();
     await expectRenamedOn(other);
   });
 

@@ -101,6 +101,8 @@ const phone = {
   /** What Face ID or a glance at the app switcher does on iOS. */
   interrupt: () => ['inactive', 'active'].forEach(moveTo),
   comeBack: () => moveTo('active'),
+  /** After `leave`, for a second phone in the same test. The timers that are held stay held. */
+  letOtherTimersRun: () => state.restoreTimers(),
 
   /** Every file but the database and the device id, as paths such as `documents/photos/x.jpg`. */
   files: () =>
