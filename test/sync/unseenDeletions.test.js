@@ -8,6 +8,7 @@ import {
 } from '../../src/actions';
 import { deletedAtOf, isPurged, PIECE_FORM_FIELDS, toFormValues } from '../../src/records';
 import { selectRecentlyDeleted, selectShownConflicts } from '../../src/selectors';
+import { commitEdits } from '../../src/store';
 import { DAY_MS } from '../../src/utilities';
 import { backUp, restore } from '../support/backups';
 import { aPiece } from '../support/headlessApp';
@@ -83,6 +84,19 @@ test('an edit that arrives after the erasure is shown too', async () => {
     [['deleted', 'ring']],
     [['deleted', 'ring']],
   ]);
+});
+
+test('undoing an edit of a deleted piece does not contest its erasure', async () => {
+  const changes = await a.dispatch(commitEdits(() => [{ ...ringOn(a), notes: 'Undone' }]));
+  await removeRing();
+  await meet();
+  await b.dispatch(DeletedActions.eraseNow([ringOn(b)]));
+  await a.dispatch(RecordActions.undo(changes));
+  await meet();
+  expect([ringOn(b).deleted, ringOn(b).notes]).toEqual([true, undefined]);
+  expect([a.conflicts(), b.conflicts()]).toEqual([[], []]);
+  await purgeAfter(b, 31);
+  expect(isPurged(ringOn(b))).toBe(true);
 });
 
 test('two edits make one question, which Recently deleted can answer', async () => {

@@ -27,7 +27,9 @@ const withLatestStamp = (record, previous, { now, deviceId }) => {
 /** Marks these cells of `record` as written on this device. `stamp` is `{ now, deviceId }`. */
 export const stampCells = (record, previous, names, stamp) => {
   const next = withLatestStamp(record, previous, stamp);
-  const written = [next.updatedAt, next.updatedBy, ...(stamp.isIndirect ? [INDIRECT] : [])];
+  // An edit that leaves a record in Recently deleted, such as an Undo, does not contest its deletion.
+  const isIndirect = stamp.isIndirect || (previous.deleted && next.deleted);
+  const written = [next.updatedAt, next.updatedBy, ...(isIndirect ? [INDIRECT] : [])];
   const stamps = { ...previous.stamps };
   // A row's own stamp covers its fields, so adding or removing a row drops their earlier stamps.
   const rewritten = new Set(names);

@@ -17,7 +17,7 @@ export const contentKeysOf = record =>
 
 // A stamp is `[time, deviceId]`, and says that an edit wrote the cell. A third item marks any other.
 
-/** An edit that the user made to something else, such as renaming a person whom the record names. */
+/** An edit to a deleted record, or to something else, such as renaming a person whom it names. */
 export const INDIRECT = 'indirect';
 /** The value dates from the record's creation, or from a version of format 1. */
 export const FROM_BASE = 'base';
