@@ -88,6 +88,18 @@ describe('after a check', () => {
     expect(counts).toEqual([[['Box', 3]], [['Box', 2]], [['Box', 1]], []]);
   });
 
+  test.each([
+    ['2021', undefined],
+    ['2021*', undefined],
+    ['2021-01', undefined],
+    ['2020', '2020-06-15'],
+    ['2020-06', '2020-06-15'],
+  ])('a look of %s is saved, and finds a piece only if it is surely later', async (worn, left) => {
+    await app.put({ ...piece('A'), notSeenDate: '2020-06-15' });
+    await play(commitEdits(() => [aLook('look', worn, ['A'])]));
+    expect([piece('A').lastSeenDate, notSeenDateOf(piece('A'))]).toEqual(['2020-01-01', left]);
+  });
+
   test('taking back a tick takes back its date', async () => {
     await play(toggle('Box', 'A'), finish('Box'), reopen('Box'), toggle('Box', 'A'));
     expect(piece('A').lastSeenDate).toBe('2020-01-01');

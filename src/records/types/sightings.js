@@ -1,3 +1,4 @@
+import { isWholeDate } from '../../utilities';
 import { findInTable } from '../table';
 import { isOwned } from './status';
 
@@ -21,9 +22,14 @@ export const withSeenOn = (piece, day) => ({
 export const withLocation = (piece, locationId) =>
   locationId === piece.locationId ? piece : { ...piece, locationId, notSeenDate: undefined };
 
-/** Wearing a piece that a check did not find counts as seeing it. */
+/**
+ * Wearing a piece that a check did not find counts as seeing it. A look with a rough date gives no
+ * day to note as the last seen.
+ */
 export const piecesSeenIn = ({ deleted, dateWorn, jewelryIds = [] }, tables) =>
   jewelryIds
     .map(id => findInTable(tables.jewelry, id))
     .filter(piece => !deleted && piece && dateWorn >= notSeenDateOf(piece))
-    .map(piece => withSeenOn(piece, dateWorn));
+    .map(piece =>
+      isWholeDate(dateWorn) ? withSeenOn(piece, dateWorn) : { ...piece, notSeenDate: undefined }
+    );
