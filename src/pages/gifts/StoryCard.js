@@ -7,9 +7,16 @@ import { useSelector } from 'react-redux';
 
 import { scalable, SPACE, themedStyles } from '../../globalStyles';
 import { formatDate } from '../../localization';
-import { coverOf, describeGift, describeOrigin, describeReturn, remadeIntoOf } from '../../records';
+import {
+  coverOf,
+  describeGift,
+  describeOrigin,
+  describeReturn,
+  remadeIntoOf,
+  yearTextOf,
+} from '../../records';
 import { selectPeople, selectTable, selectWear } from '../../selectors';
-import { foldText, yearOf } from '../../utilities';
+import { foldText } from '../../utilities';
 import { AppText, Photo, Touchable } from '../../widgets';
 import { ROUTES } from '../routes';
 import { listCardStyle, tagOf } from '../shared';
@@ -39,7 +46,7 @@ export const StoryCard = memo(({ gift, personKey, showsMessage }) => {
     if (!nextName) return tagOf(piece);
     if (!recipientKey) return t('remadeInto', { name: nextName });
     if (recipientKey === personKey) return describeReturn({ piece, isGivenBack: true });
-    const year = piece.givenDate && yearOf(piece.givenDate);
+    const year = yearTextOf(piece.givenDate);
     return t(year ? 'givenOn.namedInYear' : 'givenOn.named', { name: nextName, year });
   };
   const detail =

@@ -35,7 +35,7 @@ export const describePeople = gift => {
 };
 
 /** The year alone, which keeps its "about". */
-const yearTextOf = date => date && formatDate(isAboutYear(date) ? date : yearOf(date));
+export const yearTextOf = date => date && formatDate(isAboutYear(date) ? date : yearOf(date));
 
 /** Says that a gift went back to its giver, if it `isGivenBack`. */
 export const describeReturn = ({ isGivenBack, piece }) =>
