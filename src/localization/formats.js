@@ -64,6 +64,12 @@ export const formatDate = (date, style = 'day') => {
   return formatters.date(knownStyle).format(Date.UTC(year, month - 1, day, 12));
 };
 
+/** The heading of a month, as `monthOf` gives it, which is a year alone where the month is unknown. */
+export const formatMonthHeading = month =>
+  month === yearOf(month)
+    ? translate('fields:monthUnknown', { year: month })
+    : formatDate(month, 'longMonth');
+
 /** Calendar text as a field shows it: in digits, in the order in which typing is read. */
 export const formatDateInput = date => {
   if (isAboutYear(date)) return formatAboutYear(date);

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import { countGifts, yearSpanOf } from '../../records';
 import { hasAnniversary, selectToday } from '../../selectors';
-import { joinParts } from '../../utilities';
+import { joinParts, yearOf } from '../../utilities';
 import { GroupHeading } from '../../widgets';
 
 // More anniversaries than this in a month usually come from dates of which only the year was known,
@@ -20,8 +20,7 @@ export const GiftSectionHeading = ({ section: { heading, gifts }, grouping, onPr
     const due = gifts.filter(gift => gift.side === 'received' && hasAnniversary(gift, today));
     if (due.length > 1 && due.length <= MOST_ANNIVERSARIES)
       return t('anniversaries.several', { count: due.length });
-    if (due.length === 1)
-      return t('anniversaries.one', { count: today.slice(0, 4) - due[0].yearKey });
+    if (due.length === 1) return t('anniversaries.one', { count: yearOf(today) - due[0].yearKey });
     return grouping !== 'year' && gifts.length > 1 && yearSpanOf(gifts);
   };
 

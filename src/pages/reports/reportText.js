@@ -1,13 +1,10 @@
-import { formatDate, translate } from '../../localization';
+import { formatMonthHeading, translate } from '../../localization';
 import { lacksPrice } from '../../selectors';
 import { describeGaps } from '../shared';
 
 export const purchaseGroupTitle = ({ id, name }, grouping) => {
   if (!id) return translate(grouping === 'store' ? 'reports:unknownStore' : 'reports:undated');
-  if (grouping !== 'month') return name;
-  return id.length === 4
-    ? translate('reports:monthUnknown', { year: id })
-    : formatDate(id, 'longMonth');
+  return grouping === 'month' ? formatMonthHeading(id) : name;
 };
 
 /** What the total of some purchases leaves out. A gift is not missing a price. */

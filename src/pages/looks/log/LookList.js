@@ -4,9 +4,8 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { formatDate, translate } from '../../../localization';
+import { formatMonthHeading } from '../../../localization';
 import { selectPlans, selectToday, underMonthHeadings } from '../../../selectors';
-import { yearOf } from '../../../utilities';
 import { ActionButton, GroupHeading, RowList } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { PlanCard } from '../plans/PlanCard';
@@ -38,11 +37,6 @@ const PlansHeading = () => {
   );
 };
 
-const titleOfMonth = month =>
-  month === yearOf(month)
-    ? translate('looks:monthUnknown', { year: month })
-    : formatDate(month, 'longMonth');
-
 /** The rows of a `LookList`: plans first, then worn looks under month headings. */
 export const useLookRows = (plans, looks) =>
   useMemo(() => {
@@ -62,7 +56,7 @@ export const LookList = ({ rows, ...props }) => {
     ({ item }) => {
       if (item.kind === 'plans') return <PlansHeading />;
       if (item.kind === 'plan') return <PlanCard plan={item.plan} {...{ today, onOpen }} />;
-      if (item.kind === 'month') return <GroupHeading title={titleOfMonth(item.id)} />;
+      if (item.kind === 'month') return <GroupHeading title={formatMonthHeading(item.id)} />;
       return <LookCard look={item} {...{ today, onOpen, onWearAgain }} />;
     },
     [today, onOpen, onWearAgain]
