@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { formatMoney, translate } from '../localization';
 import { foreignKeyOf } from '../records';
-import { selectAreAmountsHidden, selectCurrency } from '../selectors';
+import { selectAreAmountsHidden, selectCurrency, selectShowContext } from '../selectors';
 
 export const useAreAmountsHidden = () => useSelector(selectAreAmountsHidden);
 
@@ -43,4 +43,11 @@ export const useAmount = () => {
     },
     [money, isHidden]
   );
+};
+
+/** What `showValue` needs on a screen, where amounts may be hidden. */
+export const useShowContext = () => {
+  const money = useMoney();
+  const showMoney = (hundredths, currency) => money(hundredths, { currency });
+  return { ...useSelector(selectShowContext), showMoney };
 };

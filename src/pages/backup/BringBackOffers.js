@@ -2,11 +2,11 @@ import PropTypes from 'prop-types';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useShowContext } from '../../hooks';
 import { recordOfCell, showRow } from '../../records';
 import { groupInto, joinParts } from '../../utilities';
 import { ActionButton, ItemRow, SectionCard, SwitchRow } from '../../widgets';
 import { describeConflict } from '../sync';
-import { useShowContext } from './useShowContext';
 
 const NAMES_AT_A_TIME = 20;
 

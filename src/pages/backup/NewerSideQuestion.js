@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useShowContext } from '../../hooks';
 import { joinParts } from '../../utilities';
 import { ActionButton, AppText, FieldFrame, SectionCard, Segments } from '../../widgets';
 import { describeConflict } from '../sync';
-import { useShowContext } from './useShowContext';
 
 const SHOWN_AT_A_TIME = 10;
 const SIDES = ['sheet', 'backup'];

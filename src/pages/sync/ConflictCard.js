@@ -1,14 +1,12 @@
 import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { ConflictActions } from '../../actions';
 import { SPACE } from '../../globalStyles';
-import { useEditGuard, useMoney, useTask } from '../../hooks';
+import { useEditGuard, useShowContext, useTask } from '../../hooks';
 import { formatInstant } from '../../localization';
 import { isImportedCopy } from '../../records';
-import { selectShowContext } from '../../selectors';
 import { ActionButton, AppText, ButtonRow, Photo, SectionCard, useDialogs } from '../../widgets';
 import { describeConflict } from './describeConflict';
 
@@ -36,9 +34,7 @@ export const ConflictCard = ({ conflict }) => {
   const { confirm } = useDialogs();
   const { run } = useTask();
   const guard = useEditGuard();
-  const money = useMoney();
-  const showMoney = (amount, currency) => money(amount, { currency });
-  const context = { ...useSelector(selectShowContext), showMoney };
+  const context = useShowContext();
   const described = describeConflict(conflict, context);
   const { title: name, kind, field, row, sides, isSame, isRowRemoved } = described;
   const isImported = isImportedCopy(conflict);

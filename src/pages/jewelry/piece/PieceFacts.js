@@ -2,10 +2,10 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { useMoney } from '../../../hooks';
+import { useShowContext } from '../../../hooks';
 import { formatNumber } from '../../../localization';
 import { DESCRIPTION_FIELDS, showValue } from '../../../records';
-import { selectLabels, selectShowContext } from '../../../selectors';
+import { selectLabels } from '../../../selectors';
 import { joinParts } from '../../../utilities';
 import { AppText, FactRow, SectionCard } from '../../../widgets';
 
@@ -13,9 +13,7 @@ import { AppText, FactRow, SectionCard } from '../../../widgets';
 export const PieceFacts = ({ piece }) => {
   const { t } = useTranslation('piece');
   const labels = useSelector(selectLabels);
-  const money = useMoney();
-  const showMoney = (amount, currency) => money(amount, { currency });
-  const showContext = { ...useSelector(selectShowContext), showMoney };
+  const showContext = useShowContext();
   const measured = (value, unit) => value && t(`units.${unit}`, { value: formatNumber(value) });
 
   const facts = Object.entries({
