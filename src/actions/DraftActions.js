@@ -1,6 +1,5 @@
-import { readForm } from '../records';
 import { selectDraft } from '../selectors';
-import { DROP_DRAFT, readingContext, removeUnusedFiles, storeBatch } from '../store';
+import { checkForm, DROP_DRAFT, removeUnusedFiles, storeBatch } from '../store';
 
 const routeNameOfDraft = state => selectDraft(state)?.route?.name;
 
@@ -21,10 +20,4 @@ const close = (routeName, takenPhotoNames) => async dispatch => {
   await dispatch(removeUnusedFiles(takenPhotoNames));
 };
 
-/** What saving a form would read from it, as `readForm` gives that. It stores nothing. */
-const read =
-  (fields, form) =>
-  (dispatch, getState, { device }) =>
-    readForm(fields, form, readingContext(device, getState()));
-
-export const DraftActions = { keep, close, read };
+export const DraftActions = { keep, close, read: checkForm };

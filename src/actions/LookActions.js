@@ -11,7 +11,6 @@ import {
   pieceIdsOf,
   piecesBroughtBack,
   problemOfLookDay,
-  readForm,
   readLookDay,
   readyMadeName,
 } from '../records';
@@ -23,7 +22,7 @@ import {
   selectRecord,
   selectTable,
 } from '../selectors';
-import { commitEdits, readingContext, saveForm, todayOn } from '../store';
+import { checkForm, commitEdits, saveForm, todayOn } from '../store';
 import { UserError } from '../utilities';
 
 const lookOf = (state, id) => selectRecord(state, 'look', id);
@@ -74,7 +73,7 @@ const save =
     const problem = problemOfLookDay(key, form, todayOn(device));
     const { problems } = problem
       ? { problems: { [key]: { problem } } }
-      : readForm(LOOK_FIELDS, form, readingContext(device, getState()));
+      : dispatch(checkForm(LOOK_FIELDS, form));
     if (problems) return { problems };
 
     const wornOf = (state, today) =>

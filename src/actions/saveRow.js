@@ -1,6 +1,6 @@
 import { currentLocale } from '../localization';
-import { readForm, toFormValues } from '../records';
-import { changeByIds, commitEdits, readingContext, saveForm } from '../store';
+import { toFormValues } from '../records';
+import { changeByIds, checkForm, commitEdits, saveForm } from '../store';
 
 /**
  * Saves a form's `values` as one `row` of a piece's list, so that it merges as any form does.
@@ -8,10 +8,9 @@ import { changeByIds, commitEdits, readingContext, saveForm } from '../store';
  */
 export const saveRow =
   (pieceId, listField, row, values, { check, finish = piece => piece } = {}) =>
-  (dispatch, getState, { device }) => {
+  dispatch => {
     const { key, fields } = listField;
-    const read = readForm(fields, { values }, readingContext(device, getState()));
-    const problems = read.problems ?? check?.(read.changes);
+    const { problems } = dispatch(checkForm(fields, { values }, check));
     if (problems) return { problems };
     const opened = toFormValues([listField], { [key]: [row] }, currentLocale());
     const form = { id: pieceId, opened, values: { [key]: [{ ...opened[key][0], ...values }] } };

@@ -97,25 +97,33 @@ export const commitEdits =
     return changes;
   };
 
-/** The locale, currency and day by which `readForm` reads typed text. */
-export const readingContext = (device, state) => ({
-  ...currentLocale(),
-  currency: selectCurrency(state),
-  today: todayOn(device),
-  newId: device.randomId,
-});
+/**
+ * What saving a form would read from it, by this device's locale, currency and day: `{ changes }` or
+ * `{ problems }`. `check(changes)` may give more problems. It stores nothing.
+ */
+export const checkForm =
+  (fields, form, check) =>
+  (dispatch, getState, { device }) => {
+    const read = readForm(fields, form, {
+      ...currentLocale(),
+      currency: selectCurrency(getState()),
+      today: todayOn(device),
+      newId: device.randomId,
+    });
+    const problems = read.problems ?? check?.(read.changes);
+    return problems ? { problems } : read;
+  };
 
 /**
  * Reads a form, and gives `commitEdits` what `build(state, changes, context)` makes of it. Resolves
- * to `{ problems }` for the form to show, or to `{ changes }` for Undo. `check(changes)` may give
- * more problems.
+ * to `{ problems }` for the form to show, or to `{ changes }` for Undo. `check` is that of
+ * `checkForm`.
  */
 export const commitForm =
   (fields, form, build, { check, ...options } = {}) =>
-  async (dispatch, getState, { device }) => {
-    const read = readForm(fields, form, readingContext(device, getState()));
-    const problems = read.problems ?? check?.(read.changes);
-    if (problems) return { problems };
+  async dispatch => {
+    const read = dispatch(checkForm(fields, form, check));
+    if (read.problems) return read;
     const buildEdits = (state, context) => build(state, read.changes, context);
     return { changes: await dispatch(commitEdits(buildEdits, options)) };
   };
