@@ -14,7 +14,7 @@ import {
   withAppraisal,
   withEnteredDates,
   withLocation,
-  withPhotoRows,
+  withPhotos,
   withRemakeDate,
   withStatus,
 } from '../records';
@@ -111,12 +111,7 @@ const setLabel = (ids, type, labelId) =>
 
 /** Adds files that are already in the photo store. */
 const addPhotos = (id, fileNames) =>
-  commitEdits(state =>
-    changeByIds(state, 'jewelry', [id], piece => ({
-      ...piece,
-      photos: withPhotoRows(piece.photos, fileNames),
-    }))
-  );
+  commitEdits(state => changeByIds(state, 'jewelry', [id], piece => withPhotos(piece, fileNames)));
 
 /**
  * `change` is `{ addedIds, removedIds }`: the pieces that now go with this one, and those that no

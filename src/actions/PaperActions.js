@@ -1,5 +1,5 @@
 import { translate } from '../localization';
-import { PAPER_TITLE_FIELD } from '../records';
+import { PAPER_TITLE_FIELD, PAPERS_FIELD } from '../records';
 import { changeByIds, commitEdits, commitForm } from '../store';
 import {
   clipText,
@@ -8,6 +8,7 @@ import {
   UserError,
   withoutExtension,
 } from '../utilities';
+import { removeRow } from './saveRow';
 
 // A PDF's signature may stand anywhere in its first kilobyte.
 const isPdf = bytes => String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
@@ -74,9 +75,6 @@ const rename = (pieceId, paperId, text) =>
     )
   );
 
-const remove = (pieceId, paperId) =>
-  commitEdits(state =>
-    changePapers(state, pieceId, papers => papers.filter(({ id }) => id !== paperId))
-  );
+const remove = (pieceId, paperId) => removeRow(pieceId, PAPERS_FIELD, paperId);
 
 export const PaperActions = { choose, attach, rename, remove };

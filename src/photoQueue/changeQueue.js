@@ -32,8 +32,7 @@ export const afterEarlierSteps =
   (dispatch, getState, { database }) =>
     turnsOf(database)(() => dispatch(action));
 
-export const storeStep = step =>
-  changeQueue(queue => withStepTaken(queue, step), { mayDefer: true });
+const storeStep = step => changeQueue(queue => withStepTaken(queue, step), { mayDefer: true });
 
 /**
  * Shows a step at once, and runs `store` for it after the earlier steps. If that fails, the step is

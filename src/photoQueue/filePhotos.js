@@ -6,7 +6,7 @@ import {
   NAME_FIELD,
   photoNamesOf,
   readField,
-  withPhotoRows,
+  withPhotos,
   withStepTaken,
 } from '../records';
 import {
@@ -18,24 +18,13 @@ import {
   selectShownPhotoQueue,
 } from '../selectors';
 import { UserError } from '../utilities';
-import {
-  changeQueue,
-  keepName,
-  releaseUnneededOriginals,
-  storeStep,
-  takeStep,
-} from './changeQueue';
+import { changeQueue, keepName, releaseUnneededOriginals, takeStep } from './changeQueue';
 import { preparePhoto } from './preparePhotos';
 
 export const livePiece = (state, id) => {
   const piece = selectRecord(state, 'jewelry', id);
   return piece && !piece.deleted ? piece : undefined;
 };
-
-export const withPhotos = (piece, fileNames) => ({
-  ...piece,
-  photos: withPhotoRows(piece.photos, fileNames),
-});
 
 /** The ids of those pieces that do not have this file yet. Undo takes it from them alone. */
 export const idsLacking = (pieces, fileName) =>
@@ -113,8 +102,7 @@ export const addToLastPiece = photoId => (dispatch, getState) =>
 /** The photo is prepared all the same, so that the drop can be undone without its original. */
 export const dropPhoto = photoId => async (dispatch, getState) => {
   const { fileName } = findPhoto(selectPhotoQueue(getState()), photoId);
-  const step = { photoId, photoChanges: { isDropped: true } };
-  await dispatch(takeStep({ ...step, movesOn: true }, storeStep(step)));
+  await dispatch(takeStep({ photoId, photoChanges: { isDropped: true }, movesOn: true }));
   if (await dispatch(preparePhoto(fileName)).catch(() => false)) {
     await dispatch(releaseUnneededOriginals([fileName]));
   }

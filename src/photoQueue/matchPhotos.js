@@ -1,8 +1,8 @@
-import { compareMatches, createPhotoMatcher, isWaitingPhoto } from '../records';
+import { compareMatches, createPhotoMatcher, isWaitingPhoto, withPhotos } from '../records';
 import { selectPieces, selectWaitingPhotos } from '../selectors';
 import { groupInto, isSameValue } from '../utilities';
 import { afterEarlierSteps, changeQueue, releaseUnneededOriginals } from './changeQueue';
-import { idsLacking, livePiece, withPhotos } from './filePhotos';
+import { idsLacking, livePiece } from './filePhotos';
 import { preparePhotos } from './preparePhotos';
 
 /** The queue, with the `matches` of each photo about which the user has not been asked yet. */

@@ -20,3 +20,8 @@ export const withPhotoRows = (rows, fileNames) => {
   const added = [...new Set(fileNames)].filter(fileName => !named.has(fileName));
   return [...(rows ?? []), ...added.map(photoRowOf)];
 };
+
+export const withPhotos = (record, fileNames) => ({
+  ...record,
+  photos: withPhotoRows(record.photos, fileNames),
+});
