@@ -22,7 +22,7 @@ import { selectRecord, selectTable } from '../selectors';
 import { changeByIds, commitEdits, commitForm, DROP_DRAFT, saveForm } from '../store';
 import { saveRow } from './saveRow';
 
-const selectPieces = selectTable('jewelry');
+const selectPieceTable = selectTable('jewelry');
 
 /** The piece to store for its form's input, over the `stored` one if there is one. */
 const completePiece = (typed, stored, today) => ({
@@ -41,7 +41,7 @@ const save = (form, wishId) =>
     return [
       ...(piece.madeDate === stored?.madeDate
         ? [piece]
-        : withRemakeDate(piece, piece.madeDate, selectPieces(state))),
+        : withRemakeDate(piece, piece.madeDate, selectPieceTable(state))),
       ...(wish ? [asDeleted({ ...wish, boughtAsId: piece.id })] : []),
     ];
   });
@@ -75,7 +75,7 @@ const markGone = (ids, status, form) =>
 const correctDeparture = (status, form) =>
   saveForm('jewelry', STATUS_FIELDS[status], form, (typed, state) => {
     const piece = withStatus(typed, status);
-    const table = selectPieces(state);
+    const table = selectPieceTable(state);
     const made = remadeIntoOf(piece, table);
     const others = made ? withRemakeDate(made, piece.remadeDate, table) : [];
     return [piece, ...others.filter(({ id }) => id !== piece.id)];
@@ -118,7 +118,7 @@ const addPhotos = (id, fileNames) =>
  * longer do.
  */
 const editSet = (id, change) =>
-  commitEdits((state, { newId }) => changeSet(id, change, selectTable('jewelry')(state), newId));
+  commitEdits((state, { newId }) => changeSet(id, change, selectPieceTable(state), newId));
 
 export const JewelryActions = {
   save,

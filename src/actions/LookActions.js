@@ -26,13 +26,13 @@ import { checkForm, commitEdits, saveForm, todayOn } from '../store';
 import { UserError } from '../utilities';
 
 const lookOf = (state, id) => selectRecord(state, 'look', id);
-const pieceTableOf = selectTable('jewelry');
+const selectPieceTable = selectTable('jewelry');
 
 /** A piece that is already in a look of that day has been asked about, so it is not listed. */
 const newWearings = (state, pieceIds, day) => {
   const wornIds = selectLooksByDay(state).get(day)?.flatMap(pieceIdsOf) ?? [];
   const ids = pieceIds.filter(id => !wornIds.includes(id));
-  return piecesWithIds(ids, pieceTableOf(state)).map(piece => ({ piece, day }));
+  return piecesWithIds(ids, selectPieceTable(state)).map(piece => ({ piece, day }));
 };
 
 /**
@@ -99,7 +99,7 @@ const holdsAll = (look, pieceIds) => pieceIds.every(id => pieceIdsOf(look).inclu
 
 const hasSamePieces = (look, pieceIds, state) =>
   holdsAll(look, pieceIds) &&
-  piecesOfLook(look, pieceTableOf(state)).every(
+  piecesOfLook(look, selectPieceTable(state)).every(
     ({ id, deleted }) => deleted || pieceIds.includes(id)
   );
 
@@ -143,11 +143,11 @@ const wear = (piecesOf, days, ask) => {
 };
 
 const wearToday = (pieceId, ask) =>
-  wear(state => piecesWithIds([pieceId], pieceTableOf(state)), undefined, ask);
+  wear(state => piecesWithIds([pieceId], selectPieceTable(state)), undefined, ask);
 
 /** Repeats a look's pieces, and nothing of its event. Days after today get a plan. */
 const wearAgain = (lookId, days, ask) =>
-  wear(state => piecesOfLook(lookOf(state, lookId), pieceTableOf(state)), days, ask);
+  wear(state => piecesOfLook(lookOf(state, lookId), selectPieceTable(state)), days, ask);
 
 /** Takes only the difference, so that a piece which another device has added meanwhile stays. */
 const addAndRemovePieces = (lookId, { added = [], removed = [] }, ask) => {

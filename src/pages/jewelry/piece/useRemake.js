@@ -3,10 +3,10 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { originalsOf, remadeIntoOf } from '../../../records';
 import { selectTable } from '../../../selectors';
 
-const selectPieces = selectTable('jewelry');
+const selectPieceTable = selectTable('jewelry');
 
 /** The piece that this one was `remadeInto`, if any, and the `originals` that it was made from. */
 export const useRemake = piece => ({
-  remadeInto: useSelector(state => remadeIntoOf(piece, selectPieces(state))),
-  originals: useSelector(state => originalsOf(piece, selectPieces(state)), shallowEqual),
+  remadeInto: useSelector(state => remadeIntoOf(piece, selectPieceTable(state))),
+  originals: useSelector(state => originalsOf(piece, selectPieceTable(state)), shallowEqual),
 });
