@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import { translate } from '../localization';
 import { bareNameOf, findInTable, giversOf, isGift, originalsOf } from '../records';
-import { groupInto, joinParts, tidyLine } from '../utilities';
+import { distinctBy, joinParts, tidyLine } from '../utilities';
 import {
   findGifts,
   GIFT_SIDES,
@@ -127,10 +127,7 @@ export const selectAlbum = createSelector(
   [selectSides, selectPeople, selectTable('jewelry'), (state, source) => source],
   (sides, people, table, source) => {
     const album = albumMakerFor(source)({ sides, people, table }, source);
-    const byPiece = groupInto(
-      album.sections.flatMap(section => section.gifts),
-      gift => gift.piece
-    );
-    return { ...album, gifts: [...byPiece.values()].map(([first]) => first) };
+    const gifts = album.sections.flatMap(section => section.gifts);
+    return { ...album, gifts: distinctBy(gifts, gift => gift.piece) };
   }
 );

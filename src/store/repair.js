@@ -2,7 +2,7 @@ import { readKeptPassword } from '../authentication';
 import { labelOf, translate } from '../localization';
 import { isWellFormed, mendRecord, recordKeyOf } from '../records';
 import { selectAllRecords, selectRecord } from '../selectors';
-import { inChunks, letScreenDraw } from '../utilities';
+import { mapInSlices } from '../utilities';
 import { storeBatch } from './storeBatch';
 
 const RECORDS_PER_SLICE = 500;
@@ -71,11 +71,11 @@ export const findMalformedQuickly = records => {
 export const mendRecords =
   () =>
   async (dispatch, getState, { device }) => {
-    const suspects = [];
-    for (const slice of inChunks(selectAllRecords(getState()), RECORDS_PER_SLICE)) {
-      suspects.push(...slice.filter(record => !isWellFormed(record)));
-      if (slice.length === RECORDS_PER_SLICE) await letScreenDraw();
-    }
+    const suspects = await mapInSlices(
+      selectAllRecords(getState()),
+      slice => slice.filter(record => !isWellFormed(record)),
+      RECORDS_PER_SLICE
+    );
     if (suspects.length === 0) return;
     await dispatch(
       storeBatch(

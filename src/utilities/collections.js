@@ -20,6 +20,10 @@ export const groupInto = (items, keyOf) => {
   return groups;
 };
 
+/** The first item with each key, in their order. */
+export const distinctBy = (items, keyOf) =>
+  [...groupInto(items, keyOf).values()].map(([first]) => first);
+
 export const inChunks = (items, size) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size)

@@ -7,8 +7,8 @@ import {
   translate,
 } from '../../localization';
 import {
+  distinctBy,
   foldText,
-  groupInto,
   isCalendarText,
   isLongerThan,
   isPhotoName,
@@ -88,7 +88,7 @@ const fileKind = isValid => ({
 const readTextList = (texts, field) => {
   const results = texts.map(text => FIELD_KINDS.text.read(text, field));
   const values = results.map(({ value }) => value).filter(Boolean);
-  const distinct = [...groupInto(values, foldText).values()].map(([first]) => first);
+  const distinct = distinctBy(values, foldText);
   return results.find(({ problem }) => problem) ?? { value: distinct[0] && distinct };
 };
 

@@ -1,4 +1,5 @@
 import { translate } from '../../localization';
+import { foldText } from '../../utilities';
 import { NAME_FIELD } from './jewelry';
 
 export const LABEL_TYPES = ['category', 'location', 'collection'];
@@ -12,6 +13,13 @@ export const LOCATION_FIELDS = [
 
 /** The field by which a piece points to a label of this type. */
 export const labelKeyOf = type => `${type}Id`;
+
+/** Whether these records include a live label of this one's type and name. Such labels act as one. */
+export const hasNamesakeAmong = (records, label) =>
+  records.some(
+    ({ type, deleted, name }) =>
+      type === label.type && !deleted && foldText(name) === foldText(label.name)
+  );
 
 /** The pieces that name any of these labels, including those no longer owned or deleted. */
 export const piecesNaming = (tables, type, ids) =>

@@ -1,4 +1,4 @@
-import { foldText, groupInto, memoizeByValue } from '../../utilities';
+import { distinctBy, foldText, memoizeByValue } from '../../utilities';
 import { giversOf } from './gifts';
 import { bareNameOf } from './giftWords';
 import { FIELDS_BY_TYPE } from './recordTypes';
@@ -15,7 +15,7 @@ const personFieldsIn = fields =>
 
 const personFieldsOf = memoizeByValue(type => personFieldsIn(FIELDS_BY_TYPE[type]));
 
-const distinct = names => [...groupInto(names, foldText).values()].map(([first]) => first);
+const distinct = names => distinctBy(names, foldText);
 
 /** Returns a test of whether a name is this person's, whatever its case and accents. */
 export const personMatcher = personKey => memoizeByValue(name => foldText(name) === personKey);

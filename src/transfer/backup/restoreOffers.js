@@ -3,6 +3,7 @@ import {
   changedCells,
   DELETED_CELL,
   describeCell,
+  hasNamesakeAmong,
   isBookkeepingCell,
   isPurged,
   LABEL_TYPES,
@@ -43,17 +44,11 @@ const wasBought = (wish, tombstone, { records }) => {
   return !!tombstone.boughtAsId || nameAndPhotosOf(wish).some(isTakenOver);
 };
 
-const hasLabelOfSameName = (label, { records }) =>
-  records.some(
-    ({ type, deleted, name }) =>
-      type === label.type && !deleted && foldText(name) === foldText(label.name)
-  );
-
 const recordOffers = (saved, tombstone, collection) => {
   const { type } = saved;
   if (!canBringBack(type)) return [];
   if (type === 'wishItem' && wasBought(saved, tombstone, collection)) return [];
-  if (LABEL_TYPES.includes(type) && hasLabelOfSameName(saved, collection)) return [];
+  if (LABEL_TYPES.includes(type) && hasNamesakeAmong(collection.records, saved)) return [];
   return [{ key: recordKeyOf(saved), group: type, title: tombstone.name ?? saved.name, saved }];
 };
 

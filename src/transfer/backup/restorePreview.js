@@ -6,12 +6,13 @@ import {
   fileNamesInFields,
   fileNamesOfAll,
   hasAmount,
+  hasNamesakeAmong,
   isKeptWhenDeleted,
   LABEL_TYPES,
   RECORD_TYPES,
   recordKeyOf,
 } from '../../records';
-import { foldText, mapInSlices, memoizeByValue } from '../../utilities';
+import { mapInSlices, memoizeByValue } from '../../utilities';
 import { planRestore } from './restorePlan';
 
 const countByType = (records, types) =>
@@ -23,10 +24,10 @@ const countByType = (records, types) =>
   );
 
 /** Labels of one name act as one, so a second adds nothing that the user would see. */
-const hasNamesakeIn = (tables, { type, name, deleted }) =>
-  LABEL_TYPES.includes(type) &&
-  !deleted &&
-  tables[type].rows.some(own => !own.deleted && foldText(own.name) === foldText(name));
+const hasNamesakeIn = (tables, record) =>
+  LABEL_TYPES.includes(record.type) &&
+  !record.deleted &&
+  hasNamesakeAmong(tables[record.type].rows, record);
 
 const countFiles = (backup, names) => {
   const papers = names.filter(name => backup.folderOfFile(name) === 'papers').length;
