@@ -45,7 +45,7 @@ const TEXTS_OF = {
 };
 
 /** The filters whose value is a piece's own text, in any spelling. */
-export const TEXT_FILTERS = Object.keys(TEXTS_OF);
+const TEXT_FILTERS = Object.keys(TEXTS_OF);
 
 const textTest = (filter, wanted) => {
   const key = foldText(wanted);

@@ -10,7 +10,7 @@ const ISO_CODES = `
 // An heirloom's receipt may well be in one of these.
 const FORMER_CODES = 'ATS BEF DEM ESP FIM FRF GRD HRK IEP ITL NLG PTE';
 
-export const CURRENCY_CODES = ISO_CODES.trim().split(/\s+/);
+const CURRENCY_CODES = ISO_CODES.trim().split(/\s+/);
 
 const KNOWN_CODES = new Set([...CURRENCY_CODES, ...FORMER_CODES.split(' ')]);
 

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { Box } from './bareViews';
 
 /** About how much of a title the header shows on a small phone. */
-export const HEADER_CHARACTERS = 26;
+const HEADER_CHARACTERS = 26;
 
 /** A page between its header and footer, where it has them, all clear of the status and home bars. */
 export const PageFrame = ({

@@ -36,8 +36,6 @@ export const QueueStrip = ({ photos, index, onChoose }) => {
             key={photo.id}
             label={t(`tile.${state}`, { number: at + 1 })}
             aria-current={at === index}
-            // iOS does not read `aria-current`.
-            accessibilityState={{ selected: at === index }}
             onPress={() => onChoose(photo.id)}
             style={styles.tile}
           >

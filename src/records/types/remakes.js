@@ -1,10 +1,9 @@
-import { isPurged } from '../merge/stamps';
 import { findInTable } from '../table';
 import { withStatus } from './status';
 
 const findPiece = (table, id) => {
   const piece = id && findInTable(table, id);
-  return piece && !piece.deleted && !isPurged(piece) ? piece : undefined;
+  return piece && !piece.deleted ? piece : undefined;
 };
 
 /** The piece that a remade one became, unless that has been deleted. */
