@@ -4,7 +4,7 @@ const FLAG = 'errorLog';
 const MOST_ENTRIES = 40;
 const MOST_FRAMES = 8;
 
-// A message may quote what she typed, so only these phrases are copied from it.
+// A message may quote what the user typed, so only these phrases are copied from it.
 const KNOWN_PHRASES =
   /disk image is malformed|not a database|disk I\/O error|database is locked|Network request failed|is not a function|of (undefined|null)|Invalid time value|Maximum (call stack|update depth)|out of (bounds|memory)/i;
 const CONSTANT = /^(\d{1,6}|[A-Z][A-Z\d_]{2,40})$/;

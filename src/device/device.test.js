@@ -169,7 +169,7 @@ describe('sharing', () => {
     await expect(device.sharing.view('a.pdf')).rejects.toThrow('noViewer');
   });
 
-  // Android's sheets are activities of their own, and close when she opens the app again.
+  // Android's sheets are activities of their own, and close when the app is opened again.
   if (Platform.OS === 'ios')
     test('an open sheet closes for the lock', async () => {
       phone.nextShare('open');

@@ -11,7 +11,7 @@ const whenIdle = async () => {
 // Android runs timers, and so `fetch`, behind a paused activity only while such a task is open.
 if (Platform.OS === 'android') AppRegistry.registerHeadlessTask('KeepRunning', () => whenIdle);
 
-/** Runs `work`, and asks the system for the time to finish it if she leaves the app meanwhile. */
+/** Runs `work`, and asks the system for the time to finish it if the user leaves the app. */
 export const keepRunning = work => {
   AppSupport.beginBackgroundWork();
   const result = Promise.resolve().then(work);

@@ -25,7 +25,7 @@ export const sharing = {
   },
   // A page is not told whether a mail app took the link.
   mail: async ({ attachment, ...letter }) => {
-    // A mail link cannot carry a file, so she attaches the download herself.
+    // A mail link cannot carry a file, so the user attaches the download.
     if (attachment) {
       followLink({
         href: URL.createObjectURL(new Blob([attachment.text])),

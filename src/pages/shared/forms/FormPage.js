@@ -11,48 +11,56 @@ import { useFormSaving } from './useFormSaving';
 const BodyContext = createContext(null);
 const FormBody = () => use(BodyContext);
 
-const FormFrame = memoWithHandlers(({ title, formId, setAside, isDisabled, onSave, onSaveAndAddAnother, onTakeUp }) => {
-  const { t } = useTranslation();
-  return (
-    <Page
-      title={title}
-      footer={
-        <ButtonRow>
-          {onSaveAndAddAnother && (
-            <ActionButton
-              title={t('saveAndAddAnother')}
-              isDisabled={isDisabled}
-              onPress={onSaveAndAddAnother}
-            />
-          )}
-          <ActionButton
-            variant="filled"
-            title={t('save')}
-            isDisabled={isDisabled}
-            onPress={onSave}
-          />
-        </ButtonRow>
-      }
-    >
-      <FocusedFieldProvider>
-        <ScrollBody key={formId}>
-          {setAside
-            .filter(({ isSaving }) => !isSaving)
-            .map(({ id, values }) => (
-              <StripRow
-                key={id}
-                icon="alert-outline"
-                tone="bad"
-                title={t('piece:form.notSaved', { name: values.name })}
-                action={<ActionButton variant="plain" title={t('piece:form.goBackToIt')} onPress={() => onTakeUp(id)} />}
+const FormFrame = memoWithHandlers(
+  ({ title, formId, setAside, isDisabled, onSave, onSaveAndAddAnother, onTakeUp }) => {
+    const { t } = useTranslation();
+    return (
+      <Page
+        title={title}
+        footer={
+          <ButtonRow>
+            {onSaveAndAddAnother && (
+              <ActionButton
+                title={t('saveAndAddAnother')}
+                isDisabled={isDisabled}
+                onPress={onSaveAndAddAnother}
               />
-            ))}
-          <FormBody />
-        </ScrollBody>
-      </FocusedFieldProvider>
-    </Page>
-  );
-});
+            )}
+            <ActionButton
+              variant="filled"
+              title={t('save')}
+              isDisabled={isDisabled}
+              onPress={onSave}
+            />
+          </ButtonRow>
+        }
+      >
+        <FocusedFieldProvider>
+          <ScrollBody key={formId}>
+            {setAside
+              .filter(({ isSaving }) => !isSaving)
+              .map(({ id, values }) => (
+                <StripRow
+                  key={id}
+                  icon="alert-outline"
+                  tone="bad"
+                  title={t('piece:form.notSaved', { name: values.name })}
+                  action={
+                    <ActionButton
+                      variant="plain"
+                      title={t('piece:form.goBackToIt')}
+                      onPress={() => onTakeUp(id)}
+                    />
+                  }
+                />
+              ))}
+            <FormBody />
+          </ScrollBody>
+        </FocusedFieldProvider>
+      </Page>
+    );
+  }
+);
 
 /**
  * The page around a form from `useFormDraft`. Save dispatches `save({ id, values, opened })`, unless

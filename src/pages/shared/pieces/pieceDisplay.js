@@ -21,7 +21,7 @@ export const pictureOf = record => ({
   icon: TYPE_ICONS[record.type] ?? CATEGORY_ICONS[record.categoryId],
 });
 
-/** `sold`, `given`, `lost` or `deleted`; undefined for an owned piece. */
+/** `sold`, `given`, `lost`, `remade` or `deleted`; undefined for an owned piece. */
 const absenceOf = piece => {
   if (piece.deleted) return 'deleted';
   return piece.status === 'owned' ? undefined : piece.status;
