@@ -223,12 +223,14 @@ test('a gift that left says whether it went back or on, in one spelling of each 
     records: [
       aPiece('Studs', given('MOM')),
       aPiece('Cuff', given('ann')),
+      aPiece('Chain', { ...given('Ann'), givenDate: '1985*' }),
       ...['Pin', 'Clip'].map(name => aPiece(name, { giftFrom: 'Ann' })),
     ],
   });
   await tap('Reports', 'Gifts', /^Mom/);
   expect(await text('Given back in 2020')).toBeOnTheScreen();
   expect(await text('Given on to Ann in 2020')).toBeOnTheScreen();
+  expect(await text('Given on to Ann in About 1985')).toBeOnTheScreen();
 });
 
 test('the jewelry list makes a family book, whose words survive a restart', async () => {
