@@ -26,7 +26,8 @@ import { usePlan } from './usePlan';
 
 const VIEWS = ['summary', 'rows'];
 
-const noticeOf = ({ addedCount, updatedCount, unreadablePictures }, t) => joinParts(
+const noticeOf = ({ addedCount, updatedCount, unreadablePictures }, t) =>
+  joinParts(
     addedCount > 0 && t('imported', { count: addedCount }),
     updatedCount > 0 && t('updated', { count: updatedCount }),
     addedCount + updatedCount === 0 && t('updatedNothing'),

@@ -13,15 +13,16 @@ import { listPlaces } from './excerpts';
 
 /** The sentence for rows of each kind that are left out. Changed rows have a card of their own. */
 const REMARK_BY_KIND = {
-  ...{
-    known: 'known',
-    copy: 'known',
-    nameless: 'nameless',
-    wish: 'wish',
-    new: 'unticked',
-    deleted: 'deleted',
-  },
-  ...{ unsure: 'unsure', title: 'summary', total: 'summary', section: 'summary' },
+  known: 'known',
+  copy: 'known',
+  nameless: 'nameless',
+  wish: 'wish',
+  new: 'unticked',
+  deleted: 'deleted',
+  unsure: 'unsure',
+  title: 'summary',
+  total: 'summary',
+  section: 'summary',
 };
 
 const countForeign = pieces =>

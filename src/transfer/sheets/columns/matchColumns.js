@@ -33,14 +33,14 @@ const fieldsProposedBy = ({ key }) =>
   SHEET_FIELDS.filter(field => HEADING_KEYS.get(field).includes(key));
 
 /** Of "Value 2019" and "Value 2024", the later is the value. */
-const yearOf = ({ heading }) => /\b\d{4}\b/.exec(heading)?.[0] ?? 0;
+const yearInHeadingOf = ({ heading }) => /\b\d{4}\b/.exec(heading)?.[0] ?? 0;
 
 /** Of "Price (GBP)" and "Price (USD)", the one in the collection's currency is the price. */
 const isForeign = ({ heading }, currency) =>
   currenciesOfHeading(heading, currency)?.includes(currency) === false;
 
 const likeliestFirst = currency => (a, b) =>
-  isForeign(a, currency) - isForeign(b, currency) || yearOf(b) - yearOf(a);
+  isForeign(a, currency) - isForeign(b, currency) || yearInHeadingOf(b) - yearInHeadingOf(a);
 
 /** R-001 is a name only where no column holds better ones. */
 const holdsCodes = ({ samples }) =>
@@ -197,7 +197,7 @@ const isOtherVersion = (column, { columns }) =>
       other.key === column.key &&
       other.heading !== column.heading &&
       FIELD_BY_KEY[other.target] &&
-      (yearOf(other) !== yearOf(column) || !!currenciesOfHeading(column.heading))
+      (yearInHeadingOf(other) !== yearInHeadingOf(column) || !!currenciesOfHeading(column.heading))
   );
 
 /**

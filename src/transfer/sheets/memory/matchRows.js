@@ -1,7 +1,7 @@
 import { baseOf, isPurged, isUndone } from '../../../records';
 import { groupInto, inChunks, letScreenDraw } from '../../../utilities';
 import { ROWS_PER_SLICE } from '../columns/columns';
-import { bareNameOf, isTelling, resemblanceOf, serialOf } from './resemblance';
+import { comparableNameOf, isTelling, resemblanceOf, serialOf } from './resemblance';
 import { memoryOf } from './sheetMemory';
 
 // Bounds the work where thousands of pieces share a name or a price.
@@ -10,7 +10,7 @@ const MOST_OFFERED = 3;
 
 /** What a row or piece is looked up by. A name with a slip in it still has its start or its end. */
 const searchKeysOf = (piece, prints, numberFact) => {
-  const name = bareNameOf(piece);
+  const name = comparableNameOf(piece);
   const keys = [`name ${name}`, `start ${name.slice(0, 3)}`, `end ${name.slice(-3)}`];
   if (serialOf(piece)) keys.push(`serial ${serialOf(piece)}`);
   prints.forEach((print, fact) => {

@@ -8,7 +8,7 @@ const TELLING_KINDS = ['money', 'roughDate', 'longText'];
 const TELLING_KEYS = ['photos', 'appraisals', 'sheetPhotoName', 'weightGrams'];
 
 /** A name without its case, accents, spaces and punctuation. */
-export const bareNameOf = memoizeByObject(({ name }) =>
+export const comparableNameOf = memoizeByObject(({ name }) =>
   foldText(name).replace(/[ -/:-@[-`{-~]/g, '')
 );
 
@@ -45,7 +45,7 @@ export const resemblanceOf = (row, piece) => {
     let isSame = print === own || print === earlier;
     let weight = isTelling(fact) ? WEIGHTS.telling : WEIGHTS.common;
     if (fact === 'name') {
-      const names = [row.piece, piece].map(bareNameOf);
+      const names = [row.piece, piece].map(comparableNameOf);
       isSame ||= !!names[0] && names[0] === names[1];
       weight = isSame ? WEIGHTS.name : WEIGHTS.otherName;
       result.hasName = isSame;

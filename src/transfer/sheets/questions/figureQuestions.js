@@ -4,7 +4,7 @@ import { TO_NOTES } from '../columns/columns';
 import { amountOfSale, hintIn, startsWithYes } from './meaningsInWords';
 
 /** An answer names a figure by its position, so that one answer serves many cells. */
-export const POSITIONS = ['first', 'second', 'third'];
+const POSITIONS = ['first', 'second', 'third'];
 
 /** Gives the one of the `figures` that the user has chosen, if any, and `ask()`. */
 const choiceAmong = (figures, { id, groupId, ...question }, questions) => {

@@ -14,7 +14,7 @@ import {
   titleWith,
 } from './titleQuestions';
 
-export const AS_PIECE = 'piece';
+const AS_PIECE = 'piece';
 
 const [TOTAL, TOTAL_WORD, ONE_JEWEL, NO_PIECE] = ['totals', 'totalWord', 'oneJewel', 'noPiece'].map(
   patternOf

@@ -6,7 +6,7 @@ import { isOneOf } from '../words';
 import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
 
 export const AS_CATEGORY = 'category';
-const LABEL_TYPES = [AS_CATEGORY, 'location'];
+const LABELS_OF_TITLES = [AS_CATEGORY, 'location'];
 
 const [isFiller, isWishWord] = ['titleFillers', 'wishes'].map(isOneOf);
 const DECORATION = /^[-=*#[\s]+|[-=*#\]:\s]+$/g;
@@ -31,8 +31,8 @@ export const namesCategory = (title, labels) =>
 
 /** What a title can say of the pieces under it. It may be in any words, so every option is there. */
 export const choicesForTitle = hint => {
-  const options = [...LABEL_TYPES, ...MEANINGS, LEFT_OUT];
-  const likely = hint ? [hint.proposal ?? MEANINGS].flat() : LABEL_TYPES;
+  const options = [...LABELS_OF_TITLES, ...MEANINGS, LEFT_OUT];
+  const likely = hint ? [hint.proposal ?? MEANINGS].flat() : LABELS_OF_TITLES;
   const rareOptions = options.filter(option => option !== LEFT_OUT && !likely.includes(option));
   return { options, rareOptions, proposal: hint?.proposal };
 };
@@ -42,7 +42,8 @@ export const choicesForTitle = hint => {
  * `details`. Until a title such as "Sold items" is confirmed, it gives only a `note`.
  */
 export const titleWith = (text, answer, context) => {
-  if (LABEL_TYPES.includes(answer)) return { label: { type: answer, name: labelNameOf(text) } };
+  if (LABELS_OF_TITLES.includes(answer))
+    return { label: { type: answer, name: labelNameOf(text) } };
   const topic = MEANINGS.includes(answer) ? answer : undefined;
   const hint = hintIn(text);
   if (!topic && !hint) return {};

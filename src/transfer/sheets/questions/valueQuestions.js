@@ -5,7 +5,7 @@ import { meansNothing } from '../words';
 import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
 
 /** The answer for a value that is only what its column says, such as a shop called "Lost & Found". */
-export const AS_WRITTEN = 'asWritten';
+const AS_WRITTEN = 'asWritten';
 
 const FIELDS_OF_SOURCES = ['purchaseStore', 'designer'];
 const FIELDS_OF_PLACES = ['purchaseStore', 'locationId'];
