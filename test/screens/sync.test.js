@@ -27,7 +27,7 @@ const signOut = () => {
   google.user = null;
 };
 
-/** Her other phone, whose clock is ahead, so that its edits win. */
+/** The user's other phone, whose clock is ahead, so that its edits win. */
 const syncOtherPhone = async (...records) => {
   const other = await startSyncedApp(createCloud(), { time: Date.now() + 60000 });
   await other.put(...records);

@@ -34,18 +34,18 @@ const phone = {
 
   /**
    * What the next camera or library visit gives; without this the owner cancels. `crop` is the
-   * size that she crops to, or 'cancel'. `isBroken` is a file that is no picture, `isOffline` one
+   * size to crop to, or 'cancel'. `isBroken` is a file that is no picture, `isOffline` one
    * that the cloud did not send, and `loads` a promise that the picker waits for.
    */
   nextPhoto: (photo = {}) => phone.nextPhotos([photo]),
 
-  /** The same, for several that she picks at once. Each may have a `name`. Pictures differ unless they have the same `subject`. */
+  /** The same, for several picked at once. Each may have a `name`. Pictures differ unless they have the same `subject`. */
   nextPhotos: photos => {
     state.answers.photos.push(photos.map(photo => ({ width: 4032, height: 3024, ...photo })));
     if (photos[0].crop) phone.nextCrop(photos[0].crop);
   },
 
-  /** The size that she next crops to, 'cancel', or 'open' to leave the cropper on screen. */
+  /** The size of the next crop, 'cancel', or 'open' to leave the cropper on screen. */
   nextCrop: crop => {
     state.answers.crops.push(crop);
   },
@@ -73,7 +73,7 @@ const phone = {
 
   /**
    * How the next share sheet ends: 'cancelled', 'failed', 'open' to leave it on screen, or
-   * 'abandoned', where she taps an app and backs out of it. Without this it is shared.
+   * 'abandoned', where the user taps an app and backs out of it. Without this it is shared.
    */
   nextShare: outcome => {
     state.answers.shares.push(outcome);

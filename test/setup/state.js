@@ -64,7 +64,7 @@ const takeWriteFailure = kind => {
 
 const nativeError = (code, message = code) => Object.assign(new Error(message), { code });
 
-/** A system screen that she leaves open. Its library does not answer if code closes it. */
+/** A system screen that the user leaves open. Its library does not answer if code closes it. */
 const stayOnScreen = name => {
   state.sheets.add(name);
   return new Promise(() => {});

@@ -12,7 +12,7 @@ export const noteSync = (ledger, phone) => {
   ledger.observe(phone, { isMerging: true });
 };
 
-/** Runs a cycle. Asked about two currencies, the owner says that both were meant as hers. */
+/** Runs a cycle. Asked about two currencies, the owner says that both mean the same one. */
 export const syncPhone = async (world, phone) => {
   const { ledger, faults } = world;
   const stopWatching = ledger.watchCycle(phone);

@@ -87,7 +87,7 @@ const isNeeded = (copy, all) => {
   );
 };
 
-/** A record that was deleted without sight of an edit has asked her about it. */
+/** A record that was deleted without sight of an edit has asked the owner about it. */
 const judgeDeletion = (record, { all, isErased, copies }) => {
   const deletions = all.filter(isDeletion);
   if (deletions.length === 0) return 'is deleted, though nobody deleted it';

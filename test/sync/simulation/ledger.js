@@ -42,7 +42,7 @@ const recordKeysIn = text =>
   );
 
 /**
- * What the owner did, and what each phone knew when she did it. Knowledge follows the files that a
+ * What the owner did, and what each phone knew at the time. Knowledge follows the files that a
  * phone sends and merges, so the ledger needs none of the merge's rules to say what was seen.
  *
  * Each of `entries` has the `key` of its record, the entries that its phone `knew`, and a `kind`:

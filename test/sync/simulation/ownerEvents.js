@@ -52,7 +52,7 @@ const shownAround = (record, place) => {
   return [placesOf(record).has(row), Object.fromEntries([...placesOf(record)].filter(isAround))];
 };
 
-/** The things that the owner does to her collection on one phone, each noted in the ledger. */
+/** The things that the owner does to the collection on one phone, each noted in the ledger. */
 export const createOwnerEvents = world => {
   const { random, ledger, phones, faults } = world;
   const { newRecord, edited, pickField } = createRandomEdits(world);
