@@ -70,6 +70,12 @@ export const formatMonthHeading = month =>
     ? translate('fields:monthUnknown', { year: month })
     : formatDate(month, 'longMonth');
 
+/** As `formatDate`, for a date that does not start its sentence. */
+export const formatDateInSentence = date =>
+  isAboutYear(date)
+    ? translate('fields:aboutYearInSentence', { year: yearOf(date) })
+    : formatDate(date);
+
 /** Calendar text as a field shows it: in digits, in the order in which typing is read. */
 export const formatDateInput = date => {
   if (isAboutYear(date)) return formatAboutYear(date);

@@ -230,7 +230,7 @@ test('a gift that left says whether it went back or on, in one spelling of each 
   await tap('Reports', 'Gifts', /^Mom/);
   expect(await text('Given back in 2020')).toBeOnTheScreen();
   expect(await text('Given on to Ann in 2020')).toBeOnTheScreen();
-  expect(await text('Given on to Ann in About 1985')).toBeOnTheScreen();
+  expect(await text('Given on to Ann in about 1985')).toBeOnTheScreen();
 });
 
 test('the jewelry list makes a family book, whose words survive a restart', async () => {

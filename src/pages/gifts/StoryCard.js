@@ -13,7 +13,7 @@ import {
   describeOrigin,
   describeReturn,
   remadeIntoOf,
-  yearTextOf,
+  yearInSentenceOf,
 } from '../../records';
 import { selectPeople, selectTable, selectWear } from '../../selectors';
 import { foldText } from '../../utilities';
@@ -46,7 +46,7 @@ export const StoryCard = memo(({ gift, personKey, showsMessage }) => {
     if (!nextName) return tagOf(piece);
     if (!recipientKey) return t('remadeInto', { name: nextName });
     if (recipientKey === personKey) return describeReturn({ piece, isGivenBack: true });
-    const year = yearTextOf(piece.givenDate);
+    const year = yearInSentenceOf(piece.givenDate);
     return t(year ? 'givenOn.namedInYear' : 'givenOn.named', { name: nextName, year });
   };
   const detail =

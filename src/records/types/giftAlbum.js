@@ -1,4 +1,4 @@
-import { formatDate, translate } from '../../localization';
+import { formatDate, formatDateInSentence, translate } from '../../localization';
 import { foldText, isAboutYear, joinParts, yearOf } from '../../utilities';
 import { isInherited } from './gifts';
 import { bareNameOf, describeOrigin, joinWithAnd } from './giftWords';
@@ -35,13 +35,15 @@ export const describePeople = gift => {
 };
 
 /** The year alone, which keeps its "about". */
-export const yearTextOf = date => date && formatDate(isAboutYear(date) ? date : yearOf(date));
+const yearAloneOf = date => (isAboutYear(date) ? date : yearOf(date));
+
+export const yearInSentenceOf = date => date && formatDateInSentence(yearAloneOf(date));
 
 /** Says that a gift went back to its giver, if it `isGivenBack`. */
 export const describeReturn = ({ isGivenBack, piece }) =>
   isGivenBack &&
   say(piece.givenDate ? 'givenBack.inYear' : 'givenBack.alone', {
-    year: yearTextOf(piece.givenDate),
+    year: yearInSentenceOf(piece.givenDate),
   });
 
 /** A gift's people, occasion and date, without what its section's heading already says. */
@@ -77,7 +79,7 @@ export const albumPageOf = gift => ({
   captionParts: [
     describeSource(gift),
     gift.occasion,
-    yearTextOf(gift.date),
+    gift.date && formatDate(yearAloneOf(gift.date)),
     describeReturn(gift),
   ].filter(Boolean),
   story: gift.piece.story,
