@@ -1,5 +1,5 @@
 import { CURRENT_FORMAT, isWellFormed, isWellFormedConflict, upgradeContents } from '../records';
-import { inChunks, letScreenDraw } from '../utilities';
+import { inChunks, letScreenDraw, mapInSlices } from '../utilities';
 
 const RECORDS_PER_LINE = 200;
 const ITEMS_PER_CHECK = 500;
@@ -57,14 +57,8 @@ const isText = value => typeof value === 'string';
 
 const CHECKS = { records: isWellFormed, conflicts: isWellFormedConflict, settledIds: isText };
 
-const keepSound = async (items, isSound) => {
-  const sound = [];
-  for (const slice of inChunks(items, ITEMS_PER_CHECK)) {
-    sound.push(...slice.filter(isSound));
-    if (slice.length === ITEMS_PER_CHECK) await letScreenDraw();
-  }
-  return sound;
-};
+const keepSound = (items, isSound) =>
+  mapInSlices(items, slice => slice.filter(isSound), ITEMS_PER_CHECK);
 
 /**
  * Resolves to `{ problem }`, 'newer' or 'damaged', or to what the file holds. Records that are

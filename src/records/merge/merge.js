@@ -47,7 +47,7 @@ const joinBases = (a, b) => {
   return order >= 0 ? a : b;
 };
 
-/** The highest stamp of what the user herself wrote in a version, and `seen` does not cover. */
+/** The highest stamp of what the user wrote directly in a version, and `seen` does not cover. */
 const unseenEditIn = (version, seen) => {
   const edits = Object.entries(version.stamps ?? {})
     .filter(([name, stamp]) => !stamp[2] && !isBookkeepingCell(describeCell(version.type, name)))

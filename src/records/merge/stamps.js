@@ -20,7 +20,7 @@ export const contentKeysOf = record =>
 /** An edit to a deleted record, or to something else, such as renaming a person whom it names. */
 export const INDIRECT = 'indirect';
 /** The value dates from the record's creation, or from a version of format 1. */
-export const FROM_BASE = 'base';
+const FROM_BASE = 'base';
 /** The value was imported. */
 export const WEAK = 'weak';
 /** On a `base` only: format 1 wrote the whole record at that time, its blank fields included. */
