@@ -56,6 +56,7 @@ const previewSheet =
       sha256: device.hashing.sha256,
       labels: selectLabels(state),
       currency: selectCurrency(state),
+      currencySetAt: selectCurrencySetting(state).updatedAt,
       canChangeCurrency: canChangeCurrency(state, device.locale),
       storedAnswers: selectRecord(state, 'setting', IMPORT_ANSWERS_SETTING_ID)?.importAnswers,
       pieces: selectTables(state).jewelry.rows,

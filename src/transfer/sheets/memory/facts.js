@@ -20,6 +20,8 @@ const FACT_BY_STORED_KEY = new Map(
   ])
 );
 
+export const holdsAmount = fact => fact === 'appraisals' || FACT_FIELDS.get(fact)?.kind === 'money';
+
 const NOTE_PREFIX = 'note ';
 
 export const factOfNoteLine = heading => NOTE_PREFIX + heading.toLowerCase();

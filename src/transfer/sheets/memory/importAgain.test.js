@@ -3,7 +3,13 @@ import fc from 'fast-check';
 import { backUp, restore } from '../../../../test/support/backups';
 import { aPiece } from '../../../../test/support/headlessApp';
 import { startSheetApp } from '../../../../test/support/spreadsheets';
-import { CsvActions, matchIdOf, RecordActions } from '../../../actions';
+import {
+  CsvActions,
+  JewelryActions,
+  matchIdOf,
+  RecordActions,
+  SettingActions,
+} from '../../../actions';
 import { openStayOf, withStatus } from '../../../records';
 import { selectKeptUndo, selectPieces } from '../../../selectors';
 
@@ -128,6 +134,48 @@ describe('a changed row', () => {
     await app.dispatch(CsvActions.importPlan(plan));
     expect(named('Band').purchasePrice).toBe(1);
   });
+});
+
+describe('a sheet in euros', () => {
+  const SHEET = 'Name,Price,Value,Sold for\nBand,€250,€400,\nPin,€40,,€55';
+  const correctTo = code => app.dispatch(SettingActions.setCurrency(code));
+  const changedIn = async sheet =>
+    (await app.preview(sheet)).rows.flatMap(({ changes = [] }) => changes.map(({ fact }) => fact));
+
+  test('offers only its edited cells once the currency has been corrected', async () => {
+    await app.importSheet(SHEET);
+    await correctTo('GBP');
+    expect(kindsOf(await app.preview(SHEET))).toBe('known known');
+    expect(await changedIn(SHEET.replace('250', '260'))).toEqual(['purchasePrice']);
+  });
+
+  test('leaves an edited price alone once euros are no longer foreign', async () => {
+    await app.importSheet('Name,Paid\nCuff,5');
+    await app.importSheet(SHEET);
+    await correctTo('EUR');
+    await app.put({ ...named('Band'), purchasePrice: 27000 });
+    expect(kindsOf(await app.preview(SHEET))).toBe('known known');
+  });
+
+  test('offers a sign that was added to a cell', async () => {
+    await app.importSheet('Name,Price\nBand,250\nPin,40');
+    expect(await changedIn('Name,Price\nBand,€250\nPin,40')).toEqual(['purchasePrice']);
+  });
+});
+
+test('Sold to Owned does to a piece what the app’s own action does', async () => {
+  const sheetOf = cells => `Name,Status,Sold on,Sold for\nBand,${cells}\nPin,${cells}`;
+  await app.importSheet(sheetOf('Sold,2024-05-20,80'));
+  const stays = [{ id: 'a', reason: 'consignment' }];
+  await app.put(
+    ...['Band', 'Pin'].map(name => ({ ...named(name), stays, notSeenDate: '2024-01-15' }))
+  );
+  await app.dispatch(JewelryActions.markOwned(named('Pin').id));
+  await app.importSheet(sheetOf('Owned,,'));
+
+  const stateOf = piece => [piece.status, piece.soldAmount, piece.notSeenDate, piece.stays];
+  expect(stateOf(named('Band'))).toEqual(['owned', undefined, undefined, named('Pin').stays]);
+  expect(openStayOf(named('Band'))).toBeUndefined();
 });
 
 describe('the memory of an import', () => {

@@ -1,5 +1,5 @@
 import { foldText, memoizeByObject } from '../../../utilities';
-import { FACT_FIELDS } from './facts';
+import { FACT_FIELDS, holdsAmount } from './facts';
 import { memoryOf } from './sheetMemory';
 
 // How much a fact that is the same, or differs, says about two things being one piece.
@@ -36,7 +36,8 @@ const areSimilar = (a, b) => {
  * Gives the weights that are `shared` and `differing`, and whether the two share a name or a serial.
  */
 export const resemblanceOf = (row, piece) => {
-  const { printsOfRow, printsOfPiece, slotOf, numberFact } = row.table.memory;
+  const { printsOfRow, printsOfPiece, printsBeforeCorrection, slotOf, numberFact } =
+    row.table.memory;
   const [now, remembered] = [printsOfPiece(piece), memoryOf(piece)];
   const result = { shared: 0, differing: 0, hasName: false, hasSerial: false };
 
@@ -57,6 +58,8 @@ export const resemblanceOf = (row, piece) => {
       isSame ||= serialOf(row.piece) === serialOf(piece);
       weight = WEIGHTS.serial;
       result.hasSerial = isSame;
+    } else if (earlier && holdsAmount(fact)) {
+      isSame ||= printsBeforeCorrection?.(row).get(fact) === earlier;
     }
     if (isSame) result.shared += weight;
     else if ((own ?? earlier) && fact !== numberFact) result.differing += weight;

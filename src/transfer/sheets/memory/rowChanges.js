@@ -1,7 +1,7 @@
 import { baseOf, cellNameOf, isWeak, STATUS_FIELDS } from '../../../records';
 import { isSameValue } from '../../../utilities';
 import { FIELD_BY_KEY } from '../columns/columns';
-import { FACT_FIELDS, isNoteLine } from './facts';
+import { FACT_FIELDS, holdsAmount, isNoteLine } from './facts';
 import { hasNoteAlready, withFactOfRow } from './factUpdates';
 import { memoryOf } from './sheetMemory';
 
@@ -21,7 +21,7 @@ const isWrittenInApp = (piece, field, hasValue) => {
  * - `isEmptied` if the cell is now blank, and `isEditedInApp` if the field holds the user's own work.
  *   Only a change that is neither `isTicked` unasked.
  */
-export const changesFor = (stored, row, today) => {
+export const changesFor = (stored, row, { today, currencySetAt }) => {
   const { printsOfRow, printsOfPiece, slotOf, headedFacts, numberFact, isCounter } =
     row.table.memory;
   const [read, now, remembered] = [printsOfRow(row), printsOfPiece(stored), memoryOf(stored)];
@@ -37,9 +37,15 @@ export const changesFor = (stored, row, today) => {
     return isWrittenInApp(stored, FACT_FIELDS.get(fact) ?? FACT_FIELDS.get('notes'), hasValue);
   };
 
+  const isOnlyRelabelled = fact =>
+    holdsAmount(fact) &&
+    read.has(fact) &&
+    currencySetAt > baseOf(stored)[0] &&
+    row.table.memory.printsBeforeCorrection(row).get(fact) === earlierOf(fact);
+
   const differs = fact => {
     if (read.get(fact) === earlierOf(fact) || read.get(fact) === now.get(fact)) return false;
-    if (fact === numberFact && isCounter) return false;
+    if ((fact === numberFact && isCounter) || isOnlyRelabelled(fact)) return false;
     // An earlier release gave pictures other names, so they cannot be compared.
     if (fact === 'photos') return remembered.size > 0 || !stored.photos;
     const isNotes = fact === 'notes' || isNoteLine(fact);

@@ -2,6 +2,7 @@ import { translate } from '../../../localization';
 import { shortHashOfText, STATUSES } from '../../../records';
 import { memoizeByObject, memoizeByValue, tidyLine } from '../../../utilities';
 import { LEFT_OUT } from '../columns/columns';
+import { asReadBeforeCorrection } from './correctedCurrency';
 import { createFingerprinter, factOfField, factOfNoteLine, printsBy } from './facts';
 
 // A piece's `sheetFingerprints` lists what imports have read of it. Each entry is a slot of four
@@ -34,7 +35,7 @@ const factsOfColumn = ({ field, fields, readings, heading }) => [
  * - `headedFacts` are those that it has a column for, so that a blank there is an emptied cell;
  * - `numberFact` is the line of the column that numbers its rows, which `isCounter` if it is 1, 2, 3.
  */
-export const createTableMemory = ({ columns, emptyColumns, headings }, labelNameOf) => {
+export const createTableMemory = ({ columns, emptyColumns, headings }, labelNameOf, currency) => {
   const headingsOfNotes = [...headings.map(tidyLine), translate('csv:listedUnder')];
   const headingByFact = new Map(
     [...columns, ...emptyColumns]
@@ -76,6 +77,9 @@ export const createTableMemory = ({ columns, emptyColumns, headings }, labelName
   return {
     ...{ headingsOfNotes, headedFacts, slotOf, printsOfRow, textFor },
     printsOfPiece: printsBy(forEachPrint),
+    printsBeforeCorrection: printsBy(({ piece }, onPrint) =>
+      forEachPrint(asReadBeforeCorrection(piece, currency), onPrint)
+    ),
     numberFact: numbering && factOfNoteLine(tidyLine(numbering.heading)),
     isCounter: !!numbering?.samples.every(cell => /^\d+\.?$/.test(cell)),
   };

@@ -73,13 +73,13 @@ const freeIdFor = (id, context) => {
   return last ? nextIdAfter(last.id, context.sha256) : id;
 };
 
-const compareRow = (row, { piece: stored, candidates, isAsRemembered }, today) => {
+const compareRow = (row, { piece: stored, candidates, isAsRemembered }, context) => {
   if (candidates) return { kind: 'unsure' };
   if (!stored || stored.deleted) return { kind: stored ? 'deleted' : 'new' };
   const isAsBefore = () => row.table.memory.textFor(row, stored) === stored.sheetFingerprints;
   const isUnchanged = isAsRemembered || (!!stored.sheetFingerprints && isAsBefore());
   if (isUnchanged) return { kind: 'known', stored };
-  const changes = changesFor(stored, row, today);
+  const changes = changesFor(stored, row, context);
   const hasStaleMemory = changes.length > 0 || !!stored.sheetFingerprints;
   return { kind: changes.length > 0 ? 'changed' : 'known', stored, changes, hasStaleMemory };
 };
@@ -94,7 +94,7 @@ export const compareRows = async (rows, context) => {
   const matches = await matchRows(pieceRows, context.pieces, id => piecesUnderId(id, context));
   const matchOf = withAnswers(matches, pieceRows, context);
   for (const slice of inChunks(pieceRows, ROWS_PER_SLICE)) {
-    slice.forEach(row => Object.assign(row, compareRow(row, matchOf(row) ?? {}, context.today)));
+    slice.forEach(row => Object.assign(row, compareRow(row, matchOf(row) ?? {}, context)));
     if (context.pieces.length > ROWS_PER_SLICE) await letScreenDraw();
   }
   // A user who has deleted every piece of a sheet is starting again.

@@ -103,7 +103,10 @@ export const planImport = async ({ fileName, sheets }, choices, given) => {
   const tables = [];
   for (const table of chosenTables) {
     const interpreted = await interpretTable(table, context);
-    tables.push({ ...interpreted, memory: createTableMemory(interpreted, labelNameOf) });
+    tables.push({
+      ...interpreted,
+      memory: createTableMemory(interpreted, labelNameOf, given.currency),
+    });
   }
   if (context.canChangeCurrency) context.currency = currencyOfTables(tables, context);
 
