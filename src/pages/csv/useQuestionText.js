@@ -16,6 +16,7 @@ const KINDS_THAT_LIST_CELLS = [
   'sale',
   'total',
   'belowTotal',
+  'footer',
   'example',
 ];
 

@@ -64,7 +64,9 @@ export const readRows = async (table, planContext) => {
   const kindOf = (row, piece, next) => {
     const { kind, title } = judgeRow(row, piece, next);
     if (title) titles = [title, ...tableTitles];
-    const isWish = titles.some(one => one.isWish) || isWishStatus(row.cells[statusIndex] ?? '');
+    const wishList = titles.find(one => one.isWish);
+    wishList?.ask?.();
+    const isWish = !!wishList || isWishStatus(row.cells[statusIndex] ?? '');
     return kind ?? (isWish ? 'wish' : undefined);
   };
 

@@ -196,3 +196,38 @@ test('"Where it came from" is not proposed as a location', async () => {
   const plan = await preview(['What it is,Where it came from', 'Band,High Street', 'Cuff,Fair']);
   expect(plan.questions.find(({ kind }) => kind === 'column').proposal).toBeUndefined();
 });
+
+describe('a heading', () => {
+  test.each(['FALSE', '$0.00'])('is found beside a %s that fills its column', async filler => {
+    const lines = ['Item,Price,Tax', 'Hoops,40,', 'WISHLIST,,', 'Love bangle,9000,'];
+    const plan = await preview(lines.map((line, at) => (at > 0 ? line + filler : line)));
+    expect([valuesOf(plan, 'name'), plan.placesOf('wish')]).toEqual([['Hoops'], [4]]);
+  });
+
+  test('is not assumed of a category’s name with a price of 0', async () => {
+    const plan = await preview(['Item,Price', 'Earrings,0', 'Cuff,90']);
+    expect(valuesOf(plan, 'name')).toEqual(['Earrings', 'Cuff']);
+  });
+
+  test.each([
+    ['a row', ['One day,']],
+    ['a table’s title', [',', 'One day,', 'Item,Cost']],
+  ])('in any words can start a wish list, as %s', async (_, heading) => {
+    const lines = ['Item,Price', 'Hoops,40', ...heading, 'Love bangle,9000'];
+    const plan = await preview(lines, { say: { 'One day': 'wishes' } });
+    expect(valuesOf(plan, 'name')).toEqual(['Hoops']);
+    expect(plan.questions.map(({ value }) => value)).toEqual(['wishes']);
+  });
+});
+
+test.each([
+  ['after an empty row', ['Item,Value', 'Kada,900', 'Nath,350', ',', 'Gold rate,72']],
+  [
+    'under fuller rows',
+    ['Item,Value,Metal,Box', 'Kada,900,Gold,Tin', 'Nath,350,Gold,Tin', 'Gold rate,72,,'],
+  ],
+])('a small amount at the end is asked about, %s', async (_, lines) => {
+  expect(kindsIn(await preview(lines))).toEqual(['footer']);
+  const plan = await preview(lines, { say: { 'Gold rate': 'leftOut' } });
+  expect(valuesOf(plan, 'name')).toEqual(['Kada', 'Nath']);
+});

@@ -2,6 +2,7 @@ import { categoryProposedBy } from '../../../records';
 import { foldText, joinParts } from '../../../utilities';
 import { LEFT_OUT } from '../columns/columns';
 import { countFilled, isFigure } from '../tables/findHeadings';
+import { footerOf, isLone, isTyped } from '../tables/rowShapes';
 import { patternOf } from '../words';
 import { hintIn } from './meaningsInWords';
 import {
@@ -31,8 +32,6 @@ const amountsOf = piece => [
 
 const plus = (sums, amounts) => sums.map((sum, at) => sum + amounts[at]);
 
-const isLone = row => countFilled(row.cells) === 1 && !row.pictures;
-
 /**
  * Returns a function that is called with each of a table's rows in turn, its piece and the next row.
  * For a row that is no piece it gives its `kind`, and for a heading the `title` of the rows below.
@@ -54,6 +53,7 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
   };
   const [isListOfNames, isListOfFigures] = [isLone, hasOnlyFigures].map(isUsual);
   const isInCapitals = isUsual(({ cells }) => isCapitals(cells[nameIndex] ?? ''));
+  const footer = footerOf(rows);
   const namesJewel = name =>
     ONE_JEWEL.test(name) ||
     (name.includes(' ') && !!categoryProposedBy(name, context.labels.category));
@@ -78,7 +78,9 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
     const isMarked = (isCapitals(name) && !isInCapitals) || NO_PIECE.test(name);
     if (!isMarked && ONE_JEWEL.test(name)) return PIECE;
     const hint = hintIn(name);
-    const isCategory = namesCategory(name, context.labels) && row !== rows.at(-1);
+    // "Earrings" beside a price of 0 may well be a piece.
+    const isCategory =
+      namesCategory(name, context.labels) && row !== rows.at(-1) && countFilled(row.cells) === 1;
     const isHeading = isMarked || isCategory || !!hint || row.isAboveHeadings || followsTotal();
     if (!isHeading && isListOfNames) return PIECE;
     const choices = choicesForTitle(hint);
@@ -122,14 +124,17 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
     }
     // A total that was typed, and not kept up to date, is still the largest figure.
     const isLarge = amounts.some((amount, at) => amount > 0 && amount * 2 > ofTable[at]);
-    return isLast && isLarge && !isListOfFigures && hasOnlyFigures(row) && !namesJewel(name)
-      ? { reason: 'total', isPiece: true }
+    if (isLast && isLarge && !isListOfFigures && hasOnlyFigures(row) && !namesJewel(name)) {
+      return { reason: 'total', isPiece: true };
+    }
+    return footer.includes(row) && amounts.some(Boolean) && !namesJewel(name)
+      ? { reason: 'footer', isPiece: true, groupId: 'footer' }
       : undefined;
   };
 
   const judge = (row, { name }, amounts, next) => {
     if (saysTotal(row)) return { kind: 'total' };
-    if (!name) return isLone(row) ? judgeLoneCell(row.cells.find(Boolean)) : PIECE;
+    if (!name) return isLone(row) ? judgeLoneCell(row.cells.find(isTyped)) : PIECE;
     if (isLone(row)) return judgeLoneName(row, name);
     const { reason, isPiece, groupId } = doubtAbout(row, name, amounts, next) ?? {};
     const harmless = isPiece ? AS_PIECE : LEFT_OUT;

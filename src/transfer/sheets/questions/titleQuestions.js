@@ -6,6 +6,7 @@ import { isOneOf } from '../words';
 import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
 
 export const AS_CATEGORY = 'category';
+const AS_WISHES = 'wishes';
 const LABELS_OF_TITLES = [AS_CATEGORY, 'location'];
 
 const [isFiller, isWishWord] = ['titleFillers', 'wishes'].map(isOneOf);
@@ -31,7 +32,7 @@ export const namesCategory = (title, labels) =>
 
 /** What a title can say of the pieces under it. It may be in any words, so every option is there. */
 export const choicesForTitle = hint => {
-  const options = [...LABELS_OF_TITLES, ...MEANINGS, LEFT_OUT];
+  const options = [...LABELS_OF_TITLES, ...MEANINGS, AS_WISHES, LEFT_OUT];
   const likely = hint ? [hint.proposal ?? MEANINGS].flat() : LABELS_OF_TITLES;
   const rareOptions = options.filter(option => option !== LEFT_OUT && !likely.includes(option));
   return { options, rareOptions, proposal: hint?.proposal };
@@ -42,6 +43,7 @@ export const choicesForTitle = hint => {
  * `details`. Until a title such as "Sold items" is confirmed, it gives only a `note`.
  */
 export const titleWith = (text, answer, context) => {
+  if (answer === AS_WISHES) return { isWish: true };
   if (LABELS_OF_TITLES.includes(answer))
     return { label: { type: answer, name: labelNameOf(text) } };
   const topic = MEANINGS.includes(answer) ? answer : undefined;
