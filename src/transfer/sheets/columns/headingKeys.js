@@ -14,7 +14,8 @@ export const wordsOfHeading = heading =>
     .replace(/\btroy (?:oz|ounces?)/, 'ozt')
     // Without its "of", this would pass for "Made" and "Made in".
     .replace('made of', 'made from')
-    .split(/[^a-z\d\u00c0-\u1fff\u3040-\uffff]+/)
+    // Letters of any script make words, and emoji do not.
+    .split(/[^a-z\d\u00c0-\u1fff\u3040-\ud7ff\uf900-\ufdff\ufe70-\uffff]+/)
     .filter(Boolean);
 
 /** "Date of purchase", "purchase_date" and "PurchaseDate (dd/mm/yyyy)" share one key. */

@@ -283,7 +283,8 @@ const tellsInRemarks = columns =>
  * A heading proposes, and the cells must agree. Gives the table's `columns` that hold anything, with:
  * - `target`: a field's key, `TO_NOTES` or `LEFT_OUT`, and a `question` where the user is to be asked;
  * - or else `readings`: the fields that a loose heading may mean, which each row chooses among.
- * A column `hasUnknownWords` if its table may say what has left in words that no pattern knows.
+ * A column `hasUnknownWords` if its table may say what has left in words that no pattern knows, and
+ * `isMatchedByUser` if its heading does not bear out its target.
  * A table `lacksName` if no heading proposes one. Its `emptyColumns` have the `fields` that they may
  * have held at an earlier import.
  */
@@ -322,6 +323,7 @@ export const matchColumns = (table, context) => {
       field: FIELD_BY_KEY[column.target] ?? column.readings?.[0],
       holdsYesOrNo: unanswered[at].holdsYesOrNo,
       hasUnknownWords,
+      isMatchedByUser: !!column.isCertain && column.target !== unanswered[at].target,
       question: column.readings
         ? undefined
         : (unanswered[at].question ??

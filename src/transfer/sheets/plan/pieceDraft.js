@@ -18,7 +18,8 @@ export const startDraft = statements => {
 
   const stated = STATUSES.filter(status => says(status, true));
   draft.isContradicted = stated.length > 1 || stated.some(isDenied);
-  if (stated.length > 0 && !draft.isContradicted) [draft.piece.status] = stated;
+  draft.hasStatedStatus = stated.length > 0 && !draft.isContradicted;
+  if (draft.hasStatedStatus) [draft.piece.status] = stated;
   const giftKind = ['inherited', 'gift'].find(kind => says(kind, true));
   if (giftKind) draft.piece.giftKind = giftKind;
 

@@ -1,11 +1,12 @@
 import { isGift, labelKeyOf, NAME_FIELD, STATUSES } from '../../../records';
-import { clipText, memoizeByValue, tidyLine, tidyLines } from '../../../utilities';
+import { clipText, foldText, memoizeByValue, tidyLine, tidyLines } from '../../../utilities';
 import { createColumnReader } from '../cells/columnReaders';
 import { FIELD_BY_KEY, isDateField, LEFT_OUT, TO_NOTES } from '../columns/columns';
 import { withoutHtml } from '../cells/htmlText';
 import { allows, putValue, startDraft, supports } from './pieceDraft';
 import { doubtAboutSale, withFiguresAsked } from '../questions/figureQuestions';
-import { DEPARTURES } from '../questions/meaningsInWords';
+import { fieldForStatus, withImpliedMeaningAsked } from '../questions/impliedMeanings';
+import { DEPARTURES, GIFT_MEANINGS } from '../questions/meaningsInWords';
 import { createMeaningReader } from '../questions/valueQuestions';
 import { meansNothing, patternOf } from '../words';
 
@@ -54,7 +55,7 @@ const statementsOf = (plain, meanings, titles) => {
     .map(statementOf);
   const departure = [...plain, ...answered].find(one => one.answer && isDeparture(one));
   const own = answered.includes(departure)
-    ? [departure, ...plain.filter(({ topic }) => ['gift', 'inherited'].includes(topic))]
+    ? [departure, ...plain.filter(({ topic }) => GIFT_MEANINGS.includes(topic))]
     : plain;
   const isOutranked = title =>
     own.some(
@@ -71,7 +72,8 @@ const statementsOf = (plain, meanings, titles) => {
 const ifNoted = result => (result.isNoted ? result : undefined);
 
 const fillPlainly = (draft, step, result) => {
-  const failure = putValue(draft, step.field, result);
+  const field = step.mayImplyOther ? fieldForStatus(step.field, draft.piece.status) : step.field;
+  const failure = putValue(draft, field, result);
   if (!failure && step.isOfInheritance && result.value) {
     Object.assign(draft.piece, { giftKind: 'inherited' });
   }
@@ -121,14 +123,24 @@ const stepOf = (column, indexOf, context) => {
   const mayState = !readings && !!field && (!!field.topic || field === FIELD_BY_KEY.status);
   const hasMeanings =
     !context.isOwnExport || mayState || (column.hasFewValues && context.questions.hasAnswers);
+  const mayImplyOther =
+    column.isMatchedByUser && !!field?.topic && (field.kind === 'text' || isDateField(field));
+  const meaningOf =
+    hasMeanings &&
+    createMeaningReader(column, cell => reads[0]?.(cell, []) ?? {}, indexOf, context);
   return {
     ...column,
     reads,
     mayState,
-    meaningOf:
-      hasMeanings &&
-      createMeaningReader(column, cell => reads[0]?.(cell, []) ?? {}, indexOf('name'), context),
-    askWhichField: cell => context.questions.ask({ ...question, cells: [cell] }),
+    mayImplyOther,
+    meaningOf: mayImplyOther
+      ? withImpliedMeaningAsked(meaningOf, column, indexOf, context)
+      : meaningOf,
+    askWhichField: cell =>
+      context.questions.ask(
+        { ...question, cells: [cell] },
+        { id: `${question.id}/${foldText(cell)}`, text: cell }
+      ),
     isOfInheritance: field?.topic === 'gift' && INHERITED_HEADING.test(heading),
     noteOf: memoizeByValue(cell =>
       !field && meansNothing(cell) ? '' : noteLineOf(tidyLine(heading), context.unguard(cell))
@@ -136,10 +148,9 @@ const stepOf = (column, indexOf, context) => {
   };
 };
 
-/* eslint-disable no-param-reassign -- A piece is filled in place: a copy for each cell is too slow. */
-
 /** Adds what the user's answers about cells and titles give, and gives those that the row leaves open. */
-const finishMeanings = ({ piece }, meanings, context) => {
+const finishMeanings = (draft, meanings, context) => {
+  const { piece } = draft;
   const isByAnswer = meanings.some(({ topic }) => topic);
   return meanings.filter(meaning => {
     const { topic, details, label, isAboutCategory } = meaning;
@@ -152,11 +163,9 @@ const finishMeanings = ({ piece }, meanings, context) => {
       ? !piece.categoryId
       : !!topic || (isByAnswer && !!meaning.proposal) || !needsNoQuestion(piece, meaning);
     if (label) piece[labelKeyOf(label.type)] ??= context.labelIdOf(label.type, label.name);
-    return isOpen && meaning.ask;
+    return isOpen && meaning.ask && !meaning.isSettledBy?.(draft);
   });
 };
-
-/* eslint-enable no-param-reassign */
 
 /**
  * Returns a function from a row's cells, the meanings of the titles above it, and its cells' links

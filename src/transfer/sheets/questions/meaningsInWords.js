@@ -6,8 +6,13 @@ import { patternOf, WORDS } from '../words';
 
 export const DEPARTURES = STATUSES.filter(status => status !== 'owned');
 
+export const GIFT_MEANINGS = ['gift', 'inherited'];
+
 /** What a value or a title can say of a piece. */
-export const MEANINGS = [...DEPARTURES, 'gift', 'inherited'];
+export const MEANINGS = [...DEPARTURES, ...GIFT_MEANINGS];
+
+/** Nobody reads through more of one column's values. */
+export const MOST_VALUES_OFFERED = 300;
 
 const HINTS = Object.entries(WORDS.hintPatterns).map(([meaning, source]) => ({
   proposal: MEANINGS.includes(meaning) ? meaning : undefined,
@@ -33,7 +38,7 @@ export const hintIn = (cell, { isSource } = {}) => {
 /** "Yes - from Mom", "Oui" and "○". */
 export const startsWithYes = cell => YES.test(cell);
 
-const DETAIL_KEYS = {
+export const DETAIL_KEYS = {
   sold: { person: 'soldTo', date: 'soldDate' },
   given: { person: 'givenTo', date: 'givenDate' },
   lost: { date: 'lostDate' },

@@ -199,7 +199,7 @@ test('"Where it came from" is not proposed as a location', async () => {
 
 describe('a heading', () => {
   test.each(['FALSE', '$0.00'])('is found beside a %s that fills its column', async filler => {
-    const lines = ['Item,Price,Tax', 'Hoops,40,', 'WISHLIST,,', 'Love bangle,9000,'];
+    const lines = ['Item,Price,Tax', 'Hoops,40,', 'WISHLIST 🛒,,', 'Love bangle,9000,'];
     const plan = await preview(lines.map((line, at) => (at > 0 ? line + filler : line)));
     expect([valuesOf(plan, 'name'), plan.placesOf('wish')]).toEqual([['Hoops'], [4]]);
   });
@@ -230,4 +230,71 @@ test.each([
   expect(kindsIn(await preview(lines))).toEqual(['footer']);
   const plan = await preview(lines, { say: { 'Gold rate': 'leftOut' } });
   expect(valuesOf(plan, 'name')).toEqual(['Kada', 'Nath']);
+});
+
+describe('a column that the user has matched', () => {
+  const LEDGER = [
+    'Item,Price,Out,To,Sold for',
+    'Pin,40,2021-06-18,Auction,69',
+    'Locket,150,2022-07-16,Harriet,',
+    'Clip,90,2023-01-20,Dealer,',
+  ];
+  const targets = { Out: 'soldDate', To: 'soldTo' };
+  const ANSWERED = { targets, oneByOne: true, say: { Locket: 'given' } };
+
+  test('is asked about in the rows where nothing else says how the piece left', async () => {
+    const plan = await preview(LEDGER, ANSWERED);
+    expect(plan.questions.filter(({ kind }) => kind === 'value')).toMatchObject([
+      { cells: ['Locket · Harriet', 'Clip · Dealer'] },
+    ]);
+    expect([statusesOf(plan), plan.problems]).toEqual(['sold given sold', []]);
+    expect(plan.pieces[1]).toMatchObject({ givenTo: 'Harriet', givenDate: '2022-07-16' });
+  });
+
+  test('is asked about beside a loose heading, which follows the answer', async () => {
+    const plan = await preview(LEDGER, { ...ANSWERED, targets: { Out: 'soldDate' } });
+    expect(plan.pieces[1]).toMatchObject({ status: 'given', givenTo: 'Harriet' });
+  });
+
+  test('is not asked about a second time', async () => {
+    await app.importSheet(LEDGER.join('\n'), ANSWERED);
+    const again = await preview(LEDGER);
+    expect([openIn(again), again.placesOf('known')]).toEqual([[], [2, 3, 4]]);
+  });
+
+  test('may name others than givers', async () => {
+    const plan = await preview(['Item,Kimden', 'Bangle,Annem', 'Hoops,kendim', 'Pin,Ninem'], {
+      targets: { Kimden: 'giftFrom' },
+      oneByOne: true,
+      say: { kendim: 'toNotes', Ninem: 'inherited' },
+    });
+    expect(valuesOf(plan, 'giftFrom')).toEqual(['Annem', undefined, 'Ninem']);
+    expect(valuesOf(plan, 'giftKind')).toEqual([undefined, undefined, 'inherited']);
+    expect(plan.pieces[1].notes).toBe('Kimden: kendim');
+  });
+});
+
+test('a sale that the Status column lacks is offered from another column, in any words', async () => {
+  const lines = [
+    'Item,Status,Where,Notes',
+    'Band,Sold,,',
+    'Chain,Owned,cash for gold $150,',
+    'Cuff,,,Meg bought it off me',
+    'Pin,Owned,Desk,Needs a clasp',
+  ];
+  const say = { 'cash for gold $150': 'sold', 'Meg bought it off me': 'sold' };
+  const plan = await preview(lines);
+  expect(plan.questions.map(({ cells }) => cells)).toEqual([Object.keys(say)]);
+  expect(statusesOf(plan)).toBe('sold owned owned owned');
+  const answered = await preview(lines, { oneByOne: true, say });
+  expect(statusesOf(answered)).toBe('sold sold sold owned');
+  expect(answered.pieces[1].soldAmount).toBe(15000);
+});
+
+test('the cells under a loose heading can be answered one by one', async () => {
+  const plan = await preview(['Item,To', 'Pin,Auction', 'Locket,Harriet'], {
+    oneByOne: true,
+    say: { Auction: 'soldTo', Harriet: 'givenTo' },
+  });
+  expect(statusesOf(plan)).toBe('sold given');
 });

@@ -1,8 +1,9 @@
 import { foldText, joinParts, memoizeByValue, splitAmount } from '../../../utilities';
+import { amountsIn } from '../cells/figuresInWords';
 import { TO_NOTES } from '../columns/columns';
 import { isFigure } from '../tables/findHeadings';
 import { meansNothing } from '../words';
-import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
+import { DEPARTURES, detailsIn, hintIn, MEANINGS, MOST_VALUES_OFFERED } from './meaningsInWords';
 
 /** The answer for a value that is only what its column says, such as a shop called "Lost & Found". */
 const AS_WRITTEN = 'asWritten';
@@ -12,7 +13,6 @@ const FIELDS_OF_PLACES = ['purchaseStore', 'locationId'];
 const OTHER_FIELDS_WITH_HINTS = ['name', 'locationId', 'categoryId', 'collectionId'];
 const FIELDS_WITH_REMARKS = [...FIELDS_OF_PLACES, 'notes', 'story'];
 const MOST_ASKED_SINGLY = 12;
-const MOST_OFFERED_IN_OTHER_WORDS = 300;
 const NO_MEANING = {};
 const giveNoMeaning = () => NO_MEANING;
 
@@ -46,11 +46,11 @@ const doubtAbout = (column, cell, { problem, topic, answer }) => {
   return (mayHint || problem) && hintIn(cell, { isSource });
 };
 
-/** Where a sheet has words that the patterns lack, any remark may tell, and each is offered. */
-const mayTellInOtherWords = ({ field, hasUnknownWords, samples }, cell, { problem, ask }) => {
-  if (!hasUnknownWords || isFigure(cell) || meansNothing(cell)) return false;
+/** Whether a cell could say that its piece has left, in words that the patterns lack. */
+const isRemark = ({ field, samples }, cell, { problem, ask }, namesAmount) => {
+  if (isFigure(cell) || meansNothing(cell)) return false;
   if (field) return FIELDS_WITH_REMARKS.includes(field.key) || (problem === 'notMoney' && !ask);
-  return samples.some(sample => !/\d/.test(sample)) && !isAmount(cell);
+  return (namesAmount || samples.some(sample => !/\d/.test(sample))) && !isAmount(cell);
 };
 
 /**
@@ -78,14 +78,25 @@ const createRowNamer = nameIndex => {
  * - `isForNotes`, if the cell must not fill its column's field;
  * - `proposal` and `ask()`, if the cell is in doubt. Its row may make the question needless.
  */
-export const createMeaningReader = (column, read, nameIndex, context) => {
-  const { questions, isOwnExport } = context;
-  const { field, heading } = column;
+export const createMeaningReader = (column, read, indexOf, context) => {
+  const { questions, isOwnExport, currency } = context;
+  const { field, heading, hasUnknownWords } = column;
   const isPlace = FIELDS_OF_PLACES.includes(field?.key);
   const staysInField = isFreeText(field) || (!!field?.topic && !statesStatus(field));
   const mayBePerson = field?.kind === 'answer' || FIELDS_OF_SOURCES.includes(field?.key);
-  const nameRow = createRowNamer(nameIndex);
+  const nameRow = createRowNamer(indexOf('name'));
+  const statusIndex = indexOf('status');
+  const holdsRemarks = !isOwnExport && (!field || FIELDS_WITH_REMARKS.includes(field.key));
   let [askedSingly, offered] = [0, 0];
+
+  /** A sheet in known words is trusted, but for a remark with an amount or beside an empty status. */
+  const mayTell = (cell, result, lacksStatus) => {
+    const namesAmount =
+      holdsRemarks && /\d/.test(cell) && amountsIn(cell, currency).some(({ hasSign }) => hasSign);
+    return (
+      (hasUnknownWords || lacksStatus || namesAmount) && isRemark(column, cell, result, namesAmount)
+    );
+  };
 
   const questionAbout = (cell, doubt, isOffered) => {
     const id = valueQuestionIdOf(column, cell);
@@ -104,17 +115,18 @@ export const createMeaningReader = (column, read, nameIndex, context) => {
     };
   };
 
-  const readerOfCell = memoizeByValue(cell => {
+  const readerOfCell = (cell, lacksStatus) => {
     const result = read(cell);
     const doubt = (!isOwnExport || statesStatus(field)) && doubtAbout(column, cell, result);
-    const isOffered =
-      !doubt && offered < MOST_OFFERED_IN_OTHER_WORDS && mayTellInOtherWords(column, cell, result);
+    const isOffered = !doubt && offered < MOST_VALUES_OFFERED && mayTell(cell, result, lacksStatus);
     if (isOffered) offered += 1;
     const isAnswered = () => MEANINGS.includes(questions.answerOf(valueQuestionIdOf(column, cell)));
     if (!doubt && !isOffered && !(column.hasFewValues && isAnswered())) return giveNoMeaning;
 
     const question = questionAbout(cell, doubt, isOffered);
-    const { proposal, isDeparture = DEPARTURES.includes(proposal) } = doubt || {};
+    const { proposal, isDeparture = DEPARTURES.includes(proposal) } = doubt || {
+      isDeparture: !hasUnknownWords,
+    };
     const isUnfit = !isOffered && (isPlace || !!result.problem || statesStatus(field));
     const meaningBy = inRow => {
       const answer = (inRow && questions.answerOf(inRow.id)) ?? questions.answerOf(question.id);
@@ -132,7 +144,14 @@ export const createMeaningReader = (column, read, nameIndex, context) => {
     if (doubt && !proposal) return cells => meaningBy(nameRow(question.id, cells));
     const meaning = meaningBy();
     return () => meaning;
-  });
+  };
 
-  return (cell, cells) => readerOfCell(cell)(cells);
+  const [usualReaderOf, readerWithoutStatusOf] = [false, true].map(lacksStatus =>
+    memoizeByValue(cell => readerOfCell(cell, lacksStatus))
+  );
+  return (cell, cells) => {
+    const usual = usualReaderOf(cell);
+    const lacksStatus = holdsRemarks && statusIndex !== undefined && !cells[statusIndex];
+    return (usual === giveNoMeaning && lacksStatus ? readerWithoutStatusOf(cell) : usual)(cells);
+  };
 };

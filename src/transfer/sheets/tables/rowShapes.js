@@ -22,9 +22,9 @@ export const footerOf = rows => {
   const usual = sizes.sort((a, b) => a - b)[Math.floor(sizes.length / 2)];
   const afterGaps = rows.filter((row, at) => at > 0 && row.number > rows[at - 1].number + 1);
   const gapEnd = afterGaps.length === 1 && !isLone(afterGaps[0]) ? afterGaps[0].number : Infinity;
-  const belongs = ({ cells, number }) =>
+  const isOfTable = ({ cells, number }) =>
     countFilled(cells) > MOST_CELLS_IN_FOOTER ||
     (countFilled(cells) * 2 > usual && number < gapEnd);
   const lastFirst = rows.slice(-MOST_ROWS_IN_FOOTER - 1).reverse();
-  return lastFirst.slice(0, Math.max(0, lastFirst.findIndex(belongs)));
+  return lastFirst.slice(0, Math.max(0, lastFirst.findIndex(isOfTable)));
 };
