@@ -13,6 +13,8 @@ const FIELDS_OF_PLACES = ['purchaseStore', 'locationId'];
 const OTHER_FIELDS_WITH_HINTS = ['name', 'locationId', 'categoryId', 'collectionId'];
 const FIELDS_WITH_REMARKS = [...FIELDS_OF_PLACES, 'notes', 'story'];
 const MOST_ASKED_SINGLY = 12;
+// The search is slow, and a sheet with more remarks than this is not kept by hand.
+const MOST_SEARCHED_FOR_AMOUNTS = 2000;
 const NO_MEANING = {};
 const giveNoMeaning = () => NO_MEANING;
 
@@ -87,12 +89,13 @@ export const createMeaningReader = (column, read, indexOf, context) => {
   const nameRow = createRowNamer(indexOf('name'));
   const statusIndex = indexOf('status');
   const holdsRemarks = !isOwnExport && (!field || FIELDS_WITH_REMARKS.includes(field.key));
-  let [askedSingly, offered] = [0, 0];
+  let [askedSingly, offered, searched] = [0, 0, 0];
 
   /** A sheet in known words is trusted, but for a remark with an amount or beside an empty status. */
   const mayTell = (cell, result, lacksStatus) => {
-    const namesAmount =
-      holdsRemarks && /\d/.test(cell) && amountsIn(cell, currency).some(({ hasSign }) => hasSign);
+    const isSearched = holdsRemarks && searched < MOST_SEARCHED_FOR_AMOUNTS && /\d/.test(cell);
+    if (isSearched) searched += 1;
+    const namesAmount = isSearched && amountsIn(cell, currency).some(({ hasSign }) => hasSign);
     return (
       (hasUnknownWords || lacksStatus || namesAmount) && isRemark(column, cell, result, namesAmount)
     );
