@@ -49,10 +49,10 @@ const doubtAbout = (column, cell, { problem, topic, answer }) => {
 };
 
 /** Whether a cell could say that its piece has left, in words that the patterns lack. */
-const isRemark = ({ field, samples }, cell, { problem, ask }, namesAmount) => {
+const isRemark = ({ field }, cell, { problem, ask }) => {
   if (isFigure(cell) || meansNothing(cell)) return false;
   if (field) return FIELDS_WITH_REMARKS.includes(field.key) || (problem === 'notMoney' && !ask);
-  return (namesAmount || samples.some(sample => !/\d/.test(sample))) && !isAmount(cell);
+  return !isAmount(cell);
 };
 
 /**
@@ -89,6 +89,7 @@ export const createMeaningReader = (column, read, indexOf, context) => {
   const nameRow = createRowNamer(indexOf('name'));
   const statusIndex = indexOf('status');
   const holdsRemarks = !isOwnExport && (!field || FIELDS_WITH_REMARKS.includes(field.key));
+  const holdsWords = !!field || column.samples.some(sample => !/\d/.test(sample));
   let [askedSingly, offered, searched] = [0, 0, 0];
 
   /** A sheet in known words is trusted, but for a remark with an amount or beside an empty status. */
@@ -97,7 +98,8 @@ export const createMeaningReader = (column, read, indexOf, context) => {
     if (isSearched) searched += 1;
     const namesAmount = isSearched && amountsIn(cell, currency).some(({ hasSign }) => hasSign);
     return (
-      (hasUnknownWords || lacksStatus || namesAmount) && isRemark(column, cell, result, namesAmount)
+      (namesAmount || (holdsWords && (hasUnknownWords || lacksStatus))) &&
+      isRemark(column, cell, result)
     );
   };
 
@@ -154,7 +156,9 @@ export const createMeaningReader = (column, read, indexOf, context) => {
   );
   return (cell, cells) => {
     const usual = usualReaderOf(cell);
-    const lacksStatus = holdsRemarks && statusIndex !== undefined && !cells[statusIndex];
-    return (usual === giveNoMeaning && lacksStatus ? readerWithoutStatusOf(cell) : usual)(cells);
+    if (usual !== giveNoMeaning || offered >= MOST_VALUES_OFFERED) return usual(cells);
+    const lacksStatus =
+      holdsRemarks && holdsWords && statusIndex !== undefined && !cells[statusIndex];
+    return lacksStatus ? readerWithoutStatusOf(cell)(cells) : NO_MEANING;
   };
 };
