@@ -43,7 +43,8 @@ const statementOf = ({ topic }) => ({ topic, answer: true });
 
 /**
  * What a row says of its status and of being a gift. What the user has answered about a cell outranks
- * the row's other cells, unless they plainly say how the piece left. A title ranks below them all.
+ * the row's other cells, unless they plainly say how the piece left. A title ranks below them all,
+ * and only the nearest title that gives a status counts.
  */
 const statementsOf = (plain, meanings, titles) => {
   if (meanings.length + titles.length === 0) return plain;
@@ -57,6 +58,10 @@ const statementsOf = (plain, meanings, titles) => {
   const own = answered.includes(departure)
     ? [departure, ...plain.filter(({ topic }) => GIFT_MEANINGS.includes(topic))]
     : plain;
+  const nearest = titles.find(({ topic }) => STATUSES.includes(topic));
+  const telling = titles.filter(title =>
+    title === nearest ? isDeparture(title) : GIFT_MEANINGS.includes(title.topic)
+  );
   const isOutranked = title =>
     own.some(
       ({ topic, answer }) =>
@@ -65,7 +70,7 @@ const statementsOf = (plain, meanings, titles) => {
   return [
     ...own,
     ...answered.filter(one => !isDeparture(one)),
-    ...titles.filter(title => title.topic && !isOutranked(title)).map(statementOf),
+    ...telling.filter(title => !isOutranked(title)).map(statementOf),
   ];
 };
 

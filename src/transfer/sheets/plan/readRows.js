@@ -53,17 +53,18 @@ export const readRows = async (table, planContext) => {
     columns.filter(({ misfit }) => misfit).map(({ index, misfit }) => [index, misfit])
   );
 
-  const tableTitles = [
-    meaningOfTitle(table.title, table.isOneOfSeveral, context),
-    meaningOfTitle(table.sheetName, context.chosenSheets.length > 1, context),
-  ].filter(Boolean);
+  const hasOtherTitles = table.isOneOfSeveral || rows.some(row => row.isAboveHeadings);
+  const sheetTitle = meaningOfTitle(table.sheetName, context.chosenSheets.length > 1, context);
   const isWishStatus = memoizeByValue(isWishList);
-  let titles = tableTitles;
+  let tableTitle = meaningOfTitle(table.title, hasOtherTitles, context);
+  let titles = [tableTitle, sheetTitle].filter(Boolean);
   let above;
 
   const kindOf = (row, piece, next) => {
     const { kind, title } = judgeRow(row, piece, next);
-    if (title) titles = [title, ...tableTitles];
+    // A title over repeated headings takes the place of the one over the first.
+    if (title && row.isAboveHeadings) tableTitle = undefined;
+    if (title) titles = [title, tableTitle, sheetTitle].filter(Boolean);
     const wishList = titles.find(one => one.isWish);
     wishList?.ask?.();
     const isWish = !!wishList || isWishStatus(row.cells[statusIndex] ?? '');

@@ -298,3 +298,21 @@ test('the cells under a loose heading can be answered one by one', async () => {
   });
   expect(statusesOf(plan)).toBe('sold given');
 });
+
+describe('a heading below another', () => {
+  test.each([
+    ['given', 'sold given'],
+    ['owned', 'sold owned'],
+    ['category', 'sold sold'],
+  ])('answered as %s leaves the pieces %s', async (answer, statuses) => {
+    const lines = ['Sold in May', 'Item,Price', 'Band,90', 'THE REST', 'Cuff,40'];
+    const plan = await preview(lines, { say: { 'Sold in May': 'sold', 'THE REST': answer } });
+    expect(statusesOf(plan)).toBe(statuses);
+  });
+
+  test('ends the first where the columns’ headings repeat, and both are asked about', async () => {
+    const lines = ['Let go', 'Item,Price', 'Band,90', '', 'Safe', 'Item,Price', 'Cuff,40'];
+    const plan = await preview(lines, { say: { 'Let go': 'sold', Safe: 'location' } });
+    expect(statusesOf(plan)).toBe('sold owned');
+  });
+});

@@ -7,6 +7,8 @@ import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
 
 export const AS_CATEGORY = 'category';
 const AS_WISHES = 'wishes';
+/** Ends what a title further up, such as "Sold", says of the rows. */
+const AS_OWNED = 'owned';
 const LABELS_OF_TITLES = [AS_CATEGORY, 'location'];
 
 const [isFiller, isWishWord] = ['titleFillers', 'wishes'].map(isOneOf);
@@ -32,7 +34,7 @@ export const namesCategory = (title, labels) =>
 
 /** What a title can say of the pieces under it. It may be in any words, so every option is there. */
 export const choicesForTitle = hint => {
-  const options = [...LABELS_OF_TITLES, ...MEANINGS, AS_WISHES, LEFT_OUT];
+  const options = [...LABELS_OF_TITLES, ...MEANINGS, AS_OWNED, AS_WISHES, LEFT_OUT];
   const likely = hint ? [hint.proposal ?? MEANINGS].flat() : LABELS_OF_TITLES;
   const rareOptions = options.filter(option => option !== LEFT_OUT && !likely.includes(option));
   return { options, rareOptions, proposal: hint?.proposal };
@@ -44,6 +46,7 @@ export const choicesForTitle = hint => {
  */
 export const titleWith = (text, answer, context) => {
   if (answer === AS_WISHES) return { isWish: true };
+  if (answer === AS_OWNED) return { topic: AS_OWNED, details: {} };
   if (LABELS_OF_TITLES.includes(answer))
     return { label: { type: answer, name: labelNameOf(text) } };
   const topic = MEANINGS.includes(answer) ? answer : undefined;
