@@ -18,7 +18,7 @@ const GROUPS = {
   columns: ['name', 'column', 'rowsOfColumn'],
   notation: ['dateOrder', 'decimalMark', 'unit', 'lostMark', 'sign'],
   values: ['value', 'otherWords'],
-  rows: ['aboutTitle', 'loneName', 'total', 'belowTotal', 'footer', 'example'],
+  rows: ['headings', 'aboutTitle', 'loneName', 'total', 'belowTotal', 'footer', 'example'],
   figures: ['amountInWords', 'sale', 'yearInWords'],
   matches: ['match'],
 };

@@ -14,6 +14,7 @@ const KINDS_THAT_LIST_CELLS = [
   'rowsOfColumn',
   'sign',
   'sale',
+  'headings',
   'total',
   'belowTotal',
   'footer',

@@ -18,11 +18,11 @@ const withSignsAsked = (field, context) => {
   };
 };
 
-const moneyReader = (field, { index, heading }, currencyIndex, context) => {
+const moneyReader = (field, { index, writtenHeading }, currencyIndex, context) => {
   const { currency, titleCurrencies, width } = context;
   const readerFor = memoizeByValue(currencyCell => {
     const stated =
-      currenciesOfHeading(heading, currency) ?? currenciesOfMark(currencyCell, currency);
+      currenciesOfHeading(writtenHeading, currency) ?? currenciesOfMark(currencyCell, currency);
     const read = createCellReader(field, { ...context, stated: stated ?? titleCurrencies });
     if (stated) return read;
     if (!currencyCell || meansNothing(currencyCell)) {

@@ -48,8 +48,8 @@ export const currencyOfTables = (tables, context) => {
     for (let at = 0; at < rows.length && votes.length < ROWS_THAT_VOTE; at += 1) {
       const { cells } = rows[at];
       const filled = moneyColumns.filter(({ index }) => /\d/.test(cells[index]));
-      const named = filled.map(({ index, heading }) => {
-        const stated = currenciesOfHeading(heading, usual) ?? titleCurrencies;
+      const named = filled.map(({ index, writtenHeading }) => {
+        const stated = currenciesOfHeading(writtenHeading, usual) ?? titleCurrencies;
         if (stated || cells[currencyIndex])
           return splitAmount(cells[index], usual).currencies ?? stated;
         const code = currencyOfSign(cells[index], context);

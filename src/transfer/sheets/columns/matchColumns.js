@@ -296,7 +296,9 @@ export const matchColumns = (table, context) => {
     const id = repeats > 0 ? `${folded[index]} #${repeats + 1}` : folded[index];
     const samples = samplesOf(table.rows, index);
     const hasFewValues = samples.length < SAMPLE_SIZE;
-    return { id, index, heading, key: tableKeys[index], samples, hasFewValues };
+    // The letter of "Column G" or "Column R" must not pass for grams or rand.
+    const writtenHeading = table.written[index] ?? '';
+    return { id, index, heading, writtenHeading, key: tableKeys[index], samples, hasFewValues };
   });
   const unmatched = all.filter(({ samples }) => samples.length > 0);
   const isInOtherWords = table.knownHeadings < Math.min(5, unmatched.length / 2);

@@ -115,7 +115,7 @@ const inferDateOrder = (rows, column, columns, locale) => {
 
 const inferUnit = (rows, column, columns, locale) => {
   const { key } = column.field;
-  const named = unitOfHeading(key, wordsOfHeading(column.heading));
+  const named = unitOfHeading(key, wordsOfHeading(column.writtenHeading));
   if (named || key !== 'lengthValue') return { value: named };
   const unitIndex = columns.find(({ field }) => field?.key === MEASURES[key].unitKey)?.index;
   const example = findCell(rows, column, (cell, cells) => /\d$/.test(cell) && !cells[unitIndex]);

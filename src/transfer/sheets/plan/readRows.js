@@ -48,7 +48,7 @@ export const readRows = async (table, planContext) => {
     labelIdOf: (type, name) => planContext.labelIdOf(type, name, { allowsSingular: !isOwnExport }),
   };
   const readPiece = createPieceReader(columns, context);
-  const judgeRow = createRowJudge({ rows, columns }, nameIndex, context);
+  const judgeRow = createRowJudge({ ...table, rows }, nameIndex, context);
   const misfits = new Map(
     columns.filter(({ misfit }) => misfit).map(({ index, misfit }) => [index, misfit])
   );

@@ -3,7 +3,7 @@ import { unitOfHeading } from '../cells/measureCells';
 import { FIELD_BY_KEY, isDateField, TO_NOTES } from '../columns/columns';
 import { wordsOfHeading } from '../columns/headingKeys';
 import { HEADING_KEYS, looseKeysOf } from '../columns/headings';
-import { isFigure } from '../tables/findHeadings';
+import { isFigure, isYear } from '../tables/findHeadings';
 import { patternOf } from '../words';
 
 const fieldsOf = keys => keys.map(key => FIELD_BY_KEY[key]);
@@ -36,11 +36,9 @@ const proposalFor = (column, fields) => {
   return best > (next ?? 0) ? fields.find(field => lengthOfMatch(field) === best).key : undefined;
 };
 
-const isYear = cell => /^(?:1[89]|20)\d\d$/.test(cell);
-
 /** The fields that a column's cells could fill, going by the cells alone. */
 const fieldsByCells = (column, { fit, isMostlyUnknown }) => {
-  const words = wordsOfHeading(column.heading);
+  const words = wordsOfHeading(column.writtenHeading);
   const figures = column.samples.filter(cell => /[\d０-９]/.test(cell));
   const fitsAs = field => figures.length > 0 && fit(column, field) >= 0.5;
   // A number of five digits can be a spreadsheet's day number, but is far likelier an amount.

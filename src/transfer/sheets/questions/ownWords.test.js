@@ -316,3 +316,39 @@ describe('a heading below another', () => {
     expect(statusesOf(plan)).toBe('sold owned');
   });
 });
+
+describe('headings in unknown words', () => {
+  const headingsOf = plan => plan.columns.map(({ heading }) => heading).join();
+
+  test('may hold a year, and take the row above where it tells repeats apart', async () => {
+    const plan = await preview([
+      ';Zugang;;Wert;Abgang;',
+      'Stück;Datum;Betrag;2024;Datum;Betrag',
+      'Reif;01.02.2010;290;540;03.04.2025;600',
+    ]);
+    expect(headingsOf(plan)).toBe(
+      'Stück,Zugang Datum,Zugang Betrag,Wert 2024,Abgang Datum,Abgang Betrag'
+    );
+  });
+
+  test('are asked about where they could be a piece', async () => {
+    const lines = ['Stück;2015;2024', 'Reif;290;540', 'Kette;120;180'];
+    const targets = { 'Column A': 'name', 'Column C': 'appraisedValue' };
+    const plan = await preview(lines, { targets, say: { headings: 'leftOut' } });
+    expect(plan.pieces.map(appraisedValueOf)).toEqual([54000, 18000]);
+  });
+
+  test.each(['anel;;R$ 980', 'anel;2009;ganhei'])('are not found in %s', async first => {
+    const plan = await preview([first, 'colar;2016;R$ 350'], { targets: { 'Column A': 'name' } });
+    expect(valuesOf(plan, 'name')).toEqual(['anel', 'colar']);
+  });
+});
+
+test.each([
+  ['G', 6],
+  ['R', 17],
+])('the letter of column %s, which has no heading, is no unit or currency', async (letter, at) => {
+  const lines = [`Item,Maker${','.repeat(at)}Notes`, `Band${','.repeat(at)}250,`];
+  const plan = await preview(lines, { say: { [`Column ${letter}`]: 'purchasePrice' } });
+  expect([plan.currency, ...valuesOf(plan, 'purchasePrice')]).toEqual(['USD', 25000]);
+});

@@ -1,7 +1,7 @@
 import { categoryProposedBy } from '../../../records';
 import { foldText, joinParts } from '../../../utilities';
 import { LEFT_OUT } from '../columns/columns';
-import { countFilled, isFigure } from '../tables/findHeadings';
+import { countFilled, isFigure, mayBeHeadings } from '../tables/findHeadings';
 import { footerOf, isLone, isTyped } from '../tables/rowShapes';
 import { patternOf } from '../words';
 import { hintIn } from './meaningsInWords';
@@ -37,7 +37,7 @@ const plus = (sums, amounts) => sums.map((sum, at) => sum + amounts[at]);
  * For a row that is no piece it gives its `kind`, and for a heading the `title` of the rows below.
  * Only a row that says "Total" or sums its column by formula is left out without a question.
  */
-export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
+export const createRowJudge = ({ rows, columns, headingRow }, nameIndex, context) => {
   const moneyIndexes = columns.filter(({ field }) => field?.kind === 'money').map(one => one.index);
   const saysTotal = ({ cells, sumColumns }) =>
     sumColumns?.some(index => moneyIndexes.includes(index)) ||
@@ -103,6 +103,9 @@ export const createRowJudge = ({ rows, columns }, nameIndex, context) => {
   /** Why a row may be no piece, and whether it is one until the user answers. */
   const doubtAbout = (row, name, amounts, next) => {
     if (EXAMPLE.test(name)) return { reason: 'example' };
+    if (!headingRow && row === rows[0] && mayBeHeadings(row.cells)) {
+      return { reason: 'headings', isPiece: true };
+    }
     const isSum =
       countInSection !== 1 &&
       amounts.some((amount, at) => amount > 0 && [ofSection[at], ofTable[at]].includes(amount));

@@ -1,7 +1,7 @@
-import { foldText, joinParts, memoizeByValue, splitAmount } from '../../../utilities';
+import { foldText, joinParts, memoizeByValue } from '../../../utilities';
 import { amountsIn } from '../cells/figuresInWords';
 import { TO_NOTES } from '../columns/columns';
-import { isFigure } from '../tables/findHeadings';
+import { isAmount, isFigure } from '../tables/findHeadings';
 import { meansNothing } from '../words';
 import { DEPARTURES, detailsIn, hintIn, MEANINGS, MOST_VALUES_OFFERED } from './meaningsInWords';
 
@@ -21,8 +21,6 @@ const giveNoMeaning = () => NO_MEANING;
 export const valueQuestionIdOf = (column, cell) => `value/${column.id}/${foldText(cell)}`;
 
 const isFreeText = field => field?.key === 'name' || field?.kind === 'longText';
-
-const isAmount = cell => !splitAmount(cell).problem;
 
 const statesStatus = field =>
   field?.kind === 'answer' || ['status', 'giftKind'].includes(field?.key);

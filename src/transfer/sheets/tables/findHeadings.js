@@ -1,3 +1,4 @@
+import { splitAmount } from '../../../utilities';
 import { countKnownHeadings } from '../columns/headings';
 
 /** The headings are sought among this many rows that are not empty. */
@@ -7,6 +8,31 @@ export const countFilled = cells => cells.filter(Boolean).length;
 
 /** A number, an amount or a date in figures. */
 export const isFigure = cell => /^[#$£€]?\d[\d\s.,/-]*[$£€]?$/.test(cell);
+
+export const isAmount = cell => !splitAmount(cell).problem;
+
+export const isYear = cell => /^(?:1[89]|20)\d\d$/.test(cell);
+
+const isValue = cell => isFigure(cell) || isAmount(cell);
+
+/** The only figure that heads a column is a year, as over that year's values. */
+export const mayBeHeadings = cells => cells.every(cell => !cell || isYear(cell) || !isValue(cell));
+
+/** Whether a row's words over columns of figures outnumber its years, and no year is over others. */
+const standsOverValues = (cells, below) => {
+  const isOver = (index, isSo) => {
+    const column = below.map(row => row[index]).filter(Boolean);
+    return column.filter(isSo).length * 2 > column.length;
+  };
+  const words = cells.filter((cell, index) => cell && !isYear(cell) && isOver(index, isValue));
+  return (
+    words.length > cells.filter(isYear).length &&
+    !cells.some((cell, index) => isYear(cell) && isOver(index, isYear))
+  );
+};
+
+const looksLikeHeadings = ([cells, ...below]) =>
+  mayBeHeadings(cells) && (!cells.some(isYear) || standsOverValues(cells, below));
 
 /**
  * Finds the row of headings below any title: the one with the most headings that we know, or else
@@ -21,5 +47,5 @@ export const findHeadings = rows => {
     most >= Math.min(2, widest)
       ? known.indexOf(most)
       : top.findIndex(cells => countFilled(cells) * 2 > widest);
-  return { at, known: known[at], isMissing: known[at] === 0 && top[at].some(isFigure) };
+  return { at, known: known[at], isMissing: known[at] === 0 && !looksLikeHeadings(top.slice(at)) };
 };

@@ -1,6 +1,6 @@
 import { translate } from '../../../localization';
 import { memoizeByValue } from '../../../utilities';
-import { countFilled, findHeadings, isFigure, TOP_ROWS } from './findHeadings';
+import { countFilled, findHeadings, isFigure, mayBeHeadings, TOP_ROWS } from './findHeadings';
 import { headingKeyOf } from '../columns/headingKeys';
 import {
   countKnownHeadings,
@@ -38,17 +38,22 @@ const joinUnits = (headings, below) => {
     : undefined;
 };
 
-/** "Appraisal" over "Date" and "Value". Undefined unless the upper row explains the lower. */
-const joinGroups = (upper, lower) => {
+/**
+ * "Appraisal" over "Date" and "Value". Undefined unless the upper row explains the lower: it makes
+ * headings that we know, or tells apart the repeats in a row that surely holds headings.
+ */
+const joinGroups = (upper, lower, isLowerSure) => {
   if (!upper || !lower || lower.number !== upper.number + 1) return undefined;
   if (
     !upper.cells.slice(1).some(Boolean) ||
-    [upper, lower].some(({ cells }) => cells.some(isFigure))
+    upper.cells.some(isFigure) ||
+    !mayBeHeadings(lower.cells)
   ) {
     return undefined;
   }
   let group;
   let joinedCount = 0;
+  const repeats = [];
   const width = Math.max(upper.cells.length, lower.cells.length);
   const headings = Array.from({ length: width }, (_, index) => {
     const [above, own] = [upper.cells[index] ?? '', lower.cells[index]];
@@ -58,20 +63,23 @@ const joinGroups = (upper, lower) => {
     if (isKnownHeading(joined)) joinedCount += 1;
     // A bare "Date" under "Repair" must not pass for the day that the piece came.
     const isRepeated = lower.cells.indexOf(own) !== lower.cells.lastIndexOf(own);
+    if (isRepeated) repeats.push(joined);
     return isKnownHeading(joined) || isRepeated || !isKnownHeading(own) ? joined : own;
   });
   const spansColumns = lower.cells.some(
     (cell, index) => cell && (!upper.cells[index] || upper.cells[index] === upper.cells[index - 1])
   );
-  return joinedCount > 0 && spansColumns && countKnownHeadings(lower.cells) > 1
-    ? headings
-    : undefined;
+  const isExplained =
+    countKnownHeadings(lower.cells) > 1
+      ? joinedCount > 0
+      : isLowerSure && repeats.length > 1 && new Set(repeats).size === repeats.length;
+  return isExplained && spansColumns ? headings : undefined;
 };
 
 /** The headings at this row, which may take up the row above or below it too, and their last row. */
 const headingsAt = (rows, at) => {
   const withLower = joinGroups(rows[at], rows[at + 1]);
-  const withUpper = withLower ? undefined : joinGroups(rows[at - 1], rows[at]);
+  const withUpper = withLower ? undefined : joinGroups(rows[at - 1], rows[at], true);
   const written = withLower ?? withUpper ?? rows[at].cells;
   const last = withLower ? at + 1 : at;
   const withUnits = joinUnits(written, rows[last + 1]?.cells);
@@ -152,6 +160,7 @@ const finishTable = ({ written, rows, ...table }) => {
   return {
     ...table,
     rows,
+    written,
     headings: Array.from(
       { length: columnCount },
       (_, index) => written[index] || translate('csv:unnamedColumn', { letter: letterOf(index) })
@@ -164,7 +173,8 @@ const finishTable = ({ written, rows, ...table }) => {
 /**
  * Divides a sheet's rows, none of them empty, into `tables` and `otherRows`: titles, ruled
  * lines and repeated headings. In a table:
- * - `headings` has a name for every column, and `headingRow` is absent where the sheet has none;
+ * - `headings` has a name for every column, and `written` only those that the sheet gives;
+ * - `headingRow` is absent where the sheet has none;
  * - `title` is the lone cell above the headings, if any, and `isOneOfSeveral` if tables follow
  *   one another;
  * - a row with more than `width` filled cells runs past the headings.
