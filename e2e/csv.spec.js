@@ -83,6 +83,8 @@ test('a workbook’s sheets come in with the picture over a row', async ({ page 
   ];
   await openApp(page);
   await importFile(page, { ...fileOf(workbookOf(sheets)), name: 'box.xlsx' });
+  await expect(page.getByText('The sheet “Pins” is left out')).toBeVisible();
+  await expect(control(page, 'Import 1 piece from 1 of 2 sheets')).toBeVisible();
   await tap(page, 'Pins');
   await expect(shown(page, '$99.50')).toBeVisible();
   await tap(page, 'Import 2 pieces');

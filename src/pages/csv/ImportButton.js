@@ -4,14 +4,25 @@ import { useTranslation } from 'react-i18next';
 
 import { ActionButton, Progress } from '../../widgets';
 
-const offerOf = ({ added, updated, declined }, t) => {
+const changesOf = ({ added, updated }, t) => {
   if (updated.length > 0) {
     return added.length > 0
       ? t('importAndUpdate', { added: added.length, updated: updated.length })
       : t('update', { count: updated.length });
   }
-  if (added.length > 0) return t('import', { count: added.length });
-  return declined.length > 0 ? t('updateNothing') : undefined;
+  return added.length > 0 ? t('import', { count: added.length }) : undefined;
+};
+
+/** The choice of sheets may have scrolled out of sight by the time that the button is pressed. */
+const withSheetCount = (offer, { chosenSheets: { length: chosen }, sheetsLeftOut }, t) =>
+  sheetsLeftOut.length > 0
+    ? t('sheets.offer', { offer, chosen, all: chosen + sheetsLeftOut.length })
+    : offer;
+
+const offerOf = (plan, t) => {
+  const changes = changesOf(plan, t);
+  if (changes) return withSheetCount(changes, plan, t);
+  return plan.declined.length > 0 ? t('updateNothing') : undefined;
 };
 
 /**

@@ -34,6 +34,15 @@ const noticeOf = ({ addedCount, updatedCount, unreadablePictures }, t) =>
     unreadablePictures.length > 0 && t('unreadablePictures', listPlaces(unreadablePictures))
   );
 
+/** What of the file is not read. */
+const noticesOn = (file, { chosenSheets, sheetsLeftOut }, t) => {
+  const list = sheetsLeftOut.map(cell => t('questions.quoted', { cell })).join(', ');
+  return [
+    ...(list ? [{ key: 'sheets.leftOut', params: { list, count: sheetsLeftOut.length } }] : []),
+    ...[file, ...chosenSheets.map(at => file.sheets[at])].flatMap(({ notices = [] }) => notices),
+  ];
+};
+
 /** Shows what a sheet would add or change, lets the user correct it, and imports it. */
 export const ImportPage = () => {
   const { t } = useTranslation('csv');
@@ -111,9 +120,7 @@ export const ImportPage = () => {
             <ImportQuestions
               {...{ plan, onAnswer }}
               answers={choices.answers}
-              notices={[file, ...plan.chosenSheets.map(at => file.sheets[at])].flatMap(
-                ({ notices = [] }) => notices
-              )}
+              notices={noticesOn(file, plan, t)}
             />
             <ImportOutcome plan={plan} />
             <ImportRemarks plan={plan} />

@@ -43,6 +43,7 @@ const remarksOn = (plan, ownCurrency, t) => {
   );
   const isAllKnown =
     skipped.has('known') &&
+    plan.sheetsLeftOut.length === 0 &&
     !rows.some(({ kind }) => ['new', 'changed', 'unsure', 'deleted'].includes(kind));
   const onRows = remark =>
     skipped.has(remark) &&

@@ -54,12 +54,22 @@ const arrangeRows = (rows, sheets, chosen) => {
 
 const headingsIdOf = ({ columns }) => `headings/${columns.map(({ id }) => id).sort()}`;
 
+/** Answers go by heading, so tables that share the heading of their names need one question. */
+const repeatsNameQuestion = ({ kind, value, proposal }, at, all) =>
+  kind === 'name' &&
+  !!(value ?? proposal) &&
+  all.findIndex(one => one.kind === kind && (one.value ?? one.proposal) === (value ?? proposal)) <
+    at;
+
 /** Earlier answers are settled for the sheet that they were about. For another they are only defaults. */
 const questionsToShow = (questions, tables, rows) => {
   const isSameSheet =
     rows.some(({ stored }) => stored) ||
     tables.every(table => questions.answerOf(headingsIdOf(table)));
-  return questions.list().map(one => ({ ...one, isSettled: one.isRemembered && isSameSheet }));
+  return questions
+    .list()
+    .filter((...each) => !repeatsNameQuestion(...each))
+    .map(one => ({ ...one, isSettled: one.isRemembered && isSameSheet }));
 };
 
 const answersToRemember = (questions, tables, sheets, chosenSheets) => {
@@ -123,6 +133,7 @@ export const planImport = async ({ fileName, sheets }, choices, given) => {
   const sumOf = (items, countOf) => items.reduce((sum, item) => sum + (countOf(item) ?? 0), 0);
   return decideRows({
     ...{ fileName, chosenSheets, rows, picturesByName },
+    sheetsLeftOut: sheets.filter((_, at) => !chosenSheets.includes(at)).map(({ name }) => name),
     currency: context.currency,
     targets: TARGETS,
     tables: tables.map(table => ({

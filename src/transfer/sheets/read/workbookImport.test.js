@@ -120,6 +120,36 @@ test('tabs named after categories are all read, and offered as categories', asyn
   expect(plan.questions.map(({ cells }) => cells[0])).toEqual(['Rings', 'Watches']);
 });
 
+describe('tabs in unknown words', () => {
+  const book = workbookOf([
+    {
+      name: 'Hemma',
+      rows: [
+        ['Smycke', 'Pris'],
+        ['Armband', 50],
+      ],
+    },
+    {
+      name: 'Sålt',
+      rows: [
+        ['Smycke', 'Fick'],
+        ['Brosch', 30],
+      ],
+    },
+  ]);
+
+  test('are named while they are left out', async () => {
+    expect((await app.preview(book)).sheetsLeftOut).toEqual(['Sålt']);
+    expect((await app.preview(book, { sheets: [0, 1] })).sheetsLeftOut).toEqual([]);
+  });
+
+  test('share one question about their names', async () => {
+    const plan = await app.preview(book, { sheets: [0, 1], takesProposals: true });
+    expect(plan.questions.filter(({ kind }) => kind === 'name')).toHaveLength(1);
+    expect(plan.pieces.map(({ name }) => name)).toEqual(['Armband', 'Brosch']);
+  });
+});
+
 describe('pictures', () => {
   test('one that was replaced in the sheet is replaced in its piece, and a late Undo restores it', async () => {
     const withWidth = width =>
