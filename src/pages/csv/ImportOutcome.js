@@ -20,13 +20,17 @@ const outcomeOf = ({ pieces, added }) => ({
   paid: knownTotalOf(pieces, costOf),
   // As everywhere in the app, only owned pieces count towards the totals.
   appraised: knownTotalOf(pieces.filter(isOwned), appraisedValueOf),
+  sales: knownTotalOf(pieces, piece => piece.soldAmount),
 });
 
 /** What the new pieces come to, so that a misreading shows before anything is stored. */
 export const ImportOutcome = ({ plan }) => {
   const { t } = useTranslation('csv');
   const money = useMoney();
-  const { byStatus, gifts, photos, paid, appraised } = useMemo(() => outcomeOf(plan), [plan]);
+  const { byStatus, gifts, photos, paid, appraised, sales } = useMemo(
+    () => outcomeOf(plan),
+    [plan]
+  );
 
   const counted = (key, count, tone) => ({
     label: t(`figures.${key}`, { count }),
@@ -50,6 +54,7 @@ export const ImportOutcome = ({ plan }) => {
           figures={[
             summed('paid', paid),
             summed('appraised', appraised),
+            summed('sales', sales),
             photos > 0 && counted('photos', photos),
             plan.problems.length > 0 && counted('problems', plan.problems.length, 'bad'),
           ]}

@@ -7,11 +7,8 @@ import { AS_NEW } from '../../actions';
 import { SPACE } from '../../globalStyles';
 import { groupInto } from '../../utilities';
 import { ActionButton, AppText, MenuRow, SectionCard } from '../../widgets';
-import { Question } from './Question';
+import { QuestionList } from './QuestionList';
 import { useQuestionText } from './useQuestionText';
-
-const SHOWN_AT_FIRST = 12;
-const SHOWN_PER_TAP = 25;
 
 /** The kinds of question in each group, in the order in which one answer leads to the next. */
 const GROUPS = {
@@ -30,12 +27,7 @@ const answersOfAll = (questions, answerOf) =>
 
 const QuestionGroup = ({ group, questions, onAnswer, ...props }) => {
   const { t } = useTranslation('csv');
-  const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const [splitByKey, setSplitByKey] = useState({});
-  // A question whose parts have different answers has no value of its own.
-  const isSplit = ({ key, listParts, value }) => !!listParts && (!!splitByKey[key] || !value);
-  const listed = questions.flatMap(one => (isSplit(one) ? [one, ...one.listParts()] : one));
-  const more = Math.min(SHOWN_PER_TAP, listed.length - shown);
+  const inOrder = GROUPS[group].flatMap(kind => questions.filter(one => one.kind === kind));
   const answerAll = answerOf => onAnswer(answersOfAll(questions, answerOf));
 
   return (
@@ -52,21 +44,7 @@ const QuestionGroup = ({ group, questions, onAnswer, ...props }) => {
           />
         </>
       )}
-      {listed.slice(0, shown).map(question => (
-        <Question
-          key={question.key}
-          isSplit={isSplit(question)}
-          onSplit={isOn => setSplitByKey({ ...splitByKey, [question.key]: isOn })}
-          {...{ question, onAnswer }}
-          {...props}
-        />
-      ))}
-      {more > 0 && (
-        <ActionButton
-          title={t('showMore', { count: more })}
-          onPress={() => setShown(shown + SHOWN_PER_TAP)}
-        />
-      )}
+      <QuestionList questions={inOrder} onAnswer={onAnswer} {...props} />
     </View>
   );
 };

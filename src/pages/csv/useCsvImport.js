@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { hideMessage } from 'react-native-flash-message';
 
 import { CsvActions } from '../../actions';
 import { useEditGuard, useFeedback, useTask } from '../../hooks';
@@ -27,6 +28,7 @@ export const useCsvImport = () => {
 
   const chooseFile = async () => {
     const { value: file, error } = await run(CsvActions.pickSheet({ onPicked }), { isQuiet: true });
+    if (file || error) hideMessage();
     if (file) navigation.navigate(ROUTES.importPreview, { file });
     if (!error) return;
     // The message says what to do, so it stays until it is dismissed.

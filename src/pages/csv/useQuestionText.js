@@ -81,7 +81,7 @@ export const useQuestionText = plan => {
     // The question above a part has said what is asked.
     if (isPart && ofRow) return sheetCellText(ofRow);
     return t([`questions.${isPart && kind === 'value' ? 'part' : kind}`, 'questions.cell'], {
-      heading: excerptOf(heading),
+      heading: excerptOf(heading).replace(/([^?\s]) ?\?$/, '$1'),
       cell: (kind === 'dateOrder' ? excerptOf : sheetCellText)(cell),
       count,
       place: row?.place,

@@ -27,6 +27,9 @@ const withMergedCells = ({ cells, fromAbove }, columns) => {
   return filled;
 };
 
+const holdsRemarks = ({ field, holdsYesOrNo }) =>
+  field ? field.kind === 'longText' : !holdsYesOrNo;
+
 const withoutDittos = (cells, above) =>
   above && cells.some(DITTOS.has, DITTOS)
     ? cells.map((cell, index) => (DITTOS.has(cell) && above[index]) || cell)
@@ -44,6 +47,7 @@ export const readRows = async (table, planContext) => {
   const context = {
     ...planContext,
     headings: table.headings,
+    remarkIndexes: columns.filter(holdsRemarks).map(({ index }) => index),
     ...{ width, isOwnExport, unguard, numberTexts, titleCurrencies },
     labelIdOf: (type, name) => planContext.labelIdOf(type, name, { allowsSingular: !isOwnExport }),
   };

@@ -104,7 +104,7 @@ describe('a sheet in another language', () => {
     const choices = { targets: { ...targets, Liike: 'purchaseStore' } };
     const plan = await preview(lines, choices);
     const parts = plan.questions.find(({ kind }) => kind === 'otherWords').listParts();
-    expect(parts.map(({ cells }) => cells[0])).toEqual(['Tori', 'annettu Liisalle', 'lahja']);
+    expect(parts.map(({ cells }) => cells[0])).toEqual(['annettu Liisalle', 'lahja', 'Tori']);
     expect(valuesOf(plan, 'purchaseStore')).toEqual(['Tori', 'lahja']);
 
     const say = { 'annettu Liisalle': 'given', lahja: 'gift' };
@@ -182,7 +182,7 @@ test('a lone remark under a total is left out until the user says otherwise', as
     'Total,125',
     'The key is in the desk,',
   ]);
-  expect([valuesOf(plan, 'name'), kindsIn(plan)]).toEqual([['Kada', 'Nath'], ['loneName']]);
+  expect([valuesOf(plan, 'name'), kindsIn(plan)]).toEqual([['Kada', 'Nath'], ['footer']]);
 });
 
 test('a bare "Date" right after the amount of a sale is asked about', async () => {
@@ -282,7 +282,7 @@ test('a sale that the Status column lacks is offered from another column, in any
     'Cuff,,,Meg bought it off me',
     'Pin,Owned,Desk,Needs a clasp',
   ];
-  const say = { 'cash for gold $150': 'sold', 'Meg bought it off me': 'sold' };
+  const say = { 'Meg bought it off me': 'sold', 'cash for gold $150': 'sold' };
   const plan = await preview(lines);
   expect(plan.questions.map(({ cells }) => cells)).toEqual([Object.keys(say)]);
   expect(statusesOf(plan)).toBe('sold owned owned owned');
@@ -351,4 +351,29 @@ test.each([
   const lines = [`Item,Maker${','.repeat(at)}Notes`, `Band${','.repeat(at)}250,`];
   const plan = await preview(lines, { say: { [`Column ${letter}`]: 'purchasePrice' } });
   expect([plan.currency, ...valuesOf(plan, 'purchasePrice')]).toEqual(['USD', 25000]);
+});
+
+describe('what a question shows', () => {
+  test('of many remarks is the longest', async () => {
+    const notes = ['Dresser', 'Resized', 'Sold', 'Safe', 'Emma has these now'];
+    const plan = await preview(['Item,Notes', ...notes.map(note => `Band,${note}`)]);
+    const { cells } = plan.questions.find(({ kind }) => kind === 'otherWords');
+    expect(cells).toEqual(['Emma has these now', 'Dresser', 'Resized']);
+  });
+
+  test('of a row is its name and its remarks', async () => {
+    const [question] = openIn(
+      await preview([
+        'Item,Bought on,Still have,Fate',
+        'Cuff,2016-06-01,No,op shop',
+        'Band,2018-02-03,No,',
+      ])
+    );
+    expect(question.listParts().map(({ rowText }) => rowText)).toEqual(['Cuff · op shop', 'Band']);
+  });
+
+  test('for a last row is no choice of heading', async () => {
+    const plan = await preview(['Item,Price', 'Band,90', 'Cuff,40', 'The key is in the desk']);
+    expect(plan.questions).toMatchObject([{ kind: 'footer', options: ['piece', 'leftOut'] }]);
+  });
 });

@@ -1,6 +1,6 @@
 import { hashOfText } from '../../../records';
 
-const CELLS_SHOWN = 3;
+export const CELLS_SHOWN = 3;
 
 /** The id under which an answer is stored. A question's own id holds the user's text. */
 export const storedIdOf = id => hashOfText(id);
@@ -12,11 +12,14 @@ const toPart = ([id, { question, value, inRow }]) => ({
 });
 
 // There may be a part for every row, so they are made only when they are shown.
-const toListed = ({ ids, partsById, ofGroup, ...group }) => ({
-  ...group,
-  count: ids.size,
-  ...(partsById.size > 1 && { ...ofGroup, listParts: () => [...partsById].map(toPart) }),
-});
+const toListed = ({ ids, partsById, ofGroup, ...group }) => {
+  const listParts = () => [...partsById].map(toPart);
+  return {
+    ...group,
+    count: ids.size,
+    ...(partsById.size > 1 && { listParts, ...ofGroup?.(listParts()) }),
+  };
+};
 
 /**
  * Gathers the questions of one import. `given` holds the answers of this preview by question id, and
@@ -27,7 +30,7 @@ const toListed = ({ ids, partsById, ofGroup, ...group }) => ({
  * `isDerived` is answered through other ids, or holds for this preview only, and is not remembered.
  *
  * A group is listed with its `count` of different questions and, if there are several, with `listParts()`
- * to answer them one by one and with what `ofGroup` overrides. A question asked `inRow`, as `{ id, text }`, has
+ * to answer them one by one and with what `ofGroup(parts)` overrides. A question asked `inRow`, as `{ id, text }`, has
  * a part for each row, whose answer outranks that for all of them.
  */
 export const createQuestions = (given, stored = []) => {
@@ -57,7 +60,7 @@ export const createQuestions = (given, stored = []) => {
       });
     }
     const group = groups.get(key);
-    if (!group.ids.has(ownId))
+    if (group.cells.length < CELLS_SHOWN && !group.cells.includes(cells[0]))
       group.cells.push(...cells.slice(0, CELLS_SHOWN - group.cells.length));
     if (group.value !== value) group.value = undefined;
     group.isAnswered ||= question.isAnswered ?? !!(now ?? earlier);

@@ -83,6 +83,10 @@ export const createRowJudge = ({ rows, columns, headingRow }, nameIndex, context
       namesCategory(name, context.labels) && row !== rows.at(-1) && countFilled(row.cells) === 1;
     const isHeading = isMarked || isCategory || !!hint || row.isAboveHeadings || followsTotal();
     if (!isHeading && isListOfNames) return PIECE;
+    if (row === rows.at(-1)) {
+      const harmless = isHeading ? LEFT_OUT : AS_PIECE;
+      return ask(row, name, 'footer', { harmless }) === AS_PIECE ? PIECE : { kind: 'section' };
+    }
     const choices = choicesForTitle(hint);
     const answer = ask(row, name, 'loneName', {
       ...choices,

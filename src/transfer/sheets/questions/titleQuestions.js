@@ -33,9 +33,9 @@ export const namesCategory = (title, labels) =>
   labels.category.byFoldedName.has(foldText(labelNameOf(title)));
 
 /** What a title can say of the pieces under it. It may be in any words, so every option is there. */
-export const choicesForTitle = hint => {
+export const choicesForTitle = (hint, usual = LABELS_OF_TITLES) => {
   const options = [...LABELS_OF_TITLES, ...MEANINGS, AS_OWNED, AS_WISHES, LEFT_OUT];
-  const likely = hint ? [hint.proposal ?? MEANINGS].flat() : LABELS_OF_TITLES;
+  const likely = hint ? [hint.proposal ?? MEANINGS].flat() : usual;
   const rareOptions = options.filter(option => option !== LEFT_OUT && !likely.includes(option));
   return { options, rareOptions, proposal: hint?.proposal };
 };
@@ -73,7 +73,8 @@ export const meaningOfTitle = (text, isOneOfSeveral, context) => {
   const isCategory = !hint && namesCategory(text, context.labels);
   if (!hint && !isCategory && !isOneOfSeveral) return undefined;
   const id = `title/${foldText(text)}`;
-  const choices = choicesForTitle(hint);
+  // A tab or a table of its own is where people put what has left.
+  const choices = choicesForTitle(hint, [...LABELS_OF_TITLES, ...(isCategory ? [] : DEPARTURES)]);
   const harmless = isCategory ? AS_CATEGORY : LEFT_OUT;
   const { answerOf, ask } = context.questions;
   return {

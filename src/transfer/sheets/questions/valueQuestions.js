@@ -4,6 +4,7 @@ import { TO_NOTES } from '../columns/columns';
 import { isAmount, isFigure } from '../tables/findHeadings';
 import { meansNothing } from '../words';
 import { DEPARTURES, detailsIn, hintIn, MEANINGS, MOST_VALUES_OFFERED } from './meaningsInWords';
+import { CELLS_SHOWN } from './questions';
 
 /** The answer for a value that is only what its column says, such as a shop called "Lost & Found". */
 const AS_WRITTEN = 'asWritten';
@@ -53,21 +54,30 @@ const isRemark = ({ field }, cell, { problem, ask }) => {
   return !isAmount(cell);
 };
 
+/** The longest come first: "Emma has these now" tells more than "Dresser", and few are shown. */
+const questionAboutRemarks = parts => {
+  const longestFirst = parts.sort((a, b) => b.cells[0].length - a.cells[0].length);
+  return {
+    kind: 'otherWords',
+    options: [TO_NOTES],
+    cells: longestFirst.slice(0, CELLS_SHOWN).map(({ cells }) => cells[0]),
+    listParts: () => longestFirst,
+  };
+};
+
 /**
  * Returns a function that names a row for a question about one of its cells. Rows with one name are
  * told apart by their order, so that an answer outlasts edits to their other cells.
  */
-const createRowNamer = nameIndex => {
+const createRowNamer = (nameIndex, remarkIndexes) => {
   const counts = new Map();
   return (valueId, cells) => {
     const id = `${valueId}/${foldText(cells[nameIndex] ?? '')}`;
     counts.set(id, (counts.get(id) ?? 0) + 1);
-    const remark = cells.reduce(
-      (longest, cell, index) =>
-        index !== nameIndex && cell?.length > longest.length ? cell : longest,
-      ''
-    );
-    return { id: `${id}/${counts.get(id)}`, text: joinParts(cells[nameIndex], remark) };
+    const remarks = remarkIndexes
+      .map(index => cells[index])
+      .filter(cell => cell && !isFigure(cell));
+    return { id: `${id}/${counts.get(id)}`, text: joinParts(cells[nameIndex], ...remarks) };
   };
 };
 
@@ -84,7 +94,10 @@ export const createMeaningReader = (column, read, indexOf, context) => {
   const isPlace = FIELDS_OF_PLACES.includes(field?.key);
   const staysInField = isFreeText(field) || (!!field?.topic && !statesStatus(field));
   const mayBePerson = field?.kind === 'answer' || FIELDS_OF_SOURCES.includes(field?.key);
-  const nameRow = createRowNamer(indexOf('name'));
+  const nameRow = createRowNamer(
+    indexOf('name'),
+    context.remarkIndexes.filter(index => index !== column.index)
+  );
   const statusIndex = indexOf('status');
   const holdsRemarks = !isOwnExport && (!field || FIELDS_WITH_REMARKS.includes(field.key));
   const holdsWords = !!field || column.samples.some(sample => !/\d/.test(sample));
@@ -105,8 +118,8 @@ export const createMeaningReader = (column, read, indexOf, context) => {
     const id = valueQuestionIdOf(column, cell);
     const question = { id, kind: 'value', heading, field, cells: [cell], harmless: TO_NOTES };
     if (isOffered) {
-      const ofGroup = { kind: 'otherWords', options: [TO_NOTES] };
-      return { ...question, groupId: ofGroup.kind, options: [...MEANINGS, TO_NOTES], ofGroup };
+      const options = [...MEANINGS, TO_NOTES];
+      return { ...question, groupId: 'otherWords', options, ofGroup: questionAboutRemarks };
     }
     const { proposal } = doubt || {};
     if (!proposal) askedSingly += 1;
