@@ -73,7 +73,7 @@ describe('import', () => {
       await tap('$45 · suggested');
       await text('$70');
       await tap('One by one');
-      fireEvent.press(within(screen.getByLabelText('Anklet · No')).getByLabelText('Lost'));
+      fireEvent.press(within(screen.getByLabelText('Anklet')).getByLabelText('Lost'));
       await settle(50);
       await tap('Import 3 pieces');
       await text('Imported 3 pieces');

@@ -16,6 +16,7 @@ const FIELDS_WITH_REMARKS = [...FIELDS_OF_PLACES, 'notes', 'story'];
 const MOST_ASKED_SINGLY = 12;
 // The search is slow, and a sheet with more remarks than this is not kept by hand.
 const MOST_SEARCHED_FOR_AMOUNTS = 2000;
+const REMARKS_SHOWN = 2;
 const NO_MEANING = {};
 const giveNoMeaning = () => NO_MEANING;
 
@@ -76,7 +77,9 @@ const createRowNamer = (nameIndex, remarkIndexes) => {
     counts.set(id, (counts.get(id) ?? 0) + 1);
     const remarks = remarkIndexes
       .map(index => cells[index])
-      .filter(cell => cell && !isFigure(cell));
+      .filter(cell => cell && !isFigure(cell))
+      .sort((a, b) => b.length - a.length)
+      .slice(0, REMARKS_SHOWN);
     return { id: `${id}/${counts.get(id)}`, text: joinParts(cells[nameIndex], ...remarks) };
   };
 };
