@@ -2,18 +2,16 @@ import { isWellFormedConflict } from '../records';
 import {
   firstPageNoteOf,
   isFirstPageCurrent,
-  prepareEntries,
   selectDraft,
   selectHasPassword,
   selectHasUnseenDamage,
-  selectIsOpening,
 } from '../selectors';
 import {
-  batchStored,
   defaultRecordsFor,
   findMalformedQuickly,
   hasKeptPassword,
   mendRecords,
+  mirrorBatch,
   planRepair,
   removeReleasedFiles,
   selectReleasedFiles,
@@ -48,10 +46,10 @@ const planAdditions = async ({ records, local }, device) => {
 /** Puts what was read from the database into the store. It writes nothing. */
 const fillStore =
   ({ conflicts, ...contents }) =>
-  dispatch => {
+  async dispatch => {
     const keptConflicts = conflicts.filter(isWellFormedConflict);
-    dispatch(batchStored({ ...contents, keptConflicts, replacesEverything: true }));
     dispatch(CalendarActions.noticeDay());
+    await dispatch(mirrorBatch({ ...contents, keptConflicts, replacesEverything: true }));
   };
 
 /**
@@ -73,7 +71,7 @@ const loadFirstPage =
       // Only the whole read can tell a leftover hash from a password that damage has hidden.
       (selectHasPassword(contents) || !hasHash) &&
       findMalformedQuickly(contents.records).length === 0;
-    if (isUsable) dispatch(fillStore(contents));
+    if (isUsable) await dispatch(fillStore(contents));
     return isUsable;
   };
 
@@ -91,9 +89,7 @@ const load =
           const contents = await database.load();
           const added = await planAdditions(contents, device);
           const records = contents.records.concat(added.records);
-          // A malformed piece must not stop the launch. It is mended once the store is filled.
-          if (selectIsOpening(getState())) await prepareEntries(records).catch(() => {});
-          dispatch(
+          await dispatch(
             fillStore({ ...contents, records, local: { ...contents.local, ...added.local } })
           );
           return added.records.length + Object.keys(added.local).length > 0 && added;

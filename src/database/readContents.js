@@ -1,5 +1,5 @@
 import { isId, RECORD_TYPES, upgradeContents } from '../records';
-import { letScreenDraw } from '../utilities';
+import { letScreenDrawIfDue } from '../utilities';
 
 export const NO_CONTENTS = { local: {}, conflicts: [], records: [] };
 
@@ -21,27 +21,28 @@ export const inCurrentFormat = (format, { local, ...lists }) => {
 
 // JSON holds no bare line break, so a list can be cut wherever this stands.
 const SEPARATOR = ',\n';
-const CHARACTERS_PER_SLICE = 750000;
+const CHARACTERS_PER_SLICE = 150000;
 
-const parseInSlices = async list => {
+const parseInSlices = async (list, isSound) => {
   const slices = [];
   for (let start = 0; start < list.length;) {
-    if (list.length > CHARACTERS_PER_SLICE) await letScreenDraw();
+    if (list.length > CHARACTERS_PER_SLICE) await letScreenDrawIfDue();
     const cut = list.indexOf(SEPARATOR, start + CHARACTERS_PER_SLICE);
     const end = cut < 0 ? list.length : cut;
     slices.push(JSON.parse(`[${list.slice(start, end)}]`));
+    if (!slices.at(-1).every(isSound)) throw new SyntaxError('A row is not a record');
     start = end + SEPARATOR.length;
   }
   return [].concat(...slices);
 };
 
 /** One string crosses to JavaScript several times faster than 10,000 row objects. */
-const readJsonColumn = async (connection, source, column, params) => {
+const readJsonColumn = async (connection, { source, column, params, isSound }) => {
   const { rows } = await connection.execute(
     `SELECT group_concat(${column}, '${SEPARATOR}') AS list FROM ${source}`,
     params
   );
-  return parseInSlices(rows[0].list ?? '');
+  return parseInSlices(rows[0].list ?? '', isSound);
 };
 
 export const readLocal = async connection => {
@@ -53,11 +54,17 @@ export const readLocal = async connection => {
  * The conflict copies, and the records in `source`. One row that cannot be read rejects the whole.
  */
 export const readRecords = async (connection, source = 'records', params = []) => {
-  const conflicts = await readJsonColumn(connection, 'conflicts', 'conflict');
-  const records = await readJsonColumn(connection, source, 'record', params);
-  const isSound =
-    records.every(hasIdentity) && conflicts.every(conflict => hasIdentity(conflict?.record));
-  if (!isSound) throw new SyntaxError('A row is not a record');
+  const conflicts = await readJsonColumn(connection, {
+    source: 'conflicts',
+    column: 'conflict',
+    isSound: conflict => hasIdentity(conflict?.record),
+  });
+  const records = await readJsonColumn(connection, {
+    source,
+    column: 'record',
+    params,
+    isSound: hasIdentity,
+  });
   return { conflicts, records };
 };
 

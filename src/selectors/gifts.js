@@ -7,6 +7,7 @@ import {
   filterByQuery,
   foldText,
   memoizeByObject,
+  memoizeByValue,
   toSearchText,
   yearOf,
 } from '../utilities';
@@ -21,6 +22,14 @@ const NO_GIFTS = [];
 /** The year filter's value for gifts with no date. */
 export const UNDATED_GIFTS = 'undated';
 
+// Thousands of gifts share a few people and occasions.
+const foldName = memoizeByValue(foldText);
+
+const personKeysOf = people =>
+  people.length > 1
+    ? [...new Set(people.map(name => foldName(name)))]
+    : [foldName(people[0] ?? UNKNOWN_GROUP)];
+
 export const giftOf = (side, piece, people, date, occasion) => ({
   id: `${side}:${piece.id}`,
   side,
@@ -28,9 +37,9 @@ export const giftOf = (side, piece, people, date, occasion) => ({
   people,
   date,
   occasion,
-  personKeys: people.length > 0 ? [...new Set(people.map(foldText))] : [UNKNOWN_GROUP],
+  personKeys: personKeysOf(people),
   yearKey: date ? yearOf(date) : UNKNOWN_GROUP,
-  occasionKey: occasion ? foldText(occasion) : UNKNOWN_GROUP,
+  occasionKey: occasion ? foldName(occasion) : UNKNOWN_GROUP,
   isOwned: piece.status === 'owned',
   value: appraisedValueOf(piece),
 });

@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import { findInTable, isAtHomeOn, pieceIdsOf } from '../records';
 import {
   compareDescending,
@@ -9,18 +11,23 @@ import {
 import { selectTable, selectToday } from './records';
 import { indexBy, keepSorted } from './sortedLists';
 
-const sortLooks = keepSorted(
-  look => look.dateWorn && look,
-  (a, b) =>
-    compareDescending(a.dateWorn, b.dateWorn) ||
-    b.createdAt - a.createdAt ||
-    compareDescending(a.id, b.id)
-);
+const byRecency = (a, b) =>
+  compareDescending(a.dateWorn, b.dateWorn) ||
+  b.createdAt - a.createdAt ||
+  compareDescending(a.id, b.id);
+
+const sortLooks = keepSorted(look => look.dateWorn && look, byRecency);
 
 /** The looks that were worn, the most recent first. Plans are not among them. */
 export const selectLooks = state => sortLooks(selectTable('look')(state));
 
 export const selectLooksByDay = state => indexBy(selectLooks(state), 'dateWorn');
+
+/** A piece's page needs only these, and so does not wait for every look to be sorted. */
+export const selectLooksOfToday = createSelector(
+  [selectTable('look'), selectToday],
+  ({ rows }, today) => rows.filter(look => look.dateWorn === today && !look.deleted).sort(byRecency)
+);
 
 const unknownPiece = memoizeByValue(id => ({ id, deleted: true }));
 

@@ -1,13 +1,5 @@
 import { costOf, isForeignOnly, isGift, latestAppraisalOf } from '../records';
-import {
-  compareAscending,
-  inChunks,
-  letScreenDraw,
-  memoizeByObject,
-  monthOf,
-  sortKeyOf,
-  yearOf,
-} from '../utilities';
+import { compareAscending, memoizeByObject, monthOf, sortKeyOf, yearOf } from '../utilities';
 import { selectTable } from './records';
 import { keepSorted } from './sortedLists';
 
@@ -44,17 +36,9 @@ const entryOf = memoizeByObject(piece => {
   };
 });
 
-const PIECES_PER_SLICE = 1000;
-
-/** Works out the entries of these records' pieces ahead of the list, and lets the screen draw meanwhile. */
-export const prepareEntries = async records => {
-  const pieces = records.filter(({ type, deleted }) => type === 'jewelry' && !deleted);
-  for (const slice of inChunks(pieces, PIECES_PER_SLICE)) {
-    await letScreenDraw();
-    slice.forEach(piece => entryOf(piece));
-  }
-  await letScreenDraw();
-};
+/** Works out the entries of these records' pieces ahead of the list. */
+export const prepareEntries = records =>
+  records.forEach(record => record.type === 'jewelry' && !record.deleted && entryOf(record));
 
 export const nameKeyOf = entry => {
   entry.nameKey ||= sortKeyOf(entry.piece.name);

@@ -19,8 +19,8 @@ import {
   selectRecord,
   selectTables,
 } from '../selectors';
-import { mapInSlices, UserError } from '../utilities';
-import { RECORDS_PER_SLICE, storeBatch } from './storeBatch';
+import { forEachSlice, UserError } from '../utilities';
+import { storeBatch } from './storeBatch';
 import { todayOn } from './today';
 
 /** Stamps the edits, and the records that change with them. Gives each as `{ before, after }`. */
@@ -34,8 +34,7 @@ const stampEdits = async (state, edits, stamp) => {
   const afters = () => [...changes.values()].map(({ after }) => after);
   const tables = selectTables(state);
 
-  const stampSlice = slice => slice.forEach(record => change(record, stampRecord));
-  await mapInSlices(edits, stampSlice, RECORDS_PER_SLICE);
+  await forEachSlice(edits, slice => slice.forEach(record => change(record, stampRecord)));
   afters()
     .flatMap(after => RECORD_RULES[after.type].changesWith?.(after, tables) ?? [])
     .forEach(record => changes.has(recordKeyOf(record)) || change(record, stampSideEffect));

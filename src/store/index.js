@@ -2,6 +2,7 @@ export * from './changeByIds';
 export * from './commitEdits';
 export * from './defaultRecords';
 export * from './localKeys';
+export * from './mirrorBatch';
 export * from './releasedFiles';
 export * from './removeFiles';
 export * from './repair';

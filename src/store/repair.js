@@ -5,8 +5,6 @@ import { selectAllRecords, selectRecord } from '../selectors';
 import { mapInSlices } from '../utilities';
 import { storeBatch } from './storeBatch';
 
-const RECORDS_PER_SLICE = 500;
-
 /**
  * Whether the keychain has a password, for a damaged database that may have lost `hasPassword`. A
  * keychain that cannot be read counts as having one, so that the app stays locked.
@@ -71,10 +69,8 @@ export const findMalformedQuickly = records => {
 export const mendRecords =
   () =>
   async (dispatch, getState, { device }) => {
-    const suspects = await mapInSlices(
-      selectAllRecords(getState()),
-      slice => slice.filter(record => !isWellFormed(record)),
-      RECORDS_PER_SLICE
+    const suspects = await mapInSlices(selectAllRecords(getState()), slice =>
+      slice.filter(record => !isWellFormed(record))
     );
     if (suspects.length === 0) return;
     await dispatch(

@@ -1,28 +1,19 @@
-import { createAction } from '@reduxjs/toolkit';
-
 import { isWellFormed } from '../records';
 import { selectCollection } from '../selectors';
-import { mapInSlices, UserError } from '../utilities';
+import { forEachSlice, UserError } from '../utilities';
 import { withErasures } from './erasures';
 import { isLocalKey } from './localKeys';
+import { mirrorBatch } from './mirrorBatch';
 import { withReleasedFiles } from './releasedFiles';
 import { withUnsyncedChanges } from './unsyncedChanges';
-
-export const batchStored = createAction('Records/stored');
-
-/** How many records are stamped or checked between two frames. */
-export const RECORDS_PER_SLICE = 1000;
 
 const checkAndComplete = async (state, batch, { isRepair }) => {
   const undeclared = Object.keys(batch.local ?? {}).find(key => !isLocalKey(key));
   if (undeclared) throw new Error(`The local key ${undeclared} is not declared`);
   if (isRepair) return batch;
-  const areSound = await mapInSlices(
-    batch.records ?? [],
-    slice => slice.every(isWellFormed),
-    RECORDS_PER_SLICE
-  );
-  if (areSound.includes(false)) throw new UserError('sync:malformed');
+  await forEachSlice(batch.records ?? [], slice => {
+    if (!slice.every(isWellFormed)) throw new UserError('sync:malformed');
+  });
   return batch.replacesEverything ? batch : withReleasedFiles(state, withErasures(state, batch));
 };
 
@@ -56,7 +47,7 @@ export const storeBatch =
       const contentsInMemory = () => ({ ...selectCollection(getState()), local: getState().local });
       // eslint-disable-next-line no-restricted-properties -- This is the one place that may write.
       const isWritten = await database.commit(batch, { mayDefer, onProgress, contentsInMemory });
-      dispatch(batchStored(batch));
+      await dispatch(mirrorBatch(batch));
       if (isWritten && batch.local?.deviceId) await keepDeviceId(device, batch.local.deviceId);
       return batch;
     });

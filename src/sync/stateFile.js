@@ -1,8 +1,7 @@
 import { CURRENT_FORMAT, isWellFormed, isWellFormedConflict, upgradeContents } from '../records';
-import { inChunks, letScreenDraw, mapInSlices } from '../utilities';
+import { inChunks, letScreenDrawIfDue, mapInSlices } from '../utilities';
 
 const RECORDS_PER_LINE = 200;
-const ITEMS_PER_CHECK = 500;
 const LONG_LINE = 20000;
 const STATE_FILE_NAME = /^state_(.+)_([0-9a-f]{20})\.jsonl$/;
 
@@ -19,7 +18,7 @@ const toAsciiJson = value =>
     character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
   );
 
-const pauseAfter = line => line.length > LONG_LINE && letScreenDraw();
+const pauseAfter = line => line.length > LONG_LINE && letScreenDrawIfDue();
 
 /**
  * Resolves to the `{ name, text }` of a state file with this content. A small file also names the
@@ -57,8 +56,7 @@ const isText = value => typeof value === 'string';
 
 const CHECKS = { records: isWellFormed, conflicts: isWellFormedConflict, settledIds: isText };
 
-const keepSound = (items, isSound) =>
-  mapInSlices(items, slice => slice.filter(isSound), ITEMS_PER_CHECK);
+const keepSound = (items, isSound) => mapInSlices(items, slice => slice.filter(isSound));
 
 /**
  * Resolves to `{ problem }`, 'newer' or 'damaged', or to what the file holds. Records that are

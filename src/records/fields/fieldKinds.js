@@ -153,10 +153,14 @@ const fileFieldsOf = memoizeByObject(fields =>
 );
 
 /** The stored files that a record or row names in these fields. */
-export const fileNamesInFields = (fields, record) =>
-  fileFieldsOf(fields).flatMap(field =>
-    record[field.key] ? FIELD_KINDS[field.kind].fileNamesIn(record[field.key], field) : []
-  );
+export const fileNamesInFields = (fields, record) => {
+  const names = [];
+  fileFieldsOf(fields).forEach(field => {
+    const value = record[field.key];
+    if (value) names.push(...FIELD_KINDS[field.kind].fileNamesIn(value, field));
+  });
+  return names;
+};
 
 /** Whether two records or rows are equal in these fields, apart from those marked `isBookkeeping`. */
 export const isSameInFields = (fields, a, b, context) =>

@@ -1,7 +1,8 @@
-import { compareAscending, foldText, groupInto, sortKeyOf } from '../../utilities';
+import { compareAscending, foldText, groupInto, memoizeByValue, sortKeyOf } from '../../utilities';
 
 const PICTURE_EXTENSION = /\.(jpe?g|png|hei[cf]|webp|gif|bmp|tiff?|avif)$/i;
-const PUNCTUATION = /[^a-z0-9\u0080-\uffff]+/;
+const PUNCTUATION = /[^a-z0-9\u0080-\uffff]+/g;
+const DOT_NOT_BETWEEN_DIGITS = /(^|\D)\.|\.(?!\d)/g;
 
 // What file managers add to a copy's name: "(1)", "copy", "copy 2", "- Copy (2)" and "Copy of".
 const COPY_MARKS = /^copy of |(\s*\(\d{1,2}\)|[\s_-]+copy([\s_-]*\d{1,2})?)+$/g;
@@ -26,8 +27,8 @@ export const copiedNameOf = fileName => stemOf(fileName).replace(COPY_MARKS, '')
 const keyOf = text =>
   foldText(text)
     .replace(/\((\d+)\)/g, '§$1')
-    .split(PUNCTUATION)
-    .reduce((key, word) => key + (/\d$/.test(key) && /^\d/.test(word) ? '.' : '') + word, '');
+    .replace(PUNCTUATION, '.')
+    .replace(DOT_NOT_BETWEEN_DIGITS, '$1');
 
 /** People write a serial number with or without its dashes. */
 const serialKeyOf = text => keyOf(text).replace(/\./g, '');
@@ -56,12 +57,15 @@ const createIndex = (entries, choose) => {
     entries.filter(({ key }) => key),
     ({ key }) => key
   );
-  const numbered = new Set(
-    [...byKey.keys()].flatMap(key => /^(.*\D)\d{1,2}$/.exec(key)?.[1].replace(/\.$/, '') ?? [])
+  const numbered = memoizeByValue(
+    () =>
+      new Set(
+        [...byKey.keys()].flatMap(key => /^(.*\D)\d{1,2}$/.exec(key)?.[1].replace(/\.$/, '') ?? [])
+      )
   );
   return {
     find: key => byKey.has(key) && choose(byKey.get(key)),
-    hasNumbered: key => numbered.has(key),
+    hasNumbered: key => numbered().has(key),
   };
 };
 

@@ -13,8 +13,9 @@ const layoutOf = memoizeByValue(type => {
 /**
  * The stored files that a record names, in any of its fields. A list that this version does not
  * know counts too, by its rows' `fileName`, so that the files of a newer version are not deleted.
+ * The answer is remembered, as every write asks several times.
  */
-export const fileNamesOf = record => {
+export const fileNamesOf = memoizeByObject(record => {
   const { fields, knownKeys } = layoutOf(record.type);
   const names = fileNamesInFields(fields, record);
   Object.keys(record).forEach(key => {
@@ -22,16 +23,13 @@ export const fileNamesOf = record => {
     record[key].forEach(row => isStoredFileName(row?.fileName) && names.push(row.fileName));
   });
   return names;
-};
-
-/** Every change to the collection asks again, and finds nearly all of its records unchanged. */
-const rememberedFileNamesOf = memoizeByObject(fileNamesOf);
+});
 
 /** The stored files that these records and conflict copies name, each once. */
 export const fileNamesOfAll = (records, conflicts) => {
   const names = new Set();
   const addName = name => names.add(name);
-  records.forEach(record => rememberedFileNamesOf(record).forEach(addName));
-  conflicts.forEach(({ record }) => rememberedFileNamesOf(record).forEach(addName));
+  records.forEach(record => fileNamesOf(record).forEach(addName));
+  conflicts.forEach(({ record }) => fileNamesOf(record).forEach(addName));
   return [...names];
 };

@@ -8,7 +8,7 @@ import {
   recordKeyOf,
   upgradeContents,
 } from '../../records';
-import { letScreenDraw, mapInSlices } from '../../utilities';
+import { letScreenDraw, forEachSlice } from '../../utilities';
 import { stopIfCancelled } from '../stopIfCancelled';
 import {
   BACKUP_LIMITS,
@@ -28,9 +28,8 @@ const MANIFEST_IN_ANY_FOLDER = /^((?:\.\/)?(?:[^/]+\/)?)backup\.json$/;
 const LIST_FOLDERS = ['records', 'conflicts', 'queue'];
 
 const checkEach = (items, isSound) =>
-  mapInSlices(items, slice => {
+  forEachSlice(items, slice => {
     if (!slice.every(isSound)) throw refusal('badRecord');
-    return [];
   });
 
 const parseJson = bytes => {
@@ -137,7 +136,9 @@ export const openBackup = async (file, hashing, { signal, onProgress } = {}) => 
   await checkEach(records, isWellFormed);
   await checkEach(conflicts, isWellFormedConflict);
   await checkEach(found.queue, isPortablePhoto);
-  if (new Set(records.map(recordKeyOf)).size < records.length) throw refusal('badRecord');
+  const keys = new Set();
+  await forEachSlice(records, slice => slice.forEach(record => keys.add(recordKeyOf(record))));
+  if (keys.size < records.length) throw refusal('badRecord');
 
   return {
     madeAt: manifest.madeAt,

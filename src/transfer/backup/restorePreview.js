@@ -4,6 +4,7 @@ import {
   CURRENCY_SETTING_ID,
   currencyChangeFrom,
   fileNamesInFields,
+  fileNamesOf,
   fileNamesOfAll,
   hasAmount,
   hasNamesakeAmong,
@@ -12,7 +13,7 @@ import {
   RECORD_TYPES,
   recordKeyOf,
 } from '../../records';
-import { mapInSlices, memoizeByValue } from '../../utilities';
+import { forEachSlice, mapInSlices, memoizeByValue } from '../../utilities';
 import { planRestore } from './restorePlan';
 
 const countByType = (records, types) =>
@@ -78,6 +79,8 @@ export const previewRestore = async (backup, here, storedFiles) => {
   } = clash
     ? await planRestore(backup, here, { currencyAnswer: { currency: clash.here } })
     : firstPlan;
+  // Each record's answer is remembered, so the questions below take no long task.
+  await forEachSlice(backup.records, slice => slice.forEach(record => fileNamesOf(record)));
   const files = filesToRestore(backup, here, batch, storedFiles);
   const waitingPhotos = photosToQueue(backup, here, batch, storedFiles).length;
   const isLiveHere = ({ type, id }) => find(type, id)?.deleted === false;
@@ -87,6 +90,9 @@ export const previewRestore = async (backup, here, storedFiles) => {
       const local = find(record.type, record.id);
       return !local || changedCells(local, record).length > 0;
     })
+  );
+  const added = await mapInSlices(changed, slice =>
+    slice.filter(record => !isLiveHere(record) && !hasNamesakeIn(here.tables, record))
   );
   const savedKeys = memoizeByValue(() => new Set(backup.records.map(recordKeyOf)));
   const isUpdated = record =>
@@ -102,10 +108,7 @@ export const previewRestore = async (backup, here, storedFiles) => {
       ...countFiles(backup, backup.fileNames),
     },
     added: {
-      ...countByType(
-        changed.filter(record => !isLiveHere(record) && !hasNamesakeIn(here.tables, record)),
-        RECORD_TYPES.filter(canBringBack)
-      ),
+      ...countByType(added, RECORD_TYPES.filter(canBringBack)),
       ...countFiles(backup, files),
       ...(waitingPhotos > 0 && { waitingPhotos }),
     },

@@ -6,7 +6,7 @@ import { useEditGuard } from '../../../hooks';
 import { pieceIdsOf } from '../../../records';
 import {
   piecesOfLook,
-  selectLooksByDay,
+  selectLooksOfToday,
   selectPlansByDay,
   selectTable,
   selectToday,
@@ -29,7 +29,7 @@ export const useWearToday = piece => {
   const guard = useEditGuard();
   const today = useSelector(selectToday);
   const holdsPiece = look => pieceIdsOf(look).includes(piece.id);
-  const looks = useSelector(selectLooksByDay).get(today) ?? [];
+  const looks = useSelector(selectLooksOfToday);
   const plans = useSelector(selectPlansByDay).get(today)?.filter(holdsPiece) ?? [];
   const wornIn = looks.find(holdsPiece);
 

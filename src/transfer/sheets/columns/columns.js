@@ -89,6 +89,3 @@ export const isDateField = field => !!field && !!cellKindOf(field).isDate;
 /** A column that matches no field is either added to Notes or left out. */
 export const TO_NOTES = 'toNotes';
 export const LEFT_OUT = 'leftOut';
-
-/** Long work goes in slices of this many rows, so that the screen can draw in between. */
-export const ROWS_PER_SLICE = 1000;

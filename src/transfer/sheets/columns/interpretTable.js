@@ -1,8 +1,8 @@
-import { letScreenDraw } from '../../../utilities';
+import { ITEMS_PER_SLICE, letScreenDrawIfDue } from '../../../utilities';
 import { unguardFormula, unguardText } from '../cells/textGuard';
 import { answersForTarget, askAboutColumns } from '../questions/columnQuestions';
 import { valueQuestionIdOf } from '../questions/valueQuestions';
-import { headingOf, FIELD_BY_KEY, ROWS_PER_SLICE, TO_NOTES } from './columns';
+import { headingOf, FIELD_BY_KEY, TO_NOTES } from './columns';
 import { isExportedTable, matchColumns } from './matchColumns';
 import { inferNotation } from './notation';
 
@@ -42,7 +42,7 @@ export const interpretTable = async (table, planContext) => {
   const columns = [];
   for (const column of matched) {
     columns.push(withNotation(cellRows, column, matched, context));
-    if (column.field && table.rows.length > ROWS_PER_SLICE) await letScreenDraw();
+    if (column.field && table.rows.length > ITEMS_PER_SLICE) await letScreenDrawIfDue();
   }
   const guardsOnlyFormulas = isOwnExport && table.headings.at(-1) === headingOf(FIELD_BY_KEY.id);
   const unguard = guardsOnlyFormulas ? unguardFormula : unguardText;

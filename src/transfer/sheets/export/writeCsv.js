@@ -5,7 +5,7 @@ import { latestAppraisalOf } from '../../../records';
 import { inChunks, letScreenDraw, memoizeByValue } from '../../../utilities';
 import { cellKindOf } from '../cells/cellKinds';
 import { guardText } from '../cells/textGuard';
-import { headingOf, ROWS_PER_SLICE, SHEET_FIELDS } from '../columns/columns';
+import { headingOf, SHEET_FIELDS } from '../columns/columns';
 
 const EXPORTED = SHEET_FIELDS.filter(field => !field.isImportOnly);
 const BYTE_ORDER_MARK = '\ufeff';
@@ -35,13 +35,15 @@ const cellWriterOf = (field, context) => {
 // a formula that followed one.
 const linesOf = rows => `${Papa.unparse(rows, { quotes: cell => /[;\t]/.test(cell) })}\r\n`;
 
+const ROWS_PER_WRITE = 1000;
+
 /** Hands the file to `append(bytes)` a slice at a time. `labels` is the store's index of labels. */
 export const writeCsv = async (pieces, { labels, currency }, append) => {
   const encoder = new TextEncoder();
   const cellWriters = EXPORTED.map(field => cellWriterOf(field, { labels, currency }));
 
   await append(encoder.encode(BYTE_ORDER_MARK + linesOf([EXPORTED.map(headingOf)])));
-  for (const slice of inChunks(pieces, ROWS_PER_SLICE)) {
+  for (const slice of inChunks(pieces, ROWS_PER_WRITE)) {
     const rows = slice.map(piece => cellWriters.map(write => write(piece)));
     await append(encoder.encode(linesOf(rows)));
     await letScreenDraw();

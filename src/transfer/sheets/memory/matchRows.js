@@ -1,6 +1,5 @@
 import { baseOf, isPurged, isUndone } from '../../../records';
-import { groupInto, inChunks, letScreenDraw } from '../../../utilities';
-import { ROWS_PER_SLICE } from '../columns/columns';
+import { forEachSlice, groupInto } from '../../../utilities';
 import { comparableNameOf, isTelling, resemblanceOf, serialOf } from './resemblance';
 import { memoryOf } from './sheetMemory';
 
@@ -68,10 +67,7 @@ const findPairs = async (rows, allRows, pieces, isOfSheet) => {
         pair.hasNewNumber = !!number && !numbers.has(number);
         return pair.shared > pair.differing || (pair.isOfSheet && pair.shared >= 2) ? pair : [];
       });
-    for (const slice of inChunks(own, ROWS_PER_SLICE / 2)) {
-      slice.forEach(row => pairs.push(...pairsOf(row)));
-      if (own.length > slice.length) await letScreenDraw();
-    }
+    await forEachSlice(own, slice => slice.forEach(row => pairs.push(...pairsOf(row))));
   }
   return pairs.sort((a, b) => b.score - a.score);
 };
@@ -137,13 +133,12 @@ export const matchRows = async (rows, stored, piecesUnderId) => {
   );
   byMemory.delete(undefined);
   if (byMemory.size > 0) {
-    for (const slice of inChunks(rowsLeft(), ROWS_PER_SLICE)) {
+    await forEachSlice(rowsLeft(), slice =>
       slice.forEach(row => {
         const piece = byMemory.get(row.table.memory.textFor(row))?.pop();
         if (free.delete(piece)) matches.set(row, { piece, isAsRemembered: true });
-      });
-      if (rows.length > ROWS_PER_SLICE) await letScreenDraw();
-    }
+      })
+    );
   }
   pairWith(underItsId(piece => !piece.deleted));
 

@@ -1,6 +1,5 @@
 import { isUndone } from '../../../records';
-import { contentNameOf, inChunks, letScreenDraw } from '../../../utilities';
-import { ROWS_PER_SLICE } from '../columns/columns';
+import { contentNameOf, forEachSlice, inChunks, letScreenDraw } from '../../../utilities';
 import { matchRows } from '../memory/matchRows';
 import { changesFor } from '../memory/rowChanges';
 import { nextIdAfter } from './rowIds';
@@ -93,10 +92,9 @@ export const compareRows = async (rows, context) => {
   const pieceRows = named.filter(({ kind }) => !kind);
   const matches = await matchRows(pieceRows, context.pieces, id => piecesUnderId(id, context));
   const matchOf = withAnswers(matches, pieceRows, context);
-  for (const slice of inChunks(pieceRows, ROWS_PER_SLICE)) {
-    slice.forEach(row => Object.assign(row, compareRow(row, matchOf(row) ?? {}, context)));
-    if (context.pieces.length > ROWS_PER_SLICE) await letScreenDraw();
-  }
+  await forEachSlice(pieceRows, slice =>
+    slice.forEach(row => Object.assign(row, compareRow(row, matchOf(row) ?? {}, context)))
+  );
   // A user who has deleted every piece of a sheet is starting again.
   const isStartingAgain = pieceRows.every(({ kind }) => kind === 'deleted');
   named.forEach((row, at) => {

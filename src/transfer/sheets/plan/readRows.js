@@ -1,5 +1,5 @@
-import { letScreenDraw, memoizeByValue } from '../../../utilities';
-import { FIELD_BY_KEY, headingOf, ROWS_PER_SLICE } from '../columns/columns';
+import { ITEMS_PER_SLICE, letScreenDrawIfDue, memoizeByValue } from '../../../utilities';
+import { FIELD_BY_KEY, headingOf } from '../columns/columns';
 import { createPieceReader } from './pieceReader';
 import { isPieceId } from './rowIds';
 import { createRowJudge } from '../questions/rowQuestions';
@@ -101,9 +101,9 @@ export const readRows = async (table, planContext) => {
 
   const result = [];
   for (let at = 0; at < rows.length; at += 1) {
-    if (at > 0 && at % ROWS_PER_SLICE === 0) {
-      context.onRowsRead(ROWS_PER_SLICE);
-      await letScreenDraw();
+    if (at > 0 && at % ITEMS_PER_SLICE === 0) {
+      context.onRowsRead(ITEMS_PER_SLICE);
+      await letScreenDrawIfDue();
       if (context.isStale?.()) return undefined;
     }
     result.push(readRow(rows[at], rows[at + 1]));

@@ -1,11 +1,16 @@
 import { utils } from '@e965/xlsx';
 
-import { currenciesOfMark, groupInto, letScreenDraw } from '../../../../utilities';
+import {
+  currenciesOfMark,
+  groupInto,
+  ITEMS_PER_SLICE,
+  letScreenDrawIfDue,
+} from '../../../../utilities';
 import { MAX_COLUMNS } from '../splitRows';
 import { textOfCell } from './cellText';
 import { describeFormat } from './numberFormats';
 
-const ROWS_PER_SLICE = 500;
+const MOST_MERGED_ROWS = 500;
 const NAMED_PICTURE = /^(?:_xlfn\.)?DISPIMG\("([^"]*)"/i;
 const LINK_FORMULA = /^(?:_xlfn\.)?(?:HYPERLINK|IMAGE)\("([^"]+)"/i;
 const PICTURE_FORMULA = /^(?:_xlfn\.)?(?:DISPIMG|IMAGE)\(/i;
@@ -44,7 +49,7 @@ const hiddenTextsOf = (cell, shownText) => {
 const addTextFromAbove = (rowsByIndex, merges) =>
   merges.forEach(({ s: start, e: end }) => {
     const text = rowsByIndex.get(start.r)?.cells[start.c];
-    const last = text ? Math.min(end.r, start.r + ROWS_PER_SLICE) : start.r;
+    const last = text ? Math.min(end.r, start.r + MOST_MERGED_ROWS) : start.r;
     for (let at = start.r + 1; at <= last; at += 1) {
       const row = rowsByIndex.get(at);
       if (row) row.fromAbove = { ...row.fromAbove, [start.c]: text };
@@ -107,7 +112,7 @@ export const rowsOfWorksheet = async (worksheet, details) => {
   // The array has holes, up to a million of them.
   const indexes = Object.keys(data).map(Number);
   for (let at = 0; at < indexes.length && !found.isTooWide; at += 1) {
-    if (at % ROWS_PER_SLICE === 0) await letScreenDraw();
+    if (at % ITEMS_PER_SLICE === 0) await letScreenDrawIfDue();
     readRow(indexes[at]);
   }
 
