@@ -120,19 +120,19 @@ export const askAboutColumns = (columns, lacksName, questions) => {
   const likely = lacksName ? likelyNameColumnsOf(columns) : [];
   if (lacksName) askForName(columns, likely, questions);
   const ofNames = lacksName && (columns.find(({ target }) => target === 'name') ?? likely[0]);
-  columns
-    .filter(column => column.question && column !== ofNames)
-    .forEach(column => {
-      const { fields, proposal } = column.question;
-      questions.ask({
-        id: columnQuestionIdOf(column),
-        kind: 'column',
-        heading: column.heading,
-        cells: column.samples,
-        options: [...new Set([...fields.map(({ key }) => key), TO_NOTES, column.target])],
-        harmless: column.target,
-        proposal,
-        answersFor: target => answersForTarget(columns, column, target),
-      });
+  const asked = columns.filter(column => column.question && column !== ofNames);
+  asked.forEach(column => {
+    const { fields, proposal } = column.question;
+    const hasRival = asked.some(other => other !== column && other.question.proposal === proposal);
+    questions.ask({
+      id: columnQuestionIdOf(column),
+      kind: 'column',
+      heading: column.heading,
+      cells: column.samples,
+      options: [...new Set([...fields.map(({ key }) => key), TO_NOTES, column.target])],
+      harmless: column.target,
+      proposal: hasRival ? undefined : proposal,
+      answersFor: target => answersForTarget(columns, column, target),
     });
+  });
 };

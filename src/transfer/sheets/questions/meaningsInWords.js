@@ -20,6 +20,8 @@ const HINTS = Object.entries(WORDS.hintPatterns).map(([meaning, source]) => ({
 }));
 const ANY_HINT = new RegExp(Object.values(WORDS.hintPatterns).join('|'), 'i');
 const [NOT_YET, GIVER, YES] = ['notYet', 'giver', 'leadingYes'].map(patternOf);
+const [PLAIN_OPENING, PLAIN_DEPARTURE] = ['plainOpening', 'plainDeparture'].map(patternOf);
+const QUALIFIED = patternOf('qualified');
 const LONGEST_SEARCHED = 300;
 
 /**
@@ -33,6 +35,22 @@ export const hintIn = (cell, { isSource } = {}) => {
     const at = text.search(pattern);
     return at >= 0 && !NOT_YET.test(text.slice(0, at));
   });
+};
+
+/**
+ * Suggestions can be taken all at once, unread. So one that a piece has left needs words that say so
+ * outright: "Sold to Ann", but not "man who sold it to us" or "lost its shine".
+ */
+export const isSafeToSuggest = (meaning, cell) => {
+  if (!DEPARTURES.includes(meaning)) return true;
+  const text = cell.slice(0, LONGEST_SEARCHED);
+  const at = text.search(HINTS.find(({ proposal }) => proposal === meaning).pattern);
+  return (
+    at >= 0 &&
+    PLAIN_OPENING.test(text.slice(0, at)) &&
+    PLAIN_DEPARTURE.test(text.slice(at)) &&
+    !QUALIFIED.test(text)
+  );
 };
 
 /** "Yes - from Mom", "Oui" and "○". */

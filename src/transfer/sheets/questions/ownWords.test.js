@@ -57,7 +57,7 @@ describe('a figure among words', () => {
   });
 
   test('is read with any sign from a confirmed sale, unless it has a rival', async () => {
-    const lines = ['Item,Kept in', 'Kada,"sold 2023 - USD 1,400"', 'Band,Paid $90 sold $60'];
+    const lines = ['Item,Kept in', 'Kada,"sold 2023 - USD 1,400"', 'Band,Sold $60 paid $90'];
     const plan = await preview(lines, { takesProposals: true });
     expect(valuesOf(plan, 'soldAmount')).toEqual([140000, undefined]);
     expect(kindsIn(plan)).toEqual(['value', 'sale']);
@@ -66,7 +66,7 @@ describe('a figure among words', () => {
 
 describe('one question about several cells', () => {
   test('can be answered cell by cell', async () => {
-    const lines = ['Item,Notes', 'Studs,Stolen in May', 'Hoops,Replace the pair that was stolen'];
+    const lines = ['Item,Notes', 'Studs,Stolen in May', 'Hoops,Stolen in June and replaced'];
     const plan = await preview(lines, { oneByOne: true, say: { 'Stolen in May': 'lost' } });
     expect([statusesOf(plan), plan.questions.length]).toEqual(['lost owned', 1]);
   });

@@ -87,7 +87,7 @@ export const createRowJudge = ({ rows, columns, headingRow }, nameIndex, context
       const harmless = isHeading ? LEFT_OUT : AS_PIECE;
       return ask(row, name, 'footer', { harmless }) === AS_PIECE ? PIECE : { kind: 'section' };
     }
-    const choices = choicesForTitle(hint);
+    const choices = choicesForTitle(name);
     const answer = ask(row, name, 'loneName', {
       ...choices,
       options: [AS_PIECE, ...choices.options],

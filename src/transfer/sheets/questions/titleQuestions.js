@@ -3,7 +3,7 @@ import { foldText, tidyLine } from '../../../utilities';
 import { LEFT_OUT } from '../columns/columns';
 import { wordsOfHeading } from '../columns/headingKeys';
 import { isOneOf } from '../words';
-import { DEPARTURES, detailsIn, hintIn, MEANINGS } from './meaningsInWords';
+import { DEPARTURES, detailsIn, hintIn, isSafeToSuggest, MEANINGS } from './meaningsInWords';
 
 export const AS_CATEGORY = 'category';
 const AS_WISHES = 'wishes';
@@ -33,11 +33,13 @@ export const namesCategory = (title, labels) =>
   labels.category.byFoldedName.has(foldText(labelNameOf(title)));
 
 /** What a title can say of the pieces under it. It may be in any words, so every option is there. */
-export const choicesForTitle = (hint, usual = LABELS_OF_TITLES) => {
+export const choicesForTitle = (text, usual = LABELS_OF_TITLES) => {
+  const hint = hintIn(text);
   const options = [...LABELS_OF_TITLES, ...MEANINGS, AS_OWNED, AS_WISHES, LEFT_OUT];
   const likely = hint ? [hint.proposal ?? MEANINGS].flat() : usual;
   const rareOptions = options.filter(option => option !== LEFT_OUT && !likely.includes(option));
-  return { options, rareOptions, proposal: hint?.proposal };
+  const proposal = hint && isSafeToSuggest(hint.proposal, text) ? hint.proposal : undefined;
+  return { options, rareOptions, proposal };
 };
 
 /**
@@ -74,7 +76,7 @@ export const meaningOfTitle = (text, isOneOfSeveral, context) => {
   if (!hint && !isCategory && !isOneOfSeveral) return undefined;
   const id = `title/${foldText(text)}`;
   // A tab or a table of its own is where people put what has left.
-  const choices = choicesForTitle(hint, [...LABELS_OF_TITLES, ...(isCategory ? [] : DEPARTURES)]);
+  const choices = choicesForTitle(text, [...LABELS_OF_TITLES, ...(isCategory ? [] : DEPARTURES)]);
   const harmless = isCategory ? AS_CATEGORY : LEFT_OUT;
   const { answerOf, ask } = context.questions;
   return {

@@ -3,7 +3,15 @@ import { amountsIn } from '../cells/figuresInWords';
 import { TO_NOTES } from '../columns/columns';
 import { isAmount, isFigure } from '../tables/findHeadings';
 import { meansNothing } from '../words';
-import { DEPARTURES, detailsIn, hintIn, MEANINGS, MOST_VALUES_OFFERED } from './meaningsInWords';
+import {
+  DEPARTURES,
+  detailsIn,
+  hintIn,
+  isSafeToSuggest,
+  MEANINGS,
+  MOST_VALUES_OFFERED,
+  startsWithYes,
+} from './meaningsInWords';
 import { CELLS_SHOWN } from './questions';
 
 /** The answer for a value that is only what its column says, such as a shop called "Lost & Found". */
@@ -46,6 +54,13 @@ const doubtAbout = (column, cell, { problem, topic, answer }) => {
     FIELDS_OF_SOURCES.includes(field.key) || (!!problem && field.key === 'purchasePrice');
   const mayHint = isSource || isFreeText(field) || OTHER_FIELDS_WITH_HINTS.includes(field.key);
   return (mayHint || problem) && hintIn(cell, { isSource });
+};
+
+/** Under a heading such as "Sold?", a yes, an amount or a date is plain enough. "Listed" is not. */
+const suggestionFor = ({ field }, cell, { proposal }) => {
+  const affirmsHeading =
+    proposal === field?.topic && (startsWithYes(cell) || isFigure(cell) || isAmount(cell));
+  return affirmsHeading || isSafeToSuggest(proposal, cell) ? proposal : undefined;
 };
 
 /** Whether a cell could say that its piece has left, in words that the patterns lack. */
@@ -124,7 +139,7 @@ export const createMeaningReader = (column, read, indexOf, context) => {
       const options = [...MEANINGS, TO_NOTES];
       return { ...question, groupId: 'otherWords', options, ofGroup: questionAboutRemarks };
     }
-    const { proposal } = doubt || {};
+    const proposal = suggestionFor(column, cell, doubt || {});
     if (!proposal) askedSingly += 1;
     const group = proposal ?? (askedSingly > MOST_ASKED_SINGLY ? 'others' : id);
     return {
