@@ -218,10 +218,15 @@ const sendToNotes = (column, matching) => {
   const isAnswers = column.samples.every(
     cell => meansNothing(cell) || startsWithYes(cell) || answerIn(cell, true) !== undefined
   );
+  // A stray "At the bank" among yes and no must not hide what the no means.
+  const hasBoth =
+    column.hasFewValues &&
+    column.samples.some(startsWithYes) &&
+    column.samples.some(cell => answerIn(cell) === false);
   // A column of only ones is a quantity.
   const isOnes = column.samples.join() === '1';
   column.holdsYesOrNo =
-    isAnswers && !isOnes && proposed.length === 0 && !HARMLESS_YES.test(column.key);
+    (isAnswers || hasBoth) && !isOnes && proposed.length === 0 && !HARMLESS_YES.test(column.key);
   if (isAnswers || isOtherVersion(column, matching)) return;
   const isMostlyUnknown = matching.isMostlyUnknown && proposed.length === 0;
   column.question = questionAboutUnmatched(column, { ...matching, isMostlyUnknown });

@@ -377,3 +377,41 @@ describe('what a question shows', () => {
     expect(plan.questions).toMatchObject([{ kind: 'footer', options: ['piece', 'leftOut'] }]);
   });
 });
+
+describe('"Gift" as a status', () => {
+  const LINES = ['Item,Status', 'Band,Gift', 'Cuff,Gift'];
+
+  test('is asked about, and is a gift to her meanwhile', async () => {
+    const plan = await preview(LINES);
+    expect(plan.questions).toMatchObject([{ options: ['gift', 'given'], value: 'gift' }]);
+    expect(plan.pieces[0]).toMatchObject({ status: 'owned', giftKind: 'gift' });
+  });
+
+  test('can mean given away in one row', async () => {
+    const plan = await preview(LINES, { oneByOne: true, say: { Cuff: 'given' } });
+    expect([statusesOf(plan), ...valuesOf(plan, 'giftKind')]).toEqual([
+      'owned given',
+      'gift',
+      undefined,
+    ]);
+  });
+
+  test('needs no question beside a giver', async () => {
+    expect(openIn(await preview(['Item,Status,Gift from', 'Band,Gift,Ola']))).toEqual([]);
+  });
+
+  test('changes nothing when it is imported again', async () => {
+    await app.importSheet(LINES.join('\n'));
+    const plan = await preview(LINES);
+    expect([plan.placesOf('known'), openIn(plan)]).toEqual([[2, 3], []]);
+  });
+});
+
+test.each([
+  ['left in Notes', {}],
+  ['matched to Status', { 'With me': 'status' }],
+])('a no among yes and other words is asked about in a column %s', async (_, targets) => {
+  const lines = ['Item,Price,With me', 'Band,10,Yes', 'Cuff,25,No', 'Chain,40,At the bank'];
+  const plan = await preview(lines, { targets, say: { No: 'lost' } });
+  expect(statusesOf(plan)).toBe('owned lost owned');
+});

@@ -32,15 +32,23 @@ export const valueQuestionIdOf = (column, cell) => `value/${column.id}/${foldTex
 
 const isFreeText = field => field?.key === 'name' || field?.kind === 'longText';
 
+const namesGiver = ({ piece }) => !!piece.giftFrom;
+
 const statesStatus = field =>
   field?.kind === 'answer' || ['status', 'giftKind'].includes(field?.key);
 
-/** Gives `{ proposal }` for a cell that may mean that its piece has left or was a gift. */
-const doubtAbout = (column, cell, { problem, topic, answer }) => {
+/**
+ * For a cell that may mean that its piece has left or was a gift, gives its likeliest meaning as
+ * `proposal`, or the `usual` one that holds until the user answers.
+ */
+const doubtAbout = (column, cell, { problem, topic, answer, isAside }) => {
   const { field } = column;
   // Under a heading such as "In my possession", it is the no that counts.
   if (!field) return hintIn(cell) ?? (column.holdsYesOrNo && !meansNothing(cell) && {});
   if (topic === 'owned' && !answer) return { isDeparture: true };
+  if (field.key === 'status' && isAside && column.isMatchedByUser) return { isDeparture: true };
+  // As a status, "Gift" may be how a piece came or how it went.
+  if (field.key === 'status' && topic === 'gift' && answer) return { usual: topic };
   if (statesStatus(field)) {
     const named =
       field.kind === 'answer' && MEANINGS.includes(field.topic) ? field.topic : undefined;
@@ -139,6 +147,8 @@ export const createMeaningReader = (column, read, indexOf, context) => {
       const options = [...MEANINGS, TO_NOTES];
       return { ...question, groupId: 'otherWords', options, ofGroup: questionAboutRemarks };
     }
+    if (doubt?.usual)
+      return { ...question, options: [doubt.usual, 'given'], harmless: doubt.usual };
     const proposal = suggestionFor(column, cell, doubt || {});
     if (!proposal) askedSingly += 1;
     const group = proposal ?? (askedSingly > MOST_ASKED_SINGLY ? 'others' : id);
@@ -170,7 +180,8 @@ export const createMeaningReader = (column, read, indexOf, context) => {
         proposal,
         isDeparture,
         details: topic && detailsIn(cell, topic, { ...context, mayBePerson }),
-        isForNotes: !staysInField && answer !== AS_WRITTEN && (!!topic || isUnfit),
+        isForNotes: !staysInField && !doubt?.usual && answer !== AS_WRITTEN && (!!topic || isUnfit),
+        isSettledBy: doubt?.usual && !topic ? namesGiver : undefined,
         ask: () => questions.ask(question, inRow),
       };
     };
