@@ -47,27 +47,35 @@ const withSignsOfRange = (number, at, numbers, text) => {
   return isRange(number, next) ? { ...number, after: next.after, factor: next.factor } : number;
 };
 
+const isThousands = ({ factor = '' }) => /^k/i.test(factor);
+
+const mayBeKarat = number => isThousands(number) && /^(?:[89]|1\d|2[0-4])$/.test(number.digits);
+
 /** Without a sign, 18k is gold and 45cm is a length. */
-const mayBeAmount = ({ digits, factor = '', isInWord }) =>
-  !isInWord && !/^k/i.test(factor) && !isYear(digits);
+const mayBeAmount = number => !number.isInWord && !mayBeKarat(number) && !isYear(number.digits);
+
+const amountTextOf = number => {
+  const { digits, factor = '', before = '', after = '' } = number;
+  const thousands = !before && isThousands(number) && Number(digits.replace(',', '.'));
+  const figure = thousands ? Math.round(thousands * 1000) : digits + factor;
+  return `${before}${figure}${/[a-z]/i.test(after) ? ' ' : ''}${after}`;
+};
 
 /**
  * The amounts that stand among other words, each as `{ text, written, hasSign }`. `text` reads as an
- * amount by itself. Numbers without a currency's sign count only where no number has one.
+ * amount by itself. Numbers without a currency's sign count only where no number has one, and
+ * those that are likelier something else only if it `takesAnyNumber`.
  */
-export const amountsIn = (cell, currency) => {
+export const amountsIn = (cell, currency, { takesAnyNumber } = {}) => {
   const text = cell.slice(0, LONGEST_SEARCHED).replace(DATE_IN_FIGURES, ';');
   const numbers = numbersIn(text, currency).map((...each) => withSignsOfRange(...each, text));
   const signed = numbers.filter(({ before, after }) => before || after);
-  return (signed.length > 0 ? signed : numbers.filter(mayBeAmount)).map(number => {
-    const { digits, factor = '', before, after } = number;
-    const gap = /[a-z]/i.test(after ?? '') ? ' ' : '';
-    return {
-      text: `${before ?? ''}${digits}${factor}${after ? gap + after : ''}`,
-      written: text.slice(number.from, number.to),
-      hasSign: !!(before || after),
-    };
-  });
+  const unsigned = takesAnyNumber ? numbers : numbers.filter(mayBeAmount);
+  return (signed.length > 0 ? signed : unsigned).map(number => ({
+    text: amountTextOf(number),
+    written: text.slice(number.from, number.to),
+    hasSign: signed.length > 0,
+  }));
 };
 
 /** The years in words such as "Xmas 2015". A date in figures is either right or a problem. */

@@ -1,8 +1,9 @@
-import { currenciesOfMark, parseAmount } from '../../../utilities';
+import { currenciesOfMark, parseAmount, splitAmount } from '../../../utilities';
 
 const WITH_EXPONENT = /^\d(?:[.,]\d{1,20})?e[+-]?\d{1,2}$/i;
 const WITH_ROUNDING_NOISE = /^\d{1,9}[.,]\d{2,3}(?:0{6}|9{6})\d{0,12}$/;
 const PLAIN_AMOUNT = /^\d{1,9}(?:\.\d\d)?$/;
+const MINUS_MARKS = /[-−–()]/g;
 // How an accountant's format shows an empty cell.
 const SIGN_AND_DASH = /^(?:[-–—] *(\D{1,4})|(\D{1,4}?) *[-–—])$/;
 
@@ -39,6 +40,13 @@ export const readMoneyCell = (cell, { decimalMark, hasSeveralSigns, currency, st
   const spelt = spellOutNumber(cell) ?? spellOutShortAmount(cell);
   if (spelt) return parseAmount(spelt, { decimalMark: '.', currency, stated });
   const result = parseAmount(cell, { decimalMark, currency, stated });
+  // The dash in "approx - $300" is no minus.
+  if (
+    result.problem === 'negative' &&
+    splitAmount(cell.replace(MINUS_MARKS, ''), currency).problem
+  ) {
+    return { problem: 'notMoney' };
+  }
   // Each currency in a column is written in its own way, as in $1,250 beside €89,90.
   return result.problem === 'tooPrecise' && hasSeveralSigns
     ? parseAmount(cell, { decimalMark: decimalMark === '.' ? ',' : '.', currency, stated })

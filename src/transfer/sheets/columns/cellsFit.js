@@ -20,10 +20,10 @@ const isWordy = field =>
   ['name', 'categoryId', 'gemstones'].includes(field.key) ||
   ['person', 'store', 'designer', 'appraiser', 'occasion'].includes(field.suggests);
 
-/** "about £45" and "200-300", but not a sentence that mentions an amount. */
+/** "about £45", "28k" and "200-300", but not a sentence that mentions an amount. */
 const isRoughAmount = (cell, currency) =>
   cell.length <= LONGEST_ROUGH_AMOUNT &&
-  amountsIn(cell, currency).some(({ hasSign }) => hasSign || !/[^\d\s.,~?+–-]/.test(cell));
+  amountsIn(cell, currency).some(({ hasSign }) => hasSign || !/[^\d\s.,~?+k–-]/i.test(cell));
 
 const isRightSort = (cell, { problem }, field, currency) => {
   if (isWordy(field) && isFigure(cell)) return false;

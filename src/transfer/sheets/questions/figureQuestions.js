@@ -31,13 +31,18 @@ export const withFiguresAsked = (read, column, { currency, questions }) => {
     memoizeByValue(cell => {
       // Such a cell is asked about as a value, and its amount is not the column's.
       if (hintIn(cell) || startsWithYes(cell)) return false;
-      const figures =
-        kind === 'yearInWords' ? yearsIn(cell) : amountsIn(cell, currency).map(({ text }) => text);
+      const figuresOf = options =>
+        kind === 'yearInWords'
+          ? yearsIn(cell)
+          : amountsIn(cell, currency, options).map(({ text }) => text);
+      const likely = figuresOf();
+      // Among amounts, even "18k" and "450ish" may be one.
+      const figures = likely.length > 0 ? likely : figuresOf({ takesAnyNumber: true });
       const question = {
         ...{ kind, heading: column.heading, cells: [cell] },
         id: `${kind}/${column.id}/${foldText(cell)}`,
-        groupId: `${kind}/${column.id}`,
-        proposal: figures.length === 1 ? POSITIONS[0] : undefined,
+        groupId: `${kind}/${column.id}/${likely.length > 0}`,
+        proposal: likely.length === 1 ? POSITIONS[0] : undefined,
       };
       return figures.length > 0 && choiceAmong(figures, question, questions);
     })

@@ -43,6 +43,29 @@ describe('a figure among words', () => {
     });
   });
 
+  test.each([
+    ['28k', 2800000, 'first'],
+    ['2,5k', 250000, 'first'],
+    ['approx - $300', 30000, 'first'],
+    ['18k', 1800000, undefined],
+    ['450ish', 45000, undefined],
+  ])('such as "%s" is asked about among amounts', async (cell, price, proposal) => {
+    const plan = await preview(['Item,Price', 'Band,$90', `Cuff,"${cell}"`], {
+      say: { Price: 'first' },
+    });
+    expect(plan.questions).toMatchObject([{ kind: 'amountInWords', proposal }]);
+    expect(valuesOf(plan, 'purchasePrice')).toEqual([9000, price]);
+  });
+
+  test('makes a column of thousands a question, but not one of karats or remarks', async () => {
+    const plan = await preview([
+      'Item,Price,Maker,Mkt,Stamp,Occasion worn',
+      'Band,90,Ola,28k,18k,Party (40th)',
+      'Cuff,40,Ola,1.5k,14k,Get-together 2021',
+    ]);
+    expect(plan.questions.map(({ heading }) => heading)).toEqual(['Mkt']);
+  });
+
   test('may be what a sold piece went for', async () => {
     const lines = [
       'Item,Status,Notes',
