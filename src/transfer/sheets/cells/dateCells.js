@@ -1,4 +1,5 @@
 import {
+  aboutYear,
   DAY_MS,
   isAboutYear,
   isCalendarText,
@@ -18,6 +19,9 @@ const DAY_NUMBER = /^(\d{5})(?:[.,]\d+)?$/;
 const DAY_ZERO = Date.UTC(1899, 11, 30);
 // Excel shows a month as Mar-21, and a day without a year as 21-Mar.
 const MONTH_AND_YEAR = /^([a-z]{3,9})\.?(?:-| ?['’]| (?=[4-9]))(\d\d)$/i;
+// "1800s" and "1900s" are centuries.
+const DECADE = /^(?!1[89]00)(?:(early|mid|late)[ -])?((?:1[89]|20)\d)0['’]?s$/i;
+const YEARS_INTO_DECADE = { early: 2, mid: 5, late: 8 };
 // What programs write for a date that was never entered.
 const PLACEHOLDERS = [
   /^[0_\s./:-]+$/,
@@ -36,6 +40,14 @@ export const dateTextOf = cell =>
 
 export const isEmptyDate = cell => PLACEHOLDER.test(dateTextOf(cell));
 
+export const isDecade = cell => DECADE.test(cell);
+
+/** "1980s" is about 1985. */
+const roughYearOfDecade = cell => {
+  const [, part = 'mid', decade] = DECADE.exec(cell) ?? [];
+  return decade && aboutYear(`${decade}${YEARS_INTO_DECADE[part.toLowerCase()]}`);
+};
+
 const calendarTextOf = (cell, order, today) => {
   if (isCalendarText(cell)) return cell;
   const text = dateTextOf(cell);
@@ -52,9 +64,11 @@ export const writeDateCell = date => (isAboutYear(date) ? `about ${yearOf(date)}
 /** Reads by `dateOrder` alone. A form would also try the other order, but a column has only one. */
 export const readDateCell = (cell, { kind }, { dateOrder, today, isOwnExport }) => {
   if (!isOwnExport && isEmptyDate(cell)) return {};
-  const value = calendarTextOf(cell, dateOrder, today);
+  const written = calendarTextOf(cell, dateOrder, today);
+  const value = written ?? roughYearOfDecade(cell);
   if (!value) return { problem: 'notDate' };
   if (value < EARLIEST_YEAR && !isOwnExport) return { problem: 'tooEarly' };
   if (value > today && kind !== 'anyDate') return { problem: 'futureDate' };
-  return kind !== 'roughDate' && !isWholeDate(value) ? { problem: 'notWholeDate' } : { value };
+  if (kind !== 'roughDate' && !isWholeDate(value)) return { problem: 'notWholeDate' };
+  return written ? { value } : { value, isNoted: true };
 };

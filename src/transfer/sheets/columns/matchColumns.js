@@ -1,4 +1,5 @@
 import { foldText } from '../../../utilities';
+import { isDecade } from '../cells/dateCells';
 import { columnQuestionIdOf, questionAboutUnmatched } from '../questions/columnQuestions';
 import { DEPARTURES, hintIn, startsWithYes } from '../questions/meaningsInWords';
 import { shareThatFits } from './cellsFit';
@@ -54,9 +55,9 @@ const numbersRows = ({ heading, samples }) => {
   return isCounting || NUMBERING.test(foldText(heading));
 };
 
-/** Nobody who keeps a sheet today bought anything before 1940. */
+/** Nobody who keeps a sheet today bought anything before 1940, and a decade often dates a style. */
 const holdsAges = ({ key, samples }) =>
-  isAgeKey(key) && samples.some(cell => /^1\d{3}$/.test(cell) && cell < 1940);
+  isAgeKey(key) && samples.some(cell => isDecade(cell) || (/^1\d{3}$/.test(cell) && cell < 1940));
 
 const isAmountOrDate = field => field.kind === 'money' || isDateField(field);
 

@@ -1,5 +1,6 @@
 import { startSheetApp } from '../../../../test/support/spreadsheets';
 import { appraisedValueOf } from '../../../records';
+import { aboutYear } from '../../../utilities';
 
 let app;
 beforeEach(async () => {
@@ -437,4 +438,21 @@ test.each([
   const lines = ['Item,Price,With me', 'Band,10,Yes', 'Cuff,25,No', 'Chain,40,At the bank'];
   const plan = await preview(lines, { targets, say: { No: 'lost' } });
   expect(statusesOf(plan)).toBe('owned lost owned');
+});
+
+describe('a decade', () => {
+  test.each([
+    ['1980s', aboutYear('1985')],
+    ["Late 1970's", aboutYear('1978')],
+    ['early 2000s', aboutYear('2002')],
+    ['1900s', undefined],
+  ])('such as "%s" gives the date %s, and stays in Notes', async (cell, date) => {
+    const { pieces } = await preview(['Item,Bought on', `Band,${cell}`, 'Cuff,2019-03-14']);
+    expect([pieces[0].purchaseDate, pieces[0].notes]).toEqual([date, `Bought on: ${cell}`]);
+  });
+
+  test('under a bare "Date" is asked about, since it may be the age of its piece', async () => {
+    const plan = await preview(['Item,Price,Date', 'Band,90,1950s']);
+    expect([...kindsIn(plan), ...valuesOf(plan, 'purchaseDate')]).toEqual(['column', undefined]);
+  });
 });
