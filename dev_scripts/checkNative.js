@@ -1,11 +1,9 @@
 // Checks the phone side as far as is possible without Xcode or the Android SDK.
 const assert = require('node:assert/strict');
 const { execFile } = require('node:child_process');
-const { mkdirSync, readFileSync, rmSync, statSync } = require('node:fs');
+const { readFileSync, statSync } = require('node:fs');
 const { join } = require('node:path');
 const { promisify } = require('node:util');
-
-const { SHARED_FOLDER } = require('./sharedCompile/transformer');
 
 const ROOT = join(__dirname, '..');
 const PLATFORMS = ['ios', 'android'];
@@ -23,9 +21,6 @@ const run = async (command, args) =>
 
 const reactNative = (command, options = {}) =>
   run(process.execPath, [
-    // Babel makes much short-lived garbage, which a larger young generation collects less often.
-    '--max-semi-space-size=64',
-    '--single-threaded-gc',
     join(ROOT, 'node_modules/react-native/cli.js'),
     command,
     ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, String(value)]),
@@ -43,20 +38,20 @@ const checkAutolinking = async () => {
   console.log(`${Object.keys(dependencies).length} native libraries are autolinked.`);
 };
 
+const bundleBoth = () =>
+  run(process.execPath, [
+    // Babel makes much short-lived garbage, which a larger young generation collects less often.
+    '--max-semi-space-size=256',
+    '--single-threaded-gc',
+    '--no-flush-bytecode',
+    join(__dirname, 'sharedCompile/bundle.js'),
+    ...PLATFORMS,
+  ]);
+
 const compile = async platform => {
   const folder = join(ROOT, 'build', platform);
   const [bundle, bytecode] = ['index.js', 'index.hbc'].map(name => join(folder, name));
-  mkdirSync(folder, { recursive: true });
   await reactNative('codegen', { platform, outputPath: join(folder, 'codegen') });
-  await reactNative('bundle', {
-    platform,
-    dev: false,
-    minify: false,
-    config: join(__dirname, 'sharedCompile/metro.config.js'),
-    'entry-file': 'index.js',
-    'bundle-output': bundle,
-    'assets-dest': join(folder, 'assets'),
-  });
   assert(
     platform !== 'ios' || !readFileSync(bundle, 'utf8').includes('RNGoogleSignin'),
     'The iOS bundle holds Google sign-in, which is not linked there and throws on import.'
@@ -67,9 +62,7 @@ const compile = async platform => {
 
 const check = async () => {
   await checkAutolinking();
-  rmSync(SHARED_FOLDER, { recursive: true, force: true });
-  mkdirSync(SHARED_FOLDER, { recursive: true });
-  // One after the other, so that the second can reuse what the first has compiled.
+  await bundleBoth();
   for (const platform of PLATFORMS) await compile(platform);
 };
 

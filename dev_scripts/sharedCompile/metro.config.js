@@ -6,6 +6,8 @@ module.exports = {
   transformer: {
     ...appConfig.transformer,
     babelTransformerPath: require.resolve('./babelTransformer'),
+    // This spares a pass over every file, which only gives `require` another name.
+    unstable_renameRequire: false,
   },
   // Each further worker would load Babel and warm it up again.
   maxWorkers: 1,

@@ -1,18 +1,18 @@
 // Metro compiles every file anew for each platform, though only `Platform` makes the results differ.
 // This wraps its transformer, so that the native check compiles all other files once.
-const { createHash } = require('node:crypto');
-const { existsSync, readFileSync, writeFileSync } = require('node:fs');
-const { join } = require('node:path');
-
 const { transformerPath } = require('../../metro.config');
 
 // eslint-disable-next-line import-x/no-dynamic-require -- Metro's config names its own transformer.
 const metro = require(transformerPath);
 
-const SHARED_FOLDER = join(__dirname, '../../build/compiled');
+const resultsByPath = new Map();
 
 // Metro puts in the platform for these two properties and for nothing else.
 const ASKS_FOR_PLATFORM = /\bPlatform\b[^]*\.\s*(OS|select)\b/;
+
+// Metro's optimizing changes what a file imports only where the file asks for one of these.
+const ASKS_FOR_BUILD = /__DEV__|NODE_ENV|\bPlatform\b/;
+const UNOPTIMIZED = { dev: true, inlineRequires: false };
 
 const withoutSourceMap = result => ({
   ...result,
@@ -20,15 +20,13 @@ const withoutSourceMap = result => ({
 });
 
 const transform = async (config, root, path, source, options) => {
+  const used = ASKS_FOR_BUILD.test(source) ? options : { ...options, ...UNOPTIMIZED };
   const compile = async () =>
-    withoutSourceMap(await metro.transform(config, root, path, source, options));
+    withoutSourceMap(await metro.transform(config, root, path, source, used));
   if (options.type === 'asset' || ASKS_FOR_PLATFORM.test(source)) return compile();
 
-  const file = join(SHARED_FOLDER, createHash('sha1').update(path).digest('hex'));
-  if (existsSync(file)) return JSON.parse(readFileSync(file, 'utf8'));
-  const result = await compile();
-  writeFileSync(file, JSON.stringify(result));
-  return result;
+  if (!resultsByPath.has(path)) resultsByPath.set(path, compile());
+  return resultsByPath.get(path);
 };
 
-module.exports = { getCacheKey: metro.getCacheKey, SHARED_FOLDER, transform };
+module.exports = { getCacheKey: metro.getCacheKey, transform };
