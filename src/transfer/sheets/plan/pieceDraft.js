@@ -32,6 +32,10 @@ export const startDraft = statements => {
   return draft;
 };
 
+/** Whether a row's status rests on more than a person or a date, which a piece given away has too. */
+export const hasSureStatus = ({ piece, hasStatedStatus }) =>
+  !!(hasStatedStatus || piece.soldAmount || piece.soldAmountForeign);
+
 const isGoldOf = ({ material }, fineness) =>
   !material ||
   (/gold/i.test(material) && (/\d+/.exec(material)?.[0] ?? fineness) === fineness) ||

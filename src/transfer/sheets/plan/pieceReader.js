@@ -3,7 +3,7 @@ import { clipText, foldText, memoizeByValue, tidyLine, tidyLines } from '../../.
 import { createColumnReader } from '../cells/columnReaders';
 import { FIELD_BY_KEY, isDateField, LEFT_OUT, TO_NOTES } from '../columns/columns';
 import { withoutHtml } from '../cells/htmlText';
-import { allows, putValue, startDraft, supports } from './pieceDraft';
+import { allows, hasSureStatus, putValue, startDraft, supports } from './pieceDraft';
 import { doubtAboutSale, withFiguresAsked } from '../questions/figureQuestions';
 import { fieldForStatus, withImpliedMeaningAsked } from '../questions/impliedMeanings';
 import { DEPARTURES, GIFT_MEANINGS } from '../questions/meaningsInWords';
@@ -36,6 +36,10 @@ const needsNoQuestion = (piece, { proposal, isDeparture }) =>
   isDeparture
     ? DEPARTURES.includes(piece.status)
     : (proposal === 'gift' && isGift(piece)) || (!!proposal && proposal === piece.giftKind);
+
+/** "Gave to Ann" casts doubt on a sale that only a date under "Date sold" implies. */
+const disputesStatus = (draft, { proposal }) =>
+  DEPARTURES.includes(proposal) && proposal !== draft.piece.status && !hasSureStatus(draft);
 
 const lacksSoldAmount = piece => piece.soldAmount === undefined && !piece.soldAmountForeign;
 
@@ -154,8 +158,9 @@ const stepOf = (column, indexOf, context) => {
 };
 
 /** Adds what the user's answers about cells and titles give, and gives those that the row leaves open. */
-const finishMeanings = (draft, meanings, context) => {
+const finishMeanings = (draft, ofCells, titles, context) => {
   const { piece } = draft;
+  const meanings = [...ofCells, ...titles];
   const isByAnswer = meanings.some(({ topic }) => topic);
   return meanings.filter(meaning => {
     const { topic, details, label, isAboutCategory } = meaning;
@@ -166,7 +171,10 @@ const finishMeanings = (draft, meanings, context) => {
       );
     const isOpen = isAboutCategory
       ? !piece.categoryId
-      : !!topic || (isByAnswer && !!meaning.proposal) || !needsNoQuestion(piece, meaning);
+      : !!topic ||
+        (isByAnswer && !!meaning.proposal) ||
+        !needsNoQuestion(piece, meaning) ||
+        (ofCells.includes(meaning) && disputesStatus(draft, meaning));
     if (label) piece[labelKeyOf(label.type)] ??= context.labelIdOf(label.type, label.name);
     return isOpen && meaning.ask && !meaning.isSettledBy?.(draft);
   });
@@ -238,7 +246,7 @@ export const createPieceReader = (columns, context) => {
         .forEach(({ step }) => keepInNotes(step, { problem: 'twoStatuses' }));
     }
     if (meanings.length + titles.length > 0) {
-      doubts.push(...finishMeanings(draft, [...meanings, ...titles], context));
+      doubts.push(...finishMeanings(draft, meanings, titles, context));
       noteLines.push(...titles.map(title => !needsNoQuestion(piece, title) && title.note));
     }
 

@@ -1,5 +1,6 @@
 import { foldText, joinParts } from '../../../utilities';
 import { FIELD_BY_KEY, TO_NOTES } from '../columns/columns';
+import { hasSureStatus } from '../plan/pieceDraft';
 import { DEPARTURES, DETAIL_KEYS, GIFT_MEANINGS, MOST_VALUES_OFFERED } from './meaningsInWords';
 
 /** The field that holds this person or date for a piece that left in another way, if there is one. */
@@ -10,14 +11,13 @@ export const fieldForStatus = (field, status) => {
 };
 
 /** Whether a cell in this field is all that says that its piece has left, or was a gift. */
-const isOnlyEvidence = ({ key, topic }, { piece, hasStatedStatus }, indexOf) => {
+const isOnlyEvidence = ({ key, topic }, draft, indexOf) => {
+  const { piece } = draft;
   const { person } = DETAIL_KEYS[topic];
   // A person under a loose heading such as "To" is only a buyer because of this cell.
   const isSaidByPerson = key !== person && piece[person] && indexOf(person) !== undefined;
   if (piece[key] === undefined || isSaidByPerson) return false;
-  return topic === 'gift'
-    ? !piece.giftKind
-    : !hasStatedStatus && !piece.soldAmount && !piece.soldAmountForeign;
+  return topic === 'gift' ? !piece.giftKind : !hasSureStatus(draft);
 };
 
 /**

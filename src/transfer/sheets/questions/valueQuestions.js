@@ -37,6 +37,12 @@ const namesGiver = ({ piece }) => !!piece.giftFrom;
 const statesStatus = field =>
   field?.kind === 'answer' || ['status', 'giftKind'].includes(field?.key);
 
+/** How a piece left, going by a cell under a heading such as "Sold for", where "gift" means given away. */
+const departureIn = cell => {
+  const { proposal } = hintIn(cell) ?? {};
+  return proposal === 'gift' ? 'given' : DEPARTURES.find(status => status === proposal);
+};
+
 /**
  * For a cell that may mean that its piece has left or was a gift, gives its likeliest meaning as
  * `proposal`, or the `usual` one that holds until the user answers.
@@ -55,7 +61,7 @@ const doubtAbout = (column, cell, { problem, topic, answer, isAside }) => {
     return problem && { proposal: hintIn(cell)?.proposal ?? named };
   }
   if (DEPARTURES.includes(field.topic) && !column.readings) {
-    return problem && problem !== 'onlyPlanned' && { proposal: field.topic };
+    return problem && problem !== 'onlyPlanned' && { proposal: departureIn(cell) ?? field.topic };
   }
   // "From Mrs Chen" may stand in place of a price.
   const isSource =
