@@ -43,6 +43,10 @@ const isBlank = result => Object.keys(result).length === 0;
 const holdsQuantities = ({ key, samples }) =>
   key === 'amount' && samples.every(cell => /^1?\d$/.test(cell));
 
+/** R-001 is a name only where no column holds better ones. A few cells may be section headings. */
+export const holdsCodes = ({ samples }) =>
+  samples.filter(cell => /^[a-z]{1,4}[ ./#-]?\d+[a-z]?$/i.test(cell)).length * 2 > samples.length;
+
 const shareByOrder = (column, field, context) => {
   const read = createCellReader(field, { ...ANY_CONTEXT, ...context });
   const storesNothing = ['unit', 'rowCurrency'].includes(field.kind);

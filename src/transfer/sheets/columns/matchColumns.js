@@ -2,7 +2,7 @@ import { foldText } from '../../../utilities';
 import { isDecade } from '../cells/dateCells';
 import { columnQuestionIdOf, questionAboutUnmatched } from '../questions/columnQuestions';
 import { DEPARTURES, hintIn, startsWithYes } from '../questions/meaningsInWords';
-import { shareThatFits } from './cellsFit';
+import { holdsCodes, shareThatFits } from './cellsFit';
 import { FIELD_BY_KEY, headingOf, isDateField, LEFT_OUT, SHEET_FIELDS, TO_NOTES } from './columns';
 import { currenciesOfHeading } from './currencies';
 import { headingKeyOf } from './headingKeys';
@@ -42,10 +42,6 @@ const isForeign = ({ heading }, currency) =>
 
 const likeliestFirst = currency => (a, b) =>
   isForeign(a, currency) - isForeign(b, currency) || yearInHeadingOf(b) - yearInHeadingOf(a);
-
-/** R-001 is a name only where no column holds better ones. */
-const holdsCodes = ({ samples }) =>
-  samples.every(cell => /^[a-z]{1,4}[ ./#-]?\d+[a-z]?$/i.test(cell));
 
 /** 1, 2, 3 or E-101, E-102. Under a heading such as "No." they need not follow one another. */
 const numbersRows = ({ heading, samples }) => {

@@ -1,10 +1,12 @@
 import { foldText } from '../../../utilities';
 import { unitOfHeading } from '../cells/measureCells';
+import { holdsCodes } from '../columns/cellsFit';
 import { FIELD_BY_KEY, isDateField, TO_NOTES } from '../columns/columns';
 import { wordsOfHeading } from '../columns/headingKeys';
 import { HEADING_KEYS, looseKeysOf } from '../columns/headings';
 import { isFigure, isYear } from '../tables/findHeadings';
 import { patternOf } from '../words';
+import { hintIn } from './meaningsInWords';
 
 const fieldsOf = keys => keys.map(key => FIELD_BY_KEY[key]);
 
@@ -39,8 +41,12 @@ const proposalFor = (column, fields) => {
 /** The fields that a column's cells could fill, going by the cells alone. */
 const fieldsByCells = (column, { fit, isMostlyUnknown }) => {
   const words = wordsOfHeading(column.writtenHeading);
-  const figures = column.samples.filter(cell => /[\d０-９]/.test(cell));
-  const fitsAs = field => figures.length > 0 && fit(column, field) >= 0.5;
+  // "Gift" or "Sold in 2022" may stand among amounts, but such words alone make no column of amounts.
+  const figures = column.samples.filter(cell => /[\d０-９]/.test(cell) && !hintIn(cell));
+  const fitsAs = field =>
+    figures.length > 0 &&
+    fit(column, field) >= 0.5 &&
+    fit({ ...column, samples: figures }, field) > 0;
   // A number of five digits can be a spreadsheet's day number, but is far likelier an amount.
   const isDates = fitsAs(DATE_FIELDS[0]) && figures.some(one => isYear(one) || /\D/.test(one));
   const measure = ['weightGrams', 'lengthValue'].find(
@@ -79,7 +85,12 @@ export const answersForTarget = (columns, column, target) => {
 
 const MOST_NAMES_OFFERED = 4;
 
-/** The columns whose cells are words and mostly differ. Any other can be chosen under Columns. */
+/** Codes and sellers make poor names, whereas a column of details or notes may hold good ones. */
+const isUnlikelyName = column =>
+  holdsCodes(column) ||
+  (!!column.field && column.target !== 'name' && column.field.kind !== 'longText');
+
+/** The columns whose cells are words and mostly differ, likeliest first. Any other can be chosen under Columns. */
 const likelyNameColumnsOf = columns => {
   const most = Math.max(...columns.map(({ samples }) => samples.length));
   return columns
@@ -88,6 +99,7 @@ const likelyNameColumnsOf = columns => {
     .filter(
       ({ question }) => !question?.fields.some(one => one.kind === 'money' || isDateField(one))
     )
+    .sort((a, b) => isUnlikelyName(a) - isUnlikelyName(b))
     .slice(0, MOST_NAMES_OFFERED);
 };
 

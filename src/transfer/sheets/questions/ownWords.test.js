@@ -456,3 +456,31 @@ describe('a decade', () => {
     expect([...kindsIn(plan), ...valuesOf(plan, 'purchaseDate')]).toEqual(['column', undefined]);
   });
 });
+
+describe('words that say that a piece left in another way than its row implies', () => {
+  const HEADINGS = 'Item,Date sold,Sold for,Notes';
+
+  test.each([
+    ['gift,', 'gift', 'given'],
+    ['stolen,', 'stolen', 'lost'],
+    [',gave to Ann', 'gave to Ann', 'given'],
+  ])('are asked about in "%s"', async (cells, cell, status) => {
+    const lines = [HEADINGS, `Pin,2021-07-10,${cells}`, 'Band,2020-01-20,170,'];
+    const { pieces } = await preview(lines, { say: { [cell]: status } });
+    expect(pieces).toMatchObject([{ status }, { status: 'sold' }]);
+  });
+
+  test('need no question beside the amount of a sale', async () => {
+    expect(openIn(await preview([HEADINGS, 'Studs,2021-07-10,40,One was lost']))).toEqual([]);
+  });
+});
+
+test('a column that tells what became of each piece is not taken for amounts', async () => {
+  const plan = await preview([
+    'Item,Price,Outcome',
+    'Band,90,Sold Aug 2022',
+    'Cuff,40,Lost at sea',
+    'Pin,10,Restrung 2023',
+  ]);
+  expect(kindsIn(plan)).toEqual(['value', 'value', 'value']);
+});
