@@ -21,7 +21,7 @@ const HINTS = Object.entries(WORDS.hintPatterns).map(([meaning, source]) => ({
 const ANY_HINT = new RegExp(Object.values(WORDS.hintPatterns).join('|'), 'i');
 const [NOT_YET, GIVER, YES] = ['notYet', 'giver', 'leadingYes'].map(patternOf);
 const [PLAIN_OPENING, PLAIN_DEPARTURE] = ['plainOpening', 'plainDeparture'].map(patternOf);
-const QUALIFIED = patternOf('qualified');
+const [QUALIFIED, GIFT_TO_ANOTHER] = ['qualified', 'giftToAnother'].map(patternOf);
 const LONGEST_SEARCHED = 300;
 
 /**
@@ -40,10 +40,11 @@ export const hintIn = (cell, { isSource } = {}) => {
 /**
  * Suggestions can be taken all at once, unread. So one that a piece has left needs words that say so
  * outright: "Sold to Ann", but not "man who sold it to us" or "lost its shine".
+ * Nor is "Xmas present to Mom" suggested as a gift that was received.
  */
 export const isSafeToSuggest = (meaning, cell) => {
-  if (!DEPARTURES.includes(meaning)) return true;
   const text = cell.slice(0, LONGEST_SEARCHED);
+  if (!DEPARTURES.includes(meaning)) return !GIFT_TO_ANOTHER.test(text);
   const at = text.search(HINTS.find(({ proposal }) => proposal === meaning).pattern);
   return (
     at >= 0 &&

@@ -29,6 +29,9 @@ test.each([
   ['Notes', 'lost its shine'],
   ['Notes', 'missing 2 rhinestones'],
   ['Notes', 'Lost in 2019, found in the car'],
+  ['Notes', 'Xmas present to Mom'],
+  ['Notes', 'Birthday gift for Ann'],
+  ['Notes', 'gift to myself'],
   ['Status', 'Sold?'],
   ['Sold?', 'Listed'],
 ])('under %s, "%s" is asked about with no suggestion', async (heading, cell) => {
@@ -51,4 +54,12 @@ test('a field that two headings hint at is suggested for neither', async () => {
     'Band,90,Ola,30,120',
   ]);
   expect(plan.questions.map(({ value }) => value)).toEqual(['toNotes', 'toNotes']);
+});
+
+test.each([
+  ['sellers', ['Seller,Listing,Price', 'Ola,Agate knot,90', 'Kay,Garnet heart,40']],
+  ['codes', ['Cat. no.,Listing,Price', 'B1,Agate knot,90', 'IONA', 'B4,Garnet heart,40']],
+])('a column of %s is not suggested for the names ahead of a better one', async (_, lines) => {
+  const { pieces } = await withSuggestions(lines);
+  expect(pieces.map(({ name }) => name)).toEqual(['Agate knot', 'Garnet heart']);
 });
