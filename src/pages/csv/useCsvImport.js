@@ -28,6 +28,7 @@ export const useCsvImport = () => {
 
   const chooseFile = async () => {
     const { value: file, error } = await run(CsvActions.pickSheet({ onPicked }), { isQuiet: true });
+    // The refusal of an earlier file may still be on screen.
     if (file || error) hideMessage();
     if (file) navigation.navigate(ROUTES.importPreview, { file });
     if (!error) return;

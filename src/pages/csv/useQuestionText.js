@@ -81,6 +81,7 @@ export const useQuestionText = plan => {
     // The question above a part has said what is asked.
     if (isPart && ofRow) return sheetCellText(ofRow);
     return t([`questions.${isPart && kind === 'value' ? 'part' : kind}`, 'questions.cell'], {
+      // A heading such as "Sold?" would give the question a second question mark.
       heading: excerptOf(heading).replace(/([^?\s]) ?\?$/, '$1'),
       cell: (kind === 'dateOrder' ? excerptOf : sheetCellText)(cell),
       count,

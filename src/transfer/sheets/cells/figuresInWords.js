@@ -19,7 +19,7 @@ const signIn = (word, edge, currency) => {
 };
 
 /** 2019 is far likelier a year than an amount, whereas 2000 could be either. */
-const isYear = digits => /^(?:19|20)\d\d$/.test(digits) && digits % 50 > 0;
+const isLikelyYear = digits => /^(?:19|20)\d\d$/.test(digits) && digits % 50 > 0;
 
 /** Each number with its sign `before` or `after` it. Both together run `from` and `to` in the text. */
 const numbersIn = (text, currency) => {
@@ -29,7 +29,7 @@ const numbersIn = (text, currency) => {
     const before = signIn(WORD_BEFORE.exec(text.slice(to, start))?.[1], -1, currency);
     const [wordAfter, word] = WORD_AFTER.exec(text.slice(end)) ?? [''];
     // In "2023 $25" and "2023 Rs 250" the sign is the next number's.
-    const nextNumber = isYear(digits) ? /^\.?\s?\d/ : /^\d/;
+    const nextNumber = isLikelyYear(digits) ? /^\.?\s?\d/ : /^\d/;
     const isOwn = !before && !nextNumber.test(text.slice(end + wordAfter.length));
     const after = isOwn ? signIn(word, 0, currency) : undefined;
     const isInWord = /[a-z#]/i.test(text[start - 1] ?? '') || /[a-z%"]/i.test(text[end] ?? '');
@@ -52,7 +52,8 @@ const isThousands = ({ factor = '' }) => /^k/i.test(factor);
 const mayBeKarat = number => isThousands(number) && /^(?:[89]|1\d|2[0-4])$/.test(number.digits);
 
 /** Without a sign, 18k is gold and 45cm is a length. */
-const mayBeAmount = number => !number.isInWord && !mayBeKarat(number) && !isYear(number.digits);
+const mayBeAmount = number =>
+  !number.isInWord && !mayBeKarat(number) && !isLikelyYear(number.digits);
 
 const amountTextOf = number => {
   const { digits, factor = '', before = '', after = '' } = number;

@@ -271,7 +271,10 @@ const matchAll = (unmatched, tableKeys, context, questions) => {
   return columns;
 };
 
-/** A sheet with no column for what has left, that says "sold" or "gift" in passing, has other words too. */
+/**
+ * Whether a table says "sold" or "gift" in passing, and has no column for what has left. Its other
+ * remarks may then say the same in words that no pattern knows.
+ */
 const tellsInRemarks = columns =>
   !columns.some(
     ({ target }) => target === 'status' || DEPARTURES.includes(FIELD_BY_KEY[target]?.topic)

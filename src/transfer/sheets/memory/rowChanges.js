@@ -37,7 +37,7 @@ export const changesFor = (stored, row, { today, currencySetAt }) => {
     return isWrittenInApp(stored, FACT_FIELDS.get(fact) ?? FACT_FIELDS.get('notes'), hasValue);
   };
 
-  const isOnlyRelabelled = fact =>
+  const differsOnlyByCurrency = fact =>
     holdsAmount(fact) &&
     read.has(fact) &&
     currencySetAt > baseOf(stored)[0] &&
@@ -45,7 +45,7 @@ export const changesFor = (stored, row, { today, currencySetAt }) => {
 
   const differs = fact => {
     if (read.get(fact) === earlierOf(fact) || read.get(fact) === now.get(fact)) return false;
-    if ((fact === numberFact && isCounter) || isOnlyRelabelled(fact)) return false;
+    if ((fact === numberFact && isCounter) || differsOnlyByCurrency(fact)) return false;
     // An earlier release gave pictures other names, so they cannot be compared.
     if (fact === 'photos') return remembered.size > 0 || !stored.photos;
     const isNotes = fact === 'notes' || isNoteLine(fact);

@@ -32,7 +32,7 @@ export const startDraft = statements => {
   return draft;
 };
 
-/** Whether a row's status rests on more than a person or a date, which a piece given away has too. */
+/** Whether a row states its status or a sale's amount. A person or a date fits other statuses too. */
 export const hasSureStatus = ({ piece, hasStatedStatus }) =>
   !!(hasStatedStatus || piece.soldAmount || piece.soldAmountForeign);
 

@@ -90,7 +90,7 @@ const isUnlikelyName = column =>
   holdsCodes(column) ||
   (!!column.field && column.target !== 'name' && column.field.kind !== 'longText');
 
-/** The columns whose cells are words and mostly differ, likeliest first. Any other can be chosen under Columns. */
+/** The columns that may hold names, likeliest first: their cells are words, and mostly differ. */
 const likelyNameColumnsOf = columns => {
   const most = Math.max(...columns.map(({ samples }) => samples.length));
   return columns

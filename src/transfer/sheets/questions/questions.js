@@ -29,9 +29,10 @@ const toListed = ({ ids, partsById, ofGroup, ...group }) => {
  * its `options`. Questions with one `groupId` are shown and answered as one. One that
  * `isDerived` is answered through other ids, or holds for this preview only, and is not remembered.
  *
- * A group is listed with its `count` of different questions and, if there are several, with `listParts()`
- * to answer them one by one and with what `ofGroup(parts)` overrides. A question asked `inRow`, as `{ id, text }`, has
- * a part for each row, whose answer outranks that for all of them.
+ * A group is listed with the `count` of its different questions. One with several parts also has
+ * `listParts()`, to answer them one by one, and its question's `ofGroup(parts)` may change how it is
+ * shown. A question asked `inRow`, as `{ id, text }`, has a part for each row, and a row's own answer
+ * outranks the answer for all rows.
  */
 export const createQuestions = (given, stored = []) => {
   const remembered = new Map(stored.map(({ id, answer }) => [id, answer]));

@@ -1,7 +1,7 @@
 import { foldText, joinParts, memoizeByValue } from '../../../utilities';
 import { amountsIn } from '../cells/figuresInWords';
 import { TO_NOTES } from '../columns/columns';
-import { isAmount, isFigure } from '../tables/findHeadings';
+import { isAmount, isFigure, isFigureOrAmount } from '../tables/findHeadings';
 import { meansNothing } from '../words';
 import {
   DEPARTURES,
@@ -22,7 +22,7 @@ const FIELDS_OF_PLACES = ['purchaseStore', 'locationId'];
 const OTHER_FIELDS_WITH_HINTS = ['name', 'locationId', 'categoryId', 'collectionId'];
 const FIELDS_WITH_REMARKS = [...FIELDS_OF_PLACES, 'notes', 'story'];
 const MOST_ASKED_SINGLY = 12;
-// The search is slow, and a sheet with more remarks than this is not kept by hand.
+// Finding amounts among words is slow, and a sheet with more remarks than this is not kept by hand.
 const MOST_SEARCHED_FOR_AMOUNTS = 2000;
 const REMARKS_SHOWN = 2;
 const NO_MEANING = {};
@@ -70,10 +70,10 @@ const doubtAbout = (column, cell, { problem, topic, answer, isAside }) => {
   return (mayHint || problem) && hintIn(cell, { isSource });
 };
 
-/** Under a heading such as "Sold?", a yes, an amount or a date is plain enough. "Listed" is not. */
+/** Under "Sold?", a yes, an amount or a date is suggested as sold. "Listed" gets no suggestion. */
 const suggestionFor = ({ field }, cell, { proposal }) => {
   const affirmsHeading =
-    proposal === field?.topic && (startsWithYes(cell) || isFigure(cell) || isAmount(cell));
+    proposal === field?.topic && (startsWithYes(cell) || isFigureOrAmount(cell));
   return affirmsHeading || isSafeToSuggest(proposal, cell) ? proposal : undefined;
 };
 
@@ -118,7 +118,8 @@ const createRowNamer = (nameIndex, remarkIndexes) => {
  * or that it was a gift. For most cells it gives `{}`, and otherwise:
  * - `topic` and `details`, once the user has said what the cell means;
  * - `isForNotes`, if the cell must not fill its column's field;
- * - `proposal` and `ask()`, if the cell is in doubt. Its row may make the question needless.
+ * - `proposal` and `ask()`, if the cell is in doubt;
+ * - `isDeparture` and `isSettledBy(draft)`, by which the rest of its row may make the question needless.
  */
 export const createMeaningReader = (column, read, indexOf, context) => {
   const { questions, isOwnExport, currency } = context;
@@ -135,8 +136,11 @@ export const createMeaningReader = (column, read, indexOf, context) => {
   const holdsWords = !!field || column.samples.some(sample => !/\d/.test(sample));
   let [askedSingly, offered, searched] = [0, 0, 0];
 
-  /** A sheet in known words is trusted, but for a remark with an amount or beside an empty status. */
-  const mayTell = (cell, result, lacksStatus) => {
+  /**
+   * Whether to list a remark in which no pattern found a hint. Unless its column `hasUnknownWords`,
+   * it must name an amount or stand beside an empty status.
+   */
+  const isWorthOffering = (cell, result, lacksStatus) => {
     const isSearched = holdsRemarks && searched < MOST_SEARCHED_FOR_AMOUNTS && /\d/.test(cell);
     if (isSearched) searched += 1;
     const namesAmount = isSearched && amountsIn(cell, currency).some(({ hasSign }) => hasSign);
@@ -168,7 +172,8 @@ export const createMeaningReader = (column, read, indexOf, context) => {
   const readerOfCell = (cell, lacksStatus) => {
     const result = read(cell);
     const doubt = (!isOwnExport || statesStatus(field)) && doubtAbout(column, cell, result);
-    const isOffered = !doubt && offered < MOST_VALUES_OFFERED && mayTell(cell, result, lacksStatus);
+    const isOffered =
+      !doubt && offered < MOST_VALUES_OFFERED && isWorthOffering(cell, result, lacksStatus);
     if (isOffered) offered += 1;
     const isAnswered = () => MEANINGS.includes(questions.answerOf(valueQuestionIdOf(column, cell)));
     if (!doubt && !isOffered && !(column.hasFewValues && isAnswered())) return giveNoMeaning;

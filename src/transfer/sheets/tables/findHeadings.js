@@ -13,18 +13,24 @@ export const isAmount = cell => !splitAmount(cell).problem;
 
 export const isYear = cell => /^(?:1[89]|20)\d\d$/.test(cell);
 
-const isValue = cell => isFigure(cell) || isAmount(cell);
+export const isFigureOrAmount = cell => isFigure(cell) || isAmount(cell);
 
 /** The only figure that heads a column is a year, as over that year's values. */
-export const mayBeHeadings = cells => cells.every(cell => !cell || isYear(cell) || !isValue(cell));
+export const mayBeHeadings = cells =>
+  cells.every(cell => !cell || isYear(cell) || !isFigureOrAmount(cell));
 
-/** Whether a row's words over columns of figures outnumber its years, and no year is over others. */
+/**
+ * Tells the headings "Item, Cost, Fees, 2024" from a piece with a year. Headings have more words over
+ * columns of figures than they have years, and no year over a column of years.
+ */
 const standsOverValues = (cells, below) => {
   const isOver = (index, isSo) => {
     const column = below.map(row => row[index]).filter(Boolean);
     return column.filter(isSo).length * 2 > column.length;
   };
-  const words = cells.filter((cell, index) => cell && !isYear(cell) && isOver(index, isValue));
+  const words = cells.filter(
+    (cell, index) => cell && !isYear(cell) && isOver(index, isFigureOrAmount)
+  );
   return (
     words.length > cells.filter(isYear).length &&
     !cells.some((cell, index) => isYear(cell) && isOver(index, isYear))
