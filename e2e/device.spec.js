@@ -21,9 +21,7 @@ const draw = async (page, width, height, type) =>
       async ([w, h, mime]) => {
         const canvas = new OffscreenCanvas(w, h);
         Object.assign(canvas.getContext('2d'), { fillStyle: 'red' }).fillRect(0, 0, w / 2, h);
-        return [
-          ...new Uint8Array(await (await canvas.convertToBlob({ type: mime })).arrayBuffer()),
-        ];
+        return new Uint8Array(await (await canvas.convertToBlob({ type: mime })).arrayBuffer());
       },
       [width, height, type]
     )

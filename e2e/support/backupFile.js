@@ -34,8 +34,8 @@ const backupFileOf = (records, photos = {}) => {
 };
 
 /** A JPEG of a ring, in a colour of its own for each `hue`. */
-const drawRing = async (page, hue) => {
-  const bytes = await page.evaluate(async degrees => {
+const drawRing = (page, hue) =>
+  page.evaluate(async degrees => {
     const canvas = new OffscreenCanvas(1200, 900);
     const pen = canvas.getContext('2d');
     Object.assign(pen, {
@@ -47,10 +47,8 @@ const drawRing = async (page, hue) => {
     pen.arc(600, 450, 280, 0, 2 * Math.PI);
     pen.stroke();
     const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
-    return [...new Uint8Array(await blob.arrayBuffer())];
+    return new Uint8Array(await blob.arrayBuffer());
   }, hue);
-  return new Uint8Array(bytes);
-};
 
 const chooseBackup = async (page, file) => {
   await tap(page, 'More');
