@@ -13,16 +13,13 @@ import {
   RECORD_TYPES,
   recordKeyOf,
 } from '../../records';
-import { forEachSlice, mapInSlices, memoizeByValue } from '../../utilities';
+import { forEachSlice, groupInto, mapInSlices, memoizeByValue } from '../../utilities';
 import { planRestore } from './restorePlan';
 
-const countByType = (records, types) =>
-  Object.fromEntries(
-    types.map(type => [
-      type,
-      records.filter(record => record.type === type && !record.deleted).length,
-    ])
-  );
+const countByType = (records, types) => {
+  const live = groupInto(records, ({ type, deleted }) => !deleted && type);
+  return Object.fromEntries(types.map(type => [type, live.get(type)?.length ?? 0]));
+};
 
 /** Labels of one name act as one, so a second adds nothing that the user would see. */
 const hasNamesakeIn = (tables, record) =>
