@@ -1,8 +1,10 @@
 import { backUp, restore } from '../../test/support/backups';
 import { aPiece, startHeadlessApp } from '../../test/support/headlessApp';
 import { createNodeDevice } from '../../test/support/nodeDevice';
+import { aLook } from '../../test/support/records';
 import { withSheets } from '../../test/support/spreadsheets';
-import { selectConflicts, selectPieces } from '../selectors';
+import { newTravelItem } from '../records';
+import { selectConflicts, selectLive, selectPieces } from '../selectors';
 import { SettingActions } from '.';
 
 const NOON = Date.UTC(2026, 2, 14, 12);
@@ -105,4 +107,35 @@ test('the preview does not count as added a piece or a location that a sheet has
   const { added } = await restore(fresh, await backUp(old));
   expect(added).toMatchObject({ jewelry: 0, location: 0 });
   expect(fresh.select(selectPieces)).toHaveLength(2);
+});
+
+test('a row edited between two phones’ imports is one piece, which looks, lists and remakes still name', async () => {
+  const sheet = 'Name,Price,Bought\nBand,95,2020-01-02\nPin,5,2021-03-04\nCuff,7,2022-05-06';
+  const named = (phone, name) => phone.select(selectPieces).find(piece => piece.name === name);
+  await app.importSheet(sheet);
+  const fresh = await start(NOON + 5000);
+  await fresh.importSheet(sheet.replace('95', '96').replace('Pin,5', 'Pin,6'));
+  const [band, pin] = ['Band', 'Pin'].map(name => named(fresh, name));
+  await fresh.put(
+    aLook('gala', '2026-03-01', [band.id]),
+    { ...newTravelItem(band.id, NOON), packed: true },
+    { ...band, remadeFromIds: [pin.id] },
+    { ...pin, status: 'remade', remadeIntoId: band.id }
+  );
+
+  const bytes = await backUp(app);
+  await restore(fresh, bytes, { newerSide: 'sheet' });
+  const [bandId, pinId] = ['Band', 'Pin'].map(name => named(app, name).id);
+  expect(bandId).not.toBe(band.id);
+  expect(fresh.select(selectPieces)).toHaveLength(4);
+  expect(fresh.find('jewelry', bandId)).toMatchObject({
+    purchasePrice: 9600,
+    remadeFromIds: [pinId],
+  });
+  expect(fresh.find('jewelry', pinId)).toMatchObject({ status: 'remade', remadeIntoId: bandId });
+  expect(fresh.find('look', 'gala').jewelryIds).toEqual([bandId]);
+  expect(fresh.select(selectLive('travelItem'))).toMatchObject([
+    { id: bandId, jewelryId: bandId, packed: true },
+  ]);
+  expect((await restore(fresh, bytes)).changesAnything).toBe(false);
 });

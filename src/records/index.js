@@ -14,6 +14,7 @@ export * from './merge/edits';
 export * from './merge/formEdits';
 export * from './merge/mend';
 export * from './merge/merge';
+export * from './merge/movedPieces';
 export * from './merge/purgeClock';
 export * from './merge/restoring';
 export * from './merge/returningRecords';

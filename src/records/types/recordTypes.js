@@ -72,13 +72,14 @@ export const typeNameOf = type => translate(`sync:types.${type}`);
 export const titleOf = (record, find) =>
   RECORD_RULES[record.type].titleOf?.(record, find) ?? record.name ?? typeNameOf(record.type);
 
+export const refersTo = ({ kind, labelType = 'jewelry' }, type) =>
+  kind.startsWith('reference') && labelType === type;
+
 /** The ids of this `type` that records of other types refer to, counting those in Recently deleted. */
 export const idsInUse = (tables, type) => {
   const ids = new Set();
   RECORD_TYPES.filter(other => other !== type).forEach(other => {
-    const fields = FIELDS_BY_TYPE[other].filter(
-      ({ kind, labelType = 'jewelry' }) => kind.startsWith('reference') && labelType === type
-    );
+    const fields = FIELDS_BY_TYPE[other].filter(field => refersTo(field, type));
     fields.forEach(({ key }) =>
       tables[other].rows.forEach(record => {
         if (record[key] === undefined || (record.deleted && !isKeptWhenDeleted(other))) return;

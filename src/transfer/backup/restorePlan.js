@@ -96,7 +96,7 @@ export const planRestore = async (backup, here, choices = {}) => {
   const undeleteLabels = () =>
     planned.add(labelsReturning(tables, planned.list(), saved.records, stamp));
   planned.add(defaults.concat(aligned.batch.records));
-  const moved = await moveImportsToIncomingIds(tables, find, saved.records);
+  const moved = await moveImportsToIncomingIds(saved.records, { tables, find, stamp });
   const findOwn = finderOf(tables, moved);
   planned.add(moved);
   const madeCopies = await mergeInto(planned, saved.records);

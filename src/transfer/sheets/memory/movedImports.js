@@ -1,4 +1,4 @@
-import { baseOf, erasedUpTo, idsInUse, isWeak } from '../../../records';
+import { baseOf, isWeak, recordsMovingPieces } from '../../../records';
 import { createFingerprinter, printsBy } from './facts';
 import { matchRows } from './matchRows';
 import { memoryOf } from './sheetMemory';
@@ -27,10 +27,10 @@ const rowsStandingFor = pieces => {
 /**
  * A row that was edited between two imports gives its piece another id on each device. Resolves to the
  * records that move such pieces of this device to the ids that they have among the `incoming` records,
- * so that the two merge. A piece in doubt, or one that a look or list names, stays as it is.
+ * so that the two merge. A piece in doubt stays as it is.
  * `find` gives this device's records, in the currency of the incoming ones.
  */
-export const moveImportsToIncomingIds = async (tables, find, incoming) => {
+export const moveImportsToIncomingIds = async (incoming, { tables, find, stamp }) => {
   const isImported = piece => piece.type === 'jewelry' && !piece.deleted && isWeak(baseOf(piece));
   const own = tables.jewelry.rows.filter(isImported).map(({ id }) => find('jewelry', id));
   if (own.length === 0) return [];
@@ -46,13 +46,8 @@ export const moveImportsToIncomingIds = async (tables, find, incoming) => {
 
   const piecesUnderId = id => (byId.has(id) ? [byId.get(id)] : []);
   const matches = await matchRows(rowsStandingFor(candidates), others, piecesUnderId);
-  const inUse = idsInUse(tables, 'jewelry');
-  return [...matches]
-    .filter(
-      ([{ piece }, match]) => match.piece && match.piece.id !== piece.id && !inUse.has(piece.id)
-    )
-    .flatMap(([{ piece }, match]) => [
-      { ...piece, id: match.piece.id },
-      erasedUpTo(piece, piece.seen),
-    ]);
+  const moves = [...matches]
+    .map(([row, match]) => [row.piece.id, match.piece?.id])
+    .filter(([id, newId]) => newId && newId !== id);
+  return moves.length > 0 ? recordsMovingPieces(new Map(moves), { tables, find, stamp }) : [];
 };
