@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 import { LookActions } from '../../../actions';
 import { useRecord, useSharedForm } from '../../../hooks';
 import { selectToday } from '../../../selectors';
-import { IconAction, MenuRow, SectionCard } from '../../../widgets';
+import { MenuRow, SectionCard } from '../../../widgets';
 import { ROUTES } from '../../routes';
 import { FormFields, FormPage, markedNameOf, PhotosField } from '../../shared';
 import { GiftOffers } from '../plans/GiftOffers';
@@ -71,13 +71,11 @@ export const LookFormPage = () => {
               key={piece.id}
               piece={piece}
               index={index}
-              accessory={
-                <IconAction
-                  icon="close"
-                  label={t('common:removeNamed', { name: markedNameOf(piece) })}
-                  onPress={() => takeOut(piece)}
-                />
-              }
+              action={{
+                icon: 'close',
+                label: t('common:removeNamed', { name: markedNameOf(piece) }),
+                onPress: () => takeOut(piece),
+              }}
             />
           ))}
           <MenuRow icon="plus" tone="accent" title={t('choosePieces')} onPress={openPicker} />

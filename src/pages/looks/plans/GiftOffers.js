@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useTranslation } from 'react-i18next';
 
 import { bareNameOf } from '../../../records';
-import { IconAction, MenuRow, SectionCard } from '../../../widgets';
+import { MenuRow, SectionCard } from '../../../widgets';
 import { LookPieceRow } from '../LookPieceRow';
 import { useGiversGifts } from './useGiversGifts';
 
@@ -21,14 +21,12 @@ export const GiftOffers = ({ people, chosenIds, onAdd, onSeeAll }) => {
               key={piece.id}
               piece={piece}
               index={index}
-              accessory={
-                <IconAction
-                  icon="plus"
-                  tone="accent"
-                  label={t('common:addNamed', { name: piece.name })}
-                  onPress={() => onAdd(piece)}
-                />
-              }
+              action={{
+                icon: 'plus',
+                tone: 'accent',
+                label: t('common:addNamed', { name: piece.name }),
+                onPress: () => onAdd(piece),
+              }}
             />
           ))}
           {offered.length > MOST_OFFERED && (
