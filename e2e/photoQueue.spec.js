@@ -1,6 +1,6 @@
 const { chooseFile, expect, test } = require('./support');
 const { expectAccessible, expectToFit } = require('./support/accessibility');
-const { control, openApp, shown, tap } = require('./support/app');
+const { control, openApp, shown, startTrial, tap } = require('./support/app');
 const { drawRing } = require('./support/backupFile');
 
 const count = length => Array.from({ length }, (_, index) => index + 1);
@@ -22,10 +22,13 @@ const countTaps = async page => {
   return taps;
 };
 
+// The tests with many writes take a profile on disk, where storage is far quicker than in a private window.
+
 test('30 photos become 30 named pieces in at most 33 taps, a restart included', async ({
-  page,
+  profile,
 }) => {
-  await openApp(page);
+  const page = await profile.open();
+  await startTrial(page);
   const ring = await drawRing(page, 20);
   const taps = await countTaps(page);
   await addFromPhotos(page, [
@@ -54,9 +57,10 @@ test('30 photos become 30 named pieces in at most 33 taps, a restart included', 
 });
 
 test('250 photos named in an imported sheet reach their pieces in at most 5 taps', async ({
-  page,
+  profile,
 }) => {
-  await openApp(page);
+  const page = await profile.open();
+  await startTrial(page);
   const sheet = ['Name,Photo', ...count(250).map(number => `Piece ${number},DSC${number}.JPG`)];
   await tap(page, 'More');
   await chooseFile(

@@ -5,7 +5,10 @@ const { default: Sequencer } = require('@jest/test-sequencer');
 
 const LONG = /[\\/]test[\\/](faults|screens|sync[\\/]simulation)[\\/]/;
 
-const rankOf = ({ path }) => (LONG.test(path) ? 0 : 1);
+const rankOf = ({ path }) => {
+  if (path.endsWith('allScreens.js')) return 0;
+  return LONG.test(path) ? 1 : 2;
+};
 
 module.exports = class extends Sequencer {
   sort(tests) {
