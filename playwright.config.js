@@ -9,7 +9,9 @@ const baseURL = `http://127.0.0.1:${port}`;
 const waitLimit = isWholeRun ? 90_000 : 15_000;
 
 // A test's page closes before V8's optimizing and its further threads have paid for themselves.
-const SHORT_LIVED_PAGES = '--js-flags=--no-turbofan --liftoff-only --single-threaded-gc';
+const SHORT_LIVED_PAGES =
+  '--js-flags=--no-turbofan --liftoff-only --single-threaded-gc --no-flush-bytecode';
+const FEWER_PROCESSES = ['--in-process-gpu', '--disable-site-isolation-trials'];
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -31,7 +33,7 @@ module.exports = defineConfig({
     hasTouch: true,
     actionTimeout: waitLimit,
     screenshot: 'only-on-failure',
-    launchOptions: launchOptions([SHORT_LIVED_PAGES]),
+    launchOptions: launchOptions([SHORT_LIVED_PAGES, ...FEWER_PROCESSES]),
   },
   webServer: { command: 'npm run web', env: { PORT: port }, url: baseURL, timeout: 240_000 },
 });

@@ -11,4 +11,6 @@ module.exports = {
   },
   // Each further worker would load Babel and warm it up again.
   maxWorkers: 1,
+  // A clean checkout has no later run to keep a cache for.
+  ...(process.env.CI && { cacheStores: [] }),
 };

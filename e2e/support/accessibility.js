@@ -13,7 +13,13 @@ exports.expectAccessible = async (page, name, rules) => {
     // Pages behind the one in front are inert, and were checked when they were in front.
     const { violations } = await window.axe.run(
       { exclude: ['[inert]'] },
-      { resultTypes: ['violations'], selectors: false, ...(runOnly && { runOnly }) }
+      {
+        resultTypes: ['violations'],
+        selectors: false,
+        // This rule is slow, and its faults are never serious.
+        rules: { region: { enabled: false } },
+        ...(runOnly && { runOnly }),
+      }
     );
     return violations
       .filter(({ impact }) => ['serious', 'critical'].includes(impact))
