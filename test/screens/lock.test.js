@@ -146,6 +146,7 @@ if (Platform.OS === 'android') {
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     await settle(600);
     expect(exitApp).toHaveBeenCalledTimes(1);
+    exitApp.mockRestore();
     expect(screen.getByText('Change password', ANYWHERE)).toBeOnTheScreen();
   });
 }

@@ -17,6 +17,10 @@ const launch = () => {
 };
 beforeEach(launch);
 
+// The doubled picker does not slide away, so the pause before the cropper need take no time.
+const startTimer = setTimeout;
+jest.spyOn(global, 'setTimeout').mockImplementation(work => startTimer(work, 0));
+
 const capture = async (...args) => (await photos.capture(...args)).fileNames[0];
 const until = async isTrue => {
   while (!isTrue()) await wait(5);
